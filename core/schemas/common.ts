@@ -1,0 +1,27 @@
+import { z } from "zod";
+
+import { SPORTS } from "../sports";
+
+export const sportSchema = z.enum(SPORTS);
+
+export const idSchema = z.string().min(1).max(120);
+
+/** A calendar date at the venue, as YYYY-MM-DD. */
+export const dateSchema = z.iso.date().regex(/^(19|20)/, "The year must be from 1900 to 2099");
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .regex(/^(19|20)/, "The year must be from 1900 to 2099");
+
+export const seasonSchema = z.coerce.number<number>().int().min(1900).max(2099);
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** The query of a read whose `season` defaults to the latest season with games. */
+export const seasonQuerySchema = z.object({ sport: sportSchema, season: seasonSchema.optional() });
+export type SeasonQuery = z.infer<typeof seasonQuerySchema>;
+
+export const errorResponseSchema = z.object({
+  error: z.object({ code: z.string(), message: z.string() }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

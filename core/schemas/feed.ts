@@ -1,0 +1,110 @@
+import { z } from "zod";
+
+import { dateSchema, idSchema, sportSchema, timestampSchema } from "./common";
+import { basesSchema, gameStatusSchema, halfSchema, lineScoreSchema, sideSchema } from "./games";
+import {
+  battingStatsSchema,
+  decisionSchema,
+  fieldingStatsSchema,
+  pitchingStatsSchema,
+} from "./stats";
+
+const nameSchema = z.string().trim().min(1).max(120);
+const labelSchema = z.string().trim().max(40);
+const runsSchema = z.int().min(0).max(199);
+const inningSchema = z.int().min(1).max(40);
+/** Accepts ball four, strike three and the third out, which the server brings into range. */
+const pitchCountSchema = z.int().min(0).max(9);
+
+const playerReferenceSchema = z.object({
+  side: sideSchema,
+  name: nameSchema,
+  number: labelSchema.optional(),
+  position: labelSchema.optional(),
+  classYear: labelSchema.optional(),
+  playerSourceId: idSchema.optional().describe("The sender's own id for the player."),
+});
+export type PlayerReference = z.infer<typeof playerReferenceSchema>;
+
+const boxLineBaseSchema = playerReferenceSchema.extend({ starter: z.boolean().optional() });
+
+const boxLineUpdateSchema = z.discriminatedUnion("type", [
+  boxLineBaseSchema.extend({ type: z.literal("bat"), stats: battingStatsSchema }),
+  boxLineBaseSchema.extend({
+    type: z.literal("pitch"),
+    decision: decisionSchema.nullish(),
+    stats: pitchingStatsSchema.extend({
+      IP: z
+        .string()
+        .regex(/^\d{1,2}(\.[012])?$/, 'IP must look like "4" or "4.2"')
+        .optional(),
+    }),
+  }),
+  boxLineBaseSchema.extend({ type: z.literal("field"), stats: fieldingStatsSchema }),
+]);
+export type BoxLineUpdate = z.infer<typeof boxLineUpdateSchema>;
+
+const playUpdateSchema = z.object({
+  seq: z.int().min(0).max(1_000_000),
+  inning: inningSchema,
+  half: halfSchema,
+  text: z.string().trim().min(1).max(1000),
+  homeRuns: runsSchema.nullish(),
+  awayRuns: runsSchema.nullish(),
+});
+export type PlayUpdate = z.infer<typeof playUpdateSchema>;
+
+/**
+ * One game as a source reports it. An omitted field keeps its stored value, `null` makes it
+ * unknown, and a list replaces the stored list.
+ */
+export const gameSnapshotSchema = z.object({
+  sourceId: idSchema,
+  sport: sportSchema,
+  date: dateSchema,
+  home: nameSchema,
+  away: nameSchema,
+  status: gameStatusSchema,
+  updatedAt: timestampSchema,
+  season: z.int().min(1900).max(2099).optional().describe("Defaults to the year of `date`."),
+  startTime: timestampSchema.nullish(),
+  gameNumber: z.int().min(1).max(9).optional(),
+  neutral: z.boolean().optional(),
+  conferenceGame: z.boolean().nullish(),
+  postseason: z.boolean().optional(),
+  scheduledInnings: inningSchema.optional(),
+  venue: z.string().trim().max(200).nullish(),
+  statusNote: z.string().trim().max(80).nullish(),
+  homeRuns: runsSchema.nullish(),
+  awayRuns: runsSchema.nullish(),
+  inning: inningSchema.nullish(),
+  half: halfSchema.nullish(),
+  balls: pitchCountSchema.nullish(),
+  strikes: pitchCountSchema.nullish(),
+  outs: pitchCountSchema.nullish(),
+  bases: basesSchema.nullish(),
+  batter: nameSchema.nullish(),
+  pitcher: nameSchema.nullish(),
+  lineScore: lineScoreSchema.nullish(),
+  plays: z.array(playUpdateSchema).max(1000).optional(),
+  box: z.array(boxLineUpdateSchema).max(400).optional(),
+  roster: z
+    .array(playerReferenceSchema)
+    .max(200)
+    .optional()
+    .describe("Players to add to the season's rosters, whether or not they played."),
+});
+export type GameSnapshot = z.infer<typeof gameSnapshotSchema>;
+
+/** What every source becomes. `sourceId` is absent where the source has no ids of its own. */
+export type GameUpdate = Omit<GameSnapshot, "sourceId"> & { sourceId?: string };
+
+export const updateResultSchema = z.object({
+  gameId: z.string().nullable(),
+  outcome: z.enum(["applied", "stale", "rejected"]),
+  reason: z.string().nullable(),
+});
+export type UpdateResult = z.infer<typeof updateResultSchema>;
+
+export const feedResponseSchema = z.object({ results: z.array(updateResultSchema) });
+export type FeedResponse = z.infer<typeof feedResponseSchema>;
