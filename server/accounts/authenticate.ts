@@ -1,0 +1,28 @@
+import type { FastifyRequest } from "fastify";
+
+import type { DataContext } from "../context";
+import { hashToken, readBearerToken } from "../http/bearerTokens";
+import { HttpError } from "../http/errors";
+import type { UserRow } from "./tables";
+
+/** Returns the user whose session token `request` carries, or throws a 401. */
+export async function requireUser(context: DataContext, request: FastifyRequest): Promise<UserRow> {
+  const user = await context.database
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .selectAll("users")
+    .where("tokenHash", "=", hashToken(readBearerToken(request)))
+    .executeTakeFirst();
+  if (!user) throw new HttpError(401, "unauthorized", "Please sign in.");
+  return user;
+}
+
+/** Returns the signed-in admin, or throws a 401 or 403. */
+export async function requireAdmin(
+  context: DataContext,
+  request: FastifyRequest,
+): Promise<UserRow> {
+  const user = await requireUser(context, request);
+  if (user.role !== "admin") throw new HttpError(403, "forbidden", "Only admins can do that.");
+  return user;
+}

@@ -1,0 +1,1 @@
+export type AlertsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type BracketTables = Record<never, never>;

@@ -1,0 +1,13 @@
+import type { Generated } from "kysely";
+
+export interface ClaimsTables {
+  claims: {
+    id: Generated<string>;
+    userId: string;
+    playerId: string;
+    schoolEmail: string;
+    status: "code_sent" | "pending" | "approved" | "rejected";
+    reason: string | null;
+    updatedAt: string;
+  };
+}

@@ -1,0 +1,36 @@
+import type { Logger } from "pino";
+
+import type { Clock } from "./clock";
+import type { ChangeBus } from "./database/changeBus";
+import type { JobQueue } from "./database/jobQueue";
+import type { Database } from "./database/schema";
+import type { GameChangeHandler } from "./games/gameChange";
+import type { ResponseCache } from "./http/responseCache";
+import type { PushSender } from "./liveActivities/pushSender";
+import type { Mailer } from "./messaging/mailer";
+import type { Settings } from "./settings";
+
+/** What reading and writing stored data needs. The server and the admin commands both have one. */
+export interface DataContext {
+  database: Database;
+  changes: ChangeBus;
+  jobs: JobQueue;
+  gameChangeHandlers: GameChangeHandler[];
+  clock: Clock;
+  logger: Logger;
+}
+
+/** What an entry point hands to `startServer`. */
+export interface ServerDependencies {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  /** `null` when APNs is not configured. */
+  pushSender: PushSender | null;
+  /** The exported web app to serve under /app/, or `null` to serve the API alone. */
+  webAppDirectory: string | null;
+}
+
+export interface ServerContext extends DataContext, ServerDependencies {
+  cache: ResponseCache;
+}

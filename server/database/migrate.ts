@@ -1,0 +1,39 @@
+import { Migrator } from "kysely";
+
+import * as directory from "./migrations/001-directory";
+import * as games from "./migrations/002-games";
+import * as accounts from "./migrations/003-accounts";
+import * as rankings from "./migrations/004-rankings";
+import * as claims from "./migrations/005-claims";
+import * as recaps from "./migrations/006-recaps";
+import * as news from "./migrations/007-news";
+import * as bracket from "./migrations/008-bracket";
+import * as alerts from "./migrations/009-alerts";
+import * as nationalFeed from "./migrations/010-national-feed";
+import * as corrections from "./migrations/011-corrections";
+import type { Database } from "./schema";
+
+/** A released migration never changes: add a new one at the end. */
+const MIGRATIONS = {
+  "001-directory": directory,
+  "002-games": games,
+  "003-accounts": accounts,
+  "004-rankings": rankings,
+  "005-claims": claims,
+  "006-recaps": recaps,
+  "007-news": news,
+  "008-bracket": bracket,
+  "009-alerts": alerts,
+  "010-national-feed": nationalFeed,
+  "011-corrections": corrections,
+};
+
+/** Applies pending migrations in one transaction. Concurrent callers wait for each other. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error("A database migration failed", { cause: error });
+}

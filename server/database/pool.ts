@@ -1,0 +1,42 @@
+import pg from "pg";
+import type { Logger } from "pino";
+
+import { StartupError } from "../startupError";
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+// Rows carry dates and timestamps as the ISO strings that the API sends.
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, (text: string) => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+/** Opens a connection pool, or throws a `StartupError` that says why it cannot connect. */
+export async function openPool(
+  databaseUrl: string,
+  logger: Pick<Logger, "warn">,
+): Promise<pg.Pool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: "chalkline",
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    max: 12,
+    types,
+  });
+  // Without listeners, a connection that PostgreSQL closes would crash the process.
+  const logError = (error: Error) => logger.warn({ err: error }, "A database connection failed");
+  pool.on("error", logError);
+  pool.on("connect", (client) => client.on("error", logError));
+
+  try {
+    await pool.query("select 1");
+    return pool;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL (${message || code}). Set DATABASE_URL to a running server, as in postgres://user:password@localhost/chalkline.`,
+    );
+  }
+}

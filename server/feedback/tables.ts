@@ -1,0 +1,1 @@
+export type FeedbackTables = Record<never, never>;

@@ -1,0 +1,19 @@
+import type { WriteTransaction } from "../database/transaction";
+import type { GameRow } from "./tables";
+
+export type SourceKind = "pushed" | "pulled" | "import" | "correction";
+
+export interface GameChange {
+  /** `null` when the update created the game. */
+  previous: GameRow | null;
+  current: GameRow;
+  sourceKind: SourceKind;
+  boxChanged: boolean;
+  playsChanged: boolean;
+}
+
+/** Runs inside the transaction that stores `changes`, so that its writes commit with them. */
+export type GameChangeHandler = (
+  transaction: WriteTransaction,
+  changes: GameChange[],
+) => Promise<void>;

@@ -1,0 +1,67 @@
+import { createServer } from "node:http";
+
+import etag from "@fastify/etag";
+import fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+
+import { requireAdmin } from "../accounts/authenticate";
+import type { ServerContext } from "../context";
+import type { Feature } from "../feature";
+import { createNotFoundError, sendError } from "./errors";
+import { registerHealthRoute } from "./health";
+import { registerOpenApi } from "./openApi";
+import type { Routes } from "./routes";
+import { registerSecurity } from "./security";
+import { registerWebApp } from "./webApp";
+
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+/** `keepAliveTimeout` exceeds the app's 20 s polling interval, so that polls reuse connections. */
+const HTTP_SERVER_OPTIONS = { keepAliveTimeout: 72_000, requestTimeout: 60_000 };
+
+export async function createApp(context: ServerContext, features: Feature[]): Promise<Routes> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    logController: new LogController({
+      disableRequestLogging: context.settings.LOG_LEVEL !== "debug",
+    }),
+    trustProxy: context.settings.TRUST_PROXY,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+    serverFactory: (route) =>
+      createServer(HTTP_SERVER_OPTIONS, (request, response) => {
+        if (!context.cache.sendIfFresh(request, response)) route(request, response);
+      }),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError("address");
+  });
+
+  await registerSecurity(app, context);
+  await app.register(etag, { weak: true });
+  await registerOpenApi(app);
+  registerHealthRoute(app, context);
+  if (context.webAppDirectory) await registerWebApp(app, context.webAppDirectory);
+
+  for (const { registerRoutes, registerAdminRoutes } of features) {
+    await app.register((routes: Routes) => Promise.resolve(registerRoutes?.(routes, context)));
+    await app.register(
+      (routes: Routes) => {
+        routes.addHook("onRequest", async (request) => {
+          await requireAdmin(context, request);
+        });
+        return Promise.resolve(registerAdminRoutes?.(routes, context));
+      },
+      { prefix: "/admin" },
+    );
+  }
+  return app;
+}

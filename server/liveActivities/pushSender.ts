@@ -1,0 +1,4 @@
+/** Delivers live activity updates to iPhones. */
+export interface PushSender {
+  close(): void;
+}

@@ -1,0 +1,1 @@
+export type LiveActivitiesTables = Record<never, never>;

@@ -1,0 +1,30 @@
+import { fileURLToPath } from "node:url";
+
+import closeWithGrace from "close-with-grace";
+
+import { systemClock } from "./clock";
+import { createSmtpMailer } from "./messaging/smtpMailer";
+import { parseSettings, serverSettingsSchema } from "./settings";
+import { startServer } from "./startServer";
+import { runEntryPoint } from "./startupError";
+
+// Relative to the built file, server/dist/main.js.
+const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
+
+await runEntryPoint(async () => {
+  const settings = parseSettings(serverSettingsSchema, process.env);
+  const server = await startServer({
+    settings,
+    clock: systemClock,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    pushSender: null,
+    webAppDirectory: fileURLToPath(WEB_APP_URL),
+  });
+
+  const { logger } = server.context;
+  closeWithGrace({ logger }, async ({ err, signal }) => {
+    if (err) logger.fatal({ err }, "Stopping after an uncaught error");
+    else logger.info({ signal }, "Stopping");
+    await server.stop();
+  });
+});

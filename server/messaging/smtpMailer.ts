@@ -1,0 +1,19 @@
+import { createTransport } from "nodemailer";
+
+import type { Mailer } from "./mailer";
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(mail) {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export type NationalFeedTables = Record<never, never>;

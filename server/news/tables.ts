@@ -1,0 +1,1 @@
+export type NewsTables = Record<never, never>;

@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import type { Logger } from "pino";
+
+import type { Clock } from "./clock";
+import type { DataContext } from "./context";
+import { ChangeBus } from "./database/changeBus";
+import { JobQueue } from "./database/jobQueue";
+import { migrateDatabase } from "./database/migrate";
+import { openPool } from "./database/pool";
+import type { Schema } from "./database/schema";
+import type { StopFunction } from "./feature";
+import { FEATURES } from "./features";
+
+/** Connects to PostgreSQL and migrates it. */
+export async function openDataContext(
+  databaseUrl: string,
+  clock: Clock,
+  logger: Logger,
+): Promise<{ context: DataContext; close: StopFunction }> {
+  const pool = await openPool(databaseUrl, logger);
+  const database = new Kysely<Schema>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  await migrateDatabase(database);
+
+  const changes = new ChangeBus();
+  const jobs = new JobQueue(pool, changes, logger);
+  await jobs.start(FEATURES.flatMap((feature) => feature.queues ?? []));
+  const gameChangeHandlers = FEATURES.flatMap((feature) => feature.handleGameChanges ?? []);
+
+  return {
+    context: { database, changes, jobs, gameChangeHandlers, clock, logger },
+    async close() {
+      await jobs.stop();
+      await database.destroy();
+    },
+  };
+}

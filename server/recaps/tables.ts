@@ -1,0 +1,1 @@
+export type RecapsTables = Record<never, never>;

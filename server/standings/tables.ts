@@ -1,0 +1,1 @@
+export type StandingsTables = Record<never, never>;

@@ -1,0 +1,49 @@
+import type { ServerContext, ServerDependencies } from "./context";
+import type { StopFunction } from "./feature";
+import { FEATURES } from "./features";
+import { createApp } from "./http/createApp";
+import { ResponseCache } from "./http/responseCache";
+import { createLogger } from "./logger";
+import { openDataContext } from "./openDataContext";
+import { StartupError } from "./startupError";
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  /** Finishes requests and jobs in progress, then closes every connection. */
+  stop: StopFunction;
+}
+
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  const { settings, clock } = dependencies;
+  const logger = createLogger(settings.LOG_LEVEL);
+  const data = await openDataContext(settings.DATABASE_URL, clock, logger);
+  const cache = new ResponseCache(data.context.changes);
+  const context: ServerContext = { ...dependencies, ...data.context, cache };
+
+  const shutdown = new AbortController();
+  const listening = context.changes.listen(settings.DATABASE_URL, logger, shutdown.signal);
+
+  const app = await createApp(context, FEATURES);
+  const url = await app
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch((error: Error) => {
+      throw new StartupError(`Cannot listen (${error.message}). Check HOST and PORT.`);
+    });
+
+  const workerStopFunctions: StopFunction[] = [];
+  for (const feature of FEATURES) {
+    const stopWorkers = await feature.startWorkers?.(context);
+    if (stopWorkers) workerStopFunctions.push(stopWorkers);
+  }
+
+  async function stop() {
+    await app.close();
+    await Promise.all(workerStopFunctions.map((stopWorkers) => stopWorkers()));
+    shutdown.abort();
+    await listening;
+    await data.close();
+    context.pushSender?.close();
+  }
+  return { url, context, stop };
+}

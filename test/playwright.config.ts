@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumLaunchOptions } from "./support/chromium";
+
+export default defineConfig({
+  testDir: "browser",
+  outputDir: "results",
+  reporter: "list",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: chromiumLaunchOptions,
+    viewport: { width: 390, height: 844 },
+    timezoneId: "America/Chicago",
+    locale: "en-US",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
