@@ -1,1 +1,6 @@
-export type BracketTables = Record<never, never>;
+import type { BracketOpener } from "@chalkline/core/schemas/bracket";
+import type { Sport } from "@chalkline/core/sports";
+
+export interface BracketTables {
+  bracketOpeners: BracketOpener & { sport: Sport; season: number; slot: number };
+}

@@ -2,6 +2,15 @@ import { sql, type Kysely } from "kysely";
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    select 1;
+    create table bracket_openers (
+      sport text not null,
+      season integer not null,
+      slot integer not null check (slot between 1 and 4),
+      date date not null,
+      home_id text not null references teams,
+      away_id text not null references teams,
+      primary key (sport, season, slot)
+    );
+    create index on games (bracket_node_id) where bracket_node_id is not null;
   `.execute(database);
 }
