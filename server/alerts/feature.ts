@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { registerAlertRoutes } from "./routes";
 
-export const alertsFeature: Feature = {};
+export const alertsFeature: Feature = { registerRoutes: registerAlertRoutes };
