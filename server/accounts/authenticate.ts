@@ -1,18 +1,14 @@
 import type { FastifyRequest } from "fastify";
 
 import type { DataContext } from "../context";
-import { hashToken, readBearerToken } from "../http/bearerTokens";
+import { readBearerToken } from "../http/bearerTokens";
 import { HttpError } from "../http/errors";
+import { findSessionUser } from "./sessions";
 import type { UserRow } from "./tables";
 
 /** Returns the user whose session token `request` carries, or throws a 401. */
 export async function requireUser(context: DataContext, request: FastifyRequest): Promise<UserRow> {
-  const user = await context.database
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .selectAll("users")
-    .where("tokenHash", "=", hashToken(readBearerToken(request)))
-    .executeTakeFirst();
+  const user = await findSessionUser(context, readBearerToken(request));
   if (!user) throw new HttpError(401, "unauthorized", "Please sign in.");
   return user;
 }

@@ -1,3 +1,12 @@
 import type { Feature } from "../feature";
+import { registerAccountRoutes } from "./accountRoutes";
+import { startCleanUp } from "./cleanUp";
+import { registerSignInRoutes } from "./signInRoutes";
 
-export const accountsFeature: Feature = {};
+export const accountsFeature: Feature = {
+  registerRoutes(routes, context) {
+    registerSignInRoutes(routes, context);
+    registerAccountRoutes(routes, context);
+  },
+  startWorkers: startCleanUp,
+};

@@ -1,1 +1,13 @@
-export type FeedbackTables = Record<never, never>;
+import type { Generated } from "kysely";
+
+import type { FeedbackStatus } from "@chalkline/core/schemas/feedback";
+
+export interface FeedbackTables {
+  feedback: {
+    id: Generated<number>;
+    userId: string | null;
+    text: string;
+    status: Generated<FeedbackStatus>;
+    createdAt: string;
+  };
+}

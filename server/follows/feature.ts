@@ -1,3 +1,4 @@
 import type { Feature } from "../feature";
+import { registerFollowRoutes } from "./routes";
 
-export const followsFeature: Feature = {};
+export const followsFeature: Feature = { registerRoutes: registerFollowRoutes };

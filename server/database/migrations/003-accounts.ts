@@ -7,6 +7,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       email text not null unique,
       role text not null default 'fan' check (role in ('fan', 'admin')),
       theme text not null default 'system' check (theme in ('system', 'light', 'dark', 'cream')),
+      push_token text,
       created_at timestamptz not null default now()
     );
 
@@ -17,6 +18,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on sessions (user_id);
 
+    create table one_time_codes (
+      id bigint primary key generated always as identity,
+      address_hash text not null,
+      purpose text not null check (purpose in ('sign_in', 'claim')),
+      user_id text references users on delete cascade,
+      code_hash text not null,
+      status text not null check (status in ('sending', 'sent', 'used')),
+      wrong_attempts integer not null default 0,
+      created_at timestamptz not null,
+      expires_at timestamptz not null
+    );
+    create index on one_time_codes (address_hash);
+    create index on one_time_codes (user_id);
+
     create table follows (
       user_id text not null references users on delete cascade,
       target_type text not null check (target_type in ('team', 'player')),
@@ -25,5 +40,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (user_id, target_type, target_id)
     );
     create index on follows (target_type, target_id);
+
+    create table feedback (
+      id bigint primary key generated always as identity,
+      user_id text references users on delete cascade,
+      text text not null check (char_length(text) between 1 and 2000),
+      status text not null default 'open' check (status in ('open', 'archived')),
+      created_at timestamptz not null
+    );
+    create index on feedback (user_id);
+    create index on feedback (status, id);
   `.execute(database);
 }

@@ -1,0 +1,11 @@
+export const CODE_LENGTH = 6;
+export const CODE_RESEND_WAIT_SECONDS = 30;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
+export const MAX_FEEDBACK_LENGTH = 2000;
+
+export const THEME_PREFERENCES = ["system", "light", "dark", "cream"] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+/** Under the 60 s after which proxies and iOS drop an idle request. */
+export const MAX_SYNC_WAIT_SECONDS = 50;

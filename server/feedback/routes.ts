@@ -1,0 +1,98 @@
+import { z } from "zod";
+
+import {
+  feedbackChangesSchema,
+  feedbackIdSchema,
+  feedbackPageSchema,
+  feedbackQuerySchema,
+  feedbackReceiptSchema,
+  feedbackRequestSchema,
+} from "@chalkline/core/schemas/feedback";
+
+import { requireUser } from "../accounts/authenticate";
+import type { ServerContext } from "../context";
+import { readBearerToken } from "../http/bearerTokens";
+import { createNotFoundError } from "../http/errors";
+import type { Routes } from "../http/routes";
+
+const tags = ["Feedback"];
+const PAGE_SIZE = 50;
+
+export function registerFeedbackRoutes(routes: Routes, context: ServerContext): void {
+  routes.post(
+    "/feedback",
+    {
+      config: { rateLimit: { max: 300, timeWindow: "1 minute" } },
+      schema: {
+        summary: "Send feedback, as a user or a guest",
+        tags,
+        body: feedbackRequestSchema,
+        response: { 201: feedbackReceiptSchema },
+      },
+    },
+    async (request, reply) => {
+      const user = readBearerToken(request) ? await requireUser(context, request) : null;
+      const feedback = await context.database
+        .insertInto("feedback")
+        .values({
+          userId: user?.id,
+          text: request.body.text,
+          createdAt: context.clock.now().toISOString(),
+        })
+        .returning(["id", "text", "createdAt"])
+        .executeTakeFirstOrThrow();
+      return reply.status(201).send({ feedback });
+    },
+  );
+}
+
+export function registerFeedbackAdminRoutes(routes: Routes, { database }: ServerContext): void {
+  routes.get(
+    "/feedback",
+    {
+      schema: {
+        summary: "List feedback, newest first",
+        tags,
+        querystring: feedbackQuerySchema,
+        response: { 200: feedbackPageSchema },
+      },
+    },
+    async ({ query: { status, before = Number.MAX_SAFE_INTEGER } }) => {
+      const rows = await database
+        .selectFrom("feedback")
+        .leftJoin("users", "users.id", "feedback.userId")
+        .select(["feedback.id", "text", "status", "feedback.createdAt", "email"])
+        .where("status", "=", status)
+        .where("feedback.id", "<", before)
+        .orderBy("feedback.id", "desc")
+        .limit(PAGE_SIZE + 1)
+        .execute();
+      const firstOfNextPage = rows[PAGE_SIZE];
+      return {
+        feedback: rows.slice(0, PAGE_SIZE),
+        nextBefore: firstOfNextPage ? firstOfNextPage.id + 1 : null,
+      };
+    },
+  );
+
+  routes.patch(
+    "/feedback/:id",
+    {
+      schema: {
+        summary: "Archive or reopen feedback",
+        tags,
+        params: z.object({ id: feedbackIdSchema }),
+        body: feedbackChangesSchema,
+      },
+    },
+    async ({ params, body }, reply) => {
+      const { numUpdatedRows } = await database
+        .updateTable("feedback")
+        .set({ status: body.status })
+        .where("id", "=", params.id)
+        .executeTakeFirst();
+      if (numUpdatedRows === 0n) throw createNotFoundError("feedback");
+      return reply.status(204).send();
+    },
+  );
+}
