@@ -12,7 +12,7 @@ const CHANNEL = "chalkline_changes";
 const HEARTBEAT_INTERVAL_MS = 2000;
 const RECONNECT_DELAY_MS = 500;
 
-type Listener = () => void;
+type Listener = (topic: Topic) => void;
 
 /** Tells every server process which topics have changed, through LISTEN and NOTIFY. */
 export class ChangeBus {
@@ -39,7 +39,7 @@ export class ChangeBus {
   }
 
   notifyLocalListeners(topic: Topic): void {
-    for (const listener of [...(this.listenersByTopic.get(topic) ?? [])]) listener();
+    for (const listener of [...(this.listenersByTopic.get(topic) ?? [])]) listener(topic);
   }
 
   /** PostgreSQL delivers the notifications when `transaction` commits. */
