@@ -1,0 +1,68 @@
+const { AndroidConfig, withAndroidManifest, withPlugins } = require("expo/config-plugins");
+
+const widget = require("./widget.json");
+
+const NOTIFEE_SERVICE_NAME = "app.notifee.core.ForegroundService";
+
+/** Notifee declares its service as `shortService`, which Android stops after 3 minutes. */
+function withDataSyncService(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults);
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    const otherServices = (application.service ?? []).filter(
+      (service) => service.$["android:name"] !== NOTIFEE_SERVICE_NAME,
+    );
+    const attributes = {
+      "android:name": NOTIFEE_SERVICE_NAME,
+      "android:foregroundServiceType": "dataSync",
+      "tools:replace": "android:foregroundServiceType",
+    };
+    application.service = [...otherServices, { $: attributes }];
+    return manifestConfig;
+  });
+}
+
+function buildIosWidgetOptions(bundleIdentifier) {
+  return {
+    bundleIdentifier: `${bundleIdentifier}.widgets`,
+    groupIdentifier: `group.${bundleIdentifier}`,
+    enablePushNotifications: true,
+    frequentUpdates: true,
+    widgets: [
+      {
+        name: widget.name,
+        displayName: widget.label,
+        description: widget.description,
+        ios: {
+          supportedFamilies: ["systemSmall", "systemMedium", "systemLarge"],
+          // iOS 16 has no system margins, so the layout pads itself on every version.
+          contentMarginsDisabled: true,
+        },
+      },
+    ],
+  };
+}
+
+const ANDROID_WIDGET = {
+  ...widget,
+  minWidth: "110dp",
+  minHeight: "110dp",
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: "horizontal|vertical",
+  updatePeriodMillis: 30 * 60 * 1000,
+};
+
+/** Configures the native projects for the widget, pinned games and alerts. */
+module.exports = function withDeviceFeatures(config) {
+  const { withBlockedPermissions, withPermissions } = AndroidConfig.Permissions;
+  return withPlugins(config, [
+    "expo-background-task",
+    ["expo-widgets", buildIosWidgetOptions(config.ios.bundleIdentifier)],
+    ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
+    withDataSyncService,
+    [withPermissions, ["android.permission.FOREGROUND_SERVICE_DATA_SYNC"]],
+    // Notifee requests this for scheduled notifications, which the app does not use.
+    [withBlockedPermissions, ["android.permission.SCHEDULE_EXACT_ALARM"]],
+  ]);
+};
