@@ -1,6 +1,9 @@
 import { z } from "zod";
 
-import { sportSchema } from "./common";
+import { seasonQuerySchema, sportSchema } from "./common";
+import { gameSchema } from "./games";
+import { playerSchema } from "./players";
+import { standingSchema } from "./standings";
 
 export const conferenceSchema = z.object({ id: z.string(), sport: sportSchema, name: z.string() });
 export type Conference = z.infer<typeof conferenceSchema>;
@@ -35,3 +38,41 @@ export const teamDirectorySchema = z.object({
   teams: z.array(teamSchema),
 });
 export type TeamDirectory = z.infer<typeof teamDirectorySchema>;
+
+export const teamQuerySchema = seasonQuerySchema.pick({ season: true });
+
+/** A rank is null if the team was unranked, or if the system has no ranking for the week. */
+const rankingWeekSchema = z.object({
+  date: z.string().describe("The Sunday that ends the week."),
+  pollRank: z.int().nullable(),
+  powerRank: z.int().nullable(),
+  rating: z.number().nullable(),
+});
+export type RankingWeek = z.infer<typeof rankingWeekSchema>;
+
+/** `GET /teams/:id?season` */
+export const teamDetailSchema = z.object({
+  team: teamSchema,
+  season: z.int(),
+  seasons: z.array(z.int()).describe("Every season with games in the sport, newest first."),
+  standing: standingSchema,
+  schedule: z.array(gameSchema).describe("Every game of the season, oldest first."),
+  results: z.array(gameSchema).describe("The last 10 finals, newest first."),
+  roster: z.array(playerSchema).describe("By number, then name."),
+  rankingHistory: z.array(rankingWeekSchema).describe("Every week with a ranking, oldest first."),
+});
+export type TeamDetail = z.infer<typeof teamDetailSchema>;
+
+const previewSideSchema = z.object({
+  standing: standingSchema,
+  rating: z.number().nullable().describe("Null for a team outside Division I."),
+});
+
+/** `GET /games/:id/preview` */
+export const gamePreviewSchema = z.object({
+  home: previewSideSchema,
+  away: previewSideSchema,
+  homeWinProbability: z.number().nullable().describe("From 0 to 1; null if a side is not rated."),
+  meetings: z.array(gameSchema).describe("Up to 10 earlier finals of any season, newest first."),
+});
+export type GamePreview = z.infer<typeof gamePreviewSchema>;

@@ -1,3 +1,30 @@
-import type { Feature } from "../feature";
+import { rankingListSchema, rankingsQuerySchema } from "@chalkline/core/schemas/rankings";
 
-export const rankingsFeature: Feature = {};
+import type { Feature } from "../feature";
+import { listSeasonTopics, resolveSeason } from "../teams/seasons";
+import { buildRankingList, findLatestPoll, findLatestRankings } from "./queries";
+
+export const rankingsFeature: Feature = {
+  registerRoutes(routes, context) {
+    routes.get(
+      "/rankings",
+      {
+        schema: {
+          summary: "The latest week of the poll or the power index",
+          tags: ["Rankings"],
+          querystring: rankingsQuerySchema,
+          response: { 200: rankingListSchema },
+        },
+      },
+      ({ query }, reply) =>
+        context.cache.sendResponse(reply, listSeasonTopics(query.sport), async () => {
+          const scope = await resolveSeason(context, query);
+          const rows =
+            query.system === "poll" && query.season === undefined
+              ? await findLatestPoll(context.database, scope)
+              : await findLatestRankings(context.database, scope, query.system);
+          return buildRankingList(scope.season, rows);
+        }),
+    );
+  },
+};

@@ -14,3 +14,5 @@ export interface RankingsTables {
     pollName: string | null;
   };
 }
+
+export type RankingRow = RankingsTables["rankings"];

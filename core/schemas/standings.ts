@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import { idSchema, seasonQuerySchema } from "./common";
+import { gameSchema } from "./games";
+
+export const standingSchema = z.object({
+  teamId: z.string(),
+  season: z.int(),
+  conferenceId: z.string().nullable(),
+  wins: z.int(),
+  losses: z.int(),
+  ties: z.int(),
+  confWins: z.int(),
+  confLosses: z.int(),
+  confTies: z.int(),
+  confPct: z.number().describe("confWins / (confWins + confLosses), or 0 without either."),
+  streak: z.string().describe('"W3", "L1" or "T1"; empty before the first final.'),
+});
+export type Standing = z.infer<typeof standingSchema>;
+
+export const standingsQuerySchema = seasonQuerySchema.extend({ conferenceId: idSchema.optional() });
+export type StandingsQuery = z.infer<typeof standingsQuerySchema>;
+
+/** `GET /standings?sport&season&conferenceId`: Division I teams, best conference record first. */
+export const standingListSchema = z.object({ season: z.int(), standings: z.array(standingSchema) });
+export type StandingList = z.infer<typeof standingListSchema>;
+
+export const headToHeadSchema = z.object({
+  teamId: z.string(),
+  opponentId: z.string(),
+  wins: z.int(),
+  losses: z.int(),
+  ties: z.int(),
+});
+export type HeadToHead = z.infer<typeof headToHeadSchema>;
+
+/** `GET /teams/:id/head-to-head?season`: every conference opponent by name, met or not. */
+export const headToHeadListSchema = z.object({
+  season: z.int(),
+  headToHead: z.array(
+    headToHeadSchema.extend({
+      games: z.array(gameSchema).describe("The season's meetings in any status, oldest first."),
+    }),
+  ),
+});
+export type HeadToHeadList = z.infer<typeof headToHeadListSchema>;

@@ -1,0 +1,89 @@
+import { sql, type RawBuilder } from "kysely";
+
+import type { RankingList, RankingSystem } from "@chalkline/core/schemas/rankings";
+import type { Sport } from "@chalkline/core/sports";
+
+import type { Database } from "../database/schema";
+import type { SportSeason } from "../teams/seasons";
+import type { RankingRow } from "./tables";
+
+/** An older poll no longer says where a team stood on the day of a game. */
+const MAX_POLL_AGE_DAYS = 14;
+
+function selectRankings(database: Database, sport: Sport, system: RankingSystem) {
+  return database.selectFrom("rankings").where("sport", "=", sport).where("system", "=", system);
+}
+
+/** Selects the season and date of the system's last ranking in `season` or an earlier one. */
+function selectLatestWeek(
+  database: Database,
+  { sport, season }: SportSeason,
+  system: RankingSystem,
+) {
+  return selectRankings(database, sport, system)
+    .select(["season", "date"])
+    .where("season", "<=", season)
+    .orderBy("season", "desc")
+    .orderBy("date", "desc")
+    .limit(1);
+}
+
+function findWeekRankings(
+  database: Database,
+  sport: Sport,
+  system: RankingSystem,
+  week: ReturnType<typeof selectLatestWeek>,
+): Promise<RankingRow[]> {
+  return selectRankings(database, sport, system)
+    .selectAll()
+    .where(({ eb, refTuple }) =>
+      eb(refTuple("season", "date"), "=", week.$asTuple("season", "date")),
+    )
+    .orderBy("rank")
+    .orderBy("teamId")
+    .execute();
+}
+
+/** The last ranking of the season, by rank. */
+export function findLatestRankings(
+  database: Database,
+  scope: SportSeason,
+  system: RankingSystem,
+): Promise<RankingRow[]> {
+  const week = selectLatestWeek(database, scope, system).where("season", "=", scope.season);
+  return findWeekRankings(database, scope.sport, system, week);
+}
+
+/** The latest poll up to the end of the season, which may belong to an earlier season. */
+export function findLatestPoll(database: Database, scope: SportSeason): Promise<RankingRow[]> {
+  return findWeekRankings(database, scope.sport, "poll", selectLatestWeek(database, scope, "poll"));
+}
+
+/** Selects a team's rank in the poll that was current on a date, or null if it was unranked. */
+export function selectPollRank(
+  teamIdColumn: string,
+  dateColumn: string,
+): RawBuilder<number | null> {
+  const date = sql.ref(dateColumn);
+  return sql`(
+    select ranked.rank from rankings ranked
+    where ranked.team_id = ${sql.ref(teamIdColumn)} and ranked.system = 'poll'
+      and ranked.date between ${date} - ${sql.lit(MAX_POLL_AGE_DAYS)} and ${date}
+      and not exists (
+        select from rankings later
+        where (later.sport, later.system, later.season) = (ranked.sport, 'poll', ranked.season)
+          and later.date > ranked.date and later.date <= ${date}
+      )
+    limit 1
+  )`;
+}
+
+export function buildRankingList(season: number, rows: RankingRow[]): RankingList {
+  return {
+    season: rows[0]?.season ?? season,
+    date: rows[0]?.date ?? null,
+    pollName: rows[0]?.pollName ?? null,
+    hasPreviousWeek: rows.some((row) => row.prevRank !== null),
+    rankings: rows.map(({ season, pollName, ...ranking }) => ranking),
+  };
+}

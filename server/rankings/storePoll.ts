@@ -1,0 +1,38 @@
+import { uniqBy } from "es-toolkit";
+import { sql } from "kysely";
+
+import { calculatePollRankings, type Poll } from "@chalkline/core/polls";
+import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
+
+import type { WriteTransaction } from "../database/transaction";
+import { replaceRows } from "../standings/replaceRows";
+
+/**
+ * Stores a poll in place of the sport's poll of the same date, and updates the movement of later
+ * ones. `season` defaults to the year of `date`. A team that is listed twice keeps its first rank.
+ */
+export async function storePoll(
+  transaction: WriteTransaction,
+  poll: Poll & { sport: Sport; season?: number },
+): Promise<void> {
+  const { database } = transaction;
+  const { sport, name, date, season = getSeasonOfDate(date) } = poll;
+  const scope = { sport, season, system: "poll" } as const;
+  await sql`select pg_advisory_xact_lock(hashtext(${`polls:${sport}`}))`.execute(database);
+
+  const otherPolls = await database
+    .selectFrom("rankings")
+    .select([
+      "date",
+      sql<string>`min(poll_name)`.as("name"),
+      sql<Poll["ranks"]>`json_agg(json_build_object('teamId', team_id, 'rank', rank))`.as("ranks"),
+    ])
+    .where((builder) => builder.and(scope))
+    .where("date", "<>", date)
+    .groupBy("date")
+    .execute();
+  const ranks = uniqBy(poll.ranks, (row) => row.teamId);
+  const rankings = calculatePollRankings([...otherPolls, { name, date, ranks }]);
+  const rows = rankings.map((ranking) => ({ ...scope, ...ranking, rating: null }));
+  if (await replaceRows(database, "rankings", scope, rows)) transaction.publish(`polls:${sport}`);
+}

@@ -1,0 +1,50 @@
+import { mapKeys, memoize, snakeCase } from "es-toolkit";
+import { sql } from "kysely";
+
+import type { Database, Schema } from "../database/schema";
+
+const PRIMARY_KEYS = {
+  rankings: ["sport", "system", "season", "date", "teamId"],
+  standings: ["sport", "season", "teamId"],
+  headToHead: ["sport", "season", "teamId", "opponentId"],
+  seasonStats: ["playerId", "season", "teamId"],
+};
+
+const getColumnName = memoize(snakeCase);
+
+/**
+ * Makes the rows of `table` that match `scope` equal to `rows`. It writes only the rows that
+ * differ, and resolves to whether there were any. The caller holds a lock that covers `scope`.
+ */
+export async function replaceRows<Table extends keyof typeof PRIMARY_KEYS>(
+  database: Database,
+  table: Table,
+  scope: Partial<Schema[Table]>,
+  rows: Schema[Table][],
+): Promise<boolean> {
+  const records = rows.map((row) => mapKeys(row, (_value, key) => getColumnName(String(key))));
+  const conditions = Object.entries(scope).map(([key, value]) => sql`${sql.ref(key)} = ${value}`);
+  const primaryKey = sql.join(PRIMARY_KEYS[table].map((key) => sql.ref(key)));
+  const target = sql.table(table);
+
+  // `inserted` reads `deleted` so that the old version of a row is gone before the new one arrives.
+  const result = await sql<{ hasChanged: boolean }>`
+    with expected as (
+      select * from json_populate_recordset(null::${target}, ${JSON.stringify(records)})
+    ), stored as (
+      select * from ${target} where ${sql.join(conditions, sql` and `)}
+    ), deleted as (
+      delete from ${target}
+      where ${sql.join(conditions, sql` and `)}
+        and (${primaryKey}) in (select ${primaryKey} from (table stored except table expected) outdated)
+      returning 1
+    ), inserted as (
+      insert into ${target}
+      select * from (table expected except table stored) missing
+      where (select count(*) from deleted) >= 0
+      returning 1
+    )
+    select exists (table deleted) or exists (table inserted) as has_changed
+  `.execute(database);
+  return result.rows.some((row) => row.hasChanged);
+}

@@ -1,0 +1,46 @@
+import { sql } from "kysely";
+
+import type { SeasonQuery } from "@chalkline/core/schemas/common";
+import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
+
+import type { DataContext } from "../context";
+import type { Database } from "../database/schema";
+import type { Topic } from "../database/topics";
+
+export interface SportSeason {
+  sport: Sport;
+  season: number;
+}
+
+/** Every season in which `sport` has games, newest first. */
+export async function listSeasons(database: Database, sport: Sport): Promise<number[]> {
+  // One index lookup per season, where `select distinct` would read every game.
+  const { rows } = await sql<{ season: number }>`
+    with recursive seasons as (
+      select max(season) as season from games where sport = ${sport}
+      union all
+      select (select max(season) from games where sport = ${sport} and season < seasons.season)
+      from seasons where season is not null
+    )
+    select season from seasons where season is not null order by season desc
+  `.execute(database);
+  return rows.map(({ season }) => season);
+}
+
+export async function findLatestSeason(database: Database, sport: Sport): Promise<number | null> {
+  return (await listSeasons(database, sport))[0] ?? null;
+}
+
+/** The query's season, else the latest with games, else the current year. */
+export async function resolveSeason(
+  { database, clock }: DataContext,
+  { sport, season }: SeasonQuery,
+): Promise<SportSeason> {
+  const currentSeason = getSeasonOfDate(clock.now().toISOString());
+  return { sport, season: season ?? (await findLatestSeason(database, sport)) ?? currentSeason };
+}
+
+/** The topics of a response that holds a season's teams, records or ranks. */
+export function listSeasonTopics(sport: Sport): Topic[] {
+  return [`directory:${sport}`, `schedule:${sport}`, `results:${sport}`, `polls:${sport}`];
+}
