@@ -21,6 +21,10 @@ export function getLeadingSide(score: Score): Side | null {
   return score.home > score.away ? "home" : "away";
 }
 
+export function listBatters(lines: RecapLine[], side: Side): RecapLine[] {
+  return lines.filter((line) => line.type === "bat" && line.side === side);
+}
+
 export function listPitchers(lines: RecapLine[], side: Side | null): RecapLine[] {
   return lines.filter((line) => line.type === "pitch" && line.side === side);
 }

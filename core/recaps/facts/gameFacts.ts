@@ -1,0 +1,35 @@
+import type { Side } from "../../schemas/games";
+import type { RecapInput } from "../recapInput";
+import { getLeadingSide, selectStandouts, type RecapLine, type StandoutLines } from "../standouts";
+import { dropImpossibleStats, findInningCount, findTeamHits } from "./boxTotals";
+import { listScoringEvents, type ScoringEvent } from "./scoring";
+
+/** What is known of any final, tied or not. `null` means that the data does not establish it. */
+export interface GameFacts extends RecapInput {
+  standouts: StandoutLines;
+  /** Empty where no source adds up to the final score. */
+  events: ScoringEvent[];
+  inningCount: number | null;
+  hasExtraInnings: boolean;
+  hits: Record<Side, number | null>;
+}
+
+export function collectGameFacts(input: RecapInput): GameFacts {
+  const standouts = selectStandouts(input.lines, getLeadingSide(input.score));
+  const checkStandout = (line?: RecapLine) => line && dropImpossibleStats(line, input.score);
+  const inningCount = findInningCount(input);
+  return {
+    ...input,
+    lines: input.lines.map((line) => dropImpossibleStats(line, input.score)),
+    standouts: {
+      winningPitcher: checkStandout(standouts.winningPitcher),
+      topPitcher: checkStandout(standouts.topPitcher),
+      topHitter: checkStandout(standouts.topHitter),
+      save: checkStandout(standouts.save),
+    },
+    events: listScoringEvents(input),
+    inningCount,
+    hasExtraInnings: inningCount !== null && inningCount > input.scheduledInnings,
+    hits: { home: findTeamHits(input, "home"), away: findTeamHits(input, "away") },
+  };
+}

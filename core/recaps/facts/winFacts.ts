@@ -1,0 +1,94 @@
+import type { Side } from "../../schemas/games";
+import { OPPOSING_SIDES } from "../recapInput";
+import { listBatters, listPitchers, type RecapLine } from "../standouts";
+import { hasCompletePitching } from "./boxTotals";
+import type { GameFacts } from "./gameFacts";
+import type { ScoringEvent } from "./scoring";
+
+const MIN_UPSET_RANK_GAP = 10;
+const MIN_ROUT_MARGIN = 8;
+const MIN_STAR_HITTER_RATING = 6;
+const MIN_STAR_PITCHER_OUTS = 15;
+
+/** What is known of a final that has a winner. */
+export interface WinFacts extends GameFacts {
+  winner: Side;
+  loser: Side;
+  margin: number;
+  /** The event that put the winner ahead for the last time. */
+  goAhead: ScoringEvent | undefined;
+  /** The last event that left the winner at its largest deficit, if it ever trailed. */
+  largestDeficit: ScoringEvent | undefined;
+  deficit: number;
+  /** The winner's pitcher, if that one pitcher recorded every out. */
+  completeGamePitcher: RecapLine | undefined;
+  /** The winner's players whose lines are strong enough to open the story. */
+  starHitter: RecapLine | undefined;
+  starPitcher: RecapLine | undefined;
+  isDecidedLate: boolean;
+  isWalkOff: boolean;
+  isComeback: boolean;
+  isShutout: boolean;
+  isNoHitter: boolean;
+  isUpset: boolean;
+  isRout: boolean;
+}
+
+function rateHitter({ stats: { H = 0, HR = 0, RBI = 0 } }: RecapLine): number {
+  return H * 1.5 + HR * 1.5 + RBI;
+}
+
+function findStarHitter(batters: RecapLine[]): RecapLine | undefined {
+  return batters
+    .filter((line) => rateHitter(line) >= MIN_STAR_HITTER_RATING)
+    .sort((a, b) => rateHitter(b) - rateHitter(a))[0];
+}
+
+function isStarPitcher({ stats: { outs = 0, SO = 0, ER, R } }: RecapLine): boolean {
+  return (
+    outs >= MIN_STAR_PITCHER_OUTS && (SO >= 10 || ((ER ?? R ?? Infinity) <= 1 && (R ?? 0) <= 2))
+  );
+}
+
+function isWalkOff(facts: GameFacts, goAhead: ScoringEvent | undefined): boolean {
+  if (!goAhead) return facts.hasExtraInnings;
+  const lastInning = facts.inningCount ?? Math.max(goAhead.inning, facts.scheduledInnings);
+  if (goAhead !== facts.events.at(-1) || goAhead.inning !== lastInning) return false;
+  // A shortened game can be called in mid-inning, after the home side has gone ahead.
+  return lastInning >= facts.scheduledInnings || goAhead.isLastPlay;
+}
+
+function isUpset(winnerRank: number | null, loserRank: number | null): boolean {
+  return loserRank !== null && (winnerRank ?? Infinity) - loserRank >= MIN_UPSET_RANK_GAP;
+}
+
+export function collectWinFacts(facts: GameFacts, winner: Side): WinFacts {
+  const { events, score, teams, lines } = facts;
+  const loser = OPPOSING_SIDES[winner];
+  const getLead = (event: ScoringEvent) => event.score[winner] - event.score[loser];
+  const deficit = Math.max(0, ...events.map((event) => -getLead(event)));
+  const goAhead = events[events.findLastIndex((event) => getLead(event) <= 0) + 1];
+  const isDecidedLate = (goAhead?.inning ?? 0) >= facts.scheduledInnings - 2;
+  const pitchers = listPitchers(lines, winner);
+  const isCompleteGame = pitchers.length === 1 && hasCompletePitching(facts, winner);
+  const margin = score[winner] - score[loser];
+  return {
+    ...facts,
+    winner,
+    loser,
+    margin,
+    goAhead,
+    largestDeficit: events.findLast((event) => deficit > 0 && getLead(event) === -deficit),
+    deficit,
+    completeGamePitcher: isCompleteGame ? pitchers[0] : undefined,
+    starHitter: findStarHitter(listBatters(lines, winner)),
+    starPitcher: pitchers.find(isStarPitcher),
+    isDecidedLate,
+    isWalkOff: winner === "home" && isWalkOff(facts, goAhead),
+    isComeback: deficit >= (isDecidedLate ? 2 : 3),
+    isShutout: score[loser] === 0,
+    isNoHitter: facts.hits[loser] === 0,
+    isUpset: isUpset(teams[winner].pollRank, teams[loser].pollRank),
+    isRout: margin >= MIN_ROUT_MARGIN,
+  };
+}

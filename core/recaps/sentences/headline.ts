@@ -1,0 +1,69 @@
+import type { WinFacts } from "../facts/winFacts";
+import { addPossessive, joinWords, spellNumber, spellOrdinal, spellTimes } from "./grammar";
+import { describeGameLength, isHit } from "./playPhrases";
+import { formatScore, type Wording } from "./wording";
+
+function listResultVerbs(facts: WinFacts): [string, ...string[]] {
+  if (facts.isNoHitter) return ["no-hits"];
+  if (facts.isUpset) return ["upsets", "knocks off", "takes down"];
+  if (facts.isComeback) return ["rallies past", "comes back to beat"];
+  if (facts.isShutout) return ["shuts out", "blanks"];
+  if (facts.hasExtraInnings) return ["outlasts", "gets past"];
+  if (facts.isRout) return ["routs", "rolls past", "cruises past"];
+  return facts.margin === 1 ? ["edges", "slips past"] : ["beats", "tops", "downs"];
+}
+
+/** "Doe homers twice", for a performance that deserves the headline. */
+function describeFeat({ starHitter, starPitcher }: WinFacts, wording: Wording): string | null {
+  if (starPitcher?.stats.SO && starPitcher.stats.SO >= 10) {
+    return `${wording.getShortName(starPitcher)} strikes out ${starPitcher.stats.SO}`;
+  }
+  if (!starHitter) return null;
+  const name = wording.getShortName(starHitter);
+  const { H = 0, HR = 0, RBI = 0 } = starHitter.stats;
+  if (HR >= 2) return `${name} homers ${spellTimes(HR)}`;
+  if (RBI >= 4) return `${name} drives in ${spellNumber(RBI)}`;
+  return H >= 4 ? `${name} has ${spellNumber(H)} hits` : null;
+}
+
+/** "Doe's walk-off single", for a late hit that decided a close game. */
+function describeWinningHit(facts: WinFacts, wording: Wording): string | null {
+  const { goAhead, isWalkOff } = facts;
+  if (!goAhead?.cause?.batter || !isHit(goAhead.cause.action)) return null;
+  if (!isWalkOff && !(facts.isDecidedLate && facts.margin <= goAhead.runs)) return null;
+  return joinWords(
+    addPossessive(wording.getShortName(goAhead.cause.batter)),
+    isWalkOff ? "walk-off" : `${spellOrdinal(goAhead.inning)}-inning`,
+    goAhead.runs === 4 ? "grand slam" : goAhead.cause.action,
+  );
+}
+
+export function writeHeadline(facts: WinFacts, wording: Wording): string {
+  const winner = wording.getRankedName(facts.winner);
+  const loser = wording.getRankedName(facts.loser);
+  const score = joinWords(formatScore(facts.score), describeGameLength(facts));
+  const verb = wording.choosePhrase("headline", listResultVerbs(facts));
+  const result = `${winner} ${verb} ${loser} ${score}`;
+
+  if (facts.isNoHitter) {
+    if (!facts.completeGamePitcher) return result;
+    const pitcher = wording.getShortName(facts.completeGamePitcher);
+    return `${pitcher} throws no-hitter as ${winner} beats ${loser} ${score}`;
+  }
+  const winningHit = describeWinningHit(facts, wording);
+  if (winningHit) {
+    return wording.choosePhrase("winningHit", [
+      `${winningHit} lifts ${winner} over ${loser} ${score}`,
+      `${winningHit} sends ${winner} past ${loser} ${score}`,
+    ]);
+  }
+  if (facts.isWalkOff) return `${winner} walks off ${loser} ${score}`;
+
+  const feat = describeFeat(facts, wording);
+  if (feat) return `${feat} as ${result}`;
+  if (facts.deficit >= 4) {
+    return `${winner} erases ${spellNumber(facts.deficit)}-run deficit, beats ${loser} ${score}`;
+  }
+  if (!facts.starPitcher || describeGameLength(facts)) return result;
+  return `${result} behind ${wording.getShortName(facts.starPitcher)}`;
+}

@@ -1,0 +1,101 @@
+import type { GameFacts } from "../facts/gameFacts";
+import { getLeadingSide, listPitchers, type RecapLine } from "../standouts";
+import {
+  joinList,
+  joinSentences,
+  joinWords,
+  spellCount,
+  spellInnings,
+  spellNumber,
+} from "./grammar";
+import type { Wording } from "./wording";
+
+/** The outs from which a starter who did not get the win is worth a sentence. */
+const MIN_NOTABLE_OUTS = 15;
+
+function describeRunsAllowed({ stats: { R, ER } }: RecapLine): string | false {
+  if (R === undefined) return ER !== undefined && spellCount(ER, "earned run");
+  if (ER === undefined || ER >= R) return spellCount(R, "run");
+  return ER === 0
+    ? spellCount(R, "unearned run")
+    : `${spellCount(R, "run")} (${spellNumber(ER)} earned)`;
+}
+
+/** "allowed two runs and five hits in six innings", or "" if the line has none of these. */
+function describeOuting(line: RecapLine, verbEnding: "ed" | "ing"): string {
+  const { outs, H, R } = line.stats;
+  if (outs && R === 0) {
+    if (H)
+      return `allow${verbEnding} ${spellCount(H, "hit")} in ${spellInnings(outs, "scoreless inning")}`;
+    return `work${verbEnding} ${spellInnings(outs, H === 0 ? "hitless inning" : "scoreless inning")}`;
+  }
+  const allowed = joinList([describeRunsAllowed(line), H !== undefined && spellCount(H, "hit")]);
+  if (!allowed) return outs ? `work${verbEnding} ${spellInnings(outs)}` : "";
+  return `allow${verbEnding} ${allowed}${outs ? ` in ${spellInnings(outs)}` : ""}`;
+}
+
+/** "struck out eight and walked one", or "" if the line has neither. */
+function describeControl({ stats: { SO, BB } }: RecapLine, verbEnding: "ed" | "ing"): string {
+  const strikeouts = SO
+    ? `${verbEnding === "ed" ? "struck" : "striking"} out ${spellNumber(SO)}`
+    : "";
+  if (strikeouts && BB === 0) return `${strikeouts} without a walk`;
+  return joinList([strikeouts, BB ? `walk${verbEnding} ${spellNumber(BB)}` : ""]);
+}
+
+function joinClauses(...clauses: string[]): string {
+  return clauses.filter(Boolean).join(", ");
+}
+
+function describeWin(line: RecapLine, wording: Wording): string {
+  const name = wording.mentionPlayer(line);
+  const win = line.starter === false ? "the win in relief" : "the win";
+  const outing = describeOuting(line, "ed");
+  const control = describeControl(line, "ing");
+  const verb = wording.choosePhrase("winVerb", ["earned", "got", "picked up"]);
+  if (!outing || !control) {
+    return joinClauses(`${name} ${verb} ${win}`, describeOuting(line, "ing"), control);
+  }
+  return wording.choosePhrase("win", [
+    `${name} ${outing} for ${win}, ${control}`,
+    `${name} ${describeControl(line, "ed")} to earn ${win}, ${describeOuting(line, "ing")}`,
+  ]);
+}
+
+function describeNoDecision(facts: GameFacts, line: RecapLine, wording: Wording): string {
+  return joinClauses(
+    `${wording.mentionPlayer(line)} ${describeOuting(line, "ed")} for ${facts.teams[line.side].name}`,
+    describeControl(line, "ing"),
+  );
+}
+
+function describeSave(line: RecapLine, wording: Wording): string {
+  const { outs } = line.stats;
+  const name = wording.mentionPlayer(line);
+  return outs ? `${name} got ${spellCount(outs, "out")} for the save` : `${name} had the save`;
+}
+
+function describeLoss(line: RecapLine, wording: Wording): string {
+  const outing = describeOuting(line, "ing");
+  return joinWords(`${wording.mentionPlayer(line)} took the loss`, outing && `after ${outing}`);
+}
+
+export function writePitchingSummary(facts: GameFacts, wording: Wording): string {
+  const { winningPitcher, topPitcher, save } = facts.standouts;
+  const winner = getLeadingSide(facts.score);
+  const decidedIds = [winningPitcher?.playerId, save?.playerId];
+  const undecidedPitcher =
+    topPitcher ??
+    listPitchers(facts.lines, winner).find(
+      ({ playerId, stats }) =>
+        !decidedIds.includes(playerId) && (stats.outs ?? 0) >= MIN_NOTABLE_OUTS,
+    );
+  const losingPitcher =
+    winner && facts.lines.find(({ decision, side }) => decision === "L" && side !== winner);
+  return joinSentences(
+    undecidedPitcher && describeNoDecision(facts, undecidedPitcher, wording),
+    winningPitcher && describeWin(winningPitcher, wording),
+    save && describeSave(save, wording),
+    losingPitcher && describeLoss(losingPitcher, wording),
+  );
+}

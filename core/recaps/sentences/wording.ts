@@ -1,0 +1,69 @@
+import type { Side } from "../../schemas/games";
+import { OPPOSING_SIDES, type RecapInput } from "../recapInput";
+import type { RecapLine, Score } from "../standouts";
+
+const NAME_SUFFIX = /,? (Jr|Sr|II|III|IV)\.?$/;
+
+/** FNV-1a, without its low bits, which mix poorly. */
+function hashText(text: string): number {
+  let hash = 0x811c9dc5;
+  for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), 0x01000193);
+  return hash >>> 8;
+}
+
+/** A name of three words stays whole: its middle word may belong to either part. */
+function getSurname(name: string): string {
+  const [, surname, ...otherWords] = name.replace(NAME_SUFFIX, "").split(" ");
+  return surname && otherWords.length === 0 ? surname : name;
+}
+
+/** The higher figure first: "9-1". */
+export function formatScore({ home, away }: Score): string {
+  return `${Math.max(home, away)}-${Math.min(home, away)}`;
+}
+
+/** The word choices of one story. Its paragraphs must be written in reading order. */
+export class Wording {
+  private readonly mentionedPlayerIds = new Set<string>();
+
+  constructor(private readonly input: RecapInput) {}
+
+  /** Varies between games, and is the same on every rewrite of one game. */
+  choosePhrase(key: string, phrases: [string, ...string[]]): string {
+    const { date, gameNumber, teams } = this.input;
+    const hash = hashText([key, date, gameNumber, teams.home.name, teams.away.name].join());
+    return phrases[hash % phrases.length] ?? phrases[0];
+  }
+
+  hasMentioned(line: RecapLine): boolean {
+    return this.mentionedPlayerIds.has(line.playerId);
+  }
+
+  /** The full name on first mention, and the short name from then on. */
+  mentionPlayer(line: RecapLine): string {
+    if (this.hasMentioned(line)) return this.getShortName(line);
+    this.mentionedPlayerIds.add(line.playerId);
+    return line.name;
+  }
+
+  /** The surname, unless another player in the game shares it. */
+  getShortName({ name, playerId }: RecapLine): string {
+    const surname = getSurname(name);
+    const isShared = this.input.lines.some(
+      (line) => line.playerId !== playerId && getSurname(line.name) === surname,
+    );
+    return isShared ? name : surname;
+  }
+
+  getRankedName(side: Side): string {
+    const { name, pollRank } = this.input.teams[side];
+    return pollRank === null ? name : `No. ${pollRank} ${name}`;
+  }
+
+  /** "the Longhorns", or the team's name where the nickname is unknown or shared. */
+  getNickname(side: Side): string {
+    const { name, nickname } = this.input.teams[side];
+    const isShared = nickname === this.input.teams[OPPOSING_SIDES[side]].nickname;
+    return nickname && !isShared ? `the ${nickname}` : name;
+  }
+}
