@@ -1,7 +1,7 @@
-import { getLeadingSide, selectStandouts, type RecapLine } from "@chalkline/core/recaps/standouts";
 import { standoutSchema, type Recap } from "@chalkline/core/schemas/recaps";
 
 import type { Database } from "../database/schema";
+import { getLeadingSide, selectStandouts, type RecapLine } from "./writer/standouts";
 
 /** The batting and pitching lines of `gameIds`, in lineup order. */
 export function listRecapLines(

@@ -1,6 +1,6 @@
-import type { Side } from "../schemas/games";
-import type { Standout } from "../schemas/recaps";
-import type { BattingStats, Decision, PitchingStats } from "../schemas/stats";
+import type { Side } from "@chalkline/core/schemas/games";
+import type { Standout } from "@chalkline/core/schemas/recaps";
+import type { BattingStats, Decision, PitchingStats } from "@chalkline/core/schemas/stats";
 
 /** One batting or pitching line. Lists of them are in lineup order. */
 export interface RecapLine {

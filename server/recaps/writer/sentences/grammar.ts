@@ -1,4 +1,4 @@
-import { formatOrdinal } from "../../innings";
+import { formatOrdinal } from "@chalkline/core/innings";
 
 const NUMBERS = "no one two three four five six seven eight nine".split(" ");
 const ORDINALS = "first second third fourth fifth sixth seventh eighth ninth".split(" ");

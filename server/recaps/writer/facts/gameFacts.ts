@@ -1,4 +1,5 @@
-import type { Side } from "../../schemas/games";
+import type { Side } from "@chalkline/core/schemas/games";
+
 import type { RecapInput } from "../recapInput";
 import { getLeadingSide, selectStandouts, type RecapLine, type StandoutLines } from "../standouts";
 import { dropImpossibleStats, findInningCount, findTeamHits } from "./boxTotals";

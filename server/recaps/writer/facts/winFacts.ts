@@ -1,4 +1,5 @@
-import type { Side } from "../../schemas/games";
+import type { Side } from "@chalkline/core/schemas/games";
+
 import { OPPOSING_SIDES } from "../recapInput";
 import { listBatters, listPitchers, type RecapLine } from "../standouts";
 import { hasCompletePitching } from "./boxTotals";

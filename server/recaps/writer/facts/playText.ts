@@ -1,4 +1,5 @@
-import { buildSearchKey } from "../../searchKey";
+import { buildSearchKey } from "@chalkline/core/searchKey";
+
 import type { RecapLine } from "../standouts";
 
 const HITS = [

@@ -1,4 +1,5 @@
-import type { LineScore, Play, Side } from "../schemas/games";
+import type { LineScore, Play, Side } from "@chalkline/core/schemas/games";
+
 import type { RecapLine, Score } from "./standouts";
 
 export interface NextGame {

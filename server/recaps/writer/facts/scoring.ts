@@ -1,4 +1,5 @@
-import type { Half, LineScore, Side } from "../../schemas/games";
+import type { Half, LineScore, Side } from "@chalkline/core/schemas/games";
+
 import type { RecapInput, RecapPlay } from "../recapInput";
 import { listBatters, type Score } from "../standouts";
 import { countRunsInText, parseScoringCause, type ScoringCause } from "./playText";

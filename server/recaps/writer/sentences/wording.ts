@@ -1,4 +1,5 @@
-import type { Side } from "../../schemas/games";
+import type { Side } from "@chalkline/core/schemas/games";
+
 import { OPPOSING_SIDES, type RecapInput } from "../recapInput";
 import type { RecapLine, Score } from "../standouts";
 
