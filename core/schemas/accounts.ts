@@ -23,7 +23,7 @@ export const userSchema = z.object({
   email: z.string(),
   role: z.enum(["fan", "admin"]),
   theme: z.enum(THEME_PREFERENCES),
-  pushToken: z.string().nullable(),
+  pushToken: z.string().nullable().describe("The push token of the requesting device."),
   createdAt: z.string(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { MAX_SYNC_WAIT_SECONDS } from "../accountRules";
 import { userSchema } from "./accounts";
+import { alertStateSchema } from "./alerts";
+import { claimSchema } from "./claims";
 import { followSchema } from "./follows";
 
 export const syncQuerySchema = z.object({
@@ -20,5 +22,7 @@ export const syncStateSchema = z.object({
   cursor: z.string(),
   user: userSchema,
   follows: z.array(followSchema),
+  claim: claimSchema.nullable(),
+  alerts: alertStateSchema,
 });
 export type SyncState = z.infer<typeof syncStateSchema>;

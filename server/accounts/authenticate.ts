@@ -1,23 +1,21 @@
 import type { FastifyRequest } from "fastify";
 
+import type { User } from "@chalkline/core/schemas/accounts";
+
 import type { DataContext } from "../context";
 import { readBearerToken } from "../http/bearerTokens";
 import { HttpError } from "../http/errors";
 import { findSessionUser } from "./sessions";
-import type { UserRow } from "./tables";
 
 /** Returns the user whose session token `request` carries, or throws a 401. */
-export async function requireUser(context: DataContext, request: FastifyRequest): Promise<UserRow> {
+export async function requireUser(context: DataContext, request: FastifyRequest): Promise<User> {
   const user = await findSessionUser(context, readBearerToken(request));
   if (!user) throw new HttpError(401, "unauthorized", "Please sign in.");
   return user;
 }
 
 /** Returns the signed-in admin, or throws a 401 or 403. */
-export async function requireAdmin(
-  context: DataContext,
-  request: FastifyRequest,
-): Promise<UserRow> {
+export async function requireAdmin(context: DataContext, request: FastifyRequest): Promise<User> {
   const user = await requireUser(context, request);
   if (user.role !== "admin") throw new HttpError(403, "forbidden", "Only admins can do that.");
   return user;

@@ -1,9 +1,10 @@
 import dayjs from "dayjs";
 
+import type { User } from "@chalkline/core/schemas/accounts";
+
 import type { DataContext } from "../context";
 import { runTransaction, type WriteTransaction } from "../database/transaction";
 import { generateToken, hashToken } from "../http/bearerTokens";
-import type { UserRow } from "./tables";
 
 const SESSION_IDLE_HOURS = 30 * 24;
 /** `lastUsedAt` is written at most this often, so that a read costs no write. */
@@ -31,14 +32,15 @@ export async function createSession(
 export async function findSessionUser(
   { database, clock }: DataContext,
   token: string,
-): Promise<UserRow | null> {
+): Promise<User | null> {
   const now = clock.now();
   const tokenHash = hashToken(token);
   const row = await database
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
+    .leftJoin("pushDevices", "pushDevices.sessionTokenHash", "sessions.tokenHash")
     .selectAll("users")
-    .select("lastUsedAt")
+    .select(["lastUsedAt", "pushDevices.token as pushToken"])
     .where("tokenHash", "=", tokenHash)
     .where("lastUsedAt", ">", getSessionCutoff(now))
     .executeTakeFirst();

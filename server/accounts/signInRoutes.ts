@@ -74,7 +74,8 @@ export function registerSignInRoutes(routes: Routes, context: ServerContext): vo
           .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
           .returningAll()
           .executeTakeFirstOrThrow();
-        return { token: await createSession(transaction, user.id), user };
+        const token = await createSession(transaction, user.id);
+        return { token, user: { ...user, pushToken: null } };
       }),
   );
 

@@ -10,7 +10,6 @@ export interface AccountsTables {
     email: string;
     role: Generated<"fan" | "admin">;
     theme: Generated<ThemePreference>;
-    pushToken: string | null;
     createdAt: Generated<string>;
   };
   /** One row per signed-in device. */

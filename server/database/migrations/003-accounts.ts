@@ -7,7 +7,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       email text not null unique,
       role text not null default 'fan' check (role in ('fan', 'admin')),
       theme text not null default 'system' check (theme in ('system', 'light', 'dark', 'cream')),
-      push_token text,
       created_at timestamptz not null default now()
     );
 

@@ -1,0 +1,51 @@
+import type { ChangeBus } from "../database/changeBus";
+import type { Topic } from "../database/topics";
+
+/** Tells one long poll when to reload. A change during a reload is kept for the next wait. */
+export class ChangeWatcher {
+  isClosed = false;
+
+  private hasChanged = false;
+  private resolveWait: (() => void) | undefined;
+  private unsubscribe: (() => void) | undefined;
+  private bulkChangeTimer: NodeJS.Timeout | undefined;
+
+  constructor(
+    private readonly changes: ChangeBus,
+    private readonly getBulkChangeDelayMs: () => number,
+  ) {}
+
+  /** Replaces the watched topics with those of `userId` and of the teams that the user follows. */
+  watchUser(userId: string, teamIds: string[]): void {
+    if (this.isClosed) return;
+    const teamTopics = teamIds.map((teamId): Topic => `followers:${teamId}`);
+    this.unsubscribe?.();
+    this.unsubscribe = this.changes.subscribe([`user:${userId}`, ...teamTopics], (topic) => {
+      if (topic !== "all") return this.markChanged();
+      this.bulkChangeTimer ??= setTimeout(() => this.markChanged(), this.getBulkChangeDelayMs());
+    });
+  }
+
+  /** Resolves to true after a change since the last call, or to false once closed. */
+  async waitForChange(): Promise<boolean> {
+    if (!this.hasChanged && !this.isClosed) {
+      await new Promise<void>((resolve) => (this.resolveWait = resolve));
+    }
+    this.hasChanged = false;
+    return !this.isClosed;
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.bulkChangeTimer);
+    this.unsubscribe?.();
+    this.resolveWait?.();
+  }
+
+  private markChanged(): void {
+    clearTimeout(this.bulkChangeTimer);
+    this.bulkChangeTimer = undefined;
+    this.hasChanged = true;
+    this.resolveWait?.();
+  }
+}
