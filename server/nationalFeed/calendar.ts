@@ -1,0 +1,41 @@
+import dayjs from "dayjs";
+import timezone from "dayjs/plugin/timezone.js";
+import utc from "dayjs/plugin/utc.js";
+import { range } from "es-toolkit";
+
+import { SCOREBOARD_TIME_ZONE } from "./assumptions";
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE_FORMAT = "YYYY-MM-DD";
+
+export function getLocalTime(time: Date, timeZone: string): { date: string; hour: number } {
+  const localTime = dayjs(time).tz(timeZone);
+  return { date: localTime.format(DATE_FORMAT), hour: localTime.hour() };
+}
+
+/** The date of the scoreboard that lists the games that start at `time`. */
+export function getScoreboardDate(time: Date): string {
+  return getLocalTime(time, SCOREBOARD_TIME_ZONE).date;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, "day").format(DATE_FORMAT);
+}
+
+export function countDaysApart(firstDate: string, secondDate: string): number {
+  return Math.abs(Date.parse(firstDate) - Date.parse(secondDate)) / DAY_MS;
+}
+
+/** Both sports play from February to June. */
+export function listSeasonDates(season: number): string[] {
+  const firstDate = `${season}-02-01`;
+  const dateCount = countDaysApart(firstDate, `${season}-06-30`) + 1;
+  return range(dateCount).map((dayIndex) => addDays(firstDate, dayIndex));
+}

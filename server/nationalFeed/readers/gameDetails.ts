@@ -1,0 +1,48 @@
+import type { GameUpdate, PlayUpdate } from "@chalkline/core/schemas/feed";
+
+import { readBoxScore } from "./boxScore";
+import type { Contest } from "./contest";
+import type { GameState, Score } from "./gameState";
+import { clearLastBottomHalf, reconcileLineScore } from "./lineScore";
+import { readPlays } from "./plays";
+
+export type GameDetails = Omit<GameUpdate, "sport" | "date" | "home" | "away" | "updatedAt">;
+
+/** The replies of a game's two list routes. Each is `undefined` where the source has none. */
+export interface DetailReplies {
+  boxScore?: unknown;
+  plays?: unknown;
+}
+
+/** Completes `state`'s inning and half from the line score and the last play. */
+function findPeriod(state: GameState, inningCount: number, lastPlay: PlayUpdate | undefined) {
+  if (state.status === "final") return { inning: state.inning ?? (inningCount || undefined) };
+  const inning = state.inning ?? lastPlay?.inning;
+  return { inning, half: state.half ?? (lastPlay?.inning === inning ? lastPlay?.half : null) };
+}
+
+/** Combines a game's replies. The contest's score is trusted, and figures that contradict it are left out. */
+export function readGameDetails(contest: Contest, replies: DetailReplies): GameDetails {
+  const { state, situation, venue } = contest;
+  const summary = { ...state, ...situation, venue };
+  if (state.homeRuns == null || state.awayRuns == null) return summary;
+
+  const score: Score = { home: state.homeRuns, away: state.awayRuns };
+  const plays = replies.plays ? readPlays(replies.plays, score) : [];
+  const boxScore = replies.boxScore ? readBoxScore(replies.boxScore, score) : null;
+  const lineScore = reconcileLineScore(contest.lineScore, plays, score);
+  const inningCount = (lineScore ?? contest.lineScore).away.innings.length;
+  const period = findPeriod(state, inningCount, plays.at(-1));
+  const isBottomHalfUnplayed =
+    state.status === "final" ? score.home > score.away : period.half === "top";
+
+  return {
+    ...summary,
+    ...period,
+    ...boxScore,
+    ...(plays.length > 0 && { plays }),
+    ...(lineScore && {
+      lineScore: isBottomHalfUnplayed ? clearLastBottomHalf(lineScore) : lineScore,
+    }),
+  };
+}
