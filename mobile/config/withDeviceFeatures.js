@@ -1,3 +1,5 @@
+const path = require("node:path");
+
 const { AndroidConfig, withAndroidManifest, withPlugins } = require("expo/config-plugins");
 
 const widget = require("./widget.json");
@@ -53,6 +55,12 @@ const ANDROID_WIDGET = {
   updatePeriodMillis: 30 * 60 * 1000,
 };
 
+/** Gradle's on-demand configuration, which Expo uses, skips Notifee's own declaration of this. */
+const NOTIFEE_MAVEN_REPOSITORY = path.join(
+  path.dirname(require.resolve("@notifee/react-native/package.json")),
+  "android/libs",
+);
+
 /** Configures the native projects for the widget, pinned games and alerts. */
 module.exports = function withDeviceFeatures(config) {
   const { withBlockedPermissions, withPermissions } = AndroidConfig.Permissions;
@@ -60,6 +68,7 @@ module.exports = function withDeviceFeatures(config) {
     "expo-background-task",
     ["expo-widgets", buildIosWidgetOptions(config.ios.bundleIdentifier)],
     ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
+    ["expo-build-properties", { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
     withDataSyncService,
     [withPermissions, ["android.permission.FOREGROUND_SERVICE_DATA_SYNC"]],
     // Notifee requests this for scheduled notifications, which the app does not use.
