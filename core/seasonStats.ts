@@ -17,8 +17,10 @@ const FIELDING_KEYS = fieldingStatsSchema.keyof().options;
 
 type GameLine<Key extends string> = Partial<Record<Key, number>>;
 
-export interface PitchingAppearance {
-  stats: PitchingStats;
+/** One of a player's box lines. */
+export interface Appearance {
+  type: "bat" | "pitch" | "field";
+  stats: BattingStats & PitchingStats & FieldingStats;
   starter: boolean | null;
   decision: Decision | null;
   /** False if the box score names no decision, so that a null `decision` means unknown. */
@@ -49,7 +51,7 @@ function calculateRate<Key extends string>(
   return Number.isFinite(rate) ? rate : null;
 }
 
-export function calculateSeasonBatting(lines: BattingStats[]): SeasonBatting {
+function calculateSeasonBatting(lines: BattingStats[]): SeasonBatting {
   const AVG = calculateRate(lines, ["H", "AB"], ({ H, AB }) => H / AB);
   const OBP = calculateRate(
     lines,
@@ -70,10 +72,7 @@ function countMatches<Value>(knownValues: Value[], expected: Value): number | nu
   return knownValues.length === 0 ? null : knownValues.filter((value) => value === expected).length;
 }
 
-export function calculateSeasonPitching(
-  appearances: PitchingAppearance[],
-  sport: Sport,
-): SeasonPitching {
+function calculateSeasonPitching(appearances: Appearance[], sport: Sport): SeasonPitching {
   const lines = appearances.map(({ stats }) => stats);
   const totals = sumLines(lines, PITCHING_KEYS);
   const starts = appearances.map(({ starter }) => starter).filter((starter) => starter !== null);
@@ -94,10 +93,21 @@ export function calculateSeasonPitching(
   };
 }
 
-export function calculateSeasonFielding(lines: FieldingStats[]): SeasonFielding {
+function calculateSeasonFielding(lines: FieldingStats[]): SeasonFielding {
   return {
     G: lines.length,
     ...sumLines(lines, FIELDING_KEYS),
     FPCT: calculateRate(lines, ["PO", "A", "E"], ({ PO, A, E }) => (PO + A) / (PO + A + E)),
+  };
+}
+
+/** Sums one player's box lines into season lines. */
+export function calculateSeasonLines(appearances: Appearance[], sport: Sport) {
+  const filterByType = (type: Appearance["type"]) =>
+    appearances.filter((line) => line.type === type);
+  return {
+    batting: calculateSeasonBatting(filterByType("bat").map(({ stats }) => stats)),
+    pitching: calculateSeasonPitching(filterByType("pitch"), sport),
+    fielding: calculateSeasonFielding(filterByType("field").map(({ stats }) => stats)),
   };
 }

@@ -34,5 +34,6 @@ export async function storePoll(
   const ranks = uniqBy(poll.ranks, (row) => row.teamId);
   const rankings = calculatePollRankings([...otherPolls, { name, date, ranks }]);
   const rows = rankings.map((ranking) => ({ ...scope, ...ranking, rating: null }));
-  if (await replaceRows(database, "rankings", scope, rows)) transaction.publish(`polls:${sport}`);
+  const changedRows = await replaceRows(database, "rankings", scope, rows);
+  if (changedRows.length > 0) transaction.publish(`polls:${sport}`);
 }

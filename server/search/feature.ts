@@ -1,3 +1,22 @@
-import type { Feature } from "../feature";
+import { searchQuerySchema, searchResultsSchema } from "@chalkline/core/schemas/search";
 
-export const searchFeature: Feature = {};
+import type { Feature } from "../feature";
+import { loadSearchResults } from "./queries";
+
+export const searchFeature: Feature = {
+  registerRoutes(routes, { database }) {
+    // Not cached: queries rarely repeat, and would evict the scoreboards that do.
+    routes.get(
+      "/search",
+      {
+        schema: {
+          summary: "Teams and players by name, whatever the case and accents",
+          tags: ["Search"],
+          querystring: searchQuerySchema,
+          response: { 200: searchResultsSchema },
+        },
+      },
+      ({ query }) => loadSearchResults(database, query),
+    );
+  },
+};

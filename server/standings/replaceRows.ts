@@ -14,21 +14,21 @@ const getColumnName = memoize(snakeCase);
 
 /**
  * Makes the rows of `table` that match `scope` equal to `rows`. It writes only the rows that
- * differ, and resolves to whether there were any. The caller holds a lock that covers `scope`.
+ * differ, and resolves to those that it deleted or inserted. The caller holds a lock on `scope`.
  */
 export async function replaceRows<Table extends keyof typeof PRIMARY_KEYS>(
   database: Database,
   table: Table,
   scope: Partial<Schema[Table]>,
   rows: Schema[Table][],
-): Promise<boolean> {
+): Promise<Schema[Table][]> {
   const records = rows.map((row) => mapKeys(row, (_value, key) => getColumnName(String(key))));
   const conditions = Object.entries(scope).map(([key, value]) => sql`${sql.ref(key)} = ${value}`);
   const primaryKey = sql.join(PRIMARY_KEYS[table].map((key) => sql.ref(key)));
   const target = sql.table(table);
 
   // `inserted` reads `deleted` so that the old version of a row is gone before the new one arrives.
-  const result = await sql<{ hasChanged: boolean }>`
+  const result = await sql<Schema[Table]>`
     with expected as (
       select * from json_populate_recordset(null::${target}, ${JSON.stringify(records)})
     ), stored as (
@@ -37,14 +37,14 @@ export async function replaceRows<Table extends keyof typeof PRIMARY_KEYS>(
       delete from ${target}
       where ${sql.join(conditions, sql` and `)}
         and (${primaryKey}) in (select ${primaryKey} from (table stored except table expected) outdated)
-      returning 1
+      returning *
     ), inserted as (
       insert into ${target}
       select * from (table expected except table stored) missing
       where (select count(*) from deleted) >= 0
-      returning 1
+      returning *
     )
-    select exists (table deleted) or exists (table inserted) as has_changed
+    table deleted union all table inserted
   `.execute(database);
-  return result.rows.some((row) => row.hasChanged);
+  return result.rows;
 }

@@ -1,0 +1,43 @@
+import type { NotNull } from "kysely";
+
+import { calculatePowerRankings } from "@chalkline/core/powerIndex";
+import { calculateHeadToHead, calculateStandings } from "@chalkline/core/standings";
+
+import type { WriteTransaction } from "../database/transaction";
+import type { SportSeason } from "../teams/seasons";
+import { selectSeasonTeams } from "../teams/seasonTeams";
+import { replaceRows } from "./replaceRows";
+
+/** Rebuilds a season's power index, standings and head-to-head records from its finals. */
+export async function recalculateResults(
+  transaction: WriteTransaction,
+  scope: SportSeason,
+): Promise<void> {
+  const { database } = transaction;
+  const finals = await database
+    .selectFrom("games")
+    .select(["date", "startTime", "gameNumber", "homeId", "awayId", "homeRuns", "awayRuns"])
+    .select(["neutral", "conferenceGame", "postseason"])
+    .where((builder) => builder.and({ ...scope, status: "final" }))
+    .$narrowType<{ homeRuns: NotNull; awayRuns: NotNull }>()
+    .execute();
+  const teams = await selectSeasonTeams(database, scope).execute();
+  const ratedTeamIds = teams.filter((team) => team.divisionOne).map((team) => team.id);
+  const conferenceIds = new Map(teams.map((team) => [team.id, team.conferenceId]));
+
+  const powerScope = { ...scope, system: "power" } as const;
+  const rankings = calculatePowerRankings(finals, ratedTeamIds).map((row) => ({
+    ...powerScope,
+    ...row,
+    pollName: null,
+  }));
+  const standings = calculateStandings(finals, conferenceIds).map((row) => ({ ...scope, ...row }));
+  const records = calculateHeadToHead(finals, conferenceIds).map((row) => ({ ...scope, ...row }));
+
+  const changedRows = [
+    await replaceRows(database, "rankings", powerScope, rankings),
+    await replaceRows(database, "standings", scope, standings),
+    await replaceRows(database, "headToHead", scope, records),
+  ];
+  if (changedRows.flat().length > 0) transaction.publish(`results:${scope.sport}`);
+}

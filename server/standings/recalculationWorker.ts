@@ -1,0 +1,76 @@
+import { uniq } from "es-toolkit";
+import { sql } from "kysely";
+import PQueue from "p-queue";
+
+import type { DataContext } from "../context";
+import { runTransaction } from "../database/transaction";
+import type { StopFunction } from "../feature";
+import { recalculateSeasonStats } from "../players/recalculateSeasonStats";
+import type { SportSeason } from "../teams/seasons";
+import { recalculateResults } from "./recalculateResults";
+import { RECALCULATION_TOPIC } from "./recalculationJobs";
+
+/** How soon a server retries jobs that failed or that a crashed process left. */
+const RETRY_INTERVAL_MS = 2000;
+
+const NOW = sql<string>`statement_timestamp()`;
+const ANY_TIME = sql<string>`'infinity'`;
+
+/**
+ * Runs a season's jobs as one. Deleting them in the transaction that writes their results means
+ * that a crash leaves them ready to run at once, which is why they are not pg-boss jobs.
+ */
+function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof NOW): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const lockName = `recalculation:${scope.sport}:${scope.season}`;
+    await sql`select pg_advisory_xact_lock(hashtext(${lockName}))`.execute(transaction.database);
+    const jobs = await transaction.database
+      .deleteFrom("recalculationJobs")
+      .where((builder) => builder.and(scope))
+      .where("dueAt", "<=", dueBy)
+      .returning("teamIds")
+      .execute();
+    if (jobs.length === 0) return;
+
+    await recalculateResults(transaction, scope);
+    for (const teamId of uniq(jobs.flatMap((job) => job.teamIds))) {
+      await recalculateSeasonStats(transaction, scope, teamId);
+    }
+  });
+}
+
+async function runJobs(context: DataContext, dueBy: typeof NOW): Promise<void> {
+  const scopes = await context.database
+    .selectFrom("recalculationJobs")
+    .select(["sport", "season"])
+    .distinct()
+    .where("dueAt", "<=", dueBy)
+    .orderBy("season", "desc")
+    .execute();
+  for (const scope of scopes) await runSeasonJobs(context, scope, dueBy);
+}
+
+/** Brings every derived table up to date with the writes that committed before the call. */
+export function runPendingRecalculations(context: DataContext): Promise<void> {
+  return runJobs(context, ANY_TIME);
+}
+
+export function startRecalculationWorker(context: DataContext): StopFunction {
+  const runs = new PQueue({ concurrency: 1 });
+  function requestRun(): void {
+    // A run that has not started yet will see the new jobs too.
+    if (runs.size > 0) return;
+    runs
+      .add(() => runJobs(context, NOW))
+      .catch((error: unknown) => context.logger.warn({ err: error }, "A recalculation failed"));
+  }
+
+  const unsubscribe = context.changes.subscribe([RECALCULATION_TOPIC], requestRun);
+  const timer = setInterval(requestRun, RETRY_INTERVAL_MS);
+  requestRun();
+  return async () => {
+    unsubscribe();
+    clearInterval(timer);
+    await runs.onIdle();
+  };
+}
