@@ -3,19 +3,21 @@ import { findWinningPitcher, getLeadingSide } from "./standouts";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** What a recap still waits for, or `null` if it can be written. */
-export function findMissingData({ lines, score }: RecapInput): "boxScore" | "decision" | null {
-  if (lines.length === 0) return "boxScore";
-  const winner = getLeadingSide(score);
-  return winner && !findWinningPitcher(lines, winner) ? "decision" : null;
-}
-
 /**
- * When a recap stops waiting for a decision: a day after the game ended. A final that was reported
- * late ended no later than midnight Pacific Standard Time on its `date`.
+ * How long the recap must still wait: `Infinity` without a box score, until a day after the game
+ * without a winning pitcher, and otherwise 0.
  */
-export function getDecisionDeadline(date: string, finalizedAt: string | null): Date {
+export function calculateWaitMs(
+  { date, lines, score }: RecapInput,
+  finalizedAt: string | null,
+  now: Date,
+): number {
+  if (lines.length === 0) return Infinity;
+  const winner = getLeadingSide(score);
+  if (!winner || findWinningPitcher(lines, winner)) return 0;
+
+  // A final that was reported late counts as ending at midnight Pacific Standard Time.
   const endOfDate = Date.parse(`${date}T00:00:00-08:00`) + DAY_MS;
   const endOfGame = Math.min(endOfDate, finalizedAt ? Date.parse(finalizedAt) : Infinity);
-  return new Date(endOfGame + DAY_MS);
+  return Math.max(0, endOfGame + DAY_MS - now.getTime());
 }
