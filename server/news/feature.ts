@@ -1,3 +1,8 @@
 import type { Feature } from "../feature";
+import { registerNewsAdminRoutes } from "./adminRoutes";
+import { registerNewsRoutes } from "./routes";
 
-export const newsFeature: Feature = {};
+export const newsFeature: Feature = {
+  registerRoutes: registerNewsRoutes,
+  registerAdminRoutes: registerNewsAdminRoutes,
+};
