@@ -1,0 +1,87 @@
+import { z } from "zod";
+
+import { idSchema, timestampSchema } from "@chalkline/core/schemas/common";
+
+import { parseDateReadings } from "./dates";
+
+/** A cell's trimmed text, or `undefined` if it is blank or its column is absent. */
+export type Cell = string | undefined;
+
+/** Converts a cell's text with `convert`, then validates the result with `schema`. */
+function createCell<Schema extends z.ZodType>(convert: (text: string) => unknown, schema: Schema) {
+  return z.preprocess((cell: Cell) => (cell === undefined ? undefined : convert(cell)), schema);
+}
+
+export function createNumberCell<Schema extends z.ZodType>(schema: Schema) {
+  return createCell(Number, schema);
+}
+
+/** Looks a cell up in `valuesByKeyword`, whatever its letter case and final period. */
+export function createKeywordCell<const Value>(valuesByKeyword: Record<string, Value>) {
+  const values = new Map(Object.entries(valuesByKeyword));
+  const message = `expected one of ${[...values.keys()].join(", ")}`;
+  return z.string().transform((text, context) => {
+    const value = values.get(text.toLowerCase().replace(/\.$/, ""));
+    if (value !== undefined) return value;
+    context.addIssue(message);
+    return z.NEVER;
+  });
+}
+
+const FALSE_KEYWORDS = { "0": false, "0.0": false, false: false, no: false, n: false };
+const TRUE_KEYWORDS = { "1": true, "1.0": true, true: true, yes: true, y: true };
+
+export const flagCell = createKeywordCell({ ...FALSE_KEYWORDS, ...TRUE_KEYWORDS }).optional();
+
+/** Any name of a round, such as "regional", means true. */
+export const postseasonCell = createCell(
+  (text) => !Object.hasOwn(FALSE_KEYWORDS, text.toLowerCase()) && !/^regular/i.test(text),
+  z.boolean().optional(),
+);
+
+/** Spreadsheets turn the id or uniform number 12 into 12.0. */
+export function createLabelCell<Schema extends z.ZodType>(schema: Schema) {
+  return createCell((text) => text.replace(/^(\d+)\.0+$/, "$1"), schema);
+}
+
+export const idCell = createLabelCell(
+  idSchema.refine(
+    (id) => !/^\d(\.\d+)?e\+\d+$/i.test(id),
+    "a spreadsheet has rounded this id; format the column as text",
+  ),
+);
+
+export const dateCell = z
+  .string()
+  .transform(parseDateReadings)
+  .refine((readings) => Object.values(readings).some(Boolean), "expected a date, as in 2025-03-01");
+
+/** Adds the "T", the seconds and the offset's colon where they are left out. */
+function normalizeTimestamp(text: string): string | undefined {
+  if (/^tb[ad]$/i.test(text)) return undefined;
+  return text
+    .toUpperCase()
+    .replace(/^(\S{10}) /, "$1T")
+    .replace(/ ?([+-]\d\d):?(\d\d)$/, "$1:$2")
+    .replace(/(T\d\d:\d\d)(?!:)/, "$1:00");
+}
+
+export const startTimeCell = createCell(
+  normalizeTimestamp,
+  z
+    .string()
+    .refine(
+      (text) => timestampSchema.safeParse(text).success,
+      "expected TBA, or a date and time with its UTC offset, as in 2025-03-01 18:30-05:00",
+    )
+    .transform((text) => new Date(text).toISOString())
+    .optional(),
+);
+
+export const colorCell = createCell(
+  (text) => `#${text.replace(/^#/, "").toUpperCase()}`,
+  z
+    .string()
+    .regex(/^#[\dA-F]{6}$/, "expected a colour, as in #461D7C")
+    .optional(),
+);

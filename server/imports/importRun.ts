@@ -1,0 +1,23 @@
+import type { DataContext } from "../context";
+import type { SportSeason } from "../teams/seasons";
+import type { DateOrder } from "./dates";
+
+export const IMPORT_SOURCE = { name: "import", kind: "import" } as const;
+
+export interface ImportProblem {
+  path: string;
+  /** Null if the problem is with the whole file, none of which was imported. */
+  line: number | null;
+  cause: string;
+}
+
+/** What every step of one import shares. */
+export interface ImportRun extends SportSeason {
+  context: DataContext;
+  dateOrder?: DateOrder;
+  reportProblem: (problem: ImportProblem) => void;
+  reportProgress: (message: string) => void;
+}
+
+/** A problem that prevents the import of a whole file. */
+export class ImportFileError extends Error {}
