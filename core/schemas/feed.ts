@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { dateSchema, idSchema, sportSchema, timestampSchema } from "./common";
+import { dateSchema, sportSchema, timestampSchema } from "./common";
 import { basesSchema, gameStatusSchema, halfSchema, lineScoreSchema, sideSchema } from "./games";
 import {
   battingStatsSchema,
@@ -9,8 +9,13 @@ import {
   pitchingStatsSchema,
 } from "./stats";
 
-const nameSchema = z.string().trim().min(1).max(120);
-const labelSchema = z.string().trim().max(40);
+/** PostgreSQL cannot store U+0000 or half of a surrogate pair. */
+const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => !/[\0\p{Surrogate}]/u.test(text), "Invalid character");
+const nameSchema = textSchema.min(1).max(120);
+const labelSchema = textSchema.max(40);
 const runsSchema = z.int().min(0).max(199);
 const inningSchema = z.int().min(1).max(40);
 /** Accepts ball four, strike three and the third out, which the server brings into range. */
@@ -22,7 +27,7 @@ const playerReferenceSchema = z.object({
   number: labelSchema.optional(),
   position: labelSchema.optional(),
   classYear: labelSchema.optional(),
-  playerSourceId: idSchema.optional().describe("The sender's own id for the player."),
+  playerSourceId: nameSchema.optional().describe("The sender's own id for the player."),
 });
 export type PlayerReference = z.infer<typeof playerReferenceSchema>;
 
@@ -48,7 +53,7 @@ const playUpdateSchema = z.object({
   seq: z.int().min(0).max(1_000_000),
   inning: inningSchema,
   half: halfSchema,
-  text: z.string().trim().min(1).max(1000),
+  text: textSchema.min(1).max(1000),
   homeRuns: runsSchema.nullish(),
   awayRuns: runsSchema.nullish(),
 });
@@ -59,7 +64,7 @@ export type PlayUpdate = z.infer<typeof playUpdateSchema>;
  * unknown, and a list replaces the stored list.
  */
 export const gameSnapshotSchema = z.object({
-  sourceId: idSchema,
+  sourceId: nameSchema,
   sport: sportSchema,
   date: dateSchema,
   home: nameSchema,
@@ -73,8 +78,8 @@ export const gameSnapshotSchema = z.object({
   conferenceGame: z.boolean().nullish(),
   postseason: z.boolean().optional(),
   scheduledInnings: inningSchema.optional(),
-  venue: z.string().trim().max(200).nullish(),
-  statusNote: z.string().trim().max(80).nullish(),
+  venue: textSchema.max(200).nullish(),
+  statusNote: textSchema.max(80).nullish(),
   homeRuns: runsSchema.nullish(),
   awayRuns: runsSchema.nullish(),
   inning: inningSchema.nullish(),
@@ -97,7 +102,18 @@ export const gameSnapshotSchema = z.object({
 export type GameSnapshot = z.infer<typeof gameSnapshotSchema>;
 
 /** What every source becomes. `sourceId` is absent where the source has no ids of its own. */
-export type GameUpdate = Omit<GameSnapshot, "sourceId"> & { sourceId?: string };
+export const gameUpdateSchema = gameSnapshotSchema.partial({ sourceId: true }).extend({
+  /** The start as HH:mm in an unknown time zone. It only tells a doubleheader's games apart. */
+  localStartTime: z.iso.time({ precision: -1 }).optional(),
+});
+export type GameUpdate = z.infer<typeof gameUpdateSchema>;
+
+/** The fields that an admin can set and hold against the feeds. */
+export const gameCorrectionSchema = gameSnapshotSchema
+  .pick({ status: true, date: true, startTime: true, neutral: true, conferenceGame: true })
+  .extend({ homeRuns: runsSchema, awayRuns: runsSchema })
+  .partial();
+export type GameCorrection = z.infer<typeof gameCorrectionSchema>;
 
 export const updateResultSchema = z.object({
   gameId: z.string().nullable(),

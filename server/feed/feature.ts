@@ -1,3 +1,89 @@
-import type { Feature } from "../feature";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
 
-export const feedFeature: Feature = {};
+import {
+  feedResponseSchema,
+  gameSnapshotSchema,
+  type FeedResponse,
+  type UpdateResult,
+} from "@chalkline/core/schemas/feed";
+
+import type { ServerContext } from "../context";
+import type { Feature } from "../feature";
+import { applyGameSnapshots } from "../games/applyGameUpdates";
+import type { GameSource } from "../games/gameChange";
+import { readBearerToken } from "../http/bearerTokens";
+import { HttpError } from "../http/errors";
+import type { Routes } from "../http/routes";
+import { findFeedSource } from "./feedKeys";
+import { recordSourceError, recordSourceSuccess } from "./sourceHealth";
+
+const MAX_JSON_BYTES = 8 * 1024 * 1024;
+const MAX_GAME_COUNT = 1000;
+const SOURCE_DECORATOR = "feedSource";
+
+/** Each game is validated on its own later, so that a bad one does not fail the request. */
+const feedBodySchema = z.object({
+  games: z
+    .array(
+      z.unknown().meta(z.toJSONSchema(gameSnapshotSchema, { target: "openapi-3.0", io: "input" })),
+    )
+    .max(MAX_GAME_COUNT),
+});
+
+function getSource(request: FastifyRequest): GameSource {
+  return request.getDecorator<GameSource>(SOURCE_DECORATOR);
+}
+
+/** Checks the feed key before the body is read, and records unreadable bodies for Feed health. */
+function registerFeedHooks(routes: Routes, context: ServerContext): void {
+  routes.decorateRequest(SOURCE_DECORATOR, null);
+  routes.addHook("onRequest", async (request) => {
+    const source = await findFeedSource(context.database, readBearerToken(request));
+    if (!source) {
+      throw new HttpError(401, "unauthorized", "Send an active feed key as the bearer token.");
+    }
+    request.setDecorator(SOURCE_DECORATOR, source);
+  });
+  routes.addHook("onError", async (request, _reply, error) => {
+    const source = request.getDecorator<GameSource | null>(SOURCE_DECORATOR);
+    const isClientError = error.statusCode !== undefined && error.statusCode < 500;
+    if (source && isClientError) await recordSourceError(context, source, error.message);
+  });
+}
+
+async function reportResults(
+  context: ServerContext,
+  source: GameSource,
+  results: UpdateResult[],
+): Promise<FeedResponse> {
+  const rejection = results.find((result) => result.outcome === "rejected");
+  if (rejection?.reason) await recordSourceError(context, source, rejection.reason);
+  if (results.some((result) => result.outcome !== "rejected"))
+    await recordSourceSuccess(context, source);
+  return { results };
+}
+
+export const feedFeature: Feature = {
+  registerRoutes(routes, context) {
+    registerFeedHooks(routes, context);
+
+    routes.post(
+      "/feed/games",
+      {
+        bodyLimit: MAX_JSON_BYTES,
+        schema: {
+          summary: "Post snapshots of games",
+          tags: ["Feed"],
+          body: feedBodySchema,
+          response: { 200: feedResponseSchema },
+        },
+      },
+      async (request) => {
+        const source = getSource(request);
+        const results = await applyGameSnapshots(context, request.body.games, source);
+        return reportResults(context, source, results);
+      },
+    );
+  },
+};

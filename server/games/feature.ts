@@ -1,3 +1,76 @@
-import type { Feature } from "../feature";
+import { z } from "zod";
 
-export const gamesFeature: Feature = {};
+import { idParamsSchema, sportSchema } from "@chalkline/core/schemas/common";
+import {
+  gameDatesSchema,
+  gameDetailSchema,
+  scoreboardQuerySchema,
+  scoreboardSchema,
+} from "@chalkline/core/schemas/games";
+
+import type { Feature } from "../feature";
+import { loadGameDetail } from "./gameDetail";
+import { listGameDates, listScoreboardGames } from "./queries";
+
+/** A date is current from its start in UTC until its end in the westernmost time zone. */
+const CURRENT_DATE_DURATION_MS = 36 * 3_600_000;
+
+function isCurrentDate(date: string, now: Date): boolean {
+  const elapsedMs = now.getTime() - Date.parse(date);
+  return elapsedMs >= 0 && elapsedMs < CURRENT_DATE_DURATION_MS;
+}
+
+const tags = ["Games"];
+
+export const gamesFeature: Feature = {
+  registerRoutes(routes, { cache, clock, database }) {
+    routes.get(
+      "/games",
+      {
+        schema: {
+          summary: "List one date's games, least recently updated first",
+          description: "Today's list also holds yesterday's games that are still live.",
+          tags,
+          querystring: scoreboardQuerySchema,
+          response: { 200: scoreboardSchema },
+        },
+      },
+      ({ query }, reply) =>
+        cache.sendResponse(reply, [`scoreboard:${query.sport}:${query.date}`], async () => ({
+          games: await listScoreboardGames(database, query, isCurrentDate(query.date, clock.now())),
+        })),
+    );
+
+    routes.get(
+      "/games/dates",
+      {
+        schema: {
+          summary: "List the dates that have games",
+          tags,
+          querystring: z.object({ sport: sportSchema }),
+          response: { 200: gameDatesSchema },
+        },
+      },
+      ({ query }, reply) =>
+        cache.sendResponse(reply, [`schedule:${query.sport}`], async () => ({
+          dates: await listGameDates(database, query.sport),
+        })),
+    );
+
+    routes.get(
+      "/games/:id",
+      {
+        schema: {
+          summary: "Get a game with its box score, plays and recap",
+          tags,
+          params: idParamsSchema,
+          response: { 200: gameDetailSchema },
+        },
+      },
+      ({ params }, reply) =>
+        cache.sendResponse(reply, [`game:${params.id}`, "verifications"], () =>
+          loadGameDetail(database, params.id),
+        ),
+    );
+  },
+};

@@ -1,7 +1,16 @@
+import type { SourceKind } from "@chalkline/core/feed/trackedGame";
+
 import type { WriteTransaction } from "../database/transaction";
 import type { GameRow } from "./tables";
 
-export type SourceKind = "pushed" | "pulled" | "import" | "correction";
+export type { SourceKind };
+
+export interface GameSource {
+  name: string;
+  kind: SourceKind;
+  /** Restricts the source to this team's games. */
+  teamId?: string | null;
+}
 
 export interface GameChange {
   /** `null` when the update created the game. */

@@ -1,5 +1,7 @@
 import type { Generated, JSONColumnType, Selectable } from "kysely";
 
+import type { FeedState } from "@chalkline/core/feed/trackedGame";
+import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import type { GameDetail, Play, Side } from "@chalkline/core/schemas/games";
 import type {
   BattingStats,
@@ -7,6 +9,7 @@ import type {
   FieldingStats,
   PitchingStats,
 } from "@chalkline/core/schemas/stats";
+import type { Sport } from "@chalkline/core/sports";
 
 export type StoredPlay = Omit<Play, "id" | "gameId">;
 
@@ -35,6 +38,32 @@ export interface GamesTables {
     decision: Decision | null;
     stats: JSONColumnType<BattingStats & PitchingStats & FieldingStats>;
   };
+  playerSourceIds: { source: string; sport: Sport; sourceId: string; playerId: string };
+  /** The roster entries of players who were merged into `playerId`, which sources still send. */
+  playerAliases: {
+    playerId: string;
+    season: number;
+    teamId: string;
+    nameKey: string;
+    number: string | null;
+  };
+  gameSourceIds: {
+    source: string;
+    sport: Sport;
+    season: number;
+    sourceId: string;
+    gameId: string;
+    isDuplicate: boolean;
+  };
+  gameFeedStates: { gameId: string; state: JSONColumnType<FeedState> };
+  /** The fields that an admin holds against the feeds. */
+  gameCorrections: {
+    gameId: string;
+    fields: JSONColumnType<GameCorrection>;
+    correctedBy: string | null;
+    correctedAt: string;
+  };
 }
 
 export type GameRow = Selectable<GamesTables["games"]>;
+export type BoxLineRow = Selectable<GamesTables["boxLines"]>;

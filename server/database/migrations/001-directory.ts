@@ -1,6 +1,9 @@
-import { sql, type Kysely } from "kysely";
+import { sql } from "kysely";
 
-export async function up(database: Kysely<unknown>): Promise<void> {
+import { seedDirectory } from "../../directory/seedDirectory";
+import type { Database } from "../schema";
+
+export async function up(database: Database): Promise<void> {
   await sql`
     create table conferences (
       id text primary key,
@@ -31,4 +34,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (team_id, from_season)
     );
   `.execute(database);
+  await seedDirectory(database);
 }

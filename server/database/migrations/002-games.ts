@@ -57,6 +57,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on games (sport, season);
     create index on games (home_id, season);
     create index on games (away_id, season);
+    create index on games (least(home_id, away_id), greatest(home_id, away_id), date);
 
     create table game_plays (
       game_id text collate "C" primary key references games on delete cascade,
@@ -77,5 +78,66 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (game_id, player_id, type)
     );
     create index on box_lines (player_id);
+
+    create table player_source_ids (
+      source text collate "C" not null,
+      sport text collate "C" not null,
+      source_id text collate "C" not null,
+      player_id text collate "C" not null references players on delete cascade,
+      primary key (source_id, source, sport)
+    );
+    create index on player_source_ids (player_id);
+
+    create table player_aliases (
+      player_id text collate "C" not null references players on delete cascade,
+      season integer not null,
+      team_id text not null references teams on delete cascade,
+      name_key text not null,
+      number text
+    );
+    create index on player_aliases (team_id, season);
+
+    create table game_source_ids (
+      source text collate "C" not null,
+      sport text collate "C" not null,
+      season integer not null,
+      source_id text collate "C" not null,
+      game_id text collate "C" not null references games on delete cascade,
+      is_duplicate boolean not null,
+      primary key (source_id, source, sport, season)
+    );
+    create index on game_source_ids (game_id);
+
+    create table game_feed_states (
+      game_id text collate "C" primary key references games on delete cascade,
+      state jsonb not null
+    );
+    create index on game_feed_states ((state -> 'resumedFrom' ->> 'date'));
+
+    create table game_corrections (
+      game_id text collate "C" primary key references games on delete cascade,
+      fields jsonb not null,
+      corrected_by text,
+      corrected_at timestamptz not null
+    );
+
+    create table feed_keys (
+      id integer primary key generated always as identity,
+      name text not null,
+      key_hash text not null unique,
+      team_id text references teams on delete cascade,
+      created_at timestamptz not null,
+      revoked_at timestamptz
+    );
+
+    create table source_health (
+      kind text not null,
+      name text not null,
+      last_success_at timestamptz,
+      last_error_at timestamptz,
+      last_error text,
+      error_count integer not null default 0,
+      primary key (kind, name)
+    );
   `.execute(database);
 }

@@ -1,0 +1,117 @@
+import { hasStarted, type ResolvedUpdate, type TrackedGame } from "./trackedGame";
+
+/** Two starts closer together than this cannot belong to consecutive games. */
+const MIN_GAME_DURATION_MS = 60 * 60_000;
+
+/** How much later `update` starts than `game`, or `null` if their starts cannot be compared. */
+function calculateStartOffsetMs(
+  { fields, state }: TrackedGame,
+  update: ResolvedUpdate,
+): number | null {
+  if (update.startTime && fields.startTime) {
+    return Date.parse(update.startTime) - Date.parse(fields.startTime);
+  }
+  if (update.localStartTime && state.localStartTime) {
+    const parseTime = (time: string) => Date.parse(`${update.date}T${time}Z`);
+    return parseTime(update.localStartTime) - parseTime(state.localStartTime);
+  }
+  return null;
+}
+
+function hasSameStart(game: TrackedGame, update: ResolvedUpdate): boolean {
+  return calculateStartOffsetMs(game, update) === 0;
+}
+
+function hasDifferentStart(game: TrackedGame, update: ResolvedUpdate): boolean {
+  return (calculateStartOffsetMs(game, update) ?? 0) !== 0;
+}
+
+function hasSameScore({ fields }: TrackedGame, update: ResolvedUpdate): boolean {
+  const { homeRuns = null, awayRuns = null } = update;
+  return update.homeId === fields.homeId
+    ? homeRuns === fields.homeRuns && awayRuns === fields.awayRuns
+    : homeRuns === fields.awayRuns && awayRuns === fields.homeRuns;
+}
+
+/** Whether the source of `update` already lists `game` under another id. */
+function hasOtherSourceId(game: TrackedGame, update: ResolvedUpdate): boolean {
+  return update.sourceId !== undefined && game.sourceLinks.length > 0;
+}
+
+/** Whether one of the two had ended when the other began, as in a doubleheader. */
+function isConsecutiveGame(game: TrackedGame, update: ResolvedUpdate): boolean {
+  const offsetMs = calculateStartOffsetMs(game, update) ?? 0;
+  if (Math.abs(offsetMs) < MIN_GAME_DURATION_MS) return false;
+  // Two sources that agree on the score more likely disagree on one game's start.
+  if (update.sourceId !== undefined && hasSameScore(game, update)) return false;
+  return offsetMs > 0
+    ? game.fields.status === "final"
+    : update.status === "final" && hasStarted(game.fields);
+}
+
+function getGameNumberOnDate({ fields, state }: TrackedGame, date: string): number {
+  return state.resumedFrom?.date === date ? state.resumedFrom.gameNumber : fields.gameNumber;
+}
+
+function isCandidate(game: TrackedGame, update: ResolvedUpdate): boolean {
+  const { resumedFrom, reportedGameNumber } = game.state;
+  if (resumedFrom) {
+    if (hasOtherSourceId(game, update)) return false;
+    // On its new date, a resumed game must not absorb the game that was scheduled there.
+    if (resumedFrom.date === update.date) return true;
+    return hasSameStart(game, update) || hasSameScore(game, update);
+  }
+  if (!hasOtherSourceId(game, update)) return true;
+  if (update.gameNumber !== undefined && update.gameNumber === reportedGameNumber) {
+    return !hasDifferentStart(game, update);
+  }
+  return hasSameStart(game, update) && hasSameScore(game, update);
+}
+
+/**
+ * Finds the game that `update` describes when its source id is absent or new. `games` are those
+ * between the same two teams on the update's date, including games that began on that date.
+ */
+export function matchGame<Game extends TrackedGame>(
+  games: Game[],
+  update: ResolvedUpdate,
+): Game | undefined {
+  const candidates = games.filter((game) => isCandidate(game, update));
+  if (update.gameNumber !== undefined) {
+    return (
+      candidates.find((game) => getGameNumberOnDate(game, update.date) === update.gameNumber) ??
+      candidates.find((game) => !game.state.reportedGameNumber && hasSameStart(game, update))
+    );
+  }
+
+  const measureStartDistance = (game: Game) =>
+    Math.abs(calculateStartOffsetMs(game, update) ?? MIN_GAME_DURATION_MS);
+  // A final with the update's score comes first, then unfinished games, then other finals.
+  const rankByResult = (game: Game) => {
+    if (game.fields.status !== "final") return 1;
+    return hasSameScore(game, update) && update.status === "final" ? 0 : 2;
+  };
+  return candidates
+    .filter((game) => !isConsecutiveGame(game, update))
+    .sort(
+      (a, b) =>
+        measureStartDistance(a) - measureStartDistance(b) ||
+        rankByResult(a) - rankByResult(b) ||
+        a.fields.gameNumber - b.fields.gameNumber,
+    )[0];
+}
+
+/**
+ * Whether an id that was taken for a duplicate of `game` now describes a game of its own.
+ * Schedules often give both games of a doubleheader the same start time.
+ */
+export function hasDiverged(game: TrackedGame, update: ResolvedUpdate): boolean {
+  if ((update.gameNumber ?? game.fields.gameNumber) !== game.fields.gameNumber) return true;
+  if (hasDifferentStart(game, update)) return true;
+  const isNewer = [game.state.pushedUpdatedAt, game.state.pulledUpdatedAt].every(
+    (updatedAt) => !updatedAt || Date.parse(update.updatedAt) >= Date.parse(updatedAt),
+  );
+  return (
+    isNewer && game.fields.status === "final" && hasStarted(update) && !hasSameScore(game, update)
+  );
+}

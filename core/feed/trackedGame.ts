@@ -1,0 +1,51 @@
+import type { GameCorrection, GameUpdate } from "../schemas/feed";
+import type { GameDetail, GameStatus } from "../schemas/games";
+
+export type SourceKind = "pushed" | "pulled" | "import" | "correction";
+
+/** The fields of a game that sources decide. */
+export type GameFields = Omit<GameDetail["game"], "id" | "bracketNodeId" | "updatedAt">;
+
+/** An update whose team names have been resolved to ids. */
+export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {
+  homeId: string;
+  awayId: string;
+  /** Addresses a stored game directly, as a correction does. */
+  gameId?: string;
+};
+
+/** What the matching and precedence rules remember about a game. Clients never see it. */
+export interface FeedState {
+  /** The `updatedAt` of the newest pushed and pulled updates. */
+  pushedUpdatedAt?: string;
+  pulledUpdatedAt?: string;
+  /** The server's time when it last accepted a pushed update. */
+  pushReceivedAt?: string;
+  /** The game's status when a box score or plays were last pushed or imported. */
+  detailStatus?: GameStatus;
+  /** The game number that a source stated, as opposed to one derived from start times. */
+  reportedGameNumber?: number;
+  localStartTime?: string;
+  /** Where a game that moved after its first pitch began. Other sources may still list it there. */
+  resumedFrom?: { date: string; gameNumber: number };
+}
+
+/** One of the current source's ids for a game. */
+export interface SourceLink {
+  sourceId: string;
+  season: number;
+  /** Whether the source already listed the game under another id. */
+  isDuplicate: boolean;
+}
+
+/** A game as the update rules see it. */
+export interface TrackedGame {
+  fields: GameFields;
+  state: FeedState;
+  heldFields: GameCorrection | null;
+  sourceLinks: SourceLink[];
+}
+
+export function hasStarted({ status }: { status: GameStatus }): boolean {
+  return status === "live" || status === "final";
+}

@@ -1,0 +1,154 @@
+import { groupBy, sortBy } from "es-toolkit";
+import type { z } from "zod";
+
+import type { ResolvedUpdate } from "@chalkline/core/feed/trackedGame";
+import {
+  gameSnapshotSchema,
+  gameUpdateSchema,
+  type GameUpdate,
+  type UpdateResult,
+} from "@chalkline/core/schemas/feed";
+
+import type { DataContext } from "../context";
+import { runTransaction, type WriteTransaction } from "../database/transaction";
+import { loadCachedTeamIndex } from "../directory/teamIndex";
+import { TeamResolver } from "../directory/teamResolver";
+import { GameBatch } from "./gameBatch";
+import type { GameSource } from "./gameChange";
+import { loadGameDrafts } from "./loadGameDrafts";
+import { publishGameChanges } from "./publishGameChanges";
+import { buildSourceKey } from "./sourceIds";
+import { storeGameBatch } from "./storeGameBatch";
+import { lockTeams } from "./teamLocks";
+
+interface IndexedUpdate {
+  index: number;
+  update: ResolvedUpdate;
+}
+
+function listTeamIds(updates: ResolvedUpdate[]): string[] {
+  return updates.flatMap((update) => [update.homeId, update.awayId]);
+}
+
+/** Locks the teams of `updates`, and loads the games that they may change. */
+export async function openGameBatch(
+  transaction: WriteTransaction,
+  updates: ResolvedUpdate[],
+  source: GameSource,
+): Promise<GameBatch> {
+  await lockTeams(transaction, listTeamIds(updates));
+  const games = await loadGameDrafts(transaction.database, updates, buildSourceKey(source));
+  return new GameBatch(games, source, transaction.now);
+}
+
+/** Stores `batch`, publishes its changes and runs the other features' handlers on them. */
+export async function flushGameBatch(
+  context: DataContext,
+  transaction: WriteTransaction,
+  batch: GameBatch,
+  source: GameSource,
+): Promise<void> {
+  const changes = await storeGameBatch(transaction, batch, source);
+  if (changes.length === 0) return;
+  await publishGameChanges(transaction, changes);
+  for (const handleGameChanges of context.gameChangeHandlers) {
+    await handleGameChanges(transaction, changes);
+  }
+}
+
+function resolveUpdate(
+  parsed: z.ZodSafeParseResult<GameUpdate>,
+  teams: TeamResolver,
+): ResolvedUpdate | { error: string } {
+  if (!parsed.success) {
+    const problems = parsed.error.issues
+      .slice(0, 3)
+      .map(({ path, message }) => `${path.join(".") || "game"}: ${message}.`);
+    return { error: problems.join(" ") };
+  }
+  const { home: homeName, away: awayName, ...update } = parsed.data;
+  const home = teams.resolveName(update.sport, homeName);
+  if ("error" in home) return home;
+  const away = teams.resolveName(update.sport, awayName);
+  if ("error" in away) return away;
+  if (home.teamId === away.teamId) return { error: `home and away are both ${home.teamId}.` };
+  return { ...update, homeId: home.teamId, awayId: away.teamId };
+}
+
+/**
+ * Orders games by start time, so that the first game of a doubleheader is matched first. The
+ * updates of one game keep their order.
+ */
+function sortByStartTime(updates: IndexedUpdate[]): IndexedUpdate[] {
+  const groups = groupBy(updates, ({ update }) => `${update.sport} ${update.sourceId ?? ""}`);
+  const getStartMs = ([first]: IndexedUpdate[]) =>
+    first?.update.startTime ? Date.parse(first.update.startTime) : Infinity;
+  return sortBy(Object.values(groups), [getStartMs]).flat();
+}
+
+async function applyParsedUpdates(
+  context: DataContext,
+  parsedUpdates: z.ZodSafeParseResult<GameUpdate>[],
+  source: GameSource,
+): Promise<UpdateResult[]> {
+  const teams = new TeamResolver(await loadCachedTeamIndex(context.database, context.changes));
+  const results: UpdateResult[] = [];
+  const validUpdates: IndexedUpdate[] = [];
+  parsedUpdates.forEach((parsed, index) => {
+    const update = resolveUpdate(parsed, teams);
+    if ("error" in update)
+      results[index] = { gameId: null, outcome: "rejected", reason: update.error };
+    else validUpdates.push({ index, update });
+  });
+  if (validUpdates.length === 0) return results;
+
+  await runTransaction(context, async (transaction) => {
+    const batch = await openGameBatch(
+      transaction,
+      validUpdates.map(({ update }) => update),
+      source,
+    );
+    const batchResults = sortByStartTime(validUpdates).map(({ index, update }) => ({
+      index,
+      ...batch.applyUpdate(update),
+    }));
+    await teams.storeNewTeams(
+      transaction,
+      listTeamIds(batch.acceptedUpdates.map(({ update }) => update)),
+    );
+    await flushGameBatch(context, transaction, batch, source);
+    for (const { index, game, refusal } of batchResults) {
+      results[index] = { gameId: game?.id ?? null, outcome: "applied", reason: null, ...refusal };
+    }
+  });
+  return results;
+}
+
+/**
+ * Validates `updates` and stores the acceptable ones in one transaction. Returns one result for
+ * each update, in order. An update that changes nothing is "applied", and notifies nobody.
+ */
+export function applyGameUpdates(
+  context: DataContext,
+  updates: GameUpdate[],
+  source: GameSource,
+): Promise<UpdateResult[]> {
+  return applyParsedUpdates(
+    context,
+    updates.map((update) => gameUpdateSchema.safeParse(update)),
+    source,
+  );
+}
+
+/** `applyGameUpdates` for the games of the JSON feed, whose shape is not checked yet. */
+export function applyGameSnapshots(
+  context: DataContext,
+  snapshots: unknown[],
+  source: GameSource,
+): Promise<UpdateResult[]> {
+  return applyParsedUpdates(
+    context,
+    snapshots.map((snapshot) => gameSnapshotSchema.safeParse(snapshot)),
+    source,
+  );
+}

@@ -1,0 +1,75 @@
+import { snakeCase } from "es-toolkit";
+import { sql, type RawBuilder, type Selectable } from "kysely";
+
+import type { Database, Schema } from "../database/schema";
+
+type Row<Table extends keyof Schema> = Partial<Selectable<Schema[Table]>>;
+
+function joinColumns(names: string[]): RawBuilder<unknown> {
+  return sql.join(names.map((name) => sql.id(snakeCase(name))));
+}
+
+/** Sends all rows as one JSON parameter, so that the statement's size does not grow with them. */
+async function insertRows(
+  database: Database,
+  table: string,
+  rows: Record<string, unknown>[],
+  buildConflictClause: (names: string[]) => RawBuilder<unknown>,
+): Promise<void> {
+  if (!rows[0]) return;
+  const names = Object.keys(rows[0]);
+  const columns = names.map((name) => ({ name, sqlName: snakeCase(name) }));
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { name, sqlName } of columns) record[sqlName] = row[name];
+    return record;
+  });
+  const tableId = sql.id(snakeCase(table));
+  await sql`
+    insert into ${tableId} (${joinColumns(names)})
+    select ${joinColumns(names)}
+    from json_populate_recordset(null::${tableId}, ${JSON.stringify(records)})
+    on conflict ${buildConflictClause(names)}
+  `.execute(database.withoutPlugins());
+}
+
+/** Inserts the rows whose keys are not stored yet. All rows must have the same properties. */
+export function insertMissingRows<Table extends keyof Schema>(
+  database: Database,
+  table: Table,
+  rows: Row<Table>[],
+): Promise<void> {
+  return insertRows(database, table, rows, () => sql`do nothing`);
+}
+
+/** Inserts rows, or updates those whose `keyColumns` exist. All rows must have the same properties. */
+export function upsertRows<Table extends keyof Schema>(
+  database: Database,
+  table: Table,
+  keyColumns: (keyof Schema[Table] & string)[],
+  rows: Row<Table>[],
+): Promise<void> {
+  return insertRows(database, table, rows, (names) => {
+    const assignments = names
+      .filter((name) => !keyColumns.some((keyColumn) => keyColumn === name))
+      .map((name) => sql.id(snakeCase(name)))
+      .map((column) => sql`${column} = excluded.${column}`);
+    return sql`(${joinColumns(keyColumns)}) do update set ${sql.join(assignments)}`;
+  });
+}
+
+/** The `id` of a new game or player until `assignIds` replaces it. */
+export const UNASSIGNED_ID = "";
+
+/** Gives each of `records` the next id of `sequence`. */
+export async function assignIds(
+  database: Database,
+  sequence: "game_ids" | "player_ids",
+  records: { id: string }[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const { rows } = await sql<{ id: string }>`
+    select nextval(${sequence})::text as id from generate_series(1, ${records.length})
+  `.execute(database);
+  records.forEach((record, index) => Object.assign(record, rows[index]));
+}

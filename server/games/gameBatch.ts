@@ -1,0 +1,148 @@
+import { sortBy } from "es-toolkit";
+
+import { checkUpdate, type Refusal } from "@chalkline/core/feed/checkUpdate";
+import { hasDiverged, matchGame } from "@chalkline/core/feed/matchGame";
+import type { DetailPrecedence } from "@chalkline/core/feed/mergeDetails";
+import {
+  createBlankGame,
+  mergeFeedState,
+  mergeFields,
+  orientUpdate,
+} from "@chalkline/core/feed/mergeGame";
+import { numberGames } from "@chalkline/core/feed/numberGames";
+import { hasOppositeSides } from "@chalkline/core/feed/swapSides";
+import type { ResolvedUpdate, SourceLink } from "@chalkline/core/feed/trackedGame";
+import { getSeasonOfDate } from "@chalkline/core/sports";
+
+import { UNASSIGNED_ID } from "./bulkWrites";
+import type { GameSource } from "./gameChange";
+import type { GameDraft } from "./loadGameDrafts";
+
+type Matchup = Pick<ResolvedUpdate, "date" | "homeId" | "awayId">;
+
+/** An update that passed the rules, whose box score, plays and roster are still to be merged. */
+export interface AcceptedUpdate {
+  game: GameDraft;
+  update: ResolvedUpdate;
+  precedence: DetailPrecedence;
+  /** Whether the update made the stored visitor the home team. */
+  swapsSides: boolean;
+}
+
+export interface BatchResult {
+  /** `undefined` when a refused update matches no game. */
+  game: GameDraft | undefined;
+  refusal: Refusal | null;
+}
+
+function hasTeam({ homeId, awayId }: Matchup, teamId: string): boolean {
+  return homeId === teamId || awayId === teamId;
+}
+
+function getUpdateSeason(update: ResolvedUpdate): number {
+  return update.season ?? getSeasonOfDate(update.date);
+}
+
+function isLinkOfUpdate(link: SourceLink, update: ResolvedUpdate): boolean {
+  return link.sourceId === update.sourceId && link.season === getUpdateSeason(update);
+}
+
+/** Applies one source's updates to games in memory, one after another. */
+export class GameBatch {
+  readonly games: GameDraft[];
+  readonly acceptedUpdates: AcceptedUpdate[] = [];
+
+  constructor(
+    storedGames: GameDraft[],
+    private readonly source: GameSource,
+    private readonly now: Date,
+  ) {
+    this.games = sortBy(storedGames, [(game) => game.fields.gameNumber]);
+  }
+
+  applyUpdate(reportedUpdate: ResolvedUpdate): BatchResult {
+    const { kind } = this.source;
+    const knownGame = this.findGame(reportedUpdate);
+    const game: GameDraft = knownGame ?? {
+      ...createBlankGame(reportedUpdate),
+      id: UNASSIGNED_ID,
+      stored: null,
+    };
+    const update = orientUpdate(game, reportedUpdate, kind);
+    const refusal =
+      this.checkTeamScope([game.fields, update]) ?? checkUpdate(game, update, kind, this.now);
+    if (refusal) {
+      // The link keeps this source's other game of a doubleheader from matching the same game.
+      if (refusal.outcome === "stale") this.linkSourceId(game, update);
+      return { game: knownGame, refusal };
+    }
+
+    const { fields: previousFields, state: previousState } = game;
+    game.state = mergeFeedState(game, update, kind, this.now);
+    game.fields = mergeFields(game, update);
+    game.sourceUpdatedAt = update.updatedAt;
+    if (!knownGame) this.games.push(game);
+    this.linkSourceId(game, update);
+    this.renumberGames(previousFields);
+    this.renumberGames(game.fields);
+    this.acceptedUpdates.push({
+      game,
+      update,
+      precedence: { kind, detailStatus: previousState.detailStatus },
+      swapsSides: hasOppositeSides(previousFields, update),
+    });
+    return { game, refusal: null };
+  }
+
+  private checkTeamScope(matchups: Matchup[]): Refusal | null {
+    const { teamId } = this.source;
+    if (!teamId || matchups.every((matchup) => hasTeam(matchup, teamId))) return null;
+    return { outcome: "rejected", reason: `This feed key may post only games of ${teamId}.` };
+  }
+
+  private findGame(update: ResolvedUpdate): GameDraft | undefined {
+    if (update.gameId) return this.games.find((game) => game.id === update.gameId);
+    const linked = this.findLink(update);
+    if (linked && !(linked.link.isDuplicate && hasDiverged(linked.game, update)))
+      return linked.game;
+    const gamesOnDate = this.listGamesBetweenTeams(update).filter(
+      ({ fields, state }) => fields.date === update.date || state.resumedFrom?.date === update.date,
+    );
+    return matchGame(gamesOnDate, update);
+  }
+
+  private findLink(update: ResolvedUpdate): { game: GameDraft; link: SourceLink } | undefined {
+    for (const game of this.games) {
+      const link = game.sourceLinks.find((candidate) => isLinkOfUpdate(candidate, update));
+      if (link && game.fields.sport === update.sport) return { game, link };
+    }
+    return undefined;
+  }
+
+  private linkSourceId(game: GameDraft, update: ResolvedUpdate): void {
+    const linked = this.findLink(update);
+    if (update.sourceId === undefined || linked?.game === game) return;
+    if (linked)
+      linked.game.sourceLinks = linked.game.sourceLinks.filter((link) => link !== linked.link);
+    const isDuplicate = game.sourceLinks.length > 0;
+    const link = { sourceId: update.sourceId, season: getUpdateSeason(update), isDuplicate };
+    game.sourceLinks = [...game.sourceLinks, link];
+  }
+
+  private listGamesBetweenTeams({ homeId, awayId }: Matchup): GameDraft[] {
+    return this.games.filter(({ fields }) => hasTeam(fields, homeId) && hasTeam(fields, awayId));
+  }
+
+  private renumberGames(matchup: Matchup): void {
+    const games = this.listGamesBetweenTeams(matchup).filter(
+      ({ fields }) => fields.date === matchup.date,
+    );
+    // Where start times do not decide, games that were already on this date keep their order.
+    const orderedGames = sortBy(games, [
+      (game) => (game.stored?.row.date === matchup.date ? 0 : 1),
+    ]);
+    for (const [gameNumber, game] of numberGames(orderedGames)) {
+      game.fields = { ...game.fields, gameNumber };
+    }
+  }
+}

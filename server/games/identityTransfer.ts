@@ -1,0 +1,54 @@
+import { sql } from "kysely";
+
+import { getTeamSport } from "@chalkline/core/sports";
+
+import type { WriteTransaction } from "../database/transaction";
+import { lockAllTeams } from "./teamLocks";
+
+/**
+ * Makes every source id, name and number of player `fromId` identify player `toId`, and blocks
+ * game updates until the transaction ends. Call it before moving the roster entries of `fromId`.
+ */
+export async function transferPlayerIdentity(
+  transaction: WriteTransaction,
+  fromId: string,
+  toId: string,
+): Promise<void> {
+  const { database } = transaction;
+  await lockAllTeams(transaction);
+  for (const table of ["playerSourceIds", "playerAliases"] as const) {
+    await database
+      .updateTable(table)
+      .set({ playerId: toId })
+      .where("playerId", "=", fromId)
+      .execute();
+  }
+  await sql`
+    insert into player_aliases (player_id, season, team_id, name_key, number)
+    select ${toId}, season, team_id, name_key, number
+    from roster_entries join players on players.id = player_id
+    where player_id = ${fromId}
+  `.execute(database);
+}
+
+/**
+ * Makes every name of team `fromId` identify team `toId`, and blocks game updates until the
+ * transaction ends. The caller then moves the games of `fromId` and deletes it.
+ */
+export async function transferTeamIdentity(
+  transaction: WriteTransaction,
+  fromId: string,
+  toId: string,
+): Promise<void> {
+  const { database } = transaction;
+  await lockAllTeams(transaction);
+  for (const table of ["playerAliases", "feedKeys"] as const) {
+    await database.updateTable(table).set({ teamId: toId }).where("teamId", "=", fromId).execute();
+  }
+  await sql`
+    update teams set aliases = teams.aliases || source.name || source.aliases
+    from teams source
+    where teams.id = ${toId} and source.id = ${fromId}
+  `.execute(database);
+  transaction.publish(`directory:${getTeamSport(toId)}`);
+}

@@ -1,0 +1,82 @@
+import { sql } from "kysely";
+
+import type { ResolvedUpdate, TrackedGame } from "@chalkline/core/feed/trackedGame";
+
+import type { Database } from "../database/schema";
+import type { GameRow } from "./tables";
+
+/** A game that a batch changes in memory before it writes the differences. */
+export interface GameDraft extends TrackedGame {
+  id: string;
+  /** What the database holds, or `null` for a new game. */
+  stored: ({ row: GameRow } & Omit<TrackedGame, "heldFields">) | null;
+  /** The `updatedAt` of the last update that the batch applied. */
+  sourceUpdatedAt?: string;
+}
+
+/**
+ * Loads and locks every game that `updates` may describe or renumber: the games that they address
+ * by id, and all games between the same teams on the old and the new dates.
+ */
+export async function loadGameDrafts(
+  database: Database,
+  updates: ResolvedUpdate[],
+  sourceKey: string,
+): Promise<GameDraft[]> {
+  const { rows } = await sql<GameRow & Omit<TrackedGame, "fields">>`
+    with reported (date, home_id, away_id) as (
+      select * from unnest(
+        ${updates.map((update) => update.date)}::date[],
+        ${updates.map((update) => update.homeId)}::text[],
+        ${updates.map((update) => update.awayId)}::text[]
+      )
+    ),
+    addressed (id) as (
+      select unnest(${updates.flatMap((update) => update.gameId ?? [])}::text[])
+      union all
+      select game_id from game_source_ids
+      where source = ${sourceKey}
+        and source_id = any(${updates.flatMap((update) => update.sourceId ?? [])})
+      union all
+      select game_id from game_feed_states
+      where state -> 'resumedFrom' ->> 'date' = any(${updates.map((update) => update.date)})
+    ),
+    matchups as (
+      select * from reported
+      union
+      select date, home_id, away_id from games where id = any(array(select id from addressed))
+    )
+    select
+      games.*,
+      coalesce((select state from game_feed_states where game_id = games.id), '{}') as state,
+      (select fields from game_corrections where game_id = games.id) as held_fields,
+      array(
+        select json_build_object('sourceId', source_id, 'season', season, 'isDuplicate', is_duplicate)
+        from game_source_ids where game_id = games.id and source = ${sourceKey}
+      ) as source_links
+    from games
+    where id = any(array(
+      select unnest(array(
+        select id from games
+        where date = matchups.date
+          and least(home_id, away_id) = least(matchups.home_id, matchups.away_id)
+          and greatest(home_id, away_id) = greatest(matchups.home_id, matchups.away_id)
+      ))
+      from matchups
+    ))
+    order by id
+    for no key update of games
+  `.execute(database);
+
+  return rows.map(({ state, heldFields, sourceLinks, ...row }) => {
+    const { id, bracketNodeId, updatedAt, finalizedAt, ...fields } = row;
+    return {
+      id,
+      fields,
+      state,
+      heldFields,
+      sourceLinks,
+      stored: { row, fields, state, sourceLinks },
+    };
+  });
+}

@@ -1,0 +1,63 @@
+import { sql } from "kysely";
+
+import { MAX_SEASON_GAP } from "@chalkline/core/feed/matchPlayer";
+
+import type { Database } from "../database/schema";
+import type { GamesTables } from "./tables";
+
+export type RosterEntry = GamesTables["rosterEntries"];
+
+export interface KnownIdentity extends RosterEntry {
+  name: string;
+  nameKey: string;
+  /** Whether the row is the former spelling of a merged player, rather than a roster entry. */
+  isAlias: boolean;
+  /** Whether the current source has an id for the player. */
+  hasSourceId: boolean;
+}
+
+/** Lists the roster entries and aliases of `teamIds` in and around `seasons`. */
+export async function listKnownIdentities(
+  database: Database,
+  { teamIds, seasons, sourceKey }: { teamIds: string[]; seasons: number[]; sourceKey: string },
+): Promise<KnownIdentity[]> {
+  const { rows } = await sql<KnownIdentity>`
+    select
+      player_id as "playerId", team_id as "teamId", season, number, position,
+      class_year as "classYear", players.name,
+      coalesce(alias_key, players.name_key) as "nameKey",
+      alias_key is not null as "isAlias",
+      exists (
+        select from player_source_ids link
+        where link.player_id = players.id and link.source = ${sourceKey}
+      ) as "hasSourceId"
+    from (
+      select player_id, team_id, season, number, position, class_year, null as alias_key
+      from roster_entries
+      union all
+      select player_id, team_id, season, number, null, null, name_key from player_aliases
+    ) as identities
+    join players on players.id = identities.player_id
+    where team_id = any(${teamIds})
+      and season >= ${Math.min(...seasons) - MAX_SEASON_GAP}
+      and season <= ${Math.max(...seasons) + MAX_SEASON_GAP}
+    order by length(player_id), player_id
+  `.execute(database.withoutPlugins());
+  return rows;
+}
+
+/** Lists the players, of any team, whom a source knows by one of `sourceIds`. */
+export async function listLinkedPlayers(
+  database: Database,
+  sourceKey: string,
+  sourceIds: string[],
+) {
+  if (sourceIds.length === 0) return [];
+  return database
+    .selectFrom("playerSourceIds")
+    .innerJoin("players", "players.id", "playerId")
+    .select(["playerId", "name", "sport", "sourceId"])
+    .where("source", "=", sourceKey)
+    .where("sourceId", "=", sql<string>`any(${sourceIds})`)
+    .execute();
+}

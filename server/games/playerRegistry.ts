@@ -1,0 +1,207 @@
+import { isEqual, memoize, uniq } from "es-toolkit";
+
+import {
+  isAbbreviatedName,
+  matchPlayer,
+  normalizePlayerName,
+  type PlayerCandidate,
+  type PlayerIdentity,
+} from "@chalkline/core/feed/matchPlayer";
+import type { PlayerReference } from "@chalkline/core/schemas/feed";
+import { buildSearchKey } from "@chalkline/core/searchKey";
+import { getTeamSport, type Sport } from "@chalkline/core/sports";
+
+import type { Database } from "../database/schema";
+import type { WriteTransaction } from "../database/transaction";
+import { assignIds, insertMissingRows, UNASSIGNED_ID, upsertRows } from "./bulkWrites";
+import { listKnownIdentities, listLinkedPlayers, type RosterEntry } from "./playerQueries";
+
+export interface PlayerDraft {
+  id: string;
+  name: string;
+  /** The name in the database, or `null` for a new player. */
+  storedName: string | null;
+  hasSourceId: boolean;
+}
+
+export type PlayerDescription = Omit<PlayerReference, "side">;
+
+export interface Roster {
+  teamId: string;
+  season: number;
+}
+
+type RosterDetails = Pick<RosterEntry, "number" | "position" | "classYear">;
+
+interface RosterDraft extends PlayerCandidate<PlayerDraft>, RosterDetails, Roster {
+  isAlias: boolean;
+  stored: RosterDetails | null;
+}
+
+function pickDetails({ number, position, classYear }: RosterDetails): RosterDetails {
+  return { number, position, classYear };
+}
+
+/** Identifies the players of one batch in memory, then writes the new and changed ones. */
+export class PlayerRegistry {
+  private readonly players: PlayerDraft[] = [];
+  private readonly playersBySourceId = new Map<string, PlayerDraft>();
+  private readonly entriesByTeamId = new Map<string, RosterDraft[]>();
+  private readonly newLinks: { sport: Sport; sourceId: string; player: PlayerDraft }[] = [];
+
+  private readonly parseName = memoize((reportedName: string) => {
+    const name = normalizePlayerName(reportedName);
+    return { name, nameKey: buildSearchKey(name) };
+  });
+
+  constructor(private readonly sourceKey: string) {}
+
+  /** Loads the players of `rosters` and those with `sourceIds`. The caller holds the teams' locks. */
+  async loadPlayers(database: Database, rosters: Roster[], sourceIds: string[]): Promise<void> {
+    if (rosters.length === 0) return;
+    const playersById = new Map<string, PlayerDraft>();
+    const getPlayer = (id: string, name: string, hasSourceId: boolean) => {
+      const player =
+        playersById.get(id) ?? this.addPlayer({ id, name, storedName: name, hasSourceId });
+      playersById.set(id, player);
+      return player;
+    };
+
+    const identities = await listKnownIdentities(database, {
+      teamIds: uniq(rosters.map((roster) => roster.teamId)),
+      seasons: uniq(rosters.map((roster) => roster.season)),
+      sourceKey: this.sourceKey,
+    });
+    for (const identity of identities) {
+      const player = getPlayer(identity.playerId, identity.name, identity.hasSourceId);
+      this.getEntries(identity.teamId).push({ ...identity, player, stored: pickDetails(identity) });
+    }
+    for (const link of await listLinkedPlayers(database, this.sourceKey, uniq(sourceIds))) {
+      this.playersBySourceId.set(
+        `${link.sport} ${link.sourceId}`,
+        getPlayer(link.playerId, link.name, true),
+      );
+    }
+  }
+
+  /**
+   * Finds or creates the player, and puts them on `roster`. A roster's number, position and class
+   * replace the stored ones; a box score's describe one game, so they only fill gaps.
+   */
+  registerPlayer(
+    roster: Roster,
+    description: PlayerDescription,
+    origin: "roster" | "box",
+  ): PlayerDraft {
+    const { name, nameKey } = this.parseName(description.name);
+    const identity = { nameKey, number: description.number || null, season: roster.season };
+    const player = this.identifyPlayer(roster.teamId, identity, name, description.playerSourceId);
+
+    const entries = this.getEntries(roster.teamId);
+    let entry = entries.find(
+      (other) => other.player === player && other.season === roster.season && !other.isAlias,
+    );
+    if (!entry) {
+      entry = {
+        ...roster,
+        ...identity,
+        player,
+        position: null,
+        classYear: null,
+        isAlias: false,
+        stored: null,
+      };
+      entries.push(entry);
+    }
+    for (const field of ["number", "position", "classYear"] as const) {
+      const value = description[field];
+      if (value && (origin === "roster" || entry[field] === null)) entry[field] = value;
+    }
+    if (isAbbreviatedName(this.parseName(player.name).nameKey, nameKey)) {
+      player.name = name;
+      entry.nameKey = nameKey;
+    }
+    return player;
+  }
+
+  /** Writes what changed, and gives the new players their ids. */
+  async storePlayers(transaction: WriteTransaction): Promise<void> {
+    const { database } = transaction;
+    await assignIds(
+      database,
+      "player_ids",
+      this.players.filter((player) => player.storedName === null),
+    );
+    const changedPlayers = this.players.filter((player) => player.name !== player.storedName);
+    const playerRows = changedPlayers.map(({ id, name }) => ({
+      id,
+      name,
+      nameKey: buildSearchKey(name),
+    }));
+    await upsertRows(database, "players", ["id"], playerRows);
+    // A name also shows in the box scores of all the player's earlier games.
+    if (changedPlayers.some((player) => player.storedName !== null)) transaction.publish("all");
+
+    const linkRows = this.newLinks.map(({ player, ...link }) => ({
+      ...link,
+      source: this.sourceKey,
+      playerId: player.id,
+    }));
+    await insertMissingRows(database, "playerSourceIds", linkRows);
+
+    const entryRows = [...this.entriesByTeamId.values()]
+      .flat()
+      .filter((entry) => !isEqual(entry.stored, pickDetails(entry)))
+      .map((entry) => ({
+        playerId: entry.player.id,
+        season: entry.season,
+        teamId: entry.teamId,
+        ...pickDetails(entry),
+      }));
+    await upsertRows(database, "rosterEntries", ["playerId", "season", "teamId"], entryRows);
+    for (const row of entryRows)
+      transaction.publish(`team:${row.teamId}`, `player:${row.playerId}`);
+  }
+
+  private identifyPlayer(
+    teamId: string,
+    identity: PlayerIdentity,
+    name: string,
+    sourceId: string | undefined,
+  ): PlayerDraft {
+    const entries = this.getEntries(teamId);
+    const findOrCreatePlayer = (candidates: RosterDraft[]) =>
+      matchPlayer(candidates, identity) ??
+      this.addPlayer({ id: UNASSIGNED_ID, name, storedName: null, hasSourceId: false });
+    if (sourceId === undefined) return findOrCreatePlayer(entries);
+
+    const sport = getTeamSport(teamId);
+    const linkedPlayer = this.playersBySourceId.get(`${sport} ${sourceId}`);
+    if (linkedPlayer) return linkedPlayer;
+
+    // Two ids in one season are two players, but some sources issue new ids every season.
+    const linkedTeammates = new Set(
+      entries
+        .filter((entry) => entry.season === identity.season && entry.player.hasSourceId)
+        .map((entry) => entry.player),
+    );
+    const player = findOrCreatePlayer(
+      entries.filter((entry) => !linkedTeammates.has(entry.player)),
+    );
+    player.hasSourceId = true;
+    this.playersBySourceId.set(`${sport} ${sourceId}`, player);
+    this.newLinks.push({ sport, sourceId, player });
+    return player;
+  }
+
+  private addPlayer(player: PlayerDraft): PlayerDraft {
+    this.players.push(player);
+    return player;
+  }
+
+  private getEntries(teamId: string): RosterDraft[] {
+    const entries = this.entriesByTeamId.get(teamId) ?? [];
+    this.entriesByTeamId.set(teamId, entries);
+    return entries;
+  }
+}

@@ -1,0 +1,56 @@
+import dayjs from "dayjs";
+import { sql } from "kysely";
+
+import type { WriteTransaction } from "../database/transaction";
+import type { GameChange } from "./gameChange";
+import type { GameRow } from "./tables";
+
+const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId", "status"] as const;
+/** What a player's game log shows of a game. */
+const GAME_LOG_FIELDS = [...SCHEDULE_FIELDS, "gameNumber", "homeRuns", "awayRuns"] as const;
+
+function hasChangedField(
+  { previous, current }: GameChange,
+  fields: readonly (keyof GameRow)[],
+): boolean {
+  return fields.some((field) => previous?.[field] !== current[field]);
+}
+
+function publishGame(transaction: WriteTransaction, game: GameRow): void {
+  const { id, sport, date, homeId, awayId } = game;
+  transaction.publish(
+    `game:${id}`,
+    `scoreboard:${sport}:${date}`,
+    `team:${homeId}`,
+    `team:${awayId}`,
+  );
+  if (game.status === "live") {
+    // A game that is live after midnight is also on the next date's scoreboard.
+    transaction.publish(`scoreboard:${sport}:${dayjs(date).add(1, "day").format("YYYY-MM-DD")}`);
+  }
+}
+
+/** Publishes the topic of every response that shows one of the changed games. */
+export async function publishGameChanges(
+  transaction: WriteTransaction,
+  changes: GameChange[],
+): Promise<void> {
+  for (const change of changes) {
+    if (change.previous) publishGame(transaction, change.previous);
+    publishGame(transaction, change.current);
+    if (hasChangedField(change, SCHEDULE_FIELDS))
+      transaction.publish(`schedule:${change.current.sport}`);
+  }
+
+  const gameIds = changes
+    .filter((change) => change.previous && hasChangedField(change, GAME_LOG_FIELDS))
+    .map((change) => change.current.id);
+  if (gameIds.length === 0) return;
+  const lines = await transaction.database
+    .selectFrom("boxLines")
+    .select("playerId")
+    .distinct()
+    .where("gameId", "=", sql<string>`any(${gameIds})`)
+    .execute();
+  for (const { playerId } of lines) transaction.publish(`player:${playerId}`);
+}

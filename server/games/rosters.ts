@@ -1,0 +1,37 @@
+import { uniq } from "es-toolkit";
+
+import type { Sport } from "@chalkline/core/sports";
+
+import type { DataContext } from "../context";
+import { runTransaction } from "../database/transaction";
+import type { GameSource } from "./gameChange";
+import { PlayerRegistry, type PlayerDescription } from "./playerRegistry";
+import { buildSourceKey } from "./sourceIds";
+import { lockTeams } from "./teamLocks";
+
+interface SeasonRosters {
+  sport: Sport;
+  season: number;
+  entries: (PlayerDescription & { teamId: string })[];
+}
+
+/** Adds players to a season's rosters, or updates them, under the identity rules of box scores. */
+export function storeRosters(
+  context: DataContext,
+  { season, entries }: SeasonRosters,
+  source: GameSource,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const teamIds = uniq(entries.map((entry) => entry.teamId));
+    await lockTeams(transaction, teamIds);
+    const registry = new PlayerRegistry(buildSourceKey(source));
+    await registry.loadPlayers(
+      transaction.database,
+      teamIds.map((teamId) => ({ teamId, season })),
+      entries.flatMap((entry) => entry.playerSourceId ?? []),
+    );
+    for (const entry of entries)
+      registry.registerPlayer({ teamId: entry.teamId, season }, entry, "roster");
+    await registry.storePlayers(transaction);
+  });
+}

@@ -1,0 +1,28 @@
+import type { Sport } from "@chalkline/core/sports";
+
+import type { Database } from "../database/schema";
+import type { GameSource } from "./gameChange";
+import type { GameRow } from "./tables";
+
+/** The namespace of a source's game and player ids. Feed keys with one name share it. */
+export function buildSourceKey({ kind, name }: GameSource): string {
+  return `${kind}:${name}`;
+}
+
+/** Maps the ids that `source` has used in one season to their games. */
+export async function findGamesBySourceId(
+  database: Database,
+  source: GameSource,
+  { sport, season }: { sport: Sport; season: number },
+): Promise<Map<string, GameRow>> {
+  const rows = await database
+    .selectFrom("gameSourceIds as link")
+    .innerJoin("games", "games.id", "link.gameId")
+    .selectAll("games")
+    .select("link.sourceId")
+    .where("link.source", "=", buildSourceKey(source))
+    .where("link.sport", "=", sport)
+    .where("link.season", "=", season)
+    .execute();
+  return new Map(rows.map(({ sourceId, ...game }) => [sourceId, game]));
+}
