@@ -1,0 +1,69 @@
+import { formatClockTime } from "./dates";
+import { formatOrdinal } from "./innings";
+import type { Bases, Game, Side } from "./schemas/games";
+
+type StatusFields = Pick<Game, "status" | "startTime" | "inning" | "half" | "scheduledInnings">;
+
+/** "2:05 PM" in the viewer's time zone, or "TBA". */
+export function formatStartTime(startTime: string | null): string {
+  return startTime === null ? "TBA" : formatClockTime(startTime);
+}
+
+/** "Top 5th", "Bot 11th", "5th" if the half is unknown, or "Live" if the inning is. */
+export function formatInning({ inning, half }: Pick<Game, "inning" | "half">): string {
+  if (inning === null) return "Live";
+  if (half === null) return formatOrdinal(inning);
+  return `${half === "top" ? "Top" : "Bot"} ${formatOrdinal(inning)}`;
+}
+
+/** "2:05 PM", "TBA", "Top 5th", "Final", "Final/11", "Postponed" or "Cancelled". */
+export function formatGameStatus(game: StatusFields): string {
+  switch (game.status) {
+    case "scheduled":
+      return formatStartTime(game.startTime);
+    case "live":
+      return formatInning(game);
+    case "final":
+      return game.inning === null || game.inning === game.scheduledInnings
+        ? "Final"
+        : `Final/${game.inning}`;
+    case "postponed":
+      return "Postponed";
+    case "cancelled":
+      return "Cancelled";
+  }
+}
+
+/** "1-2", or null if the count is unknown. */
+export function formatCount({ balls, strikes }: Pick<Game, "balls" | "strikes">): string | null {
+  return balls === null || strikes === null ? null : `${balls}-${strikes}`;
+}
+
+/** "1 out", "2 outs", or null if `outs` is unknown. */
+export function formatOuts(outs: number | null): string | null {
+  if (outs === null) return null;
+  return outs === 1 ? "1 out" : `${outs} outs`;
+}
+
+const BASE_NAMES = ["first", "second", "third"];
+
+/** "Bases empty", "Runner on second", "Runners on first and third" or "Bases loaded". */
+export function describeBases(bases: Bases): string {
+  const occupied = BASE_NAMES.filter((_name, index) => bases[index]);
+  if (occupied.length === 0) return "Bases empty";
+  if (occupied.length === 3) return "Bases loaded";
+  return `${occupied.length === 1 ? "Runner" : "Runners"} on ${occupied.join(" and ")}`;
+}
+
+/** Whether the game has a score to show. */
+export function hasStarted({ status }: Pick<Game, "status">): boolean {
+  return status === "live" || status === "final";
+}
+
+/** The side that won, or null for a tie, an unknown score or a game that is not final. */
+export function getWinningSide(game: Pick<Game, "status" | "homeRuns" | "awayRuns">): Side | null {
+  const { status, homeRuns, awayRuns } = game;
+  if (status !== "final" || homeRuns === null || awayRuns === null) return null;
+  if (homeRuns === awayRuns) return null;
+  return homeRuns > awayRuns ? "home" : "away";
+}

@@ -1,0 +1,3 @@
+const appConfig = require("../mobile/app.config");
+
+module.exports = { ...appConfig, name: "Chalkline Dev", slug: "chalkline-dev" };

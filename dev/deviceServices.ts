@@ -1,0 +1,3 @@
+import { type DeviceServices, deviceServices } from "@/services/deviceServices";
+
+export const localDeviceServices: DeviceServices = { ...deviceServices };

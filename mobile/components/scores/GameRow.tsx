@@ -1,0 +1,91 @@
+import { formatShortDate } from "@chalkline/core/dates";
+import { formatGameStatus, getWinningSide, hasStarted } from "@chalkline/core/gameStatus";
+import type { Game, Side } from "@chalkline/core/schemas/games";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Pill } from "@/components/ui/Pill";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import type { GetTeam } from "@/hooks/useTeams";
+
+function ResultLetter({ game, side }: { game: Game; side: Side }) {
+  const winningSide = getWinningSide(game);
+  if (winningSide === null) return <Pill label="T" />;
+  return winningSide === side ? <Pill label="W" accent="green" /> : <Pill label="L" accent="red" />;
+}
+
+interface GameRowProps {
+  game: Game;
+  /** The team from whose side the game is told. */
+  teamId: string;
+  getTeam: GetTeam;
+  isDoubleheader?: boolean;
+}
+
+/** One line of a team's schedule: opponent, date, and the result or start time. Opens the game. */
+export function GameRow({
+  game,
+  teamId,
+  getTeam,
+  isDoubleheader = game.gameNumber > 1,
+}: GameRowProps) {
+  const navigation = useNavigation();
+  const isHome = game.homeId === teamId;
+  const opponent = getTeam(isHome ? game.awayId : game.homeId);
+  const runs = isHome ? [game.homeRuns, game.awayRuns] : [game.awayRuns, game.homeRuns];
+  const hasScore = hasStarted(game) && !runs.includes(null);
+  const hasResult = hasScore && game.status === "final";
+  const status = formatGameStatus(game);
+  const details = [
+    formatShortDate(game.date),
+    isDoubleheader && `Game ${game.gameNumber}`,
+    hasResult && status,
+    game.statusNote,
+  ];
+
+  return (
+    <Touchable onPress={() => navigation.navigate("Game", { gameId: game.id })} style={styles.row}>
+      <TeamMark team={opponent} />
+      <View style={styles.labels}>
+        <Text variant="label">
+          <Text variant="small" color="secondary">
+            {isHome || game.neutral ? "vs " : "at "}
+            {opponent.pollRank !== null && `#${opponent.pollRank} `}
+          </Text>
+          {opponent.short}
+        </Text>
+        <Text variant="meta" color="secondary">
+          {details.filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      {game.status === "live" && <Pill label={status} accent="live" />}
+      {hasResult && <ResultLetter game={game} side={isHome ? "home" : "away"} />}
+      {hasScore && (
+        <Text variant="label" style={styles.score}>
+          {runs.join("–")}
+        </Text>
+      )}
+      {!hasScore && game.status !== "live" && (
+        <Text variant="smallLabel" color="secondary">
+          {status}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.gap,
+  },
+  labels: { flex: 1, marginLeft: 2 },
+  score: { minWidth: 40, textAlign: "right", fontWeight: "800" },
+});

@@ -1,0 +1,46 @@
+import type { Conference } from "@chalkline/core/schemas/teams";
+import { buildSearchKey } from "@chalkline/core/searchKey";
+import { useState } from "react";
+
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { SearchField } from "@/components/ui/SearchField";
+
+interface ConferenceSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  conferences: readonly Conference[];
+  /** The id of the selected conference. */
+  value: string | null | undefined;
+  onSelect: (conferenceId: string) => void;
+}
+
+export function ConferenceSheet({ conferences, onClose, ...props }: ConferenceSheetProps) {
+  const [searchText, setSearchText] = useState("");
+  const searchKey = buildSearchKey(searchText);
+  const options = conferences
+    .filter(({ name }) => buildSearchKey(name).includes(searchKey))
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  function closeSheet() {
+    setSearchText("");
+    onClose();
+  }
+
+  return (
+    <OptionSheet
+      {...props}
+      title="Conference"
+      isTall
+      options={options}
+      onClose={closeSheet}
+      header={
+        <SearchField label="Search conferences" value={searchText} onChangeText={setSearchText} />
+      }
+      emptyMessage={
+        searchKey
+          ? `No conference matches “${searchText.trim()}”.`
+          : "Conferences appear once you’re back online."
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { RADII, SPACING } from "@/constants/layout";
+import { BRAND } from "@/constants/theme";
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** A field or an error, shown under `message`. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  isDestructive,
+  isLoading,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps) {
+  if (!isOpen) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Card style={styles.dialog}>
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+            <Text color="secondary">{message}</Text>
+            {children}
+            <View style={styles.actions}>
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={onCancel}
+                style={styles.action}
+              />
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? "danger" : "primary"}
+                isLoading={isLoading}
+                onPress={onConfirm}
+                style={styles.action}
+              />
+            </View>
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: BRAND.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SPACING.section,
+  },
+  dialog: {
+    width: "100%",
+    maxWidth: 400,
+    padding: 20,
+    gap: SPACING.medium,
+    borderRadius: RADII.sheet,
+  },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap, marginTop: SPACING.gap },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,2 @@
+/** Expo inlines these variables when it bundles the app. */
+declare const process: { env: Record<`EXPO_PUBLIC_${string}`, string | undefined> };

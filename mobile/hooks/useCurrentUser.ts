@@ -1,0 +1,3 @@
+export function useCurrentUser(): { email: string; role: "fan" | "admin" } | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { useAppSelector } from "@/hooks/useStore";
+
+export function useReducedMotion(): boolean {
+  return useAppSelector((state) => state.device.prefersReducedMotion);
+}

@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui/Screen";
+
+export function BracketScreen() {
+  return <Screen title="Bracket" />;
+}

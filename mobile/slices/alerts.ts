@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const alertsSlice = createSlice({ name: "alerts", initialState: {}, reducers: {} });

@@ -1,0 +1,36 @@
+import type { ErrorResponse } from "@chalkline/core/schemas/common";
+import type { BaseQueryFn } from "@reduxjs/toolkit/query";
+import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from "axios";
+
+import { type ApiError, GENERIC_ERROR_MESSAGE } from "@/utils/apiError";
+
+/** The extra argument of every thunk. */
+export interface ThunkServices {
+  httpClient: AxiosInstance;
+}
+
+const NETWORK_ERROR: ApiError = {
+  status: null,
+  code: "network_error",
+  message: "Can’t reach Chalkline. Check your connection and try again.",
+};
+
+function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError<Partial<ErrorResponse> | null>(error)) throw error;
+  if (!error.response || error.response.status < 400) return NETWORK_ERROR;
+  const { status, data } = error.response;
+  return { status, code: "unexpected_response", message: GENERIC_ERROR_MESSAGE, ...data?.error };
+}
+
+export const axiosBaseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (
+  request,
+  { extra, signal },
+) => {
+  const { httpClient } = extra as ThunkServices;
+  try {
+    const response = await httpClient.request<unknown>({ ...request, signal });
+    return { data: response.status === 204 ? null : response.data };
+  } catch (error) {
+    return { error: convertToApiError(error) };
+  }
+};

@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const draftsSlice = createSlice({ name: "drafts", initialState: {}, reducers: {} });

@@ -1,0 +1,39 @@
+import type { ScoreboardFilter } from "@chalkline/core/scoreboard";
+import type { Sport } from "@chalkline/core/sports";
+import type { ThemePreference } from "@chalkline/core/accountRules";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+interface Preferences {
+  theme: ThemePreference;
+  sport: Sport;
+  scoreboardFilters: Record<Sport, ScoreboardFilter>;
+}
+
+const initialState: Preferences = {
+  theme: "system",
+  sport: "baseball",
+  scoreboardFilters: { baseball: { type: "all" }, softball: { type: "all" } },
+};
+
+export const preferencesSlice = createSlice({
+  name: "preferences",
+  initialState,
+  reducers: {
+    themeSelected(state, action: PayloadAction<ThemePreference>) {
+      state.theme = action.payload;
+    },
+    sportSelected(state, action: PayloadAction<Sport>) {
+      state.sport = action.payload;
+    },
+    scoreboardFilterSelected(state, action: PayloadAction<ScoreboardFilter>) {
+      state.scoreboardFilters[state.sport] = action.payload;
+    },
+  },
+  selectors: {
+    selectThemePreference: (state) => state.theme,
+    selectScoreboardFilter: (state) => state.scoreboardFilters[state.sport],
+  },
+});
+
+export const { themeSelected, sportSelected, scoreboardFilterSelected } = preferencesSlice.actions;
+export const { selectThemePreference, selectScoreboardFilter } = preferencesSlice.selectors;

@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const sessionSlice = createSlice({ name: "session", initialState: {}, reducers: {} });

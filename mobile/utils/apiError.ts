@@ -1,0 +1,22 @@
+/** The error of a failed query or mutation. `status` is null if the server did not answer. */
+export interface ApiError {
+  status: number | null;
+  code: string;
+  /** Fit to show to the user. */
+  message: string;
+}
+
+export const GENERIC_ERROR_MESSAGE = "Something went wrong. Please try again.";
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === "object" && error !== null && "status" in error && "code" in error;
+}
+
+/** Whether the network or the server failed, as opposed to the server refusing the request. */
+export function isUnreachableError(error: unknown): boolean {
+  return isApiError(error) && (error.status === null || error.status >= 500);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return isApiError(error) ? error.message : GENERIC_ERROR_MESSAGE;
+}
