@@ -1,5 +1,5 @@
 import type { GameStatus } from "../schemas/games";
-import type { FeedState, ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
+import type { ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
 
 const MAX_CLOCK_SKEW_MS = 10 * 60_000;
 
@@ -15,26 +15,30 @@ function isBefore(timeMs: number, timestamp: string | undefined): boolean {
   return timestamp !== undefined && timeMs < Date.parse(timestamp);
 }
 
-/** Imports and corrections are an operator's actions, so they are never stale. */
-function findStaleReason(
-  state: FeedState,
+const OLDER_UPDATE_REASON = "A newer update of this game is already stored.";
+
+function findStalePushReason({ state }: TrackedGame, update: ResolvedUpdate): string | null {
+  const updatedAtMs = Date.parse(update.updatedAt);
+  if (isBefore(updatedAtMs, state.pushedUpdatedAt)) return OLDER_UPDATE_REASON;
+  // Pulled data is older than its stamp, so it outdates only a long-delayed, unfinished push.
+  const isDelayed = isBefore(updatedAtMs + PUSH_TIMEOUT_MS, state.pulledUpdatedAt);
+  return isDelayed && update.status !== "final" ? OLDER_UPDATE_REASON : null;
+}
+
+function findStalePullReason(
+  { fields, state }: TrackedGame,
   update: ResolvedUpdate,
-  kind: SourceKind,
   now: Date,
 ): string | null {
-  if (kind === "import" || kind === "correction") return null;
-  if (kind === "pulled" && isBefore(now.getTime() - PUSH_TIMEOUT_MS, state.pushReceivedAt)) {
+  if (isBefore(Date.parse(update.updatedAt), state.pulledUpdatedAt)) return OLDER_UPDATE_REASON;
+  if (state.pushedStatus === "final") return "A pushed source has reported this game's final.";
+  if (isBefore(now.getTime() - PUSH_TIMEOUT_MS, state.pushReceivedAt)) {
     return "A pushed source is reporting this game.";
   }
-  const updatedAtMs = Date.parse(update.updatedAt);
-  // Pulled data is older than its stamp, so it outdates only a long-delayed, unfinished push.
-  const isOlder =
-    kind === "pulled"
-      ? isBefore(updatedAtMs, state.pulledUpdatedAt)
-      : isBefore(updatedAtMs, state.pushedUpdatedAt) ||
-        (update.status !== "final" &&
-          isBefore(updatedAtMs + PUSH_TIMEOUT_MS, state.pulledUpdatedAt));
-  return isOlder ? "A newer update of this game is already stored." : null;
+  // The pulled source reports every state other than live and final as scheduled.
+  const isCalledOff = fields.status === "postponed" || fields.status === "cancelled";
+  const isRevival = isCalledOff && update.status === "scheduled" && update.date === fields.date;
+  return isRevival ? `The game is known to be ${fields.status}.` : null;
 }
 
 function findStatusError({ fields, heldFields }: TrackedGame, status: GameStatus): string | null {
@@ -73,7 +77,10 @@ export function checkUpdate(
     const reason = `sourceId already names the game between ${awayId} and ${homeId}.`;
     return { outcome: "rejected", reason };
   }
-  const staleReason = findStaleReason(game.state, update, kind, now);
+  // Imports and corrections are an operator's actions, so they are never stale.
+  const staleReason =
+    (kind === "pushed" && findStalePushReason(game, update)) ||
+    (kind === "pulled" && findStalePullReason(game, update, now));
   if (staleReason) return { outcome: "stale", reason: staleReason };
   const reason = findStatusError(game, update.status) ?? findScoreError(game, update);
   return reason ? { outcome: "rejected", reason } : null;

@@ -91,14 +91,23 @@ export function matchGame<Game extends TrackedGame>(
     if (game.fields.status !== "final") return 1;
     return hasSameScore(game, update) && update.status === "final" ? 0 : 2;
   };
-  return candidates
-    .filter((game) => !isConsecutiveGame(game, update))
-    .sort(
-      (a, b) =>
-        measureStartDistance(a) - measureStartDistance(b) ||
-        rankByResult(a) - rankByResult(b) ||
-        a.fields.gameNumber - b.fields.gameNumber,
-    )[0];
+  return (
+    candidates
+      .filter((game) => !isConsecutiveGame(game, update))
+      // While game 1 is missing, an update is game 2 only if its start or score says so.
+      .filter(
+        (game) =>
+          getGameNumberOnDate(game, update.date) <= games.length ||
+          measureStartDistance(game) < MIN_GAME_DURATION_MS ||
+          (hasStarted(update) && hasSameScore(game, update)),
+      )
+      .sort(
+        (a, b) =>
+          measureStartDistance(a) - measureStartDistance(b) ||
+          rankByResult(a) - rankByResult(b) ||
+          a.fields.gameNumber - b.fields.gameNumber,
+      )[0]
+  );
 }
 
 /**

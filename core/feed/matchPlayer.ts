@@ -17,10 +17,23 @@ export function normalizePlayerName(name: string): string {
 }
 
 /** Whether `shortKey` is `fullKey` without the given name, or with only its initial. */
-export function isAbbreviatedName(shortKey: string, fullKey: string): boolean {
+function isAbbreviatedName(shortKey: string, fullKey: string): boolean {
   const hasInitial = shortKey[1] === " " && shortKey[0] === fullKey[0];
   const surname = hasInitial ? shortKey.slice(2) : shortKey;
-  return fullKey.length > shortKey.length && fullKey.endsWith(` ${surname}`);
+  return fullKey.endsWith(` ${surname}`);
+}
+
+/** Scoring programs cut names at 12 characters, which can include an apostrophe or a period. */
+function isTruncatedName(shortKey: string, fullKey: string): boolean {
+  return (shortKey.length === 11 || shortKey.length === 12) && fullKey.startsWith(shortKey);
+}
+
+/** Whether the search key `shortKey` is a shortened form of `fullKey`. */
+export function isShortenedName(shortKey: string, fullKey: string): boolean {
+  return (
+    shortKey.length < fullKey.length &&
+    (isAbbreviatedName(shortKey, fullKey) || isTruncatedName(shortKey, fullKey))
+  );
 }
 
 /** A name and number under which a player appears on one team in one season. */
@@ -56,8 +69,7 @@ export function matchPlayer<Player>(
 
   const spellingVariants = candidates.filter(
     (candidate) =>
-      isAbbreviatedName(nameKey, candidate.nameKey) ||
-      isAbbreviatedName(candidate.nameKey, nameKey),
+      isShortenedName(nameKey, candidate.nameKey) || isShortenedName(candidate.nameKey, nameKey),
   );
   // A number can change between seasons. Within one season, another number is another player.
   const isReturning = (candidate: PlayerCandidate<Player>) =>

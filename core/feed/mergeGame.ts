@@ -95,6 +95,7 @@ export function mergeFeedState(
   if (kind === "pushed") {
     state.pushedUpdatedAt = update.updatedAt;
     state.pushReceivedAt = now.toISOString();
+    state.pushedStatus = update.status;
   }
   if (kind === "pulled") state.pulledUpdatedAt = update.updatedAt;
   else if (update.box ?? update.plays) state.detailStatus = update.status;

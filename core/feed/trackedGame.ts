@@ -21,6 +21,7 @@ export interface FeedState {
   pulledUpdatedAt?: string;
   /** The server's time when it last accepted a pushed update. */
   pushReceivedAt?: string;
+  pushedStatus?: GameStatus;
   /** The game's status when a box score or plays were last pushed or imported. */
   detailStatus?: GameStatus;
   /** The game number that a source stated, as opposed to one derived from start times. */

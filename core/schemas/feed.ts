@@ -110,7 +110,14 @@ export type GameUpdate = z.infer<typeof gameUpdateSchema>;
 
 /** The fields that an admin can set and hold against the feeds. */
 export const gameCorrectionSchema = gameSnapshotSchema
-  .pick({ status: true, date: true, startTime: true, neutral: true, conferenceGame: true })
+  .pick({
+    status: true,
+    statusNote: true,
+    date: true,
+    startTime: true,
+    neutral: true,
+    conferenceGame: true,
+  })
   .extend({ homeRuns: runsSchema, awayRuns: runsSchema })
   .partial();
 export type GameCorrection = z.infer<typeof gameCorrectionSchema>;

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
+import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
 import {
   feedResponseSchema,
   gameSnapshotSchema,
@@ -10,13 +11,15 @@ import {
 
 import type { ServerContext } from "../context";
 import type { Feature } from "../feature";
-import { applyGameSnapshots } from "../games/applyGameUpdates";
+import { applyGameSnapshots, applyGameUpdates } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
 import { readBearerToken } from "../http/bearerTokens";
 import { HttpError } from "../http/errors";
 import type { Routes } from "../http/routes";
 import { findFeedSource } from "./feedKeys";
 import { recordSourceError, recordSourceSuccess } from "./sourceHealth";
+import { readStatcrewFile } from "./statcrew/readStatcrewFile";
+import { acceptXmlBodies, MAX_XML_BYTES } from "./statcrew/xmlBodies";
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
 const MAX_GAME_COUNT = 1000;
@@ -67,6 +70,7 @@ async function reportResults(
 export const feedFeature: Feature = {
   registerRoutes(routes, context) {
     registerFeedHooks(routes, context);
+    acceptXmlBodies(routes);
 
     routes.post(
       "/feed/games",
@@ -83,6 +87,29 @@ export const feedFeature: Feature = {
         const source = getSource(request);
         const results = await applyGameSnapshots(context, request.body.games, source);
         return reportResults(context, source, results);
+      },
+    );
+
+    routes.post(
+      "/feed/statcrew",
+      {
+        bodyLimit: MAX_XML_BYTES,
+        schema: {
+          summary: "Post one press-box game file",
+          tags: ["Feed"],
+          consumes: ["application/xml"],
+          querystring: z.object({ sport: sportSchema, updatedAt: timestampSchema.optional() }),
+          body: z.string({ error: "Send one <bsgame> file as application/xml." }),
+          response: { 200: feedResponseSchema },
+        },
+      },
+      async (request) => {
+        const source = getSource(request);
+        const update = readStatcrewFile(request.body, {
+          ...request.query,
+          receivedAt: context.clock.now(),
+        });
+        return reportResults(context, source, await applyGameUpdates(context, [update], source));
       },
     );
   },

@@ -11,7 +11,7 @@ import {
 } from "@chalkline/core/feed/mergeGame";
 import { numberGames } from "@chalkline/core/feed/numberGames";
 import { hasOppositeSides } from "@chalkline/core/feed/swapSides";
-import type { ResolvedUpdate, SourceLink } from "@chalkline/core/feed/trackedGame";
+import { hasStarted, type ResolvedUpdate, type SourceLink } from "@chalkline/core/feed/trackedGame";
 import { getSeasonOfDate } from "@chalkline/core/sports";
 
 import { UNASSIGNED_ID } from "./bulkWrites";
@@ -102,13 +102,20 @@ export class GameBatch {
 
   private findGame(update: ResolvedUpdate): GameDraft | undefined {
     if (update.gameId) return this.games.find((game) => game.id === update.gameId);
-    const linked = this.findLink(update);
-    if (linked && !(linked.link.isDuplicate && hasDiverged(linked.game, update)))
-      return linked.game;
     const gamesOnDate = this.listGamesBetweenTeams(update).filter(
       ({ fields, state }) => fields.date === update.date || state.resumedFrom?.date === update.date,
     );
-    return matchGame(gamesOnDate, update);
+    const linked = this.findLink(update);
+    if (!linked || (linked.link.isDuplicate && hasDiverged(linked.game, update))) {
+      return matchGame(gamesOnDate, update);
+    }
+    const { fields } = linked.game;
+    if (fields.date === update.date || hasStarted(fields)) return linked.game;
+    // Another source may have reported the rescheduled game before this one moved it.
+    const gamesOfOtherSources = gamesOnDate.filter(
+      (game) => game.sourceLinks.length === 0 && hasStarted(game.fields),
+    );
+    return (hasStarted(update) && matchGame(gamesOfOtherSources, update)) || linked.game;
   }
 
   private findLink(update: ResolvedUpdate): { game: GameDraft; link: SourceLink } | undefined {

@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit";
+
 import { formatInningsPitched } from "@chalkline/core/innings";
 import type {
   BattingLine,
@@ -34,6 +36,15 @@ async function listBoxLines(
   });
 }
 
+/** An update or a correction can change the score and leave an older line score behind. */
+function hasContradictoryLineScore({ lineScore, homeRuns, awayRuns }: GameDetail["game"]): boolean {
+  const contradicts = (runs: number | null, innings: (number | null)[] = []) =>
+    runs !== null && innings.length > 0 && sumBy(innings, (inningRuns) => inningRuns ?? 0) !== runs;
+  return (
+    contradicts(homeRuns, lineScore?.home.innings) || contradicts(awayRuns, lineScore?.away.innings)
+  );
+}
+
 /** Reads from one snapshot, so that the score, box score and plays come from the same update. */
 export function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
   return database
@@ -48,7 +59,7 @@ export function loadGameDetail(database: Database, gameId: string): Promise<Game
         .executeTakeFirstOrThrow(() => createNotFoundError("game"));
       const lines = await listBoxLines(snapshot, gameId);
       return {
-        game,
+        game: hasContradictoryLineScore(game) ? { ...game, lineScore: null } : game,
         box: lines.filter((line) => line.type !== "field"),
         fielding: lines.filter((line) => line.type === "field"),
         plays: (plays ?? []).map((play, index) => ({

@@ -1,7 +1,7 @@
 import { isEqual, memoize, uniq } from "es-toolkit";
 
 import {
-  isAbbreviatedName,
+  isShortenedName,
   matchPlayer,
   normalizePlayerName,
   type PlayerCandidate,
@@ -14,7 +14,12 @@ import { getTeamSport, type Sport } from "@chalkline/core/sports";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { assignIds, insertMissingRows, UNASSIGNED_ID, upsertRows } from "./bulkWrites";
-import { listKnownIdentities, listLinkedPlayers, type RosterEntry } from "./playerQueries";
+import {
+  listKnownIdentities,
+  listLinkedPlayers,
+  publishPlayerNames,
+  type RosterEntry,
+} from "./playerQueries";
 
 export interface PlayerDraft {
   id: string;
@@ -117,7 +122,7 @@ export class PlayerRegistry {
       const value = description[field];
       if (value && (origin === "roster" || entry[field] === null)) entry[field] = value;
     }
-    if (isAbbreviatedName(this.parseName(player.name).nameKey, nameKey)) {
+    if (isShortenedName(this.parseName(player.name).nameKey, nameKey)) {
       player.name = name;
       entry.nameKey = nameKey;
     }
@@ -139,8 +144,11 @@ export class PlayerRegistry {
       nameKey: buildSearchKey(name),
     }));
     await upsertRows(database, "players", ["id"], playerRows);
-    // A name also shows in the box scores of all the player's earlier games.
-    if (changedPlayers.some((player) => player.storedName !== null)) transaction.publish("all");
+    const renamedPlayers = changedPlayers.filter((player) => player.storedName !== null);
+    await publishPlayerNames(
+      transaction,
+      renamedPlayers.map((player) => player.id),
+    );
 
     const linkRows = this.newLinks.map(({ player, ...link }) => ({
       ...link,

@@ -41,3 +41,13 @@ export async function postGames(server, snapshots, feedKey) {
     throw new Error(`POST /feed/games answered ${status}: ${JSON.stringify(body)}`);
   return body.results;
 }
+
+/** Posts a press-box file and resolves to the response. `query` defaults to baseball. */
+export async function postStatcrewFile(server, xml, query = {}) {
+  const queryString = new URLSearchParams({ sport: "baseball", ...query });
+  return server.request("POST", `/feed/statcrew?${queryString}`, {
+    token: await getFeedKey(server),
+    headers: { "content-type": "application/xml" },
+    body: xml,
+  });
+}
