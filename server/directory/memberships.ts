@@ -15,7 +15,7 @@ interface SeasonMemberships {
   memberships: { teamId: string; conferenceName: string | null }[];
 }
 
-function buildConference(sport: Sport, name: string | null): Conference | null {
+export function buildConference(sport: Sport, name: string | null): Conference | null {
   if (!name) return null;
   const slug = buildSlug(name);
   return INDEPENDENT_SLUG.test(slug) ? null : { id: `${sport}-${slug}`, sport, name };
