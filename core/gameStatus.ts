@@ -67,3 +67,24 @@ export function getWinningSide(game: Pick<Game, "status" | "homeRuns" | "awayRun
   if (homeRuns === awayRuns) return null;
   return homeRuns > awayRuns ? "home" : "away";
 }
+
+/** A game as a screen reader says it: "LSU 1, Texas 2, Top 5th, 2 outs, Runner on second". */
+export function describeGame(game: Game, awayName: string, homeName: string): string {
+  const { awayRuns, homeRuns, bases } = game;
+  const hasScore = hasStarted(game) && awayRuns !== null && homeRuns !== null;
+  const matchup = hasScore
+    ? `${awayName} ${awayRuns}, ${homeName} ${homeRuns}`
+    : formatMatchup(game, awayName, homeName);
+  const situation =
+    game.status === "live" ? [formatOuts(game.outs), bases && describeBases(bases)] : [];
+  return [matchup, formatGameStatus(game), ...situation].filter(Boolean).join(", ");
+}
+
+/** "LSU at Texas", or "LSU vs Texas" at a neutral site. */
+export function formatMatchup(
+  { neutral }: Pick<Game, "neutral">,
+  awayName: string,
+  homeName: string,
+): string {
+  return `${awayName} ${neutral ? "vs" : "at"} ${homeName}`;
+}

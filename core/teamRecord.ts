@@ -4,3 +4,7 @@ import type { TeamRecord } from "./schemas/teams";
 export function formatRecord({ wins, losses, ties }: TeamRecord): string {
   return ties > 0 ? `${wins}-${losses}-${ties}` : `${wins}-${losses}`;
 }
+
+export function hasPlayed({ wins, losses, ties }: TeamRecord): boolean {
+  return wins + losses + ties > 0;
+}

@@ -1,3 +1,7 @@
-const appConfig = require("../mobile/app.config");
+const buildAppConfig = require("../mobile/app.config");
 
-module.exports = { ...appConfig, name: "Chalkline Dev", slug: "chalkline-dev" };
+module.exports = (context) => ({
+  ...buildAppConfig(context),
+  name: "Chalkline Dev",
+  slug: "chalkline-dev",
+});

@@ -1,16 +1,38 @@
-const APPLICATION_ID = "app.chalkline";
+const path = require("node:path");
 
-/** @type {import("expo/config").ExpoConfig} */
-module.exports = {
-  name: "Chalkline",
-  slug: "chalkline",
-  scheme: "chalkline",
-  version: "1.0.0",
-  description: "Live scores, rankings and stats for every Division I baseball and softball team.",
-  userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
-  android: { package: APPLICATION_ID },
-  web: { output: "single" },
-  plugins: [require.resolve("./config/withDeviceFeatures")],
-  experiments: { baseUrl: "/app" },
+const APPLICATION_ID = "app.chalkline";
+const NAVY = "#0A1834";
+
+/** @type {(context: import("expo/config").ConfigContext) => import("expo/config").ExpoConfig} */
+module.exports = function buildAppConfig({ projectRoot }) {
+  // Expo resolves paths from `projectRoot`, which differs for a project that extends this config.
+  const resolveAppPath = (filePath) =>
+    `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
+
+  return {
+    name: "Chalkline",
+    slug: "chalkline",
+    scheme: "chalkline",
+    version: "1.0.0",
+    description: "Live scores, rankings and stats for every Division I baseball and softball team.",
+    icon: resolveAppPath("assets/icon.png"),
+    userInterfaceStyle: "automatic",
+    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: resolveAppPath("assets/adaptive-icon.png"),
+        backgroundColor: NAVY,
+      },
+    },
+    web: { output: "single", favicon: resolveAppPath("assets/favicon.png"), themeColor: NAVY },
+    plugins: [
+      [
+        "expo-splash-screen",
+        { image: resolveAppPath("assets/splash.png"), imageWidth: 180, backgroundColor: NAVY },
+      ],
+      resolveAppPath("config/withDeviceFeatures"),
+    ],
+    experiments: { baseUrl: "/app" },
+  };
 };

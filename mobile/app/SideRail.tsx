@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TabButton } from "@/app/TabButton";
 import { TABS } from "@/app/tabs";
+import { Logo } from "@/components/ui/Logo";
 import { SIDE_RAIL_WIDTH, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -16,6 +17,9 @@ export function SideRail({ selectedTabName }: { selectedTabName: string }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.rail, { paddingTop: insets.top + SPACING.medium }]}>
+      <View style={styles.logo}>
+        <Logo size={48} />
+      </View>
       <View role="tablist" aria-label="Sections" style={styles.tabs}>
         {TABS.map((tab) => (
           <TabButton
@@ -33,6 +37,7 @@ export function SideRail({ selectedTabName }: { selectedTabName: string }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   rail: { width: SIDE_RAIL_WIDTH, backgroundColor: colors.card, gap: SPACING.gutter },
+  logo: { alignItems: "center" },
   tabs: { flex: 1, maxHeight: 360 },
   line: { position: "absolute", top: 0, bottom: 0, right: 0, width: 2 },
 }));

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   combineSlices,
   configureStore,
@@ -6,8 +5,8 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import type { AxiosInstance } from "axios";
-import { persistReducer } from "redux-persist";
 
+import { persistedApiReducer, persistState } from "@/app/persistence";
 import { alertsSlice } from "@/slices/alerts";
 import { api } from "@/slices/api";
 import type { ThunkServices } from "@/slices/axiosBaseQuery";
@@ -27,15 +26,18 @@ const PERSISTED_SLICES = [
   alertsSlice,
 ] as const;
 
-const rootReducer = combineSlices(api, deviceSlice, ...PERSISTED_SLICES);
+const rootReducer = combineSlices(
+  { [api.reducerPath]: persistedApiReducer },
+  deviceSlice,
+  ...PERSISTED_SLICES,
+);
 
 export function createAppStore(httpClient: AxiosInstance) {
   const extraArgument: ThunkServices = { httpClient };
-  const whitelist = PERSISTED_SLICES.map((slice) => slice.reducerPath);
   return configureStore({
-    reducer: persistReducer(
-      { key: "state", version: 1, storage: AsyncStorage, whitelist },
+    reducer: persistState(
       rootReducer,
+      PERSISTED_SLICES.map((slice) => slice.reducerPath),
     ),
     middleware: (getDefaultMiddleware) =>
       // Both checks walk the whole query cache on every action, which stalls development builds.

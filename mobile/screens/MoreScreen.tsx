@@ -1,5 +1,79 @@
-import { Screen } from "@/components/ui/Screen";
+import Constants from "expo-constants";
+import { StyleSheet, View } from "react-native";
 
-export function MoreScreen() {
-  return <Screen title="More" isTab />;
+import type { TabScreenProps } from "@/app/routes";
+import { Screen } from "@/components/ui/Screen";
+import { SettingsGroup } from "@/components/ui/SettingsGroup";
+import { SettingsRow } from "@/components/ui/SettingsRow";
+import { Text } from "@/components/ui/Text";
+import { Wordmark } from "@/components/ui/Wordmark";
+import { SPACING } from "@/constants/layout";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useTheme } from "@/hooks/useTheme";
+
+export function MoreScreen({ navigation }: TabScreenProps<"More">) {
+  const { colors } = useTheme();
+  const user = useCurrentUser();
+  return (
+    <Screen title="More" isTab>
+      <SettingsGroup title="Explore">
+        <SettingsRow
+          icon="trophy"
+          accent="amber"
+          label="Bracket"
+          hint="The road to the national title"
+          onPress={() => navigation.navigate("Bracket")}
+        />
+        <SettingsRow
+          icon="newspaper"
+          accent="blue"
+          label="News"
+          hint="Breakdowns from our editors"
+          onPress={() => navigation.navigate("News")}
+        />
+        <SettingsRow
+          icon="search"
+          accent="violet"
+          label="Search"
+          hint="Any team or player"
+          onPress={() => navigation.navigate("Search")}
+        />
+      </SettingsGroup>
+      <SettingsGroup title="Your Chalkline">
+        <SettingsRow
+          icon="settings"
+          accent="slate"
+          label="Settings"
+          hint="Account, theme and alerts"
+          onPress={() => navigation.navigate("Settings")}
+        />
+        <SettingsRow
+          icon="apps"
+          accent="teal"
+          label="Widget"
+          hint="Scores on your home screen"
+          onPress={() => navigation.navigate("Widget")}
+        />
+        {user?.role === "admin" && (
+          <SettingsRow
+            icon="shield-checkmark"
+            accent="red"
+            label="Admin"
+            hint="Claims, articles, recaps and feeds"
+            onPress={() => navigation.navigate("Admin")}
+          />
+        )}
+      </SettingsGroup>
+      <View style={styles.about}>
+        <Wordmark color={colors.secondary} />
+        <Text variant="meta" color="secondary">
+          Version {Constants.expoConfig?.version}
+        </Text>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  about: { alignItems: "center", gap: SPACING.gap, paddingTop: SPACING.gutter },
+});

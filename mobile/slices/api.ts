@@ -1,6 +1,7 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
 
 import { axiosBaseQuery } from "@/slices/axiosBaseQuery";
+import { readPersistedCache } from "@/slices/persistedCache";
 
 const SECONDS_PER_DAY = 86_400;
 
@@ -13,6 +14,7 @@ export const api = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  extractRehydrationInfo: readPersistedCache,
   endpoints: () => ({}),
 });
 

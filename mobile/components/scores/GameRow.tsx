@@ -9,6 +9,7 @@ import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
+import { useLatestGame } from "@/hooks/useLatestGame";
 import type { GetTeam } from "@/hooks/useTeams";
 
 function ResultLetter({ game, side }: { game: Game; side: Side }) {
@@ -27,11 +28,12 @@ interface GameRowProps {
 
 /** One line of a team's schedule: opponent, date, and the result or start time. Opens the game. */
 export function GameRow({
-  game,
+  game: listedGame,
   teamId,
   getTeam,
-  isDoubleheader = game.gameNumber > 1,
+  isDoubleheader = listedGame.gameNumber > 1,
 }: GameRowProps) {
+  const game = useLatestGame(listedGame);
   const navigation = useNavigation();
   const isHome = game.homeId === teamId;
   const opponent = getTeam(isHome ? game.awayId : game.homeId);

@@ -1,0 +1,44 @@
+import { formatCount, formatGameStatus, formatOuts } from "@chalkline/core/gameStatus";
+import type { Game } from "@chalkline/core/schemas/games";
+import { StyleSheet } from "react-native";
+
+import { BasesDiamond } from "@/components/game/BasesDiamond";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+
+export function GameCardStatus({ game }: { game: Game }) {
+  const status = formatGameStatus(game);
+  if (game.status === "scheduled") {
+    return (
+      <Text variant="smallLabel" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {status}
+      </Text>
+    );
+  }
+  if (game.status !== "live") return <Pill label={status} style={styles.pill} />;
+
+  const situation = [formatCount(game), formatOuts(game.outs)].filter(Boolean).join(", ");
+  const caption = situation === "" && game.bases === null ? "Score only" : situation;
+  return (
+    <>
+      <Pill label={status} accent="live" style={styles.pill} />
+      {game.bases && <BasesDiamond bases={game.bases} />}
+      {caption !== "" && (
+        <Text
+          variant="meta"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { paddingHorizontal: SPACING.gap, paddingVertical: 5, gap: SPACING.tight },
+  caption: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+});
