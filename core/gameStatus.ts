@@ -2,7 +2,11 @@ import { formatClockTime } from "./dates";
 import { formatOrdinal } from "./innings";
 import type { Bases, Game, Side } from "./schemas/games";
 
-type StatusFields = Pick<Game, "status" | "startTime" | "inning" | "half" | "scheduledInnings">;
+type StatusFields = Pick<Game, "status" | "startTime" | "inning" | "half" | "scheduledInnings"> &
+  Partial<Pick<Game, "statusNote">>;
+
+/** The status note of a game that is between half innings. */
+const INNING_BREAK_NOTE = /^(Mid|End) \d+\w\w$/;
 
 /** "2:05 PM" in the viewer's time zone, or "TBA". */
 export function formatStartTime(startTime: string | null): string {
@@ -22,7 +26,7 @@ export function formatGameStatus(game: StatusFields): string {
     case "scheduled":
       return formatStartTime(game.startTime);
     case "live":
-      return formatInning(game);
+      return game.statusNote?.match(INNING_BREAK_NOTE)?.[0] ?? formatInning(game);
     case "final":
       return game.inning === null || game.inning === game.scheduledInnings
         ? "Final"
@@ -32,6 +36,11 @@ export function formatGameStatus(game: StatusFields): string {
     case "cancelled":
       return "Cancelled";
   }
+}
+
+/** The status note, such as "Rain delay", unless the formatted status already says the same. */
+export function getStatusNote(game: Game): string | null {
+  return game.statusNote === formatGameStatus(game) ? null : game.statusNote;
 }
 
 /** "1-2", or null if the count is unknown. */

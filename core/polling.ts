@@ -7,7 +7,7 @@ export const IDLE_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** How long after its start time a game that no source reports as live still counts as due. */
 const LATE_START_LIMIT_MS = 180 * MINUTE_MS;
-const STALE_GAME_AGE_MS = 10 * MINUTE_MS;
+export const STALE_GAME_AGE_MS = 10 * MINUTE_MS;
 
 export type PolledGame = Pick<Game, "status" | "startTime">;
 

@@ -1,4 +1,5 @@
 import { formatUpdateTime } from "@chalkline/core/dates";
+import { getStatusNote } from "@chalkline/core/gameStatus";
 import { isLiveGameStale } from "@chalkline/core/polling";
 import type { Game } from "@chalkline/core/schemas/games";
 
@@ -11,7 +12,12 @@ export function useGameNotes(game: Game, isDoubleheader: boolean): string {
   );
   const isTie =
     game.status === "final" && game.homeRuns !== null && game.homeRuns === game.awayRuns;
-  return [isDoubleheader && `Game ${game.gameNumber}`, isTie && "Tie", game.statusNote, staleNote]
+  return [
+    isDoubleheader && `Game ${game.gameNumber}`,
+    isTie && "Tie",
+    getStatusNote(game),
+    staleNote,
+  ]
     .filter(Boolean)
     .join(" · ");
 }

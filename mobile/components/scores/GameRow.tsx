@@ -1,5 +1,10 @@
 import { formatShortDate } from "@chalkline/core/dates";
-import { formatGameStatus, getWinningSide, hasStarted } from "@chalkline/core/gameStatus";
+import {
+  formatGameStatus,
+  getStatusNote,
+  getWinningSide,
+  hasStarted,
+} from "@chalkline/core/gameStatus";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
@@ -45,7 +50,7 @@ export function GameRow({
     formatShortDate(game.date),
     isDoubleheader && `Game ${game.gameNumber}`,
     hasResult && status,
-    game.statusNote,
+    getStatusNote(game),
   ];
 
   return (
