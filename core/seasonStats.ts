@@ -11,9 +11,9 @@ import {
 } from "./schemas/stats";
 import { REGULATION_INNINGS, type Sport } from "./sports";
 
-const BATTING_KEYS = battingStatsSchema.keyof().options;
-const PITCHING_KEYS = pitchingStatsSchema.keyof().options;
-const FIELDING_KEYS = fieldingStatsSchema.keyof().options;
+export const BATTING_KEYS = battingStatsSchema.keyof().options;
+export const PITCHING_KEYS = pitchingStatsSchema.keyof().options;
+export const FIELDING_KEYS = fieldingStatsSchema.keyof().options;
 
 type GameLine<Key extends string> = Partial<Record<Key, number>>;
 

@@ -1,16 +1,17 @@
 import dayjs from "dayjs";
 
+import { addDays } from "./dates";
+
 /** The Sunday that ends the week of `date`. Both are YYYY-MM-DD. */
 export function getWeekEnd(date: string): string {
-  const day = dayjs(date);
-  return day.add((7 - day.day()) % 7, "day").format("YYYY-MM-DD");
+  return addDays(date, (7 - dayjs(date).day()) % 7);
 }
 
 /** The Sundays that end each week from that of `firstDate` to that of `lastDate`. */
 export function listWeekEnds(firstDate: string, lastDate: string): string[] {
-  const firstWeekEnd = dayjs(getWeekEnd(firstDate));
+  const firstWeekEnd = getWeekEnd(firstDate);
   return Array.from({ length: getWeekNumber(lastDate, firstDate) }, (_, index) =>
-    firstWeekEnd.add(index, "week").format("YYYY-MM-DD"),
+    addDays(firstWeekEnd, 7 * index),
   );
 }
 

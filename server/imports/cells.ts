@@ -28,8 +28,8 @@ export function createKeywordCell<const Value>(valuesByKeyword: Record<string, V
   });
 }
 
-const FALSE_KEYWORDS = { "0": false, "0.0": false, false: false, no: false, n: false };
-const TRUE_KEYWORDS = { "1": true, "1.0": true, true: true, yes: true, y: true };
+const FALSE_KEYWORDS = { "0": false, false: false, no: false, n: false };
+const TRUE_KEYWORDS = { "1": true, true: true, yes: true, y: true };
 
 export const flagCell = createKeywordCell({ ...FALSE_KEYWORDS, ...TRUE_KEYWORDS }).optional();
 
@@ -39,16 +39,9 @@ export const postseasonCell = createCell(
   z.boolean().optional(),
 );
 
-/** Spreadsheets turn the id or uniform number 12 into 12.0. */
-export function createLabelCell<Schema extends z.ZodType>(schema: Schema) {
-  return createCell((text) => text.replace(/^(\d+)\.0+$/, "$1"), schema);
-}
-
-export const idCell = createLabelCell(
-  idSchema.refine(
-    (id) => !/^\d(\.\d+)?e\+\d+$/i.test(id),
-    "a spreadsheet has rounded this id; format the column as text",
-  ),
+export const idCell = idSchema.refine(
+  (id) => !/^\d(\.\d+)?e\+\d+$/i.test(id),
+  "a spreadsheet has rounded this id; format the column as text",
 );
 
 export const dateCell = z

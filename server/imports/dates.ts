@@ -1,6 +1,8 @@
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
 
+import { addDays, getLocalDate } from "@chalkline/core/dates";
+
 dayjs.extend(customParseFormat);
 
 export const DATE_ORDERS = ["month-first", "day-first"] as const;
@@ -9,7 +11,6 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** A date as YYYY-MM-DD under each order. They differ only for a spelling such as 3/4/2025. */
 export type DateReadings = Record<DateOrder, string | undefined>;
 
-const ISO_FORMAT = "YYYY-MM-DD";
 /** Spreadsheets count days from this date. */
 const SERIAL_EPOCH = "1899-12-30";
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
@@ -48,13 +49,13 @@ function normalizeDate(text: string): string {
 
 function parseDate(text: string, formats: string[]): string | undefined {
   const date = dayjs(text, formats, true);
-  return date.isValid() ? date.format(ISO_FORMAT) : undefined;
+  return date.isValid() ? getLocalDate(date.toDate()) : undefined;
 }
 
 export function parseDateReadings(text: string): DateReadings {
   const normalized = normalizeDate(text);
   const date = /^\d{5}$/.test(text)
-    ? dayjs(SERIAL_EPOCH).add(Number(text), "day").format(ISO_FORMAT)
+    ? addDays(SERIAL_EPOCH, Number(text))
     : parseDate(normalized, UNAMBIGUOUS_FORMATS);
   return {
     "month-first": date ?? parseDate(normalized, MONTH_FIRST_FORMATS),

@@ -1,4 +1,5 @@
 import type { DataContext } from "../context";
+import { HttpError } from "../http/errors";
 import type { SportSeason } from "../teams/seasons";
 import type { DateOrder } from "./dates";
 
@@ -21,3 +22,18 @@ export interface ImportRun extends SportSeason {
 
 /** A problem that prevents the import of a whole file. */
 export class ImportFileError extends Error {}
+
+/** Resolves to the result of `read`, or reports its `ImportFileError` and resolves to undefined. */
+export async function catchFileError<Result>(
+  run: ImportRun,
+  path: string,
+  read: (run: ImportRun, path: string) => Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await read(run, path);
+  } catch (error) {
+    // Writers that the admin routes share refuse bad input with an `HttpError`.
+    if (!(error instanceof ImportFileError || error instanceof HttpError)) throw error;
+    run.reportProblem({ path, line: null, cause: error.message });
+  }
+}

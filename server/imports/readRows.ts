@@ -9,10 +9,12 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** Titles and export details may come before the header. */
 const MAX_HEADER_LINE = 30;
 const BLANK_CELL = /^(-*|n\/a|N\/A|NA)$/;
+/** Some programs save the id, flag or count 1 as 1.0. */
+const WHOLE_DECIMAL = /^(\d+)\.0+$/;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** A schema whose keys are a file's column names. */
-type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
+export type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
 
 export type RowResult<Values> = { line: number; cells: Record<string, Cell> } & (
   { values: Values } | { cause: string }
@@ -68,7 +70,7 @@ function cleanCell(rawText = ""): Cell {
         .normalize("NFC")
         .replace(/[\s\p{Cc}]+/gu, " ")
         .trim();
-  return BLANK_CELL.test(text) ? undefined : text;
+  return BLANK_CELL.test(text) ? undefined : text.replace(WHOLE_DECIMAL, "$1");
 }
 
 /** Why a record's cells cannot be trusted to line up with `header` or to hold the saved text. */

@@ -11,7 +11,6 @@ import {
 import {
   colorCell,
   createKeywordCell,
-  createLabelCell,
   createNumberCell,
   dateCell,
   flagCell,
@@ -50,7 +49,7 @@ export const pollRowSchema = z.object({
 const playerColumns = {
   player_id: idCell.optional(),
   name: player.name,
-  number: createLabelCell(player.number),
+  number: player.number,
   position: player.position,
 };
 
@@ -86,34 +85,31 @@ export const gameRowSchema = z.object({
   venue: game.venue,
 });
 
-const boxColumns = {
+export const boxRowSchema = z.object({
   game_id: idCell,
   side: createKeywordCell({ home: "home", away: "away", visitor: "away" }),
   team: nameCell.optional(),
   ...playerColumns,
   gs: flagCell,
-};
+});
 
 function createStatColumns<Key extends string>(shape: Record<Key, z.ZodOptional<z.ZodInt>>) {
   return mapValues(shape, (schema: z.ZodOptional<z.ZodInt>) => createNumberCell(schema));
 }
 
-export const battingRowSchema = z.object({
-  ...boxColumns,
+export const battingRowSchema = boxRowSchema.extend({
   ...createStatColumns(battingStatsSchema.shape),
 });
 
-export const pitchingRowSchema = z.object({
-  ...boxColumns,
+export const pitchingRowSchema = boxRowSchema.extend({
   ...createStatColumns(pitchingStatsSchema.shape),
   IP: pitchingLine.stats.shape.IP,
   order_appeared: createNumberCell(z.int().min(0).optional()),
   decision: createKeywordCell({ w: "W", l: "L", s: "S", sv: "S" }).optional(),
 });
 
-export const fieldingRowSchema = z.object({
-  ...boxColumns,
-  ...createStatColumns(fieldingStatsSchema.omit({ DP: true }).shape),
+export const fieldingRowSchema = boxRowSchema.extend({
+  ...createStatColumns(fieldingStatsSchema.shape),
   idp: createNumberCell(fieldingStatsSchema.shape.DP),
 });
 

@@ -16,20 +16,10 @@ export const playersFeature: Feature = {
           response: { 200: playerDetailSchema },
         },
       },
-      async ({ params }, reply) => {
-        // The game log shows scores, which change without a change to the player's own lines.
-        const entries = await database
-          .selectFrom("rosterEntries")
-          .select("teamId")
-          .where("playerId", "=", params.id)
-          .execute();
-        const teamTopics = entries.map(({ teamId }) => `team:${teamId}` as const);
-        return cache.sendResponse(
-          reply,
-          [`player:${params.id}`, "verifications", ...teamTopics],
-          () => loadPlayerDetail(database, params.id),
-        );
-      },
+      ({ params }, reply) =>
+        cache.sendResponse(reply, [`player:${params.id}`, "verifications"], () =>
+          loadPlayerDetail(database, params.id),
+        ),
     );
   },
 };

@@ -2,9 +2,12 @@ import { rankingListSchema, rankingsQuerySchema } from "@chalkline/core/schemas/
 
 import type { Feature } from "../feature";
 import { listSeasonTopics, resolveSeason } from "../teams/seasons";
+import { registerPollEntryRoutes } from "./pollEntry";
 import { buildRankingList, findLatestPoll, findLatestRankings } from "./queries";
 
 export const rankingsFeature: Feature = {
+  registerAdminRoutes: registerPollEntryRoutes,
+
   registerRoutes(routes, context) {
     routes.get(
       "/rankings",

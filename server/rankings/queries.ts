@@ -1,7 +1,9 @@
 import { sql, type RawBuilder } from "kysely";
 
 import type { RankingList, RankingSystem } from "@chalkline/core/schemas/rankings";
+import type { RankingWeek } from "@chalkline/core/schemas/teams";
 import type { Sport } from "@chalkline/core/sports";
+import { getWeekEnd } from "@chalkline/core/weeks";
 
 import type { Database } from "../database/schema";
 import type { SportSeason } from "../teams/seasons";
@@ -76,6 +78,37 @@ export function selectPollRank(
       )
     limit 1
   )`;
+}
+
+/** A team's ranks in each week of the season for which either system has a ranking. */
+export async function findRankingHistory(
+  database: Database,
+  scope: SportSeason,
+  teamId: string,
+): Promise<RankingWeek[]> {
+  const rows = await database
+    .selectFrom("rankings")
+    .select(({ fn }) => [
+      "system",
+      "date",
+      fn.max<number | null>("rank").filterWhere("teamId", "=", teamId).as("rank"),
+      fn.max("rating").filterWhere("teamId", "=", teamId).as("rating"),
+    ])
+    .where((builder) => builder.and(scope))
+    // Naming both systems lets the primary key's index narrow the scan to the season.
+    .where("system", "in", ["poll", "power"])
+    .groupBy(["system", "date"])
+    .orderBy("date")
+    .execute();
+
+  const weeksByDate = new Map<string, RankingWeek>();
+  for (const { system, rank, rating, ...row } of rows) {
+    const date = getWeekEnd(row.date);
+    const week = weeksByDate.get(date) ?? { date, pollRank: null, powerRank: null, rating: null };
+    const ranks = system === "poll" ? { pollRank: rank } : { powerRank: rank, rating };
+    weeksByDate.set(date, { ...week, ...ranks });
+  }
+  return [...weeksByDate.values()];
 }
 
 export function buildRankingList(season: number, rows: RankingRow[]): RankingList {

@@ -34,10 +34,9 @@ export async function recalculateResults(
   const standings = calculateStandings(finals, conferenceIds).map((row) => ({ ...scope, ...row }));
   const records = calculateHeadToHead(finals, conferenceIds).map((row) => ({ ...scope, ...row }));
 
-  const changedRows = [
-    await replaceRows(database, "rankings", powerScope, rankings),
-    await replaceRows(database, "standings", scope, standings),
-    await replaceRows(database, "headToHead", scope, records),
-  ];
-  if (changedRows.flat().length > 0) transaction.publish(`results:${scope.sport}`);
+  await replaceRows(database, "rankings", powerScope, rankings);
+  await replaceRows(database, "standings", scope, standings);
+  await replaceRows(database, "headToHead", scope, records);
+  // Published even if no row changed: previews show the scores of earlier meetings.
+  transaction.publish(`results:${scope.sport}`);
 }

@@ -4,17 +4,14 @@ import { EMPTY_RECORD } from "@chalkline/core/results";
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
 
 import type { Database } from "../database/schema";
+import { createNotFoundError } from "../http/errors";
 import { findLatestPoll, findLatestRankings } from "../rankings/queries";
 import { selectStandings } from "../standings/queries";
 import { listSeasons, type SportSeason } from "./seasons";
 import { selectSeasonTeams } from "./seasonTeams";
 
 /** A sport's teams, or only the one with `teamId`, with their records and ranks in a season. */
-export async function findTeams(
-  database: Database,
-  scope: SportSeason,
-  teamId?: string,
-): Promise<Team[]> {
+async function findTeams(database: Database, scope: SportSeason, teamId?: string): Promise<Team[]> {
   const query = selectSeasonTeams(database, scope)
     .select(["sport", "name", "short", "abbreviation", "nickname"])
     .select(["logoUrl", "primaryColor", "secondaryColor"]);
@@ -33,6 +30,16 @@ export async function findTeams(
     pollRank: pollByTeam[team.id]?.rank ?? null,
     powerRank: powerIndexByTeam[team.id]?.rank ?? null,
   }));
+}
+
+export async function loadTeam(
+  database: Database,
+  scope: SportSeason,
+  teamId: string,
+): Promise<Team> {
+  const [team] = await findTeams(database, scope, teamId);
+  if (!team) throw createNotFoundError("team");
+  return team;
 }
 
 export async function loadTeamDirectory(
