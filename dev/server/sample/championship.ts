@@ -1,0 +1,112 @@
+import { resolveBracket } from "@chalkline/core/bracket/resolveBracket";
+import { addDays } from "@chalkline/core/dates";
+import type { BracketField } from "@chalkline/core/schemas/bracket";
+import type { Sport } from "@chalkline/core/sports";
+
+import { setBracketOpeners } from "../../../server/bracket/openers";
+import type { DataContext } from "../../../server/context";
+import type { Database } from "../../../server/database/schema";
+import { runTransaction } from "../../../server/database/transaction";
+import { getCyclicItem } from "../simulator/random";
+import { buildStartTime, getMidnight } from "./calendar";
+import type { League } from "./league";
+import { planGame, type PlannedGame } from "./plannedGame";
+
+/** The day of the series on which each of its 17 games is played. */
+const GAME_DAY_OFFSETS = [0, 0, 1, 1, 2, 3, 2, 3, 4, 4, 5, 5, 6, 6, 7, 8, 9];
+/** A new series opens this many days ago, so that it is in progress today. */
+const ELAPSED_DAY_COUNT = 4;
+/** A series is replaced once a new one would open after its last game. */
+const REPLACEMENT_AGE_DAYS = Math.max(...GAME_DAY_OFFSETS) + 1 + ELAPSED_DAY_COUNT;
+
+/** Indexes into the teams by strength. They leave most ranked teams their regular schedule. */
+const OPENER_TEAM_INDEXES = [
+  [1, 15],
+  [7, 9],
+  [3, 13],
+  [5, 11],
+] as const;
+
+const VENUES: Record<Sport, string> = { baseball: "Omaha, Neb.", softball: "Oklahoma City, Okla." };
+
+export interface Championship {
+  field: BracketField;
+  openingDate: string;
+  teamIds: string[];
+}
+
+/** Finds the series of the latest season that has one. */
+export async function findChampionship(
+  database: Database,
+  sport: Sport,
+): Promise<Championship | null> {
+  const openers = await database
+    .selectFrom("bracketOpeners")
+    .selectAll()
+    .where("sport", "=", sport)
+    .orderBy("season", "desc")
+    .orderBy("slot")
+    .limit(OPENER_TEAM_INDEXES.length)
+    .execute();
+  if (!openers[0]) return null;
+  return {
+    field: { sport, season: openers[0].season, openers },
+    openingDate: openers[0].date,
+    teamIds: openers.flatMap(({ homeId, awayId }) => [homeId, awayId]),
+  };
+}
+
+/** Opens a series unless the season has a recent one. */
+export async function openChampionship(context: DataContext, league: League): Promise<void> {
+  const { sport, season, today, teams } = league;
+  const latest = await findChampionship(context.database, sport);
+  const isRecent = latest && today < addDays(latest.openingDate, REPLACEMENT_AGE_DAYS);
+  if (isRecent && latest.field.season === season) return;
+
+  const openers = OPENER_TEAM_INDEXES.map(([homeIndex, awayIndex], gameIndex) => ({
+    date: addDays(today, getCyclicItem(GAME_DAY_OFFSETS, gameIndex) - ELAPSED_DAY_COUNT),
+    homeId: getCyclicItem(teams, homeIndex).id,
+    awayId: getCyclicItem(teams, awayIndex).id,
+  }));
+  await runTransaction(context, (transaction) =>
+    setBracketOpeners(transaction, { sport, season, openers }),
+  );
+}
+
+/** A day's first game that is planned on the day itself is already under way. */
+function chooseStartTime(league: League, date: string, isFirstOfDay: boolean): string {
+  if (date === league.today) return buildStartTime(league.now, isFirstOfDay ? -25 : 50);
+  return buildStartTime(getMidnight(date, league.timeZone), (isFirstOfDay ? 14 : 19) * 60);
+}
+
+/** Plans each game of the series whose two teams the stored results have decided. */
+export async function planChampionshipGames(
+  database: Database,
+  league: League,
+  { field, openingDate, teamIds }: Championship,
+): Promise<PlannedGame[]> {
+  const storedGames = await database
+    .selectFrom("games")
+    .selectAll()
+    .where("homeId", "in", teamIds)
+    .where("date", ">=", openingDate)
+    .where("season", "=", field.season)
+    .execute();
+
+  return resolveBracket(field, storedGames).nodes.flatMap((node) => {
+    const [away, home] = node.teamIds.map((id) => league.teams.find((team) => team.id === id));
+    if (!home || !away || node.necessity !== "required") return [];
+
+    const dayOffset = getCyclicItem(GAME_DAY_OFFSETS, node.slot - 1);
+    const date = addDays(openingDate, dayOffset);
+    const isFirstOfDay = GAME_DAY_OFFSETS.indexOf(dayOffset) === node.slot - 1;
+    const startTime = node.game?.startTime ?? chooseStartTime(league, date, isFirstOfDay);
+    return {
+      ...planGame(league, { home, away }, { date, gameNumber: 1, startTime }),
+      season: field.season,
+      venue: VENUES[league.sport],
+      neutral: true,
+      postseason: true,
+    };
+  });
+}
