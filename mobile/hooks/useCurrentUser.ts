@@ -1,3 +1,9 @@
-export function useCurrentUser(): { email: string; role: "fan" | "admin" } | null {
-  return null;
+import type { User } from "@chalkline/core/schemas/accounts";
+
+import { useAppSelector } from "@/hooks/useStore";
+import { selectCurrentUser } from "@/slices/session";
+
+/** The signed-in user, or null for a guest. */
+export function useCurrentUser(): User | null {
+  return useAppSelector(selectCurrentUser);
 }

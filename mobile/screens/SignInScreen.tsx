@@ -1,5 +1,93 @@
-import { Screen } from "@/components/ui/Screen";
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from "@chalkline/core/accountRules";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
 
-export function SignInScreen() {
-  return <Screen title="SignIn" />;
+import type { ScreenProps } from "@/app/routes";
+import type { RootState } from "@/app/store";
+import { CodeForm } from "@/components/account/CodeForm";
+import { EmailForm } from "@/components/account/EmailForm";
+import { FormCard } from "@/components/account/FormCard";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useRequestSignInCodeMutation } from "@/slices/account";
+import { guestTargetChanged } from "@/slices/followQueue";
+import { selectIsSessionExpired } from "@/slices/session";
+import { signIn } from "@/slices/sessionActions";
+
+function selectTitle(state: RootState): string {
+  const { guestTarget } = state.followQueue;
+  if (guestTarget) return `Sign in to follow ${guestTarget.name}`;
+  return selectIsSessionExpired(state) ? "Your session has ended" : "Your teams, everywhere";
+}
+
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
+  const dispatch = useAppDispatch();
+  const isSignedIn = useCurrentUser() !== null;
+  const title = useAppSelector(selectTitle);
+  const [requestCode] = useRequestSignInCodeMutation();
+  const [email, setEmail] = useState("");
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isSignedIn) navigation.goBack();
+    }, [isSignedIn, navigation]),
+  );
+
+  // A guest who leaves no longer wants the follow that led here.
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => dispatch(guestTargetChanged(null))),
+    [navigation, dispatch],
+  );
+
+  function showCodeStep(sentTo: string) {
+    setEmail(sentTo);
+    setIsCodeSent(true);
+  }
+
+  const emailStep = (
+    <FormCard
+      title={title}
+      message="Enter your email and we’ll send a 6-digit code. No password needed."
+      footer={
+        <Button
+          label="What we store"
+          variant="text"
+          icon="shield-checkmark-outline"
+          onPress={() => navigation.navigate("Privacy")}
+        />
+      }
+    >
+      <EmailForm initialEmail={email} onCodeSent={showCodeStep} />
+    </FormCard>
+  );
+
+  const codeStep = (
+    <FormCard
+      title="Check your email"
+      message={
+        <>
+          We sent a code to <Text variant="label">{email}</Text>. It expires in{" "}
+          {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+        </>
+      }
+      footer={
+        <Button label="Use a different email" variant="text" onPress={() => setIsCodeSent(false)} />
+      }
+    >
+      <CodeForm
+        onSubmit={(code) => dispatch(signIn({ email, code }))}
+        onResend={() => requestCode({ email }).unwrap()}
+      />
+    </FormCard>
+  );
+
+  return (
+    <Screen title="Sign in" width="narrow">
+      {isCodeSent ? codeStep : emailStep}
+    </Screen>
+  );
 }

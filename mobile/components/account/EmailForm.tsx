@@ -1,0 +1,53 @@
+import { type CodeRequest, codeRequestSchema } from "@chalkline/core/schemas/accounts";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+import { Button } from "@/components/ui/Button";
+import { FormField } from "@/components/ui/FormField";
+import { Notice } from "@/components/ui/Notice";
+import { useRequestSignInCodeMutation } from "@/slices/account";
+import { getErrorMessage, isApiError } from "@/utils/apiError";
+
+interface EmailFormProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
+  const [requestCode, { error, isLoading }] = useRequestSignInCodeMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
+
+  async function sendRequest(request: CodeRequest) {
+    const result = await requestCode(request);
+    // During the resend wait, the code that was just mailed is still valid.
+    const hasRecentCode = isApiError(result.error) && result.error.code === "resend_too_soon";
+    if (result.data || hasRecentCode) onCodeSent(request.email);
+  }
+
+  function submitForm() {
+    if (!isLoading) void handleSubmit(sendRequest)();
+  }
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
+    </>
+  );
+}

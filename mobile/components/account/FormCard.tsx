@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Logo } from "@/components/ui/Logo";
+import { Text } from "@/components/ui/Text";
+import { RADII, SPACING } from "@/constants/layout";
+
+interface FormCardProps {
+  title: string;
+  message: ReactNode;
+  /** Shown under the card. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** One step of a short form: a centred card under the logo. */
+export function FormCard({ title, message, footer, children }: FormCardProps) {
+  return (
+    <View style={styles.frame}>
+      <View style={styles.spaceAbove} />
+      <View style={styles.logo}>
+        <Logo size={LOGO_SIZE} />
+      </View>
+      <Card style={styles.card}>
+        <View style={styles.heading}>
+          <Text role="heading" variant="section" style={styles.centered}>
+            {title}
+          </Text>
+          <Text color="secondary" style={styles.centered}>
+            {message}
+          </Text>
+        </View>
+        {children}
+      </Card>
+      <View style={styles.footer}>{footer}</View>
+    </View>
+  );
+}
+
+const LOGO_SIZE = 64;
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, width: "100%", maxWidth: 400, alignSelf: "center" },
+  spaceAbove: { flexGrow: 1 },
+  logo: { alignSelf: "center", marginBottom: -LOGO_SIZE / 2, zIndex: 1 },
+  card: {
+    padding: 19,
+    paddingTop: LOGO_SIZE / 2 + SPACING.gutter,
+    gap: SPACING.gutter,
+    borderRadius: RADII.sheet,
+  },
+  heading: { gap: SPACING.tight },
+  centered: { textAlign: "center" },
+  footer: { flexGrow: 2, alignItems: "center", paddingTop: SPACING.gap },
+});

@@ -1,0 +1,83 @@
+import { MAX_SYNC_WAIT_SECONDS } from "@chalkline/core/accountRules";
+import { shallowEqual } from "react-redux";
+
+import type { AppStore, RootState } from "@/app/store";
+import { accountApi, DELETION_CACHE_KEY } from "@/slices/account";
+import { fetchAccountChanges, saveTheme, sendFollowChange } from "@/slices/accountSync";
+
+/** Makes a burst of changes cost one poll. */
+const POLL_PAUSE_MS = 100;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 5000;
+
+const selectDeletion = accountApi.endpoints.deleteAccount.select(DELETION_CACHE_KEY);
+
+/** Everything that decides the loop's next request. */
+function selectSyncInputs(state: RootState) {
+  return {
+    userId: state.session.user?.id,
+    isOnline: state.device.isOnline,
+    // A deletion answers the held poll with a 401, which must not be taken for an expired session.
+    canPoll: state.device.isForeground && !selectDeletion(state).isLoading,
+    nextChange: state.followQueue.queuedChanges[0],
+    unsavedTheme: state.session.unsavedTheme,
+  };
+}
+
+/** Resolves when `signal` aborts, or after `timeoutMs` if that is given and comes first. */
+function waitForAbort(signal: AbortSignal, timeoutMs?: number): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) return resolve();
+    const timer = timeoutMs === undefined ? undefined : setTimeout(resolve, timeoutMs);
+    signal.addEventListener("abort", () => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/** Exponential backoff with jitter, so that apps do not all return to a restarted server at once. */
+function getRetryDelayMs(failureCount: number): number {
+  const limitMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return limitMs * (0.5 + Math.random() / 2);
+}
+
+/**
+ * Sends the user's queued changes, then holds the long poll. It makes one request at a time, so
+ * an older answer never replaces a newer one.
+ */
+export async function runSyncLoop(store: AppStore): Promise<never> {
+  let inputs = selectSyncInputs(store.getState());
+  let interruption = new AbortController();
+  let cursor: string | undefined;
+  let failureCount = 0;
+
+  store.subscribe(() => {
+    if (!shallowEqual(inputs, selectSyncInputs(store.getState()))) interruption.abort();
+  });
+
+  async function runStep(signal: AbortSignal): Promise<void> {
+    const { userId, isOnline, canPoll, nextChange, unsavedTheme } = inputs;
+    if (userId === undefined || !isOnline) return waitForAbort(signal);
+    if (nextChange) return store.dispatch(sendFollowChange(nextChange));
+    if (unsavedTheme) return store.dispatch(saveTheme(unsavedTheme));
+    if (!canPoll) return waitForAbort(signal);
+
+    const query = { cursor, wait: MAX_SYNC_WAIT_SECONDS };
+    cursor = await store.dispatch(fetchAccountChanges(query, signal));
+    await waitForAbort(signal, POLL_PAUSE_MS);
+  }
+
+  for (;;) {
+    // After a local change, the store may differ from the state that the cursor stands for.
+    if (interruption.signal.aborted) cursor = undefined;
+    inputs = selectSyncInputs(store.getState());
+    interruption = new AbortController();
+    try {
+      await runStep(interruption.signal);
+      failureCount = 0;
+    } catch {
+      await waitForAbort(interruption.signal, getRetryDelayMs(failureCount++));
+    }
+  }
+}

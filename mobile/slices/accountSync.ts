@@ -1,0 +1,70 @@
+import type { ThemePreference } from "@chalkline/core/accountRules";
+import type { SyncQuery } from "@chalkline/core/schemas/sync";
+
+import type { AppThunk } from "@/app/store";
+import { accountApi } from "@/slices/account";
+import { changeAccepted, changeRefused, type FollowChange } from "@/slices/followQueue";
+import { selectCurrentUser, syncReceived, themeSaved } from "@/slices/session";
+import { applyAccountTheme } from "@/slices/sessionActions";
+import { isApiError } from "@/utils/apiError";
+
+const { endpoints } = accountApi;
+const UNTRACKED = { track: false };
+
+/** The server's answers to a follow change that no retry would alter. */
+const REFUSAL_CODES = ["invalid_request", "not_found", "too_many_follows"];
+
+/** Sends one queued change. It stays queued if the request fails for a reason that may pass. */
+export function sendFollowChange(change: FollowChange): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { id, isFollowed, target } = change;
+    const userId = selectCurrentUser(getState())?.id;
+    const request = dispatch(endpoints.sendFollowChange.initiate(change, UNTRACKED));
+    const { error } = await request;
+    if (selectCurrentUser(getState())?.id !== userId) return;
+
+    if (isApiError(error) && REFUSAL_CODES.includes(error.code)) {
+      const verb = isFollowed ? "follow" : "unfollow";
+      dispatch(changeRefused({ id, message: `Couldn’t ${verb} ${target.name}. ${error.message}` }));
+      return;
+    }
+    const { follows } = await request.unwrap();
+    dispatch(changeAccepted({ id, follows }));
+    dispatch(accountApi.util.invalidateTags(["FollowedGames"]));
+  };
+}
+
+export function saveTheme(theme: ThemePreference): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(endpoints.updateAccount.initiate({ theme }, UNTRACKED)).unwrap();
+    dispatch(themeSaved(theme));
+  };
+}
+
+/**
+ * Polls the signed-in user's state once, dispatches `syncReceived` if it differs from
+ * `query.cursor`, and resolves to the next cursor. By default the server answers at once.
+ */
+export function fetchAccountChanges(
+  query: SyncQuery = { wait: 0 },
+  signal?: AbortSignal,
+): AppThunk<Promise<string | undefined>> {
+  return async (dispatch, getState) => {
+    const userId = selectCurrentUser(getState())?.id;
+    if (userId === undefined) return undefined;
+
+    const request = dispatch(endpoints.pollAccount.initiate(query, UNTRACKED));
+    signal?.addEventListener("abort", () => request.abort());
+    const state = await request.unwrap();
+    if (selectCurrentUser(getState())?.id !== userId) return undefined;
+    if (state === null) return query.cursor;
+
+    const previousFollows = getState().followQueue.confirmedFollows;
+    dispatch(syncReceived(state));
+    dispatch(applyAccountTheme());
+    if (getState().followQueue.confirmedFollows !== previousFollows) {
+      dispatch(accountApi.util.invalidateTags(["FollowedGames"]));
+    }
+    return state.cursor;
+  };
+}

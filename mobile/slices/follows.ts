@@ -1,0 +1,83 @@
+import type { Follow, FollowTarget, FollowTargetType } from "@chalkline/core/schemas/follows";
+import { createSelector, nanoid } from "@reduxjs/toolkit";
+
+import type { AppThunk, RootState } from "@/app/store";
+import {
+  changeQueued,
+  getTargetKey,
+  type NamedFollowTarget,
+  unfollowHeld,
+  unfollowUndone,
+} from "@/slices/followQueue";
+
+export const UNDO_WINDOW_MS = 4000;
+
+export type ListedFollow = Omit<Follow, "createdAt">;
+
+function buildUnconfirmedFollow({ name, ...target }: NamedFollowTarget): ListedFollow {
+  const player = { name, verified: false, teamId: null, number: null, position: null };
+  return { ...target, player: target.targetType === "player" ? player : null };
+}
+
+/** The follows as the user sees them: the server's, with this device's unsent changes applied. */
+export const selectFollows = createSelector(
+  [
+    (state: RootState) => state.session.user !== null,
+    (state: RootState) => state.followQueue.confirmedFollows,
+    (state: RootState) => state.followQueue.queuedChanges,
+    (state: RootState) => state.followQueue.heldUnfollows,
+  ],
+  (isSignedIn, confirmedFollows, queuedChanges, heldUnfollows): ListedFollow[] => {
+    if (!isSignedIn) return [];
+    const followsByKey = new Map<string, ListedFollow>(
+      confirmedFollows.map((follow) => [getTargetKey(follow), follow]),
+    );
+    for (const { target, isFollowed } of [...queuedChanges, ...heldUnfollows]) {
+      const key = getTargetKey(target);
+      if (!isFollowed) followsByKey.delete(key);
+      else if (!followsByKey.has(key)) followsByKey.set(key, buildUnconfirmedFollow(target));
+    }
+    return [...followsByKey.values()];
+  },
+);
+
+export const selectFollowedIds = createSelector(
+  [selectFollows, (_state: RootState, targetType: FollowTargetType) => targetType],
+  (follows, targetType): ReadonlySet<string> =>
+    new Set(
+      follows.filter((follow) => follow.targetType === targetType).map(({ targetId }) => targetId),
+    ),
+);
+
+export function selectIsFollowed(state: RootState, target: FollowTarget): boolean {
+  return selectFollowedIds(state, target.targetType).has(target.targetId);
+}
+
+/** Follows `target`. Inside an undo window it cancels the unfollow, so nothing is sent. */
+export function followTarget(target: NamedFollowTarget): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(unfollowUndone(target));
+    // An Undo toast can outlast the session.
+    if (getState().session.user === null || selectIsFollowed(getState(), target)) return;
+    dispatch(changeQueued({ id: nanoid(), target, isFollowed: true }));
+  };
+}
+
+/** Hides `target` at once, and queues the unfollow when the undo window ends. */
+export function unfollowTarget(target: NamedFollowTarget): AppThunk {
+  return (dispatch, getState) => {
+    const change = { id: nanoid(), target, isFollowed: false };
+    dispatch(unfollowHeld(change));
+    setTimeout(() => {
+      const isStillHeld = getState().followQueue.heldUnfollows.some(({ id }) => id === change.id);
+      if (isStillHeld) dispatch(changeQueued(change));
+    }, UNDO_WINDOW_MS);
+  };
+}
+
+/** Queues the unfollows whose undo window was open when the app closed. */
+export function queueHeldUnfollows(): AppThunk {
+  return (dispatch, getState) => {
+    for (const change of getState().followQueue.heldUnfollows) dispatch(changeQueued(change));
+  };
+}
