@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAX_FEEDBACK_LENGTH } from "../accountRules";
+import { pageQuerySchema, pageSchema } from "./editorial";
 
 const EMPTY_MESSAGE = "Write a few words first.";
 
@@ -22,15 +23,14 @@ export type FeedbackReceipt = z.infer<typeof feedbackReceiptSchema>;
 const feedbackStatusSchema = z.enum(["open", "archived"]);
 export type FeedbackStatus = z.infer<typeof feedbackStatusSchema>;
 
-export const feedbackIdSchema = z.coerce.number<number>().int().min(1);
+export const feedbackParamsSchema = z.object({ id: z.coerce.number<number>().int().min(1) });
 
 /** `PATCH /admin/feedback/:id` */
 export const feedbackChangesSchema = z.object({ status: feedbackStatusSchema });
 
-/** `GET /admin/feedback?status&before` */
-export const feedbackQuerySchema = z.object({
+/** `GET /admin/feedback?status&offset` */
+export const feedbackQuerySchema = pageQuerySchema.extend({
   status: feedbackStatusSchema.default("open"),
-  before: feedbackIdSchema.optional(),
 });
 
 const feedbackEntrySchema = feedbackReceiptSchema.shape.feedback.extend({
@@ -39,8 +39,5 @@ const feedbackEntrySchema = feedbackReceiptSchema.shape.feedback.extend({
 });
 export type FeedbackEntry = z.infer<typeof feedbackEntrySchema>;
 
-export const feedbackPageSchema = z.object({
-  feedback: z.array(feedbackEntrySchema),
-  nextBefore: z.int().nullable().describe("The `before` of the next page, or null on the last."),
-});
+export const feedbackPageSchema = pageSchema.extend({ feedback: z.array(feedbackEntrySchema) });
 export type FeedbackPage = z.infer<typeof feedbackPageSchema>;

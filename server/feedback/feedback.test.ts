@@ -75,11 +75,11 @@ test("archiving unknown feedback answers 404", async () => {
 });
 
 test("the inbox's pages hold every entry once, newest first", async () => {
-  const texts = range(52).map(String);
+  const texts = range(22).map(String);
   for (const text of texts) await postFeedback(text);
   const firstPage = await readInbox();
-  const lastPage = await readInbox(`?before=${firstPage.nextBefore}`);
+  const lastPage = await readInbox(`?offset=${firstPage.nextOffset}`);
   const entries = [...firstPage.feedback, ...lastPage.feedback];
   expect(entries.map((entry) => entry.text)).toEqual(texts.toReversed());
-  expect(lastPage.nextBefore).toBeNull();
+  expect(lastPage.nextOffset).toBeNull();
 });

@@ -1,9 +1,7 @@
-import { z } from "zod";
-
 import {
   feedbackChangesSchema,
-  feedbackIdSchema,
   feedbackPageSchema,
+  feedbackParamsSchema,
   feedbackQuerySchema,
   feedbackReceiptSchema,
   feedbackRequestSchema,
@@ -11,12 +9,12 @@ import {
 
 import { requireUser } from "../accounts/authenticate";
 import type { ServerContext } from "../context";
+import { selectPage } from "../database/pagination";
 import { readBearerToken } from "../http/bearerTokens";
 import { createNotFoundError } from "../http/errors";
 import type { Routes } from "../http/routes";
 
 const tags = ["Feedback"];
-const PAGE_SIZE = 50;
 
 export function registerFeedbackRoutes(routes: Routes, context: ServerContext): void {
   routes.post(
@@ -57,21 +55,15 @@ export function registerFeedbackAdminRoutes(routes: Routes, { database }: Server
         response: { 200: feedbackPageSchema },
       },
     },
-    async ({ query: { status, before = Number.MAX_SAFE_INTEGER } }) => {
-      const rows = await database
+    async ({ query }) => {
+      const newestFirst = database
         .selectFrom("feedback")
         .leftJoin("users", "users.id", "feedback.userId")
         .select(["feedback.id", "text", "status", "feedback.createdAt", "email"])
-        .where("status", "=", status)
-        .where("feedback.id", "<", before)
-        .orderBy("feedback.id", "desc")
-        .limit(PAGE_SIZE + 1)
-        .execute();
-      const firstOfNextPage = rows[PAGE_SIZE];
-      return {
-        feedback: rows.slice(0, PAGE_SIZE),
-        nextBefore: firstOfNextPage ? firstOfNextPage.id + 1 : null,
-      };
+        .where("status", "=", query.status)
+        .orderBy("feedback.id", "desc");
+      const { rows, nextOffset } = await selectPage(newestFirst, query.offset);
+      return { feedback: rows, nextOffset };
     },
   );
 
@@ -81,7 +73,7 @@ export function registerFeedbackAdminRoutes(routes: Routes, { database }: Server
       schema: {
         summary: "Archive or reopen feedback",
         tags,
-        params: z.object({ id: feedbackIdSchema }),
+        params: feedbackParamsSchema,
         body: feedbackChangesSchema,
       },
     },

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import type { FollowedGames } from "@chalkline/core/schemas/follows";
 
 import type { Database } from "../database/schema";
+import { GAME_COLUMNS } from "../games/queries";
 
 /** Hawaii's offset from UTC: a date is over once it has ended at the westernmost venue. */
 const WESTERNMOST_OFFSET_HOURS = 10;
@@ -25,7 +26,7 @@ export async function listFollowedGames(
       (builder) =>
         builder
           .selectFrom("games")
-          .selectAll("games")
+          .select(GAME_COLUMNS)
           .where(sql<boolean>`follows.target_id in (home_id, away_id)`)
           .where((filter) =>
             filter.or([
