@@ -6,7 +6,7 @@ import type {
   Session,
   SignInRequest,
 } from "@chalkline/core/schemas/accounts";
-import type { FollowedGames, FollowList } from "@chalkline/core/schemas/follows";
+import type { FollowList } from "@chalkline/core/schemas/follows";
 import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
 import { api } from "@/slices/api";
@@ -18,7 +18,7 @@ const SYNC_TIMEOUT_MARGIN_SECONDS = 15;
 /** Shares the deletion's state with the sync loop. */
 export const DELETION_CACHE_KEY = "deleteAccount";
 
-export const accountApi = api.enhanceEndpoints({ addTagTypes: ["FollowedGames"] }).injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestSignInCode: build.mutation<CodeSent, CodeRequest>({
       query: (data) => ({ method: "POST", url: "/auth/code", data }),
@@ -47,12 +47,7 @@ export const accountApi = api.enhanceEndpoints({ addTagTypes: ["FollowedGames"] 
         data: { targetType, targetId },
       }),
     }),
-    getFollowedGames: build.query<FollowedGames, void>({
-      query: () => ({ url: "/follows/games" }),
-      providesTags: ["FollowedGames", "Games"],
-    }),
   }),
 });
 
-export const { useRequestSignInCodeMutation, useDeleteAccountMutation, useGetFollowedGamesQuery } =
-  accountApi;
+export const { useRequestSignInCodeMutation, useDeleteAccountMutation } = accountApi;

@@ -3,6 +3,7 @@ import type { SyncQuery } from "@chalkline/core/schemas/sync";
 
 import type { AppThunk } from "@/app/store";
 import { accountApi } from "@/slices/account";
+import { followedGamesApi } from "@/slices/followedGames";
 import { changeAccepted, changeRefused, type FollowChange } from "@/slices/followQueue";
 import { selectCurrentUser, syncReceived, themeSaved } from "@/slices/session";
 import { applyAccountTheme } from "@/slices/sessionActions";
@@ -30,7 +31,7 @@ export function sendFollowChange(change: FollowChange): AppThunk<Promise<void>> 
     }
     const { follows } = await request.unwrap();
     dispatch(changeAccepted({ id, follows }));
-    dispatch(accountApi.util.invalidateTags(["FollowedGames"]));
+    dispatch(followedGamesApi.util.invalidateTags(["FollowedGames"]));
   };
 }
 
@@ -63,7 +64,7 @@ export function fetchAccountChanges(
     dispatch(syncReceived(state));
     dispatch(applyAccountTheme());
     if (getState().followQueue.confirmedFollows !== previousFollows) {
-      dispatch(accountApi.util.invalidateTags(["FollowedGames"]));
+      dispatch(followedGamesApi.util.invalidateTags(["FollowedGames"]));
     }
     return state.cursor;
   };

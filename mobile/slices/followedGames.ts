@@ -1,0 +1,16 @@
+import type { FollowedGames } from "@chalkline/core/schemas/follows";
+
+import { api } from "@/slices/api";
+
+export const followedGamesApi = api
+  .enhanceEndpoints({ addTagTypes: ["FollowedGames"] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getFollowedGames: build.query<FollowedGames, void>({
+        query: () => ({ url: "/follows/games" }),
+        providesTags: ["FollowedGames", "Games"],
+      }),
+    }),
+  });
+
+export const { useGetFollowedGamesQuery } = followedGamesApi;
