@@ -1,5 +1,62 @@
+import type { TabScreenProps } from "@/app/routes";
+import { FollowList } from "@/components/follows/FollowList";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useAppSelector } from "@/hooks/useStore";
+import { useGetFollowedGamesQuery } from "@/slices/followedGames";
+import { selectFollows } from "@/slices/follows";
 
-export function FollowingScreen() {
-  return <Screen title="Following" isTab />;
+export function FollowingScreen({ navigation }: TabScreenProps<"Following">) {
+  const isGuest = useCurrentUser() === null;
+  const follows = useAppSelector(selectFollows);
+  const gamesQuery = useGetFollowedGamesQuery(undefined, { skip: isGuest });
+  const openTeamPicker = () => navigation.navigate("TeamPicker");
+
+  if (isGuest) {
+    return (
+      <Screen title="Following" isTab>
+        <EmptyState
+          icon="star-outline"
+          accent="green"
+          title="Build your scoreboard"
+          message="Sign in to follow teams and players, on your phone and on the web."
+          action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
+        />
+      </Screen>
+    );
+  }
+
+  if (follows.length === 0) {
+    // Until the server has answered, an empty list may only mean that nothing has synced yet.
+    return (
+      <Screen title="Following" isTab query={gamesQuery}>
+        <QueryContent query={gamesQuery}>
+          {() => (
+            <EmptyState
+              icon="star-outline"
+              accent="green"
+              title="You’re not following anyone"
+              message="Star a team to put its games first. Players have a Follow button on their page."
+              action={{ label: "Follow teams", onPress: openTeamPicker }}
+            />
+          )}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Following"
+      isTab
+      isScrollable={false}
+      query={gamesQuery}
+      headerRight={<Button label="Add teams" icon="add" variant="text" onPress={openTeamPicker} />}
+    >
+      <FollowList follows={follows} gamesQuery={gamesQuery} />
+    </Screen>
+  );
 }

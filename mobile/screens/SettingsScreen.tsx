@@ -1,5 +1,57 @@
+import type { ScreenProps } from "@/app/routes";
+import { AccountSummary } from "@/components/account/AccountSummary";
+import { DeleteAccountRow } from "@/components/account/DeleteAccountRow";
+import { SignOutRow } from "@/components/account/SignOutRow";
+import { ThemePicker } from "@/components/account/ThemePicker";
 import { Screen } from "@/components/ui/Screen";
+import { SettingsGroup } from "@/components/ui/SettingsGroup";
+import { SettingsRow } from "@/components/ui/SettingsRow";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
 
-export function SettingsScreen() {
-  return <Screen title="Settings" />;
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const user = useCurrentUser();
+  return (
+    <Screen title="Settings">
+      <SettingsGroup>
+        {user ? (
+          <AccountSummary user={user} />
+        ) : (
+          <SettingsRow
+            icon="person"
+            label="Sign in"
+            hint="Keep your teams and theme on every device"
+            onPress={() => navigation.navigate("SignIn")}
+          />
+        )}
+      </SettingsGroup>
+
+      <SettingsGroup title="Theme">
+        <ThemePicker />
+      </SettingsGroup>
+
+      <SettingsGroup title="Support">
+        <SettingsRow
+          icon="chatbubble-ellipses"
+          accent="violet"
+          label="Send feedback"
+          hint="Ideas, bugs or a wrong score"
+          onPress={() => navigation.navigate("Feedback")}
+        />
+        <SettingsRow
+          icon="shield-checkmark"
+          accent="teal"
+          label="Your data"
+          hint="What’s linked to your account"
+          onPress={() => navigation.navigate("Privacy")}
+        />
+      </SettingsGroup>
+
+      {user && (
+        <SettingsGroup title="Account">
+          <SignOutRow />
+          <DeleteAccountRow />
+        </SettingsGroup>
+      )}
+    </Screen>
+  );
 }

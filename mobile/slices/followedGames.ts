@@ -8,7 +8,8 @@ export const followedGamesApi = api
     endpoints: (build) => ({
       getFollowedGames: build.query<FollowedGames, void>({
         query: () => ({ url: "/follows/games" }),
-        providesTags: ["FollowedGames", "Games"],
+        // Safe to persist: it holds only public games, and sign-out resets the cache.
+        providesTags: ["Persisted", "FollowedGames", "Games"],
       }),
     }),
   });

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FollowStar } from "@/components/follows/FollowStar";
+import { SwipeToUnfollow } from "@/components/follows/SwipeToUnfollow";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useFollow } from "@/hooks/useFollow";
+import type { NamedFollowTarget } from "@/slices/followQueue";
+
+export const FOLLOW_MARK_SIZE = 44;
+
+interface FollowCardProps {
+  target: NamedFollowTarget;
+  mark: ReactNode;
+  /** Shown after the name. */
+  badge: ReactNode;
+  /** The known ones are shown under the name. */
+  details: (string | null | undefined)[];
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+/** A followed team or player. A left swipe or the star unfollows it. */
+export function FollowCard({ target, mark, badge, details, onPress, children }: FollowCardProps) {
+  const { unfollowWithUndo } = useFollow(target);
+  return (
+    <SwipeToUnfollow onUnfollow={unfollowWithUndo}>
+      <Card isFlush>
+        <View style={styles.header}>
+          <Touchable onPress={onPress} style={styles.link}>
+            {mark}
+            <View style={styles.labels}>
+              <View style={styles.nameRow}>
+                <Text variant="cardTitle" style={styles.name}>
+                  {target.name}
+                </Text>
+                {badge}
+              </View>
+              <Text variant="small" color="secondary">
+                {details.filter(Boolean).join(" · ")}
+              </Text>
+            </View>
+          </Touchable>
+          <FollowStar {...target} size={22} />
+        </View>
+        {children}
+      </Card>
+    </SwipeToUnfollow>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.tight },
+  link: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.medium,
+    padding: SPACING.medium,
+    paddingRight: 0,
+  },
+  labels: { flex: 1 },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  name: { flexShrink: 1 },
+});

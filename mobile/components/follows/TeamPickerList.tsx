@@ -1,0 +1,90 @@
+import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
+import { formatRecord } from "@chalkline/core/teamRecord";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { StarIcon } from "@/components/follows/StarIcon";
+import { buildTeamPickerItems, type TeamPickerItem } from "@/components/follows/teamPickerItems";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { RADII, SPACING } from "@/constants/layout";
+import { BRAND } from "@/constants/theme";
+import { useFollow } from "@/hooks/useFollow";
+
+function TeamRow({ team }: { team: Team }) {
+  const target = { targetType: "team", targetId: team.id, name: team.short } as const;
+  const { isFollowed, toggleFollow, toggleLabel } = useFollow(target);
+  const details = [team.pollRank && `#${team.pollRank}`, team.nickname, formatRecord(team.record)];
+  return (
+    <Card
+      aria-label={toggleLabel}
+      onPress={toggleFollow}
+      style={[styles.row, isFollowed && styles.followedRow]}
+    >
+      <TeamMark team={team} size={36} />
+      <View style={styles.labels}>
+        <Text variant="label">{team.short}</Text>
+        <Text variant="meta" color="secondary">
+          {details.filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      <StarIcon isFilled={isFollowed} size={22} />
+    </Card>
+  );
+}
+
+function renderItem({ item }: { item: TeamPickerItem }) {
+  if (item.team) return <TeamRow team={item.team} />;
+  return (
+    <Text role="heading" variant="caption" color="secondary" style={styles.heading}>
+      {item.section}
+    </Text>
+  );
+}
+
+interface TeamPickerListProps {
+  directory: TeamDirectory;
+  searchText: string;
+}
+
+export function TeamPickerList({ directory, searchText }: TeamPickerListProps) {
+  const items = useMemo(() => buildTeamPickerItems(directory, searchText), [directory, searchText]);
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ section, team }) => `${section}/${team?.id}`}
+      getItemType={({ team }) => (team ? "team" : "heading")}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          accent="slate"
+          title="No teams found"
+          message="Try a school, a nickname or a conference."
+        />
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  heading: { paddingTop: SPACING.medium, paddingBottom: SPACING.gap, paddingLeft: SPACING.tight },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.medium,
+    marginBottom: 6,
+    paddingVertical: 10,
+    paddingLeft: SPACING.medium,
+    borderRadius: RADII.control,
+  },
+  followedRow: { borderColor: BRAND.gold },
+  labels: { flex: 1 },
+});
