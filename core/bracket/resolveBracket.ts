@@ -1,3 +1,4 @@
+import { getWinningSide } from "../gameStatus";
 import type { Bracket, BracketField, BracketNode } from "../schemas/bracket";
 import type { Game } from "../schemas/games";
 import { findNextMatchupNumber } from "./nextMatchup";
@@ -13,7 +14,7 @@ type ResultsByNumber = Map<number, MatchupResult | undefined>;
 function getResult(game: Game | undefined): MatchupResult | undefined {
   if (game?.status !== "final") return undefined;
   const { homeId, awayId, date } = game;
-  const homeWon = (game.homeRuns ?? 0) > (game.awayRuns ?? 0);
+  const homeWon = getWinningSide(game) === "home";
   return homeWon
     ? { winner: homeId, loser: awayId, date }
     : { winner: awayId, loser: homeId, date };

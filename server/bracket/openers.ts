@@ -3,6 +3,7 @@ import type { BracketField } from "@chalkline/core/schemas/bracket";
 import type { WriteTransaction } from "../database/transaction";
 import { HttpError } from "../http/errors";
 import { bracketLinkQueue } from "./linkQueue";
+import { listFieldTeamIds } from "./queries";
 
 /** Sets or replaces a season's openers. `field` must have passed `bracketFieldSchema`. */
 export async function setBracketOpeners(
@@ -10,7 +11,7 @@ export async function setBracketOpeners(
   field: BracketField,
 ): Promise<void> {
   const { sport, season, openers } = field;
-  const teamIds = openers.flatMap(({ homeId, awayId }) => [homeId, awayId]);
+  const teamIds = listFieldTeamIds(openers);
   const teams = await transaction.database
     .selectFrom("teams")
     .select("id")

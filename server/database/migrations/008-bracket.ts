@@ -11,6 +11,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       away_id text not null references teams,
       primary key (sport, season, slot)
     );
-    create index on games (bracket_node_id) where bracket_node_id is not null;
   `.execute(database);
 }

@@ -1,0 +1,41 @@
+import { uniqBy } from "es-toolkit";
+
+import type { WriteTransaction } from "../database/transaction";
+import type { GameChange } from "../games/gameChange";
+import { bracketLinkQueue } from "./linkQueue";
+import { listFieldTeamIds } from "./queries";
+
+const MATCHING_FIELDS = ["status", "season", "date", "gameNumber", "homeId", "awayId"] as const;
+
+/** A pitch or a run in a live game cannot; a new, moved, finished or corrected game can. */
+function canRewireBracket({ previous, current }: GameChange): boolean {
+  return (
+    current.status === "final" ||
+    MATCHING_FIELDS.some((field) => previous?.[field] !== current[field])
+  );
+}
+
+/** Refreshes the brackets that show a changed game, and relinks those whose tree may differ. */
+export async function updateBrackets(
+  transaction: WriteTransaction,
+  changes: GameChange[],
+): Promise<void> {
+  for (const { current } of changes) {
+    if (current.bracketNodeId) transaction.publish(`bracket:${current.sport}`);
+  }
+
+  const games = changes.filter(canRewireBracket).map((change) => change.current);
+  for (const { sport, season } of uniqBy(games, (game) => `${game.sport}:${game.season}`)) {
+    const openers = await transaction.database
+      .selectFrom("bracketOpeners")
+      .selectAll()
+      .where("sport", "=", sport)
+      .where("season", "=", season)
+      .execute();
+    const teamIds = listFieldTeamIds(openers);
+    if (games.some(({ homeId, awayId }) => teamIds.includes(homeId) && teamIds.includes(awayId))) {
+      transaction.publish(`bracket:${sport}`);
+      await transaction.enqueueJobs(bracketLinkQueue, [{ data: { sport, season } }]);
+    }
+  }
+}
