@@ -7,11 +7,16 @@ import { SMTPServer } from "smtp-server";
 export async function startSmtpServer() {
   const mails = [];
   let isAvailable = true;
+  let refusalCount = 0;
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(isAvailable ? null : new Error("Service unavailable")),
+    onConnect(_session, done) {
+      if (isAvailable) return done();
+      refusalCount++;
+      done(new Error("Service unavailable"));
+    },
     async onData(stream, session, done) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address.toLowerCase());
       mails.push({ ...(await simpleParser(stream)), recipients });
@@ -34,6 +39,7 @@ export async function startSmtpServer() {
         .at(-1)
         ?.text.match(/\b\d{6}\b/)?.[0],
     setAvailable: (value) => (isAvailable = value),
+    countRefusals: () => refusalCount,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }
