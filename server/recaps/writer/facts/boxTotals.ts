@@ -1,12 +1,16 @@
+import { sumBy } from "es-toolkit";
+
 import type { Side } from "@chalkline/core/schemas/games";
 
 import { OPPOSING_SIDES, type RecapInput } from "../recapInput";
 import { listBatters, listPitchers, type RecapLine, type Score } from "../standouts";
 
 const LINEUP_SIZE = 9;
+const MIN_GAME_OUTS = 15;
+const PLATE_APPEARANCE_STATS = ["AB", "BB", "HBP", "SF", "SH"] as const;
 
 function sumStat(lines: RecapLine[], name: keyof RecapLine["stats"]): number {
-  return lines.reduce((total, { stats }) => total + (stats[name] ?? 0), 0);
+  return sumBy(lines, ({ stats }) => stats[name] ?? 0);
 }
 
 /** Makes unknown each statistic of `line` that the final score or its own at-bats rule out. */
@@ -31,10 +35,19 @@ export function findInningCount({ inning, plays, lines }: RecapInput): number | 
   return inning !== null && inning >= minInningCount ? inning : null;
 }
 
-/** Whether the listed pitchers of `side` account for three outs in every inning. */
+/**
+ * Whether the listed pitchers of `side` account for three outs in every inning or, in a game of
+ * unknown length, for whole innings and every batter of a full opposing lineup.
+ */
 export function hasCompletePitching(input: RecapInput, side: Side): boolean {
-  const inningCount = input.inning ?? input.scheduledInnings;
-  return sumStat(listPitchers(input.lines, side), "outs") === inningCount * 3;
+  const pitchers = listPitchers(input.lines, side);
+  const outs = sumStat(pitchers, "outs");
+  if (outs === (input.inning ?? input.scheduledInnings) * 3) return true;
+  if (input.inning !== null || outs < MIN_GAME_OUTS || outs % 3 !== 0) return false;
+
+  const batters = listBatters(input.lines, OPPOSING_SIDES[side]);
+  const plateAppearanceCount = sumBy(PLATE_APPEARANCE_STATS, (name) => sumStat(batters, name));
+  return batters.length >= LINEUP_SIZE && sumStat(pitchers, "BF") === plateAppearanceCount;
 }
 
 /** The hits of `side`, or `null` if no complete source gives them or another source has more. */

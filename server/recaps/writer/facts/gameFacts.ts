@@ -1,3 +1,5 @@
+import { mapValues } from "es-toolkit";
+
 import type { Side } from "@chalkline/core/schemas/games";
 
 import type { RecapInput } from "../recapInput";
@@ -17,17 +19,11 @@ export interface GameFacts extends RecapInput {
 
 export function collectGameFacts(input: RecapInput): GameFacts {
   const standouts = selectStandouts(input.lines, getLeadingSide(input.score));
-  const checkStandout = (line?: RecapLine) => line && dropImpossibleStats(line, input.score);
   const inningCount = findInningCount(input);
   return {
     ...input,
     lines: input.lines.map((line) => dropImpossibleStats(line, input.score)),
-    standouts: {
-      winningPitcher: checkStandout(standouts.winningPitcher),
-      topPitcher: checkStandout(standouts.topPitcher),
-      topHitter: checkStandout(standouts.topHitter),
-      save: checkStandout(standouts.save),
-    },
+    standouts: mapValues(standouts, (line) => line && dropImpossibleStats(line, input.score)),
     events: listScoringEvents(input),
     inningCount,
     hasExtraInnings: inningCount !== null && inningCount > input.scheduledInnings,

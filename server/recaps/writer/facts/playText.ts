@@ -37,6 +37,10 @@ export interface ScoringCause {
   batter?: RecapLine;
 }
 
+export function isHit(action: ScoringAction): boolean {
+  return HITS.some(([hit]) => hit === action);
+}
+
 function countRunsBattedIn(text: string): number {
   const match = /\b(?:([1-4]) ?)?RBI\b/.exec(text);
   if (match) return Number(match[1] ?? 1);

@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit";
+
 import type { Half, LineScore, Side } from "@chalkline/core/schemas/games";
 
 import type { RecapInput, RecapPlay } from "../recapInput";
@@ -74,7 +76,7 @@ export function listHalfInningEvents(
 }
 
 export function countHalfInningRuns(events: ScoringEvent[], event: ScoringEvent): number {
-  return listHalfInningEvents(events, event).reduce((total, { runs }) => total + runs, 0);
+  return sumBy(listHalfInningEvents(events, event), ({ runs }) => runs);
 }
 
 /**

@@ -4,12 +4,20 @@ import { OPPOSING_SIDES } from "../recapInput";
 import { listBatters, listPitchers, type RecapLine } from "../standouts";
 import { hasCompletePitching } from "./boxTotals";
 import type { GameFacts } from "./gameFacts";
+import { isHit, type ScoringAction } from "./playText";
 import type { ScoringEvent } from "./scoring";
 
 const MIN_UPSET_RANK_GAP = 10;
 const MIN_ROUT_MARGIN = 8;
 const MIN_STAR_HITTER_RATING = 6;
 const MIN_STAR_PITCHER_OUTS = 15;
+
+export interface WinningHit {
+  batter: RecapLine;
+  action: ScoringAction;
+  runs: number;
+  inning: number;
+}
 
 /** What is known of a final that has a winner. */
 export interface WinFacts extends GameFacts {
@@ -18,6 +26,8 @@ export interface WinFacts extends GameFacts {
   margin: number;
   /** The event that put the winner ahead for the last time. */
   goAhead: ScoringEvent | undefined;
+  /** The go-ahead hit, if it came late and made the difference. */
+  winningHit: WinningHit | undefined;
   /** The last event that left the winner at its largest deficit, if it ever trailed. */
   largestDeficit: ScoringEvent | undefined;
   deficit: number;
@@ -26,7 +36,6 @@ export interface WinFacts extends GameFacts {
   /** The winner's players whose lines are strong enough to open the story. */
   starHitter: RecapLine | undefined;
   starPitcher: RecapLine | undefined;
-  isDecidedLate: boolean;
   isWalkOff: boolean;
   isComeback: boolean;
   isShutout: boolean;
@@ -51,12 +60,22 @@ function isStarPitcher({ stats: { outs = 0, SO = 0, ER, R } }: RecapLine): boole
   );
 }
 
-function isWalkOff(facts: GameFacts, goAhead: ScoringEvent | undefined): boolean {
-  if (!goAhead) return facts.hasExtraInnings;
+/** Whether the home side's `goAhead` run was the end of the game. */
+function endsGame(facts: GameFacts, goAhead: ScoringEvent | undefined): boolean {
+  // In extra innings the side that bats last can win in no other way.
+  if (!goAhead) return facts.hasExtraInnings && !hasCompletePitching(facts, "away");
   const lastInning = facts.inningCount ?? Math.max(goAhead.inning, facts.scheduledInnings);
   if (goAhead !== facts.events.at(-1) || goAhead.inning !== lastInning) return false;
   // A shortened game can be called in mid-inning, after the home side has gone ahead.
   return lastInning >= facts.scheduledInnings || goAhead.isLastPlay;
+}
+
+function findWinningHit(
+  { cause, runs, inning }: ScoringEvent,
+  margin: number,
+): WinningHit | undefined {
+  if (!cause?.batter || !isHit(cause.action) || margin > runs) return undefined;
+  return { batter: cause.batter, action: cause.action, runs, inning };
 }
 
 function isUpset(winnerRank: number | null, loserRank: number | null): boolean {
@@ -69,7 +88,8 @@ export function collectWinFacts(facts: GameFacts, winner: Side): WinFacts {
   const getLead = (event: ScoringEvent) => event.score[winner] - event.score[loser];
   const deficit = Math.max(0, ...events.map((event) => -getLead(event)));
   const goAhead = events[events.findLastIndex((event) => getLead(event) <= 0) + 1];
-  const isDecidedLate = (goAhead?.inning ?? 0) >= facts.scheduledInnings - 2;
+  const isWalkOff = winner === "home" && endsGame(facts, goAhead);
+  const isDecidedLate = isWalkOff || (goAhead?.inning ?? 0) >= facts.scheduledInnings - 2;
   const pitchers = listPitchers(lines, winner);
   const isCompleteGame = pitchers.length === 1 && hasCompletePitching(facts, winner);
   const margin = score[winner] - score[loser];
@@ -79,13 +99,13 @@ export function collectWinFacts(facts: GameFacts, winner: Side): WinFacts {
     loser,
     margin,
     goAhead,
+    winningHit: goAhead && isDecidedLate ? findWinningHit(goAhead, margin) : undefined,
     largestDeficit: events.findLast((event) => deficit > 0 && getLead(event) === -deficit),
     deficit,
     completeGamePitcher: isCompleteGame ? pitchers[0] : undefined,
     starHitter: findStarHitter(listBatters(lines, winner)),
     starPitcher: pitchers.find(isStarPitcher),
-    isDecidedLate,
-    isWalkOff: winner === "home" && isWalkOff(facts, goAhead),
+    isWalkOff,
     isComeback: deficit >= (isDecidedLate ? 2 : 3),
     isShutout: score[loser] === 0,
     isNoHitter: facts.hits[loser] === 0,

@@ -24,6 +24,12 @@ export function spellCount(count: number, noun: string): string {
   return `${spellNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
 
+/** "a double", "two doubles", or "" for none. */
+export function spellTotal(count: number | undefined, noun: string): string {
+  if (!count) return "";
+  return count === 1 ? addArticle(noun) : spellCount(count, noun);
+}
+
 /** "once", "twice", "three times" */
 export function spellTimes(count: number): string {
   return ["once", "twice"][count - 1] ?? spellCount(count, "time");

@@ -1,6 +1,6 @@
 import type { WinFacts } from "../facts/winFacts";
 import { addPossessive, joinWords, spellNumber, spellOrdinal, spellTimes } from "./grammar";
-import { describeGameLength, isHit } from "./playPhrases";
+import { describeGameLength } from "./playPhrases";
 import { formatScore, type Wording } from "./wording";
 
 function listResultVerbs(facts: WinFacts): [string, ...string[]] {
@@ -26,15 +26,13 @@ function describeFeat({ starHitter, starPitcher }: WinFacts, wording: Wording): 
   return H >= 4 ? `${name} has ${spellNumber(H)} hits` : null;
 }
 
-/** "Doe's walk-off single", for a late hit that decided a close game. */
-function describeWinningHit(facts: WinFacts, wording: Wording): string | null {
-  const { goAhead, isWalkOff } = facts;
-  if (!goAhead?.cause?.batter || !isHit(goAhead.cause.action)) return null;
-  if (!isWalkOff && !(facts.isDecidedLate && facts.margin <= goAhead.runs)) return null;
+/** "Doe's walk-off single", "Doe's eighth-inning homer" */
+function describeWinningHit({ winningHit, isWalkOff }: WinFacts, wording: Wording): string | null {
+  if (!winningHit) return null;
   return joinWords(
-    addPossessive(wording.getShortName(goAhead.cause.batter)),
-    isWalkOff ? "walk-off" : `${spellOrdinal(goAhead.inning)}-inning`,
-    goAhead.runs === 4 ? "grand slam" : goAhead.cause.action,
+    addPossessive(wording.getShortName(winningHit.batter)),
+    isWalkOff ? "walk-off" : `${spellOrdinal(winningHit.inning)}-inning`,
+    winningHit.runs === 4 ? "grand slam" : winningHit.action,
   );
 }
 
@@ -52,9 +50,11 @@ export function writeHeadline(facts: WinFacts, wording: Wording): string {
   }
   const winningHit = describeWinningHit(facts, wording);
   if (winningHit) {
+    // "11th-inning" already gives the length of the game.
+    const ending = `${loser} ${facts.isWalkOff ? score : formatScore(facts.score)}`;
     return wording.choosePhrase("winningHit", [
-      `${winningHit} lifts ${winner} over ${loser} ${score}`,
-      `${winningHit} sends ${winner} past ${loser} ${score}`,
+      `${winningHit} lifts ${winner} over ${ending}`,
+      `${winningHit} sends ${winner} past ${ending}`,
     ]);
   }
   if (facts.isWalkOff) return `${winner} walks off ${loser} ${score}`;

@@ -1,14 +1,12 @@
+import { compact, uniqBy } from "es-toolkit";
+
+import type { Side } from "@chalkline/core/schemas/games";
+
 import type { GameFacts } from "../facts/gameFacts";
 import { OPPOSING_SIDES } from "../recapInput";
 import { getLeadingSide, listBatters, rankHitters, type RecapLine } from "../standouts";
-import { addArticle, joinList, joinSentences, joinWords, spellCount } from "./grammar";
+import { joinList, joinSentences, joinWords, spellCount, spellTotal } from "./grammar";
 import type { Wording } from "./wording";
-
-/** "a double", "two doubles", or "" for none. */
-function describeTotal(count: number | undefined, noun: string): string {
-  if (!count) return "";
-  return count === 1 ? addArticle(noun) : spellCount(count, noun);
-}
 
 /** "Sam Doe went 3-for-4 with a double and two RBIs" */
 function describeBatting(line: RecapLine, wording: Wording): string {
@@ -16,48 +14,48 @@ function describeBatting(line: RecapLine, wording: Wording): string {
   const verb = wording.hasMentioned(line) ? "finished" : "went";
   const name = wording.mentionPlayer(line);
   const totals = [
-    describeTotal(HR, "home run"),
-    describeTotal(triples, "triple"),
-    describeTotal(doubles, "double"),
-    describeTotal(RBI, "RBI"),
+    spellTotal(HR, "home run"),
+    spellTotal(triples, "triple"),
+    spellTotal(doubles, "double"),
+    spellTotal(RBI, "RBI"),
     R >= 2 && `${spellCount(R, "run")} scored`,
   ];
-  if (!AB || H === undefined)
-    return `${name} had ${joinList([describeTotal(H, "hit"), ...totals])}`;
+  if (!AB || H === undefined) return `${name} had ${joinList([spellTotal(H, "hit"), ...totals])}`;
   const details = joinList(totals);
   return joinWords(`${name} ${verb} ${H}-for-${AB}`, details && `with ${details}`);
 }
 
-function isProductive(line: RecapLine | undefined): line is RecapLine {
-  return Boolean(line?.stats.H || line?.stats.RBI);
+/** The game's top hitter and the star on `side`, or else its best hitter if worth a sentence. */
+function selectHitters(facts: GameFacts, side: Side, starHitter?: RecapLine): RecapLine[] {
+  const featured = compact([facts.standouts.topHitter, starHitter]).filter(
+    (line) => line.side === side,
+  );
+  if (featured.length > 0) return uniqBy(featured, ({ playerId }) => playerId);
+
+  const minHits = side === getLeadingSide(facts.score) ? 1 : 2;
+  return rankHitters(listBatters(facts.lines, side), side)
+    .slice(0, 1)
+    .filter(({ stats }) => (stats.H ?? 0) >= minHits || stats.HR);
 }
 
-/** The top hitter, the hitter who opened the story, and the best hitter of the other team. */
+/** The leading hitters of the winner, and then of the loser. */
 export function writeHittingSummary(
   facts: GameFacts,
   wording: Wording,
   starHitter?: RecapLine,
 ): string {
-  const { topHitter } = facts.standouts;
-  if (!isProductive(topHitter)) return "";
+  const firstSide = getLeadingSide(facts.score) ?? "away";
+  const secondSide = OPPOSING_SIDES[firstSide];
+  const describeHitters = (side: Side) =>
+    selectHitters(facts, side, starHitter)
+      .filter(({ stats }) => stats.H || stats.RBI)
+      .map((line) => describeBatting(line, wording));
 
-  const otherSide = OPPOSING_SIDES[topHitter.side];
-  const otherHitter =
-    starHitter?.side === otherSide
-      ? starHitter
-      : rankHitters(listBatters(facts.lines, otherSide), null)[0];
-  const isOtherHitterNotable =
-    isProductive(otherHitter) &&
-    (otherSide === getLeadingSide(facts.score) ||
-      (otherHitter.stats.H ?? 0) >= 2 ||
-      Boolean(otherHitter.stats.HR));
-  const isStarTeammate =
-    starHitter?.side === topHitter.side && starHitter.playerId !== topHitter.playerId;
-
+  const [leader, teammate] = describeHitters(firstSide);
+  const [opponent] = describeHitters(secondSide);
   return joinSentences(
-    `${describeBatting(topHitter, wording)} ${wording.choosePhrase("topHitter", ["for", "to pace"])} ${wording.getNickname(topHitter.side)}`,
-    isStarTeammate && describeBatting(starHitter, wording),
-    isOtherHitterNotable &&
-      `for ${facts.teams[otherSide].name}, ${describeBatting(otherHitter, wording)}`,
+    leader && `${leader} for ${wording.getNickname(firstSide)}`,
+    teammate,
+    opponent && `for ${facts.teams[secondSide].name}, ${opponent}`,
   );
 }

@@ -7,17 +7,19 @@ import {
   spellCount,
   spellInnings,
   spellNumber,
+  spellTotal,
 } from "./grammar";
 import type { Wording } from "./wording";
 
 /** The outs from which a starter who did not get the win is worth a sentence. */
 const MIN_NOTABLE_OUTS = 15;
+const MIN_NOTABLE_STRIKEOUTS = 6;
 
 function describeRunsAllowed({ stats: { R, ER } }: RecapLine): string | false {
   if (R === undefined) return ER !== undefined && spellCount(ER, "earned run");
   if (ER === undefined || ER >= R) return spellCount(R, "run");
   return ER === 0
-    ? spellCount(R, "unearned run")
+    ? spellTotal(R, "unearned run")
     : `${spellCount(R, "run")} (${spellNumber(ER)} earned)`;
 }
 
@@ -47,26 +49,27 @@ function joinClauses(...clauses: string[]): string {
   return clauses.filter(Boolean).join(", ");
 }
 
-function describeWin(line: RecapLine, wording: Wording): string {
+/** A pitcher's line around `credit` ("for the win"), led by the strikeouts where they stand out. */
+function describeLine(line: RecapLine, credit: string, wording: Wording): string {
+  const isIntroduced = wording.hasMentioned(line);
   const name = wording.mentionPlayer(line);
-  const win = line.starter === false ? "the win in relief" : "the win";
-  const outing = describeOuting(line, "ed");
-  const control = describeControl(line, "ing");
-  const verb = wording.choosePhrase("winVerb", ["earned", "got", "picked up"]);
-  if (!outing || !control) {
-    return joinClauses(`${name} ${verb} ${win}`, describeOuting(line, "ing"), control);
+  if ((line.stats.SO ?? 0) >= MIN_NOTABLE_STRIKEOUTS && !isIntroduced) {
+    return joinClauses(
+      `${name} ${describeControl(line, "ed")} ${credit}`,
+      describeOuting(line, "ing"),
+    );
   }
-  return wording.choosePhrase("win", [
-    `${name} ${outing} for ${win}, ${control}`,
-    `${name} ${describeControl(line, "ed")} to earn ${win}, ${describeOuting(line, "ing")}`,
-  ]);
-}
-
-function describeNoDecision(facts: GameFacts, line: RecapLine, wording: Wording): string {
   return joinClauses(
-    `${wording.mentionPlayer(line)} ${describeOuting(line, "ed")} for ${facts.teams[line.side].name}`,
+    `${name} ${describeOuting(line, "ed")} ${credit}`,
     describeControl(line, "ing"),
   );
+}
+
+function describeWin(line: RecapLine, wording: Wording): string {
+  const win = line.starter === false ? "the win in relief" : "the win";
+  const verb = wording.choosePhrase("win", ["earn", "get", "pick up"]);
+  if (describeOuting(line, "ed")) return describeLine(line, `to ${verb} ${win}`, wording);
+  return joinClauses(`${wording.mentionPlayer(line)} earned ${win}`, describeControl(line, "ing"));
 }
 
 function describeSave(line: RecapLine, wording: Wording): string {
@@ -93,7 +96,8 @@ export function writePitchingSummary(facts: GameFacts, wording: Wording): string
   const losingPitcher =
     winner && facts.lines.find(({ decision, side }) => decision === "L" && side !== winner);
   return joinSentences(
-    undecidedPitcher && describeNoDecision(facts, undecidedPitcher, wording),
+    undecidedPitcher &&
+      describeLine(undecidedPitcher, `for ${facts.teams[undecidedPitcher.side].name}`, wording),
     winningPitcher && describeWin(winningPitcher, wording),
     save && describeSave(save, wording),
     losingPitcher && describeLoss(losingPitcher, wording),

@@ -1,12 +1,12 @@
+import { maxBy } from "es-toolkit";
+
 import type { GameFacts } from "../facts/gameFacts";
-import type { ScoringAction } from "../facts/playText";
-import type { ScoringEvent } from "../facts/scoring";
-import { addArticle, addPossessive, spellCount, spellNumber } from "./grammar";
+import { isHit, type ScoringAction } from "../facts/playText";
+import { countHalfInningRuns, listHalfInningEvents, type ScoringEvent } from "../facts/scoring";
+import { addArticle, addPossessive, spellCount, spellNumber, spellOrdinal } from "./grammar";
 import type { Wording } from "./wording";
 
-export function isHit(action: ScoringAction): boolean {
-  return ["single", "double", "triple", "homer"].includes(action);
-}
+const MIN_BIG_INNING_RUNS = 3;
 
 /** "RBI single", "two-run homer", "grand slam", "wild pitch" */
 export function describeAction(action: ScoringAction, runs: number): string {
@@ -17,15 +17,53 @@ export function describeAction(action: ScoringAction, runs: number): string {
   return isHit(action) || action === "groundout" ? `RBI ${action}` : action;
 }
 
-/** "on Sam Doe's RBI single", "on a wild pitch", or "" where the cause is unknown. */
-export function describeCause({ cause, runs }: ScoringEvent, wording: Wording): string {
+/** "Sam Doe's RBI single", "a wild pitch", or "" where the cause is unknown. */
+function describePlay({ cause, runs }: ScoringEvent, wording: Wording): string {
   if (!cause) return "";
   const action = describeAction(cause.action, runs);
-  if (!cause.batter) return `on ${addArticle(action)}`;
-  const name = wording.mentionPlayer(cause.batter);
-  return cause.action === "hit-by-pitch"
-    ? `when ${name} was hit by a pitch with the bases loaded`
-    : `on ${addPossessive(name)} ${action}`;
+  if (!cause.batter) return addArticle(action);
+  return `${addPossessive(wording.mentionPlayer(cause.batter))} ${action}`;
+}
+
+/** "on Sam Doe's RBI single", "on a wild pitch", or "" where the cause is unknown. */
+export function describeCause(event: ScoringEvent, wording: Wording): string {
+  if (!event.cause) return "";
+  const { action, batter } = event.cause;
+  return action === "hit-by-pitch" && batter
+    ? `when ${wording.mentionPlayer(batter)} was hit by a pitch with the bases loaded`
+    : `on ${describePlay(event, wording)}`;
+}
+
+/**
+ * "in the sixth on Sam Doe's RBI single" or, for part of a larger rally, "with a five-run sixth
+ * that included Al Roe's grand slam". `previous` is the event that the sentence has just named.
+ */
+export function describeRally(
+  events: ScoringEvent[],
+  event: ScoringEvent,
+  wording: Wording,
+  previous?: ScoringEvent,
+): string {
+  const isSameInning = previous?.inning === event.inning;
+  const inning = isSameInning ? "bottom half" : spellOrdinal(event.inning);
+  const runs = countHalfInningRuns(events, event);
+  if (event.cause && event.runs === runs)
+    return `in the ${inning} ${describeCause(event, wording)}`;
+  if (event.cause && runs < MIN_BIG_INNING_RUNS && !isSameInning) {
+    return `${describeCause(event, wording)} in a two-run ${inning}`;
+  }
+  if (runs < MIN_BIG_INNING_RUNS || isSameInning) {
+    return `with ${runs === 1 ? "a run" : spellCount(runs, "run")} in the ${inning}`;
+  }
+
+  const rally = `with ${addArticle(spellNumber(runs))}-run ${inning}`;
+  const plays = listHalfInningEvents(events, event);
+  const keyPlay = maxBy(
+    plays.filter((play) => play.cause?.batter && play.runs > 1),
+    (play) => play.runs,
+  );
+  if (!keyPlay) return rally;
+  return `${rally} ${keyPlay === plays.at(-1) ? "capped by" : "that included"} ${describePlay(keyPlay, wording)}`;
 }
 
 /** "in 11 innings", or "" for a game of the scheduled or an unknown length. */

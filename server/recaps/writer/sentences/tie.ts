@@ -1,8 +1,7 @@
 import type { GameFacts } from "../facts/gameFacts";
 import { addArticle, joinSentences, joinWords } from "./grammar";
 import { describeOccasion } from "./opening";
-import { describeGameLength } from "./playPhrases";
-import { describeEvent } from "./scoringSummary";
+import { describeGameLength, describeRally } from "./playPhrases";
 import { formatScore, type Wording } from "./wording";
 
 export function writeTieHeadline(facts: GameFacts, wording: Wording): string {
@@ -23,6 +22,6 @@ export function writeTieOpening(facts: GameFacts, wording: Wording): string {
       describeOccasion(facts),
     ),
     tyingEvent &&
-      `${wording.getNickname(tyingEvent.side)} drew even ${describeEvent(facts.events, tyingEvent, wording)}`,
+      `${wording.getNickname(tyingEvent.side)} drew even ${describeRally(facts.events, tyingEvent, wording)}`,
   );
 }
