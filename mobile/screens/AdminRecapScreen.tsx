@@ -1,5 +1,19 @@
-import { Screen } from "@/components/ui/Screen";
+import type { ScreenProps } from "@/app/routes";
+import { AdminGate } from "@/components/admin/AdminGate";
+import { EditorFallback } from "@/components/editor/EditorFallback";
+import { RecapEditor } from "@/components/editor/RecapEditor";
+import { useGetAdminRecapQuery } from "@/slices/adminRecaps";
 
-export function AdminRecapScreen() {
-  return <Screen title="AdminRecap" />;
+function RecapLoader({ gameId }: { gameId: string }) {
+  const query = useGetAdminRecapQuery(gameId);
+  if (!query.currentData) return <EditorFallback title="Edit recap" query={query} />;
+  return <RecapEditor recap={query.currentData.recap} />;
+}
+
+export function AdminRecapScreen({ route }: ScreenProps<"AdminRecap">) {
+  return (
+    <AdminGate>
+      <RecapLoader gameId={route.params.gameId} />
+    </AdminGate>
+  );
 }

@@ -1,5 +1,96 @@
+import type { AdminRecapFilters } from "@chalkline/core/schemas/recaps";
+import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/sports";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { AdminCard, AdminCardList } from "@/components/admin/AdminCard";
+import { AdminGate } from "@/components/admin/AdminGate";
+import { FilterRow } from "@/components/admin/FilterRow";
+import { formatRecapDate } from "@/components/editor/recapLabels";
+import { RecapStatusPill } from "@/components/editor/StoryStatusPills";
+import { UnsavedNote } from "@/components/editor/UnsavedNote";
+import { Chip } from "@/components/ui/Chip";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
+import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { SearchField } from "@/components/ui/SearchField";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useListAdminRecapsInfiniteQuery } from "@/slices/adminRecaps";
+
+const STATE_FILTERS = [
+  { value: undefined, label: "All" },
+  { value: "flagged", label: "Needs review" },
+  { value: "edited", label: "Edited" },
+] as const;
+
+function RecapList() {
+  const navigation = useNavigation();
+  const [state, setState] = useState<AdminRecapFilters["state"]>();
+  const [sport, setSport] = useState<Sport>();
+  const [searchText, setSearchText] = useState("");
+  const query = useListAdminRecapsInfiniteQuery({ state, sport, q: useDebouncedValue(searchText) });
+  const recaps = query.currentData?.pages.flatMap((page) => page.recaps) ?? [];
+  const isFiltered = Boolean(state ?? sport ?? searchText);
+  return (
+    <Screen title="Recaps" query={query}>
+      <AdminCardList>
+        <SearchField
+          label="Search by team or headline"
+          maxLength={100}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <FilterRow options={STATE_FILTERS} value={state} onChange={setState}>
+          {SPORTS.map((option) => (
+            <Chip
+              key={option}
+              label={SPORT_LABELS[option]}
+              isSelected={option === sport}
+              onPress={() => setSport(option === sport ? undefined : option)}
+            />
+          ))}
+        </FilterRow>
+      </AdminCardList>
+      <QueryContent query={query}>
+        {() =>
+          recaps.length === 0 ? (
+            <EmptyState
+              icon="document-text-outline"
+              accent="violet"
+              title={isFiltered ? "No recaps match" : "No recaps yet"}
+              message={
+                isFiltered
+                  ? "Try another filter or search."
+                  : "A recap is written after every final."
+              }
+            />
+          ) : (
+            <AdminCardList>
+              {recaps.map((recap) => (
+                <AdminCard
+                  key={recap.gameId}
+                  title={recap.title}
+                  subtitle={formatRecapDate(recap)}
+                  status={recap.editedAt !== null && <RecapStatusPill recap={recap} />}
+                  onPress={() => navigation.navigate("AdminRecap", { gameId: recap.gameId })}
+                >
+                  <UnsavedNote draftKey={`recap:${recap.gameId}`} />
+                </AdminCard>
+              ))}
+            </AdminCardList>
+          )
+        }
+      </QueryContent>
+      <LoadMoreButton query={query} />
+    </Screen>
+  );
+}
 
 export function AdminRecapsScreen() {
-  return <Screen title="AdminRecaps" />;
+  return (
+    <AdminGate>
+      <RecapList />
+    </AdminGate>
+  );
 }

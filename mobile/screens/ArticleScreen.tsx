@@ -1,5 +1,23 @@
-import { Screen } from "@/components/ui/Screen";
+import { StyleSheet, View } from "react-native";
 
-export function ArticleScreen() {
-  return <Screen title="Article" />;
+import type { ScreenProps } from "@/app/routes";
+import { ArticleSkeleton, ArticleView } from "@/components/news/ArticleView";
+import { QueryContent } from "@/components/ui/QueryContent";
+import { Screen } from "@/components/ui/Screen";
+import { SPACING } from "@/constants/layout";
+import { useGetArticleQuery } from "@/slices/news";
+
+export function ArticleScreen({ route }: ScreenProps<"Article">) {
+  const query = useGetArticleQuery(route.params.articleId);
+  return (
+    <Screen title="Article" query={query}>
+      <View style={styles.fullBleed}>
+        <QueryContent query={query} skeleton={<ArticleSkeleton />}>
+          {({ article }) => <ArticleView {...article} />}
+        </QueryContent>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ fullBleed: { margin: -SPACING.gutter } });

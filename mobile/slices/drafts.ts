@@ -1,3 +1,50 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export const draftsSlice = createSlice({ name: "drafts", initialState: {}, reducers: {} });
+/** An editor's unsaved text. */
+export interface Draft {
+  title: string;
+  body: string;
+  heroImageId?: string | null;
+  /** The version on the server that the text started from. */
+  version: number;
+}
+
+export type DraftKey = `${"article" | "recap"}:${string}`;
+
+const CONTENT_FIELDS = ["title", "body", "heroImageId"] as const;
+
+/** `draft` if its content differs from `saved`, and otherwise `saved`. */
+export function resolveDraft(draft: Draft | undefined, saved: Draft): Draft {
+  return draft && CONTENT_FIELDS.some((field) => draft[field] !== saved[field]) ? draft : saved;
+}
+
+const initialState: Partial<Record<DraftKey, Draft>> = {};
+
+/** Persisted, and kept through sign-out, so that neither a restart nor a 401 loses typed text. */
+export const draftsSlice = createSlice({
+  name: "drafts",
+  initialState,
+  reducers: {
+    /** Merges into the stored draft, so that a slow upload cannot undo text typed meanwhile. */
+    draftChanged(
+      state,
+      action: PayloadAction<{ key: DraftKey; saved: Draft; changes: Partial<Draft> }>,
+    ) {
+      const { key, saved, changes } = action.payload;
+      const { title, body, heroImageId, version } = resolveDraft(state[key], saved);
+      const draft = { title, body, heroImageId, version, ...changes };
+      if (resolveDraft(draft, saved) === saved) delete state[key];
+      else state[key] = draft;
+    },
+    draftDiscarded(state, { payload: key }: PayloadAction<DraftKey>) {
+      delete state[key];
+    },
+  },
+  selectors: {
+    selectDraft: (state, key: DraftKey) => state[key],
+    selectHasDraft: (state, key: DraftKey) => key in state,
+  },
+});
+
+export const { draftChanged, draftDiscarded } = draftsSlice.actions;
+export const { selectDraft, selectHasDraft } = draftsSlice.selectors;

@@ -45,7 +45,12 @@ const SCHEMAS = {
     body: imageUploadSchema,
     response: { 200: z.object({ imageId: z.string() }) },
   },
-  readImage: { summary: "Read any uploaded picture", tags, params },
+  readImage: {
+    summary: "Read any uploaded picture, for the editor's preview",
+    tags,
+    params,
+    response: { 200: z.object({ dataUrl: z.string() }) },
+  },
 };
 
 export function registerNewsAdminRoutes(routes: Routes, context: ServerContext): void {
@@ -80,8 +85,8 @@ export function registerNewsAdminRoutes(routes: Routes, context: ServerContext):
     }),
   );
 
-  routes.get("/news/images/:id", { schema: SCHEMAS.readImage }, async (request, reply) => {
+  routes.get("/news/images/:id", { schema: SCHEMAS.readImage }, async (request) => {
     const { data } = await getImage(database, request.params.id);
-    return reply.type("image/webp").header("cache-control", "private, no-cache").send(data);
+    return { dataUrl: `data:image/webp;base64,${data.toString("base64")}` };
   });
 }

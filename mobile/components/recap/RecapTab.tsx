@@ -1,4 +1,61 @@
 import type { GameDetail } from "@chalkline/core/schemas/games";
-import type { FC } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
-export const RecapTab: FC<{ detail: GameDetail }> = () => null;
+import { RecapStory } from "@/components/recap/RecapStory";
+import { StandoutCard } from "@/components/recap/StandoutCard";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { SPACING } from "@/constants/layout";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useTeams } from "@/hooks/useTeams";
+
+export function RecapTab({ detail: { game, box, recap } }: { detail: GameDetail }) {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const { getTeam } = useTeams(game.sport, game.season);
+  if (!recap) {
+    return (
+      <EmptyState
+        icon="newspaper-outline"
+        title="Recap coming soon"
+        message="The story follows once the box score and pitching decisions are in."
+      />
+    );
+  }
+
+  const standoutCards = recap.standouts.flatMap((standout) => {
+    const lineType = standout.role === "topHitter" ? "bat" : "pitch";
+    const line = box.find(
+      ({ playerId, type }) => playerId === standout.playerId && type === lineType,
+    );
+    if (!line) return [];
+    const team = getTeam(game[`${line.side}Id`]);
+    return <StandoutCard key={standout.role} standout={standout} line={line} team={team} />;
+  });
+  return (
+    <View style={styles.tab}>
+      <RecapStory recap={recap} />
+      {standoutCards.length > 0 && (
+        <>
+          <SectionHeader title="Standouts" />
+          <View style={styles.standouts}>{standoutCards}</View>
+        </>
+      )}
+      {user?.role === "admin" && (
+        <Button
+          label="Edit recap"
+          icon="pencil"
+          variant="secondary"
+          onPress={() => navigation.navigate("AdminRecap", { gameId: game.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { gap: SPACING.gutter },
+  standouts: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
+});
