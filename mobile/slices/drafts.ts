@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { accountCleared } from "@/slices/session";
+
 /** An editor's unsaved text. */
 export interface Draft {
   title: string;
@@ -20,7 +22,7 @@ export function resolveDraft(draft: Draft | undefined, saved: Draft): Draft {
 
 const initialState: Partial<Record<DraftKey, Draft>> = {};
 
-/** Persisted, and kept through sign-out, so that neither a restart nor a 401 loses typed text. */
+/** Drafts outlast a restart and an expired session. Signing out removes them. */
 export const draftsSlice = createSlice({
   name: "drafts",
   initialState,
@@ -40,6 +42,7 @@ export const draftsSlice = createSlice({
       delete state[key];
     },
   },
+  extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
   selectors: {
     selectDraft: (state, key: DraftKey) => state[key],
     selectHasDraft: (state, key: DraftKey) => key in state,

@@ -11,7 +11,7 @@ const HITS = [
 
 /** These drive in a run only where the text credits the batter with one. */
 const OTHER_BATTER_ACTIONS = [
-  ["sacrifice fly", /^(.+?) (flied|lined|popped|fouled) (out|up)\b.*\b(SF|SAC|sacrifice fly)\b/],
+  ["sacrifice fly", /^(.+?) (flied|lined|popped|fouled) (out|up)\b.*, (SF|SAC|sacrifice fly)\b/],
   ["sacrifice bunt", /^(.+?) (grounded out|out at first)\b.*\b(SAC|sacrifice)\b/],
   ["groundout", /^(.+?) grounded out\b/],
   ["fielder's choice", /^(.+?) reached (first )?on a fielder's choice/],
@@ -44,7 +44,8 @@ export function isHit(action: ScoringAction): boolean {
 function countRunsBattedIn(text: string): number {
   const match = /\b(?:([1-4]) ?)?RBI\b/.exec(text);
   if (match) return Number(match[1] ?? 1);
-  return /\b(SF|sacrifice fly)\b/.test(text) ? 1 : 0;
+  // Without the comma, "SF" is a pitch sequence: a strike and a foul.
+  return /, (SF|sacrifice fly)\b/.test(text) ? 1 : 0;
 }
 
 export function countRunsInText(text: string): number {

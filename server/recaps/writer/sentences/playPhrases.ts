@@ -29,6 +29,9 @@ function describePlay({ cause, runs }: ScoringEvent, wording: Wording): string {
 export function describeCause(event: ScoringEvent, wording: Wording): string {
   if (!event.cause) return "";
   const { action, batter } = event.cause;
+  if (event.runs > 1 && !isHit(action)) {
+    return `when ${spellCount(event.runs, "run")} scored on ${addArticle(action)}`;
+  }
   return action === "hit-by-pitch" && batter
     ? `when ${wording.mentionPlayer(batter)} was hit by a pitch with the bases loaded`
     : `on ${describePlay(event, wording)}`;
