@@ -27,7 +27,7 @@ const followedGameSchema = gameSchema.pick({
 });
 export type FollowedGame = z.infer<typeof followedGameSchema>;
 
-/** `GET /me/alerts`, and part of every `GET /me/sync` response. */
+/** Part of every `GET /me/sync` response. */
 export const alertStateSchema = z.object({
   enabledKinds: z.array(alertKindSchema),
   messages: z

@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 
 import type { AlertKind } from "@chalkline/core/alertKinds";
+import { addDays, getLocalDate } from "@chalkline/core/dates";
 import type { AlertMessage, AlertState, FollowedGame } from "@chalkline/core/schemas/alerts";
 
 import type { DataContext } from "../context";
@@ -45,6 +46,8 @@ function findFollowedGames(
   userId: string,
 ): Promise<FollowedGame[]> {
   const finalizedAfter = dayjs(clock.now()).subtract(FINAL_LISTING_MINUTES, "minute").toISOString();
+  // An import finalizes a whole season at once.
+  const earliestDate = addDays(getLocalDate(clock.now()), -2);
   const teamIds = database
     .selectFrom("follows")
     .select("targetId")
@@ -53,7 +56,11 @@ function findFollowedGames(
   return database
     .selectFrom("games")
     .select(["id", "sport", "date", "status", "homeRuns", "awayRuns"])
-    .where((builder) => builder("status", "=", "live").or("finalizedAt", ">", finalizedAfter))
+    .where((builder) =>
+      builder("status", "=", "live").or(
+        builder("finalizedAt", ">", finalizedAfter).and("date", ">=", earliestDate),
+      ),
+    )
     .where((builder) => builder("homeId", "in", teamIds).or("awayId", "in", teamIds))
     .orderBy("id")
     .execute();

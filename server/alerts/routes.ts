@@ -22,21 +22,6 @@ export function registerAlertRoutes(routes: Routes, context: ServerContext): voi
     return { userId: user.id, tokenHash: hashToken(readBearerToken(request)) };
   }
 
-  routes.get(
-    "/me/alerts",
-    {
-      schema: {
-        tags,
-        summary: "Read the notification toggles and this device's messages",
-        response: { 200: alertStateSchema },
-      },
-    },
-    async (request) => {
-      const { userId, tokenHash } = await requireSession(request);
-      return findAlertState(context, userId, tokenHash);
-    },
-  );
-
   routes.patch(
     "/me/alerts",
     {
