@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import closeWithGrace from "close-with-grace";
 
 import { systemClock } from "./clock";
+import { createApnsSender } from "./liveActivities/apnsSender";
 import { createSmtpMailer } from "./messaging/smtpMailer";
 import { parseSettings, serverSettingsSchema } from "./settings";
 import { startServer } from "./startServer";
@@ -17,7 +18,7 @@ await runEntryPoint(async () => {
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    pushSender: null,
+    pushSender: await createApnsSender(settings, systemClock),
     webAppDirectory: fileURLToPath(WEB_APP_URL),
   });
 

@@ -1,3 +1,21 @@
 import type { Feature } from "../feature";
+import { activityPushQueue, queueActivityPushes } from "./pushQueue";
+import { registerLiveActivityRoutes } from "./routes";
+import { sendPushes } from "./sendPushes";
 
-export const liveActivitiesFeature: Feature = {};
+const BATCH_SIZE = 50;
+
+export const liveActivitiesFeature: Feature = {
+  registerRoutes: registerLiveActivityRoutes,
+  queues: [activityPushQueue],
+  handleGameChanges: queueActivityPushes,
+
+  async startWorkers(context) {
+    const { pushSender } = context;
+    if (!pushSender) return;
+    await context.jobs.startWorker(activityPushQueue, BATCH_SIZE, (jobs) => {
+      const gameIds = jobs.map((job) => job.gameId);
+      return sendPushes(context, pushSender, gameIds);
+    });
+  },
+};

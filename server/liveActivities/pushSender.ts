@@ -1,4 +1,27 @@
+/** The body of an ActivityKit push. Dates are in seconds since the Unix epoch. */
+export interface ActivityPayload {
+  aps: {
+    timestamp: number;
+    event: "update" | "end";
+    /** expo-widgets' `ContentState`: `props` is a JSON string. */
+    "content-state": { name: string; props: string };
+    "stale-date"?: number;
+    "dismissal-date"?: number;
+  };
+}
+
+export interface ActivityPush {
+  token: string;
+  /** iOS throttles an app that exceeds its hourly budget of high-priority updates. */
+  priority: "high" | "low";
+  payload: ActivityPayload;
+}
+
+export type PushOutcome = "accepted" | "invalidToken";
+
 /** Delivers live activity updates to iPhones. */
 export interface PushSender {
+  /** Rejects if the push was not accepted and `push.token` may still be valid. */
+  sendActivityPush(push: ActivityPush): Promise<PushOutcome>;
   close(): void;
 }
