@@ -1,3 +1,72 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { formatGameStatus } from "@chalkline/core/gameStatus";
+import type { Game, Side } from "@chalkline/core/schemas/games";
+import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities";
+import type { Team } from "@chalkline/core/schemas/teams";
+import { formatScoreLine } from "@chalkline/core/scorebug";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export const pinsSlice = createSlice({ name: "pins", initialState: {}, reducers: {} });
+import { gamesApi, isNewerGame } from "@/slices/games";
+
+export interface PinActivity {
+  id: string;
+  appearance: ActivityAppearance;
+  /** Set once the server has the activity's push token. */
+  registration?: { token: string; isPushEnabled: boolean };
+}
+
+export interface Pin {
+  game: Game;
+  teams: Record<Side, Team>;
+  /** When the server last confirmed `game`, in milliseconds since the epoch. */
+  fetchedAt: number;
+  /** The pin's live activity, on iOS. */
+  activity?: PinActivity;
+}
+
+const initialState: { pins: Pin[] } = { pins: [] };
+
+function updatePinnedGames(pins: Pin[], games: Game[], fetchedAt: number): void {
+  for (const pin of pins) {
+    const game = games.find(({ id }) => id === pin.game.id);
+    if (game && !isNewerGame(pin.game, game)) Object.assign(pin, { game, fetchedAt });
+  }
+}
+
+export const pinsSlice = createSlice({
+  name: "pins",
+  initialState,
+  reducers: {
+    gamePinned(state, { payload: pin }: PayloadAction<Pin>) {
+      state.pins = [...state.pins.filter(({ game }) => game.id !== pin.game.id), pin];
+    },
+    gameUnpinned(state, { payload: gameId }: PayloadAction<string>) {
+      state.pins = state.pins.filter(({ game }) => game.id !== gameId);
+    },
+    activityRegistered(state, { payload: activity }: PayloadAction<PinActivity>) {
+      const pin = state.pins.find((candidate) => candidate.activity?.id === activity.id);
+      if (pin) pin.activity = activity;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(gamesApi.endpoints.getGame.matchFulfilled, (state, { payload, meta }) =>
+        updatePinnedGames(state.pins, [payload.game], meta.fulfilledTimeStamp),
+      )
+      .addMatcher(gamesApi.endpoints.getScoreboard.matchFulfilled, (state, { payload, meta }) =>
+        updatePinnedGames(state.pins, payload.games, meta.fulfilledTimeStamp),
+      ),
+  selectors: {
+    selectPins: (state) => state.pins,
+    selectIsPinned: (state, gameId: string) => state.pins.some(({ game }) => game.id === gameId),
+    /** The browser tab's title while a game is pinned: "LSU 1, TEX 2 · Top 5th". */
+    selectPinnedTitle({ pins: [pin] }) {
+      if (!pin) return null;
+      const { game, teams } = pin;
+      const score = formatScoreLine(game, teams.away.abbreviation, teams.home.abbreviation);
+      return `${score} · ${formatGameStatus(game)}`;
+    },
+  },
+});
+
+export const { gamePinned, gameUnpinned, activityRegistered } = pinsSlice.actions;
+export const { selectPins, selectIsPinned, selectPinnedTitle } = pinsSlice.selectors;
