@@ -5,9 +5,10 @@ import { chunk } from "es-toolkit";
 import type { GameSnapshot } from "@chalkline/core/schemas/feed";
 
 import type { StopFunction } from "../../server/feature";
+import { createFeedKey, revokeFeedKeys } from "../../server/feed/feedKeys";
 import type { RunningServer } from "../../server/startServer";
 import { createCalendar } from "./sample/calendar";
-import { listDueSnapshots } from "./sample/dueSnapshots";
+import { listDueSnapshots, SAMPLE_SOURCE_NAME } from "./sample/dueSnapshots";
 import { loadLeagues, type SampleOptions } from "./sample/league";
 import { PITCH_INTERVAL_MS } from "./sample/plannedGame";
 import { seedSampleWorld } from "./sample/seedSampleWorld";
@@ -39,8 +40,9 @@ export async function postLiveGames(
 }
 
 /** Posts the live games after every pitch, and extends the sample data when the date changes. */
-export function startLiveFeed(target: FeedTarget): StopFunction {
-  const { context } = target;
+export async function startLiveFeed({ url, context }: RunningServer): Promise<StopFunction> {
+  await revokeFeedKeys(context, SAMPLE_SOURCE_NAME);
+  const target = { url, context, feedKey: await createFeedKey(context, SAMPLE_SOURCE_NAME) };
   const shutdown = new AbortController();
   const getToday = () => createCalendar(context.clock.now()).today;
   let seededDate = getToday();

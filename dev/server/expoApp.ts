@@ -1,0 +1,56 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createRequire } from "node:module";
+import { setTimeout } from "node:timers/promises";
+
+import type { StopFunction } from "../../server/feature";
+import { StartupError } from "../../server/startupError";
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
+const PROJECT_DIRECTORY = new URL("..", import.meta.url);
+const STATUS_POLL_INTERVAL_MS = 250;
+
+interface ExpoApp {
+  url: string;
+  /** Reports an exit that `stop` did not cause. Expo reads the keyboard, so only it sees Ctrl+C. */
+  onExit: (listener: () => void) => void;
+  stop: StopFunction;
+}
+
+function isListening(origin: string): Promise<boolean> {
+  return fetch(`${origin}/status`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+/** Starts Expo's development server for dev/, and resolves once it listens. */
+export async function startExpoApp(port: number, variables: NodeJS.ProcessEnv): Promise<ExpoApp> {
+  const child = spawn(process.execPath, [EXPO_CLI_PATH, "start", "--port", String(port)], {
+    cwd: PROJECT_DIRECTORY,
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...variables, ...process.env },
+    stdio: "inherit",
+  });
+  const exited = once(child, "exit");
+  // Also covers a crash of this process.
+  process.once("exit", () => child.kill());
+
+  const origin = `http://localhost:${port}`;
+  while (!(await isListening(origin))) {
+    const status = child.exitCode ?? child.signalCode;
+    if (status !== null) throw new StartupError(`Expo exited with status ${status}.`);
+    await setTimeout(STATUS_POLL_INTERVAL_MS);
+  }
+
+  function onExit(listener: () => void): void {
+    child.once("exit", () => {
+      if (!child.killed) listener();
+    });
+  }
+
+  async function stop(): Promise<void> {
+    child.kill();
+    await exited;
+  }
+  return { url: `${origin}/app/`, onExit, stop };
+}
