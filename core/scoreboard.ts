@@ -92,3 +92,12 @@ export function findNearestDate(dates: readonly string[], date: string): string 
     otherDates.sort((a, b) => getDistance(a) - getDistance(b) || b.localeCompare(a))[0] ?? null
   );
 }
+
+/** Whether `game` belongs on the scoreboard of `date`. Today's also keeps earlier games that are live. */
+export function isListedOnDate(
+  game: Pick<Game, "date" | "status">,
+  date: string,
+  today: string,
+): boolean {
+  return game.date === date || (date === today && game.date < date && game.status === "live");
+}

@@ -1,5 +1,7 @@
 import type { AxiosInstance } from "axios";
-import { Suspense, use } from "react";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import { persistStore } from "redux-persist";
 
 import { AppProviders } from "@/app/AppProviders";
@@ -18,9 +20,19 @@ interface AppServices {
   deviceServices: DeviceServices;
 }
 
+function rehydrateStore(store: AppStore): Promise<void> {
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, resolve);
+    // Cache writes are throttled, and the system may end a backgrounded app without warning.
+    AppState.addEventListener("change", (status) => {
+      if (status === "background") void persistor.flush();
+    });
+  });
+}
+
 async function startStore({ httpClient, deviceServices }: AppServices): Promise<AppStore> {
   const store = createAppStore(httpClient);
-  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  await rehydrateStore(store);
   watchDeviceState(store);
   await startAccountServices(store, httpClient);
   startDeviceServices(store, deviceServices);
@@ -29,24 +41,24 @@ async function startStore({ httpClient, deviceServices }: AppServices): Promise<
 
 /** Builds the root component. `storeReady` resolves once persisted state and the session are loaded. */
 export function createApp(services: AppServices) {
+  void SplashScreen.preventAutoHideAsync();
   const storeReady = startStore(services);
 
-  function StartedApp() {
+  function App() {
+    const [store, setStore] = useState<AppStore | null>(null);
+    useEffect(() => void storeReady.then(setStore), []);
+    useEffect(() => {
+      if (store) SplashScreen.hide();
+    }, [store]);
+
+    if (!store) return null;
     return (
-      <AppProviders store={use(storeReady)} linking={linking}>
+      <AppProviders store={store} linking={linking}>
         <CrashBoundary>
           <RootNavigator />
           <AccountEffects />
         </CrashBoundary>
       </AppProviders>
-    );
-  }
-
-  function App() {
-    return (
-      <Suspense>
-        <StartedApp />
-      </Suspense>
     );
   }
 

@@ -1,5 +1,101 @@
-import { Screen } from "@/components/ui/Screen";
+import { describeGame, formatMatchup } from "@chalkline/core/gameStatus";
+import type { Game, GameDetail } from "@chalkline/core/schemas/games";
+import { useDeferredValue, useMemo } from "react";
 
-export function GameScreen() {
-  return <Screen title="Game" />;
+import type { GameTab, ScreenProps } from "@/app/routes";
+import { GameHeader } from "@/components/game/GameHeader";
+import { GameTabContent } from "@/components/game/GameTabContent";
+import { PinButton } from "@/components/pins/PinButton";
+import { QueryContent } from "@/components/ui/QueryContent";
+import { Screen } from "@/components/ui/Screen";
+import { Segments } from "@/components/ui/Segments";
+import { ShareButton } from "@/components/ui/ShareButton";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { RADII } from "@/constants/layout";
+import { usePolling } from "@/hooks/usePolling";
+import { useGameTeams } from "@/hooks/useGameTeams";
+import { useAppSelector } from "@/hooks/useStore";
+import type { QueryState } from "@/slices/api";
+import { selectLatestGames, useGetGameQuery } from "@/slices/games";
+
+const TABS: { value: GameTab; label: string }[] = [
+  { value: "box", label: "Box" },
+  { value: "plays", label: "Plays" },
+  { value: "recap", label: "Recap" },
+];
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={122} radius={RADII.control} />
+    <SkeletonBlock height={300} radius={RADII.control} />
+  </Skeleton>
+);
+
+interface LoadedGameProps extends ScreenProps<"Game"> {
+  game: Game;
+  query: QueryState<GameDetail>;
+}
+
+function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
+  const teams = useGameTeams(game);
+  const tabs = TABS.filter(({ value }) => value !== "recap" || game.status === "final");
+  const tab = tabs.find(({ value }) => value === route.params.tab)?.value ?? "box";
+  const { currentData } = query;
+  // `game` comes from the scoreboard while that is newer than the cached detail.
+  const detail = useMemo(
+    () => currentData && { ...currentData, game: { ...currentData.game, ...game } },
+    [currentData, game],
+  );
+  // The header draws first, and the tables follow in a render that can be interrupted.
+  const isContentReady = useDeferredValue(detail !== undefined, false);
+
+  return (
+    <Screen
+      title={formatMatchup(game, teams.away.abbreviation, teams.home.abbreviation)}
+      query={query}
+      width="wide"
+      headerRight={
+        <>
+          <PinButton game={game} />
+          <ShareButton
+            text={describeGame(game, teams.away.short, teams.home.short)}
+            path={`games/${game.id}`}
+          />
+        </>
+      }
+    >
+      <GameHeader game={game} teams={teams} detail={detail} />
+      <Segments
+        label="Game details"
+        options={tabs}
+        value={tab}
+        onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+      />
+      <QueryContent query={{ ...query, currentData: detail }} skeleton={SKELETON}>
+        {(loadedDetail) =>
+          isContentReady ? (
+            <GameTabContent tab={tab} detail={loadedDetail} teams={teams} />
+          ) : (
+            SKELETON
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function GameScreen(props: ScreenProps<"Game">) {
+  const { gameId } = props.route.params;
+  const query = useGetGameQuery(gameId);
+  const game = useAppSelector((state) => selectLatestGames(state).get(gameId));
+  usePolling(query, game ? [game] : []);
+
+  if (game) return <LoadedGame {...props} game={game} query={query} />;
+  return (
+    <Screen title="Game" width="wide">
+      <QueryContent query={query} skeleton={SKELETON}>
+        {() => null}
+      </QueryContent>
+    </Screen>
+  );
 }

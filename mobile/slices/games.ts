@@ -5,6 +5,7 @@ import type {
   Scoreboard,
   ScoreboardQuery,
 } from "@chalkline/core/schemas/games";
+import { findDoubleheaderIds } from "@chalkline/core/scoreboard";
 import type { Sport } from "@chalkline/core/sports";
 import { createSelector, current, lruMemoize } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
@@ -13,7 +14,7 @@ import { shallowEqual } from "react-redux";
 import type { RootState } from "@/app/store";
 import { api } from "@/slices/api";
 
-export function isNewerGame(game: Game, other: Game): boolean {
+function isNewerGame(game: Game, other: Game): boolean {
   return Date.parse(game.updatedAt) > Date.parse(other.updatedAt);
 }
 
@@ -83,4 +84,16 @@ export const selectLatestGames = createSelector(
     return latestGames;
   },
   { memoize: lruMemoize, memoizeOptions: { equalityCheck: shallowEqual } },
+);
+
+/** `game`, or a newer copy of it from another response. */
+export function selectLatestGame(state: RootState, game: Game): Game {
+  const latestGame = selectLatestGames(state).get(game.id);
+  return latestGame && isNewerGame(latestGame, game) ? latestGame : game;
+}
+
+export const selectIsDoubleheader = createSelector(
+  [(state: RootState) => selectLatestGames(state), (_state: RootState, game: Game) => game],
+  (latestGames, { id, date }) =>
+    findDoubleheaderIds([...latestGames.values()].filter((game) => game.date === date)).has(id),
 );

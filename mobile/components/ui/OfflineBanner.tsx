@@ -1,6 +1,6 @@
 import { formatUpdateTime } from "@chalkline/core/dates";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -25,7 +25,13 @@ function useIsSlow({ isFetching, startedTimeStamp }: QueryState): boolean {
 }
 
 /** Gives the age of `query`'s cached data while the network or the server is down or slow. */
-export function OfflineBanner({ query }: { query: QueryState }) {
+export function OfflineBanner({
+  query,
+  style,
+}: {
+  query: QueryState;
+  style?: StyleProp<ViewStyle>;
+}) {
   const styles = useStyles();
   const isOnline = useAppSelector(selectIsOnline);
   const isSlow = useIsSlow(query);
@@ -37,7 +43,7 @@ export function OfflineBanner({ query }: { query: QueryState }) {
   if (!isOffline || updateTime === null) return null;
 
   return (
-    <View role="status" aria-live="polite" style={styles.banner}>
+    <View role="status" aria-live="polite" style={[styles.banner, style]}>
       <Icon name="cloud-offline" size={15} color="warning" />
       <Text
         variant="smallLabel"

@@ -1,0 +1,56 @@
+import type { GameDetail } from "@chalkline/core/schemas/games";
+import { StyleSheet, View } from "react-native";
+
+import { Decisions } from "@/components/game/Decisions";
+import { LineScoreTable } from "@/components/game/LineScoreTable";
+import { TeamBox } from "@/components/game/TeamBox";
+import { GamePreview } from "@/components/preview/GamePreview";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SPACING } from "@/constants/layout";
+import type { GameTeams } from "@/hooks/useGameTeams";
+
+const EMPTY_BOX_STATES = {
+  live: {
+    icon: "stats-chart-outline",
+    title: "Score only",
+    message: "No box score has been reported yet. It appears here as soon as it is.",
+  },
+  final: {
+    icon: "stats-chart-outline",
+    title: "Score only",
+    message: "No box score was reported for this game.",
+  },
+  postponed: {
+    icon: "time-outline",
+    title: "Game postponed",
+    message: "The new date appears here once it’s set.",
+  },
+  cancelled: {
+    icon: "close-circle-outline",
+    title: "Game cancelled",
+    message: "This game won’t be played.",
+  },
+} as const;
+
+export function BoxTab({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
+  const { game, box } = detail;
+  if (game.status === "scheduled") return <GamePreview game={game} />;
+  return (
+    <>
+      {game.lineScore && <LineScoreTable game={game} lineScore={game.lineScore} teams={teams} />}
+      <Decisions box={box} />
+      {box.length === 0 ? (
+        <EmptyState accent="slate" {...EMPTY_BOX_STATES[game.status]} />
+      ) : (
+        <View style={styles.teams}>
+          <TeamBox team={teams.away} lines={box.filter((line) => line.side === "away")} />
+          <TeamBox team={teams.home} lines={box.filter((line) => line.side === "home")} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  teams: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gutter },
+});

@@ -1,0 +1,92 @@
+import { sumStatistic } from "@chalkline/core/boxScore";
+import { formatInningsPitched } from "@chalkline/core/innings";
+import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/games";
+import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { type StatColumn, StatTable } from "@/components/ui/StatTable";
+import { Text } from "@/components/ui/Text";
+import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
+import { SPACING } from "@/constants/layout";
+
+type BoxLine = BattingLine | PitchingLine;
+
+/** A row shows the sum of its lines: one for a player, and all of them for the totals. */
+type BoxRow = readonly [BoxLine, ...BoxLine[]];
+
+function sumRow(row: BoxRow, key: keyof BattingStats | keyof PitchingStats) {
+  return sumStatistic(
+    row.map((line) => line.stats),
+    key,
+  );
+}
+
+function buildColumn(key: Parameters<typeof sumRow>[1]): StatColumn<BoxRow> {
+  return { label: key, width: 30, getValue: (row) => sumRow(row, key) };
+}
+
+const INNINGS_COLUMN: StatColumn<BoxRow> = {
+  label: "IP",
+  getValue(row) {
+    const outs = sumRow(row, "outs");
+    return outs === undefined ? undefined : formatInningsPitched(outs);
+  },
+};
+
+const COLUMNS = {
+  Batting: (["AB", "R", "H", "RBI", "BB", "SO"] as const).map(buildColumn),
+  Pitching: [INNINGS_COLUMN, ...(["H", "R", "ER", "BB", "SO"] as const).map(buildColumn)],
+};
+
+function renderName([line]: BoxRow) {
+  const suffix = line.type === "pitch" ? line.decision && `(${line.decision})` : line.position;
+  const isSubstitute = line.type === "bat" && line.starter === false;
+  return (
+    <>
+      <Text
+        variant="small"
+        numberOfLines={2}
+        style={[styles.name, isSubstitute && styles.substitute]}
+      >
+        {line.name}
+        {suffix ? (
+          <Text variant="caption" color="secondary">
+            {" "}
+            {suffix}
+          </Text>
+        ) : null}
+      </Text>
+      {line.verified && <VerifiedCheck size={14} />}
+    </>
+  );
+}
+
+export function BoxTable({
+  title,
+  lines,
+}: {
+  title: keyof typeof COLUMNS;
+  lines: readonly BoxLine[];
+}) {
+  const navigation = useNavigation();
+  const [firstLine, ...otherLines] = lines;
+  if (!firstLine) return null;
+  return (
+    <StatTable<BoxRow>
+      title={title}
+      rows={lines.map((line) => [line])}
+      columns={COLUMNS[title]}
+      totals={{ label: "Totals", row: [firstLine, ...otherLines] }}
+      getRowKey={([line]) => line.playerId}
+      renderName={renderName}
+      onPressRow={([line]) => navigation.navigate("Player", { playerId: line.playerId })}
+      nameWidth={160}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1, fontWeight: "600", lineHeight: 16 },
+  substitute: { marginLeft: SPACING.medium },
+});

@@ -1,0 +1,38 @@
+import { summarizeBoxLine } from "@chalkline/core/boxScore";
+import type { GameDetail } from "@chalkline/core/schemas/games";
+import { StyleSheet } from "react-native";
+
+import { PlayerTile } from "@/components/game/PlayerTile";
+import { Card } from "@/components/ui/Card";
+import { RADII } from "@/constants/layout";
+
+const DECISIONS = [
+  { decision: "W", caption: "Win", captionColor: "win" },
+  { decision: "L", caption: "Loss", captionColor: "loss" },
+  { decision: "S", caption: "Save", captionColor: "secondary" },
+] as const;
+
+export function Decisions({ box }: Pick<GameDetail, "box">) {
+  const tiles = DECISIONS.flatMap(({ decision, ...captionProps }) => {
+    const line = box.find((other) => other.type === "pitch" && other.decision === decision);
+    if (!line) return [];
+    return (
+      <PlayerTile
+        key={decision}
+        {...captionProps}
+        name={line.name}
+        playerId={line.playerId}
+        summary={summarizeBoxLine(line)}
+      />
+    );
+  });
+  return (
+    tiles.length > 0 && (
+      <Card isFlush style={styles.card}>
+        {tiles}
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexDirection: "row", borderRadius: RADII.control } });

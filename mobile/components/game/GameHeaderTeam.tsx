@@ -1,0 +1,87 @@
+import { getWinningSide, hasStarted } from "@chalkline/core/gameStatus";
+import type { Game, Side } from "@chalkline/core/schemas/games";
+import type { Team } from "@chalkline/core/schemas/teams";
+import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Score } from "@/components/scores/Score";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { BRAND } from "@/constants/theme";
+
+const MARK_SIZE = 56;
+const SCORE_WIDTH = 56;
+
+/** One half of the header: the team, which opens its page, and its score toward the middle. */
+export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; team: Team }) {
+  const navigation = useNavigation();
+  const winningSide = getWinningSide(game);
+  const hasLost = winningSide !== null && winningSide !== side;
+  return (
+    <View style={[styles.half, side === "home" && styles.homeHalf]}>
+      <Touchable
+        aria-label={team.short}
+        onPress={() => navigation.navigate("Team", { teamId: team.id })}
+        style={styles.team}
+      >
+        <TeamMark team={team} size={MARK_SIZE} />
+        <Text
+          variant="smallLabel"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.name}
+        >
+          {team.pollRank !== null && (
+            <Text variant="caption" style={styles.secondary}>
+              {team.pollRank}{" "}
+            </Text>
+          )}
+          {team.short}
+        </Text>
+        {hasPlayed(team.record) && team.divisionOne && (
+          <Text variant="meta" style={styles.secondary}>
+            {formatRecord(team.record)}
+          </Text>
+        )}
+      </Touchable>
+      {hasStarted(game) && (
+        <View style={styles.scoreFrame}>
+          <Score
+            testID={`${side}-score`}
+            gameId={game.id}
+            runs={side === "home" ? game.homeRuns : game.awayRuns}
+            variant="score"
+            allowFontScaling={false}
+            style={hasLost ? styles.losingScore : styles.score}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1, flexDirection: "row", alignItems: "flex-start" },
+  homeHalf: { flexDirection: "row-reverse" },
+  team: { flex: 1, alignItems: "center" },
+  // A long name spreads past the mark's column, under the score.
+  name: {
+    alignSelf: "stretch",
+    marginHorizontal: -SPACING.gap,
+    marginTop: SPACING.gap,
+    fontSize: 14,
+    color: BRAND.onNavy,
+    textAlign: "center",
+  },
+  secondary: { color: BRAND.onNavySecondary },
+  scoreFrame: {
+    minWidth: SCORE_WIDTH,
+    height: MARK_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  score: { color: BRAND.onNavy },
+  losingScore: { color: BRAND.onNavySecondary, fontWeight: "500" },
+});

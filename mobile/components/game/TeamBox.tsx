@@ -1,0 +1,84 @@
+import { listBattingNotes } from "@chalkline/core/boxScore";
+import type { BattingLine, GameDetail } from "@chalkline/core/schemas/games";
+import type { Team } from "@chalkline/core/schemas/teams";
+import { useNavigation } from "@react-navigation/native";
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FollowStar } from "@/components/follows/FollowStar";
+import { BoxTable } from "@/components/game/BoxTable";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+
+function BattingNotes({ lines }: { lines: readonly BattingLine[] }) {
+  const navigation = useNavigation();
+  const notes = listBattingNotes(lines);
+  if (notes.length === 0) return null;
+  return (
+    <View style={styles.notes}>
+      {notes.map(({ statistic, batters }) => (
+        <Text key={statistic} variant="smallLabel">
+          {statistic}
+          {batters.map(({ playerId, name, count }, index) => (
+            <Fragment key={playerId}>
+              {index === 0 ? ": " : ", "}
+              <Text
+                role="link"
+                variant="small"
+                color="primary"
+                onPress={() => navigation.navigate("Player", { playerId })}
+              >
+                {count > 1 ? `${name} ${count}` : name}
+              </Text>
+            </Fragment>
+          ))}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** One team's batting and pitching `lines`. */
+export function TeamBox({ team, lines }: { team: Team; lines: GameDetail["box"] }) {
+  const navigation = useNavigation();
+  const battingLines = lines.filter((line) => line.type === "bat");
+  return (
+    <View style={styles.box}>
+      <View style={styles.heading}>
+        <Touchable
+          onPress={() => navigation.navigate("Team", { teamId: team.id })}
+          style={styles.team}
+        >
+          <TeamMark team={team} size={30} />
+          <Text variant="section" style={styles.name}>
+            {team.short}
+          </Text>
+        </Touchable>
+        <FollowStar targetType="team" targetId={team.id} name={team.short} />
+      </View>
+      {lines.length === 0 && (
+        <Text color="secondary">No player stats were reported for {team.short}.</Text>
+      )}
+      <BoxTable title="Batting" lines={battingLines} />
+      <BattingNotes lines={battingLines} />
+      <BoxTable title="Pitching" lines={lines.filter((line) => line.type === "pitch")} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two boxes share a row where both get this width.
+  box: { flexGrow: 1, width: 460, maxWidth: "100%", gap: SPACING.gap },
+  heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  team: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+  },
+  name: { flexShrink: 1 },
+  notes: { gap: SPACING.tight, paddingHorizontal: SPACING.tight, paddingBottom: SPACING.tight },
+});

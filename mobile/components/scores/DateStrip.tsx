@@ -1,0 +1,109 @@
+import { addDays, formatLongDate, formatMonthDay } from "@chalkline/core/dates";
+import dayjs from "dayjs";
+import { useEffect, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADII } from "@/constants/layout";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { getSelectedProps } from "@/utils/selectedProps";
+
+const DAY_WIDTH = 60;
+const DAYS_EACH_SIDE = 14;
+const MAX_FONT_SCALE = 1.15;
+
+/** The strip is rebuilt around a selected date that is further than this from its middle. */
+const MAX_DAYS_FROM_MIDDLE = 7;
+
+interface DateStripProps {
+  date: string;
+  today: string;
+  gameDates: readonly string[];
+  onSelect: (date: string) => void;
+}
+
+export function DateStrip({ date, today, gameDates, onSelect }: DateStripProps) {
+  const styles = useStyles();
+  const prefersReducedMotion = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [middleDate, setMiddleDate] = useState(date);
+  const dayOffset = dayjs(date).diff(middleDate, "day");
+  if (Math.abs(dayOffset) > MAX_DAYS_FROM_MIDDLE) setMiddleDate(date);
+
+  useEffect(() => {
+    const x = (DAYS_EACH_SIDE + dayOffset + 0.5) * DAY_WIDTH - width / 2;
+    scrollRef.current?.scrollTo({ x, animated: dayOffset !== 0 && !prefersReducedMotion });
+  }, [middleDate, dayOffset, width, prefersReducedMotion]);
+
+  function renderDay(day: string) {
+    const isSelected = day === date;
+    const weekdayColor = day === today ? "primary" : "secondary";
+    const weekday = day === today ? "Today" : dayjs(day).format("ddd");
+    return (
+      <Touchable
+        key={day}
+        {...getSelectedProps(isSelected)}
+        aria-label={`${weekday}, ${formatLongDate(day)}`}
+        // A keyboard steps from day to day instead of through the whole strip.
+        tabIndex={Math.abs(dayjs(day).diff(date, "day")) <= 1 ? 0 : -1}
+        hasHaptic
+        onPress={() => onSelect(day)}
+        style={[styles.day, isSelected && styles.selectedDay]}
+      >
+        <Text
+          variant="caption"
+          color={isSelected ? "onPrimary" : weekdayColor}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {weekday}
+        </Text>
+        <Text
+          variant="smallLabel"
+          color={isSelected ? "onPrimary" : "text"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {formatMonthDay(day)}
+        </Text>
+        {gameDates.includes(day) && <View style={styles.dot} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
+      style={width === 0 && styles.unmeasured}
+    >
+      {Array.from({ length: 2 * DAYS_EACH_SIDE + 1 }, (_, index) =>
+        renderDay(addDays(middleDate, index - DAYS_EACH_SIDE)),
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  unmeasured: { opacity: 0 },
+  day: {
+    width: DAY_WIDTH,
+    height: 50,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.control,
+    outlineOffset: -2,
+  },
+  selectedDay: { backgroundColor: colors.primary },
+  dot: {
+    position: "absolute",
+    bottom: 2,
+    width: 4,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,60 @@
+import {
+  filterScoreboard,
+  findDoubleheaderIds,
+  isListedOnDate,
+  type ScoreboardFilter,
+  sortScoreboard,
+} from "@chalkline/core/scoreboard";
+import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
+import { useMemo } from "react";
+import { shallowEqual } from "react-redux";
+
+import { useToday } from "@/hooks/useClock";
+import { useFollowedIds } from "@/hooks/useFollowedIds";
+import { usePolling } from "@/hooks/usePolling";
+import { useAppSelector } from "@/hooks/useStore";
+import { useTeams } from "@/hooks/useTeams";
+import { selectLatestGame, useGetScoreboardQuery } from "@/slices/games";
+
+export type ScoreboardState = ReturnType<typeof useScoreboard>;
+
+/** Loads and polls the games of `date`, and returns those that match `filter` in screen order. */
+export function useScoreboard(sport: Sport, date: string, filter: ScoreboardFilter) {
+  const today = useToday();
+  const query = useGetScoreboardQuery({ sport, date });
+  const { query: teamsQuery, getTeam, conferences } = useTeams(sport, getSeasonOfDate(date));
+  const followedTeamIds = useFollowedIds("team");
+  const allGames = useAppSelector(
+    (state) =>
+      (query.currentData?.games ?? [])
+        .map((game) => selectLatestGame(state, game))
+        .filter((game) => isListedOnDate(game, date, today)),
+    shallowEqual,
+  );
+
+  usePolling(query, allGames);
+  usePolling(teamsQuery);
+
+  const hasTeams = teamsQuery.currentData !== undefined;
+  // Cards wait for the first directory, whose names and ranks would otherwise change them.
+  const isAwaitingTeams = !hasTeams && !teamsQuery.error;
+  const doubleheaderIds = useMemo(() => findDoubleheaderIds(allGames), [allGames]);
+  const games = useMemo(() => {
+    if (isAwaitingTeams) return [];
+    const context = { followedTeamIds, getTeam };
+    return sortScoreboard(filterScoreboard(allGames, filter, context), context);
+  }, [allGames, filter, followedTeamIds, getTeam, isAwaitingTeams]);
+
+  return {
+    query,
+    allGames,
+    games,
+    doubleheaderIds,
+    getTeam,
+    conferences,
+    isLoading: isAwaitingTeams || (query.currentData === undefined && query.isFetching),
+    /** The failure, if any, that makes an empty `games` unreliable. */
+    loadError: allGames.length === 0 ? query.error : !hasTeams && teamsQuery.error,
+    refetch: () => Promise.all([query.refetch(), teamsQuery.refetch()]),
+  };
+}
