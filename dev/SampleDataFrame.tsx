@@ -4,14 +4,19 @@ import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
 import { BRAND } from "@/constants/theme";
 
-/** Puts a strip under the app, which says that its games are simulated. */
+const IMPORTED_SEASON = process.env.EXPO_PUBLIC_IMPORTED_SEASON;
+const LABEL = IMPORTED_SEASON
+  ? `Imported ${IMPORTED_SEASON} season, sample accounts`
+  : "Sample data: simulated games, invented players";
+
+/** Puts a strip under the app, which says that its data is a sample. */
 export function SampleDataFrame({ children }: { children: ReactNode }) {
   return (
     <SafeAreaProvider>
       {/* The inner provider measures no bottom inset, because the strip covers it. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
       <SafeAreaView edges={["bottom"]} style={styles.strip}>
-        <Text style={styles.label}>Sample data: simulated games, invented players</Text>
+        <Text style={styles.label}>{LABEL}</Text>
       </SafeAreaView>
     </SafeAreaProvider>
   );

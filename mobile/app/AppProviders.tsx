@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { Provider as StoreProvider } from "react-redux";
 
@@ -62,9 +61,7 @@ function ThemedProviders({ linking, children }: ThemedProvidersProps) {
 export function AppProviders({ store, ...props }: ThemedProvidersProps & { store: AppStore }) {
   return (
     <StoreProvider store={store}>
-      <GestureHandlerRootView>
-        <ThemedProviders {...props} />
-      </GestureHandlerRootView>
+      <ThemedProviders {...props} />
     </StoreProvider>
   );
 }

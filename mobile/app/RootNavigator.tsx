@@ -3,13 +3,15 @@ import { getFocusedRouteNameFromRoute, type NavigationState } from "@react-navig
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, Suspense } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import * as screens from "@/app/lazyScreens";
+import * as screens from "@/app/deferredScreens";
 import type { RootStackParams, TabParams } from "@/app/routes";
 import { SideRail } from "@/app/SideRail";
 import { TabBar } from "@/app/TabBar";
 import { PinnedScorebug } from "@/components/pins/PinnedScorebug";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
+import { usePrefetchTabData } from "@/hooks/usePrefetchTabData";
 import { DashboardScreen } from "@/screens/DashboardScreen";
 import { GameScreen } from "@/screens/GameScreen";
 import { MoreScreen } from "@/screens/MoreScreen";
@@ -24,6 +26,7 @@ function renderScreenLayout({ children }: { children: ReactNode }) {
 }
 
 function TabNavigator() {
+  usePrefetchTabData();
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -42,10 +45,11 @@ function TabNavigator() {
 
 function RootLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
   const isWideLayout = useIsWideLayout();
+  const insets = useSafeAreaInsets();
   const tabsRoute = state.routes.find((route) => route.name === "Tabs");
   const selectedTabName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? "Scores";
   return (
-    <View style={styles.root}>
+    <View style={[styles.root, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       {isWideLayout && <SideRail selectedTabName={selectedTabName} />}
       <View role="main" style={styles.main}>
         {children}

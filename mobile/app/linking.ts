@@ -4,6 +4,8 @@ import type { LinkingOptions } from "@react-navigation/native";
 import type { RootStackParams } from "@/app/routes";
 import { API_URL } from "@/constants/apiUrl";
 
+const parseSeason = (text: string) => Number(text) || undefined;
+
 /** Each screen has one path, for both https://<server>/app/<path> and chalkline://app/<path>. */
 export const linking: LinkingOptions<RootStackParams> = {
   prefixes: ["chalkline://", API_URL],
@@ -21,8 +23,8 @@ export const linking: LinkingOptions<RootStackParams> = {
         },
       },
       Game: "games/:gameId",
-      Team: "teams/:teamId",
-      Player: "players/:playerId",
+      Team: { path: "teams/:teamId", parse: { season: parseSeason } },
+      Player: { path: "players/:playerId", parse: { season: parseSeason } },
       Claim: "players/:playerId/claim",
       Search: "search",
       SignIn: "sign-in",
@@ -35,7 +37,7 @@ export const linking: LinkingOptions<RootStackParams> = {
         path: "bracket",
         parse: {
           sport: (text) => SPORTS.find((sport) => sport === text),
-          season: (text) => Number(text) || undefined,
+          season: parseSeason,
         },
       },
       News: "news",

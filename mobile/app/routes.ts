@@ -7,7 +7,7 @@ export type GameTab = "box" | "plays" | "recap";
 
 export type TabParams = {
   Scores: { date?: string } | undefined;
-  Rankings: undefined;
+  Rankings: { system?: string } | undefined;
   Standings: undefined;
   Following: undefined;
   More: undefined;
@@ -16,8 +16,8 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Game: { gameId: string; tab?: GameTab };
-  Team: { teamId: string };
-  Player: { playerId: string };
+  Team: { teamId: string; season?: number; tab?: string };
+  Player: { playerId: string; season?: number };
   Search: undefined;
   SignIn: undefined;
   TeamPicker: undefined;

@@ -10,6 +10,7 @@ import { persistedApiReducer, persistState } from "@/app/persistence";
 import { alertsSlice } from "@/slices/alerts";
 import { api } from "@/slices/api";
 import type { ThunkServices } from "@/slices/axiosBaseQuery";
+import { browsingSlice } from "@/slices/browsing";
 import { deviceSlice } from "@/slices/device";
 import { draftsSlice } from "@/slices/drafts";
 import { followQueueSlice } from "@/slices/followQueue";
@@ -19,6 +20,7 @@ import { sessionSlice } from "@/slices/session";
 
 const PERSISTED_SLICES = [
   preferencesSlice,
+  browsingSlice,
   sessionSlice,
   followQueueSlice,
   draftsSlice,

@@ -9,15 +9,20 @@ import { selectIsForeground } from "@/slices/device";
 import { isUnreachableError } from "@/utils/apiError";
 
 /**
- * Refetches `query` every 20 s while one of `games` is live or due to start, or the server is
- * unreachable, and otherwise every 5 minutes. A covered screen and a backgrounded app do not poll;
- * an overdue refetch runs as soon as the screen is visible again.
+ * Refetches `query` every 20 s while one of `games` is live or due to start, `isChangeExpected` or
+ * the server is unreachable, and otherwise every 5 minutes. A covered screen and a backgrounded app
+ * do not poll; an overdue refetch runs as soon as the screen is visible again.
  */
-export function usePolling(query: QueryState, games: readonly PolledGame[] = []): void {
+export function usePolling(
+  query: QueryState,
+  games: readonly PolledGame[] = [],
+  isChangeExpected = false,
+): void {
   const { refetch, isFetching, startedTimeStamp, error } = query;
   const isForeground = useAppSelector(selectIsForeground);
   const gamesInterval = useClock((now) => getPollInterval(games, now));
-  const interval = isUnreachableError(error) ? LIVE_POLL_INTERVAL_MS : gamesInterval;
+  const interval =
+    isChangeExpected || isUnreachableError(error) ? LIVE_POLL_INTERVAL_MS : gamesInterval;
 
   useFocusEffect(
     useCallback(() => {

@@ -1,4 +1,5 @@
 import { describeGame, formatMatchup } from "@chalkline/core/gameStatus";
+import { isAwaitingRecap } from "@chalkline/core/polling";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
 import { useDeferredValue, useMemo } from "react";
 
@@ -12,8 +13,9 @@ import { Segments } from "@/components/ui/Segments";
 import { ShareButton } from "@/components/ui/ShareButton";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { RADII } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useClock } from "@/hooks/useClock";
 import { useGameTeams } from "@/hooks/useGameTeams";
+import { usePolling } from "@/hooks/usePolling";
 import { useAppSelector } from "@/hooks/useStore";
 import type { QueryState } from "@/slices/api";
 import { selectLatestGames, useGetGameQuery } from "@/slices/games";
@@ -88,7 +90,10 @@ export function GameScreen(props: ScreenProps<"Game">) {
   const { gameId } = props.route.params;
   const query = useGetGameQuery(gameId);
   const game = useAppSelector((state) => selectLatestGames(state).get(gameId));
-  usePolling(query, game ? [game] : []);
+  const isRecapDue = useClock(
+    (now) => query.currentData !== undefined && isAwaitingRecap(query.currentData, now),
+  );
+  usePolling(query, game ? [game] : [], isRecapDue);
 
   if (game) return <LoadedGame {...props} game={game} query={query} />;
   return (

@@ -2,18 +2,12 @@ import type { ErrorResponse } from "@chalkline/core/schemas/common";
 import type { BaseQueryFn } from "@reduxjs/toolkit/query";
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from "axios";
 
-import { type ApiError, GENERIC_ERROR_MESSAGE } from "@/utils/apiError";
+import { type ApiError, GENERIC_ERROR_MESSAGE, NETWORK_ERROR } from "@/utils/apiError";
 
 /** The extra argument of every thunk. */
 export interface ThunkServices {
   httpClient: AxiosInstance;
 }
-
-const NETWORK_ERROR: ApiError = {
-  status: null,
-  code: "network_error",
-  message: "Can’t reach Chalkline. Check your connection and try again.",
-};
 
 function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) throw error;

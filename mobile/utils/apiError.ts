@@ -8,6 +8,12 @@ export interface ApiError {
 
 export const GENERIC_ERROR_MESSAGE = "Something went wrong. Please try again.";
 
+export const NETWORK_ERROR: ApiError = {
+  status: null,
+  code: "network_error",
+  message: "Can’t reach Chalkline. Check your connection and try again.",
+};
+
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === "object" && error !== null && "status" in error && "code" in error;
 }

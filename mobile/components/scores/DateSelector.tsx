@@ -3,8 +3,8 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 
 import { DateStrip } from "@/components/scores/DateStrip";
+import { DeferredSheet } from "@/components/scores/DeferredSheet";
 import { Button } from "@/components/ui/Button";
-import { DateSheet } from "@/components/ui/DateSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -25,6 +25,7 @@ export const DateSelector = memo(function DateSelector({
 }: DateSelectorProps) {
   const styles = useStyles();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const closeCalendar = () => setIsCalendarOpen(false);
   const gameDates = useGetGameDatesQuery(sport).currentData?.dates ?? [];
   return (
     <View style={styles.row}>
@@ -47,13 +48,19 @@ export const DateSelector = memo(function DateSelector({
           onPress={() => setIsCalendarOpen(true)}
         />
       </View>
-      <DateSheet
-        isOpen={isCalendarOpen}
-        onClose={() => setIsCalendarOpen(false)}
-        value={date}
-        gameDates={gameDates}
-        onSelect={onSelect}
-      />
+      {isCalendarOpen && (
+        <DeferredSheet onClose={closeCalendar}>
+          {({ DateSheet }) => (
+            <DateSheet
+              isOpen
+              onClose={closeCalendar}
+              value={date}
+              gameDates={gameDates}
+              onSelect={onSelect}
+            />
+          )}
+        </DeferredSheet>
+      )}
     </View>
   );
 });

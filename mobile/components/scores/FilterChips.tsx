@@ -2,8 +2,8 @@ import type { Conference } from "@chalkline/core/schemas/teams";
 import type { ScoreboardFilter } from "@chalkline/core/scoreboard";
 import { memo, useState } from "react";
 
+import { DeferredSheet } from "@/components/scores/DeferredSheet";
 import { Chip, ChipRow } from "@/components/ui/Chip";
-import { ConferenceSheet } from "@/components/ui/ConferenceSheet";
 import { useAppDispatch } from "@/hooks/useStore";
 import { scoreboardFilterSelected } from "@/slices/preferences";
 
@@ -15,6 +15,7 @@ interface FilterChipsProps {
 export const FilterChips = memo(function FilterChips({ filter, conferences }: FilterChipsProps) {
   const dispatch = useAppDispatch();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
   const selectFilter = (nextFilter: ScoreboardFilter) =>
     dispatch(scoreboardFilterSelected(nextFilter));
   const selectedConference = conferences.find(
@@ -46,13 +47,19 @@ export const FilterChips = memo(function FilterChips({ filter, conferences }: Fi
           onPress={() => selectFilter({ type: "top25" })}
         />
       </ChipRow>
-      <ConferenceSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        conferences={conferences}
-        value={selectedConference?.id}
-        onSelect={(conferenceId) => selectFilter({ type: "conference", conferenceId })}
-      />
+      {isSheetOpen && (
+        <DeferredSheet onClose={closeSheet}>
+          {({ ConferenceSheet }) => (
+            <ConferenceSheet
+              isOpen
+              onClose={closeSheet}
+              conferences={conferences}
+              value={selectedConference?.id}
+              onSelect={(conferenceId) => selectFilter({ type: "conference", conferenceId })}
+            />
+          )}
+        </DeferredSheet>
+      )}
     </>
   );
 });

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash colour, until the app draws. */
+      #root:empty {
+        background: #0a1834;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Chalkline needs JavaScript to show scores.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
