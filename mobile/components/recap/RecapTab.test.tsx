@@ -1,0 +1,44 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderScreen } from "../../../test/native/renderScreen";
+import { buildGame, buildGameDetail } from "../../../test/support/apiFixtures";
+import { RecapTab } from "./RecapTab";
+
+const PLAYER = { playerId: "7", name: "Sam Doe", side: "home", verified: true };
+const TWO_WAY_DETAIL = {
+  box: [
+    { ...PLAYER, type: "bat", stats: { AB: 4, R: 1, H: 3, RBI: 2 } },
+    { ...PLAYER, type: "pitch", stats: { IP: "6.2", H: 4, ER: 1, BB: 0, SO: 9 } },
+  ],
+  recap: {
+    title: "Doe does it all",
+    body: "Sam Doe hit and pitched.",
+    editedAt: null,
+    standouts: [
+      { role: "winningPitcher", playerId: "7" },
+      { role: "topHitter", playerId: "7" },
+    ],
+  },
+};
+
+function renderTab(overrides) {
+  const detail = buildGameDetail(buildGame({ status: "final" }), overrides);
+  renderScreen(() => <RecapTab detail={detail} />);
+}
+
+test("a final without a recap says that it is coming", async () => {
+  renderTab();
+  expect(await screen.findByText("Recap coming soon")).toBeOnTheScreen();
+});
+
+test("a two-way player's cards each show the line of their role", async () => {
+  renderTab(TWO_WAY_DETAIL);
+  const [pitcherCard, hitterCard] = await screen.findAllByRole("button");
+  expect(pitcherCard).toHaveTextContent(/Winning pitcher.*6\.2IP4H1ER0BB9SO/);
+  expect(hitterCard).toHaveTextContent(/Top hitter.*4AB1R3H–HR2RBI/);
+});
+
+test("a verified standout has the green check", async () => {
+  renderTab(TWO_WAY_DETAIL);
+  expect(await screen.findAllByLabelText("Verified")).toHaveLength(2);
+});
