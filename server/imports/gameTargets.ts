@@ -1,5 +1,4 @@
-import { sortBy } from "es-toolkit";
-
+import { compareText } from "@chalkline/core/results";
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
 import { findGamesBySourceId } from "../games/sourceIds";
@@ -53,6 +52,15 @@ async function readGamesFile(run: ImportRun, path: string): Promise<GameTarget[]
   });
 }
 
+/**
+ * Sorts by teams, so that a batch locks and loads few rosters. The rest is playing order, which
+ * numbers the games of a doubleheader that states no numbers.
+ */
+function buildSortKey({ home, away, date, gameNumber, startTime, sourceId }: GameUpdate): string {
+  const teams = [home.toLowerCase(), away.toLowerCase()].sort();
+  return [...teams, date, gameNumber ?? "last", startTime, sourceId?.padStart(20)].join("\n");
+}
+
 /** The games of `gamesPath` and of the season's earlier imports, in an order that no file affects. */
 export async function loadGameTargets(run: ImportRun, gamesPath?: string): Promise<GameTarget[]> {
   const { context, sport, season } = run;
@@ -73,10 +81,8 @@ export async function loadGameTargets(run: ImportRun, gamesPath?: string): Promi
         update: { sport, season, updatedAt, sourceId, date, home, away, status },
       });
   }
-  return sortBy(targets, [
-    ({ update }) => update.date,
-    ({ update }) => update.gameNumber ?? Infinity,
-    ({ update }) => update.startTime ?? "",
-    ({ update }) => update.sourceId ?? "",
-  ]);
+  return targets
+    .map((target) => ({ target, key: buildSortKey(target.update) }))
+    .sort((first, second) => compareText(first.key, second.key))
+    .map(({ target }) => target);
 }

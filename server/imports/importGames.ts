@@ -1,70 +1,78 @@
-import { chunk, sortBy } from "es-toolkit";
+import { chunk, compact, sortBy } from "es-toolkit";
 
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
 import type { Database } from "../database/schema";
 import { applyGameUpdates } from "../games/applyGameUpdates";
 import type { ImportPaths } from "./findImportFiles";
-import { LIST_KINDS, type ListItem } from "./gameLists";
+import { LIST_KINDS } from "./gameLists";
 import { loadGameTargets, type GameTarget } from "./gameTargets";
 import { catchFileError, IMPORT_SOURCE, type ImportRun } from "./importRun";
 import { stageListFile, type StagedFile } from "./stageListFile";
 import { readStagedItems, runWithStagingTable } from "./stagingTable";
 
-/** Games per transaction. Live feeds wait while one is written, so it stays short. */
-const BATCH_SIZE = 50;
-const PROGRESS_BATCH_COUNT = 20;
+/** Games per transaction. Live feeds of the same teams wait while one is written, so it stays short. */
+const BATCH_SIZE = 100;
+const PROGRESS_BATCH_COUNT = 10;
 
-type ItemsBySourceId = Map<string | undefined, ListItem[]>;
-
-async function loadBatchItems(
+/** Adds a game's staged box lines and plays. An empty list is left out, so the stored one stays. */
+async function attachLists(
   connection: Database,
   files: StagedFile[],
-  batchIndex: number,
-): Promise<ItemsBySourceId> {
-  const itemsBySourceId: ItemsBySourceId = new Map();
-  for (const { kind, skippedSourceIds } of files) {
-    for (const { sourceId, item } of await readStagedItems(connection, kind, batchIndex)) {
-      if (skippedSourceIds.has(sourceId)) continue;
-      const items = itemsBySourceId.get(sourceId) ?? [];
-      items.push(item);
-      itemsBySourceId.set(sourceId, items);
-    }
-  }
-  return itemsBySourceId;
-}
-
-/** An empty list is left out, so that the stored one stays. */
-function attachLists(update: GameUpdate, items: ListItem[] = []): GameUpdate {
-  const sortedItems = sortBy(items, ["order"]);
-  const box = sortedItems.flatMap((item) => item.boxLine ?? []);
-  const plays = sortedItems.flatMap((item) => item.play ?? []);
+  update: GameUpdate,
+): Promise<GameUpdate> {
+  const { sourceId } = update;
+  if (!sourceId || files.length === 0) return update;
+  const kinds = files
+    .filter((file) => !file.skippedSourceIds.has(sourceId))
+    .map((file) => file.kind);
+  const items = sortBy(await readStagedItems(connection, sourceId, kinds), ["order"]);
+  const box = compact(items.map((item) => item.boxLine));
+  const plays = compact(items.map((item) => item.play));
   return { ...update, ...(box.length > 0 && { box }), ...(plays.length > 0 && { plays }) };
 }
 
-/** Writes the games of `batch` that a file mentions, and resolves to how many were accepted. */
-async function writeBatch(
-  run: ImportRun,
-  batch: GameTarget[],
-  items: ItemsBySourceId,
-): Promise<number> {
-  const targets = batch.filter((target) => target.origin);
-  if (targets.length === 0) return 0;
+async function loadUpdates(
+  connection: Database,
+  files: StagedFile[],
+  batch: GameTarget[] = [],
+): Promise<GameUpdate[]> {
+  const updates: GameUpdate[] = [];
+  for (const { update } of batch) updates.push(await attachLists(connection, files, update));
+  return updates;
+}
 
-  const updates = targets.map(({ update }) => attachLists(update, items.get(update.sourceId)));
-  const results = await applyGameUpdates(run.context, updates, IMPORT_SOURCE);
-  for (const [index, { outcome, reason }] of results.entries()) {
-    const origin = targets[index]?.origin;
-    if (origin && outcome !== "applied") run.reportProblem({ ...origin, cause: reason ?? outcome });
+async function writeGames(
+  run: ImportRun,
+  connection: Database,
+  files: StagedFile[],
+  targets: GameTarget[],
+): Promise<void> {
+  const batches = chunk(targets, BATCH_SIZE);
+  let acceptedCount = 0;
+  let updates = await loadUpdates(connection, files, batches[0]);
+  for (const [batchIndex, batch] of batches.entries()) {
+    // The next batch loads while PostgreSQL writes this one.
+    const [results, nextUpdates] = await Promise.all([
+      applyGameUpdates(run.context, updates, IMPORT_SOURCE),
+      loadUpdates(connection, files, batches[batchIndex + 1]),
+    ]);
+    updates = nextUpdates;
+    for (const [index, { outcome, reason }] of results.entries()) {
+      const origin = batch[index]?.origin;
+      if (outcome === "applied") acceptedCount++;
+      else if (origin) run.reportProblem({ ...origin, cause: reason ?? outcome });
+    }
+    if ((batchIndex + 1) % PROGRESS_BATCH_COUNT === 0 || batchIndex === batches.length - 1) {
+      run.reportProgress(`Games: ${acceptedCount} of ${targets.length}`);
+    }
   }
-  return results.filter(({ outcome }) => outcome === "applied").length;
 }
 
 /** Imports games, box lines and plays. Each game is written whole, by one update. */
 export async function importGames(run: ImportRun, paths: ImportPaths): Promise<void> {
   if (!paths.games && !LIST_KINDS.some((kind) => paths[kind])) return;
   const targets = await loadGameTargets(run, paths.games);
-  const batches = chunk(targets, BATCH_SIZE);
 
   await runWithStagingTable(run.context.database, async (connection) => {
     const files: StagedFile[] = [];
@@ -72,18 +80,11 @@ export async function importGames(run: ImportRun, paths: ImportPaths): Promise<v
       const path = paths[kind];
       if (!path) continue;
       const file = await catchFileError(run, path, () =>
-        stageListFile(run, connection, { kind, path }, batches),
+        stageListFile(run, connection, { kind, path }, targets),
       );
       if (file) files.push(file);
     }
-
-    const totalCount = targets.filter((target) => target.origin).length;
-    let acceptedCount = 0;
-    for (const [index, batch] of batches.entries()) {
-      acceptedCount += await writeBatch(run, batch, await loadBatchItems(connection, files, index));
-      if ((index + 1) % PROGRESS_BATCH_COUNT === 0 || index === batches.length - 1) {
-        run.reportProgress(`Games: ${acceptedCount} of ${totalCount}`);
-      }
-    }
+    const mentionedTargets = targets.filter((target) => target.origin);
+    await writeGames(run, connection, files, mentionedTargets);
   });
 }

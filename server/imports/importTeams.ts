@@ -6,6 +6,7 @@ import { runTransaction } from "../database/transaction";
 import { setConferenceMemberships } from "../directory/memberships";
 import { storeTeams } from "../directory/storeTeams";
 import { scheduleRecalculation } from "../standings/recalculationJobs";
+import { selectSeasonTeams } from "../teams/seasonTeams";
 import { collectRows, rejectDuplicates } from "./collectRows";
 import type { ImportRun } from "./importRun";
 import { teamRowSchema } from "./rowSchemas";
@@ -25,9 +26,15 @@ export async function importTeams(run: ImportRun, path: string): Promise<void> {
     eduDomain: row.edu_domain,
     aliases: compact(row.aliases?.split(/ *\| */) ?? []),
   }));
-  const memberships = rows.flatMap(({ slug, conference }) =>
-    conference ? { teamId: buildTeamId(sport, slug), conferenceName: conference } : [],
-  );
+  const storedTeams = await selectSeasonTeams(context.database, { sport, season }).execute();
+  const memberIds = new Set(storedTeams.filter((team) => team.divisionOne).map((team) => team.id));
+  // A blank conference keeps a member's conference, and makes a new team an independent.
+  const memberships = rows
+    .map((row) => ({
+      teamId: buildTeamId(sport, row.slug),
+      conferenceName: row.conference ?? null,
+    }))
+    .filter(({ teamId, conferenceName }) => conferenceName !== null || !memberIds.has(teamId));
 
   await runTransaction(context, async (transaction) => {
     await storeTeams(transaction, sport, teams);

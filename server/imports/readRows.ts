@@ -1,4 +1,4 @@
-import { minBy } from "es-toolkit";
+import { memoize, minBy } from "es-toolkit";
 import type { z } from "zod";
 
 import type { Cell } from "./cells";
@@ -8,10 +8,12 @@ import { readRecords } from "./readRecords";
 const DELIMITERS = [",", ";", "\t", "|"];
 /** Titles and export details may come before the header. */
 const MAX_HEADER_LINE = 30;
+const MAX_MEMOIZED_LENGTH = 20;
 const BLANK_CELL = /^(-*|n\/a|N\/A|NA)$/;
 /** Some programs save the id, flag or count 1 as 1.0. */
 const WHOLE_DECIMAL = /^(\d+)\.0+$/;
-const PRINTABLE_ASCII = /^[ -~]*$/;
+/** Nearly every cell is printable ASCII with single spaces between words, and needs no cleaning. */
+const CLEAN_TEXT = /^[!-~]+( [!-~]+)*$/;
 
 /** A schema whose keys are a file's column names. */
 export type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
@@ -63,9 +65,9 @@ function findColumnIndex({ columnKeys }: Header, column: string): number {
   return index;
 }
 
-function cleanCell(rawText = ""): Cell {
-  const text = PRINTABLE_ASCII.test(rawText)
-    ? rawText.trim()
+function cleanCell(rawText: string): Cell {
+  const text = CLEAN_TEXT.test(rawText)
+    ? rawText
     : rawText
         .normalize("NFC")
         .replace(/[\s\p{Cc}]+/gu, " ")
@@ -73,24 +75,49 @@ function cleanCell(rawText = ""): Cell {
   return BLANK_CELL.test(text) ? undefined : text.replace(WHOLE_DECIMAL, "$1");
 }
 
-/** Why a record's cells cannot be trusted to line up with `header` or to hold the saved text. */
-function findRecordFault(cells: string[], { columnKeys, delimiter }: Header): string | undefined {
+/** Why a record's cells cannot be trusted to line up with `header`. */
+function findCellCountFault(
+  cells: string[],
+  { columnKeys, delimiter }: Header,
+): string | undefined {
   const hasMissingCells = columnKeys.slice(cells.length).some(Boolean);
   const hasExtraCells = cells.slice(columnKeys.length).some(cleanCell);
   if (hasMissingCells || hasExtraCells) {
     return `expected ${columnKeys.length} cells, found ${cells.length}; check for a missing or unquoted ${JSON.stringify(delimiter)}`;
   }
-  if (cells.some((cell) => cell.includes("\uFFFD"))) {
-    return 'the text is not UTF-8; save the file as "CSV UTF-8"';
-  }
 }
 
-function describeIssue(issue: z.core.$ZodIssue, cells: Record<string, Cell>): string {
-  const column = String(issue.path[0]);
-  if (cells[column] === undefined) return `${column} is blank`;
+interface CellResult {
+  text: Cell;
+  value: unknown;
+  cause: string | undefined;
+}
+
+function describeIssue(column: string, text: Cell, issue: z.core.$ZodIssue): string {
+  if (text === undefined) return `${column} is blank`;
   // Every cell is text, so only a failed conversion to a number has the wrong type.
   const message = issue.code === "invalid_type" ? "expected a whole number" : issue.message;
-  return `${column} is ${JSON.stringify(cells[column].slice(0, 60))}: ${message}`;
+  return `${column} is ${JSON.stringify(text.slice(0, 60))}: ${message}`;
+}
+
+/** A season has millions of short cells but few distinct ones, so their results are reused. */
+function createCellParser(column: string, schema: z.ZodType): (rawText: string) => CellResult {
+  function parseCell(rawText: string): CellResult {
+    const text = cleanCell(rawText);
+    if (text?.includes("\uFFFD")) {
+      return {
+        text,
+        value: undefined,
+        cause: `${column} is not UTF-8; save the file as "CSV UTF-8"`,
+      };
+    }
+    const { data, error } = schema.safeParse(text);
+    const issue = error?.issues[0];
+    return { text, value: data, cause: issue && describeIssue(column, text, issue) };
+  }
+  const parseShortCell = memoize(parseCell);
+  return (rawText) =>
+    rawText.length <= MAX_MEMOIZED_LENGTH ? parseShortCell(rawText) : parseCell(rawText);
 }
 
 /** Streams a file's non-empty rows, each with its values or the cause of its rejection. */
@@ -99,25 +126,27 @@ export async function* readRows<Schema extends RowSchema>(
   schema: Schema,
 ): AsyncGenerator<RowResult<z.output<Schema>>> {
   const header = await findHeader(path, schema);
-  const columns = Object.keys(schema.shape).map((name) => ({
-    name,
-    index: findColumnIndex(header, name),
-  }));
+  const columns = Object.entries(schema.shape)
+    .map(([name, cellSchema]) => ({
+      name,
+      index: findColumnIndex(header, name),
+      parseCell: createCellParser(name, cellSchema),
+    }))
+    .filter(({ index }) => index >= 0);
 
   for await (const record of readRecords(path, header.delimiter)) {
     const { line } = record;
     if (line <= header.line || !record.cells.some(cleanCell)) continue;
 
     const cells: Record<string, Cell> = {};
-    for (const { name, index } of columns) cells[name] = cleanCell(record.cells[index]);
-    const fault = findRecordFault(record.cells, header);
-    if (fault) {
-      yield { line, cells, cause: fault };
-      continue;
+    const values: Record<string, unknown> = {};
+    let cause = findCellCountFault(record.cells, header);
+    for (const { name, index, parseCell } of columns) {
+      const result = parseCell(record.cells[index] ?? "");
+      cells[name] = result.text;
+      values[name] = result.value;
+      cause ??= result.cause;
     }
-    const { data, error } = schema.safeParse(cells);
-    yield error
-      ? { line, cells, cause: error.issues.map((issue) => describeIssue(issue, cells)).join("; ") }
-      : { line, cells, values: data };
+    yield cause ? { line, cells, cause } : { line, cells, values: values as z.output<Schema> };
   }
 }

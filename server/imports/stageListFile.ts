@@ -50,14 +50,10 @@ export async function stageListFile(
   run: ImportRun,
   connection: Database,
   { kind, path }: { kind: ListKind; path: string },
-  batches: GameTarget[][],
+  targets: GameTarget[],
 ): Promise<StagedFile> {
   const matchTeam = await loadTeamMatcher(connection, run.sport);
-  const gamesBySourceId = new Map(
-    batches.flatMap((batch, batchIndex) =>
-      batch.map((target) => [target.update.sourceId, { target, batchIndex }]),
-    ),
-  );
+  const gamesBySourceId = new Map(targets.map((target) => [target.update.sourceId, target]));
   const damagedSourceIds = new Set<string>();
   const buffer: StagedItem[] = [];
   let rowCount = 0;
@@ -71,7 +67,7 @@ export async function stageListFile(
     // Scoring programs number empty plays, which have nothing to import.
     if (game && kind === "plays" && !cells.half && !cells.text) continue;
 
-    const row = game ? checkTeam(uncheckedRow, game.target, matchTeam) : uncheckedRow;
+    const row = game ? checkTeam(uncheckedRow, game, matchTeam) : uncheckedRow;
     if ("cause" in row) {
       run.reportProblem({ path, line, cause: row.cause });
       damagedSourceIds.add(sourceId);
@@ -82,8 +78,8 @@ export async function stageListFile(
         cause: `no game of season ${run.season} has game_id ${sourceId}`,
       });
     } else {
-      game.target.origin ??= { path, line };
-      buffer.push({ batchIndex: game.batchIndex, sourceId, item: row.values });
+      game.origin ??= { path, line };
+      buffer.push({ sourceId, item: row.values });
     }
     if (buffer.length === BUFFER_ROW_COUNT)
       await writeStagedItems(connection, kind, buffer.splice(0));
@@ -93,7 +89,7 @@ export async function stageListFile(
 
   const skippedSourceIds = new Set<string>();
   for (const sourceId of damagedSourceIds) {
-    const storedId = gamesBySourceId.get(sourceId)?.target.storedId;
+    const storedId = gamesBySourceId.get(sourceId)?.storedId;
     if (storedId && (await hasStoredList(connection, storedId, kind)))
       skippedSourceIds.add(sourceId);
   }

@@ -5,14 +5,13 @@ import type { Database } from "../database/schema";
 import type { ListItem, ListKind } from "./gameLists";
 
 export interface StagedItem {
-  batchIndex: number;
   sourceId: string;
   item: ListItem;
 }
 
 /**
  * Runs `action` on a connection with an empty staging table. The table regroups the rows of the
- * large files by batch of games, so that they may come in any order without being held in memory.
+ * large files by game, so that they may come in any order without being held in memory.
  * It is temporary, so an interrupted import leaves nothing behind.
  */
 export function runWithStagingTable(
@@ -23,11 +22,11 @@ export function runWithStagingTable(
     // External storage skips compression, which would take longer than the one read saves.
     await sql`
       create temporary table staged_items (
-        batch_index integer,
+        source_id text collate "C",
         kind text,
         chunk_index serial,
-        items json not null,
-        primary key (batch_index, kind, chunk_index)
+        items text not null,
+        primary key (source_id, kind, chunk_index)
       );
       alter table staged_items alter items set storage external;
     `.execute(connection);
@@ -45,23 +44,25 @@ export async function writeStagedItems(
   items: StagedItem[],
 ): Promise<void> {
   if (items.length === 0) return;
-  const chunks = Object.entries(groupBy(items, (item) => item.batchIndex)).map(
-    ([batchIndex, batchItems]) => sql`(${batchIndex}, ${kind}, ${JSON.stringify(batchItems)})`,
+  const rows = Object.entries(groupBy(items, ({ sourceId }) => sourceId)).map(
+    ([sourceId, gameItems]) =>
+      sql`(${sourceId}, ${kind}, ${JSON.stringify(gameItems.map(({ item }) => item))})`,
   );
-  await sql`insert into staged_items (batch_index, kind, items) values ${sql.join(chunks)}`.execute(
+  await sql`insert into staged_items (source_id, kind, items) values ${sql.join(rows)}`.execute(
     connection,
   );
 }
 
+/** One game's items of the given `kinds`, in the order of their files. */
 export async function readStagedItems(
   connection: Database,
-  kind: ListKind,
-  batchIndex: number,
-): Promise<StagedItem[]> {
-  const { rows } = await sql<{ items: StagedItem[] }>`
+  sourceId: string,
+  kinds: ListKind[],
+): Promise<ListItem[]> {
+  const { rows } = await sql<{ items: string }>`
     select items from staged_items
-    where batch_index = ${batchIndex} and kind = ${kind}
+    where source_id = ${sourceId} and kind = any(${kinds})
     order by chunk_index
   `.execute(connection);
-  return rows.flatMap((row) => row.items);
+  return rows.flatMap((row) => JSON.parse(row.items) as ListItem[]);
 }

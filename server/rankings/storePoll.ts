@@ -4,8 +4,23 @@ import { sql } from "kysely";
 import { calculatePollRankings, type Poll } from "@chalkline/core/polls";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
 
+import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { replaceRows } from "../standings/replaceRows";
+import type { SportSeason } from "../teams/seasons";
+
+export function findSeasonPolls(database: Database, scope: SportSeason): Promise<Poll[]> {
+  return database
+    .selectFrom("rankings")
+    .select([
+      "date",
+      sql<string>`min(poll_name)`.as("name"),
+      sql<Poll["ranks"]>`json_agg(json_build_object('teamId', team_id, 'rank', rank))`.as("ranks"),
+    ])
+    .where((builder) => builder.and({ ...scope, system: "poll" }))
+    .groupBy("date")
+    .execute();
+}
 
 /**
  * Stores a poll in place of the sport's poll of the same date, and updates the movement of later
@@ -20,17 +35,8 @@ export async function storePoll(
   const scope = { sport, season, system: "poll" } as const;
   await sql`select pg_advisory_xact_lock(hashtext(${`polls:${sport}`}))`.execute(database);
 
-  const otherPolls = await database
-    .selectFrom("rankings")
-    .select([
-      "date",
-      sql<string>`min(poll_name)`.as("name"),
-      sql<Poll["ranks"]>`json_agg(json_build_object('teamId', team_id, 'rank', rank))`.as("ranks"),
-    ])
-    .where((builder) => builder.and(scope))
-    .where("date", "<>", date)
-    .groupBy("date")
-    .execute();
+  const storedPolls = await findSeasonPolls(database, scope);
+  const otherPolls = storedPolls.filter((stored) => stored.date !== date);
   const ranks = uniqBy(poll.ranks, (row) => row.teamId);
   const rankings = calculatePollRankings([...otherPolls, { name, date, ranks }]);
   const rows = rankings.map((ranking) => ({ ...scope, ...ranking, rating: null }));
