@@ -4,7 +4,7 @@ import { OPENER_COUNT } from "../bracket/wiring";
 import { dateSchema, seasonSchema, sportSchema } from "./common";
 import { gameSchema } from "./games";
 
-const teamIdSchema = z.string().min(1, "Choose a team.").max(120);
+const teamIdSchema = z.string().min(1, "Choose both teams of every opener.").max(120);
 
 const openerSchema = z.object({ date: dateSchema, homeId: teamIdSchema, awayId: teamIdSchema });
 export type BracketOpener = z.infer<typeof openerSchema>;

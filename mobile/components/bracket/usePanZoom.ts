@@ -1,0 +1,78 @@
+import { Gesture } from "react-native-gesture-handler";
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import type { Point } from "@/components/bracket/layout";
+import {
+  centerOn,
+  clampTransform,
+  getFitScale,
+  type Size,
+  type ViewTransform,
+  zoomAround,
+} from "@/components/bracket/viewTransform";
+
+const ANIMATION = { duration: 300, easing: Easing.out(Easing.cubic) };
+/** A released drag glides on for the distance that it would cover in this time. */
+const GLIDE_SECONDS = 0.1;
+/** Below this, a node's text is too small for the opening view. */
+const READABLE_SCALE = 0.85;
+
+/** Pan and zoom of the tree. The state is in shared values, so moving it renders nothing. */
+export function usePanZoom(viewport: Size, initialCenter: Point) {
+  const initialScale = Math.max(READABLE_SCALE, getFitScale(viewport));
+  const transform = useSharedValue(centerOn(initialCenter, initialScale, viewport));
+  const isPointerDown = useSharedValue(false);
+  const isDrag = useSharedValue(false);
+
+  function animateTo(target: ViewTransform) {
+    "worklet";
+    transform.set(withTiming({ ...target }, ANIMATION));
+  }
+
+  function getPannedTransform(deltaX: number, deltaY: number) {
+    "worklet";
+    const { x, y, scale } = transform.get();
+    return clampTransform({ x: x + deltaX, y: y + deltaY, scale }, viewport);
+  }
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onBegin(() => {
+      isPointerDown.set(true);
+      isDrag.set(false);
+    })
+    .onStart(() => isDrag.set(true))
+    .onChange(({ changeX, changeY }) => transform.set(getPannedTransform(changeX, changeY)))
+    .onEnd(({ velocityX, velocityY }) => {
+      animateTo(getPannedTransform(velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS));
+    })
+    .onFinalize(() => isPointerDown.set(false));
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    transform.set(zoomAround(transform.get(), scaleChange, { x: focalX, y: focalY }, viewport));
+  });
+
+  const treeStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  const viewportCenter = { x: viewport.width / 2, y: viewport.height / 2 };
+  return {
+    gesture: Gesture.Simultaneous(pan, pinch),
+    treeStyle,
+    /** A browser sends a click after a mouse drag, because the node moved with the pointer. */
+    wasLastInputDrag: () => isDrag.get(),
+    zoomBy: (factor: number) =>
+      animateTo(zoomAround(transform.get(), factor, viewportCenter, viewport)),
+    fitToScreen: () => animateTo(centerOn(initialCenter, getFitScale(viewport), viewport)),
+    applyWheel: (deltaX: number, factor: number, focus: Point) =>
+      transform.set(zoomAround(getPannedTransform(-deltaX, 0), factor, focus, viewport)),
+    /** For keyboard focus. A press also focuses its node, and must not move it away. */
+    revealPoint: (point: Point) => {
+      if (isPointerDown.get()) return;
+      isDrag.set(false);
+      animateTo(centerOn(point, transform.get().scale, viewport));
+    },
+  };
+}
