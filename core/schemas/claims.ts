@@ -5,7 +5,9 @@ import { oneTimeCodeSchema } from "./accounts";
 import { idSchema } from "./common";
 import { pageQuerySchema, pageSchema } from "./editorial";
 
-export const MAX_REASON_LENGTH = 500;
+export const CLAIM_CODE_LIFETIME_MINUTES = 15;
+
+const MAX_REASON_LENGTH = 500;
 
 const SCHOOL_EMAIL_MESSAGE = "Enter your school email address, ending in .edu.";
 

@@ -1,5 +1,26 @@
+import type { ScreenProps } from "@/app/routes";
+import { ClaimSteps } from "@/components/claims/ClaimSteps";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useGetPlayerQuery } from "@/slices/players";
 
-export function ClaimScreen() {
-  return <Screen title="Claim" />;
+export function ClaimScreen({ navigation, route }: ScreenProps<"Claim">) {
+  const user = useCurrentUser();
+  const query = useGetPlayerQuery(route.params.playerId);
+  return (
+    <Screen title="Claim profile" width="narrow" query={query}>
+      {user ? (
+        <QueryContent query={query}>{({ player }) => <ClaimSteps player={player} />}</QueryContent>
+      ) : (
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title="Sign in to claim your profile"
+          message="A claim belongs to an account, so sign in first."
+          action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,4 +1,4 @@
-import type { ClaimRequest } from "@chalkline/core/schemas/claims";
+import { CLAIM_CODE_LIFETIME_MINUTES, type ClaimRequest } from "@chalkline/core/schemas/claims";
 
 import { redeemCode } from "../accounts/redeemCode";
 import { sendCode } from "../accounts/sendCode";
@@ -9,8 +9,6 @@ import { createNotFoundError, HttpError } from "../http/errors";
 import { lockPlayerClaims } from "./playerLock";
 import { findUserClaim } from "./queries";
 import { selectVerified } from "./verification";
-
-const CODE_LIFETIME_MINUTES = 15;
 
 function createOpenClaimError(): HttpError {
   return new HttpError(
@@ -50,7 +48,7 @@ export async function startClaim(
       subject: "Confirm your school email for Chalkline",
       heading: "Claim your player profile",
       instruction: `Enter this code in Chalkline to claim the profile of ${player.name}.`,
-      lifetimeMinutes: CODE_LIFETIME_MINUTES,
+      lifetimeMinutes: CLAIM_CODE_LIFETIME_MINUTES,
     },
   );
 

@@ -1,0 +1,79 @@
+import type { Claim } from "@chalkline/core/schemas/claims";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { FormCard } from "@/components/account/FormCard";
+import { CLAIM_STATUSES } from "@/components/claims/claimStatuses";
+import { Button } from "@/components/ui/Button";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { Notice } from "@/components/ui/Notice";
+import { Pill } from "@/components/ui/Pill";
+import { useWithdrawClaimMutation } from "@/slices/claims";
+import { getErrorMessage } from "@/utils/apiError";
+
+function describeOutcome({ status, playerName, schoolEmail }: Claim) {
+  if (status === "approved") {
+    return {
+      title: "You’re verified",
+      message: `The profile of ${playerName} now shows the green check.`,
+    };
+  }
+  if (status === "rejected") {
+    return {
+      title: "Your claim wasn’t approved",
+      message: `Here’s what our admins said about your claim to ${playerName}.`,
+    };
+  }
+  return {
+    title: "Your claim is in",
+    message: `You confirmed ${schoolEmail}. An admin will review your claim to ${playerName}, and we’ll email you the decision.`,
+  };
+}
+
+function WithdrawButton({ claimId }: { claimId: string }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [withdrawClaim, { error, isLoading }] = useWithdrawClaimMutation();
+  return (
+    <>
+      <Button label="Withdraw claim" variant="text" onPress={() => setIsConfirming(true)} />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Withdraw your claim?"
+        message="You can claim a profile again later, with a new code."
+        confirmLabel="Withdraw"
+        isDestructive
+        isLoading={isLoading}
+        onConfirm={() => void withdrawClaim(claimId)}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      </ConfirmDialog>
+    </>
+  );
+}
+
+/** A pending, approved or rejected claim. `onClaimAgain` is absent if the player is taken. */
+export function ClaimOutcome({ claim, onClaimAgain }: { claim: Claim; onClaimAgain?: () => void }) {
+  const navigation = useNavigation();
+  const { id, status, reason, playerId } = claim;
+  return (
+    <FormCard
+      {...describeOutcome(claim)}
+      footer={status === "pending" && <WithdrawButton claimId={id} />}
+    >
+      <Pill {...CLAIM_STATUSES[status]} style={styles.status} />
+      {reason && <Notice tone="warning" message={reason} />}
+      {status === "rejected" && onClaimAgain && (
+        <Button label="Claim again" onPress={onClaimAgain} />
+      )}
+      <Button
+        label="View profile"
+        variant="secondary"
+        onPress={() => navigation.navigate("Player", { playerId }, { pop: true })}
+      />
+    </FormCard>
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignSelf: "center" } });

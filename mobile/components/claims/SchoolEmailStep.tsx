@@ -1,0 +1,55 @@
+import { type ClaimRequest, claimRequestSchema } from "@chalkline/core/schemas/claims";
+import type { Player } from "@chalkline/core/schemas/players";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+import { FormCard } from "@/components/account/FormCard";
+import { Button } from "@/components/ui/Button";
+import { FormField } from "@/components/ui/FormField";
+import { Notice } from "@/components/ui/Notice";
+import { useStartClaimMutation } from "@/slices/claims";
+import { getErrorMessage } from "@/utils/apiError";
+
+interface SchoolEmailStepProps {
+  player: Player;
+  initialEmail: string;
+  onCodeSent: () => void;
+}
+
+export function SchoolEmailStep({ player, initialEmail, onCodeSent }: SchoolEmailStepProps) {
+  const [startClaim, { error, isLoading }] = useStartClaimMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(claimRequestSchema),
+    defaultValues: { playerId: player.id, schoolEmail: initialEmail },
+  });
+
+  async function sendRequest(request: ClaimRequest) {
+    if (isLoading) return;
+    const result = await startClaim(request);
+    if (result.data) onCodeSent();
+  }
+  const submitForm = () => void handleSubmit(sendRequest)();
+
+  return (
+    <FormCard
+      title={`Are you ${player.name}?`}
+      message="Confirm your school email with a code. Once an admin approves, this profile gets the green check."
+    >
+      <FormField
+        control={control}
+        name="schoolEmail"
+        label="School email"
+        placeholder="you@school.edu"
+        hint="Only our admins see this address."
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
+    </FormCard>
+  );
+}
