@@ -1,4 +1,5 @@
 import type { GameStatus } from "../schemas/games";
+import { hasSameScore } from "./matchGame";
 import type { ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
 
 const MAX_CLOCK_SKEW_MS = 10 * 60_000;
@@ -25,13 +26,12 @@ function findStalePushReason({ state }: TrackedGame, update: ResolvedUpdate): st
   return isDelayed && update.status !== "final" ? OLDER_UPDATE_REASON : null;
 }
 
-function findStalePullReason(
-  { fields, state }: TrackedGame,
-  update: ResolvedUpdate,
-  now: Date,
-): string | null {
+function findStalePullReason(game: TrackedGame, update: ResolvedUpdate, now: Date): string | null {
+  const { fields, state } = game;
   if (isBefore(Date.parse(update.updatedAt), state.pulledUpdatedAt)) return OLDER_UPDATE_REASON;
-  if (state.pushedStatus === "final") return "A pushed source has reported this game's final.";
+  if (state.pushedStatus === "final" && !hasSameScore(game, update)) {
+    return "A pushed source has reported another final score.";
+  }
   if (isBefore(now.getTime() - PUSH_TIMEOUT_MS, state.pushReceivedAt)) {
     return "A pushed source is reporting this game.";
   }

@@ -26,7 +26,7 @@ function hasDifferentStart(game: TrackedGame, update: ResolvedUpdate): boolean {
   return (calculateStartOffsetMs(game, update) ?? 0) !== 0;
 }
 
-function hasSameScore({ fields }: TrackedGame, update: ResolvedUpdate): boolean {
+export function hasSameScore({ fields }: TrackedGame, update: ResolvedUpdate): boolean {
   const { homeRuns = null, awayRuns = null } = update;
   return update.homeId === fields.homeId
     ? homeRuns === fields.homeRuns && awayRuns === fields.awayRuns

@@ -24,6 +24,9 @@ export interface FeedState {
   pushedStatus?: GameStatus;
   /** The game's status when a box score or plays were last pushed or imported. */
   detailStatus?: GameStatus;
+  /** Hashes of the last box score and plays that a source sent. */
+  boxDigest?: string;
+  playsDigest?: string;
   /** The game number that a source stated, as opposed to one derived from start times. */
   reportedGameNumber?: number;
   localStartTime?: string;

@@ -1,12 +1,15 @@
-import { snakeCase } from "es-toolkit";
-import { sql, type RawBuilder, type Selectable } from "kysely";
+import { memoize, snakeCase } from "es-toolkit";
+import { CompiledQuery, sql, type Selectable } from "kysely";
 
 import type { Database, Schema } from "../database/schema";
 
 type Row<Table extends keyof Schema> = Partial<Selectable<Schema[Table]>>;
 
-function joinColumns(names: string[]): RawBuilder<unknown> {
-  return sql.join(names.map((name) => sql.id(snakeCase(name))));
+/** Table and column names come from `Schema`, never from input, so they are safe as raw SQL. */
+const getSqlName = memoize(snakeCase);
+
+function joinColumns(names: string[]): string {
+  return names.map((name) => `"${getSqlName(name)}"`).join(", ");
 }
 
 /** Sends all rows as one JSON parameter, so that the statement's size does not grow with them. */
@@ -14,23 +17,22 @@ async function insertRows(
   database: Database,
   table: string,
   rows: Record<string, unknown>[],
-  buildConflictClause: (names: string[]) => RawBuilder<unknown>,
+  buildConflictClause: (names: string[]) => string,
 ): Promise<void> {
   if (!rows[0]) return;
   const names = Object.keys(rows[0]);
-  const columns = names.map((name) => ({ name, sqlName: snakeCase(name) }));
+  const columns = names.map((name) => ({ name, sqlName: getSqlName(name) }));
   const records = rows.map((row) => {
     const record: Record<string, unknown> = {};
     for (const { name, sqlName } of columns) record[sqlName] = row[name];
     return record;
   });
-  const tableId = sql.id(snakeCase(table));
-  await sql`
-    insert into ${tableId} (${joinColumns(names)})
-    select ${joinColumns(names)}
-    from json_populate_recordset(null::${tableId}, ${JSON.stringify(records)})
+  const statement = `
+    insert into "${getSqlName(table)}" (${joinColumns(names)})
+    select ${joinColumns(names)} from json_populate_recordset(null::"${getSqlName(table)}", $1)
     on conflict ${buildConflictClause(names)}
-  `.execute(database.withoutPlugins());
+  `;
+  await database.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(records)]));
 }
 
 /** Inserts the rows whose keys are not stored yet. All rows must have the same properties. */
@@ -39,7 +41,7 @@ export function insertMissingRows<Table extends keyof Schema>(
   table: Table,
   rows: Row<Table>[],
 ): Promise<void> {
-  return insertRows(database, table, rows, () => sql`do nothing`);
+  return insertRows(database, table, rows, () => "do nothing");
 }
 
 /** Inserts rows, or updates those whose `keyColumns` exist. All rows must have the same properties. */
@@ -52,9 +54,8 @@ export function upsertRows<Table extends keyof Schema>(
   return insertRows(database, table, rows, (names) => {
     const assignments = names
       .filter((name) => !keyColumns.some((keyColumn) => keyColumn === name))
-      .map((name) => sql.id(snakeCase(name)))
-      .map((column) => sql`${column} = excluded.${column}`);
-    return sql`(${joinColumns(keyColumns)}) do update set ${sql.join(assignments)}`;
+      .map((name) => `"${getSqlName(name)}" = excluded."${getSqlName(name)}"`);
+    return `(${joinColumns(keyColumns)}) do update set ${assignments.join(", ")}`;
   });
 }
 

@@ -29,15 +29,23 @@ export const gamesFeature: Feature = {
       {
         schema: {
           summary: "List one date's games, least recently updated first",
-          description: "Today's list also holds yesterday's games that are still live.",
           tags,
-          querystring: scoreboardQuerySchema,
+          querystring: scoreboardQuerySchema.extend({
+            overnight: z
+              .stringbool()
+              .optional()
+              .describe("Adds the previous date's live games. The default is true for today."),
+          }),
           response: { 200: scoreboardSchema },
         },
       },
       ({ query }, reply) =>
         cache.sendResponse(reply, [`scoreboard:${query.sport}:${query.date}`], async () => ({
-          games: await listScoreboardGames(database, query, isCurrentDate(query.date, clock.now())),
+          games: await listScoreboardGames(
+            database,
+            query,
+            query.overnight ?? isCurrentDate(query.date, clock.now()),
+          ),
         })),
     );
 

@@ -1,4 +1,5 @@
 import { sumBy } from "es-toolkit";
+import { sql } from "kysely";
 
 import { formatInningsPitched } from "@chalkline/core/innings";
 import type {
@@ -13,27 +14,19 @@ import type { Database } from "../database/schema";
 import { createNotFoundError } from "../http/errors";
 import { findRecap } from "../recaps/queries";
 import { GAME_COLUMNS } from "./queries";
+import type { BoxLineRow } from "./tables";
 
-async function listBoxLines(
-  database: Database,
-  gameId: string,
-): Promise<(BattingLine | PitchingLine | FieldingLine)[]> {
-  const rows = await database
-    .selectFrom("boxLines")
-    .innerJoin("players", "players.id", "boxLines.playerId")
-    .select(["gameId", "playerId", "side", "type", "name", "number", "position", "starter"])
-    .select(["decision", "stats", selectVerified("players.id")])
-    .where("gameId", "=", gameId)
-    .orderBy("side")
-    .orderBy("type")
-    .orderBy("lineIndex")
-    .execute();
-  return rows.map(({ type, decision, ...line }) => {
-    if (type !== "pitch") return { ...line, type };
-    const { outs } = line.stats;
-    const IP = outs === undefined ? undefined : formatInningsPitched(outs);
-    return { ...line, type, decision, stats: { ...line.stats, IP } };
-  });
+type StoredLine = Omit<BoxLineRow, "lineIndex"> & { name: string; verified: boolean };
+
+function convertLine({
+  type,
+  decision,
+  ...line
+}: StoredLine): BattingLine | PitchingLine | FieldingLine {
+  if (type !== "pitch") return { ...line, type };
+  const { outs } = line.stats;
+  const IP = outs === undefined ? undefined : formatInningsPitched(outs);
+  return { ...line, type, decision, stats: { ...line.stats, IP } };
 }
 
 /** An update or a correction can change the score and leave an older line score behind. */
@@ -45,29 +38,31 @@ function hasContradictoryLineScore({ lineScore, homeRuns, awayRuns }: GameDetail
   );
 }
 
-/** Reads from one snapshot, so that the score, box score and plays come from the same update. */
-export function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
-  return database
-    .transaction()
-    .setIsolationLevel("repeatable read")
-    .execute(async (snapshot) => {
-      const { plays, ...game } = await snapshot
-        .selectFrom("games")
-        .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
-        .select([...GAME_COLUMNS, "venue", "batter", "pitcher", "lineScore", "plays"])
-        .where("id", "=", gameId)
-        .executeTakeFirstOrThrow(() => createNotFoundError("game"));
-      const lines = await listBoxLines(snapshot, gameId);
-      return {
-        game: hasContradictoryLineScore(game) ? { ...game, lineScore: null } : game,
-        box: lines.filter((line) => line.type !== "field"),
-        fielding: lines.filter((line) => line.type === "field"),
-        plays: (plays ?? []).map((play, index) => ({
-          id: `${gameId}-${index + 1}`,
-          gameId,
-          ...play,
-        })),
-        recap: game.status === "final" ? await findRecap(snapshot, gameId) : null,
-      };
-    });
+/** Reads the game in one statement, so that score, box score and plays come from the same update. */
+export async function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
+  const boxLines = sql<StoredLine[]>`(
+    select coalesce(json_agg(line), '[]') from (
+      select
+        game_id as "gameId", player_id as "playerId", side, type, name, number, position, starter,
+        decision, stats, ${selectVerified("players.id")}
+      from box_lines join players on players.id = player_id
+      where game_id = games.id
+      order by side, type, line_index
+    ) as line
+  )`;
+  const { plays, storedLines, ...game } = await database
+    .selectFrom("games")
+    .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
+    .select([...GAME_COLUMNS, "venue", "batter", "pitcher", "lineScore", "plays"])
+    .select(boxLines.as("storedLines"))
+    .where("id", "=", gameId)
+    .executeTakeFirstOrThrow(() => createNotFoundError("game"));
+  const lines = storedLines.map(convertLine);
+  return {
+    game: hasContradictoryLineScore(game) ? { ...game, lineScore: null } : game,
+    box: lines.filter((line) => line.type !== "field"),
+    fielding: lines.filter((line) => line.type === "field"),
+    plays: (plays ?? []).map((play, index) => ({ id: `${gameId}-${index + 1}`, gameId, ...play })),
+    recap: game.status === "final" ? await findRecap(database, gameId) : null,
+  };
 }

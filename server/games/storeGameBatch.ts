@@ -3,6 +3,7 @@ import { isEqual } from "es-toolkit";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { assignIds, upsertRows } from "./bulkWrites";
+import { omitRepeatedDetails } from "./detailDigests";
 import type { GameBatch } from "./gameBatch";
 import type { GameChange, GameSource } from "./gameChange";
 import type { GameDraft } from "./loadGameDrafts";
@@ -61,9 +62,10 @@ export async function storeGameBatch(
     ["id"],
     newGames.map((game) => buildChangedRow(game, now)),
   );
+  const detailUpdates = acceptedUpdates.map((accepted) => omitRepeatedDetails(accepted, sourceKey));
   await storeFeedStates(database, games, sourceKey);
-  const boxChangedIds = await storeBoxScores(transaction, acceptedUpdates, sourceKey);
-  const playsChangedIds = await storePlays(database, acceptedUpdates);
+  const boxChangedIds = await storeBoxScores(transaction, detailUpdates, sourceKey);
+  const playsChangedIds = await storePlays(database, detailUpdates);
 
   const changes = games.flatMap((game): GameChange[] => {
     const boxChanged = boxChangedIds.has(game.id);

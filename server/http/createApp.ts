@@ -34,7 +34,7 @@ export async function createApp(context: ServerContext, features: Feature[]): Pr
     frameworkErrors: sendError,
     serverFactory: (route) =>
       createServer(HTTP_SERVER_OPTIONS, (request, response) => {
-        if (!context.cache.sendIfFresh(request, response)) route(request, response);
+        context.cache.handleRequest(request, response, () => route(request, response));
       }),
   }).withTypeProvider<ZodTypeProvider>();
 

@@ -1,14 +1,17 @@
 import { hash } from "node:crypto";
 import type { IncomingHttpHeaders, OutgoingHttpHeaders } from "node:http";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } };
+
+/** Compression runs in the thread pool, because a live scoreboard changes many times a second. */
 const ENCODERS = {
-  br: (json: Buffer) =>
-    brotliCompressSync(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } }),
-  gzip: (json: Buffer) => gzipSync(json),
-  identity: (json: Buffer) => json,
+  br: (json: Buffer) => promisify(brotliCompress)(json, BROTLI_OPTIONS),
+  gzip: (json: Buffer) => promisify(gzip)(json),
+  identity: (json: Buffer) => Promise.resolve(json),
 };
 type Encoding = keyof typeof ENCODERS;
 const PREFERRED_ENCODINGS: Encoding[] = ["br", "gzip"];
@@ -24,7 +27,7 @@ export class EncodedResponse {
   private readonly json: Buffer;
   private readonly etag: string;
   private readonly notModified: ResponseVariant;
-  private readonly variants: Partial<Record<Encoding, ResponseVariant>> = {};
+  private readonly variants: Partial<Record<Encoding, Promise<ResponseVariant>>> = {};
 
   constructor(value: object) {
     this.json = Buffer.from(JSON.stringify(value));
@@ -44,15 +47,16 @@ export class EncodedResponse {
     return this.json.length;
   }
 
-  selectVariant(requestHeaders: IncomingHttpHeaders): ResponseVariant {
-    if (requestHeaders["if-none-match"]?.includes(this.etag)) return this.notModified;
+  selectVariant(requestHeaders: IncomingHttpHeaders): Promise<ResponseVariant> {
+    if (requestHeaders["if-none-match"]?.includes(this.etag))
+      return Promise.resolve(this.notModified);
     const accepted = String(requestHeaders["accept-encoding"] ?? "");
     const encoding = negotiate(accepted, PREFERRED_ENCODINGS) ?? "identity";
     return (this.variants[encoding] ??= this.encodeVariant(encoding));
   }
 
-  private encodeVariant(encoding: Encoding): ResponseVariant {
-    const body = ENCODERS[encoding](this.json);
+  private async encodeVariant(encoding: Encoding): Promise<ResponseVariant> {
+    const body = await ENCODERS[encoding](this.json);
     const headers = {
       ...this.notModified.headers,
       "content-type": "application/json; charset=utf-8",

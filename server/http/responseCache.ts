@@ -1,31 +1,38 @@
-import type { IncomingMessage, ServerResponse } from "node:http";
+import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from "node:http";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
 
 import type { ChangeBus } from "../database/changeBus";
 import type { Topic } from "../database/topics";
-import { EncodedResponse } from "./encodedResponse";
+import { EncodedResponse, type ResponseVariant } from "./encodedResponse";
 
 const MAX_ENTRY_COUNT = 5000;
 const MAX_TOTAL_BYTES = 48 * 1024 * 1024;
+
+/** A URL whose last load served this many requests reloads at most once per interval. */
+const BUSY_READ_COUNT = 4;
+const BUSY_RELOAD_INTERVAL_MS = 40;
 
 type LoadFunction = () => Promise<object>;
 
 /** One load of one URL. It turns stale at the first change published after the load began. */
 class CacheEntry {
   readonly loading: Promise<EncodedResponse>;
-  response: EncodedResponse | undefined;
   isStale = false;
+  private readCount = 0;
+  private loadStartTime = 0;
   private unsubscribe: (() => void) | undefined;
 
   constructor(changes: ChangeBus, topics: Topic[], load: LoadFunction, previous?: CacheEntry) {
     // Waiting for the previous load makes a burst of changes cost one reload, not one each.
-    this.loading = Promise.allSettled([previous?.loading]).then(async () => {
+    this.loading = Promise.resolve(previous?.waitUntilReplaceable()).then(async () => {
+      this.loadStartTime = performance.now();
       if (!changes.isListening) this.invalidate();
       if (!this.isStale) this.unsubscribe = changes.subscribe(topics, () => this.invalidate());
       try {
-        return (this.response = new EncodedResponse(await load()));
+        return new EncodedResponse(await load());
       } catch (error) {
         this.invalidate();
         throw error;
@@ -37,9 +44,23 @@ class CacheEntry {
     this.isStale = true;
     this.unsubscribe?.();
   }
+
+  async readVariant(requestHeaders: IncomingHttpHeaders): Promise<ResponseVariant> {
+    this.readCount++;
+    return (await this.loading).selectVariant(requestHeaders);
+  }
+
+  private async waitUntilReplaceable(): Promise<void> {
+    await Promise.allSettled([this.loading]);
+    const remainingMs = this.loadStartTime + BUSY_RELOAD_INTERVAL_MS - performance.now();
+    if (this.readCount >= BUSY_READ_COUNT && remainingMs > 0) await sleep(remainingMs);
+  }
 }
 
-/** Keeps the bytes of public GET responses, by URL, until a topic that they depend on changes. */
+/**
+ * Keeps the bytes of public GET responses, by URL, until a topic that they depend on changes.
+ * After a change, requests wait for the reload; none is answered with outdated bytes.
+ */
 export class ResponseCache {
   /** Called for each request that the cache answers. */
   onRead: ((url: string) => void) | undefined;
@@ -50,11 +71,11 @@ export class ResponseCache {
   });
 
   /** Bounds memory: the size of an entry is known only once it has loaded. */
-  private readonly responses = new LRUCache<string, EncodedResponse>({
+  private readonly byteLengths = new LRUCache<string, number>({
     max: MAX_ENTRY_COUNT,
     maxSize: MAX_TOTAL_BYTES,
-    sizeCalculation: (response) => response.byteLength,
-    dispose: (_response, url, reason) => {
+    sizeCalculation: (byteLength) => byteLength,
+    dispose: (_byteLength, url, reason) => {
       if (reason === "evict") this.entries.delete(url);
     },
   });
@@ -62,7 +83,7 @@ export class ResponseCache {
   constructor(private readonly changes: ChangeBus) {}
 
   hasResponse(url: string): boolean {
-    return this.responses.has(url);
+    return this.byteLengths.has(url);
   }
 
   /** Answers from the cache or from `load`, whose result must be the same for every user. */
@@ -73,20 +94,26 @@ export class ResponseCache {
       entry = new CacheEntry(this.changes, topics, load, entry);
       this.entries.set(url, entry);
     }
-    const response = await entry.loading;
-    this.responses.set(url, response);
+    const variant = await entry.readVariant(headers);
+    this.byteLengths.set(url, (await entry.loading).byteLength);
     this.onRead?.(url);
-    const variant = response.selectVariant(headers);
     await reply.status(variant.statusCode).headers(variant.headers).send(variant.body);
   }
 
-  /** Answers a raw request before routing if its bytes are current. Returns whether it did. */
-  sendIfFresh({ method, url = "", headers }: IncomingMessage, output: ServerResponse): boolean {
+  /**
+   * Answers a raw request from a current entry, loaded or still loading, without the cost of
+   * routing. Calls `route` if there is no such entry, or if its load fails.
+   */
+  handleRequest(
+    { method, url = "", headers }: IncomingMessage,
+    output: ServerResponse,
+    route: () => void,
+  ): void {
     const entry = method === "GET" ? this.entries.get(url) : undefined;
-    if (!entry?.response || entry.isStale) return false;
-    this.onRead?.(url);
-    const variant = entry.response.selectVariant(headers);
-    output.writeHead(variant.statusCode, variant.headers).end(variant.body);
-    return true;
+    if (!entry || entry.isStale) return route();
+    entry.readVariant(headers).then((variant) => {
+      this.onRead?.(url);
+      output.writeHead(variant.statusCode, variant.headers).end(variant.body);
+    }, route);
   }
 }
