@@ -37,13 +37,11 @@ export function getDateTimeZone(homeSlug: string): string {
   return homeSlug === "hawaii" ? "Pacific/Honolulu" : SCOREBOARD_TIME_ZONE;
 }
 
-/** The names of conferences whose `conferenceSeo` is assumed not to spell the name. `null` is independent. */
-export const CONFERENCE_NAMES_BY_SLUG = new Map<string, string | null>([
+/** The names of conferences whose `conferenceSeo` is assumed not to spell the name. */
+export const CONFERENCE_NAMES_BY_SLUG = new Map([
   ["american", "The American"],
   ["aac", "The American"],
   ["c-usa", "CUSA"],
   ["mwc", "Mountain West"],
-  ["di-independent", null],
-  ["independent", null],
-  ["ind", null],
+  ["ind", "Independent"],
 ]);

@@ -3,6 +3,8 @@ import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
 import { range } from "es-toolkit";
 
+import { addDays } from "@chalkline/core/dates";
+
 import { SCOREBOARD_TIME_ZONE } from "./assumptions";
 
 dayjs.extend(utc);
@@ -13,20 +15,14 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const DATE_FORMAT = "YYYY-MM-DD";
-
 export function getLocalTime(time: Date, timeZone: string): { date: string; hour: number } {
   const localTime = dayjs(time).tz(timeZone);
-  return { date: localTime.format(DATE_FORMAT), hour: localTime.hour() };
+  return { date: localTime.format("YYYY-MM-DD"), hour: localTime.hour() };
 }
 
 /** The date of the scoreboard that lists the games that start at `time`. */
 export function getScoreboardDate(time: Date): string {
   return getLocalTime(time, SCOREBOARD_TIME_ZONE).date;
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return dayjs.utc(date).add(dayCount, "day").format(DATE_FORMAT);
 }
 
 export function countDaysApart(firstDate: string, secondDate: string): number {

@@ -1,3 +1,11 @@
 import type { Feature } from "../feature";
+import { registerLogoRoute } from "./logos";
+import { startPuller } from "./puller";
 
-export const nationalFeedFeature: Feature = {};
+export const nationalFeedFeature: Feature = {
+  registerRoutes: registerLogoRoute,
+  startWorkers(context) {
+    const url = context.settings.NCAA_API_URL;
+    return url ? startPuller(context, url) : Promise.resolve();
+  },
+};

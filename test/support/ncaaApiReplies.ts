@@ -121,3 +121,8 @@ export function buildPlaysReply(plays) {
   }));
   return { teams: TEAMS, periods };
 }
+
+export function buildPollReply(teamNames) {
+  const data = teamNames.map((name, index) => ({ RANK: String(index + 1), TEAM: name }));
+  return { title: "Media Top 25", updated: "Through Games APR. 19, 2026", data };
+}

@@ -8,7 +8,7 @@ import { readPlays } from "./plays";
 
 export type GameDetails = Omit<GameUpdate, "sport" | "date" | "home" | "away" | "updatedAt">;
 
-/** The replies of a game's two list routes. Each is `undefined` where the source has none. */
+/** The replies of a game's two list routes. Each is absent where the source has none. */
 export interface DetailReplies {
   boxScore?: unknown;
   plays?: unknown;

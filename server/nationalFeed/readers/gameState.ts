@@ -34,7 +34,7 @@ export function readGameState(reported: ReportedState, score: Partial<Score>): G
   }
   if (["final", "F"].includes(gameState) && (runs.homeRuns || runs.awayRuns)) {
     // Some finals name their length, as in "FINAL (8)".
-    const inning = Number(/\d+/.exec(message)?.[0]) || null;
+    const inning = Number(/\d+/.exec(message)?.[0]) || undefined;
     return { status: "final", statusNote: null, ...runs, inning };
   }
   return { status: "scheduled" };

@@ -1,3 +1,5 @@
+import { isUndefined, omitBy } from "es-toolkit";
+
 import type { BoxLineUpdate } from "@chalkline/core/schemas/feed";
 import type { BattingStats, Decision, FieldingStats } from "@chalkline/core/schemas/stats";
 
@@ -6,6 +8,11 @@ import type { ReportedPlayer, ReportedTeam } from "./boxScoreReply";
 type PitchingUpdate = Extract<BoxLineUpdate, { type: "pitch" }>["stats"];
 
 const NON_FIELDING_POSITIONS = ["dh", "dp", "ph", "pr", ""];
+
+/** An unknown statistic has no key. */
+function omitUnknown<Stats extends object>(stats: Stats): Partial<Stats> {
+  return omitBy(stats, isUndefined);
+}
 
 function listPositions(player: ReportedPlayer): string[] {
   return player.position.toLowerCase().split("/");
@@ -56,7 +63,7 @@ export function readBattingStats(player: ReportedPlayer, team: ReportedTeam): Ba
     ...(!hasLeakedPitching(player, team) && { R: runsScored, BB: walks, SO: strikeouts }),
   };
   const hasPitched = player.pitcherStats !== undefined || isNonBattingPitcher(player);
-  return hasPitched && !Object.values(stats).some(Boolean) ? null : stats;
+  return hasPitched && !Object.values(stats).some(Boolean) ? null : omitUnknown(stats);
 }
 
 export function readPitchingStats(
@@ -65,7 +72,7 @@ export function readPitchingStats(
 ): PitchingUpdate | null {
   const { pitcherStats, batterStats } = player;
   if (pitcherStats) {
-    return {
+    return omitUnknown({
       IP: /^\d{1,2}(\.[012])?$/.exec(pitcherStats.inningsPitched)?.[0],
       H: pitcherStats.hitsAllowed,
       R: pitcherStats.runsAllowed,
@@ -73,12 +80,16 @@ export function readPitchingStats(
       BB: pitcherStats.walksAllowed,
       SO: pitcherStats.strikeouts,
       BF: pitcherStats.battersFaced,
-    };
+    });
   }
   if (!hasLeakedPitching(player, team)) return null;
   // For a pitcher who also batted, each leaked figure may belong to either line.
   if (!isNonBattingPitcher(player)) return {};
-  return { R: batterStats?.runsScored, BB: batterStats?.walks, SO: batterStats?.strikeouts };
+  return omitUnknown({
+    R: batterStats?.runsScored,
+    BB: batterStats?.walks,
+    SO: batterStats?.strikeouts,
+  });
 }
 
 export function readDecision({ pitcherStats }: ReportedPlayer): Decision | null {
@@ -100,5 +111,5 @@ export function readFieldingStats(player: ReportedPlayer): FieldingStats | null 
     CSB: fieldStats.caughtStealingBy,
   };
   const hasFielded = listPositions(player).some((code) => !NON_FIELDING_POSITIONS.includes(code));
-  return hasFielded || Object.values(stats).some(Boolean) ? stats : null;
+  return hasFielded || Object.values(stats).some(Boolean) ? omitUnknown(stats) : null;
 }
