@@ -2,6 +2,19 @@ import { sql, type Kysely } from "kysely";
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    select 1;
+    alter table game_corrections add foreign key (corrected_by) references users on delete set null;
+
+    create table correction_history (
+      id integer primary key generated always as identity,
+      game_id text collate "C" not null references games on delete cascade,
+      fields jsonb,
+      user_id text references users on delete set null,
+      created_at timestamptz not null
+    );
+    create index on correction_history (game_id);
+
+    create table confirmed_opponents (
+      team_id text primary key references teams on delete cascade
+    );
   `.execute(database);
 }

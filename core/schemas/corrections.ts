@@ -1,0 +1,79 @@
+import { z } from "zod";
+
+import { idSchema, sportSchema } from "./common";
+import { gameCorrectionSchema } from "./feed";
+import { gameSchema } from "./games";
+
+export const sportQuerySchema = z.object({ sport: sportSchema });
+
+const sourceHealthSchema = z.object({
+  kind: z.string(),
+  name: z.string(),
+  lastSuccessAt: z.string().nullable(),
+  lastErrorAt: z.string().nullable(),
+  lastError: z.string().nullable(),
+  errorCount: z.int(),
+});
+export type SourceHealth = z.infer<typeof sourceHealthSchema>;
+
+/** `GET /admin/feeds` */
+export const feedHealthSchema = z.object({
+  checkedAt: z.string(),
+  isNationalFeedEnabled: z.boolean(),
+  sources: z.array(sourceHealthSchema),
+  silentGames: z.array(gameSchema).describe("Live games with no change for 10 minutes."),
+  overdueGames: z.array(gameSchema).describe("The last week's games that should have begun."),
+});
+export type FeedHealth = z.infer<typeof feedHealthSchema>;
+
+const unknownTeamSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  isConfirmed: z.boolean().describe("Whether an admin has confirmed it is outside Division I."),
+  gameCount: z.int(),
+  latestDate: z.string(),
+  latestOpponentId: z.string(),
+});
+export type UnknownTeam = z.infer<typeof unknownTeamSchema>;
+
+/** `GET /admin/team-names?sport` */
+export const unknownTeamListSchema = z.object({ teams: z.array(unknownTeamSchema) });
+export type UnknownTeamList = z.infer<typeof unknownTeamListSchema>;
+
+export const teamMappingSchema = z.object({ teamId: idSchema });
+
+export const teamMappingResultSchema = z.object({
+  movedGameCount: z.int(),
+  mergedGameCount: z.int().describe("How many of the moved games the team already had."),
+});
+export type TeamMappingResult = z.infer<typeof teamMappingResultSchema>;
+
+export const playerMergeSchema = z.object({ keptId: idSchema, duplicateId: idSchema });
+export type PlayerMerge = z.infer<typeof playerMergeSchema>;
+
+const mergeSuggestionSchema = playerMergeSchema.extend({
+  teamId: z.string(),
+  keptName: z.string(),
+  duplicateName: z.string(),
+});
+export type MergeSuggestion = z.infer<typeof mergeSuggestionSchema>;
+
+/** `GET /admin/players/duplicates?sport` */
+export const mergeSuggestionListSchema = z.object({ suggestions: z.array(mergeSuggestionSchema) });
+export type MergeSuggestionList = z.infer<typeof mergeSuggestionListSchema>;
+
+const correctionRecordSchema = z.object({
+  id: z.int(),
+  fields: gameCorrectionSchema.nullable().describe("Null for a release."),
+  adminEmail: z.string().nullable().describe("Null once the account is deleted."),
+  createdAt: z.string(),
+});
+export type CorrectionRecord = z.infer<typeof correctionRecordSchema>;
+
+/** `GET /admin/games/:id`. `history` is newest first. */
+export const adminGameSchema = z.object({
+  game: gameSchema,
+  heldFields: gameCorrectionSchema.nullable(),
+  history: z.array(correctionRecordSchema),
+});
+export type AdminGame = z.infer<typeof adminGameSchema>;

@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { feedHealthSchema, sportQuerySchema } from "@chalkline/core/schemas/corrections";
+import { feedResponseSchema } from "@chalkline/core/schemas/feed";
+
+import type { ServerContext } from "../context";
+import { readStatcrewFile } from "../feed/statcrew/readStatcrewFile";
+import { acceptXmlBodies, MAX_XML_BYTES } from "../feed/statcrew/xmlBodies";
+import { applyGameUpdates } from "../games/applyGameUpdates";
+import type { GameSource } from "../games/gameChange";
+import type { Routes } from "../http/routes";
+import { loadFeedHealth } from "./feedHealth";
+
+const UPLOAD_SOURCE: GameSource = { name: "admin-upload", kind: "pushed" };
+
+export function registerFeedAdminRoutes(routes: Routes, context: ServerContext): void {
+  const tags = ["Admin"];
+  acceptXmlBodies(routes);
+
+  routes.get(
+    "/feeds",
+    {
+      schema: {
+        summary: "Each source's last success and error, and the games gone silent",
+        tags,
+        response: { 200: feedHealthSchema },
+      },
+    },
+    () => loadFeedHealth(context),
+  );
+
+  routes.post(
+    "/press-box-files",
+    {
+      bodyLimit: MAX_XML_BYTES,
+      schema: {
+        summary: "Upload one press-box game file, as the newest report of its game",
+        tags,
+        consumes: ["application/xml"],
+        querystring: sportQuerySchema,
+        body: z.string({ error: "Choose a press-box XML file." }),
+        response: { 200: feedResponseSchema },
+      },
+    },
+    async ({ body, query }) => {
+      const receivedAt = context.clock.now();
+      const updatedAt = receivedAt.toISOString();
+      const update = readStatcrewFile(body, { sport: query.sport, updatedAt, receivedAt });
+      return { results: await applyGameUpdates(context, [update], UPLOAD_SOURCE) };
+    },
+  );
+}

@@ -1,0 +1,74 @@
+import { idParamsSchema } from "@chalkline/core/schemas/common";
+import { adminGameSchema, sportQuerySchema } from "@chalkline/core/schemas/corrections";
+import { gameCorrectionSchema } from "@chalkline/core/schemas/feed";
+import { scoreboardSchema } from "@chalkline/core/schemas/games";
+
+import { requireAdmin } from "../accounts/authenticate";
+import type { ServerContext } from "../context";
+import { runTransaction } from "../database/transaction";
+import { correctGame, releaseCorrection } from "../games/corrections";
+import type { Routes } from "../http/routes";
+import { requestGameRefresh } from "../nationalFeed/pulledGames";
+import { listHeldGames, loadAdminGame, recordCorrection } from "./gameQueries";
+
+const correctionBodySchema = gameCorrectionSchema.refine(
+  (correction) => Object.keys(correction).length > 0,
+  "Change at least one field.",
+);
+
+export function registerGameAdminRoutes(routes: Routes, context: ServerContext): void {
+  const { database } = context;
+  const tags = ["Admin"];
+  const gameRouteSchema = { tags, params: idParamsSchema, response: { 200: adminGameSchema } };
+
+  routes.get(
+    "/corrections",
+    {
+      schema: {
+        summary: "The games that a correction holds, most recently corrected first",
+        tags,
+        querystring: sportQuerySchema,
+        response: { 200: scoreboardSchema },
+      },
+    },
+    async ({ query }) => ({ games: await listHeldGames(database, query.sport) }),
+  );
+
+  routes.get(
+    "/games/:id",
+    { schema: { ...gameRouteSchema, summary: "A game with its held fields and their history" } },
+    ({ params }) => loadAdminGame(database, params.id),
+  );
+
+  routes.patch(
+    "/games/:id/correction",
+    {
+      schema: {
+        ...gameRouteSchema,
+        summary: "Correct fields of a game, and hold them against the feeds",
+        body: correctionBodySchema,
+      },
+    },
+    async (request) => {
+      const admin = await requireAdmin(context, request);
+      await correctGame(context, request.params.id, request.body, admin.id);
+      await recordCorrection(context, request.params.id, request.body, admin.id);
+      return loadAdminGame(database, request.params.id);
+    },
+  );
+
+  routes.delete(
+    "/games/:id/correction",
+    { schema: { ...gameRouteSchema, summary: "Release a game's held fields to the feeds" } },
+    async (request) => {
+      const gameId = request.params.id;
+      const admin = await requireAdmin(context, request);
+      const adminGame = await loadAdminGame(database, gameId);
+      if (!adminGame.heldFields) return adminGame;
+      await releaseCorrection(context, gameId);
+      await recordCorrection(context, gameId, null, admin.id);
+      await runTransaction(context, (transaction) => requestGameRefresh(transaction, gameId));
+      return loadAdminGame(database, gameId);
+    },
+  );
+}
