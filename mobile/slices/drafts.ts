@@ -11,7 +11,7 @@ export interface Draft {
   version: number;
 }
 
-export type DraftKey = `${"article" | "recap"}:${string}`;
+export type DraftKey = `${"article" | "recap" | "poll"}:${string}`;
 
 const CONTENT_FIELDS = ["title", "body", "heroImageId"] as const;
 
