@@ -16,12 +16,17 @@ export function createNumberCell<Schema extends z.ZodType>(schema: Schema) {
   return createCell(Number, schema);
 }
 
-/** Looks a cell up in `valuesByKeyword`, whatever its letter case and final period. */
+/** "Final." is "final", and "1E+00" is "1". */
+function normalizeKeyword(text: string): string {
+  const number = Number(text);
+  return Number.isNaN(number) ? text.toLowerCase().replace(/\.$/, "") : String(number);
+}
+
 export function createKeywordCell<const Value>(valuesByKeyword: Record<string, Value>) {
   const values = new Map(Object.entries(valuesByKeyword));
   const message = `expected one of ${[...values.keys()].join(", ")}`;
   return z.string().transform((text, context) => {
-    const value = values.get(text.toLowerCase().replace(/\.$/, ""));
+    const value = values.get(normalizeKeyword(text));
     if (value !== undefined) return value;
     context.addIssue(message);
     return z.NEVER;
@@ -35,7 +40,7 @@ export const flagCell = createKeywordCell({ ...FALSE_KEYWORDS, ...TRUE_KEYWORDS 
 
 /** Any name of a round, such as "regional", means true. */
 export const postseasonCell = createCell(
-  (text) => !Object.hasOwn(FALSE_KEYWORDS, text.toLowerCase()) && !/^regular/i.test(text),
+  (text) => !Object.hasOwn(FALSE_KEYWORDS, normalizeKeyword(text)) && !/^regular/i.test(text),
   z.boolean().optional(),
 );
 
@@ -70,6 +75,11 @@ export const startTimeCell = createCell(
     .transform((text) => new Date(text).toISOString())
     .optional(),
 );
+
+/** Writes abbreviations in capitals: "ph/2b" is "PH/2B", and "Catcher" stays as it is. */
+export function createPositionCell<Schema extends z.ZodType>(schema: Schema) {
+  return createCell((text) => text.replace(/\b\w{1,3}\b/g, (word) => word.toUpperCase()), schema);
+}
 
 export const colorCell = createCell(
   (text) => `#${text.replace(/^#/, "").toUpperCase()}`,

@@ -16,7 +16,7 @@ export async function collectRows<Schema extends RowSchema>(
   schema: Schema,
 ): Promise<Row<Schema>[]> {
   const rows: Row<Schema>[] = [];
-  for await (const row of readRows(path, schema)) {
+  for await (const row of readRows(path, schema, run.reportProgress)) {
     if ("cause" in row) run.reportProblem({ path, line: row.line, cause: row.cause });
     else rows.push({ ...row.values, line: row.line });
   }

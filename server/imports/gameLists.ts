@@ -4,6 +4,7 @@ import type { z } from "zod";
 import type { BoxLineUpdate, PlayUpdate } from "@chalkline/core/schemas/feed";
 import { BATTING_KEYS, FIELDING_KEYS, PITCHING_KEYS } from "@chalkline/core/seasonStats";
 
+import type { ImportRun } from "./importRun";
 import { readRows, type RowResult, type RowSchema } from "./readRows";
 import {
   battingRowSchema,
@@ -29,11 +30,12 @@ export interface ListItem {
 type ListRows = AsyncGenerator<RowResult<ListItem>>;
 
 async function* readItems<Schema extends RowSchema>(
+  run: ImportRun,
   path: string,
   schema: Schema,
   buildItem: (values: z.output<Schema>) => ListItem,
 ): ListRows {
-  for await (const row of readRows(path, schema)) {
+  for await (const row of readRows(path, schema, run.reportProgress)) {
     yield "cause" in row
       ? row
       : { line: row.line, cells: row.cells, values: buildItem(row.values) };
@@ -75,15 +77,15 @@ function buildPlayItem(row: z.output<typeof playRowSchema>): ListItem {
   return { order: seq, play: { seq, inning, half, text, homeRuns, awayRuns } };
 }
 
-export function readListRows(kind: ListKind, path: string): ListRows {
+export function readListRows(run: ImportRun, kind: ListKind, path: string): ListRows {
   switch (kind) {
     case "batting":
-      return readItems(path, battingRowSchema, buildBattingItem);
+      return readItems(run, path, battingRowSchema, buildBattingItem);
     case "pitching":
-      return readItems(path, pitchingRowSchema, buildPitchingItem);
+      return readItems(run, path, pitchingRowSchema, buildPitchingItem);
     case "fielding":
-      return readItems(path, fieldingRowSchema, buildFieldingItem);
+      return readItems(run, path, fieldingRowSchema, buildFieldingItem);
     case "plays":
-      return readItems(path, playRowSchema, buildPlayItem);
+      return readItems(run, path, playRowSchema, buildPlayItem);
   }
 }

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { runWithFiles } from "../../test/support/imports";
 import { readRows } from "./readRows";
@@ -22,10 +22,11 @@ const EXPECTED_VALUES = {
   venue: "Pérez Field",
 };
 
-function readGameRows(contents, name = "games.csv") {
+function readGameRows(contents, name = "games.csv", reportNote = vi.fn()) {
   return runWithFiles({ [name]: contents }, async (directory) => {
     const rows = [];
-    for await (const row of readRows(join(directory, name), gameRowSchema)) rows.push(row);
+    for await (const row of readRows(join(directory, name), gameRowSchema, reportNote))
+      rows.push(row);
     return rows;
   });
 }
@@ -61,6 +62,12 @@ test("a gzipped file gives the same values", async () => {
   expect((await readGameRows(gzipSync(CLEAN_FILE), "games.csv.gz"))[0].values).toEqual(
     EXPECTED_VALUES,
   );
+});
+
+test("a column that is not understood is named", async () => {
+  const reportNote = vi.fn();
+  await readGameRows(CLEAN_FILE.replace("home_runs", "Home Score"), "games.csv", reportNote);
+  expect(reportNote).toHaveBeenCalledWith("Columns ignored in games.csv: Home Score");
 });
 
 test("a blank number is unknown, not 0", async () => {

@@ -1,3 +1,5 @@
+import { basename } from "node:path";
+
 import { memoize, minBy } from "es-toolkit";
 import type { z } from "zod";
 
@@ -25,6 +27,7 @@ export type RowResult<Values> = { line: number; cells: Record<string, Cell> } & 
 interface Header {
   delimiter: string;
   line: number;
+  names: Cell[];
   columnKeys: string[];
 }
 
@@ -46,7 +49,8 @@ async function findHeader(path: string, schema: RowSchema): Promise<Header> {
       const missingColumns = requiredColumns.filter(
         (name) => !columnKeys.includes(getColumnKey(name)),
       );
-      if (missingColumns.length === 0) return { delimiter, line, columnKeys };
+      if (missingColumns.length === 0)
+        return { delimiter, line, names: cells.map(cleanCell), columnKeys };
       missingColumnLists.push(missingColumns);
     }
   }
@@ -124,6 +128,7 @@ function createCellParser(column: string, schema: z.ZodType): (rawText: string) 
 export async function* readRows<Schema extends RowSchema>(
   path: string,
   schema: Schema,
+  reportNote: (message: string) => void,
 ): AsyncGenerator<RowResult<z.output<Schema>>> {
   const header = await findHeader(path, schema);
   const columns = Object.entries(schema.shape)
@@ -133,6 +138,12 @@ export async function* readRows<Schema extends RowSchema>(
       parseCell: createCellParser(name, cellSchema),
     }))
     .filter(({ index }) => index >= 0);
+  const ignoredNames = header.names.filter(
+    (name, index) => name && !columns.some((column) => column.index === index),
+  );
+  if (ignoredNames.length > 0) {
+    reportNote(`Columns ignored in ${basename(path)}: ${ignoredNames.join(", ")}`);
+  }
 
   for await (const record of readRecords(path, header.delimiter)) {
     const { line } = record;

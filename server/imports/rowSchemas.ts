@@ -12,6 +12,7 @@ import {
   colorCell,
   createKeywordCell,
   createNumberCell,
+  createPositionCell,
   dateCell,
   flagCell,
   idCell,
@@ -50,7 +51,7 @@ const playerColumns = {
   player_id: idCell.optional(),
   name: player.name,
   number: player.number,
-  position: player.position,
+  position: createPositionCell(player.position),
 };
 
 export const rosterRowSchema = z.object({

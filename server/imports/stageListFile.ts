@@ -59,7 +59,7 @@ export async function stageListFile(
   let rowCount = 0;
   const reportRowCount = () => run.reportProgress(`Rows read from ${basename(path)}: ${rowCount}`);
 
-  for await (const uncheckedRow of readListRows(kind, path)) {
+  for await (const uncheckedRow of readListRows(run, kind, path)) {
     if (++rowCount % PROGRESS_ROW_COUNT === 0) reportRowCount();
     const { line, cells } = uncheckedRow;
     const sourceId = cells.game_id ?? "";

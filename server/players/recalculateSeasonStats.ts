@@ -19,8 +19,11 @@ export async function recalculateSeasonStats(
     .select(["gameId", "playerId", "type", "starter", "decision", "stats"])
     .where("season", "=", season)
     .where("status", "=", "final")
-    .where(({ and, or }) =>
-      or([and({ homeId: teamId, side: "home" }), and({ awayId: teamId, side: "away" })]),
+    .where((builder) =>
+      builder.or([
+        builder.and({ homeId: teamId, side: "home" }),
+        builder.and({ awayId: teamId, side: "away" }),
+      ]),
     )
     .execute();
 

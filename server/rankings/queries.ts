@@ -38,8 +38,8 @@ function findWeekRankings(
 ): Promise<RankingRow[]> {
   return selectRankings(database, sport, system)
     .selectAll()
-    .where(({ eb, refTuple }) =>
-      eb(refTuple("season", "date"), "=", week.$asTuple("season", "date")),
+    .where((builder) =>
+      builder(builder.refTuple("season", "date"), "=", week.$asTuple("season", "date")),
     )
     .orderBy("rank")
     .orderBy("teamId")
