@@ -10,6 +10,13 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 const PROJECT_DIRECTORY = new URL("..", import.meta.url);
 const STATUS_POLL_INTERVAL_MS = 250;
 
+const EXPO_VARIABLES = {
+  EXPO_OFFLINE: "true",
+  EXPO_NO_TELEMETRY: "true",
+  // Without a terminal, skips the download of the desktop debugger and the Bonjour announcement.
+  EXPO_UNSTABLE_HEADLESS: String(!process.stdout.isTTY),
+};
+
 interface ExpoApp {
   url: string;
   /** Reports an exit that `stop` did not cause. Expo reads the keyboard, so only it sees Ctrl+C. */
@@ -28,7 +35,7 @@ function isListening(origin: string): Promise<boolean> {
 export async function startExpoApp(port: number, variables: NodeJS.ProcessEnv): Promise<ExpoApp> {
   const child = spawn(process.execPath, [EXPO_CLI_PATH, "start", "--port", String(port)], {
     cwd: PROJECT_DIRECTORY,
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...variables, ...process.env },
+    env: { ...EXPO_VARIABLES, ...variables, ...process.env },
     stdio: "inherit",
   });
   const exited = once(child, "exit");

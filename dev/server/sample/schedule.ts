@@ -25,9 +25,9 @@ function listPairings({ sport, teams }: League, seriesIndex: number): Pairing[] 
   );
 }
 
-/** Spreads start times from an hour before midnight over the whole day, so that some game is live. */
+/** Spreads start times over the day and an hour on each side, so that some game is always live. */
 function getRoundTheClockMinute(index: number, pairingCount: number): number {
-  return -60 + (index * 25 * 60) / pairingCount;
+  return -60 + (index * 26 * 60) / pairingCount;
 }
 
 /**
