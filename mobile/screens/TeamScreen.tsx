@@ -1,5 +1,59 @@
+import type { ScreenProps } from "@/app/routes";
+import { ProfileSkeleton } from "@/components/stats/ProfileSkeleton";
+import { SeasonPicker } from "@/components/stats/SeasonPicker";
+import { RankingHistoryTab } from "@/components/team/RankingHistoryTab";
+import { ResultsTab } from "@/components/team/ResultsTab";
+import { RosterTab } from "@/components/team/RosterTab";
+import { ScheduleTab } from "@/components/team/ScheduleTab";
+import { TeamHeader } from "@/components/team/TeamHeader";
+import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { Segments } from "@/components/ui/Segments";
+import { usePolling } from "@/hooks/usePolling";
+import { useGetTeamQuery } from "@/slices/teams";
 
-export function TeamScreen() {
-  return <Screen title="Team" />;
+const TABS = [
+  { value: "schedule", label: "Schedule", Content: ScheduleTab },
+  { value: "roster", label: "Roster", Content: RosterTab },
+  { value: "rankings", label: "Ranking history", Content: RankingHistoryTab },
+  { value: "results", label: "Results", Content: ResultsTab },
+] as const;
+
+export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team">) {
+  const query = useGetTeamQuery({ teamId: params.teamId, season: params.season });
+  const selectedTab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
+  usePolling(query, query.currentData?.schedule);
+
+  // `query.data` outlasts a change of season, which keeps the header in place while one loads.
+  return (
+    <Screen
+      title={query.data?.team.short ?? "Team"}
+      query={query}
+      headerRight={
+        query.data &&
+        query.data.seasons.length > 1 && (
+          <SeasonPicker
+            seasons={query.data.seasons}
+            value={params.season ?? query.data.season}
+            onSelect={(season) => navigation.setParams({ season })}
+          />
+        )
+      }
+    >
+      <QueryContent query={query} skeleton={<ProfileSkeleton />}>
+        {(detail) => (
+          <>
+            <TeamHeader detail={detail} />
+            <Segments
+              label="Team sections"
+              options={TABS}
+              value={selectedTab.value}
+              onChange={(tab) => navigation.setParams({ tab })}
+            />
+            <selectedTab.Content detail={detail} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -31,7 +31,9 @@ export const browsingSlice = createSlice({
       const otherResults = state.recentResults.filter(
         ({ type, id }) => type !== payload.type || id !== payload.id,
       );
-      state.recentResults = [payload, ...otherResults].slice(0, MAX_RECENT_RESULT_COUNT);
+      // A verification can be revoked, so a stored result does not keep it.
+      const result = payload.type === "player" ? { ...payload, verified: false } : payload;
+      state.recentResults = [result, ...otherResults].slice(0, MAX_RECENT_RESULT_COUNT);
     },
     recentResultsCleared(state) {
       state.recentResults = [];

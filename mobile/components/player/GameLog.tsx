@@ -1,0 +1,71 @@
+import { formatMonthDay } from "@chalkline/core/dates";
+import type { StatCategory } from "@chalkline/core/playerRole";
+import type { GameLogEntry } from "@chalkline/core/schemas/players";
+import { formatResult } from "@chalkline/core/teamScore";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { GAME_LOG_COLUMNS } from "@/components/player/gameLogColumns";
+import { TwoLineName } from "@/components/player/TwoLineName";
+import { Section } from "@/components/stats/Section";
+import { StatTable } from "@/components/ui/StatTable";
+import type { GetTeam } from "@/hooks/useTeams";
+import { groupInOrder } from "@/utils/groupInOrder";
+import { joinDetails } from "@/utils/joinDetails";
+
+interface GameLogProps {
+  /** The whole career, newest first. */
+  entries: GameLogEntry[];
+  season: number | undefined;
+  category: StatCategory;
+  getTeam: GetTeam;
+}
+
+function describeEntry(entry: GameLogEntry): string {
+  const date = formatMonthDay(entry.date);
+  return joinDetails(
+    entry.gameNumber > 1 ? `${date} (${entry.gameNumber})` : date,
+    formatResult(entry) ?? (entry.status === "live" ? "Live" : "Unfinished"),
+  );
+}
+
+export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
+  const navigation = useNavigation();
+  const [isCareerShown, setIsCareerShown] = useState(false);
+  const careerEntries = entries.filter((entry) => entry[category] !== null);
+  const seasonEntries = careerEntries.filter((entry) => entry.season === season);
+  if (careerEntries.length === 0) return null;
+
+  const canToggle = seasonEntries.length > 0 && seasonEntries.length < careerEntries.length;
+  const shownEntries = canToggle && !isCareerShown ? seasonEntries : careerEntries;
+  const toggle = {
+    label: isCareerShown ? `${season} only` : "Whole career",
+    onPress: () => setIsCareerShown(!isCareerShown),
+  };
+
+  function renderName(entry: GameLogEntry) {
+    const prefix = entry.side === "home" || entry.neutral ? "vs" : "at";
+    return (
+      <TwoLineName
+        name={`${prefix} ${getTeam(entry.opponentId).short}`}
+        details={describeEntry(entry)}
+      />
+    );
+  }
+
+  return (
+    <Section title="Game log" action={canToggle ? toggle : undefined}>
+      {groupInOrder(shownEntries, (entry) => `${entry.season} games`).map(([title, rows]) => (
+        <StatTable
+          key={title}
+          title={title}
+          rows={rows}
+          columns={GAME_LOG_COLUMNS[category]}
+          getRowKey={({ gameId }) => gameId}
+          renderName={renderName}
+          onPressRow={({ gameId }) => navigation.navigate("Game", { gameId })}
+        />
+      ))}
+    </Section>
+  );
+}

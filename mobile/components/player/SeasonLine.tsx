@@ -1,0 +1,26 @@
+import type { StatCategory } from "@chalkline/core/playerRole";
+import type { SeasonStats } from "@chalkline/core/schemas/players";
+import { StyleSheet, View } from "react-native";
+
+import { buildStatRows } from "@/components/player/seasonLines";
+import { RowCard } from "@/components/stats/RowCard";
+import { StatFigure } from "@/components/stats/StatFigure";
+
+export function SeasonLine({ stats, category }: { stats: SeasonStats; category: StatCategory }) {
+  return (
+    <RowCard>
+      {buildStatRows(stats, category).map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map((stat) => (
+            <StatFigure key={stat.label} {...stat} variant="cardTitle" style={styles.cell} />
+          ))}
+        </View>
+      ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", paddingVertical: 9 },
+  cell: { flex: 1, gap: 0 },
+});

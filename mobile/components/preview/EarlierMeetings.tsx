@@ -1,0 +1,29 @@
+import type { Game } from "@chalkline/core/schemas/games";
+import type { Team } from "@chalkline/core/schemas/teams";
+import { formatRecord } from "@chalkline/core/teamRecord";
+import { summarizeFinals } from "@chalkline/core/teamScore";
+import { Fragment } from "react";
+
+import { GameList } from "@/components/team/GameList";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { groupInOrder } from "@/utils/groupInOrder";
+
+/** The `meetings` of two teams by season, from the side of `team`. */
+export function EarlierMeetings({ meetings, team }: { meetings: Game[]; team: Team }) {
+  if (meetings.length === 0) {
+    return (
+      <Card>
+        <Text color="secondary">This is their first meeting on record.</Text>
+      </Card>
+    );
+  }
+  return groupInOrder(meetings, (game) => String(game.season)).map(([season, games]) => (
+    <Fragment key={season}>
+      <Text variant="smallLabel" color="secondary">
+        {team.short} {formatRecord(summarizeFinals(games, team.id).record)} in {season}
+      </Text>
+      <GameList games={games} teamId={team.id} />
+    </Fragment>
+  ));
+}

@@ -1,0 +1,68 @@
+import { getConferenceRecord } from "@chalkline/core/conferenceTables";
+import type { GamePreview, Team } from "@chalkline/core/schemas/teams";
+import { formatRank, formatRating, MISSING_FIGURE } from "@chalkline/core/statFormat";
+import { formatRecord } from "@chalkline/core/teamRecord";
+import { View } from "react-native";
+
+import { RowCard } from "@/components/stats/RowCard";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/layout";
+import { createThemedStyles } from "@/hooks/useTheme";
+
+type ComparedTeam = GamePreview["home"] & { team: Team };
+
+const ROWS: { label: string; format: (side: ComparedTeam) => string }[] = [
+  { label: "Record", format: ({ standing }) => formatRecord(standing) },
+  {
+    label: "Conference",
+    format: ({ standing }) =>
+      standing.conferenceId === null ? MISSING_FIGURE : formatRecord(getConferenceRecord(standing)),
+  },
+  { label: "Streak", format: ({ standing }) => standing.streak || MISSING_FIGURE },
+  { label: "Power rank", format: ({ team }) => formatRank(team.powerRank) },
+  { label: "Rating", format: ({ rating }) => formatRating(rating) },
+];
+
+export function TeamComparison({ away, home }: { away: ComparedTeam; home: ComparedTeam }) {
+  const styles = useStyles();
+  return (
+    <RowCard>
+      <View style={[styles.row, styles.header]}>
+        <TeamMark team={away.team} />
+        <TeamMark team={home.team} />
+      </View>
+      {ROWS.map(({ label, format }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${away.team.short} ${format(away)}, ${home.team.short} ${format(home)}`}
+          style={styles.row}
+        >
+          <Text variant="cardTitle" style={styles.away}>
+            {format(away)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {label}
+          </Text>
+          <Text variant="cardTitle" style={styles.home}>
+            {format(home)}
+          </Text>
+        </View>
+      ))}
+    </RowCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 10,
+  },
+  header: { justifyContent: "space-between", backgroundColor: colors.inset },
+  away: { flex: 1 },
+  home: { flex: 1, textAlign: "right" },
+}));

@@ -1,0 +1,75 @@
+import type { RankingList, RankingSystem } from "@chalkline/core/schemas/rankings";
+import type { Sport } from "@chalkline/core/sports";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { NoRankings } from "@/components/rankings/NoRankings";
+import { RankingHeader } from "@/components/rankings/RankingHeader";
+import { RankingRow } from "@/components/rankings/RankingRow";
+import { QueryContent } from "@/components/ui/QueryContent";
+import { SkeletonRows } from "@/components/ui/Skeleton";
+import { SPACING } from "@/constants/layout";
+import { usePolling } from "@/hooks/usePolling";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useTeams } from "@/hooks/useTeams";
+import type { QueryState } from "@/slices/api";
+import { findConferenceName } from "@/utils/conferenceName";
+
+interface RankingSceneProps {
+  sport: Sport;
+  system: RankingSystem;
+  query: QueryState<RankingList>;
+  isSelected: boolean;
+}
+
+export function RankingScene({ sport, system, query, isSelected }: RankingSceneProps) {
+  const { getTeam, conferences, query: teamsQuery } = useTeams(sport, query.currentData?.season);
+  const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), teamsQuery.refetch()]));
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  usePolling(query);
+  // The records come from the team directory.
+  usePolling(teamsQuery);
+
+  const skeleton = (
+    <View style={styles.content}>
+      <SkeletonRows rowCount={8} />
+    </View>
+  );
+  return (
+    <QueryContent query={query} skeleton={skeleton}>
+      {({ rankings, season, pollName, hasPreviousWeek }) => (
+        <FlashList
+          key={sport}
+          ref={listRef}
+          {...refreshProps}
+          data={rankings}
+          keyExtractor={({ teamId }) => teamId}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            rankings[0] && <RankingHeader {...rankings[0]} season={season} pollName={pollName} />
+          }
+          ListEmptyComponent={<NoRankings system={system} />}
+          renderItem={({ item, index }) => {
+            const team = getTeam(item.teamId);
+            return (
+              <RankingRow
+                ranking={item}
+                team={team}
+                conferenceName={findConferenceName(team, conferences)}
+                hasPreviousWeek={hasPreviousWeek}
+                isLast={index === rankings.length - 1}
+                isFocusable={isSelected}
+              />
+            );
+          }}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: SPACING.gutter } });

@@ -1,0 +1,68 @@
+import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
+import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { useNavigation } from "@react-navigation/native";
+import type { ComponentProps } from "react";
+
+import { FollowableRow } from "@/components/stats/FollowableRow";
+import { RowCard } from "@/components/stats/RowCard";
+import { Section } from "@/components/stats/Section";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { useAppDispatch } from "@/hooks/useStore";
+import { useTeams } from "@/hooks/useTeams";
+import { type SearchResult, searchResultOpened } from "@/slices/browsing";
+import { findConferenceName } from "@/utils/conferenceName";
+import { joinDetails } from "@/utils/joinDetails";
+
+function ResultRow({ result }: { result: SearchResult }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const teamId = result.type === "team" ? result.id : result.teamId;
+  const { getTeam, conferences } = useTeams(getTeamSport(teamId));
+  const team = getTeam(teamId);
+  const sportLabel = SPORT_LABELS[team.sport];
+  const details =
+    result.type === "team"
+      ? [
+          sportLabel,
+          findConferenceName(team, conferences),
+          hasPlayed(team.record) && formatRecord(team.record),
+        ]
+      : [
+          `${team.short} ${sportLabel.toLowerCase()}`,
+          result.number && `#${result.number}`,
+          result.position,
+        ];
+
+  function openResult() {
+    dispatch(searchResultOpened(result));
+    if (result.type === "team") navigation.navigate("Team", { teamId });
+    else navigation.navigate("Player", { playerId: result.id });
+  }
+
+  return (
+    <FollowableRow
+      target={{ targetType: result.type, targetId: result.id, name: result.name }}
+      mark={<TeamMark team={team} size={36} />}
+      details={joinDetails(...details)}
+      isVerified={result.type === "player" && result.verified}
+      onPress={openResult}
+    />
+  );
+}
+
+type ResultSectionProps = Omit<ComponentProps<typeof Section>, "children"> & {
+  results: SearchResult[];
+};
+
+export function ResultSection({ results, ...sectionProps }: ResultSectionProps) {
+  if (results.length === 0) return null;
+  return (
+    <Section {...sectionProps}>
+      <RowCard>
+        {results.map((result) => (
+          <ResultRow key={`${result.type} ${result.id}`} result={result} />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}

@@ -1,0 +1,95 @@
+import { getConferenceRecord } from "@chalkline/core/conferenceTables";
+import type { HeadToHeadList, Standing } from "@chalkline/core/schemas/standings";
+import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { HeadToHeadRow } from "@/components/standings/HeadToHeadRow";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryContent } from "@/components/ui/QueryContent";
+import { Sheet } from "@/components/ui/Sheet";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/layout";
+import { usePolling } from "@/hooks/usePolling";
+import type { GetTeam } from "@/hooks/useTeams";
+import { useGetHeadToHeadQuery } from "@/slices/standings";
+
+interface HeadToHeadSheetProps {
+  standing: Standing;
+  getTeam: GetTeam;
+  onClose: () => void;
+}
+
+export function HeadToHeadSheet({ standing, getTeam, onClose }: HeadToHeadSheetProps) {
+  const navigation = useNavigation();
+  const team = getTeam(standing.teamId);
+  const query = useGetHeadToHeadQuery({ teamId: team.id, season: standing.season });
+  usePolling(
+    query,
+    query.currentData?.headToHead.flatMap(({ games }) => games),
+  );
+
+  function openTeam(teamId: string) {
+    onClose();
+    navigation.navigate("Team", { teamId });
+  }
+
+  function openGame(gameId: string) {
+    onClose();
+    navigation.navigate("Game", { gameId });
+  }
+
+  function renderRows({ headToHead }: HeadToHeadList) {
+    if (headToHead.length === 0) {
+      return (
+        <EmptyState
+          icon="git-compare-outline"
+          accent="amber"
+          title="No conference opponents"
+          message={`Every ${team.short} game is on the team page.`}
+        />
+      );
+    }
+    return [...headToHead]
+      .sort((first, second) => Number(hasPlayed(second)) - Number(hasPlayed(first)))
+      .map((series) => (
+        <HeadToHeadRow
+          key={series.opponentId}
+          series={series}
+          opponent={getTeam(series.opponentId)}
+          onOpenTeam={openTeam}
+          onOpenGame={openGame}
+        />
+      ));
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <TeamMark team={team} size={44} />
+      <View style={styles.labels}>
+        <Text variant="cardTitle">{team.short}</Text>
+        <Text variant="meta" color="secondary">
+          {formatRecord(getConferenceRecord(standing))} in conference
+        </Text>
+      </View>
+      <Button label="Team page" variant="secondary" onPress={() => openTeam(team.id)} />
+    </View>
+  );
+  return (
+    <Sheet isOpen isTall title="Head-to-head" header={header} onClose={onClose}>
+      <QueryContent query={query}>{renderRows}</QueryContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.medium,
+    paddingBottom: SPACING.tight,
+  },
+  labels: { flex: 1 },
+});

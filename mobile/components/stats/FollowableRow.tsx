@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FollowStar } from "@/components/follows/FollowStar";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
+import { SPACING } from "@/constants/layout";
+import type { NamedFollowTarget } from "@/slices/followQueue";
+
+interface FollowableRowProps {
+  target: NamedFollowTarget;
+  mark: ReactNode;
+  details: string;
+  isVerified?: boolean;
+  onPress: () => void;
+}
+
+/** A team or player in a list, with its follow star. */
+export function FollowableRow({ target, mark, details, isVerified, onPress }: FollowableRowProps) {
+  return (
+    <View style={[styles.row, styles.frame]}>
+      <Touchable onPress={onPress} style={[styles.row, styles.link]}>
+        {mark}
+        <View style={styles.shrink}>
+          <View style={styles.row}>
+            <Text variant="label" style={styles.shrink}>
+              {target.name}
+            </Text>
+            {isVerified && <VerifiedCheck />}
+          </View>
+          {details !== "" && (
+            <Text variant="meta" color="secondary">
+              {details}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <FollowStar {...target} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.tight },
+  frame: { paddingRight: SPACING.tight },
+  link: { flex: 1, gap: SPACING.medium, paddingLeft: SPACING.medium, paddingVertical: 10 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { SPACING } from "@/constants/layout";
+
+interface SeasonPickerProps {
+  seasons: number[];
+  value: number;
+  onSelect: (season: number) => void;
+}
+
+/** A header chip that names the season and opens a sheet of the others. */
+export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.picker}>
+      <Chip
+        label={String(value)}
+        aria-label={`Season ${value}`}
+        hasMenu
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        title="Season"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={seasons.map((season) => ({ value: season, label: String(season) }))}
+        value={value}
+        onSelect={onSelect}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { marginHorizontal: SPACING.medium } });

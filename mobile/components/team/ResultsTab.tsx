@@ -1,0 +1,54 @@
+import type { TeamDetail } from "@chalkline/core/schemas/teams";
+import { formatRecord } from "@chalkline/core/teamRecord";
+import { summarizeFinals } from "@chalkline/core/teamScore";
+import { StyleSheet, View } from "react-native";
+
+import { OutcomePill } from "@/components/stats/OutcomePill";
+import { StatFigure } from "@/components/stats/StatFigure";
+import { GameList } from "@/components/team/GameList";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SPACING } from "@/constants/layout";
+
+export function ResultsTab({ detail: { team, results } }: { detail: TeamDetail }) {
+  if (results.length === 0) {
+    return (
+      <EmptyState
+        icon="flag-outline"
+        title="No results yet"
+        message={`The last 10 games appear here once ${team.short} has played.`}
+      />
+    );
+  }
+
+  const { outcomes, record, runsScored, runsAllowed } = summarizeFinals(results, team.id);
+  return (
+    <>
+      <Card>
+        <View style={styles.figures}>
+          <StatFigure label={`Last ${results.length}`} value={formatRecord(record)} />
+          <StatFigure label="Runs for" value={String(runsScored)} />
+          <StatFigure label="Against" value={String(runsAllowed)} />
+        </View>
+        <View aria-hidden style={styles.outcomes}>
+          {outcomes.map((outcome, index) => (
+            <OutcomePill key={index} label={outcome} style={styles.outcome} />
+          ))}
+        </View>
+      </Card>
+      <GameList games={results} teamId={team.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", justifyContent: "space-around" },
+  // `outcomes` is newest first, and the strip ends with the latest game.
+  outcomes: {
+    flexDirection: "row-reverse",
+    justifyContent: "center",
+    gap: 3,
+    marginTop: SPACING.tight,
+  },
+  outcome: { flex: 1, maxWidth: 64, justifyContent: "center", paddingHorizontal: 0 },
+});

@@ -1,0 +1,77 @@
+import { isPitcherPosition } from "@chalkline/core/playerRole";
+import type { Player } from "@chalkline/core/schemas/players";
+import type { TeamDetail } from "@chalkline/core/schemas/teams";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { FollowableRow } from "@/components/stats/FollowableRow";
+import { RowCard } from "@/components/stats/RowCard";
+import { Section } from "@/components/stats/Section";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { RADII } from "@/constants/layout";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { joinDetails } from "@/utils/joinDetails";
+
+function JerseyNumber({ number }: Pick<Player, "number">) {
+  return (
+    <View style={useStyles().number}>
+      {number ? (
+        <Text variant="label">{number}</Text>
+      ) : (
+        <Icon name="person" size={16} color="secondary" />
+      )}
+    </View>
+  );
+}
+
+export function RosterTab({ detail: { team, season, roster } }: { detail: TeamDetail }) {
+  const navigation = useNavigation();
+  if (roster.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No roster yet"
+        message={`Players appear here with the first ${team.short} box score of ${season}.`}
+      />
+    );
+  }
+
+  const groups = [
+    {
+      title: "Position players",
+      players: roster.filter(({ position }) => !isPitcherPosition(position)),
+    },
+    { title: "Pitchers", players: roster.filter(({ position }) => isPitcherPosition(position)) },
+  ];
+  return groups
+    .filter(({ players }) => players.length > 0)
+    .map(({ title, players }) => (
+      <Section key={title} title={title}>
+        <RowCard>
+          {players.map(({ id, name, number, position, classYear, verified }) => (
+            <FollowableRow
+              key={id}
+              target={{ targetType: "player", targetId: id, name }}
+              mark={<JerseyNumber number={number} />}
+              details={joinDetails(position, classYear)}
+              isVerified={verified}
+              onPress={() => navigation.navigate("Player", { playerId: id, season })}
+            />
+          ))}
+        </RowCard>
+      </Section>
+    ));
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  number: {
+    minWidth: 36,
+    minHeight: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,45 @@
+import { getConferenceRecord } from "@chalkline/core/conferenceTables";
+import type { TeamDetail } from "@chalkline/core/schemas/teams";
+import { SPORT_LABELS } from "@chalkline/core/sports";
+import { formatRank, MISSING_FIGURE } from "@chalkline/core/statFormat";
+import { formatRecord } from "@chalkline/core/teamRecord";
+
+import { FollowButton } from "@/components/follows/FollowButton";
+import { ProfileHeader } from "@/components/stats/ProfileHeader";
+import type { Stat } from "@/components/stats/StatFigure";
+import { useTeams } from "@/hooks/useTeams";
+import { findConferenceName } from "@/utils/conferenceName";
+import { joinDetails } from "@/utils/joinDetails";
+
+function listStats({ team, standing }: TeamDetail): Stat[] {
+  const record = formatRecord(team.record);
+  if (!team.divisionOne) return [{ label: "Against Division I", value: record }];
+  return [
+    { label: "Record", value: record },
+    team.conferenceId === null
+      ? { label: "Streak", value: standing.streak || MISSING_FIGURE }
+      : { label: "Conf", value: formatRecord(getConferenceRecord(standing)) },
+    { label: "Poll", value: formatRank(team.pollRank) },
+    { label: "Power", value: formatRank(team.powerRank) },
+  ];
+}
+
+export function TeamHeader({ detail }: { detail: TeamDetail }) {
+  const { team, season } = detail;
+  const { conferences } = useTeams(team.sport, season);
+  return (
+    <ProfileHeader
+      team={team}
+      name={team.name}
+      caption={`${season} ${SPORT_LABELS[team.sport]}`}
+      details={
+        team.divisionOne
+          ? joinDetails(team.nickname, findConferenceName(team, conferences))
+          : "Outside Division I"
+      }
+      stats={listStats(detail)}
+    >
+      <FollowButton targetType="team" targetId={team.id} name={team.short} />
+    </ProfileHeader>
+  );
+}
