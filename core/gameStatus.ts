@@ -77,16 +77,22 @@ export function getWinningSide(game: Pick<Game, "status" | "homeRuns" | "awayRun
   return homeRuns > awayRuns ? "home" : "away";
 }
 
-/** A game as a screen reader says it: "LSU 1, Texas 2, Top 5th, 2 outs, Runner on second". */
-export function describeGame(game: Game, awayName: string, homeName: string): string {
-  const { awayRuns, homeRuns, bases } = game;
+/** "LSU 1, Texas 2", or "LSU at Texas" if `game` has no score. */
+export function formatScoreLine(game: Game, awayName: string, homeName: string): string {
+  const { awayRuns, homeRuns } = game;
   const hasScore = hasStarted(game) && awayRuns !== null && homeRuns !== null;
-  const matchup = hasScore
+  return hasScore
     ? `${awayName} ${awayRuns}, ${homeName} ${homeRuns}`
     : formatMatchup(game, awayName, homeName);
+}
+
+/** A game as a screen reader says it: "LSU 1, Texas 2, Top 5th, 2 outs, Runner on second". */
+export function describeGame(game: Game, awayName: string, homeName: string): string {
   const situation =
-    game.status === "live" ? [formatOuts(game.outs), bases && describeBases(bases)] : [];
-  return [matchup, formatGameStatus(game), ...situation].filter(Boolean).join(", ");
+    game.status === "live" ? [formatOuts(game.outs), game.bases && describeBases(game.bases)] : [];
+  return [formatScoreLine(game, awayName, homeName), formatGameStatus(game), ...situation]
+    .filter(Boolean)
+    .join(", ");
 }
 
 /** "LSU at Texas", or "LSU vs Texas" at a neutral site. */

@@ -21,6 +21,7 @@ module.exports = {
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/../test/native/setup.ts"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    testPathIgnorePatterns: [`\\.${platform === "ios" ? "android" : "ios"}\\.test\\.`],
     modulePathIgnorePatterns: ["<rootDir>/dist"],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`,

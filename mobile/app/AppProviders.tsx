@@ -16,16 +16,15 @@ import { ToastProvider } from "@/components/ui/Toast";
 import { THEMES } from "@/constants/theme";
 import { useAppSelector } from "@/hooks/useStore";
 import { ThemeContext } from "@/hooks/useTheme";
+import { selectPinnedTitle } from "@/slices/pins";
 import { selectThemePreference } from "@/slices/preferences";
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
   icon: ({ name, color, size }) => <Ionicons name={name as IconName} color={color} size={size} />,
 };
 
-const DOCUMENT_TITLE = {
-  formatter: (options?: { title?: string }) =>
-    options?.title ? `${options.title} · Chalkline` : "Chalkline",
-};
+const formatDocumentTitle = (title: unknown) =>
+  typeof title === "string" && title !== "Chalkline" ? `${title} · Chalkline` : "Chalkline";
 
 interface ThemedProvidersProps {
   linking?: LinkingOptions<RootStackParams>;
@@ -34,6 +33,7 @@ interface ThemedProvidersProps {
 
 function ThemedProviders({ linking, children }: ThemedProvidersProps) {
   const preference = useAppSelector(selectThemePreference);
+  const pinnedTitle = useAppSelector(selectPinnedTitle);
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
   const theme = THEMES[preference === "system" ? systemThemeName : preference];
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
@@ -49,7 +49,9 @@ function ThemedProviders({ linking, children }: ThemedProvidersProps) {
           ref={navigationRef}
           theme={navigationTheme}
           linking={linking}
-          documentTitle={DOCUMENT_TITLE}
+          documentTitle={{
+            formatter: (options) => pinnedTitle ?? formatDocumentTitle(options?.title),
+          }}
         >
           <ToastProvider>{children}</ToastProvider>
         </NavigationContainer>

@@ -1,1 +1,3 @@
 export const NATIVE_DRIVER = { useNativeDriver: true };
+
+export const MODAL_ANIMATION = "fade";

@@ -27,6 +27,8 @@ const LIGHT_COLORS = {
   page: "#F5F7FA",
   card: "#FFFFFF",
   inset: "#F3F4F6",
+  /** The selection on an inset track. */
+  raised: "#FFFFFF",
   border: "#E5E7EB",
   /** The edge of an input or an empty base, at 3:1 on a card. */
   outline: "#8A919E",
@@ -70,6 +72,7 @@ export const THEMES: Record<"light" | "dark" | "cream", Theme> = {
       page: "#0F1115",
       card: "#181A20",
       inset: "#20232B",
+      raised: "#323743",
       border: "#262932",
       outline: "#667080",
       text: "#FFFFFF",
@@ -97,6 +100,7 @@ export const THEMES: Record<"light" | "dark" | "cream", Theme> = {
       page: "#F7F0DF",
       card: "#FFFBF0",
       inset: "#F1E8D2",
+      raised: "#FFFBF0",
       border: "#E2D6B9",
       outline: "#938A70",
       text: "#102A26",

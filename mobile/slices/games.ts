@@ -1,3 +1,4 @@
+import { getLocalDate } from "@chalkline/core/dates";
 import type {
   Game,
   GameDates,
@@ -39,7 +40,10 @@ function mergeGameDetail(held: GameDetail, received: GameDetail): GameDetail {
 export const gamesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getScoreboard: build.query<Scoreboard, ScoreboardQuery>({
-      query: (params) => ({ url: "/games", params }),
+      query: (params) => ({
+        url: "/games",
+        params: { ...params, overnight: params.date === getLocalDate(Date.now()) },
+      }),
       merge: mergeScoreboard,
       providesTags: ["Persisted", "Games"],
     }),

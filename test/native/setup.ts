@@ -21,6 +21,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@notifee/react-native", () => jest.requireActual("@notifee/react-native/jest-mock"));
+jest.mock("expo-widgets", () => jest.requireActual("./expoWidgets"));
 
 // Jest performs no layout, and FlashList renders only the items that fit its measured size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

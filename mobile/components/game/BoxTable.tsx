@@ -3,12 +3,17 @@ import { formatInningsPitched } from "@chalkline/core/innings";
 import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/games";
 import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { type StatColumn, StatTable } from "@/components/ui/StatTable";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { SPACING } from "@/constants/layout";
+
+const MAX_NAME_WIDTH = 160;
+
+/** The six figures and the gutters. Names get what is left, so that no figure needs a scroll. */
+const RESERVED_WIDTH = 200;
 
 type BoxLine = BattingLine | PitchingLine;
 
@@ -23,11 +28,12 @@ function sumRow(row: BoxRow, key: keyof BattingStats | keyof PitchingStats) {
 }
 
 function buildColumn(key: Parameters<typeof sumRow>[1]): StatColumn<BoxRow> {
-  return { label: key, width: 30, getValue: (row) => sumRow(row, key) };
+  return { label: key, width: 26, getValue: (row) => sumRow(row, key) };
 }
 
 const INNINGS_COLUMN: StatColumn<BoxRow> = {
   label: "IP",
+  width: 30,
   getValue(row) {
     const outs = sumRow(row, "outs");
     return outs === undefined ? undefined : formatInningsPitched(outs);
@@ -70,6 +76,7 @@ export function BoxTable({
   lines: readonly BoxLine[];
 }) {
   const navigation = useNavigation();
+  const nameWidth = Math.min(MAX_NAME_WIDTH, useWindowDimensions().width - RESERVED_WIDTH);
   const [firstLine, ...otherLines] = lines;
   if (!firstLine) return null;
   return (
@@ -81,7 +88,7 @@ export function BoxTable({
       getRowKey={([line]) => line.playerId}
       renderName={renderName}
       onPressRow={([line]) => navigation.navigate("Player", { playerId: line.playerId })}
-      nameWidth={160}
+      nameWidth={nameWidth}
     />
   );
 }

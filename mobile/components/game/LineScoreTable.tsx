@@ -1,6 +1,7 @@
 import { countLineScoreInnings, formatInningRuns } from "@chalkline/core/boxScore";
 import type { Game, LineScore, Side } from "@chalkline/core/schemas/games";
 import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui/Text";
@@ -25,10 +26,15 @@ interface LineScoreTableProps {
 export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const scrollRef = useRef<ScrollView>(null);
   const innings = Array.from(
     { length: countLineScoreInnings(game, lineScore) },
     (_, index) => index + 1,
   );
+
+  function revealExtraInnings() {
+    if (innings.length > game.scheduledInnings) scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   function renderColumn(
     heading: string,
@@ -78,7 +84,14 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
           </Touchable>
         ))}
       </View>
-      <ScrollView horizontal tabIndex={0} bounces={false} contentContainerStyle={styles.innings}>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={revealExtraInnings}
+        horizontal
+        tabIndex={0}
+        bounces={false}
+        contentContainerStyle={styles.innings}
+      >
         {innings.map((inning) =>
           renderColumn(String(inning), `Inning ${inning}`, (side) =>
             formatInningRuns(game, lineScore, side, inning),

@@ -48,19 +48,17 @@ export const DateSelector = memo(function DateSelector({
           onPress={() => setIsCalendarOpen(true)}
         />
       </View>
-      {isCalendarOpen && (
-        <DeferredSheet onClose={closeCalendar}>
-          {({ DateSheet }) => (
-            <DateSheet
-              isOpen
-              onClose={closeCalendar}
-              value={date}
-              gameDates={gameDates}
-              onSelect={onSelect}
-            />
-          )}
-        </DeferredSheet>
-      )}
+      <DeferredSheet isOpen={isCalendarOpen} onClose={closeCalendar}>
+        {({ DateSheet }) => (
+          <DateSheet
+            isOpen={isCalendarOpen}
+            onClose={closeCalendar}
+            value={date}
+            gameDates={gameDates}
+            onSelect={onSelect}
+          />
+        )}
+      </DeferredSheet>
     </View>
   );
 });

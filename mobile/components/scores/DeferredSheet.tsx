@@ -5,17 +5,18 @@ import { type DeferredBundle, useDeferredBundle } from "@/hooks/useDeferredBundl
 import { NETWORK_ERROR } from "@/utils/apiError";
 
 interface DeferredSheetProps {
+  isOpen: boolean;
   onClose: () => void;
   children: (bundle: DeferredBundle) => ReactNode;
 }
 
-/** Renders an open sheet of the deferred bundle, or offers to retry the bundle's download. */
-export function DeferredSheet({ onClose, children }: DeferredSheetProps): ReactNode {
-  const { bundle, hasFailed, retry } = useDeferredBundle();
+/** Renders a sheet of the deferred bundle, or offers to retry the bundle's download. */
+export function DeferredSheet({ isOpen, onClose, children }: DeferredSheetProps): ReactNode {
+  const { bundle, hasFailed, retry } = useDeferredBundle(isOpen);
   if (bundle) return children(bundle);
   return (
     <ConfirmDialog
-      isOpen={hasFailed}
+      isOpen={isOpen && hasFailed}
       title="Couldn’t load this"
       message={NETWORK_ERROR.message}
       confirmLabel="Retry"

@@ -32,7 +32,7 @@ function EmptyDay({ sport, date, onSelectDate }: EmptyDayProps) {
     <EmptyState
       icon="baseball-outline"
       title="No games scheduled"
-      message={`There’s no Division I ${sport} ${date === today ? "today" : "on this day"}.`}
+      message={`There’s no Division I ${sport} ${date === today ? "today" : "that day"}.`}
       action={
         nearestDate === null
           ? undefined

@@ -47,19 +47,17 @@ export const FilterChips = memo(function FilterChips({ filter, conferences }: Fi
           onPress={() => selectFilter({ type: "top25" })}
         />
       </ChipRow>
-      {isSheetOpen && (
-        <DeferredSheet onClose={closeSheet}>
-          {({ ConferenceSheet }) => (
-            <ConferenceSheet
-              isOpen
-              onClose={closeSheet}
-              conferences={conferences}
-              value={selectedConference?.id}
-              onSelect={(conferenceId) => selectFilter({ type: "conference", conferenceId })}
-            />
-          )}
-        </DeferredSheet>
-      )}
+      <DeferredSheet isOpen={isSheetOpen} onClose={closeSheet}>
+        {({ ConferenceSheet }) => (
+          <ConferenceSheet
+            isOpen={isSheetOpen}
+            onClose={closeSheet}
+            conferences={conferences}
+            value={selectedConference?.id}
+            onSelect={(conferenceId) => selectFilter({ type: "conference", conferenceId })}
+          />
+        )}
+      </DeferredSheet>
     </>
   );
 });

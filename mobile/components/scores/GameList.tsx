@@ -1,12 +1,12 @@
 import { formatRelativeDate } from "@chalkline/core/dates";
 import type { Game, GameStatus } from "@chalkline/core/schemas/games";
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useCallback, useMemo, useRef } from "react";
+import { type ReactNode, useCallback, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GameCard } from "@/components/scores/GameCard";
 import { Text } from "@/components/ui/Text";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { CONTENT_WIDTHS, SIDE_RAIL_WIDTH, SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
@@ -24,32 +24,33 @@ const GROUP_TITLES: Record<GameStatus, string> = {
   cancelled: "Cancelled",
 };
 
-type ListItem =
-  { type: "heading"; status: GameStatus; gameCount: number } | { type: "game"; game: Game };
+type Row = { key: string } & (
+  { type: "heading"; status: GameStatus; gameCount: number } | { type: "games"; games: Game[] }
+);
 
-/** Puts a heading before each group of `games`, which are sorted by status. */
-function buildListItems(games: readonly Game[]): ListItem[] {
-  return games.flatMap((game, index): ListItem[] => {
-    const { status } = game;
-    if (games[index - 1]?.status === status) return [{ type: "game", game }];
-    const gameCount = games.filter((other) => other.status === status).length;
-    return [
-      { type: "heading", status, gameCount },
-      { type: "game", game },
-    ];
-  });
+/** Lays out `games`, which are sorted by status, with a heading before each status. */
+function buildRows(games: readonly Game[], columnCount: number): Row[] {
+  const rows: Row[] = [];
+  for (const status of new Set(games.map((game) => game.status))) {
+    const group = games.filter((game) => game.status === status);
+    rows.push({ type: "heading", key: status, status, gameCount: group.length });
+    for (let index = 0; index < group.length; index += columnCount) {
+      const rowGames = group.slice(index, index + columnCount);
+      rows.push({ type: "games", key: rowGames.map((game) => game.id).join(), games: rowGames });
+    }
+  }
+  return rows;
 }
 
-const getItemKey = (item: ListItem) => (item.type === "game" ? item.game.id : item.status);
-const getItemType = (item: ListItem) => item.type;
-
-function setItemSpan(
-  layout: { span?: number },
-  item: ListItem,
-  _index: number,
-  columnCount: number,
-) {
-  layout.span = item.type === "heading" ? columnCount : 1;
+function useGridLayout() {
+  const insets = useSafeAreaInsets();
+  const railWidth = useIsWideLayout() ? SIDE_RAIL_WIDTH : 0;
+  const listWidth = useWindowDimensions().width - railWidth - insets.left - insets.right;
+  const gridWidth = Math.min(listWidth, CONTENT_WIDTHS.wide) - 2 * (SPACING.gutter - CELL_PADDING);
+  return {
+    paddingHorizontal: (listWidth - gridWidth) / 2,
+    columnCount: Math.max(1, Math.floor(gridWidth / MIN_COLUMN_WIDTH)),
+  };
 }
 
 interface GameListProps {
@@ -59,60 +60,49 @@ interface GameListProps {
   footer: ReactNode;
 }
 
-/** The virtualized game cards, in as many columns as fit. */
+/** The game cards, in as many columns as fit. */
 export function GameList({ scoreboard, date, header, footer }: GameListProps) {
   const { games, doubleheaderIds, getTeam, refetch } = scoreboard;
-  const listRef = useRef<FlashListRef<ListItem>>(null);
   const refreshProps = usePullToRefresh(refetch);
   const dateLabel = formatRelativeDate(date, useToday());
-  const listWidth = useWindowDimensions().width - (useIsWideLayout() ? SIDE_RAIL_WIDTH : 0);
-  const paddingHorizontal =
-    Math.max(0, listWidth - CONTENT_WIDTHS.wide) / 2 + SPACING.gutter - CELL_PADDING;
-  const columnCount = Math.max(
-    1,
-    Math.floor((listWidth - 2 * paddingHorizontal) / MIN_COLUMN_WIDTH),
-  );
-  const items = useMemo(() => buildListItems(games), [games]);
+  const { paddingHorizontal, columnCount } = useGridLayout();
+  const rows = useMemo(() => buildRows(games, columnCount), [games, columnCount]);
 
-  useScrollToTop(listRef);
-
-  const renderItem = useCallback(
-    ({ item }: { item: ListItem }) =>
-      item.type === "game" ? (
-        <View style={styles.cell}>
-          <GameCard
-            game={item.game}
-            getTeam={getTeam}
-            isDoubleheader={doubleheaderIds.has(item.game.id)}
-          />
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) =>
+      row.type === "games" ? (
+        <View style={styles.row}>
+          {row.games.map((game, columnIndex) => (
+            // The column is the key, so that a recycled row keeps its cards mounted.
+            <View key={columnIndex} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+              <GameCard
+                game={game}
+                getTeam={getTeam}
+                isDoubleheader={doubleheaderIds.has(game.id)}
+              />
+            </View>
+          ))}
         </View>
       ) : (
         <View style={styles.heading}>
           <Text role="heading" variant="section">
-            {GROUP_TITLES[item.status]}
+            {GROUP_TITLES[row.status]}
           </Text>
           <Text variant="meta" color="secondary">
-            {dateLabel} · {item.gameCount} {item.gameCount === 1 ? "game" : "games"}
+            {dateLabel} · {row.gameCount} {row.gameCount === 1 ? "game" : "games"}
           </Text>
         </View>
       ),
-    [dateLabel, doubleheaderIds, getTeam],
+    [columnCount, dateLabel, doubleheaderIds, getTeam],
   );
 
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
       {...refreshProps}
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      overrideItemLayout={setItemSpan}
-      renderItem={renderItem}
-      // Otherwise the list follows a card that a new filter or status moves.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // The header opens sheets, whose taps this list would otherwise take to close the keyboard.
-      keyboardShouldPersistTaps="handled"
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       contentContainerStyle={{ paddingHorizontal }}
@@ -132,9 +122,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "baseline",
     justifyContent: "space-between",
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: CELL_PADDING,
     paddingTop: SPACING.medium,
     paddingBottom: SPACING.tight,
   },
-  cell: { flexGrow: 1, padding: CELL_PADDING },
+  row: { flexDirection: "row" },
+  cell: { padding: CELL_PADDING },
 });

@@ -68,6 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: RADII.control - 3,
   },
-  selected: { backgroundColor: colors.card, boxShadow: SHADOWS.raised },
+  selected: { backgroundColor: colors.raised, boxShadow: SHADOWS.raised },
   label: { textAlign: "center" },
 }));

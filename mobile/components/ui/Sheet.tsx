@@ -3,6 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { MODAL_ANIMATION } from "@/constants/animation";
 import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/useTheme";
 
@@ -39,61 +41,69 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/** A bottom sheet. The native modal gives it focus trapping, Escape and Android's Back. */
-export function Sheet({ isOpen, onClose, title, header, isTall, children }: SheetProps) {
+function SheetPanel({ onClose, title, header, isTall, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  if (!isOpen) return null;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <GestureHandlerRootView>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          topInset={insets.top + SPACING.section}
+          onClose={onClose}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
+        >
+          <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              <View style={styles.titleRow}>
+                <Text role="heading" variant="section" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  color="secondary"
+                  onPress={onClose}
+                  style={styles.close}
+                />
+              </View>
+              {header}
+            </View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </KeyboardAvoidingView>
+  );
+}
 
+/** A bottom sheet. The native modal gives it focus trapping, Escape and Android's Back. */
+export function Sheet(props: SheetProps) {
+  // A modal would stay above any screen that opens over this one.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={props.isOpen && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      animationType={MODAL_ANIMATION}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <GestureHandlerRootView>
-          <BottomSheet
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableDynamicSizing={!isTall}
-            snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-            topInset={insets.top + SPACING.section}
-            onClose={onClose}
-            backdropComponent={Backdrop}
-            backgroundComponent={null}
-            handleComponent={null}
-            style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
-          >
-            <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
-              <View style={styles.header}>
-                <View style={styles.handle} />
-                <View style={styles.titleRow}>
-                  <Text role="heading" variant="section" style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    label="Close"
-                    color="secondary"
-                    onPress={onClose}
-                    style={styles.close}
-                  />
-                </View>
-                {header}
-              </View>
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      <SheetPanel {...props} />
     </Modal>
   );
 }

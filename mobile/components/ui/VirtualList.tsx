@@ -1,0 +1,35 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useRef } from "react";
+import type { ScrollViewProps } from "react-native";
+
+export interface VirtualListProps<Item> extends Pick<
+  ScrollViewProps,
+  "contentContainerStyle" | "keyboardDismissMode"
+> {
+  data: readonly Item[];
+  renderItem: (info: { item: Item; index: number }) => ReactElement | null;
+  keyExtractor: (item: Item) => string;
+  /** Views are recycled only between items of one type. */
+  getItemType?: (item: Item) => string;
+  ListHeaderComponent?: ReactElement;
+  ListFooterComponent?: ReactElement;
+  ListEmptyComponent?: ReactElement;
+  refreshing?: boolean;
+  onRefresh?: () => void;
+}
+
+/** A long list. It scrolls to the top when its tab is pressed again. */
+export function VirtualList<Item>(props: VirtualListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      {...props}
+      ref={listRef}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise the list follows an item that a new filter or order moves.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
