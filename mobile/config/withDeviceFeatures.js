@@ -1,6 +1,12 @@
+const fs = require("node:fs/promises");
 const path = require("node:path");
 
-const { AndroidConfig, withAndroidManifest, withPlugins } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+} = require("expo/config-plugins");
 
 const widget = require("./widget.json");
 
@@ -22,6 +28,21 @@ function withDataSyncService(config) {
     application.service = [...otherServices, { $: attributes }];
     return manifestConfig;
   });
+}
+
+/** Android draws a notification's icon as a silhouette, which the launcher icon does not have. */
+function withNotificationIcon(config) {
+  return withDangerousMod(config, [
+    "android",
+    async (modConfig) => {
+      const outputPath = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        "app/src/main/res/drawable/ic_notification.xml",
+      );
+      await fs.cp(require.resolve("./ic_notification.xml"), outputPath);
+      return modConfig;
+    },
+  ]);
 }
 
 function buildIosWidgetOptions(bundleIdentifier) {
@@ -69,6 +90,7 @@ module.exports = function withDeviceFeatures(config) {
     ["expo-widgets", buildIosWidgetOptions(config.ios.bundleIdentifier)],
     ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
     ["expo-build-properties", { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
+    withNotificationIcon,
     withDataSyncService,
     [withPermissions, ["android.permission.FOREGROUND_SERVICE_DATA_SYNC"]],
     // Notifee requests this for scheduled notifications, which the app does not use.

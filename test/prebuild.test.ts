@@ -1,0 +1,109 @@
+import { execFile } from "node:child_process";
+import { cp, mkdtemp, readFile, rm, stat, symlink } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join, relative, resolve } from "node:path";
+import { promisify } from "node:util";
+
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+const MOBILE_DIRECTORY = resolve(import.meta.dirname, "../mobile");
+const GENERATED_DIRECTORIES = ["ios", "android", "dist", ".expo"];
+const INFO_PLIST = "ios/Chalkline/Info.plist";
+const MANIFEST = "android/app/src/main/AndroidManifest.xml";
+
+let workspaceDirectory, projectDirectory;
+
+// Prebuild also rewrites package.json, so it runs on a copy. It needs no SDK and no network.
+beforeAll(async () => {
+  workspaceDirectory = await mkdtemp(join(tmpdir(), "chalkline-prebuild-"));
+  projectDirectory = join(workspaceDirectory, "mobile");
+  await symlink(
+    join(MOBILE_DIRECTORY, "../node_modules"),
+    join(workspaceDirectory, "node_modules"),
+  );
+  await cp(MOBILE_DIRECTORY, projectDirectory, {
+    recursive: true,
+    filter: (path) => !GENERATED_DIRECTORIES.includes(relative(MOBILE_DIRECTORY, path)),
+  });
+  await promisify(execFile)("../node_modules/.bin/expo", ["prebuild", "--no-install"], {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+}, 300_000);
+
+afterAll(() => rm(workspaceDirectory, { recursive: true }));
+
+/** Reads a generated file, without the white space between XML elements. */
+async function readOutput(path) {
+  return (await readFile(join(projectDirectory, path), "utf8")).replace(/>\s+</g, "><");
+}
+
+test("the Xcode project has the widget extension", async () => {
+  const project = await readOutput("ios/Chalkline.xcodeproj/project.pbxproj");
+  expect(project).toContain("com.apple.product-type.app-extension");
+  expect(project).toContain("app.chalkline.widgets");
+});
+
+test("the extension holds the widget and the live activity", async () => {
+  expect(await readOutput("ios/ExpoWidgetsTarget/index.swift")).toMatch(
+    /ScoresWidget\(\)\s+WidgetLiveActivity\(\)/,
+  );
+});
+
+test.each([
+  "NSSupportsLiveActivities",
+  "NSSupportsLiveActivitiesFrequentUpdates",
+  "ExpoWidgets_EnablePushNotifications",
+])("Info.plist enables %s", async (key) => {
+  expect(await readOutput(INFO_PLIST)).toContain(`<key>${key}</key><true/>`);
+});
+
+test("Info.plist permits the background task", async () => {
+  const infoPlist = await readOutput(INFO_PLIST);
+  expect(infoPlist).toContain("<string>processing</string>");
+  expect(infoPlist).toContain("<string>com.expo.modules.backgroundtask.processing</string>");
+});
+
+test.each(["Chalkline", "ExpoWidgetsTarget"])(
+  "the %s target is in the app group",
+  async (target) => {
+    expect(await readOutput(`ios/${target}/${target}.entitlements`)).toContain(
+      "<string>group.app.chalkline</string>",
+    );
+  },
+);
+
+test("the iOS app has the push entitlement", async () => {
+  expect(await readOutput("ios/Chalkline/Chalkline.entitlements")).toContain("aps-environment");
+});
+
+test("both apps open chalkline:// links", async () => {
+  expect(await readOutput(INFO_PLIST)).toContain("<string>chalkline</string>");
+  expect(await readOutput(MANIFEST)).toContain('android:scheme="chalkline"');
+});
+
+test("the Android manifest has the widget's receiver", async () => {
+  expect(await readOutput(MANIFEST)).toMatch(
+    /<receiver android:name="\.widget\.ScoresWidget".*APPWIDGET_UPDATE/,
+  );
+});
+
+test("Notifee's foreground service has the dataSync type and its permission", async () => {
+  const manifest = await readOutput(MANIFEST);
+  expect(manifest).toContain(
+    '"app.notifee.core.ForegroundService" android:foregroundServiceType="dataSync"',
+  );
+  expect(manifest).toContain("android.permission.FOREGROUND_SERVICE_DATA_SYNC");
+});
+
+test("Gradle is given a Maven repository that holds Notifee's core", async () => {
+  const properties = await readOutput("android/gradle.properties");
+  const [{ url }] = JSON.parse(/^android\.extraMavenRepos=(.*)$/m.exec(properties)[1]);
+  expect((await stat(join(url, "app/notifee/core"))).isDirectory()).toBe(true);
+});
+
+test("the Android project has the notification icon", async () => {
+  expect(await readOutput("android/app/src/main/res/drawable/ic_notification.xml")).toContain(
+    "<vector",
+  );
+});
