@@ -2,8 +2,8 @@ import {
   describeBases,
   formatCount,
   formatGameStatus,
-  formatMatchup,
   formatOuts,
+  getStatusNote,
   getWinningSide,
   hasStarted,
 } from "./gameStatus";
@@ -33,7 +33,7 @@ export function buildScorebug(game: Game): Scorebug {
   return {
     isLive: game.status === "live",
     status: formatGameStatus(game),
-    statusNote: game.statusNote ?? undefined,
+    statusNote: getStatusNote(game) ?? undefined,
     scores: { away: formatRuns(game, "away"), home: formatRuns(game, "home") },
     losingSide: winningSide ? OPPOSITE_SIDES[winningSide] : undefined,
     bases: game.bases
@@ -45,17 +45,9 @@ export function buildScorebug(game: Game): Scorebug {
   };
 }
 
-/** "UC Davis 1, Texas 2", or "UC Davis at Texas" if `game` has no score. */
-export function formatScoreLine(game: Game, awayName: string, homeName: string): string {
-  if (!hasStarted(game) || game.awayRuns === null || game.homeRuns === null) {
-    return formatMatchup(game, awayName, homeName);
-  }
-  return `${awayName} ${game.awayRuns}, ${homeName} ${game.homeRuns}`;
-}
-
 /** "Top 5th · 1-2 · 2 outs · Runner on second", without the parts that are unknown. */
 export function formatSituation(game: Game): string {
-  const parts = [formatGameStatus(game), game.statusNote];
+  const parts = [formatGameStatus(game), getStatusNote(game)];
   if (game.status === "live") {
     parts.push(formatCount(game), formatOuts(game.outs), game.bases && describeBases(game.bases));
   }

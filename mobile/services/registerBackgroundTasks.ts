@@ -1,3 +1,37 @@
-import type { AppStore } from "@/app/store";
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
 
-export const registerBackgroundTasks: (storeReady: Promise<AppStore>) => void = () => {};
+import type { AppStore } from "@/app/store";
+import { registerNotificationEvents } from "@/services/notifications/notificationEvents";
+import { pinDisplay } from "@/services/pins/pinDisplay";
+import { refreshPins } from "@/services/pins/pinService";
+import { widgetDisplay } from "@/services/widget/widgetDisplay";
+import { refreshWidget } from "@/services/widget/widgetService";
+import { fetchAccountChanges } from "@/slices/accountSync";
+import { loadWidgetContent } from "@/slices/widget";
+
+const REFRESH_TASK_NAME = "refresh";
+/** The shortest interval that Android allows. iOS chooses its own times. */
+const REFRESH_INTERVAL_MINUTES = 15;
+
+async function refreshInBackground(store: AppStore): Promise<BackgroundTaskResult> {
+  // The account comes first: it brings alerts, and the follows that order the widget.
+  const accountResults = await Promise.allSettled([store.dispatch(fetchAccountChanges())]);
+  const displayResults = await Promise.allSettled([
+    refreshWidget(store),
+    store.dispatch(refreshPins()),
+  ]);
+  const hasFailed = [...accountResults, ...displayResults].some(
+    ({ status }) => status === "rejected",
+  );
+  return hasFailed ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
+}
+
+/** The system starts these tasks right after loading the bundle, so the entry point calls this synchronously. */
+export function registerBackgroundTasks(storeReady: Promise<AppStore>): void {
+  registerNotificationEvents(storeReady);
+  pinDisplay.registerTasks?.();
+  widgetDisplay?.registerTasks?.(async () => (await storeReady).dispatch(loadWidgetContent()));
+  defineTask(REFRESH_TASK_NAME, async () => refreshInBackground(await storeReady));
+  void registerTaskAsync(REFRESH_TASK_NAME, { minimumInterval: REFRESH_INTERVAL_MINUTES });
+}

@@ -1,8 +1,7 @@
-import { formatGameStatus } from "@chalkline/core/gameStatus";
+import { formatGameStatus, formatScoreLine } from "@chalkline/core/gameStatus";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { formatScoreLine } from "@chalkline/core/scorebug";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { gamesApi, isNewerGame } from "@/slices/games";

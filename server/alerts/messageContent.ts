@@ -1,8 +1,12 @@
-import { formatGameStatus, formatMatchup, getWinningSide } from "@chalkline/core/gameStatus";
+import {
+  formatGameStatus,
+  formatMatchup,
+  formatScoreLine,
+  getWinningSide,
+} from "@chalkline/core/gameStatus";
 import { formatInningsPitched } from "@chalkline/core/innings";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
-import { formatScoreLine } from "@chalkline/core/scorebug";
 import { SPORT_LABELS } from "@chalkline/core/sports";
 
 import type { MessageContent } from "./messages";

@@ -1,3 +1,4 @@
-import type { FC } from "react";
-
-export const PinnedScorebug: FC = () => null;
+/** Phones show pinned games on the lock screen, so the app draws nothing over its screens. */
+export function PinnedScorebug() {
+  return null;
+}

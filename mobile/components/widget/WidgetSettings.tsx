@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { SettingsGroup } from "@/components/ui/SettingsGroup";
+import { SettingsRow } from "@/components/ui/SettingsRow";
+
+export function WidgetSettings() {
+  const navigation = useNavigation();
+  return (
+    <SettingsGroup title="Home screen">
+      <SettingsRow
+        icon="grid"
+        accent="amber"
+        label="Scores widget"
+        hint="See a preview and how to add it"
+        onPress={() => navigation.navigate("Widget")}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,48 @@
+import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/polling";
+
+import type { AppStore, AppThunk } from "@/app/store";
+import { pinDisplay } from "@/services/pins/pinDisplay";
+import type { PinResult } from "@/services/pins/types";
+import { watchStore } from "@/services/watchStore";
+import { selectIsForeground } from "@/slices/device";
+import { refetchGame } from "@/slices/gameRefresh";
+import { gameUnpinned, type Pin, selectPins } from "@/slices/pins";
+
+export function pinGame(game: Pin["game"], teams: Pin["teams"]): AppThunk<Promise<PinResult>> {
+  return async (dispatch, getState) => {
+    const result = await dispatch(pinDisplay.startPin({ game, teams, fetchedAt: Date.now() }));
+    const excessPins = selectPins(getState()).slice(0, -pinDisplay.maxPinCount);
+    for (const pin of excessPins) dispatch(gameUnpinned(pin.game.id));
+    return result;
+  };
+}
+
+export function refreshPins(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const livePins = selectPins(getState()).filter(({ game }) => game.status === "live");
+    await Promise.all(livePins.map(({ game }) => dispatch(refetchGame(game.id))));
+    // A pin also turns stale or expires while no response arrives.
+    await dispatch(pinDisplay.syncPins());
+  };
+}
+
+/** Recovers the stored pins, and keeps them current for as long as the system lets the app run. */
+export function startPins(store: AppStore): void {
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  function requestRefresh(): void {
+    void store.dispatch(refreshPins());
+  }
+
+  function updateTimer(): void {
+    clearInterval(timer);
+    const hasPins = selectPins(store.getState()).length > 0;
+    timer = hasPins ? setInterval(requestRefresh, LIVE_POLL_INTERVAL_MS) : undefined;
+  }
+
+  watchStore(store, selectPins, () => store.dispatch(pinDisplay.syncPins()));
+  watchStore(store, (state) => selectPins(state).length, updateTimer);
+  watchStore(store, selectIsForeground, requestRefresh);
+  updateTimer();
+  requestRefresh();
+}

@@ -1,0 +1,12 @@
+export const FAN = { id: "user-1", email: "fan@example.com", role: "fan", theme: "system" };
+
+/** `GET /me/sync` for a fan who follows `teamIds`. */
+export function buildSyncState({ teamIds = [], ...alerts } = {}) {
+  return {
+    cursor: "cursor",
+    user: FAN,
+    claim: null,
+    follows: teamIds.map((targetId) => ({ targetType: "team", targetId, player: null })),
+    alerts: { enabledKinds: [], messages: [], followedGames: [], ...alerts },
+  };
+}
