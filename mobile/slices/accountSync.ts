@@ -1,5 +1,5 @@
 import type { ThemePreference } from "@chalkline/core/accountRules";
-import type { SyncQuery } from "@chalkline/core/schemas/sync";
+import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
 import type { AppThunk } from "@/app/store";
 import { accountApi } from "@/slices/account";
@@ -11,6 +11,9 @@ import { isApiError } from "@/utils/apiError";
 
 const { endpoints } = accountApi;
 const UNTRACKED = { track: false };
+
+/** Seconds that a long poll may outlast its `wait` before it counts as lost. */
+const POLL_TIMEOUT_MARGIN_SECONDS = 15;
 
 /** The server's answers to a follow change that no retry would alter. */
 const REFUSAL_CODES = ["invalid_request", "not_found", "too_many_follows"];
@@ -50,15 +53,18 @@ export function fetchAccountChanges(
   query: SyncQuery = { wait: 0 },
   signal?: AbortSignal,
 ): AppThunk<Promise<string | undefined>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { httpClient }) => {
     const userId = selectCurrentUser(getState())?.id;
     if (userId === undefined) return undefined;
 
-    const request = dispatch(endpoints.pollAccount.initiate(query, UNTRACKED));
-    signal?.addEventListener("abort", () => request.abort());
-    const state = await request.unwrap();
+    // Not an API endpoint: RTK Query delays every invalidation while one of its requests is pending.
+    const { status, data: state } = await httpClient.get<SyncState>("/me/sync", {
+      params: query,
+      timeout: (query.wait + POLL_TIMEOUT_MARGIN_SECONDS) * 1000,
+      signal,
+    });
     if (selectCurrentUser(getState())?.id !== userId) return undefined;
-    if (state === null) return query.cursor;
+    if (status === 204) return query.cursor;
 
     const previousFollows = getState().followQueue.confirmedFollows;
     dispatch(syncReceived(state));
