@@ -3,9 +3,12 @@ import { AccountSummary } from "@/components/account/AccountSummary";
 import { DeleteAccountRow } from "@/components/account/DeleteAccountRow";
 import { SignOutRow } from "@/components/account/SignOutRow";
 import { ThemePicker } from "@/components/account/ThemePicker";
+import { AlertSettings } from "@/components/alerts/AlertSettings";
+import { ClaimStatusRow } from "@/components/claims/ClaimStatusRow";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
+import { WidgetSettings } from "@/components/widget/WidgetSettings";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
@@ -24,10 +27,13 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           />
         )}
       </SettingsGroup>
+      <ClaimStatusRow />
 
       <SettingsGroup title="Theme">
         <ThemePicker />
       </SettingsGroup>
+      <AlertSettings />
+      <WidgetSettings />
 
       <SettingsGroup title="Support">
         <SettingsRow
