@@ -12,7 +12,7 @@ const tables = buildConferenceTables(
   {
     sport: "baseball",
     conferences: ["acc", "pac-12", "sec"].map((id) => ({ id, name: id })),
-    getTeam: (teamId) => ({ powerRank: POWER_RANKS[teamId] }),
+    getTeam: (teamId) => ({ pollRank: null, powerRank: POWER_RANKS[teamId] }),
   },
 );
 

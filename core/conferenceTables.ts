@@ -10,18 +10,23 @@ export function getConferenceRecord({ confWins, confLosses, confTies }: Standing
   return { wins: confWins, losses: confLosses, ties: confTies };
 }
 
-/** Splits `standings` by conference, best average power rank first, with the independents last. */
+/**
+ * Splits `standings` by conference: most teams in the poll first, then best average power rank,
+ * with the independents last.
+ */
 export function buildConferenceTables(
   standings: Standing[],
   directory: {
     sport: Sport;
     conferences: Conference[];
-    getTeam: (teamId: string) => Pick<Team, "powerRank">;
+    getTeam: (teamId: string) => Pick<Team, "pollRank" | "powerRank">;
   },
 ): ConferenceTable[] {
   const { sport, conferences, getTeam } = directory;
   const listMembers = (conferenceId: string | null) =>
     standings.filter((standing) => standing.conferenceId === conferenceId);
+  const countPollTeams = (table: ConferenceTable) =>
+    table.standings.filter(({ teamId }) => getTeam(teamId).pollRank !== null).length;
   const getAverageRank = (table: ConferenceTable) =>
     table.standings.reduce((sum, { teamId }) => sum + (getTeam(teamId).powerRank ?? 0), 0) /
     table.standings.length;
@@ -29,7 +34,11 @@ export function buildConferenceTables(
   const tables = conferences
     .map((conference) => ({ ...conference, standings: listMembers(conference.id) }))
     .filter((table) => table.standings.length > 0)
-    .sort((first, second) => getAverageRank(first) - getAverageRank(second));
+    .sort(
+      (first, second) =>
+        countPollTeams(second) - countPollTeams(first) ||
+        getAverageRank(first) - getAverageRank(second),
+    );
   const independents = listMembers(null);
   if (independents.length === 0) return tables;
   return [...tables, { id: "independents", sport, name: "Independents", standings: independents }];

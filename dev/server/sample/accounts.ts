@@ -40,6 +40,8 @@ async function createAthlete(
     .where("teamId", "=", teamId)
     .where("playerId", "not in", database.selectFrom("claims").select("playerId"))
     .orderBy("season", "desc")
+    // Seniors sort first, and have a career to show.
+    .orderBy("classYear", "desc")
     .orderBy("playerId")
     .executeTakeFirst();
   if (!userId || !player) return undefined;

@@ -1,5 +1,7 @@
 import { orderBy } from "es-toolkit";
 
+import type { Sport } from "@chalkline/core/sports";
+
 import type { Database } from "../../../server/database/schema";
 import { selectSeasonTeams } from "../../../server/teams/seasonTeams";
 import type { SportSeason } from "../../../server/teams/seasons";
@@ -23,6 +25,45 @@ const CONFERENCE_STRENGTHS: Record<string, number> = {
   "Sun Belt": 0.1,
 };
 
+/** The strongest teams of each sport, so that the sample rankings lead with familiar names. */
+const LEADING_SLUGS: Record<Sport, string[]> = {
+  baseball: [
+    "lsu",
+    "arkansas",
+    "texas",
+    "tennessee",
+    "north-carolina",
+    "oregon-st",
+    "vanderbilt",
+    "florida-st",
+    "clemson",
+    "ucla",
+    "georgia",
+    "arizona",
+  ],
+  softball: [
+    "texas",
+    "tennessee",
+    "oklahoma",
+    "ucla",
+    "florida",
+    "texas-tech",
+    "florida-st",
+    "oregon",
+    "lsu",
+    "arkansas",
+    "arizona",
+    "clemson",
+  ],
+};
+
+function calculateStrength(sport: Sport, team: Omit<SampleTeam, "strength">): number {
+  const leaderIndex = LEADING_SLUGS[sport].indexOf(team.slug);
+  if (leaderIndex >= 0) return 1 - 0.015 * leaderIndex;
+  const conferenceStrength = CONFERENCE_STRENGTHS[team.conferenceName ?? ""] ?? 0;
+  return conferenceStrength + 0.45 * createRandom(`strength:${team.id}`)();
+}
+
 /** Loads the Division I teams, strongest first; only those in `conferenceNames` if it is given. */
 export async function loadSampleTeams(
   database: Database,
@@ -36,9 +77,6 @@ export async function loadSampleTeams(
   const teams = rows
     .filter((row) => row.divisionOne)
     .filter((row) => conferenceNames?.includes(row.conferenceName ?? "") ?? true)
-    .map((row) => {
-      const conferenceStrength = CONFERENCE_STRENGTHS[row.conferenceName ?? ""] ?? 0;
-      return { ...row, strength: conferenceStrength + 0.7 * createRandom(`strength:${row.id}`)() };
-    });
+    .map((row) => ({ ...row, strength: calculateStrength(sportSeason.sport, row) }));
   return orderBy(teams, ["strength"], ["desc"]);
 }

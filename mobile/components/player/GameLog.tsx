@@ -63,6 +63,7 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
           columns={GAME_LOG_COLUMNS[category]}
           getRowKey={({ gameId }) => gameId}
           renderName={renderName}
+          nameWidth={142}
           onPressRow={({ gameId }) => navigation.navigate("Game", { gameId })}
         />
       ))}

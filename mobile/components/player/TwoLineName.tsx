@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 
 /** The pinned cell of a `StatTable` row. */
-export function TwoLineName({ name, details }: { name: string; details: ReactNode }) {
+export function TwoLineName({ name, details }: { name: string; details: string }) {
   return (
     <View style={styles.cell}>
       <Text variant="smallLabel" numberOfLines={1}>

@@ -13,7 +13,7 @@ function buildColumns<Key extends string>(
 ): Column[] {
   return keys.map((key) => ({
     label: key,
-    width: 32,
+    width: 30,
     getValue: (entry) => getLine(entry)?.[key],
     getColor: (entry) => (getLine(entry)?.[key] ? "text" : "secondary"),
   }));

@@ -1,8 +1,5 @@
 import type { RankingList, RankingSystem } from "@chalkline/core/schemas/rankings";
 import type { Sport } from "@chalkline/core/sports";
-import { useScrollToTop } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { NoRankings } from "@/components/rankings/NoRankings";
@@ -10,6 +7,7 @@ import { RankingHeader } from "@/components/rankings/RankingHeader";
 import { RankingRow } from "@/components/rankings/RankingRow";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { SkeletonRows } from "@/components/ui/Skeleton";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { SPACING } from "@/constants/layout";
 import { usePolling } from "@/hooks/usePolling";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -27,8 +25,6 @@ interface RankingSceneProps {
 export function RankingScene({ sport, system, query, isSelected }: RankingSceneProps) {
   const { getTeam, conferences, query: teamsQuery } = useTeams(sport, query.currentData?.season);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), teamsQuery.refetch()]));
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
   usePolling(query);
   // The records come from the team directory.
   usePolling(teamsQuery);
@@ -41,13 +37,11 @@ export function RankingScene({ sport, system, query, isSelected }: RankingSceneP
   return (
     <QueryContent query={query} skeleton={skeleton}>
       {({ rankings, season, pollName, hasPreviousWeek }) => (
-        <FlashList
+        <VirtualList
           key={sport}
-          ref={listRef}
           {...refreshProps}
           data={rankings}
           keyExtractor={({ teamId }) => teamId}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             rankings[0] && <RankingHeader {...rankings[0]} season={season} pollName={pollName} />

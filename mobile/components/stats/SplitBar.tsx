@@ -10,7 +10,7 @@ interface SplitBarProps {
 }
 
 /** A bar divided in proportion to `shares`. Decorative: state the figures beside it. */
-export function SplitBar({ shares, height = 6 }: SplitBarProps) {
+export function SplitBar({ shares, height = 4 }: SplitBarProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.bar, { height }]}>
