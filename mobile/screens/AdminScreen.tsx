@@ -1,121 +1,47 @@
+import { StyleSheet, View } from "react-native";
+
 import type { ScreenProps } from "@/app/routes";
 import { AdminGate } from "@/components/admin/AdminGate";
+import { DESK_GROUPS } from "@/components/admin/deskGroups";
+import { StatusPill } from "@/components/admin/StatusPill";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
+import { SPACING } from "@/constants/layout";
+import { useListAdminRecapsInfiniteQuery } from "@/slices/adminRecaps";
 
-const GROUPS = [
-  {
-    title: "Inbox",
-    rows: [
-      {
-        route: "AdminClaims",
-        icon: "shield-checkmark",
-        accent: "green",
-        label: "Claims",
-        hint: "Approve athletes' profiles",
-      },
-      {
-        route: "AdminFeedback",
-        icon: "chatbubbles",
-        accent: "teal",
-        label: "Feedback",
-        hint: "Read what fans sent in",
-      },
-    ],
-  },
-  {
-    title: "Stories",
-    rows: [
-      {
-        route: "AdminNews",
-        icon: "newspaper",
-        accent: "blue",
-        label: "News",
-        hint: "Write and publish articles",
-      },
-      {
-        route: "AdminRecaps",
-        icon: "document-text",
-        accent: "violet",
-        label: "Recaps",
-        hint: "Edit game stories",
-      },
-    ],
-  },
-  {
-    title: "Season",
-    rows: [
-      {
-        route: "AdminGames",
-        icon: "baseball",
-        accent: "red",
-        label: "Games",
-        hint: "Correct a score or a status",
-      },
-      {
-        route: "AdminPoll",
-        icon: "podium",
-        accent: "violet",
-        label: "Poll",
-        hint: "Paste the week's top 25",
-      },
-      {
-        route: "AdminBracket",
-        icon: "trophy",
-        accent: "amber",
-        label: "Bracket",
-        hint: "Set the World Series openers",
-      },
-    ],
-  },
-  {
-    title: "Data",
-    rows: [
-      {
-        route: "AdminFeeds",
-        icon: "pulse",
-        accent: "green",
-        label: "Feed health",
-        hint: "See when each source last reported",
-      },
-      {
-        route: "AdminTeamNames",
-        icon: "pricetags",
-        accent: "amber",
-        label: "Team names",
-        hint: "Map names that matched no team",
-      },
-      {
-        route: "AdminPlayerMerge",
-        icon: "git-merge",
-        accent: "blue",
-        label: "Merge players",
-        hint: "Join two pages for one athlete",
-      },
-      {
-        route: "AdminUpload",
-        icon: "cloud-upload",
-        accent: "slate",
-        label: "Upload",
-        hint: "Load a file of games",
-      },
-    ],
-  },
-] as const;
+function FlaggedRecapsPill() {
+  const { currentData } = useListAdminRecapsInfiniteQuery({ state: "flagged" });
+  if (!currentData?.pages[0]?.recaps.length) return null;
+  return <StatusPill tone="warning" label="Review" />;
+}
 
 export function AdminScreen({ navigation }: ScreenProps<"Admin">) {
   return (
     <AdminGate>
       <Screen title="Admin">
-        {GROUPS.map(({ title, rows }) => (
-          <SettingsGroup key={title} title={title}>
-            {rows.map(({ route, ...row }) => (
-              <SettingsRow key={route} {...row} onPress={() => navigation.navigate(route)} />
-            ))}
-          </SettingsGroup>
-        ))}
+        <View style={styles.groups}>
+          {DESK_GROUPS.map(({ title, rows }) => (
+            <View key={title} style={styles.group}>
+              <SettingsGroup title={title}>
+                {rows.map(({ route, ...row }) => (
+                  <SettingsRow
+                    key={route}
+                    {...row}
+                    control={route === "AdminRecaps" && <FlaggedRecapsPill />}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ))}
+              </SettingsGroup>
+            </View>
+          ))}
+        </View>
       </Screen>
     </AdminGate>
   );
 }
+
+const styles = StyleSheet.create({
+  groups: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gutter },
+  group: { flexGrow: 1, flexBasis: 288 },
+});

@@ -197,7 +197,7 @@ describe.skipIf(!hasSharedFiles)("press-box files", () => {
   }
 
   test("UC Davis at Texas names Volantis and Mendoza", async () => {
-    const { title, body } = await postFile("tas_bb_final_ucdavis_texas.xml");
+    const { body } = await postFile("tas_bb_final_ucdavis_texas.xml");
     expect(body).toMatch(/Volantis .* the win/);
     expect(body).toMatch(/Mendoza (went|finished) \d-for-\d/);
   });

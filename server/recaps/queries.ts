@@ -1,7 +1,7 @@
 import { standoutSchema, type Recap } from "@chalkline/core/schemas/recaps";
 
 import type { Database } from "../database/schema";
-import { getLeadingSide, selectStandouts, type RecapLine } from "./writer/standouts";
+import { getWinner, selectStandouts, type RecapLine } from "./writer/standouts";
 
 /** The batting and pitching lines of `gameIds`, in lineup order. */
 export function listRecapLines(
@@ -34,7 +34,7 @@ export async function findRecap(database: Database, gameId: string): Promise<Rec
   if (!row) return null;
 
   const { homeRuns, awayRuns, ...recap } = row;
-  const winner = getLeadingSide({ home: homeRuns, away: awayRuns });
+  const winner = getWinner({ home: homeRuns, away: awayRuns });
   const standoutLines = selectStandouts(await listRecapLines(database, [gameId]), winner);
   const standouts = standoutSchema.shape.role.options.flatMap((role) => {
     const line = standoutLines[role];

@@ -34,8 +34,8 @@ test("a final without a recap says that it is coming", async () => {
 test("a two-way player's cards each show the line of their role", async () => {
   renderTab(TWO_WAY_DETAIL);
   const [pitcherCard, hitterCard] = await screen.findAllByRole("button");
-  expect(pitcherCard).toHaveTextContent(/Winning pitcher.*6\.2IP4H1ER0BB9SO/);
-  expect(hitterCard).toHaveTextContent(/Top hitter.*4AB1R3H–HR2RBI/);
+  expect(pitcherCard).toHaveTextContent(/Winning pitcher.*IP6\.2H4ER1BB0SO9/);
+  expect(hitterCard).toHaveTextContent(/Top hitter.*AB4R1H3HR–RBI2/);
 });
 
 test("a verified standout has the green check", async () => {

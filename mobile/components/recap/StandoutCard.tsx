@@ -4,13 +4,15 @@ import type { Team } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { StatFigure } from "@/components/stats/StatFigure";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
-import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/layout";
+import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { joinDetails } from "@/utils/joinDetails";
 
 const ROLE_LABELS: Record<Standout["role"], string> = {
   winningPitcher: "Winning pitcher",
@@ -35,7 +37,6 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
     line.type === "bat"
       ? BATTING_STATS.map((name) => ({ name, value: line.stats[name] }))
       : PITCHING_STATS.map((name) => ({ name, value: line.stats[name] }));
-  const details = [team.name, line.number && `#${line.number}`, line.position?.toUpperCase()];
   return (
     <Card
       onPress={() => navigation.navigate("Player", { playerId: line.playerId })}
@@ -54,21 +55,14 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
             {line.verified && <VerifiedCheck />}
           </View>
           <Text variant="meta" color="secondary">
-            {details.filter(Boolean).join(" · ")}
+            {joinDetails(team.name, line.number && `#${line.number}`, line.position?.toUpperCase())}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </View>
       <View style={styles.stats}>
         {stats.map(({ name, value }) => (
-          <View key={name} style={styles.stat}>
-            <Text variant="figure" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {value ?? "–"}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {name}
-            </Text>
-          </View>
+          <StatFigure key={name} label={name} value={String(value ?? "–")} style={styles.stat} />
         ))}
       </View>
     </Card>
@@ -87,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.inset,
   },
-  stat: { flex: 1, alignItems: "center" },
+  stat: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { RecapInput } from "./recapInput";
-import { findWinningPitcher, getLeadingSide } from "./standouts";
+import { findWinningPitcher, getWinner } from "./standouts";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -13,7 +13,7 @@ export function calculateWaitMs(
   now: Date,
 ): number {
   if (lines.length === 0) return Infinity;
-  const winner = getLeadingSide(score);
+  const winner = getWinner(score);
   if (!winner || findWinningPitcher(lines, winner)) return 0;
 
   // A final that was reported late counts as ending at midnight Pacific Standard Time.

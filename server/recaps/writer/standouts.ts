@@ -1,3 +1,4 @@
+import { getWinningSide } from "@chalkline/core/gameStatus";
 import type { Side } from "@chalkline/core/schemas/games";
 import type { Standout } from "@chalkline/core/schemas/recaps";
 import type { BattingStats, Decision, PitchingStats } from "@chalkline/core/schemas/stats";
@@ -16,9 +17,8 @@ export interface RecapLine {
 export type Score = Record<Side, number>;
 
 /** `null` for a tied score. */
-export function getLeadingSide(score: Score): Side | null {
-  if (score.home === score.away) return null;
-  return score.home > score.away ? "home" : "away";
+export function getWinner(score: Score): Side | null {
+  return getWinningSide({ status: "final", homeRuns: score.home, awayRuns: score.away });
 }
 
 export function listBatters(lines: RecapLine[], side: Side): RecapLine[] {

@@ -9,12 +9,12 @@ import { writeScoringSummary } from "./sentences/scoringSummary";
 import { writeTieHeadline, writeTieOpening } from "./sentences/tie";
 import { writeUpNext } from "./sentences/upNext";
 import { Wording } from "./sentences/wording";
-import { getLeadingSide } from "./standouts";
+import { getWinner } from "./standouts";
 
 /** Writes the story of one final. The same input always gives the same text. */
 export function writeRecap(input: RecapInput): { title: string; body: string } {
   const facts = collectGameFacts(input);
-  const winner = getLeadingSide(input.score);
+  const winner = getWinner(input.score);
   const winFacts = winner && collectWinFacts(facts, winner);
   const wording = new Wording(input);
 

@@ -3,7 +3,7 @@ import { mapValues } from "es-toolkit";
 import type { Side } from "@chalkline/core/schemas/games";
 
 import type { RecapInput } from "../recapInput";
-import { getLeadingSide, selectStandouts, type RecapLine, type StandoutLines } from "../standouts";
+import { getWinner, selectStandouts, type StandoutLines } from "../standouts";
 import { dropImpossibleStats, findInningCount, findTeamHits } from "./boxTotals";
 import { listScoringEvents, type ScoringEvent } from "./scoring";
 
@@ -18,7 +18,7 @@ export interface GameFacts extends RecapInput {
 }
 
 export function collectGameFacts(input: RecapInput): GameFacts {
-  const standouts = selectStandouts(input.lines, getLeadingSide(input.score));
+  const standouts = selectStandouts(input.lines, getWinner(input.score));
   const inningCount = findInningCount(input);
   return {
     ...input,

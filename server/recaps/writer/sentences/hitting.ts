@@ -4,7 +4,7 @@ import type { Side } from "@chalkline/core/schemas/games";
 
 import type { GameFacts } from "../facts/gameFacts";
 import { OPPOSING_SIDES } from "../recapInput";
-import { getLeadingSide, listBatters, rankHitters, type RecapLine } from "../standouts";
+import { getWinner, listBatters, rankHitters, type RecapLine } from "../standouts";
 import { joinList, joinSentences, joinWords, spellCount, spellTotal } from "./grammar";
 import type { Wording } from "./wording";
 
@@ -32,7 +32,7 @@ function selectHitters(facts: GameFacts, side: Side, starHitter?: RecapLine): Re
   );
   if (featured.length > 0) return uniqBy(featured, ({ playerId }) => playerId);
 
-  const minHits = side === getLeadingSide(facts.score) ? 1 : 2;
+  const minHits = side === getWinner(facts.score) ? 1 : 2;
   return rankHitters(listBatters(facts.lines, side), side)
     .slice(0, 1)
     .filter(({ stats }) => (stats.H ?? 0) >= minHits || stats.HR);
@@ -44,7 +44,7 @@ export function writeHittingSummary(
   wording: Wording,
   starHitter?: RecapLine,
 ): string {
-  const firstSide = getLeadingSide(facts.score) ?? "away";
+  const firstSide = getWinner(facts.score) ?? "away";
   const secondSide = OPPOSING_SIDES[firstSide];
   const describeHitters = (side: Side) =>
     selectHitters(facts, side, starHitter)

@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
 
-import { hasCompletePitching } from "../facts/boxTotals";
 import type { GameFacts } from "../facts/gameFacts";
 import type { WinFacts } from "../facts/winFacts";
 import {

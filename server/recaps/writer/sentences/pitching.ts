@@ -1,5 +1,5 @@
 import type { GameFacts } from "../facts/gameFacts";
-import { getLeadingSide, listPitchers, type RecapLine } from "../standouts";
+import { getWinner, listPitchers, type RecapLine } from "../standouts";
 import {
   joinList,
   joinSentences,
@@ -85,7 +85,7 @@ function describeLoss(line: RecapLine, wording: Wording): string {
 
 export function writePitchingSummary(facts: GameFacts, wording: Wording): string {
   const { winningPitcher, topPitcher, save } = facts.standouts;
-  const winner = getLeadingSide(facts.score);
+  const winner = getWinner(facts.score);
   const decidedIds = [winningPitcher?.playerId, save?.playerId];
   const undecidedPitcher =
     topPitcher ??

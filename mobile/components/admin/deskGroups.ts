@@ -1,0 +1,100 @@
+/** The admin desk's links, in the order shown. */
+export const DESK_GROUPS = [
+  {
+    title: "Inbox",
+    rows: [
+      {
+        route: "AdminClaims",
+        icon: "shield-checkmark",
+        accent: "green",
+        label: "Claims",
+        hint: "Approve athletes’ profiles",
+      },
+      {
+        route: "AdminFeedback",
+        icon: "chatbubbles",
+        accent: "teal",
+        label: "Feedback",
+        hint: "Read what fans sent in",
+      },
+    ],
+  },
+  {
+    title: "Stories",
+    rows: [
+      {
+        route: "AdminNews",
+        icon: "newspaper",
+        accent: "blue",
+        label: "News",
+        hint: "Write and publish articles",
+      },
+      {
+        route: "AdminRecaps",
+        icon: "document-text",
+        accent: "violet",
+        label: "Recaps",
+        hint: "Edit game stories",
+      },
+    ],
+  },
+  {
+    title: "Season",
+    rows: [
+      {
+        route: "AdminGames",
+        icon: "baseball",
+        accent: "red",
+        label: "Games",
+        hint: "Correct a score or a status",
+      },
+      {
+        route: "AdminPoll",
+        icon: "podium",
+        accent: "violet",
+        label: "Poll",
+        hint: "Paste the week’s top 25",
+      },
+      {
+        route: "AdminBracket",
+        icon: "trophy",
+        accent: "amber",
+        label: "Bracket",
+        hint: "Set the World Series openers",
+      },
+    ],
+  },
+  {
+    title: "Data",
+    rows: [
+      {
+        route: "AdminFeeds",
+        icon: "pulse",
+        accent: "green",
+        label: "Feed health",
+        hint: "See when each source last reported",
+      },
+      {
+        route: "AdminTeamNames",
+        icon: "pricetags",
+        accent: "amber",
+        label: "Team names",
+        hint: "Map names that matched no team",
+      },
+      {
+        route: "AdminPlayerMerge",
+        icon: "git-merge",
+        accent: "blue",
+        label: "Merge players",
+        hint: "Join two pages for one athlete",
+      },
+      {
+        route: "AdminUpload",
+        icon: "cloud-upload",
+        accent: "slate",
+        label: "Upload",
+        hint: "Send a press-box file",
+      },
+    ],
+  },
+] as const;
