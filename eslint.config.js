@@ -37,6 +37,11 @@ export default defineConfig(
     files: [...TEST_FILES, "**/*.js", "*.config.ts"],
     extends: [typescript.configs.disableTypeChecked],
   },
+  {
+    // Expo loads its configuration files and config plugins as CommonJS.
+    files: ["{mobile,dev}/**/*.js"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   restrictImports("core", ["server", "mobile"]),
   restrictImports("server", ["mobile"]),
   restrictImports("mobile", ["server"]),

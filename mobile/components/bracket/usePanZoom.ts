@@ -6,6 +6,7 @@ import {
   centerOn,
   clampTransform,
   getFitScale,
+  getOpeningScale,
   type Size,
   type ViewTransform,
   zoomAround,
@@ -14,13 +15,10 @@ import {
 const ANIMATION = { duration: 300, easing: Easing.out(Easing.cubic) };
 /** A released drag glides on for the distance that it would cover in this time. */
 const GLIDE_SECONDS = 0.1;
-/** Below this, a node's text is too small for the opening view. */
-const READABLE_SCALE = 0.85;
 
 /** Pan and zoom of the tree. The state is in shared values, so moving it renders nothing. */
 export function usePanZoom(viewport: Size, initialCenter: Point) {
-  const initialScale = Math.max(READABLE_SCALE, getFitScale(viewport));
-  const transform = useSharedValue(centerOn(initialCenter, initialScale, viewport));
+  const transform = useSharedValue(centerOn(initialCenter, getOpeningScale(viewport), viewport));
   const isPointerDown = useSharedValue(false);
   const isDrag = useSharedValue(false);
 

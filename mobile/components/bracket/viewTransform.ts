@@ -12,6 +12,8 @@ export interface ViewTransform extends Point {
 
 const MIN_SCALE = 0.4;
 const MAX_SCALE = 1.6;
+const MIN_READABLE_SCALE = 0.65;
+const CLOSE_UP_SCALE = 0.85;
 /** Room below the tree, so that its last row can be moved clear of the zoom buttons. */
 const CONTROLS_HEIGHT = 60;
 
@@ -22,6 +24,12 @@ export function getFitScale(viewport: Size): number {
     viewport.width / TREE_SIZE.width,
     (viewport.height - CONTROLS_HEIGHT) / TREE_SIZE.height,
   );
+}
+
+/** Shows all five rounds where they stay readable, and otherwise about one. */
+export function getOpeningScale(viewport: Size): number {
+  const fullWidthScale = Math.min(1, viewport.width / TREE_SIZE.width);
+  return fullWidthScale >= MIN_READABLE_SCALE ? fullWidthScale : CLOSE_UP_SCALE;
 }
 
 /** Centres content that fits, and otherwise keeps the viewport covered by it. */
