@@ -24,8 +24,8 @@ export interface FeedState {
   pushedStatus?: GameStatus;
   /** The game's status when a box score or plays were last pushed or imported. */
   detailStatus?: GameStatus;
-  /** Hashes of the last box score and plays that a source sent. */
-  boxDigest?: string;
+  /** Hashes of the last list of players and the last plays that a source sent. */
+  lineupDigest?: string;
   playsDigest?: string;
   /** The game number that a source stated, as opposed to one derived from start times. */
   reportedGameNumber?: number;

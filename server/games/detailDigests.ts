@@ -1,34 +1,39 @@
 import { hash } from "node:crypto";
 
+import type { PlayerReference } from "@chalkline/core/schemas/feed";
+
 import type { AcceptedUpdate } from "./gameBatch";
 
-/**
- * Drops the box score, roster and plays that repeat the previous update of their game, and records
- * their digests in its state. Most live snapshots change only the count, so this saves most queries.
- */
-export function omitRepeatedDetails(accepted: AcceptedUpdate, sourceKey: string): AcceptedUpdate {
-  const { game, swapsSides } = accepted;
-  const { box, roster, plays, ...update } = accepted.update;
-  const buildDigest = (details: unknown) =>
-    hash(
-      "sha256",
-      JSON.stringify([sourceKey, game.fields.season, update.homeId, update.awayId, details]),
-      "base64",
-    );
+export interface DetailUpdate extends AcceptedUpdate {
+  /** Whether the box score and roster list the same players, in the same order, as the last ones. */
+  repeatsLineup: boolean;
+  repeatsPlays: boolean;
+}
 
-  const previousState = game.state;
+function describePlayer(line: PlayerReference & { type?: string }): unknown[] {
+  const { side, type, name, number, position, classYear, playerSourceId } = line;
+  return [side, type, name, number, position, classYear, playerSourceId];
+}
+
+/**
+ * Compares an update's details with the game's previous ones, and records their digests in its
+ * state. Most live snapshots differ by one pitch, so they need no queries for players or plays.
+ */
+export function recordDetailDigests(accepted: AcceptedUpdate, sourceKey: string): DetailUpdate {
+  const { game, update, swapsSides } = accepted;
+  const { box, roster, plays } = update;
+  const scope = [sourceKey, game.fields.season, update.homeId, update.awayId];
+  const buildDigest = (details: unknown) => hash("sha256", JSON.stringify([scope, details]));
+
+  const previous = game.state;
   game.state = {
-    ...previousState,
-    ...((box ?? roster) && { boxDigest: buildDigest([box, roster]) }),
+    ...previous,
+    ...(box && { lineupDigest: buildDigest([...box, ...(roster ?? [])].map(describePlayer)) }),
     ...(plays && { playsDigest: buildDigest(plays) }),
   };
-  if (swapsSides) return accepted;
   return {
     ...accepted,
-    update: {
-      ...update,
-      ...(game.state.boxDigest !== previousState.boxDigest && { box, roster }),
-      ...(game.state.playsDigest !== previousState.playsDigest && { plays }),
-    },
+    repeatsLineup: !swapsSides && game.state.lineupDigest === previous.lineupDigest,
+    repeatsPlays: !swapsSides && game.state.playsDigest === previous.playsDigest,
   };
 }

@@ -10,7 +10,7 @@ import {
 
 import type { Feature } from "../feature";
 import { loadGameDetail } from "./gameDetail";
-import { listGameDates, listScoreboardGames } from "./queries";
+import { listGameDates, loadScoreboardJson } from "./queries";
 
 /** A date is current from its start in UTC until its end in the westernmost time zone. */
 const CURRENT_DATE_DURATION_MS = 36 * 3_600_000;
@@ -40,13 +40,13 @@ export const gamesFeature: Feature = {
         },
       },
       ({ query }, reply) =>
-        cache.sendResponse(reply, [`scoreboard:${query.sport}:${query.date}`], async () => ({
-          games: await listScoreboardGames(
+        cache.sendResponse(reply, [`scoreboard:${query.sport}:${query.date}`], () =>
+          loadScoreboardJson(
             database,
             query,
             query.overnight ?? isCurrentDate(query.date, clock.now()),
           ),
-        })),
+        ),
     );
 
     routes.get(

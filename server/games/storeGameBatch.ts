@@ -3,7 +3,7 @@ import { isEqual } from "es-toolkit";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { assignIds, upsertRows } from "./bulkWrites";
-import { omitRepeatedDetails } from "./detailDigests";
+import { recordDetailDigests } from "./detailDigests";
 import type { GameBatch } from "./gameBatch";
 import type { GameChange, GameSource } from "./gameChange";
 import type { GameDraft } from "./loadGameDrafts";
@@ -62,7 +62,7 @@ export async function storeGameBatch(
     ["id"],
     newGames.map((game) => buildChangedRow(game, now)),
   );
-  const detailUpdates = acceptedUpdates.map((accepted) => omitRepeatedDetails(accepted, sourceKey));
+  const detailUpdates = acceptedUpdates.map((accepted) => recordDetailDigests(accepted, sourceKey));
   await storeFeedStates(database, games, sourceKey);
   const boxChangedIds = await storeBoxScores(transaction, detailUpdates, sourceKey);
   const playsChangedIds = await storePlays(database, detailUpdates);

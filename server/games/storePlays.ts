@@ -6,14 +6,14 @@ import { swapRuns } from "@chalkline/core/feed/swapSides";
 
 import type { Database } from "../database/schema";
 import { upsertRows } from "./bulkWrites";
-import type { AcceptedUpdate } from "./gameBatch";
+import type { DetailUpdate } from "./detailDigests";
 
-/** Stores the plays of `acceptedUpdates`. Returns the ids of the games whose plays changed. */
+/** Stores the plays of `detailUpdates`. Returns the ids of the games whose plays changed. */
 export async function storePlays(
   database: Database,
-  acceptedUpdates: AcceptedUpdate[],
+  detailUpdates: DetailUpdate[],
 ): Promise<Set<string>> {
-  const updates = acceptedUpdates.filter(({ update, swapsSides }) => update.plays ?? swapsSides);
+  const updates = detailUpdates.filter(({ repeatsPlays }) => !repeatsPlays);
   if (updates.length === 0) return new Set();
 
   const storedRows = await database

@@ -29,8 +29,9 @@ export class EncodedResponse {
   private readonly notModified: ResponseVariant;
   private readonly variants: Partial<Record<Encoding, Promise<ResponseVariant>>> = {};
 
+  /** `value` is serialized, unless it is a `Buffer` that already holds JSON. */
   constructor(value: object) {
-    this.json = Buffer.from(JSON.stringify(value));
+    this.json = Buffer.isBuffer(value) ? value : Buffer.from(JSON.stringify(value));
     this.etag = `W/"${hash("sha1", this.json, "base64url")}"`;
     this.notModified = {
       statusCode: 304,
