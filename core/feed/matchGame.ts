@@ -50,16 +50,17 @@ function isConsecutiveGame(game: TrackedGame, update: ResolvedUpdate): boolean {
 }
 
 function getGameNumberOnDate({ fields, state }: TrackedGame, date: string): number {
-  return state.resumedFrom?.date === date ? state.resumedFrom.gameNumber : fields.gameNumber;
+  return state.movedFrom?.date === date ? state.movedFrom.gameNumber : fields.gameNumber;
 }
 
 function isCandidate(game: TrackedGame, update: ResolvedUpdate): boolean {
-  const { resumedFrom, reportedGameNumber } = game.state;
-  if (resumedFrom) {
-    if (hasOtherSourceId(game, update)) return false;
+  const { movedFrom, reportedGameNumber } = game.state;
+  if (movedFrom?.date === update.date) return !hasOtherSourceId(game, update);
+  if (movedFrom?.wasLive) {
     // On its new date, a resumed game must not absorb the game that was scheduled there.
-    if (resumedFrom.date === update.date) return true;
-    return hasSameStart(game, update) || hasSameScore(game, update);
+    return (
+      !hasOtherSourceId(game, update) && (hasSameStart(game, update) || hasSameScore(game, update))
+    );
   }
   if (!hasOtherSourceId(game, update)) return true;
   if (update.gameNumber !== undefined && update.gameNumber === reportedGameNumber) {

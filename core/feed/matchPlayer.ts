@@ -3,6 +3,9 @@ const NAME_SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 /** Seasons further apart than this belong to different careers, unless a source id links them. */
 export const MAX_SEASON_GAP = 3;
 
+/** Twelve characters, less a period or an apostrophe. */
+const MIN_TRUNCATED_KEY_LENGTH = 11;
+
 /** Puts the given name first: "Doe, Sam" is "Sam Doe", and "Doe, Jr., Sam" is "Sam Doe Jr.". */
 export function normalizePlayerName(name: string): string {
   const [surname, ...parts] = name.split(",").map((part) => part.trim());
@@ -23,16 +26,18 @@ function isAbbreviatedName(shortKey: string, fullKey: string): boolean {
   return fullKey.endsWith(` ${surname}`);
 }
 
-/** Scoring programs cut names at 12 characters, which can include an apostrophe or a period. */
-function isTruncatedName(shortKey: string, fullKey: string): boolean {
-  return (shortKey.length === 11 || shortKey.length === 12) && fullKey.startsWith(shortKey);
-}
-
-/** Whether the search key `shortKey` is a shortened form of `fullKey`. */
+/**
+ * Whether the search key `shortKey` may be a shortened form of `fullKey`: "sam doe" of
+ * "samantha doe", or "k washingto", cut at 12 characters, of "kaelee washington".
+ */
 export function isShortenedName(shortKey: string, fullKey: string): boolean {
+  if (shortKey.length >= fullKey.length) return false;
+  if (isAbbreviatedName(shortKey, fullKey)) return true;
+  const shortWords = shortKey.split(" ");
+  const fullWords = fullKey.split(" ");
   return (
-    shortKey.length < fullKey.length &&
-    (isAbbreviatedName(shortKey, fullKey) || isTruncatedName(shortKey, fullKey))
+    shortWords.every((word, index) => fullWords[index]?.startsWith(word)) &&
+    (shortWords.at(-1) === fullWords.at(-1) || shortKey.length >= MIN_TRUNCATED_KEY_LENGTH)
   );
 }
 
@@ -67,10 +72,12 @@ export function matchPlayer<Player>(
     currentNamesakes.find(isNumberCompatible);
   if (currentMatch) return currentMatch.player;
 
-  const spellingVariants = candidates.filter(
-    (candidate) =>
-      isShortenedName(nameKey, candidate.nameKey) || isShortenedName(candidate.nameKey, nameKey),
-  );
+  const hasSameNumber = (candidate: PlayerIdentity) =>
+    number !== null && candidate.number === number;
+  const spellingVariants = candidates.filter((candidate) => {
+    const isVariant = hasSameNumber(candidate) ? isShortenedName : isAbbreviatedName;
+    return isVariant(nameKey, candidate.nameKey) || isVariant(candidate.nameKey, nameKey);
+  });
   // A number can change between seasons. Within one season, another number is another player.
   const isReturning = (candidate: PlayerCandidate<Player>) =>
     Math.abs(candidate.season - season) <= MAX_SEASON_GAP &&
@@ -78,8 +85,6 @@ export function matchPlayer<Player>(
       (other) =>
         other.player === candidate.player && other.season === season && !isNumberCompatible(other),
     );
-  const hasSameNumber = (candidate: PlayerIdentity) =>
-    number !== null && candidate.number === number;
   return (
     findOnlyPlayer(
       spellingVariants.filter(

@@ -89,6 +89,7 @@ export function mergePlays(
   incoming: PlayUpdate[],
   { kind, detailStatus }: DetailPrecedence,
 ): StoredPlay[] {
+  if (kind === "pulled" && incoming.length === 0) return stored;
   if (kind === "pulled" && detailStatus && stored.length > 0) {
     if (detailStatus === "final" || incoming.length < stored.length) return stored;
   }

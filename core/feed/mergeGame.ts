@@ -87,8 +87,9 @@ export function mergeFeedState(
   const newDate = game.heldFields?.date ?? update.date;
   if (newDate !== date) {
     delete state.reportedGameNumber;
-    if (status === "live") state.resumedFrom ??= { date, gameNumber };
-    if (state.resumedFrom?.date === newDate) delete state.resumedFrom;
+    const wasLive = status === "live";
+    if (wasLive || kind === "correction") state.movedFrom ??= { date, gameNumber, wasLive };
+    if (state.movedFrom?.date === newDate) delete state.movedFrom;
   }
   if (update.gameNumber && update.date === newDate) state.reportedGameNumber = update.gameNumber;
   if (update.localStartTime) state.localStartTime = update.localStartTime;

@@ -30,8 +30,8 @@ export interface FeedState {
   /** The game number that a source stated, as opposed to one derived from start times. */
   reportedGameNumber?: number;
   localStartTime?: string;
-  /** Where a game that moved after its first pitch began. Other sources may still list it there. */
-  resumedFrom?: { date: string; gameNumber: number };
+  /** Where other sources may still list a game that was suspended, or that an admin moved. */
+  movedFrom?: { date: string; gameNumber: number; wasLive: boolean };
 }
 
 /** One of the current source's ids for a game. */

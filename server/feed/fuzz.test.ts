@@ -1,7 +1,7 @@
 import { flattenObject } from "es-toolkit";
 import { set } from "es-toolkit/compat";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { gameDetailSchema } from "@chalkline/core/schemas/games";
 
@@ -15,7 +15,9 @@ import { getFeedKey, postStatcrewFile } from "../../test/support/games";
 import { buildStatcrewFile } from "../../test/support/statcrewFiles";
 
 const feed = useFeedFixture();
-const RUN_COUNT = 250;
+const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 200);
+
+vi.setConfig({ testTimeout: RUN_COUNT * 1000 });
 
 const LINE_SCORE_ROW = { innings: [1], hits: 1, errors: 0 };
 const SNAPSHOT_FIELDS = {

@@ -69,11 +69,14 @@ export class GameBatch {
       stored: null,
     };
     const update = orientUpdate(game, reportedUpdate, kind);
-    const refusal =
-      this.checkTeamScope([game.fields, update]) ?? checkUpdate(game, update, kind, this.now);
+    const scopeRefusal = this.checkTeamScope([game.fields, update]);
+    if (scopeRefusal) return { game: knownGame, refusal: scopeRefusal };
+    const refusal = checkUpdate(game, update, kind, this.now);
     if (refusal) {
       // The link keeps this source's other game of a doubleheader from matching the same game.
-      if (refusal.outcome === "stale") this.linkSourceId(game, update);
+      // A final that rejects an update is not linked, as the update may be that other game.
+      if (refusal.outcome === "stale" || game.fields.status !== "final")
+        this.linkSourceId(game, update);
       return { game: knownGame, refusal };
     }
 
@@ -103,7 +106,7 @@ export class GameBatch {
   private findGame(update: ResolvedUpdate): GameDraft | undefined {
     if (update.gameId) return this.games.find((game) => game.id === update.gameId);
     const gamesOnDate = this.listGamesBetweenTeams(update).filter(
-      ({ fields, state }) => fields.date === update.date || state.resumedFrom?.date === update.date,
+      ({ fields, state }) => fields.date === update.date || state.movedFrom?.date === update.date,
     );
     const linked = this.findLink(update);
     if (!linked || (linked.link.isDuplicate && hasDiverged(linked.game, update))) {

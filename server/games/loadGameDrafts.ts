@@ -39,7 +39,7 @@ export async function loadGameDrafts(
         and source_id = any(${updates.flatMap((update) => update.sourceId ?? [])})
       union all
       select game_id from game_feed_states
-      where state -> 'resumedFrom' ->> 'date' = any(${updates.map((update) => update.date)})
+      where state -> 'movedFrom' ->> 'date' = any(${updates.map((update) => update.date)})
     ),
     matchups as (
       select * from reported

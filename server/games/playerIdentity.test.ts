@@ -29,6 +29,12 @@ test.each([
     { name: "Nina Castellano", number: "4" },
     { name: "Nina Castell", number: "4" },
   ],
+  [
+    "an initial and a truncated surname",
+    { name: "Kay Wellington", number: "7" },
+    { name: "K. Wellingto", number: "7" },
+  ],
+  ["a short given name", { name: "Samantha Clay", number: "8" }, { name: "Sam Clay", number: "8" }],
   ["no accents", { name: "José Muñoz" }, { name: "JOSE MUNOZ" }],
   ["no number", { name: "Lee Quinn", number: "5" }, { name: "Lee Quinn" }],
   [
@@ -59,7 +65,7 @@ test.each([
     { name: "Ed Holt", playerSourceId: "12" },
   ],
   ["teams", { name: "Jo Kerr", number: "13" }, { name: "Jo Kerr", number: "13", side: "away" }],
-  ["given names", { name: "Mia Lund" }, { name: "Meg Lund" }],
+  ["given names", { name: "Ann Lund" }, { name: "Anna Lund" }],
 ])("players with different %s stay apart", async (_name, first, second) => {
   const { playerId } = await postPlayer(first);
   expect((await postPlayer(second)).playerId).not.toBe(playerId);

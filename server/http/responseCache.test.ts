@@ -20,7 +20,7 @@ beforeEach(async () => {
       ),
   });
   app.get("/", (_request, reply) => cache.sendResponse(reply, ["news"], load));
-  origin = await app.listen({ host: "127.0.0.1" });
+  origin = await app.listen({ host: "127.0.0.1", port: 0 });
 });
 afterEach(() => app.close());
 

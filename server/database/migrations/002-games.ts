@@ -112,7 +112,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       game_id text collate "C" primary key references games on delete cascade,
       state jsonb not null
     );
-    create index on game_feed_states ((state -> 'resumedFrom' ->> 'date'));
+    create index on game_feed_states ((state -> 'movedFrom' ->> 'date'));
 
     create table game_corrections (
       game_id text collate "C" primary key references games on delete cascade,
