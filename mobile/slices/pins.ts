@@ -4,7 +4,7 @@ import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities"
 import type { Team } from "@chalkline/core/schemas/teams";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { gamesApi, isNewerGame } from "@/slices/games";
+import { gamesApi } from "@/slices/games";
 
 export interface PinActivity {
   id: string;
@@ -27,7 +27,7 @@ const initialState: { pins: Pin[] } = { pins: [] };
 function updatePinnedGames(pins: Pin[], games: Game[], fetchedAt: number): void {
   for (const pin of pins) {
     const game = games.find(({ id }) => id === pin.game.id);
-    if (game && !isNewerGame(pin.game, game)) Object.assign(pin, { game, fetchedAt });
+    if (game && game.updatedAt >= pin.game.updatedAt) Object.assign(pin, { game, fetchedAt });
   }
 }
 
