@@ -14,5 +14,5 @@ export function Toggle({ label, onChange, ...props }: ToggleProps) {
     playSelectionHaptic();
     onChange(value);
   }
-  return <Switch {...props} aria-label={label} hitSlop={12} onValueChange={handleChange} />;
+  return <Switch {...props} accessibilityLabel={label} hitSlop={12} onValueChange={handleChange} />;
 }
