@@ -56,7 +56,7 @@ function MeasuredTree({
     <>
       <WheelArea onWheel={panZoom.applyWheel}>
         <GestureDetector gesture={panZoom.gesture}>
-          <View collapsable={false} role="group" aria-label="Bracket tree" style={styles.fill}>
+          <View collapsable={false} style={styles.fill}>
             <Animated.View style={[styles.tree, panZoom.treeStyle]}>
               <Connectors sport={sport} />
               {ROUNDS.map(({ number, label, accent }) => (
@@ -97,6 +97,8 @@ export function BracketTree(props: BracketViewProps) {
   const [viewport, setViewport] = useState<Size | null>(null);
   return (
     <GestureHandlerRootView
+      role="group"
+      aria-label="Bracket tree"
       style={styles.fill}
       // On web, a covered screen is laid out with no size.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout)}
