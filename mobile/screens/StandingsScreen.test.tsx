@@ -1,0 +1,56 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { StandingsScreen } from "@/screens/StandingsScreen";
+
+import { renderScreen } from "../../test/native/renderScreen";
+import { buildGame } from "../../test/support/apiFixtures";
+import { createFakeApi } from "../../test/support/fakeApi";
+import { buildStanding, CURRENT_SEASON } from "../../test/support/seasonFixtures";
+
+const NO_CONFERENCE_GAMES = { confWins: 0, confLosses: 0, confPct: 0 };
+
+function renderStandings() {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse("GET /standings", {
+    season: CURRENT_SEASON,
+    standings: [
+      buildStanding("lsu"),
+      buildStanding("texas", { ...NO_CONFERENCE_GAMES, ties: 1, streak: "T1" }),
+      buildStanding("duke", { ...NO_CONFERENCE_GAMES, conferenceId: null }),
+    ],
+  });
+  const series = {
+    teamId: "baseball-lsu",
+    opponentId: "baseball-texas",
+    wins: 0,
+    losses: 1,
+    ties: 0,
+  };
+  fakeApi.setResponse("GET /teams/baseball-lsu/head-to-head", {
+    season: CURRENT_SEASON,
+    headToHead: [{ ...series, games: [buildGame({ status: "final" })] }],
+  });
+  return renderScreen(StandingsScreen, { fakeApi });
+}
+
+it.each([
+  "LSU, conference 5-1, percentage .833, overall 10-2, streak W3",
+  "Texas, conference 0-0, percentage .000, overall 10-2-1, streak T1",
+])("lists %s", async (name) => {
+  renderStandings();
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});
+
+it("lists teams without a conference under Independents", async () => {
+  renderStandings();
+  fireEvent.press(await screen.findByRole("button", { name: "Independents" }));
+  expect(screen.getByText("Duke")).toBeOnTheScreen();
+  expect(screen.queryByText("Texas")).toBeNull();
+});
+
+it("opens a game from the head-to-head sheet", async () => {
+  const { getCurrentRoute } = renderStandings();
+  fireEvent.press(await screen.findByRole("button", { name: /^LSU/ }));
+  fireEvent.press(await screen.findByText("L 1–2"));
+  expect(getCurrentRoute()).toMatchObject({ name: "Game", params: { gameId: "game-1" } });
+});
