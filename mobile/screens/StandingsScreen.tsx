@@ -53,7 +53,7 @@ function ConferenceStandings({ sport, season, standings }: StandingList & { spor
           {table.name}
         </Text>
         <Text variant="small" color="secondary">
-          {season} season · Tap a team for head-to-head results
+          {season} season · Tap a team for head-to-head
         </Text>
       </View>
       <StandingsTable table={table} getTeam={getTeam} onSelectTeam={setOpenTeamId} />

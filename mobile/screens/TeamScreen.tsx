@@ -1,3 +1,5 @@
+import { useWindowDimensions } from "react-native";
+
 import type { ScreenProps } from "@/app/routes";
 import { ProfileSkeleton } from "@/components/stats/ProfileSkeleton";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
@@ -19,9 +21,14 @@ const TABS = [
   { value: "results", label: "Results", Content: ResultsTab },
 ] as const;
 
+/** Below this window width, at the default text size, the four labels do not fit in one row. */
+const MIN_WIDTH_WITH_FULL_LABELS = 360;
+const SHORT_TABS = TABS.map((tab) => (tab.value === "rankings" ? { ...tab, label: "Ranks" } : tab));
+
 export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team">) {
   const query = useGetTeamQuery({ teamId: params.teamId, season: params.season });
   const selectedTab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
+  const { width, fontScale } = useWindowDimensions();
   usePolling(query, query.currentData?.schedule);
 
   // `query.data` outlasts a change of season, which keeps the header in place while one loads.
@@ -46,7 +53,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
             <TeamHeader detail={detail} />
             <Segments
               label="Team sections"
-              options={TABS}
+              options={width >= MIN_WIDTH_WITH_FULL_LABELS * fontScale ? TABS : SHORT_TABS}
               value={selectedTab.value}
               onChange={(tab) => navigation.setParams({ tab })}
             />

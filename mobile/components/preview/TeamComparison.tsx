@@ -2,11 +2,13 @@ import { getConferenceRecord } from "@chalkline/core/conferenceTables";
 import type { GamePreview, Team } from "@chalkline/core/schemas/teams";
 import { formatRank, formatRating, MISSING_FIGURE } from "@chalkline/core/statFormat";
 import { formatRecord } from "@chalkline/core/teamRecord";
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { RowCard } from "@/components/stats/RowCard";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/useTheme";
 
@@ -26,11 +28,22 @@ const ROWS: { label: string; format: (side: ComparedTeam) => string }[] = [
 
 export function TeamComparison({ away, home }: { away: ComparedTeam; home: ComparedTeam }) {
   const styles = useStyles();
+  const navigation = useNavigation();
   return (
     <RowCard>
-      <View style={[styles.row, styles.header]}>
-        <TeamMark team={away.team} />
-        <TeamMark team={home.team} />
+      <View style={styles.header}>
+        {[away.team, home.team].map((team) => (
+          <Touchable
+            key={team.id}
+            onPress={() => navigation.navigate("Team", { teamId: team.id })}
+            style={[styles.team, team === home.team && styles.homeTeam]}
+          >
+            <TeamMark team={team} size={28} />
+            <Text variant="smallLabel" style={team === home.team ? styles.home : styles.away}>
+              {team.short}
+            </Text>
+          </Touchable>
+        ))}
       </View>
       {ROWS.map(({ label, format }) => (
         <View
@@ -62,7 +75,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
   },
-  header: { justifyContent: "space-between", backgroundColor: colors.inset },
+  header: {
+    flexDirection: "row",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.medium,
+    backgroundColor: colors.inset,
+  },
+  team: { flex: 1, minHeight: 48, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  homeTeam: { flexDirection: "row-reverse" },
   away: { flex: 1 },
   home: { flex: 1, textAlign: "right" },
 }));

@@ -43,7 +43,7 @@ export function RankingRow({
   const hasRating = rating !== null;
   const summary = [
     `Number ${rank}`,
-    team.short,
+    team.name,
     record,
     hasRating && `rating ${formatRating(rating)}`,
     hasPreviousWeek && describeMovement(ranking),
@@ -68,7 +68,7 @@ export function RankingRow({
         </View>
         <View style={styles.labels}>
           <Text variant="label">
-            {team.short}
+            {team.name}
             <FollowedMarker teamId={team.id} />
           </Text>
           <Text variant="meta" color="secondary">

@@ -71,11 +71,7 @@ export function HeadToHeadRow({ series, opponent, onOpenTeam, onOpenGame }: Head
         )}
         <View style={styles.games}>
           {games.map((game) => (
-            <Touchable
-              key={game.id}
-              onPress={() => onOpenGame(game.id)}
-              style={[styles.target, styles.game]}
-            >
+            <Touchable key={game.id} onPress={() => onOpenGame(game.id)} style={styles.game}>
               <MeetingPill game={game} teamId={teamId} />
               <Text variant="meta" color="secondary">
                 {formatMonthDay(game.date)}
@@ -106,5 +102,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   name: { flex: 1 },
   games: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap },
-  game: { gap: SPACING.tight },
+  game: {
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: 10,
+    paddingBottom: SPACING.tight,
+  },
 }));

@@ -17,28 +17,30 @@ import { createThemedStyles } from "@/hooks/useTheme";
 /** Below this window width, the team marks give their room to the names. */
 const MIN_WIDTH_WITH_MARKS = 360;
 const MIN_WIDTH_WITH_WIDE_COLUMNS = 600;
-const STREAK_WIDTH = 40;
+const WIDE_COLUMN_SCALE = 1.7;
+const STREAK_WIDTH = 38;
 
 const COLUMNS = [
   {
     heading: "Conf",
     name: "conference",
-    width: 48,
+    width: 50,
     format: (standing: Standing) => formatRecord(getConferenceRecord(standing)),
   },
   {
     heading: "Pct",
     name: "percentage",
-    width: 40,
+    width: 38,
     format: ({ confPct }: Standing) => formatRate(confPct),
   },
-  { heading: "Overall", name: "overall", width: 60, format: formatRecord },
+  { heading: "Overall", name: "overall", width: 56, format: formatRecord },
 ];
 
 function Cell({ width, ...props }: TextProps & { width: number }) {
   return (
     <Text
       numberOfLines={1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       {...props}
       style={{ width, textAlign: "center" }}
@@ -56,7 +58,8 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const textScale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
-  const scale = windowWidth >= MIN_WIDTH_WITH_WIDE_COLUMNS ? 1.7 : textScale;
+  const isWide = windowWidth >= MIN_WIDTH_WITH_WIDE_COLUMNS;
+  const scale = isWide ? WIDE_COLUMN_SCALE : textScale;
   const hasMarks = windowWidth >= MIN_WIDTH_WITH_MARKS * textScale;
 
   function renderRow(standing: Standing) {
@@ -76,7 +79,7 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
             {team.pollRank !== null && (
               <Text variant="meta" color="secondary">{`#${team.pollRank} `}</Text>
             )}
-            {team.short}
+            {isWide ? team.name : team.short}
             <FollowedMarker teamId={teamId} />
           </Text>
         </View>

@@ -12,6 +12,7 @@ export interface SeriesStyle {
   color: string;
   /** The fill of the dots, which tells the series apart without colour. */
   dotColor: string;
+  hasArea: boolean;
 }
 
 interface ChartSeriesProps extends SeriesStyle {
@@ -20,7 +21,14 @@ interface ChartSeriesProps extends SeriesStyle {
   selectedIndex: number;
 }
 
-export function ChartSeries({ points, color, dotColor, bottom, selectedIndex }: ChartSeriesProps) {
+export function ChartSeries({
+  points,
+  color,
+  dotColor,
+  hasArea,
+  bottom,
+  selectedIndex,
+}: ChartSeriesProps) {
   const gradientId = useId();
   return (
     <>
@@ -32,7 +40,7 @@ export function ChartSeries({ points, color, dotColor, bottom, selectedIndex }: 
       </Defs>
       {splitAtGaps(points).map((segment) => (
         <Fragment key={segment[0].x}>
-          <Path d={buildAreaPath(segment, bottom)} fill={`url(#${gradientId})`} />
+          {hasArea && <Path d={buildAreaPath(segment, bottom)} fill={`url(#${gradientId})`} />}
           <Path d={buildLinePath(segment)} fill="none" stroke={color} strokeWidth={2.5} />
         </Fragment>
       ))}

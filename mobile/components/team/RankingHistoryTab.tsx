@@ -20,7 +20,11 @@ const COLUMNS: StatColumn<RankingWeek>[] = [
 
 function ChartCard({ weeks }: { weeks: RankingWeek[] }) {
   const { colors, accents } = useTheme();
-  const [selectedIndex, setSelectedIndex] = useState(weeks.length - 1);
+  // A season's final poll can come out a week after its last rating.
+  const lastRatedIndex = weeks.findLastIndex((week) => week.powerRank !== null);
+  const [selectedIndex, setSelectedIndex] = useState(
+    lastRatedIndex === -1 ? weeks.length - 1 : lastRatedIndex,
+  );
   const dates = weeks.map((week) => week.date);
   const selectedDate = dates[selectedIndex];
   const series: RankSeries[] = [
@@ -29,12 +33,14 @@ function ChartCard({ weeks }: { weeks: RankingWeek[] }) {
       ranks: weeks.map((week) => week.pollRank),
       color: accents.amber.color,
       dotColor: colors.card,
+      hasArea: false,
     },
     {
       name: "Power index",
       ranks: weeks.map((week) => week.powerRank),
       color: colors.primary,
       dotColor: colors.primary,
+      hasArea: true,
     },
   ];
 
