@@ -153,6 +153,25 @@ describe("a game that the team already has", () => {
     });
   });
 
+  test("keeps the edited recap of the removed record", async ({ server, admin }) => {
+    const [{ gameId }] = await postGames(server, [buildFinalSnapshot()]);
+    const removed = await postUnknownName(server);
+    const recap = {
+      title: "Edited title",
+      body: "Edited body.",
+      gameDataHash: "",
+      publishedAt: new Date(),
+      editedAt: new Date(),
+    };
+    await server.context.database
+      .insertInto("recaps")
+      .values({ ...recap, gameId: removed.gameId })
+      .execute();
+
+    await mapName(admin);
+    expect((await server.getJson(`/games/${gameId}`)).recap.title).toBe("Edited title");
+  });
+
   test("receives later posts under the id of the removed record", async ({ server, admin }) => {
     await postGames(server, [buildSnapshot({ status: "scheduled", sourceId: "a1" })]);
     const { gameId } = await postUnknownName(server);

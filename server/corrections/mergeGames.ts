@@ -107,7 +107,12 @@ export async function mergeGames(
   await keepEditedRecap(database, merge);
   const state = { ...removed.state, ...kept.state };
   await upsertRows(database, "gameFeedStates", ["gameId"], [{ gameId: kept.id, state }]);
-  for (const table of ["gameSourceIds", "pulledGames", "correctionHistory"] as const) {
+  for (const table of [
+    "gameSourceIds",
+    "pulledGames",
+    "liveActivities",
+    "correctionHistory",
+  ] as const) {
     await database
       .updateTable(table)
       .set({ gameId: kept.id })

@@ -130,3 +130,17 @@ test("moves a team to a new conference from this season on", async ({ feed }) =>
   await feed.poll(() => getConferenceName(2026)).toBe("Great Plains");
   expect(await getConferenceName(2025)).toBe("Big 12");
 });
+
+test("admits an unknown team to Division I only if its conference is in it", async ({ feed }) => {
+  const home = buildScoreboardTeam("atlantis", "Atlantis", "", "nec");
+  const away = buildScoreboardTeam("lemuria", "Lemuria", "", "gulf-south");
+  feed.setScoreboard([{ home, away }]);
+  const server = await feed.startServer();
+  async function isDivisionOne(name) {
+    const { teams } = await server.getJson("/teams?sport=softball&season=2026");
+    return teams.find((team) => team.name === name).divisionOne;
+  }
+
+  await feed.poll(() => isDivisionOne("Atlantis")).toBe(true);
+  expect(await isDivisionOne("Lemuria")).toBe(false);
+});

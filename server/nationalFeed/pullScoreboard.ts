@@ -87,6 +87,6 @@ export async function pullScoreboard(
   await applyChangedRows(context, rows, readAt);
 
   const teams = games.flatMap((game) => [game.home, game.away]);
-  await storeSourceTeams(context, teamIndex, { sport, season: getSeasonOfDate(date) }, teams);
+  await storeSourceTeams(context, { sport, season: getSeasonOfDate(date) }, teams);
   return rows.map(({ status, startTime = null }) => ({ status, startTime }));
 }

@@ -5,15 +5,13 @@ import type { Sport } from "@chalkline/core/sports";
 import type { DataContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { buildConference, setConferenceMemberships } from "../directory/memberships";
-import type { TeamIndex } from "../directory/teamIndex";
+import { loadCachedTeamIndex, type TeamIndex } from "../directory/teamIndex";
 import { insertMissingRows } from "../games/bulkWrites";
 import { scheduleRecalculation } from "../standings/recalculationJobs";
 import type { SportSeason } from "../teams/seasons";
 import { selectSeasonTeams } from "../teams/seasonTeams";
 import { CONFERENCE_NAMES_BY_SLUG } from "./assumptions";
 import type { SourceTeam } from "./readers/scoreboard";
-
-type IdentifiedTeam = SourceTeam & { teamId: string };
 
 const SOURCE_SLUG = /^[a-z\d-]{1,80}$/;
 
@@ -30,53 +28,58 @@ export function findDivisionOneTeamId(
 
 /** A known conference keeps its name, so this one shows only for a new one: "pac-12" is "Pac-12". */
 function getConferenceName(slug: string): string {
-  return (
-    CONFERENCE_NAMES_BY_SLUG.get(slug) ??
-    slug
-      .split(/-(?!\d)/)
-      .map(capitalize)
-      .join(" ")
-  );
+  const words = slug.split(/-(?!\d)/);
+  return CONFERENCE_NAMES_BY_SLUG.get(slug) ?? words.map(capitalize).join(" ");
 }
 
-async function storeConferenceChanges(
-  context: DataContext,
+/** A team outside Division I counts only if the source puts it in a known conference. */
+async function listConferenceChanges(
+  { database }: DataContext,
+  teamIndex: TeamIndex,
   scope: SportSeason,
-  teams: IdentifiedTeam[],
-): Promise<void> {
-  const storedTeams = await selectSeasonTeams(context.database, scope).execute();
+  teams: SourceTeam[],
+): Promise<{ teamId: string; conferenceName: string }[]> {
+  const storedTeams = await selectSeasonTeams(database, scope).execute();
   const conferenceIdsByTeamId = new Map(storedTeams.map((team) => [team.id, team.conferenceId]));
-  const memberships = teams
-    .filter((team) => SOURCE_SLUG.test(team.conferenceSlug))
-    .map(({ teamId, conferenceSlug }) => ({
-      teamId,
-      conferenceName: getConferenceName(conferenceSlug),
-    }))
-    .filter(({ teamId, conferenceName }) => {
-      const conferenceId = buildConference(scope.sport, conferenceName)?.id ?? null;
-      return conferenceId !== conferenceIdsByTeamId.get(teamId);
-    });
-  if (memberships.length === 0) return;
-  await runTransaction(context, async (transaction) => {
-    await setConferenceMemberships(transaction, { ...scope, memberships });
-    await scheduleRecalculation(transaction, scope);
+  const knownConferenceIds = new Set(conferenceIdsByTeamId.values());
+
+  return teams.flatMap((team) => {
+    if (!SOURCE_SLUG.test(team.conferenceSlug)) return [];
+    const conferenceName = getConferenceName(team.conferenceSlug);
+    const conferenceId = buildConference(scope.sport, conferenceName)?.id ?? null;
+    let teamId = findDivisionOneTeamId(teamIndex, scope.sport, team);
+    if (!teamId && conferenceId && knownConferenceIds.has(conferenceId)) {
+      teamId = teamIndex.findTeams(scope.sport, team.name).find((match) => !match.divisionOne)?.id;
+    }
+    if (!teamId || conferenceId === conferenceIdsByTeamId.get(teamId)) return [];
+    return { teamId, conferenceName };
   });
 }
 
-/** Stores the conference of each Division I team in `sourceTeams`, and the slug of its logo. */
+/** Stores the conference of each of `sourceTeams`, and the slug of its logo. */
 export async function storeSourceTeams(
   context: DataContext,
-  teamIndex: TeamIndex,
   scope: SportSeason,
   sourceTeams: SourceTeam[],
 ): Promise<void> {
-  const teams = uniqBy(sourceTeams, (team) => team.name).flatMap((team) => {
+  const teamIndex = await loadCachedTeamIndex(context.database, context.changes);
+  const teams = uniqBy(sourceTeams, (team) => team.name);
+  const slugRows = teams.flatMap((team) => {
     const teamId = findDivisionOneTeamId(teamIndex, scope.sport, team);
-    return teamId ? { ...team, teamId } : [];
+    return teamId && SOURCE_SLUG.test(team.slug) ? { teamId, sourceSlug: team.slug } : [];
   });
-  await storeConferenceChanges(context, scope, teams);
-  const slugRows = teams
-    .filter((team) => SOURCE_SLUG.test(team.slug))
-    .map(({ teamId, slug }) => ({ teamId, sourceSlug: slug }));
   await insertMissingRows(context.database, "pulledTeams", slugRows);
+
+  const memberships = await listConferenceChanges(context, teamIndex, scope, teams);
+  if (memberships.length === 0) return;
+  const teamIds = memberships.map((membership) => membership.teamId);
+  await runTransaction(context, async (transaction) => {
+    await transaction.database
+      .updateTable("teams")
+      .set({ divisionOne: true })
+      .where("id", "in", teamIds)
+      .execute();
+    await setConferenceMemberships(transaction, { ...scope, memberships });
+    await scheduleRecalculation(transaction, scope);
+  });
 }

@@ -33,6 +33,10 @@ test("skips a play without text", () => {
   expect(readPlayList({ ...WALK, text: " " }, WALK)).toHaveLength(1);
 });
 
+test("skips a play in an impossible inning", () => {
+  expect(readPlayList({ ...WALK, inning: 1e9 }, WALK)).toHaveLength(1);
+});
+
 test("makes the scores unknown when one exceeds the game's", () => {
   const plays = readPlayList(WALK, { ...WALK, score: [2, 0] });
   expect(plays.map((play) => play.awayRuns)).toEqual([null, null]);

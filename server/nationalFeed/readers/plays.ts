@@ -5,6 +5,8 @@ import type { PlayUpdate } from "@chalkline/core/schemas/feed";
 import type { Score } from "./gameState";
 import { buildListSchema, countSchema, sidesByTeamIdSchema, textSchema } from "./values";
 
+const MAX_INNING = 40;
+
 const playSchema = z.object({
   playText: textSchema,
   homeScore: countSchema,
@@ -12,7 +14,7 @@ const playSchema = z.object({
 });
 
 const periodSchema = z.object({
-  periodNumber: z.coerce.number().int().min(1),
+  periodNumber: z.coerce.number().int().min(1).max(MAX_INNING),
   /** `teamId` is the team at bat. */
   playbyplayStats: buildListSchema(
     z.object({ teamId: textSchema, plays: buildListSchema(playSchema) }),
