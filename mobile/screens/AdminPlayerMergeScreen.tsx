@@ -1,5 +1,105 @@
+import type { PlayerMerge } from "@chalkline/core/schemas/corrections";
+import type { Sport } from "@chalkline/core/sports";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { useState } from "react";
+
+import { ActionRow } from "@/components/admin/ActionRow";
+import { AdminGate } from "@/components/admin/AdminGate";
+import { MergeSuggestions } from "@/components/corrections/MergeSuggestions";
+import { PlayerMergeDialog } from "@/components/corrections/PlayerMergeDialog";
+import { PlayerSheet } from "@/components/corrections/PlayerSheet";
+import { PlayerSlot } from "@/components/corrections/PlayerSlot";
+import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import { SportToggle } from "@/components/ui/SportToggle";
+import { useSport } from "@/hooks/useSport";
+import { useGetPlayerQuery } from "@/slices/players";
+
+const SLOT_CAPTIONS = { keptId: "Page to keep", duplicateId: "Duplicate to remove" };
+
+function PlayerMergeContent() {
+  const [sport, setSport] = useSport();
+  const [selection, setSelection] = useState<Partial<PlayerMerge>>({});
+  const [openSlot, setOpenSlot] = useState<keyof PlayerMerge | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { keptId, duplicateId } = selection;
+  const keptQuery = useGetPlayerQuery(keptId ?? skipToken);
+  const duplicateQuery = useGetPlayerQuery(duplicateId ?? skipToken);
+  const kept = keptQuery.currentData?.player;
+  const duplicate = duplicateQuery.currentData?.player;
+
+  function clearSelection() {
+    setSelection({});
+    setIsConfirming(false);
+  }
+
+  function changeSport(nextSport: Sport) {
+    clearSelection();
+    setSport(nextSport);
+  }
+
+  return (
+    <Screen
+      title="Merge players"
+      width="narrow"
+      footer={
+        kept &&
+        duplicate && (
+          <Button label="Merge pages" icon="git-merge" onPress={() => setIsConfirming(true)} />
+        )
+      }
+    >
+      <SportToggle value={sport} onChange={changeSport} />
+      <PlayerSlot
+        caption={SLOT_CAPTIONS.keptId}
+        prompt="Choose the page to keep"
+        query={keptQuery}
+        onPress={() => setOpenSlot("keptId")}
+      />
+      <PlayerSlot
+        caption={SLOT_CAPTIONS.duplicateId}
+        prompt="Choose the duplicate"
+        query={duplicateQuery}
+        onPress={() => setOpenSlot("duplicateId")}
+      />
+      {(keptId ?? duplicateId) ? (
+        <ActionRow>
+          <Button
+            variant="secondary"
+            icon="swap-vertical"
+            label="Swap"
+            onPress={() => setSelection({ keptId: duplicateId, duplicateId: keptId })}
+          />
+          <Button variant="secondary" icon="close" label="Start over" onPress={clearSelection} />
+        </ActionRow>
+      ) : (
+        <MergeSuggestions sport={sport} onSelect={setSelection} />
+      )}
+      {openSlot && (
+        <PlayerSheet
+          title={SLOT_CAPTIONS[openSlot]}
+          sport={sport}
+          excludedId={openSlot === "keptId" ? duplicateId : keptId}
+          onSelect={(playerId) => setSelection({ ...selection, [openSlot]: playerId })}
+          onClose={() => setOpenSlot(null)}
+        />
+      )}
+      {isConfirming && kept && duplicate && (
+        <PlayerMergeDialog
+          kept={kept}
+          duplicate={duplicate}
+          onMerged={clearSelection}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
 
 export function AdminPlayerMergeScreen() {
-  return <Screen title="AdminPlayerMerge" />;
+  return (
+    <AdminGate>
+      <PlayerMergeContent />
+    </AdminGate>
+  );
 }

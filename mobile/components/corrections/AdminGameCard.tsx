@@ -1,0 +1,84 @@
+import { formatRelativeDate } from "@chalkline/core/dates";
+import { describeGame, formatGameStatus, hasStarted } from "@chalkline/core/gameStatus";
+import type { Game } from "@chalkline/core/schemas/games";
+import type { Team } from "@chalkline/core/schemas/teams";
+import { SPORT_LABELS } from "@chalkline/core/sports";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { StatusPill } from "@/components/admin/StatusPill";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
+import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
+import { RADII, SPACING } from "@/constants/layout";
+import { useToday } from "@/hooks/useClock";
+import { useTeams } from "@/hooks/useTeams";
+import { joinDetails } from "@/utils/joinDetails";
+
+interface AdminGameCardProps {
+  game: Game;
+  isHeld?: boolean;
+  /** Follows the sport and date in the card's last line. */
+  note?: string;
+}
+
+function TeamLine({ team, runs }: { team: Team; runs: number | null }) {
+  return (
+    <View style={styles.row}>
+      <TeamMark team={team} size={24} />
+      <Text variant="label" style={styles.fill}>
+        {team.short}
+      </Text>
+      <Text variant="cardTitle">{runs}</Text>
+    </View>
+  );
+}
+
+/** A compact game that opens its correction form. */
+export function AdminGameCard({ game, isHeld, note }: AdminGameCardProps) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { getTeam } = useTeams(game.sport, game.season);
+  const away = getTeam(game.awayId);
+  const home = getTeam(game.homeId);
+  const details = joinDetails(
+    SPORT_LABELS[game.sport],
+    formatRelativeDate(game.date, today),
+    game.gameNumber > 1 && `Game ${game.gameNumber}`,
+    note,
+  );
+  const summary = describeGame(game, away.short, home.short);
+
+  return (
+    <Card
+      aria-label={joinDetails(summary, details, isHeld && "Held")}
+      onPress={() => navigation.navigate("AdminGame", { gameId: game.id })}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <View style={[styles.fill, styles.teams]}>
+          <TeamLine team={away} runs={hasStarted(game) ? game.awayRuns : null} />
+          <TeamLine team={home} runs={hasStarted(game) ? game.homeRuns : null} />
+        </View>
+        <View style={styles.pills}>
+          <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />
+          {isHeld && <StatusPill tone="edited" label="Held" />}
+        </View>
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </View>
+      <Text variant="meta" color="secondary">
+        {details}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.medium, borderRadius: RADII.control },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  fill: { flex: 1 },
+  teams: { gap: 6 },
+  pills: { minWidth: 84, alignItems: "flex-end", gap: SPACING.tight },
+});

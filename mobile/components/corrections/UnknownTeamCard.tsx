@@ -1,0 +1,52 @@
+import { formatRelativeDate } from "@chalkline/core/dates";
+import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
+
+import { ActionRow } from "@/components/admin/ActionRow";
+import { AdminCard } from "@/components/admin/AdminCard";
+import { StatusPill } from "@/components/admin/StatusPill";
+import { formatQuantity } from "@/components/corrections/labels";
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { Notice } from "@/components/ui/Notice";
+import { useToday } from "@/hooks/useClock";
+import { useConfirmOpponentMutation } from "@/slices/corrections";
+import { getErrorMessage } from "@/utils/apiError";
+
+interface UnknownTeamCardProps {
+  team: UnknownTeam;
+  opponentName: string;
+  onMap: () => void;
+}
+
+export function UnknownTeamCard({ team, opponentName, onMap }: UnknownTeamCardProps) {
+  const today = useToday();
+  const [confirmOpponent, { isLoading, error }] = useConfirmOpponentMutation();
+  return (
+    <AdminCard
+      title={team.name}
+      subtitle={`${formatRelativeDate(team.latestDate, today)} vs ${opponentName}`}
+      leading={<IconTile icon="pricetag" accent={team.isConfirmed ? "slate" : "amber"} />}
+      status={<StatusPill tone="neutral" label={formatQuantity(team.gameCount, "game")} />}
+    >
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ActionRow>
+        {!team.isConfirmed && (
+          <Button
+            variant="secondary"
+            label="Not Division I"
+            aria-label={`Not Division I: ${team.name}`}
+            isLoading={isLoading}
+            onPress={() => void confirmOpponent(team.id)}
+          />
+        )}
+        <Button
+          variant={team.isConfirmed ? "secondary" : "primary"}
+          label="Map"
+          icon="link"
+          aria-label={`Map ${team.name}`}
+          onPress={onMap}
+        />
+      </ActionRow>
+    </AdminCard>
+  );
+}
