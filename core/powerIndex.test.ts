@@ -73,17 +73,16 @@ describe("weekly ranks", () => {
     ]);
   });
 
-  test("a week without games repeats the ranks", () => {
+  test("ranks carry over a week without finals", () => {
     const finals = [
       buildFinal("c", "b", [2, 1]),
       buildFinal("a", "b", [9, 1], { date: "2025-03-15" }),
     ];
     const rankings = calculatePowerRankings(finals, TEAM_IDS);
-    expect(rankings.find(({ week }) => week === 2)).toMatchObject({
-      teamId: "c",
-      rank: 1,
-      prevRank: 1,
-    });
+    expect(rankings.filter(({ teamId }) => teamId === "c")).toMatchObject([
+      { week: 1, rank: 1 },
+      { week: 3, rank: 2, prevRank: 1 },
+    ]);
   });
 
   test("a season without finals has no ranking", () => {

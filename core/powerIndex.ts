@@ -8,7 +8,7 @@ import {
   type FinalGame,
 } from "./results";
 import type { TeamRecord } from "./schemas/teams";
-import { listWeekEnds } from "./weeks";
+import { getWeekEnd, getWeekNumber } from "./weeks";
 
 export const INITIAL_RATING = 1500;
 const HOME_ADVANTAGE = 25;
@@ -69,16 +69,15 @@ function compareRatedTeams(first: RatedTeam, second: RatedTeam): number {
 
 /**
  * Replays a season's `finals`, given in any order, and ranks `ratedTeamIds` at the end of each
- * week. A game against any other team counts in the record that breaks ties, and is not rated.
+ * week with finals. A game against any other team counts only in the record that breaks ties.
  */
 export function calculatePowerRankings(
   finals: FinalGame[],
   ratedTeamIds: string[],
 ): PowerRanking[] {
   const games = [...finals].sort(comparePlayingOrder);
-  const firstGame = games[0];
-  const lastGame = games.at(-1);
-  if (!firstGame || !lastGame) return [];
+  const dates = [...new Set(games.map((game) => game.date))];
+  const weekEnds = [...new Set(dates.map(getWeekEnd))];
 
   const teams = new Map<string, RatedTeam>();
   for (const id of ratedTeamIds) {
@@ -86,8 +85,8 @@ export function calculatePowerRankings(
   }
 
   const rankings: PowerRanking[] = [];
-  const weekEnds = listWeekEnds(firstGame.date, lastGame.date);
   for (const [weekIndex, date] of weekEnds.entries()) {
+    const week = getWeekNumber(date, dates[0] ?? date);
     const previousWeekEnd = weekEnds[weekIndex - 1] ?? "";
     for (const game of games) {
       if (game.date > previousWeekEnd && game.date <= date) applyFinal(teams, game);
@@ -95,7 +94,7 @@ export function calculatePowerRankings(
     for (const [index, team] of [...teams.values()].sort(compareRatedTeams).entries()) {
       const { id: teamId, rating, rank: prevRank } = team;
       team.rank = index + 1;
-      rankings.push({ week: weekIndex + 1, date, teamId, rank: team.rank, prevRank, rating });
+      rankings.push({ week, date, teamId, rank: team.rank, prevRank, rating });
     }
   }
   return rankings;

@@ -95,8 +95,8 @@ export async function findRankingHistory(
       fn.max("rating").filterWhere("teamId", "=", teamId).as("rating"),
     ])
     .where((builder) => builder.and(scope))
-    // Naming both systems lets the primary key's index narrow the scan to the season.
-    .where("system", "in", ["poll", "power"])
+    // Other teams' poll rows supply the weeks in which this team was unranked.
+    .where((builder) => builder.or({ system: "poll", teamId }))
     .groupBy(["system", "date"])
     .orderBy("date")
     .execute();
