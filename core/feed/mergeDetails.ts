@@ -20,11 +20,14 @@ export interface DetailPrecedence {
   detailStatus: GameStatus | undefined;
 }
 
-/** Stores a pitcher's outs instead of innings. */
+/** Converts a pitcher's innings to outs, and leaves out the statistics that are unknown. */
 export function normalizeBoxLine(line: BoxLineUpdate): BoxLineUpdate {
-  if (line.type !== "pitch") return line;
-  const { IP, ...stats } = line.stats;
-  return { ...line, stats: IP === undefined ? stats : { ...stats, outs: parseInningsPitched(IP) } };
+  const stats: Record<string, number> = {};
+  for (const [name, value] of Object.entries(line.stats)) {
+    if (typeof value === "number") stats[name] = value;
+  }
+  if (line.type === "pitch" && line.stats.IP) stats.outs = parseInningsPitched(line.stats.IP);
+  return { ...line, stats };
 }
 
 /** Adds up two stints of one player in one game, such as a pitcher who re-enters. */

@@ -24,9 +24,9 @@ const pitchCountSchema = z.int().min(0).max(9);
 const playerReferenceSchema = z.object({
   side: sideSchema,
   name: nameSchema,
-  number: labelSchema.optional(),
-  position: labelSchema.optional(),
-  classYear: labelSchema.optional(),
+  number: labelSchema.nullish(),
+  position: labelSchema.nullish(),
+  classYear: labelSchema.nullish(),
   playerSourceId: nameSchema.optional().describe("The sender's own id for the player."),
 });
 export type PlayerReference = z.infer<typeof playerReferenceSchema>;

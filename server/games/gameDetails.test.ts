@@ -80,6 +80,14 @@ describe("box score", () => {
     expect(box).toMatchObject([{ stats: { AB: 4 } }]);
   });
 
+  test("a repeated line with an unknown statistic changes nothing", async () => {
+    const box = [buildBattingLine("Al Roe", { stats: { AB: 4, HR: undefined } })];
+    await feed.applyGame("pulled", { box });
+    const checksum = await feed.hashStoredData();
+    await feed.applyGame("pulled", { box });
+    expect(await feed.hashStoredData()).toEqual(checksum);
+  });
+
   test("importing batting lines alone keeps the pitching lines", async () => {
     await feed.applyGame("import", {
       box: [buildBattingLine("Al Roe"), buildPitchingLine("Sam Doe")],

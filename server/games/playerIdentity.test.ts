@@ -36,7 +36,7 @@ test.each([
   ],
   ["a short given name", { name: "Samantha Clay", number: "8" }, { name: "Sam Clay", number: "8" }],
   ["no accents", { name: "José Muñoz" }, { name: "JOSE MUNOZ" }],
-  ["no number", { name: "Lee Quinn", number: "5" }, { name: "Lee Quinn" }],
+  ["no number", { name: "Lee Quinn", number: "5" }, { name: "Lee Quinn", number: null }],
   [
     "a new number next season",
     { name: "Ray Ives", number: "6" },

@@ -1,4 +1,4 @@
-import { isEqual, memoize, uniq } from "es-toolkit";
+import { isEqual, memoize, sortBy, uniq } from "es-toolkit";
 
 import {
   isShortenedName,
@@ -155,7 +155,8 @@ export class PlayerRegistry {
       source: this.sourceKey,
       playerId: player.id,
     }));
-    await insertMissingRows(database, "playerSourceIds", linkRows);
+    // No team lock covers a source id, so every writer inserts them in the same order.
+    await insertMissingRows(database, "playerSourceIds", sortBy(linkRows, ["sport", "sourceId"]));
 
     const entryRows = [...this.entriesByTeamId.values()]
       .flat()

@@ -43,10 +43,11 @@ export async function storeBoxScores(
   );
   if (updates.length === 0) return new Set();
 
+  const storedGameIds = updates.flatMap(({ game }) => game.stored?.row.id ?? []);
   const storedRows = await database
     .selectFrom("boxLines")
     .selectAll()
-    .where("gameId", "=", sql<string>`any(${updates.map(({ game }) => game.id)})`)
+    .where("gameId", "=", sql<string>`any(${storedGameIds})`)
     .execute();
 
   const storedLines = storedRows.map(({ playerId, ...line }): LineDraft => ({

@@ -22,6 +22,19 @@ const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 /** `keepAliveTimeout` exceeds the app's 20 s polling interval, so that polls reuse connections. */
 const HTTP_SERVER_OPTIONS = { keepAliveTimeout: 72_000, requestTimeout: 60_000 };
 
+/** Some clients declare a JSON body on every request, even on a DELETE that has none. */
+function acceptEmptyJsonBodies(app: Routes): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser(
+    "application/json",
+    { parseAs: "string" },
+    (request, body: string, done) => {
+      if (body === "") done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
 export async function createApp(context: ServerContext, features: Feature[]): Promise<Routes> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
@@ -38,6 +51,7 @@ export async function createApp(context: ServerContext, features: Feature[]): Pr
       }),
   }).withTypeProvider<ZodTypeProvider>();
 
+  acceptEmptyJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);

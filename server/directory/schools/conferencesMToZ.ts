@@ -136,7 +136,7 @@ export const CONFERENCES_M_TO_Z: SchoolsByConference = {
     ["east-texas-am", "East Texas A&M", "Lions", "ETAM", null, [], { only: "softball" }],
     ["houston-christian", "Houston Christian", "Huskies", "HCU", null, ["#00529C", "#F85512"], { aliases: ["Houston Baptist"] }],
     ["lamar", "Lamar University", "Cardinals", "LAM", "lamar.edu", ["#E31937", "#000000"], { short: "Lamar", aliases: ["Lamar Cardinals"] }],
-    ["mcneese", "McNeese", "Cowboys", "MCN", "mcneese.edu", ["#00529B", "#FFD204"], { short: "Mcneese", aliases: ["Mcneese St"] }],
+    ["mcneese", "McNeese", "Cowboys", "MCN", "mcneese.edu", ["#00529B", "#FFD204"], { aliases: ["Mcneese St"] }],
     ["new-orleans", "New Orleans", "Privateers", "UNO", "uno.edu", ["#005CA6", "#A3A9AD"], { only: "baseball" }],
     ["nicholls-st", "Nicholls", "Colonels", "NICH", "nicholls.edu", ["#C41230", "#B2B2B2"]],
     ["northwestern-st", "Northwestern St.", "Demons", "NWST", "nsula.edu", ["#492F92", "#F78426"], { short: "Northwestern St" }],

@@ -6,7 +6,11 @@ const MAX_NESTING_DEPTH = 20;
 const MAX_MESSAGE_LENGTH = 300;
 
 /** An element as the parser returns it with `preserveOrder`: its children under its tag name. */
-type ParsedNode = { [tagName: string]: ParsedNode[] } & { ":@"?: Record<string, string> };
+type ParsedNode = ChildrenByTagName & { ":@"?: Record<string, string> };
+
+interface ChildrenByTagName {
+  [tagName: string]: ParsedNode[];
+}
 
 const parser = new XMLParser({
   preserveOrder: true,
