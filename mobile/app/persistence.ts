@@ -5,6 +5,7 @@ import {
   createTransform,
   type MigrationManifest,
   persistReducer,
+  type PersistState,
 } from "redux-persist";
 import autoMergeLevel2 from "redux-persist/lib/stateReconciler/autoMergeLevel2";
 
@@ -20,7 +21,10 @@ const CACHE_VERSION = 1;
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
 /** Stores the user's own state, the slices named in `sliceNames`, on every change. */
-export function persistState<State>(reducer: Reducer<State>, sliceNames: string[]) {
+export function persistState<State>(
+  reducer: Reducer<State>,
+  sliceNames: string[],
+): Reducer<State & { _persist: PersistState }> {
   return persistReducer<State>(
     {
       key: "state",
@@ -37,6 +41,12 @@ export function persistState<State>(reducer: Reducer<State>, sliceNames: string[
   );
 }
 
+const boundedCacheTransform = createTransform(
+  (_queries, _key, state: ReturnType<typeof buildPersistedCache>) => buildPersistedCache(state),
+  null,
+  { whitelist: ["queries"] },
+);
+
 /** The query cache has its own storage key, so a failed write of it loses no state of the user's. */
 export const persistedApiReducer = persistReducer(
   {
@@ -44,11 +54,7 @@ export const persistedApiReducer = persistReducer(
     version: CACHE_VERSION,
     storage: AsyncStorage,
     whitelist: ["queries"],
-    transforms: [
-      createTransform((_queries, _key, state: ReturnType<typeof buildPersistedCache>) =>
-        buildPersistedCache(state),
-      ),
-    ],
+    transforms: [boundedCacheTransform],
     migrate: (stored) =>
       Promise.resolve(stored?._persist.version === CACHE_VERSION ? stored : undefined),
     // The API's `extractRehydrationInfo` restores the entries.

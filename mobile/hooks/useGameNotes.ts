@@ -4,6 +4,7 @@ import { isLiveGameStale } from "@chalkline/core/polling";
 import type { Game } from "@chalkline/core/schemas/games";
 
 import { useClock } from "@/hooks/useClock";
+import { joinDetails } from "@/utils/joinDetails";
 
 /** What the status leaves out, such as "Game 2 · Rain delay · Last updated 3:05 PM". May be empty. */
 export function useGameNotes(game: Game, isDoubleheader: boolean): string {
@@ -12,12 +13,10 @@ export function useGameNotes(game: Game, isDoubleheader: boolean): string {
   );
   const isTie =
     game.status === "final" && game.homeRuns !== null && game.homeRuns === game.awayRuns;
-  return [
+  return joinDetails(
     isDoubleheader && `Game ${game.gameNumber}`,
     isTie && "Tie",
     getStatusNote(game),
     staleNote,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }

@@ -15,7 +15,7 @@ import { shallowEqual } from "react-redux";
 import type { RootState } from "@/app/store";
 import { api } from "@/slices/api";
 
-export function isNewerGame(game: Game, other: Game): boolean {
+function isNewerGame(game: Game, other: Game): boolean {
   return Date.parse(game.updatedAt) > Date.parse(other.updatedAt);
 }
 

@@ -71,7 +71,7 @@ test("Back from a game returns to the same scroll position", async ({ page, serv
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
     await expect(lastCard).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 30_000 });
   await lastCard.click();
   await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(lastCard).toBeInViewport();

@@ -1,18 +1,9 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { simulateGame } from "../../dev/server/simulator/simulateGame";
 import { postGames } from "../support/games";
+import { expectNoSeriousViolations } from "./accessibility";
 import { storeBrowserSession } from "./accounts";
 import { expect, getBrowserToday, test } from "./fixtures";
 import { getGameCard } from "./scores";
-
-async function expectNoSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const seriousViolations = violations.filter(
-    ({ impact }) => impact === "serious" || impact === "critical",
-  );
-  expect(seriousViolations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 test.beforeEach(async ({ server }) => {
   const matchup = {

@@ -18,6 +18,7 @@ import type { GameTeams } from "@/hooks/useGameTeams";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsDoubleheader } from "@/slices/games";
 import { addOpacity } from "@/utils/color";
+import { joinDetails } from "@/utils/joinDetails";
 
 /** The most of a team's colour that leaves light text readable over navy. */
 const TINT_OPACITY = 0.38;
@@ -65,7 +66,7 @@ export function GameHeader({ game, teams, detail }: GameHeaderProps) {
           <GameHeaderTeam game={game} side="home" team={teams.home} />
         </View>
         <Text variant="meta" style={styles.venue}>
-          {dateAndVenue.filter(Boolean).join(" · ")}
+          {joinDetails(...dateAndVenue)}
         </Text>
       </LinearGradient>
       {game.status === "live" && <GameSituation game={game} detail={detail} />}

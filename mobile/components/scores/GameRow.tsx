@@ -16,6 +16,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useLatestGame } from "@/hooks/useLatestGame";
 import type { GetTeam } from "@/hooks/useTeams";
+import { joinDetails } from "@/utils/joinDetails";
 
 function ResultLetter({ game, side }: { game: Game; side: Side }) {
   const winningSide = getWinningSide(game);
@@ -65,7 +66,7 @@ export function GameRow({
           {opponent.short}
         </Text>
         <Text variant="meta" color="secondary">
-          {details.filter(Boolean).join(" · ")}
+          {joinDetails(...details)}
         </Text>
       </View>
       {game.status === "live" && <Pill label={status} accent="live" />}

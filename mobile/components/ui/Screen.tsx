@@ -59,6 +59,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={
               query && <RefreshControl {...refreshProps} tintColor={colors.secondary} />

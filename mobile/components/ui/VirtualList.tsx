@@ -3,7 +3,9 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef } from "react";
 import type { ScrollViewProps } from "react-native";
 
-export interface VirtualListProps<Item> extends Pick<
+import { ListLayoutGuard } from "@/components/ui/ListLayoutGuard";
+
+interface VirtualListProps<Item> extends Pick<
   ScrollViewProps,
   "contentContainerStyle" | "keyboardDismissMode"
 > {
@@ -24,12 +26,14 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   return (
-    <FlashList
-      {...props}
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      // Otherwise the list follows an item that a new filter or order moves.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <ListLayoutGuard>
+      <FlashList
+        {...props}
+        ref={listRef}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise the list follows an item that a new filter or order moves.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </ListLayoutGuard>
   );
 }
