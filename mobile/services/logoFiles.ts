@@ -16,7 +16,13 @@ async function downloadLogo(logoUrl: string, directory: Directory | string): Pro
   if (!file.exists) {
     const url = new URL(logoUrl);
     url.searchParams.set("size", "small");
-    await File.downloadFileAsync(url.href, file, { idempotent: true });
+    try {
+      await File.downloadFileAsync(url.href, file, { idempotent: true });
+    } catch (error) {
+      // Android leaves a partial file behind.
+      if (file.exists) file.delete();
+      throw error;
+    }
   }
   return file.uri;
 }

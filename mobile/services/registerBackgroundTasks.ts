@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
 import type { AppStore } from "@/app/store";
+import { reportError } from "@/services/crashReports";
 import { registerNotificationEvents } from "@/services/notifications/notificationEvents";
 import { pinDisplay } from "@/services/pins/pinDisplay";
 import { refreshPins } from "@/services/pins/pinService";
@@ -16,18 +17,18 @@ const REFRESH_INTERVAL_MINUTES = 15;
 
 async function refreshInBackground(store: AppStore): Promise<BackgroundTaskResult> {
   // The account comes first: it brings alerts, and the follows that order the widget.
-  const accountResults = await Promise.allSettled([store.dispatch(fetchAccountChanges())]);
-  const displayResults = await Promise.allSettled([
-    refreshWidget(store),
-    store.dispatch(refreshPins()),
-  ]);
-  const hasFailed = [...accountResults, ...displayResults].some(
-    ({ status }) => status === "rejected",
-  );
-  return hasFailed ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
+  // If its request fails, the widget and the pins still need their refresh.
+  await store.dispatch(fetchAccountChanges()).catch(() => undefined);
+  try {
+    await Promise.all([refreshWidget(store), store.dispatch(refreshPins())]);
+    return BackgroundTaskResult.Success;
+  } catch (error) {
+    reportError(error);
+    return BackgroundTaskResult.Failed;
+  }
 }
 
-/** The system starts these tasks right after loading the bundle, so the entry point calls this synchronously. */
+/** Call this while the bundle loads: the system starts these tasks right afterwards. */
 export function registerBackgroundTasks(storeReady: Promise<AppStore>): void {
   registerNotificationEvents(storeReady);
   pinDisplay.registerTasks?.();

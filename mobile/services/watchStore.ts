@@ -15,3 +15,19 @@ export function watchStore<Value>(
     if (!shallowEqual(value, previousValue)) onChange(value, previousValue);
   });
 }
+
+/** Calls `onInterval` every `intervalMs` for as long as `selectCondition` returns true. */
+export function repeatWhile(
+  store: AppStore,
+  selectCondition: (state: RootState) => boolean,
+  intervalMs: number,
+  onInterval: () => unknown,
+): void {
+  let timer: ReturnType<typeof setInterval> | undefined;
+  function updateTimer(isActive: boolean): void {
+    if (isActive) timer = setInterval(onInterval, intervalMs);
+    else clearInterval(timer);
+  }
+  updateTimer(selectCondition(store.getState()));
+  watchStore(store, selectCondition, updateTimer);
+}

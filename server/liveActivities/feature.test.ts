@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
-import { countUnfinishedJobs } from "../../test/support/alerts";
+import { countUnfinishedJobs, FIFTH_INNING } from "../../test/support/alerts";
 import { startApnsServer } from "../../test/support/apnsServer";
 import { buildSnapshot, postGames } from "../../test/support/games";
 import { startTestServer } from "../../test/support/testServer";
@@ -22,16 +22,6 @@ const APPEARANCE = {
   away: { ...BADGE, name: "UC Davis", logoUri: "file:///group/ExpoWidgets/uc-davis.png" },
   home: BADGE,
   colors: { background: WHITE, text: WHITE, secondaryText: WHITE, live: WHITE, accent: WHITE },
-};
-const FIFTH_INNING = {
-  homeRuns: 2,
-  awayRuns: 1,
-  inning: 5,
-  half: "top",
-  balls: 1,
-  strikes: 2,
-  outs: 2,
-  bases: [false, true, false],
 };
 
 let apns, server, gameId, token;

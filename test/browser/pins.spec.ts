@@ -1,16 +1,7 @@
+import { FIFTH_INNING } from "../support/alerts";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, getBrowserToday, test } from "./fixtures";
 import { pollUntil } from "./scores";
-
-const FIFTH_INNING = {
-  homeRuns: 2,
-  awayRuns: 1,
-  inning: 5,
-  half: "top",
-  balls: 1,
-  strikes: 2,
-  outs: 2,
-};
 
 const getScorebug = (page) => page.getByRole("region", { name: "Pinned game" });
 

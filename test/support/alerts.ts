@@ -2,6 +2,18 @@ import { sql } from "kysely";
 
 import { ALERT_KINDS } from "@chalkline/core/alertKinds";
 
+/** The snapshot fields of a game with every detail that a pin shows. */
+export const FIFTH_INNING = {
+  homeRuns: 2,
+  awayRuns: 1,
+  inning: 5,
+  half: "top",
+  balls: 1,
+  strikes: 2,
+  outs: 2,
+  bases: [false, true, false],
+};
+
 /** Creates a signed-in user with a registered device, `follows`, and the toggles of `kinds` on. */
 export async function createFollower(server, email, { follows, kinds = ALERT_KINDS }) {
   const { token, user } = await server.createSession(email);

@@ -1,7 +1,7 @@
 import { formatClockTime } from "@chalkline/core/dates";
 import { describeGame, formatOuts } from "@chalkline/core/gameStatus";
 import { buildScorebug } from "@chalkline/core/scorebug";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BasesDiamond } from "@/components/game/BasesDiamond";
 import { IconButton } from "@/components/ui/IconButton";
@@ -19,8 +19,11 @@ import { openLinkTarget } from "@/services/links";
 import { isPinStale } from "@/services/pins/staleness";
 import { gameUnpinned, type Pin, selectPins } from "@/slices/pins";
 
+const MIN_WIDTH_FOR_NAMES = 380;
+
 function ScorebugContent({ pin }: { pin: Pin }) {
   const { game, teams } = pin;
+  const nameField = useWindowDimensions().width < MIN_WIDTH_FOR_NAMES ? "abbreviation" : "short";
   const scorebug = buildScorebug(game);
   const isStale = useClock((now) => isPinStale(pin, now));
   const isLive = scorebug.isLive && !isStale;
@@ -45,7 +48,7 @@ function ScorebugContent({ pin }: { pin: Pin }) {
             <View key={side} style={styles.team}>
               <TeamMark team={teams[side]} size={22} />
               <Text variant="smallLabel" color={color} numberOfLines={1} style={styles.name}>
-                {teams[side].short}
+                {teams[side][nameField]}
               </Text>
               <Text variant="cardTitle" color={color} style={styles.score}>
                 {scorebug.scores[side]}

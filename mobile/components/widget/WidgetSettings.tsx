@@ -11,7 +11,7 @@ export function WidgetSettings() {
         icon="grid"
         accent="amber"
         label="Scores widget"
-        hint="See a preview and how to add it"
+        hint="Preview it and add it"
         onPress={() => navigation.navigate("Widget")}
       />
     </SettingsGroup>

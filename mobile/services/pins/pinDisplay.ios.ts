@@ -4,6 +4,7 @@ import { buildScorebug } from "@chalkline/core/scorebug";
 import { after, type LiveActivity, widgetsDirectory } from "expo-widgets";
 
 import { BRAND } from "@/constants/theme";
+import { reportError } from "@/services/crashReports";
 import { buildGameUrl } from "@/services/links";
 import { localizeLogo } from "@/services/logoFiles";
 import { registerActivityToken, unregisterActivityToken } from "@/services/pins/activityTokens";
@@ -20,6 +21,9 @@ const COLORS = {
   live: BRAND.live,
   accent: BRAND.gold,
 };
+
+/** expo-widgets reports the system setting only by throwing this from `start`. */
+const DISABLED_ERROR_TEXT = "Live Activities are not supported";
 
 /** An older response may be behind a push that the activity has received since. */
 const MAX_RESPONSE_AGE_MS = 5000;
@@ -57,8 +61,8 @@ export const pinDisplay: PinDisplay = {
     let id: string;
     try {
       id = gameActivity.start(props, buildGameUrl(pin.game.id), getPolledStaleDate(pin)).getId();
-    } catch {
-      // expo-widgets reports the system setting only by throwing here.
+    } catch (error) {
+      if (!String(error).includes(DISABLED_ERROR_TEXT)) reportError(error);
       return "liveActivitiesDisabled";
     }
     dispatch(gamePinned({ ...pin, activity: { id, appearance } }));

@@ -3,7 +3,7 @@ import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/polling";
 import type { AppStore, AppThunk } from "@/app/store";
 import { pinDisplay } from "@/services/pins/pinDisplay";
 import type { PinResult } from "@/services/pins/types";
-import { watchStore } from "@/services/watchStore";
+import { repeatWhile, watchStore } from "@/services/watchStore";
 import { selectIsForeground } from "@/slices/device";
 import { refetchGame } from "@/slices/gameRefresh";
 import { gameUnpinned, type Pin, selectPins } from "@/slices/pins";
@@ -28,21 +28,14 @@ export function refreshPins(): AppThunk<Promise<void>> {
 
 /** Recovers the stored pins, and keeps them current for as long as the system lets the app run. */
 export function startPins(store: AppStore): void {
-  let timer: ReturnType<typeof setInterval> | undefined;
-
-  function requestRefresh(): void {
-    void store.dispatch(refreshPins());
-  }
-
-  function updateTimer(): void {
-    clearInterval(timer);
-    const hasPins = selectPins(store.getState()).length > 0;
-    timer = hasPins ? setInterval(requestRefresh, LIVE_POLL_INTERVAL_MS) : undefined;
-  }
-
+  const requestRefresh = () => store.dispatch(refreshPins());
   watchStore(store, selectPins, () => store.dispatch(pinDisplay.syncPins()));
-  watchStore(store, (state) => selectPins(state).length, updateTimer);
   watchStore(store, selectIsForeground, requestRefresh);
-  updateTimer();
-  requestRefresh();
+  repeatWhile(
+    store,
+    (state) => selectPins(state).length > 0,
+    LIVE_POLL_INTERVAL_MS,
+    requestRefresh,
+  );
+  void requestRefresh();
 }

@@ -118,6 +118,23 @@ test("the background refresh shows waiting messages", async () => {
   expect([...notificationTray.keys()]).toEqual(["alert-1"]);
 });
 
+test("an app that keeps running in the background polls for messages", async () => {
+  const { store, fakeApi } = await startApp();
+  const enabledKinds = ["scoring"];
+  store.dispatch(syncReceived(buildSyncState({ enabledKinds })));
+  store.dispatch(deviceStateChanged({ isForeground: false }));
+  fakeApi.setResponse("GET /me/sync", buildSyncState({ enabledKinds, messages: [MESSAGE] }));
+  await advanceTime(21_000);
+  expect([...notificationTray.keys()]).toEqual(["alert-1"]);
+});
+
+test("with every toggle off, an app in the background does not poll", async () => {
+  const { store, fakeApi } = await startApp();
+  store.dispatch(deviceStateChanged({ isForeground: false }));
+  await advanceTime(60_000);
+  expect(fakeApi.requests.map(({ path }) => path)).not.toContain("/me/sync");
+});
+
 test.each([
   ["Game", { gameId: "game-1" }],
   ["Player", { playerId: "7" }],

@@ -1,3 +1,5 @@
+import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/polling";
+
 import type { AppStore, AppThunk, RootState } from "@/app/store";
 import {
   getNotificationPermission,
@@ -5,8 +7,14 @@ import {
   showAlert,
 } from "@/services/notifications/notifications";
 import type { PushGateway } from "@/services/push/pushGateway";
-import { watchStore } from "@/services/watchStore";
-import { permissionChecked, type PermissionStatus, selectPermission } from "@/slices/alerts";
+import { repeatWhile, watchStore } from "@/services/watchStore";
+import { fetchAccountChanges } from "@/slices/accountSync";
+import {
+  permissionChecked,
+  type PermissionStatus,
+  selectEnabledKinds,
+  selectPermission,
+} from "@/slices/alerts";
 import { selectIsForeground } from "@/slices/device";
 import { selectCurrentUser } from "@/slices/session";
 import { createTaskQueue } from "@/utils/taskQueue";
@@ -16,6 +24,13 @@ const RETRY_DELAY_MS = 15_000;
 /** The user whose alerts this device can show, if any. */
 function selectRecipientId(state: RootState): string | undefined {
   return selectPermission(state) === "granted" ? selectCurrentUser(state)?.id : undefined;
+}
+
+/** The long poll stops in the background, but a hidden tab or Android's pin service keeps running. */
+function selectNeedsPolling(state: RootState): boolean {
+  const expectsAlerts =
+    selectRecipientId(state) !== undefined && selectEnabledKinds(state).length > 0;
+  return expectsAlerts && !selectIsForeground(state);
 }
 
 export function requestAlertPermission(): AppThunk<Promise<PermissionStatus>> {
@@ -52,6 +67,10 @@ export function startAlerts(store: AppStore, gateway: PushGateway): void {
   watchStore(store, selectRecipientId, syncRegistration);
   // The user may come back from the system's settings with another permission.
   watchStore(store, selectIsForeground, checkPermission);
+  repeatWhile(store, selectNeedsPolling, LIVE_POLL_INTERVAL_MS, () =>
+    // The next interval retries a failed request.
+    store.dispatch(fetchAccountChanges()).catch(() => undefined),
+  );
   void syncRegistration();
   void checkPermission();
 }
