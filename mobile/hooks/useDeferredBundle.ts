@@ -6,6 +6,9 @@ import { selectIsOnline } from "@/slices/device";
 
 export type DeferredBundle = typeof deferredBundle;
 
+/** Leaves the network and the CPU to the first screen while it settles. */
+const PRELOAD_DELAY_MS = 1000;
+
 let loadedBundle: DeferredBundle | undefined;
 
 async function loadBundle(): Promise<DeferredBundle> {
@@ -25,4 +28,15 @@ export function useDeferredBundle(isNeeded = true) {
   }, [isNeeded, bundle, attempt, isOnline]);
 
   return { bundle, hasFailed: failedAttempt === attempt, retry: () => setAttempt(attempt + 1) };
+}
+
+/** Loads the deferred bundle soon after `isReady`, so that its screens open without a connection. */
+export function usePreloadDeferredBundle(isReady: boolean): void {
+  const isOnline = useAppSelector(selectIsOnline);
+  useEffect(() => {
+    if (!isReady) return;
+    // The screen that needs the bundle reports a failure, and tries again.
+    const timer = setTimeout(() => void loadBundle().catch(() => undefined), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, isOnline]);
 }

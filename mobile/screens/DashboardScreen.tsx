@@ -14,7 +14,7 @@ import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { RADII, SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
-import { useDeferredBundle } from "@/hooks/useDeferredBundle";
+import { usePreloadDeferredBundle } from "@/hooks/useDeferredBundle";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useScoreboard } from "@/hooks/useScoreboard";
 import { useSport } from "@/hooks/useSport";
@@ -31,9 +31,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<"Scores">)
   const requestedDate = route.params?.date;
   const date = requestedDate && isCalendarDate(requestedDate) ? requestedDate : today;
   const scoreboard = useScoreboard(sport, date, filter);
-
-  // Downloaded once the scores show, so that the other screens open without a connection.
-  useDeferredBundle(!scoreboard.isLoading);
+  usePreloadDeferredBundle(!scoreboard.isLoading);
 
   // Today is stored as no date, so that the screen moves on at midnight.
   const selectDate = useCallback(

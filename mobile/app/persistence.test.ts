@@ -1,0 +1,99 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { persistStore } from "redux-persist";
+
+import { api } from "@/slices/api";
+import { gamesApi } from "@/slices/games";
+import { themeSelected } from "@/slices/preferences";
+
+import { createTestStore } from "../../test/native/renderScreen";
+import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
+import { createFakeApi } from "../../test/support/fakeApi";
+
+const { getGame, getGameDates } = gamesApi.endpoints;
+const { getPrivateData } = api.injectEndpoints({
+  endpoints: (build) => ({ getPrivateData: build.query({ query: () => ({ url: "/private" }) }) }),
+}).endpoints;
+
+async function startApp(fakeApi = createFakeApi({ games: [buildGame()] })) {
+  const store = createTestStore(fakeApi);
+  let persistor;
+  await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
+  persistor.pause();
+  /** Writes the state, and resolves to the state with which the app next starts. */
+  async function restartApp() {
+    persistor.persist();
+    store.dispatch(api.internalActions.onFocusLost());
+    await persistor.flush();
+    persistor.pause();
+    return (await startApp(fakeApi)).store.getState();
+  }
+  return { store, fakeApi, restartApp };
+}
+
+async function browseLargeGames({ store, fakeApi }, gameCount) {
+  for (let index = 0; index < gameCount; index++) {
+    const game = buildGame({ id: `large-${index}` });
+    fakeApi.setResponse(
+      `GET /games/${game.id}`,
+      buildGameDetail(game, { plays: [{ text: "x".repeat(30_000) }] }),
+    );
+    await store.dispatch(getGame.initiate(game.id));
+  }
+}
+
+beforeEach(() => AsyncStorage.clear());
+
+test("preferences survive a restart", async () => {
+  const { store, restartApp } = await startApp();
+  store.dispatch(themeSelected("cream"));
+  expect((await restartApp()).preferences.theme).toBe("cream");
+});
+
+test("a field that the stored state lacks gets its initial value", async () => {
+  await AsyncStorage.setItem("persist:state", JSON.stringify({ preferences: '{"theme":"dark"}' }));
+  const { store } = await startApp();
+  expect(store.getState().preferences).toMatchObject({ theme: "dark", sport: "baseball" });
+});
+
+test("the last good response survives a failed refetch and a restart", async () => {
+  const { store, fakeApi, restartApp } = await startApp();
+  await store.dispatch(getGame.initiate("game-1"));
+  fakeApi.setFailure(502);
+  await store.dispatch(getGame.initiate("game-1", { forceRefetch: true }));
+  expect(getGame.select("game-1")(await restartApp())).toMatchObject({
+    isSuccess: true,
+    data: { game: { homeRuns: 2 } },
+  });
+});
+
+test("a response without the Persisted tag is not stored", async () => {
+  const { store, fakeApi, restartApp } = await startApp();
+  fakeApi.setResponse("GET /private", { email: "fan@example.com" });
+  await store.dispatch(getPrivateData.initiate()).unwrap();
+  await restartApp();
+  expect(await AsyncStorage.getItem("persist:cache")).not.toContain("fan@example.com");
+});
+
+test("a cache of another version is discarded", async () => {
+  const { store, restartApp } = await startApp();
+  await store.dispatch(getGame.initiate("game-1"));
+  await restartApp();
+  await AsyncStorage.mergeItem("persist:cache", JSON.stringify({ _persist: '{"version":0}' }));
+  expect(getGame.select("game-1")((await startApp()).store.getState()).data).toBeUndefined();
+});
+
+test("the stored cache stays under 1.5 MB after 200 pages", async () => {
+  const app = await startApp();
+  await browseLargeGames(app, 200);
+  const state = await app.restartApp();
+  expect((await AsyncStorage.getItem("persist:cache")).length).toBeLessThan(1_500_000);
+  expect(getGame.select("large-199")(state).data).toBeDefined();
+});
+
+test("many pages of one kind do not evict the only page of another", async () => {
+  const app = await startApp();
+  app.fakeApi.setResponse("GET /games/dates", { dates: Array(5000).fill("2025-03-01") });
+  await app.store.dispatch(getGameDates.initiate("baseball"));
+  await browseLargeGames(app, 60);
+  expect(getGameDates.select("baseball")(await app.restartApp()).data).toBeDefined();
+});
