@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
+import { createTestDatabase } from "../../test/support/database";
 import { buildSnapshot, postGames, postStatcrewFile } from "../../test/support/games";
 import {
   buildFinalSnapshot,
@@ -12,8 +13,11 @@ import {
 } from "../../test/support/recaps";
 import { getSharedPath, hasSharedFiles } from "../../test/support/sharedFiles";
 import { createTestClock, startTestServer } from "../../test/support/testServer";
+import { systemClock } from "../clock";
 import { runTransaction } from "../database/transaction";
 import { applyGameUpdates } from "../games/applyGameUpdates";
+import { openDataContext } from "../openDataContext";
+import { storePoll } from "../rankings/storePoll";
 import { queueRecapRewrites } from "./queues";
 import { lockRecaps } from "./refreshRecaps";
 
@@ -102,6 +106,13 @@ describe("when a recap is published", () => {
   });
 });
 
+test("a recap gives the ranks of the poll that was current on the game's date", async () => {
+  const ranks = [{ teamId: "baseball-vanderbilt", rank: 4 }];
+  const poll = { sport: "baseball", name: "Top 25", date: "2025-02-24", ranks };
+  await runTransaction(server.context, (transaction) => storePoll(transaction, poll));
+  expect((await postFinalBetween("utah", "vanderbilt")).title).toContain("No. 4 Vanderbilt");
+});
+
 describe("a correction", () => {
   test("rewrites the recap", async () => {
     await postFinalBetween("florida", "georgia");
@@ -154,15 +165,24 @@ describe("Up next", () => {
 });
 
 describe("imports", () => {
-  test("an imported final gets a recap", async () => {
-    const update = stampSnapshot(
-      buildFinalSnapshot({ home: "penn", away: "purdue", date: "2025-02-14", decision: null }),
+  test("a final imported while no server runs gets its recap once one starts", async () => {
+    const database = await createTestDatabase();
+    onTestFinished(() => database.drop());
+    const { context, close } = await openDataContext(
+      database.url,
+      systemClock,
+      server.context.logger,
     );
-    const [{ gameId }] = await applyGameUpdates(server.context, [update], {
+    const updates = [buildFinalSnapshot({ decision: null })];
+    const [{ gameId }] = await applyGameUpdates(context, updates, {
       name: "import",
       kind: "import",
     });
-    expect((await waitForRecap(server, gameId)).title).toContain("3-1");
+    await close();
+
+    const ownServer = await startTestServer({ settings: { DATABASE_URL: database.url } });
+    onTestFinished(() => ownServer.stop());
+    expect((await waitForRecap(ownServer, gameId)).title).toContain("3-1");
   });
 
   test("a live game gets its recap while the bulk worker is blocked", async () => {

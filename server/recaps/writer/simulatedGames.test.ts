@@ -1,9 +1,12 @@
-import { range, sum } from "es-toolkit";
+import { pick, range, sum } from "es-toolkit";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { simulateGame } from "../../../dev/server/simulator/simulateGame";
 import { convertToRecapInput } from "../../../test/support/recaps";
 import { writeRecap } from "./writeRecap";
+
+const BROKEN_TEXT = /undefined|null|NaN|false| {2}|\.\.| [,.]| a [aeiu8]| an [b-dfgj-np-tv-z]/;
 
 const stories = range(600).map((index) => {
   const game = simulateGame({
@@ -41,9 +44,27 @@ test("the text of the plays alone gives the same story as their running score", 
 });
 
 test("no recap has a missing value, stray punctuation or a wrong article", () => {
-  for (const { title, body } of stories) {
-    expect(`${title}\n${body}`).not.toMatch(
-      /undefined|null|NaN|false| {2}|\.\.| [,.]| a [aeiu8]| an [b-dfgj-np-tv-z]/,
-    );
-  }
+  for (const { title, body } of stories) expect(`${title}\n${body}`).not.toMatch(BROKEN_TEXT);
+});
+
+test("a recap stays well formed whichever parts of the data are missing", () => {
+  const statNames = ["AB", "R", "H", "HR", "RBI", "BB", "SO", "ER", "outs"];
+  const omissions = fc.record(
+    { inning: fc.constant(null), lineScore: fc.constant(null), plays: fc.constant([]) },
+    { requiredKeys: [] },
+  );
+  const property = fc.property(
+    fc.constantFrom(...stories),
+    omissions,
+    fc.subarray(statNames),
+    fc.subarray(range(30)),
+    ({ input }, omitted, keptStats, keptLineIndexes) => {
+      const lines = input.lines
+        .filter((_line, index) => keptLineIndexes.includes(index))
+        .map((line) => ({ ...line, stats: pick(line.stats, keptStats) }));
+      const { title, body } = writeRecap({ ...input, ...omitted, lines });
+      expect(`${title}\n${body}`).not.toMatch(BROKEN_TEXT);
+    },
+  );
+  fc.assert(property, { numRuns: 2000 });
 });

@@ -73,10 +73,9 @@ function writeWalkOffOpening(facts: WinFacts, wording: Wording): string {
 
   const inning = facts.goAhead?.inning ?? facts.inningCount ?? facts.scheduledInnings;
   return joinWords(
-    `${winner} scored`,
+    `${winner} earned ${addArticle(formatScore(facts.score))} walk-off ${win},`,
+    `ending it in the ${spellOrdinal(inning)} inning`,
     facts.goAhead && describeCause(facts.goAhead, wording),
-    `in the bottom of the ${spellOrdinal(inning)} inning`,
-    `for ${addArticle(formatScore(facts.score))} walk-off ${win}`,
   );
 }
 
