@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
@@ -9,12 +10,25 @@ import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 import { SPACING } from "@/constants/layout";
 import { useListAdminRecapsInfiniteQuery } from "@/slices/adminRecaps";
+import { useGetClaimQueueInfiniteQuery } from "@/slices/claims";
+
+function PendingClaimsPill() {
+  const { currentData } = useGetClaimQueueInfiniteQuery("pending");
+  if (!currentData?.pages[0]?.claims.length) return null;
+  return <StatusPill tone="pending" label="Waiting" />;
+}
 
 function FlaggedRecapsPill() {
   const { currentData } = useListAdminRecapsInfiniteQuery({ state: "flagged" });
   if (!currentData?.pages[0]?.recaps.length) return null;
   return <StatusPill tone="warning" label="Review" />;
 }
+
+/** Marks the rows behind which work is waiting. */
+const PILLS_BY_ROUTE: Partial<Record<string, ReactNode>> = {
+  AdminClaims: <PendingClaimsPill />,
+  AdminRecaps: <FlaggedRecapsPill />,
+};
 
 export function AdminScreen({ navigation }: ScreenProps<"Admin">) {
   return (
@@ -28,7 +42,7 @@ export function AdminScreen({ navigation }: ScreenProps<"Admin">) {
                   <SettingsRow
                     key={route}
                     {...row}
-                    control={route === "AdminRecaps" && <FlaggedRecapsPill />}
+                    control={PILLS_BY_ROUTE[route]}
                     onPress={() => navigation.navigate(route)}
                   />
                 ))}

@@ -16,7 +16,7 @@ export function ConflictCard({ draft }: { draft: DraftState }) {
     >
       <StoryExcerpt {...draft.saved} />
       <ActionRow>
-        <Button label="Use this one" variant="secondary" onPress={draft.discardChanges} />
+        <Button label="Discard mine" variant="secondary" onPress={draft.discardChanges} />
         <Button
           label="Keep mine"
           onPress={() => draft.updateValues({ version: draft.saved.version })}
