@@ -22,7 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           <SettingsRow
             icon="person"
             label="Sign in"
-            hint="Keep your teams and theme on every device"
+            hint="Keep your teams on every device"
             onPress={() => navigation.navigate("SignIn")}
           />
         )}

@@ -70,8 +70,8 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
       title="Check your email"
       message={
         <>
-          We sent a code to <Text variant="label">{email}</Text>. It expires in{" "}
-          {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+          {`We sent a code, good for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes, to `}
+          <Text variant="label">{email}</Text>
         </>
       }
       footer={

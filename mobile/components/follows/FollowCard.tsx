@@ -17,8 +17,7 @@ interface FollowCardProps {
   mark: ReactNode;
   /** Shown after the name. */
   badge: ReactNode;
-  /** The known ones are shown under the name. */
-  details: (string | null | undefined)[];
+  details: string;
   onPress: () => void;
   children?: ReactNode;
 }
@@ -40,7 +39,7 @@ export function FollowCard({ target, mark, badge, details, onPress, children }: 
                 {badge}
               </View>
               <Text variant="small" color="secondary">
-                {details.filter(Boolean).join(" · ")}
+                {details}
               </Text>
             </View>
           </Touchable>

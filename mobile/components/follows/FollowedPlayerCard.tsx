@@ -7,6 +7,7 @@ import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { useTeams } from "@/hooks/useTeams";
+import { joinDetails } from "@/utils/joinDetails";
 
 interface FollowedPlayerCardProps {
   playerId: string;
@@ -28,11 +29,11 @@ export function FollowedPlayerCard({ playerId, player }: FollowedPlayerCardProps
         )
       }
       badge={player.verified && <VerifiedCheck />}
-      details={[
+      details={joinDetails(
         team && `${team.short} ${SPORT_LABELS[team.sport].toLowerCase()}`,
         player.number && `#${player.number}`,
         player.position,
-      ]}
+      )}
       onPress={() => navigation.navigate("Player", { playerId })}
     />
   );

@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
+import { joinDetails } from "@/utils/joinDetails";
 
 export function FollowedTeamCard({ teamId, game }: { teamId: string; game: Game | undefined }) {
   const styles = useStyles();
@@ -30,7 +31,7 @@ export function FollowedTeamCard({ teamId, game }: { teamId: string; game: Game 
           <Text variant="smallLabel" color="secondary">{`#${team.pollRank}`}</Text>
         )
       }
-      details={[SPORT_LABELS[team.sport], conference?.name, record]}
+      details={joinDetails(SPORT_LABELS[team.sport], conference?.name, record)}
       onPress={() => navigation.navigate("Team", { teamId })}
     >
       {game && (

@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
+import { cancelPressAfterDrag } from "@/utils/cancelPressAfterDrag";
 
 /** Points of movement that decide between a swipe and a scroll. */
 const ACTIVATION_DISTANCE = 12;
@@ -32,6 +33,7 @@ export function SwipeToUnfollow({ onUnfollow, children }: SwipeToUnfollowProps) 
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
+      scheduleOnRN(cancelPressAfterDrag);
       const distance = -(translationX + velocityX * FLICK_PROJECTION_SECONDS);
       if (isCompleted && distance >= UNFOLLOW_DISTANCE) {
         offset.set(withTiming(-width, TIMING, () => scheduleOnRN(onUnfollow)));

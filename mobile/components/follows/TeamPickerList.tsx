@@ -1,6 +1,5 @@
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
 import { formatRecord } from "@chalkline/core/teamRecord";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,14 +9,16 @@ import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 import { useFollow } from "@/hooks/useFollow";
+import { joinDetails } from "@/utils/joinDetails";
 
 function TeamRow({ team }: { team: Team }) {
   const target = { targetType: "team", targetId: team.id, name: team.short } as const;
   const { isFollowed, toggleFollow, toggleLabel } = useFollow(target);
-  const details = [team.pollRank && `#${team.pollRank}`, team.nickname, formatRecord(team.record)];
+  const rank = team.pollRank !== null && `#${team.pollRank}`;
   return (
     <Card
       aria-label={toggleLabel}
@@ -28,7 +29,7 @@ function TeamRow({ team }: { team: Team }) {
       <View style={styles.labels}>
         <Text variant="label">{team.short}</Text>
         <Text variant="meta" color="secondary">
-          {details.filter(Boolean).join(" · ")}
+          {joinDetails(rank, team.nickname, formatRecord(team.record))}
         </Text>
       </View>
       <StarIcon isFilled={isFollowed} size={22} />
@@ -53,12 +54,11 @@ interface TeamPickerListProps {
 export function TeamPickerList({ directory, searchText }: TeamPickerListProps) {
   const items = useMemo(() => buildTeamPickerItems(directory, searchText), [directory, searchText]);
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ section, team }) => `${section}/${team?.id}`}
       getItemType={({ team }) => (team ? "team" : "heading")}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListEmptyComponent={
         <EmptyState
