@@ -1,6 +1,5 @@
 export const CODE_LENGTH = 6;
 export const CODE_RESEND_WAIT_SECONDS = 30;
-export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 export const MAX_FEEDBACK_LENGTH = 2000;
 

@@ -14,6 +14,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useSendFeedbackMutation } from "@/slices/feedback";
 import { feedbackDraftChanged } from "@/slices/session";
@@ -31,6 +32,7 @@ function CharacterCount({ count }: { count: number }) {
 export function FeedbackScreen({ navigation }: ScreenProps<"Feedback">) {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const isWideLayout = useIsWideLayout();
   const draft = useAppSelector((state) => state.session.feedbackDraft);
   const [sendFeedback, { error, isLoading, isSuccess }] = useSendFeedbackMutation();
   const { control, handleSubmit } = useForm({
@@ -61,7 +63,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<"Feedback">) {
     );
   }
 
-  const footer = (
+  const sendControls = (
     <>
       {error && <Notice tone="error" message={`Not sent. ${getErrorMessage(error)}`} />}
       <Button
@@ -74,7 +76,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<"Feedback">) {
   );
 
   return (
-    <Screen title="Feedback" footer={footer}>
+    <Screen title="Feedback" footer={!isWideLayout && sendControls}>
       <Text role="heading" variant="section">
         What should we know?
       </Text>
@@ -86,12 +88,13 @@ export function FeedbackScreen({ navigation }: ScreenProps<"Feedback">) {
         multiline
         style={styles.input}
       />
-      <CharacterCount count={text.length} />
+      <CharacterCount count={[...text].length} />
       <Text variant="small" color="secondary">
         {user
           ? `Sent with your address, ${user.email}, so we can write back.`
           : "You’re not signed in, so this is anonymous."}
       </Text>
+      {isWideLayout && sendControls}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { SIGN_IN_CODE_LIFETIME_MINUTES } from "@chalkline/core/accountRules";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 
@@ -51,7 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const emailStep = (
     <FormCard
       title={title}
-      message="Enter your email and we’ll send a 6-digit code. No password needed."
+      message="We’ll email you a code to sign in or create your free account."
       footer={
         <Button
           label="What we store"
@@ -70,8 +69,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
       title="Check your email"
       message={
         <>
-          {`We sent a code, good for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes, to `}
-          <Text variant="label">{email}</Text>
+          Enter the code we sent to <Text variant="label">{email}</Text>
         </>
       }
       footer={

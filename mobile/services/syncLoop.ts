@@ -2,7 +2,6 @@ import { MAX_SYNC_WAIT_SECONDS } from "@chalkline/core/accountRules";
 import { shallowEqual } from "react-redux";
 
 import type { AppStore, RootState } from "@/app/store";
-import { accountApi, DELETION_CACHE_KEY } from "@/slices/account";
 import { fetchAccountChanges, saveTheme, sendFollowChange } from "@/slices/accountSync";
 
 /** Makes a burst of changes cost one poll. */
@@ -10,15 +9,12 @@ const POLL_PAUSE_MS = 100;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 5000;
 
-const selectDeletion = accountApi.endpoints.deleteAccount.select(DELETION_CACHE_KEY);
-
 /** Everything that decides the loop's next request. */
 function selectSyncInputs(state: RootState) {
   return {
     userId: state.session.user?.id,
     isOnline: state.device.isOnline,
-    // A deletion answers the held poll with a 401, which must not be taken for an expired session.
-    canPoll: state.device.isForeground && !selectDeletion(state).isLoading,
+    isForeground: state.device.isForeground,
     nextChange: state.followQueue.queuedChanges[0],
     unsavedTheme: state.session.unsavedTheme,
   };
@@ -56,15 +52,25 @@ export async function runSyncLoop(store: AppStore): Promise<never> {
     if (!shallowEqual(inputs, selectSyncInputs(store.getState()))) interruption.abort();
   });
 
-  async function runStep(signal: AbortSignal): Promise<void> {
-    const { userId, isOnline, canPoll, nextChange, unsavedTheme } = inputs;
-    if (userId === undefined || !isOnline) return waitForAbort(signal);
-    if (nextChange) return store.dispatch(sendFollowChange(nextChange));
-    if (unsavedTheme) return store.dispatch(saveTheme(unsavedTheme));
-    if (!canPoll) return waitForAbort(signal);
+  async function pollAccount(wait: number, signal: AbortSignal): Promise<void> {
+    cursor = await store.dispatch(fetchAccountChanges({ cursor, wait }, signal));
+  }
 
-    const query = { cursor, wait: MAX_SYNC_WAIT_SECONDS };
-    cursor = await store.dispatch(fetchAccountChanges(query, signal));
+  async function runStep(signal: AbortSignal): Promise<void> {
+    const { userId, isOnline, isForeground, nextChange, unsavedTheme } = inputs;
+    if (userId === undefined || !isOnline) return waitForAbort(signal);
+
+    try {
+      if (nextChange) return await store.dispatch(sendFollowChange(nextChange));
+      if (unsavedTheme) return await store.dispatch(saveTheme(unsavedTheme));
+    } catch (error) {
+      // A write that keeps failing must not hold back the changes of other devices.
+      if (isForeground) await pollAccount(0, signal);
+      throw error;
+    }
+
+    if (!isForeground) return waitForAbort(signal);
+    await pollAccount(MAX_SYNC_WAIT_SECONDS, signal);
     await waitForAbort(signal, POLL_PAUSE_MS);
   }
 

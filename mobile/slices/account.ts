@@ -11,7 +11,7 @@ import type { FollowList } from "@chalkline/core/schemas/follows";
 import { api } from "@/slices/api";
 import type { FollowChange } from "@/slices/followQueue";
 
-/** Shares the deletion's state with the sync loop. */
+/** Shares the deletion's state with the handler of 401 responses. */
 export const DELETION_CACHE_KEY = "deleteAccount";
 
 export const accountApi = api.injectEndpoints({

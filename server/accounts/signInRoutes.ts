@@ -1,7 +1,4 @@
-import {
-  CODE_RESEND_WAIT_SECONDS,
-  SIGN_IN_CODE_LIFETIME_MINUTES,
-} from "@chalkline/core/accountRules";
+import { CODE_RESEND_WAIT_SECONDS } from "@chalkline/core/accountRules";
 import {
   codeRequestSchema,
   codeSentSchema,
@@ -27,7 +24,7 @@ const SIGN_IN_MAIL: CodeMailContent = {
   subject: "Your Chalkline sign-in code",
   heading: "Your sign-in code",
   instruction: "Enter this code in Chalkline to sign in.",
-  lifetimeMinutes: SIGN_IN_CODE_LIFETIME_MINUTES,
+  lifetimeMinutes: 10,
 };
 
 function buildRecipient(email: string): CodeRecipient {
@@ -49,7 +46,7 @@ export function registerSignInRoutes(routes: Routes, context: ServerContext): vo
     async ({ body }) => {
       await sendCode(context, buildRecipient(body.email), SIGN_IN_MAIL);
       return {
-        expiresInSeconds: SIGN_IN_CODE_LIFETIME_MINUTES * 60,
+        expiresInSeconds: SIGN_IN_MAIL.lifetimeMinutes * 60,
         resendAfterSeconds: CODE_RESEND_WAIT_SECONDS,
       };
     },
