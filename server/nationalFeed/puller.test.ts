@@ -2,13 +2,7 @@ import { range } from "es-toolkit";
 import { sql } from "kysely";
 import { expect } from "vitest";
 
-import {
-  FINAL_ROW,
-  getScoreboardPath,
-  LIVE_ROW,
-  test,
-  TODAY,
-} from "../../test/support/nationalFeed";
+import { FINAL_ROW, getScoreboardPath, LIVE_ROW, test } from "../../test/support/nationalFeed";
 import { buildScoreboardTeam } from "../../test/support/ncaaApiReplies";
 import { MINUTE_MS } from "./calendar";
 import { acquireLease } from "./lease";
