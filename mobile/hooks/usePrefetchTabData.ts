@@ -20,9 +20,9 @@ export function usePrefetchTabData(): void {
   useEffect(() => {
     if (!canFetch) return;
     const timer = setTimeout(() => {
-      prefetchStandings({ sport });
-      prefetchRankings({ sport, system: "poll" });
-      prefetchRankings({ sport, system: "power" });
+      void prefetchStandings({ sport });
+      void prefetchRankings({ sport, system: "poll" });
+      void prefetchRankings({ sport, system: "power" });
     }, PREFETCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [canFetch, sport, prefetchStandings, prefetchRankings]);

@@ -9,20 +9,24 @@ import { SAMPLE_EMAILS } from "./accounts";
 import { seedSampleWorld } from "./seedSampleWorld";
 
 const OPTIONS = { timeZone: "America/Chicago", conferenceNames: ["SEC", "ACC"] };
-const TODAY = "2027-01-08";
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let clock;
 let server;
 
-function seedServerForSuite() {
+function seedServerForSuite(date = "2027-01-08") {
   beforeAll(async () => {
-    clock = createTestClock(`${TODAY}T18:00:00Z`);
+    clock = createTestClock(`${date}T18:00:00Z`);
     server = await startTestServer({ clock });
     await seedSampleWorld(server.context, OPTIONS);
   });
   afterAll(() => server.stop());
+}
+
+async function postNextPitches() {
+  clock.advance(5 * MINUTE_MS);
+  await postLiveGames({ ...server, feedKey: await getFeedKey(server) }, OPTIONS);
 }
 
 const listGames = () => server.context.database.selectFrom("games").selectAll().execute();
@@ -67,8 +71,7 @@ describe("a first run in early January", () => {
     const { id } = (await listGames()).find((game) => game.status === "live" && game.postseason);
     const before = await server.getJson(`/games/${id}`);
 
-    clock.advance(5 * MINUTE_MS);
-    await postLiveGames({ ...server, feedKey: await getFeedKey(server) }, OPTIONS);
+    await postNextPitches();
 
     const after = await server.getJson(`/games/${id}`);
     const listPlayerIds = ({ box }) => box.map((line) => line.playerId);
@@ -102,6 +105,7 @@ describe("a second run on the same day", () => {
 describe("a second run two months later", () => {
   seedServerForSuite();
   beforeAll(async () => {
+    await postNextPitches();
     clock.advance(59 * DAY_MS);
     await seedSampleWorld(server.context, OPTIONS);
   });
@@ -117,5 +121,18 @@ describe("a second run two months later", () => {
     const { nodes, championId } = await server.getJson("/bracket?sport=softball");
     expect(nodes[0].openerDate).toBe("2027-03-04");
     expect(championId).toBeNull();
+  });
+});
+
+describe("a second run on New Year's Day", () => {
+  seedServerForSuite("2026-12-30");
+
+  it("moves December's games into the new season", async () => {
+    clock.advance(2 * DAY_MS);
+    await seedSampleWorld(server.context, OPTIONS);
+
+    const { season, results } = await server.getJson("/teams/baseball-lsu");
+    expect(season).toBe(2027);
+    expect(results.length).toBeGreaterThanOrEqual(8);
   });
 });

@@ -1,0 +1,53 @@
+import { runTransaction } from "../../server/database/transaction";
+import { storePoll } from "../../server/rankings/storePoll";
+import { runPendingRecalculations } from "../../server/standings/recalculationWorker";
+import { buildSnapshot, postGames } from "../support/games";
+import { expect, swipeTouch, test } from "./fixtures";
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ server, page }) => {
+  await postGames(server, [
+    buildSnapshot({ home: "texas", away: "lsu", status: "final", homeRuns: 5, awayRuns: 2 }),
+  ]);
+  const ranks = ["lsu", "texas", "duke"].map((slug, index) => ({
+    teamId: `baseball-${slug}`,
+    rank: index + 1,
+  }));
+  await runTransaction(server.context, (transaction) =>
+    storePoll(transaction, { sport: "baseball", name: "Media Top 25", date: "2025-03-03", ranks }),
+  );
+  await runPendingRecalculations(server.context);
+  await page.goto("rankings");
+  await expect(page.getByRole("heading", { name: "Media Top 25" })).toBeVisible();
+});
+
+const getPowerIndexLeader = (page) =>
+  page.getByRole("button", { name: "Number 1, Texas, 1-0, rating 1512.9" });
+
+test("Acceptance check 9: swiping left shows the Power Index with ratings", async ({ page }) => {
+  const row = await page.getByRole("button", { name: "Number 2, Texas" }).boundingBox();
+  const y = row.y + row.height / 2;
+
+  await swipeTouch(page, { x: 350, y }, { x: 40, y });
+
+  await expect(page.getByRole("tab", { name: "Power Index", selected: true })).toBeVisible();
+  await expect(getPowerIndexLeader(page).getByText("1512.9")).toBeInViewport({ ratio: 1 });
+});
+
+test("the Power Index tab opens on a tap and survives a reload", async ({ page }) => {
+  await page.getByRole("tab", { name: "Power Index" }).tap();
+  await expect(page).toHaveURL(/system=power/);
+  await page.reload();
+  await expect(getPowerIndexLeader(page)).toBeInViewport();
+});
+
+test("a row opens its team", async ({ page }) => {
+  await page.getByRole("button", { name: "Number 1, LSU" }).tap();
+  await expect(page).toHaveURL(/\/teams\/baseball-lsu$/);
+});
+
+test("each sport has its own poll", async ({ page }) => {
+  await page.getByRole("tab", { name: "Softball" }).tap();
+  await expect(page.getByRole("heading", { name: "No poll yet" })).toBeVisible();
+});
