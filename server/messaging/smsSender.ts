@@ -1,4 +1,4 @@
-export interface TextMessage {
+interface TextMessage {
   /** An E.164 number, such as +15125550100. */
   to: string;
   text: string;
