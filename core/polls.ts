@@ -9,7 +9,7 @@ export interface Poll {
   ranks: { teamId: string; rank: number }[];
 }
 
-export interface PollRanking {
+interface PollRanking {
   pollName: string;
   week: number;
   date: string;

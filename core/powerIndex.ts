@@ -14,7 +14,7 @@ export const INITIAL_RATING = 1500;
 const HOME_ADVANTAGE = 25;
 const K_FACTOR = 20;
 
-export interface PowerRanking {
+interface PowerRanking {
   week: number;
   /** The Sunday that ends the week. */
   date: string;

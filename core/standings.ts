@@ -12,7 +12,7 @@ import type { HeadToHead, Standing } from "./schemas/standings";
 import type { TeamRecord } from "./schemas/teams";
 
 /** The conference id of each team in one season. Independents are null or absent. */
-export type ConferenceIds = ReadonlyMap<string, string | null>;
+type ConferenceIds = ReadonlyMap<string, string | null>;
 
 export type StandingFigures = Omit<Standing, "season" | "conferenceId">;
 

@@ -53,7 +53,7 @@ const seasonFieldingSchema = createSeasonLineSchema([
 export type SeasonFielding = z.infer<typeof seasonFieldingSchema>;
 
 /** The sums of a player's lines in one team's finals. A category without lines has `G` 0. */
-export const seasonStatsSchema = z.object({
+const seasonStatsSchema = z.object({
   playerId: z.string(),
   season: z.int(),
   teamId: z.string(),
@@ -63,7 +63,7 @@ export const seasonStatsSchema = z.object({
 });
 export type SeasonStats = z.infer<typeof seasonStatsSchema>;
 
-export const gameLogEntrySchema = z.object({
+const gameLogEntrySchema = z.object({
   gameId: z.string(),
   season: z.int(),
   date: z.string(),

@@ -2,10 +2,10 @@ import { z } from "zod";
 
 import { dateSchema, seasonQuerySchema, sportSchema } from "./common";
 
-export const rankingSystemSchema = z.enum(["poll", "power"]);
+const rankingSystemSchema = z.enum(["poll", "power"]);
 export type RankingSystem = z.infer<typeof rankingSystemSchema>;
 
-export const rankingSchema = z.object({
+const rankingSchema = z.object({
   sport: sportSchema,
   system: rankingSystemSchema,
   week: z.int().describe("1 is the week of the system's first ranking of the season."),

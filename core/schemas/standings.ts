@@ -19,13 +19,12 @@ export const standingSchema = z.object({
 export type Standing = z.infer<typeof standingSchema>;
 
 export const standingsQuerySchema = seasonQuerySchema.extend({ conferenceId: idSchema.optional() });
-export type StandingsQuery = z.infer<typeof standingsQuerySchema>;
 
 /** `GET /standings?sport&season&conferenceId`: Division I teams, best conference record first. */
 export const standingListSchema = z.object({ season: z.int(), standings: z.array(standingSchema) });
 export type StandingList = z.infer<typeof standingListSchema>;
 
-export const headToHeadSchema = z.object({
+const headToHeadSchema = z.object({
   teamId: z.string(),
   opponentId: z.string(),
   wins: z.int(),

@@ -5,10 +5,10 @@ import { gameSchema } from "./games";
 import { playerSchema } from "./players";
 import { standingSchema } from "./standings";
 
-export const conferenceSchema = z.object({ id: z.string(), sport: sportSchema, name: z.string() });
+const conferenceSchema = z.object({ id: z.string(), sport: sportSchema, name: z.string() });
 export type Conference = z.infer<typeof conferenceSchema>;
 
-export const teamRecordSchema = z.object({ wins: z.int(), losses: z.int(), ties: z.int() });
+const teamRecordSchema = z.object({ wins: z.int(), losses: z.int(), ties: z.int() });
 export type TeamRecord = z.infer<typeof teamRecordSchema>;
 
 /** A team with its conference, record and ranks in one season. */

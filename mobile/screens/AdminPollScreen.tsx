@@ -1,5 +1,6 @@
 import { formatLongDate } from "@chalkline/core/dates";
 import { pollEntrySchema } from "@chalkline/core/schemas/rankings";
+import { getSeasonOfDate } from "@chalkline/core/sports";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -20,6 +21,7 @@ import { useToday } from "@/hooks/useClock";
 import { useDraft } from "@/hooks/useDraft";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useSport } from "@/hooks/useSport";
+import { useTeams } from "@/hooks/useTeams";
 import { usePublishPollMutation } from "@/slices/adminPolls";
 import { useGetRankingsQuery } from "@/slices/rankings";
 import { getErrorMessage } from "@/utils/apiError";
@@ -33,6 +35,7 @@ function PollEntryForm() {
   const [isDateSheetOpen, setDateSheetOpen] = useState(false);
   const [publishPoll, { error, isLoading, reset: resetError }] = usePublishPollMutation();
 
+  const directory = useTeams(sport).query.currentData;
   const latestPoll = useGetRankingsQuery({ sport, system: "poll" }).currentData;
   const draft = useDraft(`poll:${sport}`, {
     title: latestPoll?.pollName ?? "",
@@ -96,6 +99,9 @@ function PollEntryForm() {
               tone="warning"
               message="This date already has a poll. Publishing replaces it."
             />
+          )}
+          {directory && getSeasonOfDate(date) > directory.season && (
+            <Notice message="Fans will see this poll once its season has a game on the schedule." />
           )}
           <TextField
             label="Ranked teams"

@@ -52,12 +52,13 @@ async function writeGames(
   let acceptedCount = 0;
   let updates = await loadUpdates(connection, files, batches[0]);
   for (const [batchIndex, batch] of batches.entries()) {
-    // The next batch loads while PostgreSQL writes this one.
-    const [results, nextUpdates] = await Promise.all([
-      applyGameUpdates(run.context, updates, IMPORT_SOURCE),
-      loadUpdates(connection, files, batches[batchIndex + 1]),
-    ]);
-    updates = nextUpdates;
+    // The next batch loads while PostgreSQL writes this one. If either fails, the other must
+    // still finish before `connection` returns to the pool.
+    const writing = applyGameUpdates(run.context, updates, IMPORT_SOURCE);
+    const loading = loadUpdates(connection, files, batches[batchIndex + 1]);
+    await Promise.allSettled([writing, loading]);
+    const results = await writing;
+    updates = await loading;
     for (const [index, { outcome, reason }] of results.entries()) {
       const origin = batch[index]?.origin;
       if (outcome === "applied") acceptedCount++;

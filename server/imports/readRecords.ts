@@ -10,7 +10,7 @@ import { ImportFileError } from "./importRun";
 const MAX_RECORD_LENGTH = 100_000;
 const LINE_BREAK = /\r\n|\r|\n/g;
 
-export interface CsvRecord {
+interface CsvRecord {
   /** The line on which the record starts, counted from 1. */
   line: number;
   cells: string[];

@@ -27,7 +27,7 @@ export async function listSeasons(database: Database, sport: Sport): Promise<num
   return rows.map(({ season }) => season);
 }
 
-export async function findLatestSeason(database: Database, sport: Sport): Promise<number | null> {
+async function findLatestSeason(database: Database, sport: Sport): Promise<number | null> {
   return (await listSeasons(database, sport))[0] ?? null;
 }
 
