@@ -6,7 +6,7 @@ import { promisify } from "node:util";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-const MOBILE_DIRECTORY = resolve(import.meta.dirname, "../mobile");
+const MOBILE_DIRECTORY = resolve(import.meta.dirname, "../../mobile");
 const GENERATED_DIRECTORIES = ["ios", "android", "dist", ".expo"];
 const INFO_PLIST = "ios/Chalkline/Info.plist";
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
