@@ -26,7 +26,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   return (
-    <ListLayoutGuard>
+    <ListLayoutGuard listRef={listRef}>
       <FlashList
         {...props}
         ref={listRef}
