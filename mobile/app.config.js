@@ -31,6 +31,14 @@ module.exports = function buildAppConfig({ projectRoot }) {
         "expo-splash-screen",
         { image: resolveAppPath("assets/splash.png"), imageWidth: 180, backgroundColor: NAVY },
       ],
+      [
+        "expo-image-picker",
+        {
+          photosPermission: "Chalkline uses a photo you choose as an article’s picture.",
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
       resolveAppPath("config/withDeviceFeatures"),
     ],
     experiments: { baseUrl: "/app" },

@@ -37,7 +37,7 @@ const rootReducer = combineSlices(
 export function createAppStore(httpClient: AxiosInstance) {
   const extraArgument: ThunkServices = { httpClient };
   return configureStore({
-    reducer: persistState(
+    reducer: persistState<RootState>(
       rootReducer,
       PERSISTED_SLICES.map((slice) => slice.reducerPath),
     ),

@@ -13,17 +13,17 @@ const EMPTY_BOX_STATES = {
   live: {
     icon: "stats-chart-outline",
     title: "Score only",
-    message: "No box score has been reported yet. It appears here as soon as it is.",
+    message: "The box score appears here as soon as one is reported.",
   },
   final: {
     icon: "stats-chart-outline",
     title: "Score only",
-    message: "No box score was reported for this game.",
+    message: "No box score was reported.",
   },
   postponed: {
     icon: "time-outline",
     title: "Game postponed",
-    message: "The new date appears here once it’s set.",
+    message: "No new date has been set.",
   },
   cancelled: {
     icon: "close-circle-outline",
