@@ -1,4 +1,5 @@
 import type { FastifyRequest } from "fastify";
+import PQueue from "p-queue";
 import { z } from "zod";
 
 import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
@@ -23,6 +24,8 @@ import { acceptXmlBodies, MAX_XML_BYTES } from "./statcrew/xmlBodies";
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
 const MAX_GAME_COUNT = 1000;
+/** Leaves connections in the pool for reads, however many posts arrive at once. */
+const MAX_CONCURRENT_POSTS = 6;
 const SOURCE_DECORATOR = "feedSource";
 
 /** Each game is validated on its own later, so that a bad one does not fail the request. */
@@ -71,6 +74,7 @@ export const feedFeature: Feature = {
   registerRoutes(routes, context) {
     registerFeedHooks(routes, context);
     acceptXmlBodies(routes);
+    const postQueue = new PQueue({ concurrency: MAX_CONCURRENT_POSTS });
 
     routes.post(
       "/feed/games",
@@ -85,7 +89,9 @@ export const feedFeature: Feature = {
       },
       async (request) => {
         const source = getSource(request);
-        const results = await applyGameSnapshots(context, request.body.games, source);
+        const results = await postQueue.add(() =>
+          applyGameSnapshots(context, request.body.games, source),
+        );
         return reportResults(context, source, results);
       },
     );
@@ -109,7 +115,8 @@ export const feedFeature: Feature = {
           ...request.query,
           receivedAt: context.clock.now(),
         });
-        return reportResults(context, source, await applyGameUpdates(context, [update], source));
+        const results = await postQueue.add(() => applyGameUpdates(context, [update], source));
+        return reportResults(context, source, results);
       },
     );
   },

@@ -5,16 +5,22 @@ import type { GameSource } from "../games/gameChange";
 
 const MAX_ERROR_LENGTH = 500;
 
+/** Writes at most every 15 seconds, or after an error, so that a busy source costs few commits. */
 export async function recordSourceSuccess(
   { database, clock }: DataContext,
   { kind, name }: GameSource,
 ): Promise<void> {
-  const lastSuccessAt = clock.now().toISOString();
-  await database
-    .insertInto("sourceHealth")
-    .values({ kind, name, lastSuccessAt })
-    .onConflict((conflict) => conflict.columns(["kind", "name"]).doUpdateSet({ lastSuccessAt }))
-    .execute();
+  const now = clock.now().toISOString();
+  await sql`
+    insert into source_health (kind, name, last_success_at)
+    select ${kind}, ${name}, ${now}
+    where not exists (
+      select from source_health
+      where kind = ${kind} and name = ${name}
+        and last_success_at > greatest(last_error_at, ${now}::timestamptz - interval '15 seconds')
+    )
+    on conflict (kind, name) do update set last_success_at = excluded.last_success_at
+  `.execute(database);
 }
 
 export async function recordSourceError(

@@ -29,7 +29,7 @@ export interface AcceptedUpdate {
   swapsSides: boolean;
 }
 
-export interface BatchResult {
+interface BatchResult {
   /** `undefined` when a refused update matches no game. */
   game: GameDraft | undefined;
   refusal: Refusal | null;

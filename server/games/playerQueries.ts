@@ -9,7 +9,7 @@ import type { GamesTables } from "./tables";
 
 export type RosterEntry = GamesTables["rosterEntries"];
 
-export interface KnownIdentity extends RosterEntry {
+interface KnownIdentity extends RosterEntry {
   name: string;
   nameKey: string;
   /** Whether the row is the former spelling of a merged player, rather than a roster entry. */

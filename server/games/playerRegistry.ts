@@ -21,7 +21,7 @@ import {
   type RosterEntry,
 } from "./playerQueries";
 
-export interface PlayerDraft {
+interface PlayerDraft {
   id: string;
   name: string;
   /** The name in the database, or `null` for a new player. */
