@@ -19,8 +19,8 @@ const EXPO_VARIABLES = {
 
 interface ExpoApp {
   url: string;
-  /** Reports an exit that `stop` did not cause. Expo reads the keyboard, so only it sees Ctrl+C. */
-  onExit: (listener: () => void) => void;
+  /** Resolves when Expo exits. While it reads the keyboard, only it sees Ctrl+C. */
+  exited: Promise<unknown>;
   stop: StopFunction;
 }
 
@@ -49,15 +49,9 @@ export async function startExpoApp(port: number, variables: NodeJS.ProcessEnv): 
     await setTimeout(STATUS_POLL_INTERVAL_MS);
   }
 
-  function onExit(listener: () => void): void {
-    child.once("exit", () => {
-      if (!child.killed) listener();
-    });
-  }
-
   async function stop(): Promise<void> {
     child.kill();
     await exited;
   }
-  return { url: `${origin}/app/`, onExit, stop };
+  return { url: `${origin}/app/`, exited, stop };
 }

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import closeWithGrace from "close-with-grace";
 import { Command } from "commander";
+import { once } from "es-toolkit";
 import getPort from "get-port";
 
 import { systemClock } from "../../server/clock";
@@ -18,6 +19,8 @@ import { SAMPLE_EMAILS } from "./sample/accounts";
 
 /** A port that is taken gives way to a free one. */
 const PREFERRED_PORTS = { api: 3000, app: 8081, inbox: 8025 };
+
+const STOP_SIGNALS: closeWithGrace.Signals[] = ["SIGINT", "SIGTERM"];
 
 function parseOptions(): DatabaseOptions {
   return new Command("npm run dev --")
@@ -79,11 +82,15 @@ await runEntryPoint(async () => {
     EXPO_PUBLIC_IMPORTED_SEASON: options.season?.season.toString(),
   });
 
-  const shutdown = closeWithGrace(async ({ err }) => {
+  const shutdown = closeWithGrace({ skip: STOP_SIGNALS }, async ({ err }) => {
     if (err) console.error(err);
     await Promise.all([app.stop(), stopLiveFeed?.()]);
     await Promise.all([api.stop(), inbox.stop()]);
   });
-  app.onExit(() => shutdown.close());
+  // One Ctrl+C can arrive several times, because npm and tsx both forward it.
+  const stopAll = once(() => shutdown.close());
+  for (const signal of STOP_SIGNALS) process.on(signal, stopAll);
+  void app.exited.then(stopAll);
+
   printAddresses({ app: app.url, api: api.url, inbox: inbox.url });
 });
