@@ -14,7 +14,7 @@ export function formatStartTime(startTime: string | null): string {
 }
 
 /** "Top 5th", "Bot 11th", "5th" if the half is unknown, or "Live" if the inning is. */
-export function formatInning({ inning, half }: Pick<Game, "inning" | "half">): string {
+function formatInning({ inning, half }: Pick<Game, "inning" | "half">): string {
   if (inning === null) return "Live";
   if (half === null) return formatOrdinal(inning);
   return `${half === "top" ? "Top" : "Bot"} ${formatOrdinal(inning)}`;

@@ -3,7 +3,7 @@ import type { Game, GameDetail } from "./schemas/games";
 const MINUTE_MS = 60_000;
 
 export const LIVE_POLL_INTERVAL_MS = 20_000;
-export const IDLE_POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const IDLE_POLL_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** How long after its start time a game that no source reports as live still counts as due. */
 const LATE_START_LIMIT_MS = 180 * MINUTE_MS;

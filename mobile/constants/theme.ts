@@ -41,7 +41,7 @@ const LIGHT_COLORS = {
   warning: "#A14A07",
 };
 
-export type ThemeColors = typeof LIGHT_COLORS;
+type ThemeColors = typeof LIGHT_COLORS;
 export type ColorName = keyof ThemeColors;
 
 /** `color` reaches 4.5:1 on its own `tint`, and on page, card and inset. */

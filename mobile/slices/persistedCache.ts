@@ -8,7 +8,7 @@ type QueryEntry = NonNullable<CacheState["queries"][string]>;
 export const CACHE_STORAGE_KEY = "cache";
 
 /** In characters. Android cannot read back a stored value of more than 2 MB. */
-export const MAX_CACHE_SIZE = 1_300_000;
+const MAX_CACHE_SIZE = 1_300_000;
 
 /** The newest responses of each endpoint (one a sport) outlive newer responses of other endpoints. */
 const PROTECTED_COUNT_PER_ENDPOINT = 2;
@@ -18,7 +18,7 @@ const ENTRY_OVERHEAD = 600;
 
 const sizesByData = new WeakMap<object, number>();
 
-function measureEntry({ data }: QueryEntry): number {
+function measureEntry({ data }: { data?: unknown }): number {
   if (typeof data !== "object" || data === null) return ENTRY_OVERHEAD;
   // redux-persist serializes twice, so every quotation mark is escaped.
   const size = sizesByData.get(data) ?? JSON.stringify(JSON.stringify(data)).length;

@@ -77,6 +77,18 @@ test("Back from a game returns to the same scroll position", async ({ page, serv
   await expect(lastCard).toBeInViewport();
 });
 
+test("Tab reaches every card of a long list", async ({ page, server }) => {
+  await postFullDay(server, 30);
+  await postGames(server, [buildTodayGame("tulane", "texas", { status: "final", inning: 9 })]);
+  await page.goto("");
+  await getGameCard(page, /Top 5th/)
+    .first()
+    .focus();
+  // Each card has three stops: itself and two stars.
+  for (let stop = 0; stop < 30 * 3; stop++) await page.keyboard.press("Tab");
+  await expect(getGameCard(page, "Tulane 1, Texas 2")).toBeFocused();
+});
+
 test.describe("dates", () => {
   test.beforeEach(async ({ page, server }) => {
     await postGames(server, [

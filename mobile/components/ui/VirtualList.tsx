@@ -4,6 +4,7 @@ import { type ReactElement, useRef } from "react";
 import type { ScrollViewProps } from "react-native";
 
 import { ListLayoutGuard } from "@/components/ui/ListLayoutGuard";
+import { useListDrawDistance } from "@/hooks/useListDrawDistance";
 
 interface VirtualListProps<Item> extends Pick<
   ScrollViewProps,
@@ -24,12 +25,14 @@ interface VirtualListProps<Item> extends Pick<
 /** A long list. It scrolls to the top when its tab is pressed again. */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const drawDistance = useListDrawDistance();
   useScrollToTop(listRef);
   return (
     <ListLayoutGuard listRef={listRef}>
       <FlashList
         {...props}
         ref={listRef}
+        drawDistance={drawDistance}
         keyboardShouldPersistTaps="handled"
         // Otherwise the list follows an item that a new filter or order moves.
         maintainVisibleContentPosition={{ disabled: true }}
