@@ -8,6 +8,8 @@ import { buildGame } from "../../test/support/apiFixtures";
 import { createFakeApi } from "../../test/support/fakeApi";
 import { createApp } from "./createApp";
 
+jest.mock("react-native-android-widget", () => ({ getWidgetInfo: async () => [] }));
+
 function changeAppState(status) {
   const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === "change");
   act(() => listeners.forEach(([, listener]) => listener(status)));

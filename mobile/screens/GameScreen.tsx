@@ -1,7 +1,7 @@
 import { describeGame, formatMatchup } from "@chalkline/core/gameStatus";
 import { isAwaitingRecap } from "@chalkline/core/polling";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import type { GameTab, ScreenProps } from "@/app/routes";
 import { GameHeader } from "@/components/game/GameHeader";
@@ -15,6 +15,7 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { RADII } from "@/constants/layout";
 import { useClock } from "@/hooks/useClock";
 import { useGameTeams } from "@/hooks/useGameTeams";
+import { useHasPainted } from "@/hooks/useHasPainted";
 import { usePolling } from "@/hooks/usePolling";
 import { useAppSelector } from "@/hooks/useStore";
 import type { QueryState } from "@/slices/api";
@@ -48,8 +49,7 @@ function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
     () => currentData && { ...currentData, game: { ...currentData.game, ...game } },
     [currentData, game],
   );
-  // The header draws first, and the tables follow in a render that can be interrupted.
-  const isContentReady = useDeferredValue(detail !== undefined, false);
+  const hasPainted = useHasPainted();
 
   return (
     <Screen
@@ -75,11 +75,7 @@ function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
       />
       <QueryContent query={{ ...query, currentData: detail }} skeleton={SKELETON}>
         {(loadedDetail) =>
-          isContentReady ? (
-            <GameTabContent tab={tab} detail={loadedDetail} teams={teams} />
-          ) : (
-            SKELETON
-          )
+          hasPainted ? <GameTabContent tab={tab} detail={loadedDetail} teams={teams} /> : SKELETON
         }
       </QueryContent>
     </Screen>

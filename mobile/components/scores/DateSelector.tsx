@@ -64,7 +64,7 @@ export const DateSelector = memo(function DateSelector({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   buttons: {
     flexDirection: "row",
     borderRadius: RADII.control,

@@ -11,6 +11,7 @@ import { createThemedStyles } from "@/hooks/useTheme";
 import { getSelectedProps } from "@/utils/selectedProps";
 
 const DAY_WIDTH = 60;
+const DAY_HEIGHT = 50;
 const DAYS_EACH_SIDE = 14;
 const MAX_FONT_SCALE = 1.15;
 
@@ -33,10 +34,11 @@ export function DateStrip({ date, today, gameDates, onSelect }: DateStripProps) 
   const dayOffset = dayjs(date).diff(middleDate, "day");
   if (Math.abs(dayOffset) > MAX_DAYS_FROM_MIDDLE) setMiddleDate(date);
 
+  const offset = (DAYS_EACH_SIDE + dayOffset + 0.5) * DAY_WIDTH - width / 2;
+
   useEffect(() => {
-    const x = (DAYS_EACH_SIDE + dayOffset + 0.5) * DAY_WIDTH - width / 2;
-    scrollRef.current?.scrollTo({ x, animated: dayOffset !== 0 && !prefersReducedMotion });
-  }, [middleDate, dayOffset, width, prefersReducedMotion]);
+    scrollRef.current?.scrollTo({ x: offset, animated: dayOffset !== 0 && !prefersReducedMotion });
+  }, [middleDate, dayOffset, offset, prefersReducedMotion]);
 
   function renderDay(day: string) {
     const isSelected = day === date;
@@ -78,20 +80,22 @@ export function DateStrip({ date, today, gameDates, onSelect }: DateStripProps) 
       horizontal
       showsHorizontalScrollIndicator={false}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
-      style={width === 0 && styles.unmeasured}
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: offset, animated: false })}
+      style={styles.strip}
     >
-      {Array.from({ length: 2 * DAYS_EACH_SIDE + 1 }, (_, index) =>
-        renderDay(addDays(middleDate, index - DAYS_EACH_SIDE)),
-      )}
+      {width > 0 &&
+        Array.from({ length: 2 * DAYS_EACH_SIDE + 1 }, (_, index) =>
+          renderDay(addDays(middleDate, index - DAYS_EACH_SIDE)),
+        )}
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  unmeasured: { opacity: 0 },
+  strip: { height: DAY_HEIGHT },
   day: {
     width: DAY_WIDTH,
-    height: 50,
+    height: DAY_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.control,
