@@ -3,9 +3,11 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
+import { getErrorMessage } from "@/utils/apiError";
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -17,7 +19,9 @@ interface ConfirmDialogProps {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** A field or an error, shown under `message`. */
+  /** The error of a failed confirmation. */
+  error?: unknown;
+  /** A field, shown under `message`. */
   children?: ReactNode;
 }
 
@@ -31,6 +35,7 @@ export function ConfirmDialog({
   isLoading,
   onConfirm,
   onCancel,
+  error,
   children,
 }: ConfirmDialogProps) {
   if (!isOpen) return null;
@@ -51,6 +56,7 @@ export function ConfirmDialog({
             </Text>
             <Text color="secondary">{message}</Text>
             {children}
+            {error ? <Notice tone="error" message={getErrorMessage(error)} /> : null}
             <View style={styles.actions}>
               <Button
                 label={cancelLabel}
