@@ -1,0 +1,1 @@
+export const TAB_LIST_PROPS = { role: "tablist" } as const;
