@@ -7,13 +7,15 @@ export interface Draft {
   title: string;
   body: string;
   heroImageId?: string | null;
+  /** The date of a poll. */
+  date?: string;
   /** The version on the server that the text started from. */
   version: number;
 }
 
 export type DraftKey = `${"article" | "recap" | "poll"}:${string}`;
 
-const CONTENT_FIELDS = ["title", "body", "heroImageId"] as const;
+const CONTENT_FIELDS = ["title", "body", "heroImageId", "date"] as const;
 
 /** `draft` if its content differs from `saved`, and otherwise `saved`. */
 export function resolveDraft(draft: Draft | undefined, saved: Draft): Draft {
@@ -33,8 +35,8 @@ export const draftsSlice = createSlice({
       action: PayloadAction<{ key: DraftKey; saved: Draft; changes: Partial<Draft> }>,
     ) {
       const { key, saved, changes } = action.payload;
-      const { title, body, heroImageId, version } = resolveDraft(state[key], saved);
-      const draft = { title, body, heroImageId, version, ...changes };
+      const { title, body, heroImageId, date, version } = resolveDraft(state[key], saved);
+      const draft = { title, body, heroImageId, date, version, ...changes };
       if (resolveDraft(draft, saved) === saved) delete state[key];
       else state[key] = draft;
     },

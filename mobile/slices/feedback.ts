@@ -13,6 +13,7 @@ const feedbackApi = api.enhanceEndpoints({ addTagTypes: ["Feedback"] }).injectEn
   endpoints: (build) => ({
     sendFeedback: build.mutation<FeedbackReceipt, FeedbackRequest>({
       query: (data) => ({ method: "POST", url: "/feedback", data }),
+      invalidatesTags: ["Feedback"],
     }),
     listFeedback: build.infiniteQuery<FeedbackPage, FeedbackStatus, number>({
       infiniteQueryOptions: OFFSET_PAGINATION,
