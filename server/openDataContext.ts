@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { DataContext } from "./context";
 import { ChangeBus } from "./database/changeBus";
 import { JobQueue } from "./database/jobQueue";
+import { acquireLocks } from "./database/locks";
 import { migrateDatabase } from "./database/migrate";
 import { openPool } from "./database/pool";
 import type { Schema } from "./database/schema";
@@ -22,13 +23,17 @@ export async function openDataContext(
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  await migrateDatabase(database);
-
   const changes = new ChangeBus();
   const jobs = new JobQueue(pool, changes, logger);
-  await jobs.start(FEATURES.flatMap((feature) => feature.queues ?? []));
-  const gameChangeHandlers = FEATURES.flatMap((feature) => feature.handleGameChanges ?? []);
 
+  // Processes that start together take turns, because pg-boss deadlocks when two create its queues.
+  await database.transaction().execute(async (lockHolder) => {
+    await acquireLocks(lockHolder, ["schema"]);
+    await migrateDatabase(database);
+    await jobs.start(FEATURES.flatMap((feature) => feature.queues ?? []));
+  });
+
+  const gameChangeHandlers = FEATURES.flatMap((feature) => feature.handleGameChanges ?? []);
   return {
     context: { database, changes, jobs, gameChangeHandlers, clock, logger },
     async close() {

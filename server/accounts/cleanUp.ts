@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 
 import type { DataContext } from "../context";
 import type { StopFunction } from "../feature";
+import { startPeriodicTask } from "../periodicTask";
 import { getSessionCutoff } from "./sessions";
 
 const CLEAN_UP_INTERVAL_MS = 10 * 60_000;
@@ -15,14 +16,9 @@ export async function deleteExpiredCredentials({ database, clock }: DataContext)
 }
 
 export function startCleanUp(context: DataContext): StopFunction {
-  let currentRun = Promise.resolve();
-  const timer = setInterval(() => {
-    currentRun = deleteExpiredCredentials(context).catch((error: unknown) => {
-      context.logger.warn({ err: error }, "Deleting expired codes and sessions failed");
-    });
-  }, CLEAN_UP_INTERVAL_MS);
-  return () => {
-    clearInterval(timer);
-    return currentRun;
-  };
+  return startPeriodicTask(context, {
+    name: "credential clean-up",
+    intervalMs: CLEAN_UP_INTERVAL_MS,
+    run: () => deleteExpiredCredentials(context),
+  });
 }

@@ -1,11 +1,11 @@
 import { randomInt } from "node:crypto";
 
 import dayjs from "dayjs";
-import { sql } from "kysely";
 
 import { CODE_LENGTH, CODE_RESEND_WAIT_SECONDS } from "@chalkline/core/accountRules";
 
 import type { ServerContext } from "../context";
+import { acquireLocks } from "../database/locks";
 import { runTransaction, type WriteTransaction } from "../database/transaction";
 import { HttpError } from "../http/errors";
 import { buildCodeMail, type CodeMailContent } from "../messaging/codeMail";
@@ -25,7 +25,7 @@ async function enforceSendLimits(
   purpose: CodePurpose,
   addressHash: string,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${addressHash}, 0))`.execute(database);
+  await acquireLocks(database, [`codes:${addressHash}`]);
   const windowStart = dayjs(now).subtract(1, "hour");
   const recentCodes = await database
     .selectFrom("oneTimeCodes")

@@ -1,5 +1,6 @@
 import { Migrator } from "kysely";
 
+import { StartupError } from "../startupError";
 import * as directory from "./migrations/001-directory";
 import * as games from "./migrations/002-games";
 import * as accounts from "./migrations/003-accounts";
@@ -28,12 +29,16 @@ const MIGRATIONS = {
   "011-corrections": corrections,
 };
 
-/** Applies pending migrations in one transaction. Concurrent callers wait for each other. */
+/** Applies pending migrations in one transaction. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({
     db: database.withoutPlugins(),
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error("A database migration failed", { cause: error });
+  if (error) {
+    throw new StartupError(
+      `Cannot migrate the database (${(error as Error).message}). The role in DATABASE_URL must own a database that is empty, or from this or an earlier version of Chalkline.`,
+    );
+  }
 }

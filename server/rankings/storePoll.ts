@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { calculatePollRankings, type Poll } from "@chalkline/core/polls";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
 
+import { acquireLocks } from "../database/locks";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { replaceRows } from "../standings/replaceRows";
@@ -33,7 +34,7 @@ export async function storePoll(
   const { database } = transaction;
   const { sport, name, date, season = getSeasonOfDate(date) } = poll;
   const scope = { sport, season, system: "poll" } as const;
-  await sql`select pg_advisory_xact_lock(hashtext(${`polls:${sport}`}))`.execute(database);
+  await acquireLocks(database, [`polls:${sport}`]);
 
   const storedPolls = await findSeasonPolls(database, scope);
   const otherPolls = storedPolls.filter((stored) => stored.date !== date);

@@ -1,8 +1,9 @@
 import { hash } from "node:crypto";
 
 import { keyBy } from "es-toolkit";
-import { sql, type Insertable, type Selectable } from "kysely";
+import type { Insertable, Selectable } from "kysely";
 
+import { acquireLocks } from "../database/locks";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { loadRecapInputs, type StoredFinal } from "./loadRecapInputs";
@@ -36,10 +37,10 @@ function hashGameData({
 
 /** Serializes workers and editors per game. A row lock would miss a recap that does not exist yet. */
 export async function lockRecaps(database: Database, gameIds: string[]): Promise<RecapRow[]> {
-  await sql`
-    select pg_advisory_xact_lock(hashtext('recaps'), key)
-    from (select distinct hashtext(unnest(${gameIds}::text[])) as key order by key) keys
-  `.execute(database);
+  await acquireLocks(
+    database,
+    gameIds.map((gameId) => `recap:${gameId}`),
+  );
   return database.selectFrom("recaps").selectAll().where("gameId", "in", gameIds).execute();
 }
 
@@ -52,12 +53,12 @@ async function storeRecaps(
     .insertInto("recaps")
     .values(rows)
     .onConflict((conflict) =>
-      conflict.column("gameId").doUpdateSet((eb) => ({
-        title: eb.ref("excluded.title"),
-        body: eb.ref("excluded.body"),
-        gameDataHash: eb.ref("excluded.gameDataHash"),
-        needsReview: eb.ref("excluded.needsReview"),
-        version: eb("recaps.version", "+", 1),
+      conflict.column("gameId").doUpdateSet((builder) => ({
+        title: builder.ref("excluded.title"),
+        body: builder.ref("excluded.body"),
+        gameDataHash: builder.ref("excluded.gameDataHash"),
+        needsReview: builder.ref("excluded.needsReview"),
+        version: builder("recaps.version", "+", 1),
       })),
     )
     .execute();

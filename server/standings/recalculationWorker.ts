@@ -1,10 +1,11 @@
 import { uniq } from "es-toolkit";
 import { sql } from "kysely";
-import PQueue from "p-queue";
 
 import type { DataContext } from "../context";
+import { acquireLocks } from "../database/locks";
 import { runTransaction } from "../database/transaction";
 import type { StopFunction } from "../feature";
+import { startPeriodicTask } from "../periodicTask";
 import { recalculateSeasonStats } from "../players/recalculateSeasonStats";
 import type { SportSeason } from "../teams/seasons";
 import { recalculateResults } from "./recalculateResults";
@@ -22,8 +23,7 @@ const ANY_TIME = sql<string>`'infinity'`;
  */
 function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof NOW): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const lockName = `recalculation:${scope.sport}:${scope.season}`;
-    await sql`select pg_advisory_xact_lock(hashtext(${lockName}))`.execute(transaction.database);
+    await acquireLocks(transaction.database, [`recalculation:${scope.sport}:${scope.season}`]);
     const jobs = await transaction.database
       .deleteFrom("recalculationJobs")
       .where((builder) => builder.and(scope))
@@ -56,21 +56,10 @@ export function runPendingRecalculations(context: DataContext): Promise<void> {
 }
 
 export function startRecalculationWorker(context: DataContext): StopFunction {
-  const runs = new PQueue({ concurrency: 1 });
-  function requestRun(): void {
-    // A run that has not started yet will see the new jobs too.
-    if (runs.size > 0) return;
-    runs
-      .add(() => runJobs(context, NOW))
-      .catch((error: unknown) => context.logger.warn({ err: error }, "A recalculation failed"));
-  }
-
-  const unsubscribe = context.changes.subscribe([RECALCULATION_TOPIC], requestRun);
-  const timer = setInterval(requestRun, RETRY_INTERVAL_MS);
-  requestRun();
-  return async () => {
-    unsubscribe();
-    clearInterval(timer);
-    await runs.onIdle();
-  };
+  return startPeriodicTask(context, {
+    name: "recalculation",
+    intervalMs: RETRY_INTERVAL_MS,
+    topics: [RECALCULATION_TOPIC],
+    run: () => runJobs(context, NOW),
+  });
 }

@@ -1,0 +1,14 @@
+import { sql } from "kysely";
+
+import type { Database } from "./schema";
+
+/**
+ * Holds an advisory lock on each of `names` until `transaction` ends. Every call takes its locks in
+ * the same order, so two calls cannot deadlock.
+ */
+export async function acquireLocks(transaction: Database, names: string[]): Promise<void> {
+  await sql`
+    select pg_advisory_xact_lock(key)
+    from (select distinct hashtextextended(unnest(${names}::text[]), 0) as key order by key) keys
+  `.execute(transaction);
+}
