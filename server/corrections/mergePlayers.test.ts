@@ -52,10 +52,19 @@ test("sums both pages' games on the kept page", async ({ server, pages }) => {
     });
 });
 
-test("deletes the duplicate page", async ({ server, pages }) => {
+test("leads the duplicate's address to the kept page", async ({ server, pages }) => {
   await server.getJson(`/players/${pages.duplicateId}`);
   await pages.merge();
-  expect((await server.request("GET", `/players/${pages.duplicateId}`)).status).toBe(404);
+  expect((await server.getJson(`/players/${pages.duplicateId}`)).player.id).toBe(pages.keptId);
+});
+
+test("keeps the duplicate's address working after a second merge", async ({ server, pages }) => {
+  const {
+    playerIds: [thirdId],
+  } = await postBatters(server, [buildBattingLine("Sal Doe", "9")], { date: "2025-03-03" });
+  await pages.merge();
+  await pages.merge({ keptId: thirdId, duplicateId: pages.keptId });
+  expect((await server.getJson(`/players/${pages.duplicateId}`)).player.id).toBe(thirdId);
 });
 
 test("gives the duplicate's spelling in later games to the kept page", async ({

@@ -79,6 +79,16 @@ async function moveClaims(transaction: WriteTransaction, { keptId, duplicateId }
   }
 }
 
+/** Redirects the duplicate's id, and the ids that were merged into it before, to the kept player. */
+async function redirectIds(database: Database, { keptId, duplicateId }: PlayerMerge) {
+  await database
+    .updateTable("mergedPlayers")
+    .set({ keptId })
+    .where("keptId", "=", duplicateId)
+    .execute();
+  await database.insertInto("mergedPlayers").values({ keptId, duplicateId }).execute();
+}
+
 /** Moves everything of player `duplicateId` to `keptId`, and deletes the duplicate. */
 export async function mergePlayers(
   transaction: WriteTransaction,
@@ -96,6 +106,7 @@ export async function mergePlayers(
   await moveRosterEntries(database, merge);
   await moveFollows(database, "player", duplicateId, keptId);
   await moveClaims(transaction, merge);
+  await redirectIds(database, merge);
   const movedLines = await database
     .updateTable("boxLines")
     .set({ playerId: keptId })

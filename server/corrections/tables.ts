@@ -1,5 +1,6 @@
 import type { ColumnType, Generated } from "kysely";
 
+import type { PlayerMerge } from "@chalkline/core/schemas/corrections";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 
 export interface CorrectionsTables {
@@ -11,6 +12,8 @@ export interface CorrectionsTables {
     userId: string | null;
     createdAt: string;
   };
+  /** The player that each id deleted by a merge now leads to. */
+  mergedPlayers: PlayerMerge;
   /** The unknown team names that an admin has confirmed to be outside Division I. */
   confirmedOpponents: { teamId: string };
 }

@@ -2,7 +2,7 @@ import { idParamsSchema } from "@chalkline/core/schemas/common";
 import { playerDetailSchema } from "@chalkline/core/schemas/players";
 
 import type { Feature } from "../feature";
-import { loadPlayerDetail } from "./queries";
+import { findMergeTargetId, loadPlayerDetail } from "./queries";
 
 export const playersFeature: Feature = {
   registerRoutes(routes, { cache, database }) {
@@ -16,10 +16,13 @@ export const playersFeature: Feature = {
           response: { 200: playerDetailSchema },
         },
       },
-      ({ params }, reply) =>
-        cache.sendResponse(reply, [`player:${params.id}`, "verifications"], () =>
+      async ({ params }, reply) => {
+        const keptId = await findMergeTargetId(database, params.id);
+        if (keptId) return reply.redirect(`/players/${keptId}`);
+        return cache.sendResponse(reply, [`player:${params.id}`, "verifications"], () =>
           loadPlayerDetail(database, params.id),
-        ),
+        );
+      },
     );
   },
 };

@@ -73,3 +73,16 @@ export async function loadPlayerDetail(
   ]);
   return { player, seasons, gameLog };
 }
+
+/** The id of the player that `playerId` was merged into, if it was. */
+export async function findMergeTargetId(
+  database: Database,
+  playerId: string,
+): Promise<string | undefined> {
+  const merge = await database
+    .selectFrom("mergedPlayers")
+    .select("keptId")
+    .where("duplicateId", "=", playerId)
+    .executeTakeFirst();
+  return merge?.keptId;
+}

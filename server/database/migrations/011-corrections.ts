@@ -13,6 +13,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on correction_history (game_id);
 
+    create table merged_players (
+      duplicate_id text collate "C" primary key,
+      kept_id text collate "C" not null references players on delete cascade
+    );
+
     create table confirmed_opponents (
       team_id text primary key references teams on delete cascade
     );
