@@ -69,3 +69,21 @@ test("a team without a rank among ranked teams is invalid", () => {
 test("a repeated team is invalid", () => {
   expect(listEntries("1 LSU\n2 lsu")[1]).toBe("This team is already on line 1.");
 });
+
+test.each([
+  "1 LSU\nTenessee\n3 Texas A&M",
+  "1 LSU\nl0. Tennessee\n11 Texas A&M",
+  "1 LSU\n2Tennessee",
+  "1 LSU\n222. Tennessee",
+  "1 LSU\n2.",
+  "1 LSU\nTenessee (20-3)",
+  "LSU\n2Tennessee",
+  "Previous\tSchool\tRank\n9\tLSU\t1\n4 Tennessee 2",
+])("an unreadable entry in %j is invalid", (text) => {
+  expect(listEntries(text)[1]).toMatch("Write a rank and a team");
+});
+
+test("dates, dividers and teams that dropped out are not taken for entries", () => {
+  const text = "D1Baseball\n3/3/2025\n1 LSU\n---\n2 Tennessee\nDropped out: Duke (9-5)\n2025-03-03";
+  expect(listEntries(text)).toEqual(["1 lsu", "2 tennessee"]);
+});
