@@ -6,6 +6,12 @@ export const sportSchema = z.enum(SPORTS);
 
 export const idSchema = z.string().min(1).max(120);
 
+/** PostgreSQL cannot store U+0000 or half of a surrogate pair. */
+export const textSchema = z
+  .string()
+  .trim()
+  .refine((text) => !/[\0\p{Surrogate}]/u.test(text), "Invalid character");
+
 /** A calendar date at the venue, as YYYY-MM-DD. */
 export const dateSchema = z.iso.date().regex(/^(19|20)/, "The year must be from 1900 to 2099");
 

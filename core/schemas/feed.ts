@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { dateSchema, sportSchema, timestampSchema } from "./common";
+import { dateSchema, sportSchema, textSchema, timestampSchema } from "./common";
 import { basesSchema, gameStatusSchema, halfSchema, lineScoreSchema, sideSchema } from "./games";
 import {
   battingStatsSchema,
@@ -9,11 +9,6 @@ import {
   pitchingStatsSchema,
 } from "./stats";
 
-/** PostgreSQL cannot store U+0000 or half of a surrogate pair. */
-const textSchema = z
-  .string()
-  .trim()
-  .refine((text) => !/[\0\p{Surrogate}]/u.test(text), "Invalid character");
 const nameSchema = textSchema.min(1).max(120);
 const labelSchema = textSchema.max(40);
 const runsSchema = z.int().min(0).max(199);

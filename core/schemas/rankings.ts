@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { dateSchema, seasonQuerySchema, sportSchema } from "./common";
+import { dateSchema, seasonQuerySchema, sportSchema, textSchema } from "./common";
 
 const rankingSystemSchema = z.enum(["poll", "power"]);
 export type RankingSystem = z.infer<typeof rankingSystemSchema>;
@@ -33,7 +33,7 @@ export type RankingList = z.infer<typeof rankingListSchema>;
 /** The body of `POST /admin/polls`. */
 export const pollEntrySchema = z.object({
   sport: sportSchema,
-  name: z.string().trim().min(1, "Enter the poll's name.").max(60, "Use 60 characters or fewer."),
+  name: textSchema.min(1, "Enter the poll's name.").max(60, "Use 60 characters or fewer."),
   date: dateSchema,
   text: z
     .string()

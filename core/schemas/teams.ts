@@ -25,7 +25,7 @@ export const teamSchema = z.object({
   secondaryColor: z.string().nullable(),
   divisionOne: z.boolean(),
   record: teamRecordSchema,
-  pollRank: z.int().nullable().describe("Rank in the latest poll up to the end of the season."),
+  pollRank: z.int().nullable().describe("Rank in the latest poll, or in a past season's last."),
   powerRank: z.int().nullable(),
 });
 export type Team = z.infer<typeof teamSchema>;

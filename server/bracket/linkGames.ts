@@ -1,8 +1,26 @@
 import { sql } from "kysely";
 
+import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
+import { lockTeams } from "../games/teamLocks";
 import type { SportSeason } from "../teams/seasons";
-import { loadBracket } from "./queries";
+import { listFieldTeamIds, loadBracket } from "./queries";
+
+/** The teams of the field, and of the games that an earlier field left linked. */
+async function listAffectedTeamIds(database: Database, scope: SportSeason): Promise<string[]> {
+  const linkedGames = database
+    .selectFrom("games")
+    .select(["homeId", "awayId"])
+    .where((builder) => builder.and(scope))
+    .where("bracketNodeId", "is not", null);
+  const matchups = await database
+    .selectFrom("bracketOpeners")
+    .select(["homeId", "awayId"])
+    .where((builder) => builder.and(scope))
+    .union(linkedGames)
+    .execute();
+  return listFieldTeamIds(matchups);
+}
 
 /** Stores on each game the bracket node that it now fills, and clears links that no longer hold. */
 export async function linkBracketGames(
@@ -10,9 +28,7 @@ export async function linkBracketGames(
   { sport, season }: SportSeason,
 ): Promise<void> {
   const { database, now } = transaction;
-  await sql`select pg_advisory_xact_lock(hashtext(${`bracket:${sport}`}))`.execute(database);
-  // Below PostgreSQL's deadlock timeout: in a conflict with a feed post, this job fails and retries.
-  await sql`set local lock_timeout = '500ms'`.execute(database);
+  await lockTeams(transaction, await listAffectedTeamIds(database, { sport, season }));
 
   const { nodes } = await loadBracket(database, { sport, season });
   const links = nodes.flatMap(({ id, gameId }) => (gameId ? [[gameId, id] as const] : []));

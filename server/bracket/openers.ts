@@ -44,6 +44,6 @@ export async function setBracketOpeners(
       })),
     )
     .execute();
-  transaction.publish(`bracket:${sport}`);
+  transaction.publish(`bracket:${sport}`, `schedule:${sport}`);
   await transaction.enqueueJobs(bracketLinkQueue, [{ data: { sport, season } }]);
 }

@@ -5,7 +5,7 @@ import type { Database } from "../database/schema";
 import { GAME_COLUMNS } from "../games/queries";
 import type { SportSeason } from "../teams/seasons";
 
-export function listFieldTeamIds(openers: BracketOpener[]): string[] {
+export function listFieldTeamIds(openers: Omit<BracketOpener, "date">[]): string[] {
   return openers.flatMap(({ homeId, awayId }) => [homeId, awayId]);
 }
 

@@ -35,6 +35,14 @@ test("approval verifies the player", async () => {
   expect(await isPlayerVerified()).toBe(true);
 });
 
+test("approval shows on a roster that was read before", async () => {
+  await server.getJson("/teams/baseball-texas");
+  await postDecision(claim, "approve");
+  expect((await server.getJson("/teams/baseball-texas")).roster).toMatchObject([
+    { verified: true },
+  ]);
+});
+
 test("approval rejects a competing claim with a reason", async () => {
   const competitor = await submitCompetingClaim();
   await postDecision(claim, "approve");

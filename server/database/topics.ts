@@ -8,7 +8,7 @@ export type Topic =
   | `scoreboard:${Sport}:${string}`
   /** One game, with its box score, plays and recap. */
   | `game:${string}`
-  /** The set of a sport's games: one was created, or its date, teams or status changed. */
+  /** A sport's seasons and set of games: one was added, or its date, teams or status changed. */
   | `schedule:${Sport}`
   /** One team's games or roster. */
   | `team:${string}`

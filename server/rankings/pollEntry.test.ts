@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { importContents } from "../../test/support/imports";
 import { postFinals } from "../../test/support/results";
 import { startTestServer } from "../../test/support/testServer";
 import { selectPollRank } from "./queries";
@@ -86,4 +87,36 @@ test("a team's rank on a game's date comes from the poll that was then current",
     .orderBy("date")
     .execute();
   expect(rows.map(({ rank }) => rank)).toEqual([null, 5, null, 9, null]);
+});
+
+async function listRankedNames(query = "") {
+  const { teams } = await server.getJson(`/teams?sport=baseball${query}`);
+  return teams.filter(({ pollRank }) => pollRank).map(({ name }) => name);
+}
+
+test("the latest poll shows before its season has games", async () => {
+  await postFinals(server, { date: "2024-05-01" });
+  await postPoll("2025-01-13", "1 Rice");
+  expect(await getPoll()).toMatchObject({ season: 2025, date: "2025-01-13" });
+  expect(await listRankedNames()).toEqual(["Rice"]);
+});
+
+test("a past season keeps its own last poll", async () => {
+  await postFinals(server, { date: "2024-05-01" }, { date: "2025-03-01" });
+  await postPoll("2024-05-06", "1 LSU");
+  await postPoll("2025-01-13", "1 Rice");
+  expect(await listRankedNames("&season=2024")).toEqual(["LSU"]);
+});
+
+test("a database with only an imported poll shows it", async () => {
+  const files = { "polls.csv": "poll,date,rank,team\nMedia,2098-12-15,1,rice" };
+  await importContents(server, files, { season: 2099 });
+  expect((await getPoll()).rankings).toHaveLength(1);
+  expect(await listRankedNames()).toEqual(["Rice"]);
+});
+
+test("a poll name with half of a surrogate pair is a 400", async () => {
+  const { token } = await server.createSession("admin@example.com", "admin");
+  const body = { sport: "baseball", name: "Media \ud83d", date: "2025-03-03", text: "1 LSU" };
+  expect((await server.request("POST", "/admin/polls", { token, body })).status).toBe(400);
 });

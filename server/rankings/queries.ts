@@ -6,7 +6,7 @@ import type { Sport } from "@chalkline/core/sports";
 import { getWeekEnd } from "@chalkline/core/weeks";
 
 import type { Database } from "../database/schema";
-import type { SportSeason } from "../teams/seasons";
+import { listSeasons, type SportSeason } from "../teams/seasons";
 import type { RankingRow } from "./tables";
 
 /** An older poll no longer says where a team stood on the day of a game. */
@@ -16,15 +16,10 @@ function selectRankings(database: Database, sport: Sport, system: RankingSystem)
   return database.selectFrom("rankings").where("sport", "=", sport).where("system", "=", system);
 }
 
-/** Selects the season and date of the system's last ranking in `season` or an earlier one. */
-function selectLatestWeek(
-  database: Database,
-  { sport, season }: SportSeason,
-  system: RankingSystem,
-) {
+/** Selects the season and date of the system's last ranking. */
+function selectLatestWeek(database: Database, sport: Sport, system: RankingSystem) {
   return selectRankings(database, sport, system)
     .select(["season", "date"])
-    .where("season", "<=", season)
     .orderBy("season", "desc")
     .orderBy("date", "desc")
     .limit(1);
@@ -49,16 +44,25 @@ function findWeekRankings(
 /** The last ranking of the season, by rank. */
 export function findLatestRankings(
   database: Database,
-  scope: SportSeason,
+  { sport, season }: SportSeason,
   system: RankingSystem,
 ): Promise<RankingRow[]> {
-  const week = selectLatestWeek(database, scope, system).where("season", "=", scope.season);
-  return findWeekRankings(database, scope.sport, system, week);
+  const week = selectLatestWeek(database, sport, system).where("season", "=", season);
+  return findWeekRankings(database, sport, system, week);
 }
 
-/** The latest poll up to the end of the season, which may belong to an earlier season. */
-export function findLatestPoll(database: Database, scope: SportSeason): Promise<RankingRow[]> {
-  return findWeekRankings(database, scope.sport, "poll", selectLatestWeek(database, scope, "poll"));
+/**
+ * The sport's latest poll, even if its season has no games yet. Once a season after `season` has
+ * games, it is the latest poll up to the end of `season`.
+ */
+export async function findLatestPoll(
+  database: Database,
+  { sport, season }: SportSeason,
+): Promise<RankingRow[]> {
+  const isPastSeason = (await listSeasons(database, sport)).some((other) => other > season);
+  let week = selectLatestWeek(database, sport, "poll");
+  if (isPastSeason) week = week.where("season", "<=", season);
+  return findWeekRankings(database, sport, "poll", week);
 }
 
 /** Selects a team's rank in the poll that was current on a date, or null if it was unranked. */

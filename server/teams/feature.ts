@@ -61,7 +61,7 @@ export const teamsFeature: Feature = {
         const sport = getTeamSport(params.id);
         return cache.sendResponse(
           reply,
-          [`team:${params.id}`, ...listSeasonTopics(sport)],
+          [`team:${params.id}`, "verifications", ...listSeasonTopics(sport)],
           async () => load(database, await resolveSeason(context, { sport, ...query }), params.id),
         );
       });

@@ -27,11 +27,21 @@ export async function listSeasons(database: Database, sport: Sport): Promise<num
   return rows.map(({ season }) => season);
 }
 
+/** The latest season with games. Without any, the latest with a roster or a bracket. */
 async function findLatestSeason(database: Database, sport: Sport): Promise<number | null> {
-  return (await listSeasons(database, sport))[0] ?? null;
+  const { rows } = await sql<{ season: number | null }>`
+    select coalesce(
+      (select max(season) from games where sport = ${sport}),
+      greatest(
+        (select max(season) from roster_entries join teams on id = team_id where sport = ${sport}),
+        (select max(season) from bracket_openers where sport = ${sport})
+      )
+    ) as season
+  `.execute(database);
+  return rows[0]?.season ?? null;
 }
 
-/** The query's season, else the latest with games, else the current year. */
+/** The query's season, else the latest, else the current year. */
 export async function resolveSeason(
   { database, clock }: DataContext,
   { sport, season }: SeasonQuery,

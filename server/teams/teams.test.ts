@@ -35,6 +35,11 @@ describe("team page", () => {
     });
   });
 
+  test("without games, the season defaults to the latest with a roster", async () => {
+    await importContents(server, { "rosters.csv": "team,name\ntexas,Sam Doe" });
+    expect((await getTeamPage("texas")).roster).toMatchObject([{ name: "Sam Doe" }]);
+  });
+
   test("ranking history joins both systems by week, with a gap when unranked", async () => {
     await postFinals(server, {});
     await importContents(server, {
