@@ -5,7 +5,7 @@ import type { Routes } from "./http/routes";
 
 export type StopFunction = () => Promise<void>;
 
-/** What one feature folder contributes to the server. */
+/** What one feature directory contributes to the server. */
 export interface Feature {
   registerRoutes?: (routes: Routes, context: ServerContext) => void;
   /** These routes are mounted under /admin, behind the check of the admin role. */

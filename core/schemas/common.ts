@@ -23,11 +23,12 @@ export const seasonSchema = z.coerce.number<number>().int().min(1900).max(2099);
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+export const sportQuerySchema = z.object({ sport: sportSchema });
+
 /** The query of a read whose `season` defaults to the latest season with games. */
-export const seasonQuerySchema = z.object({ sport: sportSchema, season: seasonSchema.optional() });
+export const seasonQuerySchema = sportQuerySchema.extend({ season: seasonSchema.optional() });
 export type SeasonQuery = z.infer<typeof seasonQuerySchema>;
 
-export const errorResponseSchema = z.object({
-  error: z.object({ code: z.string(), message: z.string() }),
-});
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export interface ErrorResponse {
+  error: { code: string; message: string };
+}

@@ -1,10 +1,8 @@
 import { z } from "zod";
 
-import { idSchema, sportSchema } from "./common";
+import { idSchema } from "./common";
 import { gameCorrectionSchema } from "./feed";
 import { gameSchema } from "./games";
-
-export const sportQuerySchema = z.object({ sport: sportSchema });
 
 const sourceHealthSchema = z.object({
   kind: z.string(),

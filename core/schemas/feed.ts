@@ -117,7 +117,7 @@ export const gameCorrectionSchema = gameSnapshotSchema
   .partial();
 export type GameCorrection = z.infer<typeof gameCorrectionSchema>;
 
-export const updateResultSchema = z.object({
+const updateResultSchema = z.object({
   gameId: z.string().nullable(),
   outcome: z.enum(["applied", "stale", "rejected"]),
   reason: z.string().nullable(),

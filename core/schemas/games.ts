@@ -85,20 +85,20 @@ const boxLineBaseSchema = z.object({
   verified: z.boolean(),
 });
 
-export const battingLineSchema = boxLineBaseSchema.extend({
+const battingLineSchema = boxLineBaseSchema.extend({
   type: z.literal("bat"),
   stats: battingStatsSchema,
 });
 export type BattingLine = z.infer<typeof battingLineSchema>;
 
-export const pitchingLineSchema = boxLineBaseSchema.extend({
+const pitchingLineSchema = boxLineBaseSchema.extend({
   type: z.literal("pitch"),
   decision: decisionSchema.nullable(),
   stats: pitchingStatsSchema.extend({ IP: z.string().optional() }),
 });
 export type PitchingLine = z.infer<typeof pitchingLineSchema>;
 
-export const fieldingLineSchema = boxLineBaseSchema.extend({
+const fieldingLineSchema = boxLineBaseSchema.extend({
   type: z.literal("field"),
   stats: fieldingStatsSchema,
 });

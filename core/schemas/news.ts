@@ -6,7 +6,7 @@ import { bodySchema, headlineSchema, pageSchema, versionedSchema } from "./edito
 export const articleStatusSchema = z.enum(["draft", "published"]);
 export type ArticleStatus = z.infer<typeof articleStatusSchema>;
 
-export const articleSummarySchema = z.object({
+const articleSummarySchema = z.object({
   id: z.string(),
   title: z.string(),
   summary: z.string().describe("The start of the first paragraph, as plain text."),

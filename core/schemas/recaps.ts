@@ -29,7 +29,7 @@ export type RecapForm = z.infer<typeof recapFormSchema>;
 export const recapEditSchema = recapFormSchema.extend(versionedSchema.shape);
 export type RecapEdit = z.infer<typeof recapEditSchema>;
 
-export const adminRecapSummarySchema = z.object({
+const adminRecapSummarySchema = z.object({
   ...recapSchema.pick({ gameId: true, title: true, editedAt: true }).shape,
   needsReview: z.boolean().describe("The game was corrected after the recap was edited."),
   sport: sportSchema,

@@ -1,11 +1,13 @@
 import dayjs from "dayjs";
 
+import { MINUTE_MS } from "@chalkline/core/durations";
+
 import type { DataContext } from "../context";
 import type { StopFunction } from "../feature";
 import { startPeriodicTask } from "../periodicTask";
 import { getSessionCutoff } from "./sessions";
 
-const CLEAN_UP_INTERVAL_MS = 10 * 60_000;
+const CLEAN_UP_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Deletes expired sessions, and the codes that the hourly limit no longer counts. */
 export async function deleteExpiredCredentials({ database, clock }: DataContext): Promise<void> {

@@ -14,7 +14,11 @@ import type { ClaimDecision } from "./decisionNotices";
 import { listClaimQueue } from "./queries";
 
 const tags = ["Claims"];
-const decisionSchema = { tags, params: idParamsSchema, response: { 200: claimResponseSchema } };
+const decisionRouteSchema = {
+  tags,
+  params: idParamsSchema,
+  response: { 200: claimResponseSchema },
+};
 
 export function registerClaimAdminRoutes(routes: Routes, context: ServerContext): void {
   const applyDecision = async (
@@ -42,19 +46,31 @@ export function registerClaimAdminRoutes(routes: Routes, context: ServerContext)
 
   routes.post(
     "/claims/:id/approve",
-    { schema: { ...decisionSchema, summary: "Approve a pending claim" } },
+    { schema: { ...decisionRouteSchema, summary: "Approve a pending claim" } },
     ({ params }) => applyDecision(params.id, "approve", null),
   );
 
   routes.post(
     "/claims/:id/reject",
-    { schema: { ...decisionSchema, summary: "Reject a pending claim", body: claimReasonSchema } },
+    {
+      schema: {
+        ...decisionRouteSchema,
+        summary: "Reject a pending claim",
+        body: claimReasonSchema,
+      },
+    },
     ({ params, body }) => applyDecision(params.id, "reject", body.reason),
   );
 
   routes.post(
     "/claims/:id/revoke",
-    { schema: { ...decisionSchema, summary: "Revoke an approved claim", body: claimReasonSchema } },
+    {
+      schema: {
+        ...decisionRouteSchema,
+        summary: "Revoke an approved claim",
+        body: claimReasonSchema,
+      },
+    },
     ({ params, body }) => applyDecision(params.id, "revoke", body.reason),
   );
 }

@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import { sortBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 
+import { STALE_GAME_AGE_MS } from "@chalkline/core/polling";
 import type { FeedHealth, SourceHealth } from "@chalkline/core/schemas/corrections";
 
 import type { ServerContext } from "../context";
@@ -47,7 +48,7 @@ export async function loadFeedHealth({
     listSources(database, isNationalFeedEnabled),
     games
       .where("status", "=", "live")
-      .where("updatedAt", "<", now.subtract(10, "minute").toISOString())
+      .where("updatedAt", "<", now.subtract(STALE_GAME_AGE_MS, "ms").toISOString())
       .orderBy("updatedAt")
       .execute(),
     games

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { feedHealthSchema, sportQuerySchema } from "@chalkline/core/schemas/corrections";
+import { sportQuerySchema } from "@chalkline/core/schemas/common";
+import { feedHealthSchema } from "@chalkline/core/schemas/corrections";
 import { feedResponseSchema } from "@chalkline/core/schemas/feed";
 
 import type { ServerContext } from "../context";

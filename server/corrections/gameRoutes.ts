@@ -1,5 +1,5 @@
-import { idParamsSchema } from "@chalkline/core/schemas/common";
-import { adminGameSchema, sportQuerySchema } from "@chalkline/core/schemas/corrections";
+import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
+import { adminGameSchema } from "@chalkline/core/schemas/corrections";
 import { gameCorrectionSchema } from "@chalkline/core/schemas/feed";
 import { scoreboardSchema } from "@chalkline/core/schemas/games";
 

@@ -1,8 +1,5 @@
-import {
-  mergeSuggestionListSchema,
-  playerMergeSchema,
-  sportQuerySchema,
-} from "@chalkline/core/schemas/corrections";
+import { sportQuerySchema } from "@chalkline/core/schemas/common";
+import { mergeSuggestionListSchema, playerMergeSchema } from "@chalkline/core/schemas/corrections";
 
 import type { ServerContext } from "../context";
 import { runTransaction } from "../database/transaction";

@@ -1,6 +1,5 @@
-import { idParamsSchema } from "@chalkline/core/schemas/common";
+import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
 import {
-  sportQuerySchema,
   teamMappingResultSchema,
   teamMappingSchema,
   unknownTeamListSchema,

@@ -5,7 +5,8 @@ import { getSeasonOfDate } from "@chalkline/core/sports";
 import { loadTeamMatcher } from "../teams/teamMatcher";
 import { detectDateOrder, type DateReadings } from "./dates";
 import { ImportFileError, type ImportRun } from "./importRun";
-import { readRows, type RowSchema } from "./readRows";
+import { readRows } from "./readRows";
+import type { RowSchema } from "./rowSchemas";
 
 export type Row<Schema extends RowSchema> = z.output<Schema> & { line: number };
 

@@ -5,13 +5,14 @@ import type { BoxLineUpdate, PlayUpdate } from "@chalkline/core/schemas/feed";
 import { BATTING_KEYS, FIELDING_KEYS, PITCHING_KEYS } from "@chalkline/core/seasonStats";
 
 import type { ImportRun } from "./importRun";
-import { readRows, type RowResult, type RowSchema } from "./readRows";
+import { readRows, type RowResult } from "./readRows";
 import {
   battingRowSchema,
   fieldingRowSchema,
   pitchingRowSchema,
   playRowSchema,
   type boxRowSchema,
+  type RowSchema,
 } from "./rowSchemas";
 
 /** The files that hold a list of rows for each game. */

@@ -147,7 +147,7 @@ describe("bad input", () => {
     ]);
   });
 
-  const DAMAGED_FILES = {
+  const FILES_WITH_INVALID_ROW = {
     ...SEASON_FILES,
     "batting.csv": SEASON_FILES["batting.csv"].replace("CF,1,3", "CF,1,x"),
   };
@@ -160,13 +160,13 @@ describe("bad input", () => {
   }
 
   test("does not stop the other rows of its game", async () => {
-    await importContents(server, DAMAGED_FILES);
+    await importContents(server, FILES_WITH_INVALID_ROW);
     expect(await listBatterNames()).toEqual(["Al Pérez"]);
   });
 
-  test("does not remove the stored line of a damaged row", async () => {
+  test("does not remove the stored line of an invalid row", async () => {
     await importContents(server, SEASON_FILES);
-    await importContents(server, DAMAGED_FILES);
+    await importContents(server, FILES_WITH_INVALID_ROW);
     expect(await listBatterNames()).toEqual(["Al Pérez", "Cy Roe"]);
   });
 

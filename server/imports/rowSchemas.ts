@@ -20,6 +20,9 @@ import {
   startTimeCell,
 } from "./cells";
 
+/** A schema whose keys are a file's column names. */
+export type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
+
 // Cells are validated by the feed's own schemas, so both accept the same values.
 const game = gameSnapshotSchema.shape;
 const play = game.plays.unwrap().element.shape;

@@ -54,7 +54,7 @@ export async function stageListFile(
 ): Promise<StagedFile> {
   const matchTeam = await loadTeamMatcher(connection, run.sport);
   const gamesBySourceId = new Map(targets.map((target) => [target.update.sourceId, target]));
-  const damagedSourceIds = new Set<string>();
+  const sourceIdsWithInvalidRows = new Set<string>();
   const buffer: StagedItem[] = [];
   let rowCount = 0;
   const reportRowCount = () => run.reportProgress(`Rows read from ${basename(path)}: ${rowCount}`);
@@ -70,7 +70,7 @@ export async function stageListFile(
     const row = game ? checkTeam(uncheckedRow, game, matchTeam) : uncheckedRow;
     if ("cause" in row) {
       run.reportProblem({ path, line, cause: row.cause });
-      damagedSourceIds.add(sourceId);
+      sourceIdsWithInvalidRows.add(sourceId);
     } else if (!game) {
       run.reportProblem({
         path,
@@ -88,7 +88,7 @@ export async function stageListFile(
   reportRowCount();
 
   const skippedSourceIds = new Set<string>();
-  for (const sourceId of damagedSourceIds) {
+  for (const sourceId of sourceIdsWithInvalidRows) {
     const storedId = gamesBySourceId.get(sourceId)?.storedId;
     if (storedId && (await hasStoredList(connection, storedId, kind)))
       skippedSourceIds.add(sourceId);

@@ -4,13 +4,15 @@ import { text } from "node:stream/consumers";
 import { importPKCS8, SignJWT, type CryptoKey } from "jose";
 import { z } from "zod";
 
+import { MINUTE_MS } from "@chalkline/core/durations";
+
 import type { Clock } from "../clock";
 import type { Settings } from "../settings";
 import { StartupError } from "../startupError";
 import type { ActivityPush, PushOutcome, PushSender } from "./pushSender";
 
 /** APNs refuses a provider token older than 60 minutes, or renewed within 20. */
-const PROVIDER_TOKEN_TTL_MS = 40 * 60 * 1000;
+const PROVIDER_TOKEN_TTL_MS = 40 * MINUTE_MS;
 const REQUEST_TIMEOUT_MS = 10_000;
 /** How long APNs stores a push for a device that is offline. */
 const PUSH_TTL_SECONDS = 60 * 60;

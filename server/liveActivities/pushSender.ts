@@ -1,5 +1,5 @@
 /** The body of an ActivityKit push. Dates are in seconds since the Unix epoch. */
-export interface ActivityPayload {
+interface ActivityPayload {
   aps: {
     timestamp: number;
     event: "update" | "end";

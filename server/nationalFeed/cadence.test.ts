@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@chalkline/core/durations";
+
 import { getDetailsIntervalMs, getScoreboardIntervalMs } from "./cadence";
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "./calendar";
 
 describe("a scoreboard", () => {
   // 01:00 on April 25 in New York.

@@ -1,16 +1,10 @@
 import { clamp } from "es-toolkit";
 
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@chalkline/core/durations";
 import { getPollInterval, type PolledGame } from "@chalkline/core/polling";
 import type { GameStatus } from "@chalkline/core/schemas/games";
 
-import {
-  countDaysApart,
-  DAY_MS,
-  getScoreboardDate,
-  HOUR_MS,
-  MINUTE_MS,
-  SECOND_MS,
-} from "./calendar";
+import { countDaysApart, getScoreboardDate } from "./calendar";
 
 /** The source caches polls for 30 minutes. */
 export const POLL_INTERVAL_MS = 30 * MINUTE_MS;

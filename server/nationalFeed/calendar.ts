@@ -4,16 +4,12 @@ import utc from "dayjs/plugin/utc.js";
 import { range } from "es-toolkit";
 
 import { addDays } from "@chalkline/core/dates";
+import { DAY_MS } from "@chalkline/core/durations";
 
 import { SCOREBOARD_TIME_ZONE } from "./assumptions";
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 export function getLocalTime(time: Date, timeZone: string): { date: string; hour: number } {
   const localTime = dayjs(time).tz(timeZone);

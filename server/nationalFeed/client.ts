@@ -1,11 +1,11 @@
 import axios, { type AxiosError, type AxiosInstance } from "axios";
 import PQueue from "p-queue";
 
-import { SECOND_MS } from "./calendar";
+import { SECOND_MS } from "@chalkline/core/durations";
 
 const MAX_REPLY_BYTES = 4 * 1024 * 1024;
 
-export interface ClientOptions {
+interface ClientOptions {
   url: string;
   key: string | undefined;
   requestsPerSecond: number;
@@ -15,7 +15,7 @@ export interface ClientOptions {
 }
 
 /** A failed request. `status` is undefined when no complete reply arrived. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(
     message: string,
     readonly status?: number,

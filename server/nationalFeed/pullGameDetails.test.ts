@@ -1,5 +1,7 @@
 import { expect } from "vitest";
 
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@chalkline/core/durations";
+
 import {
   FINAL_ROW,
   GAME_PATH,
@@ -13,7 +15,6 @@ import {
   buildContestReply,
   buildPlaysReply,
 } from "../../test/support/ncaaApiReplies";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./calendar";
 
 const BOX_PATH = `${GAME_PATH}/boxscore`;
 const LIVE_CONTEST = { gameState: "I", currentPeriod: "Top 2nd" };

@@ -1,5 +1,7 @@
 import { expect } from "vitest";
 
+import { MINUTE_MS, SECOND_MS } from "@chalkline/core/durations";
+
 import { buildSnapshot, postGames } from "../../test/support/games";
 import {
   FINAL_ROW,
@@ -9,7 +11,6 @@ import {
   TODAY,
 } from "../../test/support/nationalFeed";
 import { buildScoreboardTeam } from "../../test/support/ncaaApiReplies";
-import { MINUTE_MS, SECOND_MS } from "./calendar";
 
 /** Resolves once today's scoreboard has been read and applied from start to end. */
 async function waitForScoreboardRead({ source, feed }, clockStepMs) {

@@ -1,12 +1,12 @@
 import { isEqual } from "es-toolkit";
 import { sql } from "kysely";
 
+import { HOUR_MS } from "@chalkline/core/durations";
 import { hasStarted } from "@chalkline/core/feed/trackedGame";
 
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { LIVE_DETAILS_INTERVAL_MS, RECHECK_WINDOW_MS } from "./cadence";
-import { HOUR_MS } from "./calendar";
 import type { PulledGameRow, ScoreboardUpdate } from "./tables";
 
 type DetailsSchedule = Pick<PulledGameRow, "changedAt" | "detailsDueAt">;

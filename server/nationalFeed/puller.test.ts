@@ -2,9 +2,10 @@ import { range } from "es-toolkit";
 import { sql } from "kysely";
 import { expect } from "vitest";
 
+import { MINUTE_MS } from "@chalkline/core/durations";
+
 import { FINAL_ROW, getScoreboardPath, LIVE_ROW, test } from "../../test/support/nationalFeed";
 import { buildScoreboardTeam } from "../../test/support/ncaaApiReplies";
-import { MINUTE_MS } from "./calendar";
 import { acquireLease } from "./lease";
 import { TASK_CONCURRENCY } from "./taskRunner";
 

@@ -4,10 +4,11 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { z } from "zod";
 
+import { SECOND_MS } from "@chalkline/core/durations";
+
 import type { ServerContext } from "../context";
 import type { StopFunction } from "../feature";
 import { recordSourceError, recordSourceSuccess } from "../feed/sourceHealth";
-import { SECOND_MS } from "./calendar";
 import { NcaaApiClient } from "./client";
 import { acquireLease, releaseLease } from "./lease";
 import { NATIONAL_SOURCE } from "./source";

@@ -1,6 +1,7 @@
+import { MINUTE_MS, SECOND_MS } from "@chalkline/core/durations";
+
 import type { Clock } from "../clock";
 import { getBackoffMs } from "./cadence";
-import { MINUTE_MS, SECOND_MS } from "./calendar";
 
 export interface Task {
   /** Names the data. Tasks with one key never run at the same time, and share a due time. */

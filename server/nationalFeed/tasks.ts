@@ -1,15 +1,9 @@
 import { addDays } from "@chalkline/core/dates";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@chalkline/core/durations";
 import { getSeasonOfDate, SPORTS, type Sport } from "@chalkline/core/sports";
 
 import { getScoreboardIntervalMs, POLL_INTERVAL_MS } from "./cadence";
-import {
-  countDaysApart,
-  DAY_MS,
-  getScoreboardDate,
-  HOUR_MS,
-  listSeasonDates,
-  MINUTE_MS,
-} from "./calendar";
+import { countDaysApart, getScoreboardDate, listSeasonDates } from "./calendar";
 import { listMissingLogoSlugs, pullLogo } from "./logos";
 import { listDueGames } from "./pulledGames";
 import { pullGameDetails } from "./pullGameDetails";

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from "@chalkline/core/durations";
+
 import type { ServerContext } from "../context";
-import { MINUTE_MS } from "./calendar";
 
 const GAME_URL = /^\/games\/(\d+)/;
 

@@ -7,7 +7,7 @@ import type { WriteTransaction } from "../database/transaction";
 const GAMES_PER_JOB = 50;
 
 const dataSchema = z.object({ gameIds: z.array(z.string()) });
-export type RecapQueue = QueueDefinition<z.infer<typeof dataSchema>>;
+type RecapQueue = QueueDefinition<z.infer<typeof dataSchema>>;
 
 export const LIVE_RECAP_QUEUE: RecapQueue = { name: "live-recaps", dataSchema };
 

@@ -13,7 +13,7 @@ import {
   readPitchingStats,
 } from "./playerStats";
 
-export interface BoxScore {
+interface BoxScore {
   box: BoxLineUpdate[];
   roster: PlayerReference[];
 }

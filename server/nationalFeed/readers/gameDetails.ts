@@ -6,10 +6,10 @@ import type { GameState, Score } from "./gameState";
 import { clearLastBottomHalf, reconcileLineScore } from "./lineScore";
 import { readPlays } from "./plays";
 
-export type GameDetails = Omit<GameUpdate, "sport" | "date" | "home" | "away" | "updatedAt">;
+type GameDetails = Omit<GameUpdate, "sport" | "date" | "home" | "away" | "updatedAt">;
 
 /** The replies of a game's two list routes. Each is absent where the source has none. */
-export interface DetailReplies {
+interface DetailReplies {
   boxScore?: unknown;
   plays?: unknown;
 }

@@ -1,10 +1,11 @@
 import { orderBy, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
+import { SECOND_MS } from "@chalkline/core/durations";
 import type { GameStatus } from "@chalkline/core/schemas/games";
 
 import { getDateTimeZone, isPlaceholderStart } from "../assumptions";
-import { countDaysApart, getLocalTime, SECOND_MS } from "../calendar";
+import { countDaysApart, getLocalTime } from "../calendar";
 import { readGameState, type GameState } from "./gameState";
 import { buildListSchema, countSchema, textSchema } from "./values";
 
@@ -14,7 +15,7 @@ export interface SourceTeam {
   conferenceSlug: string;
 }
 
-export interface ScoreboardGame {
+interface ScoreboardGame {
   sourceId: string;
   date: string;
   startTime?: string;

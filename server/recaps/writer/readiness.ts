@@ -1,7 +1,7 @@
+import { DAY_MS } from "@chalkline/core/durations";
+
 import type { RecapInput } from "./recapInput";
 import { findWinningPitcher, getWinner } from "./standouts";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
  * How long the recap must still wait: `Infinity` without a box score, until a day after the game

@@ -119,7 +119,7 @@ describe("incomplete or contradictory data", () => {
     expect(writeStory({ lineScore }).body).toContain("with a three-run sixth.");
   });
 
-  test("a running score places runs that the text does not mention", () => {
+  test("a running score locates runs that the text does not mention", () => {
     const plays = buildPlays([
       [1, "top", "Poe goes deep.", 0, 1],
       [1, "bottom", "Roe clears the bases.", 3, 1],

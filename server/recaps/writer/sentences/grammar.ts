@@ -4,7 +4,7 @@ const NUMBERS = "no one two three four five six seven eight nine".split(" ");
 const ORDINALS = "first second third fourth fifth sixth seventh eighth ninth".split(" ");
 
 /** A phrase, or a falsy value where there is nothing to say. */
-export type OptionalPhrase = string | false | null | undefined;
+type OptionalPhrase = string | false | null | undefined;
 
 function dropEmptyPhrases(phrases: OptionalPhrase[]): string[] {
   return phrases.filter((phrase): phrase is string => Boolean(phrase));

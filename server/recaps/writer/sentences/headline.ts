@@ -3,7 +3,7 @@ import { addPossessive, joinWords, spellNumber, spellOrdinal, spellTimes } from 
 import { describeGameLength } from "./playPhrases";
 import { formatScore, type Wording } from "./wording";
 
-function listResultVerbs(facts: WinFacts): [string, ...string[]] {
+function listHeadlineVerbs(facts: WinFacts): [string, ...string[]] {
   if (facts.isNoHitter) return ["no-hits"];
   if (facts.isUpset) return ["upsets", "knocks off", "takes down"];
   if (facts.isComeback) return ["rallies past", "comes back to beat"];
@@ -40,7 +40,7 @@ export function writeHeadline(facts: WinFacts, wording: Wording): string {
   const winner = wording.getRankedName(facts.winner);
   const loser = wording.getRankedName(facts.loser);
   const score = joinWords(formatScore(facts.score), describeGameLength(facts));
-  const verb = wording.choosePhrase("headline", listResultVerbs(facts));
+  const verb = wording.choosePhrase("headline", listHeadlineVerbs(facts));
   const result = `${winner} ${verb} ${loser} ${score}`;
 
   if (facts.isNoHitter) {

@@ -9,7 +9,7 @@ import type { Wording } from "./wording";
 const MIN_BIG_INNING_RUNS = 3;
 
 /** "RBI single", "two-run homer", "grand slam", "wild pitch" */
-export function describeAction(action: ScoringAction, runs: number): string {
+function describeAction(action: ScoringAction, runs: number): string {
   if (action === "homer" && runs === 4) return "grand slam";
   if (runs > 1) return `${spellNumber(runs)}-run ${action}`;
   if (action === "homer") return "solo homer";
