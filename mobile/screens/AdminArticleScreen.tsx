@@ -1,9 +1,9 @@
 import { skipToken } from "@reduxjs/toolkit/query";
 
 import type { ScreenProps } from "@/app/routes";
-import { AdminGate } from "@/components/admin/AdminGate";
+import { EditorFallback } from "@/components/admin/EditorFallback";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { ArticleEditor } from "@/components/editor/ArticleEditor";
-import { EditorFallback } from "@/components/editor/EditorFallback";
 import { useAppSelector } from "@/hooks/useStore";
 import { useGetAdminArticleQuery } from "@/slices/adminNews";
 import { selectHasDraft } from "@/slices/drafts";
@@ -33,10 +33,4 @@ function ArticleLoader({ route, navigation }: ScreenProps<"AdminArticle">) {
   );
 }
 
-export function AdminArticleScreen(props: ScreenProps<"AdminArticle">) {
-  return (
-    <AdminGate>
-      <ArticleLoader {...props} />
-    </AdminGate>
-  );
-}
+export const AdminArticleScreen = withAdminGate(ArticleLoader);

@@ -1,13 +1,11 @@
 import type { ClaimQueueQuery } from "@chalkline/core/schemas/claims";
 import { useState } from "react";
 
-import { AdminCardList } from "@/components/admin/AdminCard";
-import { AdminGate } from "@/components/admin/AdminGate";
 import { FilterRow } from "@/components/admin/FilterRow";
+import { PagedList } from "@/components/admin/PagedList";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { ClaimReviewCard } from "@/components/claims/ClaimReviewCard";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
-import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { useGetClaimQueueInfiniteQuery } from "@/slices/claims";
 
@@ -17,40 +15,34 @@ const FILTERS = [
   { value: "rejected", label: "Rejected" },
 ] as const;
 
+const EMPTY_MESSAGES = {
+  pending: "A claim arrives here once an athlete confirms a school email.",
+  approved: "Verified athletes are listed here, where you can revoke a check.",
+  rejected: "Rejected and revoked claims are kept here, with their reasons.",
+};
+
 function ClaimQueue() {
   const [status, setStatus] = useState<ClaimQueueQuery["status"]>("pending");
   const query = useGetClaimQueueInfiniteQuery(status);
-  const claims = query.currentData?.pages.flatMap((page) => page.claims) ?? [];
   return (
     <Screen title="Claims" query={query}>
       <FilterRow options={FILTERS} value={status} onChange={setStatus} />
-      <QueryContent query={query}>
-        {() =>
-          claims.length === 0 ? (
-            <EmptyState
-              icon="shield-checkmark-outline"
-              accent="green"
-              title={`No ${status} claims`}
-              message="A claim arrives here once an athlete confirms a school email."
-            />
-          ) : (
-            <AdminCardList>
-              {claims.map((claim) => (
-                <ClaimReviewCard key={claim.id} claim={claim} />
-              ))}
-            </AdminCardList>
-          )
+      <PagedList
+        query={query}
+        renderPage={({ claims }) =>
+          claims.map((claim) => <ClaimReviewCard key={claim.id} claim={claim} />)
         }
-      </QueryContent>
-      <LoadMoreButton query={query} />
+        emptyState={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            accent="green"
+            title={`No ${status} claims`}
+            message={EMPTY_MESSAGES[status]}
+          />
+        }
+      />
     </Screen>
   );
 }
 
-export function AdminClaimsScreen() {
-  return (
-    <AdminGate>
-      <ClaimQueue />
-    </AdminGate>
-  );
-}
+export const AdminClaimsScreen = withAdminGate(ClaimQueue);

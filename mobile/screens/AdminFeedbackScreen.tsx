@@ -1,13 +1,11 @@
-import type { FeedbackEntry, FeedbackStatus } from "@chalkline/core/schemas/feedback";
+import type { FeedbackStatus } from "@chalkline/core/schemas/feedback";
 import { useState } from "react";
 
-import { AdminCardList } from "@/components/admin/AdminCard";
-import { AdminGate } from "@/components/admin/AdminGate";
 import { FilterRow } from "@/components/admin/FilterRow";
+import { PagedList } from "@/components/admin/PagedList";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { FeedbackCard } from "@/components/feedback/FeedbackCard";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
-import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { useListFeedbackInfiniteQuery } from "@/slices/feedback";
 
@@ -21,39 +19,23 @@ const EMPTY_TEXTS = {
   archived: { title: "Nothing archived", message: "Archive feedback once you’ve dealt with it." },
 };
 
-function FeedbackList({ entries, status }: { entries: FeedbackEntry[]; status: FeedbackStatus }) {
-  if (entries.length === 0) {
-    return <EmptyState icon="chatbubbles-outline" accent="violet" {...EMPTY_TEXTS[status]} />;
-  }
-  return (
-    <AdminCardList>
-      {entries.map((entry) => (
-        <FeedbackCard key={entry.id} entry={entry} />
-      ))}
-    </AdminCardList>
-  );
-}
-
 function FeedbackInbox() {
   const [status, setStatus] = useState<FeedbackStatus>("open");
   const query = useListFeedbackInfiniteQuery(status);
   return (
     <Screen title="Feedback" query={query}>
       <FilterRow options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-      <QueryContent query={query}>
-        {({ pages }) => (
-          <FeedbackList entries={pages.flatMap((page) => page.feedback)} status={status} />
-        )}
-      </QueryContent>
-      <LoadMoreButton query={query} />
+      <PagedList
+        query={query}
+        renderPage={({ feedback }) =>
+          feedback.map((entry) => <FeedbackCard key={entry.id} entry={entry} />)
+        }
+        emptyState={
+          <EmptyState icon="chatbubbles-outline" accent="teal" {...EMPTY_TEXTS[status]} />
+        }
+      />
     </Screen>
   );
 }
 
-export function AdminFeedbackScreen() {
-  return (
-    <AdminGate>
-      <FeedbackInbox />
-    </AdminGate>
-  );
-}
+export const AdminFeedbackScreen = withAdminGate(FeedbackInbox);

@@ -2,7 +2,7 @@ import { formatUpdateTime } from "@chalkline/core/dates";
 import type { FeedHealth } from "@chalkline/core/schemas/corrections";
 
 import { AdminCardList } from "@/components/admin/AdminCard";
-import { AdminGate } from "@/components/admin/AdminGate";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
 import { FeedSummary } from "@/components/corrections/FeedSummary";
 import { SourceCard } from "@/components/corrections/SourceCard";
@@ -73,10 +73,4 @@ function FeedsContent() {
   );
 }
 
-export function AdminFeedsScreen() {
-  return (
-    <AdminGate>
-      <FeedsContent />
-    </AdminGate>
-  );
-}
+export const AdminFeedsScreen = withAdminGate(FeedsContent);

@@ -1,24 +1,20 @@
+import { useState } from "react";
+
 import type { ScreenProps } from "@/app/routes";
-import { AdminGate } from "@/components/admin/AdminGate";
+import { EditorFallback } from "@/components/admin/EditorFallback";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { GAME_EDITOR_TITLE, GameEditor } from "@/components/corrections/GameEditor";
-import { QueryContent } from "@/components/ui/QueryContent";
-import { Screen } from "@/components/ui/Screen";
 import { useGetAdminGameQuery } from "@/slices/corrections";
 
-function GameContent({ gameId }: { gameId: string }) {
+function GameLoader({ route }: ScreenProps<"AdminGame">) {
+  const { gameId } = route.params;
   const query = useGetAdminGameQuery(gameId);
-  if (query.currentData) return <GameEditor key={gameId} {...query.currentData} />;
-  return (
-    <Screen title={GAME_EDITOR_TITLE} width="narrow" query={query}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
-  );
+  // The cache drops the game while the session is expired, which must not unmount the form.
+  const [loaded, setLoaded] = useState(query.currentData);
+  if (query.currentData && query.currentData !== loaded) setLoaded(query.currentData);
+
+  if (loaded?.game.id !== gameId) return <EditorFallback title={GAME_EDITOR_TITLE} query={query} />;
+  return <GameEditor key={gameId} {...loaded} />;
 }
 
-export function AdminGameScreen({ route }: ScreenProps<"AdminGame">) {
-  return (
-    <AdminGate>
-      <GameContent gameId={route.params.gameId} />
-    </AdminGate>
-  );
-}
+export const AdminGameScreen = withAdminGate(GameLoader);

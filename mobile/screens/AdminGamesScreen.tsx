@@ -5,9 +5,9 @@ import { buildSearchKey } from "@chalkline/core/searchKey";
 import { searchTeams } from "@chalkline/core/teamSearch";
 import { useState } from "react";
 
-import { AdminGate } from "@/components/admin/AdminGate";
+import { FilteredList } from "@/components/admin/FilteredList";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
-import { FilteredList } from "@/components/corrections/FilteredList";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { DateSheet } from "@/components/ui/DateSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -106,10 +106,4 @@ function GamesContent() {
   );
 }
 
-export function AdminGamesScreen() {
-  return (
-    <AdminGate>
-      <GamesContent />
-    </AdminGate>
-  );
-}
+export const AdminGamesScreen = withAdminGate(GamesContent);

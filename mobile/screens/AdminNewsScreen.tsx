@@ -1,17 +1,17 @@
-import { formatClockTime, formatLongDate } from "@chalkline/core/dates";
-import type { ArticleStatus } from "@chalkline/core/schemas/news";
+import type { ArticleList, ArticleStatus } from "@chalkline/core/schemas/news";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { AdminCard, AdminCardList } from "@/components/admin/AdminCard";
-import { AdminGate } from "@/components/admin/AdminGate";
+import { ActionRow } from "@/components/admin/ActionRow";
+import { AdminCard } from "@/components/admin/AdminCard";
 import { FilterRow } from "@/components/admin/FilterRow";
+import { formatTimestamp } from "@/components/admin/formatTimestamp";
+import { PagedList } from "@/components/admin/PagedList";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { ArticleStatusPill } from "@/components/editor/StoryStatusPills";
 import { UnsavedNote } from "@/components/editor/UnsavedNote";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
-import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { useAppSelector } from "@/hooks/useStore";
 import { useListAdminArticlesInfiniteQuery } from "@/slices/adminNews";
@@ -23,56 +23,55 @@ const FILTERS = [
   { value: "published", label: "Published" },
 ] as const;
 
-function ArticleList() {
+const EMPTY_TITLES = { all: "No articles yet", draft: "No drafts", published: "Nothing published" };
+
+function ArticleRow({ id, title, status, updatedAt }: ArticleList["articles"][number]) {
+  const navigation = useNavigation();
+  return (
+    <AdminCard
+      title={title}
+      subtitle={formatTimestamp(updatedAt)}
+      status={<ArticleStatusPill status={status} />}
+      onPress={() => navigation.navigate("AdminArticle", { articleId: id })}
+    >
+      <UnsavedNote draftKey={`article:${id}`} />
+    </AdminCard>
+  );
+}
+
+function NewsDesk() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<ArticleStatus>();
   const query = useListAdminArticlesInfiniteQuery({ status });
   const hasNewDraft = useAppSelector((state) => selectHasDraft(state, "article:new"));
-  const articles = query.currentData?.pages.flatMap((page) => page.articles) ?? [];
   const footer = (
-    <Button
-      label={hasNewDraft ? "Continue unsaved article" : "New article"}
-      icon="create-outline"
-      onPress={() => navigation.navigate("AdminArticle")}
-    />
+    <ActionRow>
+      <Button
+        label={hasNewDraft ? "Continue unsaved article" : "New article"}
+        icon="create-outline"
+        onPress={() => navigation.navigate("AdminArticle")}
+      />
+    </ActionRow>
   );
   return (
     <Screen title="News desk" query={query} footer={footer}>
       <FilterRow options={FILTERS} value={status} onChange={setStatus} />
-      <QueryContent query={query}>
-        {() =>
-          articles.length === 0 ? (
-            <EmptyState
-              icon="newspaper-outline"
-              title={status === "draft" ? "No drafts" : "No articles yet"}
-              message="Start a new article. Readers see it only once you publish it."
-            />
-          ) : (
-            <AdminCardList>
-              {articles.map(({ id, title, status, updatedAt }) => (
-                <AdminCard
-                  key={id}
-                  title={title}
-                  subtitle={`${formatLongDate(updatedAt)}, ${formatClockTime(updatedAt)}`}
-                  status={<ArticleStatusPill status={status} />}
-                  onPress={() => navigation.navigate("AdminArticle", { articleId: id })}
-                >
-                  <UnsavedNote draftKey={`article:${id}`} />
-                </AdminCard>
-              ))}
-            </AdminCardList>
-          )
+      <PagedList
+        query={query}
+        renderPage={({ articles }) =>
+          articles.map((article) => <ArticleRow key={article.id} {...article} />)
         }
-      </QueryContent>
-      <LoadMoreButton query={query} />
+        emptyState={
+          <EmptyState
+            icon="newspaper-outline"
+            accent="blue"
+            title={EMPTY_TITLES[status ?? "all"]}
+            message="Start a new article. Readers see it only once you publish it."
+          />
+        }
+      />
     </Screen>
   );
 }
 
-export function AdminNewsScreen() {
-  return (
-    <AdminGate>
-      <ArticleList />
-    </AdminGate>
-  );
-}
+export const AdminNewsScreen = withAdminGate(NewsDesk);

@@ -4,7 +4,8 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 
 import { ActionRow } from "@/components/admin/ActionRow";
-import { AdminGate } from "@/components/admin/AdminGate";
+import { DiscardGuard } from "@/components/admin/DiscardGuard";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { MergeSuggestions } from "@/components/corrections/MergeSuggestions";
 import { PlayerMergeDialog } from "@/components/corrections/PlayerMergeDialog";
 import { PlayerSheet } from "@/components/corrections/PlayerSheet";
@@ -23,6 +24,7 @@ function PlayerMergeContent() {
   const [openSlot, setOpenSlot] = useState<keyof PlayerMerge | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const { keptId, duplicateId } = selection;
+  const hasSelection = Boolean(keptId ?? duplicateId);
   const keptQuery = useGetPlayerQuery(keptId ?? skipToken);
   const duplicateQuery = useGetPlayerQuery(duplicateId ?? skipToken);
   const kept = keptQuery.currentData?.player;
@@ -45,7 +47,9 @@ function PlayerMergeContent() {
       footer={
         kept &&
         duplicate && (
-          <Button label="Merge pages" icon="git-merge" onPress={() => setIsConfirming(true)} />
+          <ActionRow>
+            <Button label="Merge pages" icon="git-merge" onPress={() => setIsConfirming(true)} />
+          </ActionRow>
         )
       }
     >
@@ -62,7 +66,7 @@ function PlayerMergeContent() {
         query={duplicateQuery}
         onPress={() => setOpenSlot("duplicateId")}
       />
-      {(keptId ?? duplicateId) ? (
+      {hasSelection ? (
         <ActionRow>
           <Button
             variant="secondary"
@@ -92,14 +96,9 @@ function PlayerMergeContent() {
           onCancel={() => setIsConfirming(false)}
         />
       )}
+      <DiscardGuard hasChanges={hasSelection} />
     </Screen>
   );
 }
 
-export function AdminPlayerMergeScreen() {
-  return (
-    <AdminGate>
-      <PlayerMergeContent />
-    </AdminGate>
-  );
-}
+export const AdminPlayerMergeScreen = withAdminGate(PlayerMergeContent);

@@ -5,11 +5,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AdminGate } from "@/components/admin/AdminGate";
+import { ActionRow } from "@/components/admin/ActionRow";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { PollPreview } from "@/components/polls/PollPreview";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { DateSheet } from "@/components/ui/DateSheet";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsRow } from "@/components/ui/SettingsRow";
@@ -24,14 +26,13 @@ import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
 import { usePublishPollMutation } from "@/slices/adminPolls";
 import { useGetRankingsQuery } from "@/slices/rankings";
-import { getErrorMessage } from "@/utils/apiError";
 
 function PollEntryForm() {
   const navigation = useNavigation();
   const showToast = useToast();
   const isWide = useIsWideLayout();
   const [sport, setSport] = useSport();
-  const [date, setDate] = useState(useToday());
+  const today = useToday();
   const [isDateSheetOpen, setDateSheetOpen] = useState(false);
   const [publishPoll, { error, isLoading, reset: resetError }] = usePublishPollMutation();
 
@@ -42,7 +43,7 @@ function PollEntryForm() {
     body: "",
     version: 0,
   });
-  const { title: name, body: text } = draft.values;
+  const { title: name, body: text, date = today } = draft.values;
 
   function updateText(body: string) {
     resetError();
@@ -64,13 +65,10 @@ function PollEntryForm() {
 
   const footer = (
     <>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button
-        label="Publish poll"
-        isLoading={isLoading}
-        onPress={() => void submitPoll()}
-        style={isWide && styles.wideButton}
-      />
+      <ErrorNotice error={error} />
+      <ActionRow>
+        <Button label="Publish poll" isLoading={isLoading} onPress={() => void submitPoll()} />
+      </ActionRow>
     </>
   );
   return (
@@ -80,6 +78,7 @@ function PollEntryForm() {
           <SportToggle value={sport} onChange={setSport} />
           <TextField
             label="Poll name"
+            placeholder="Media Top 25"
             hint="Keep the same name each week, so that fans see movement."
             value={name}
             error={draft.errors.name}
@@ -123,19 +122,13 @@ function PollEntryForm() {
         isOpen={isDateSheetOpen}
         onClose={() => setDateSheetOpen(false)}
         value={date}
-        onSelect={setDate}
+        onSelect={(selectedDate) => draft.updateValues({ date: selectedDate })}
       />
     </Screen>
   );
 }
 
-export function AdminPollScreen() {
-  return (
-    <AdminGate>
-      <PollEntryForm />
-    </AdminGate>
-  );
-}
+export const AdminPollScreen = withAdminGate(PollEntryForm);
 
 const styles = StyleSheet.create({
   stack: { gap: SPACING.gutter },
@@ -143,5 +136,4 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   textInput: { height: 160 },
   wideTextInput: { height: 320 },
-  wideButton: { alignSelf: "flex-end", minWidth: 240 },
 });

@@ -1,19 +1,13 @@
 import type { ScreenProps } from "@/app/routes";
-import { AdminGate } from "@/components/admin/AdminGate";
-import { EditorFallback } from "@/components/editor/EditorFallback";
+import { EditorFallback } from "@/components/admin/EditorFallback";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { RecapEditor } from "@/components/editor/RecapEditor";
 import { useGetAdminRecapQuery } from "@/slices/adminRecaps";
 
-function RecapLoader({ gameId }: { gameId: string }) {
-  const query = useGetAdminRecapQuery(gameId);
+function RecapLoader({ route }: ScreenProps<"AdminRecap">) {
+  const query = useGetAdminRecapQuery(route.params.gameId);
   if (!query.currentData) return <EditorFallback title="Edit recap" query={query} />;
   return <RecapEditor recap={query.currentData.recap} />;
 }
 
-export function AdminRecapScreen({ route }: ScreenProps<"AdminRecap">) {
-  return (
-    <AdminGate>
-      <RecapLoader gameId={route.params.gameId} />
-    </AdminGate>
-  );
-}
+export const AdminRecapScreen = withAdminGate(RecapLoader);

@@ -1,18 +1,17 @@
-import type { AdminRecapFilters } from "@chalkline/core/schemas/recaps";
+import type { AdminRecapFilters, AdminRecapSummary } from "@chalkline/core/schemas/recaps";
 import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/sports";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { AdminCard, AdminCardList } from "@/components/admin/AdminCard";
-import { AdminGate } from "@/components/admin/AdminGate";
 import { FilterRow } from "@/components/admin/FilterRow";
+import { PagedList } from "@/components/admin/PagedList";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { formatRecapDate } from "@/components/editor/recapLabels";
 import { RecapStatusPill } from "@/components/editor/StoryStatusPills";
 import { UnsavedNote } from "@/components/editor/UnsavedNote";
 import { Chip } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
-import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
@@ -24,13 +23,25 @@ const STATE_FILTERS = [
   { value: "edited", label: "Edited" },
 ] as const;
 
-function RecapList() {
+function RecapRow({ recap }: { recap: AdminRecapSummary }) {
   const navigation = useNavigation();
+  return (
+    <AdminCard
+      title={recap.title}
+      subtitle={formatRecapDate(recap)}
+      status={recap.editedAt !== null && <RecapStatusPill recap={recap} />}
+      onPress={() => navigation.navigate("AdminRecap", { gameId: recap.gameId })}
+    >
+      <UnsavedNote draftKey={`recap:${recap.gameId}`} />
+    </AdminCard>
+  );
+}
+
+function RecapList() {
   const [state, setState] = useState<AdminRecapFilters["state"]>();
   const [sport, setSport] = useState<Sport>();
   const [searchText, setSearchText] = useState("");
   const query = useListAdminRecapsInfiniteQuery({ state, sport, q: useDebouncedValue(searchText) });
-  const recaps = query.currentData?.pages.flatMap((page) => page.recaps) ?? [];
   const isFiltered = Boolean(state ?? sport ?? searchText);
   return (
     <Screen title="Recaps" query={query}>
@@ -52,45 +63,24 @@ function RecapList() {
           ))}
         </FilterRow>
       </AdminCardList>
-      <QueryContent query={query}>
-        {() =>
-          recaps.length === 0 ? (
-            <EmptyState
-              icon="document-text-outline"
-              accent="violet"
-              title={isFiltered ? "No recaps match" : "No recaps yet"}
-              message={
-                isFiltered
-                  ? "Try another filter or search."
-                  : "A recap is written after every final."
-              }
-            />
-          ) : (
-            <AdminCardList>
-              {recaps.map((recap) => (
-                <AdminCard
-                  key={recap.gameId}
-                  title={recap.title}
-                  subtitle={formatRecapDate(recap)}
-                  status={recap.editedAt !== null && <RecapStatusPill recap={recap} />}
-                  onPress={() => navigation.navigate("AdminRecap", { gameId: recap.gameId })}
-                >
-                  <UnsavedNote draftKey={`recap:${recap.gameId}`} />
-                </AdminCard>
-              ))}
-            </AdminCardList>
-          )
+      <PagedList
+        query={query}
+        renderPage={({ recaps }) =>
+          recaps.map((recap) => <RecapRow key={recap.gameId} recap={recap} />)
         }
-      </QueryContent>
-      <LoadMoreButton query={query} />
+        emptyState={
+          <EmptyState
+            icon="document-text-outline"
+            accent="violet"
+            title={isFiltered ? "No recaps match" : "No recaps yet"}
+            message={
+              isFiltered ? "Try another filter or search." : "A recap is written after every final."
+            }
+          />
+        }
+      />
     </Screen>
   );
 }
 
-export function AdminRecapsScreen() {
-  return (
-    <AdminGate>
-      <RecapList />
-    </AdminGate>
-  );
-}
+export const AdminRecapsScreen = withAdminGate(RecapList);

@@ -1,11 +1,11 @@
 import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
 import { useState } from "react";
 
-import { AdminGate } from "@/components/admin/AdminGate";
+import { FilteredList } from "@/components/admin/FilteredList";
 import { FilterRow } from "@/components/admin/FilterRow";
 import { TeamSheet } from "@/components/admin/TeamSheet";
-import { FilteredList } from "@/components/corrections/FilteredList";
-import { type TeamMapping, TeamMappingDialog } from "@/components/corrections/TeamMappingDialog";
+import { withAdminGate } from "@/components/admin/withAdminGate";
+import { type TeamMapping, TeamMappingPrompt } from "@/components/corrections/TeamMappingPrompt";
 import { UnknownTeamCard } from "@/components/corrections/UnknownTeamCard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
@@ -28,7 +28,20 @@ function TeamNamesContent() {
   const { teams, getTeam } = useTeams(sport);
 
   return (
-    <Screen title="Team names" query={query} isScrollable={false}>
+    <Screen
+      title="Team names"
+      query={query}
+      isScrollable={false}
+      footer={
+        mapping && (
+          <TeamMappingPrompt
+            key={`${mapping.unknownTeam.id} ${mapping.team.id}`}
+            {...mapping}
+            onClose={() => setMapping(null)}
+          />
+        )
+      }
+    >
       <FilteredList
         query={query}
         items={query.currentData?.teams.filter((team) => team.isConfirmed === showsConfirmed) ?? []}
@@ -69,15 +82,8 @@ function TeamNamesContent() {
           onClose={() => setTeamToMap(null)}
         />
       )}
-      {mapping && <TeamMappingDialog {...mapping} onClose={() => setMapping(null)} />}
     </Screen>
   );
 }
 
-export function AdminTeamNamesScreen() {
-  return (
-    <AdminGate>
-      <TeamNamesContent />
-    </AdminGate>
-  );
-}
+export const AdminTeamNamesScreen = withAdminGate(TeamNamesContent);

@@ -1,5 +1,7 @@
+import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCardList } from "@/components/admin/AdminCard";
-import { AdminGate } from "@/components/admin/AdminGate";
+import { DiscardGuard } from "@/components/admin/DiscardGuard";
+import { withAdminGate } from "@/components/admin/withAdminGate";
 import { formatQuantity } from "@/components/corrections/labels";
 import { UploadCard } from "@/components/corrections/UploadCard";
 import { useUploadQueue } from "@/components/corrections/useUploadQueue";
@@ -25,11 +27,13 @@ function UploadContent() {
       width="narrow"
       footer={
         queue.pendingCount > 0 && (
-          <Button
-            label={`Upload ${formatQuantity(queue.pendingCount, `${sport} file`)}`}
-            isLoading={queue.isUploading}
-            onPress={() => void queue.uploadPendingFiles(sport)}
-          />
+          <ActionRow>
+            <Button
+              label={`Upload ${formatQuantity(queue.pendingCount, `${sport} file`)}`}
+              isLoading={queue.isUploading}
+              onPress={() => void queue.uploadPendingFiles(sport)}
+            />
+          </ActionRow>
         )
       }
     >
@@ -55,17 +59,12 @@ function UploadContent() {
           />
         ))}
       </AdminCardList>
+      <DiscardGuard hasChanges={queue.pendingCount > 0} />
     </Screen>
   );
 }
 
-export function AdminUploadScreen() {
-  return (
-    <AdminGate>
-      <UploadContent />
-    </AdminGate>
-  );
-}
+export const AdminUploadScreen = withAdminGate(UploadContent);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chooser: {

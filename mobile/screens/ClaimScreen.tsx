@@ -1,4 +1,5 @@
 import type { ScreenProps } from "@/app/routes";
+import { AccessGate } from "@/components/account/AccessGate";
 import { ClaimSteps } from "@/components/claims/ClaimSteps";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
@@ -11,16 +12,19 @@ export function ClaimScreen({ navigation, route }: ScreenProps<"Claim">) {
   const query = useGetPlayerQuery(route.params.playerId);
   return (
     <Screen title="Claim profile" width="narrow" query={query}>
-      {user ? (
+      <AccessGate
+        hasAccess={user !== null}
+        fallback={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title="Sign in to claim your profile"
+            message="A claim belongs to an account, so sign in first."
+            action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
+          />
+        }
+      >
         <QueryContent query={query}>{({ player }) => <ClaimSteps player={player} />}</QueryContent>
-      ) : (
-        <EmptyState
-          icon="shield-checkmark-outline"
-          title="Sign in to claim your profile"
-          message="A claim belongs to an account, so sign in first."
-          action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
-        />
-      )}
+      </AccessGate>
     </Screen>
   );
 }

@@ -1,13 +1,11 @@
 import { useState } from "react";
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import { Notice } from "@/components/ui/Notice";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 import { useToast } from "@/components/ui/Toast";
 import { useAppDispatch } from "@/hooks/useStore";
 import { DELETION_CACHE_KEY, useDeleteAccountMutation } from "@/slices/account";
 import { replaceSession } from "@/slices/sessionActions";
-import { getErrorMessage } from "@/utils/apiError";
 
 export function DeleteAccountRow() {
   const dispatch = useAppDispatch();
@@ -46,9 +44,8 @@ export function DeleteAccountRow() {
         isLoading={deletion.isLoading}
         onConfirm={() => void confirmDeletion()}
         onCancel={() => setIsDialogOpen(false)}
-      >
-        {deletion.isError && <Notice tone="error" message={getErrorMessage(deletion.error)} />}
-      </ConfirmDialog>
+        error={deletion.error}
+      />
     </>
   );
 }

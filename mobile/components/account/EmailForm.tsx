@@ -3,10 +3,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { FormField } from "@/components/ui/FormField";
-import { Notice } from "@/components/ui/Notice";
 import { useRequestSignInCodeMutation } from "@/slices/account";
-import { getErrorMessage, isApiError } from "@/utils/apiError";
+import { isApiError } from "@/utils/apiError";
 
 interface EmailFormProps {
   initialEmail: string;
@@ -46,7 +46,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
     </>
   );

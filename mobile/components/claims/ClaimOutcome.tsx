@@ -10,7 +10,6 @@ import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
 import { useWithdrawClaimMutation } from "@/slices/claims";
-import { getErrorMessage } from "@/utils/apiError";
 
 function describeOutcome({ status, playerName, schoolEmail }: Claim) {
   if (status === "approved") {
@@ -46,9 +45,8 @@ function WithdrawButton({ claimId }: { claimId: string }) {
         isLoading={isLoading}
         onConfirm={() => void withdrawClaim(claimId)}
         onCancel={() => setIsConfirming(false)}
-      >
-        {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      </ConfirmDialog>
+        error={error}
+      />
     </>
   );
 }

@@ -8,10 +8,8 @@ import { useForm } from "react-hook-form";
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { FormField } from "@/components/ui/FormField";
-import { Notice } from "@/components/ui/Notice";
 import { useToast } from "@/components/ui/Toast";
 import { useDecideClaimMutation } from "@/slices/claims";
-import { getErrorMessage } from "@/utils/apiError";
 
 const WORDING = {
   reject: { title: "Reject this claim?", confirmLabel: "Reject claim", result: "rejected" },
@@ -52,9 +50,9 @@ export function ReasonDialog({ claim, isOpen, onClose }: ReasonDialogProps) {
       isLoading={isLoading}
       onConfirm={() => void handleSubmit(sendDecision)()}
       onCancel={onClose}
+      error={error}
     >
       <FormField control={control} name="reason" label="Reason" multiline />
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
     </ConfirmDialog>
   );
 }

@@ -5,10 +5,9 @@ import { useForm } from "react-hook-form";
 
 import { FormCard } from "@/components/account/FormCard";
 import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { FormField } from "@/components/ui/FormField";
-import { Notice } from "@/components/ui/Notice";
 import { useStartClaimMutation } from "@/slices/claims";
-import { getErrorMessage } from "@/utils/apiError";
 
 interface SchoolEmailStepProps {
   player: Player;
@@ -48,7 +47,7 @@ export function SchoolEmailStep({ player, initialEmail, onCodeSent }: SchoolEmai
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button label="Send code" isLoading={isLoading} onPress={submitForm} />
     </FormCard>
   );

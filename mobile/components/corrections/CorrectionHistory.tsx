@@ -1,6 +1,6 @@
-import { formatClockTime, formatMonthDay } from "@chalkline/core/dates";
 import type { CorrectionRecord } from "@chalkline/core/schemas/corrections";
 
+import { formatTimestamp } from "@/components/admin/formatTimestamp";
 import { describeCorrection } from "@/components/corrections/labels";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
@@ -15,7 +15,7 @@ export function CorrectionHistory({ history }: { history: CorrectionRecord[] }) 
           icon={fields ? "pencil" : "lock-open"}
           accent={fields ? "violet" : "slate"}
           label={fields ? describeCorrection(fields).join(" · ") : "Released to feeds"}
-          hint={`${adminEmail ?? "A former admin"}\n${formatMonthDay(createdAt)}, ${formatClockTime(createdAt)}`}
+          hint={`${adminEmail ?? "A former admin"}\n${formatTimestamp(createdAt)}`}
         />
       ))}
     </SettingsGroup>

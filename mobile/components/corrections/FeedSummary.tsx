@@ -1,18 +1,15 @@
 import type { FeedHealth } from "@chalkline/core/schemas/corrections";
 import { StyleSheet, View } from "react-native";
 
-import { getSourceState, type SourceState } from "@/components/corrections/sourceState";
+import { countSources } from "@/components/corrections/sourceState";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 
 export function FeedSummary({ health }: { health: FeedHealth }) {
-  const now = Date.parse(health.checkedAt);
-  const countSources = (state: SourceState) =>
-    health.sources.filter((source) => getSourceState(source, now) === state).length;
   const tiles = [
-    { label: "Active sources", count: countSources("active"), color: "win" },
-    { label: "Failing sources", count: countSources("failing"), color: "loss" },
+    { label: "Active sources", count: countSources(health, "active"), color: "win" },
+    { label: "Failing sources", count: countSources(health, "failing"), color: "loss" },
     { label: "Silent games", count: health.silentGames.length, color: "warning" },
   ] as const;
 

@@ -11,19 +11,20 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { ActionRow } from "@/components/admin/ActionRow";
+import { DiscardGuard } from "@/components/admin/DiscardGuard";
 import { CorrectionHistory } from "@/components/corrections/CorrectionHistory";
-import { DiscardGuard } from "@/components/corrections/DiscardGuard";
 import { HoldCard } from "@/components/corrections/HoldCard";
 import { ScheduleFields } from "@/components/corrections/ScheduleFields";
 import { ScoreFields } from "@/components/corrections/ScoreFields";
 import { StatusField } from "@/components/corrections/StatusField";
 import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/Toast";
 import { useCorrectGameMutation } from "@/slices/corrections";
-import { getErrorMessage } from "@/utils/apiError";
 
 export const GAME_EDITOR_TITLE = "Correct game";
 
@@ -66,13 +67,15 @@ export function GameEditor({ game, heldFields, history }: AdminGame) {
       }
       footer={
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error)} />}
-          <Button
-            label="Save correction"
-            disabled={!isDirty}
-            isLoading={isLoading}
-            onPress={() => void handleSubmit(saveCorrection)()}
-          />
+          <ErrorNotice error={error} />
+          <ActionRow>
+            <Button
+              label="Save correction"
+              disabled={!isDirty}
+              isLoading={isLoading}
+              onPress={() => void handleSubmit(saveCorrection)()}
+            />
+          </ActionRow>
         </>
       }
     >

@@ -4,12 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { describeCorrection } from "@/components/corrections/labels";
 import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconTile } from "@/components/ui/IconTile";
-import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
 import { useToast } from "@/components/ui/Toast";
 import { useReleaseCorrectionMutation } from "@/slices/corrections";
-import { getErrorMessage } from "@/utils/apiError";
 
 export function HoldCard({ gameId, heldFields }: { gameId: string; heldFields: GameCorrection }) {
   const showToast = useToast();
@@ -31,7 +30,7 @@ export function HoldCard({ gameId, heldFields }: { gameId: string; heldFields: G
           <Pill key={phrase} label={phrase} accent="violet" />
         ))}
       </View>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <Button
         variant="secondary"
         icon="lock-open-outline"

@@ -1,10 +1,8 @@
 import type { Player } from "@chalkline/core/schemas/players";
 
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import { Notice } from "@/components/ui/Notice";
 import { useToast } from "@/components/ui/Toast";
 import { useMergePlayersMutation } from "@/slices/corrections";
-import { getErrorMessage } from "@/utils/apiError";
 
 interface PlayerMergeDialogProps {
   kept: Player;
@@ -34,8 +32,7 @@ export function PlayerMergeDialog({ kept, duplicate, onMerged, onCancel }: Playe
       isLoading={isLoading}
       onConfirm={() => void saveMerge()}
       onCancel={onCancel}
-    >
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-    </ConfirmDialog>
+      error={error}
+    />
   );
 }

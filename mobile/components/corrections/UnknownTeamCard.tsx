@@ -6,11 +6,10 @@ import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
 import { formatQuantity } from "@/components/corrections/labels";
 import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconTile } from "@/components/ui/IconTile";
-import { Notice } from "@/components/ui/Notice";
 import { useToday } from "@/hooks/useClock";
 import { useConfirmOpponentMutation } from "@/slices/corrections";
-import { getErrorMessage } from "@/utils/apiError";
 
 interface UnknownTeamCardProps {
   team: UnknownTeam;
@@ -28,7 +27,7 @@ export function UnknownTeamCard({ team, opponentName, onMap }: UnknownTeamCardPr
       leading={<IconTile icon="pricetag" accent={team.isConfirmed ? "slate" : "amber"} />}
       status={<StatusPill tone="neutral" label={formatQuantity(team.gameCount, "game")} />}
     >
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <ActionRow>
         {!team.isConfirmed && (
           <Button

@@ -5,7 +5,7 @@ import { useState } from "react";
 
 import { readPickedFile } from "@/services/readPickedFile";
 import { useUploadPressBoxFileMutation } from "@/slices/corrections";
-import { getErrorMessage, isUnreachableError } from "@/utils/apiError";
+import { getErrorMessage, isApiError, isUnreachableError } from "@/utils/apiError";
 
 export interface Upload {
   uri: string;
@@ -43,12 +43,12 @@ export function useUploadQueue() {
       const { results } = await uploadPressBoxFile({ sport, bytes }).unwrap();
       return results[0];
     } catch (error) {
-      if (isUnreachableError(error)) throw error;
+      if (isUnreachableError(error) || (isApiError(error) && error.status === 401)) throw error;
       return { gameId: null, outcome: "rejected", reason: getErrorMessage(error) };
     }
   }
 
-  /** If the server cannot be reached, the remaining files stay pending. */
+  /** If the server cannot be reached or the session has expired, the remaining files stay pending. */
   async function uploadPendingFiles(sport: Sport) {
     setErrorMessage(null);
     setIsUploading(true);
@@ -60,7 +60,7 @@ export function useUploadQueue() {
         );
       }
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      if (isUnreachableError(error)) setErrorMessage(getErrorMessage(error));
     }
     setIsUploading(false);
   }

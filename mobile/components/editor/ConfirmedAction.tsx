@@ -3,8 +3,6 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import type { IconName } from "@/components/ui/Icon";
-import { Notice } from "@/components/ui/Notice";
-import { getErrorMessage } from "@/utils/apiError";
 
 interface ConfirmedActionProps {
   label: string;
@@ -42,11 +40,8 @@ export function ConfirmedAction({
         isDestructive
         isLoading={mutation.isLoading}
         onCancel={closeDialog}
-      >
-        {mutation.error !== undefined && (
-          <Notice tone="error" message={getErrorMessage(mutation.error)} />
-        )}
-      </ConfirmDialog>
+        error={mutation.error}
+      />
     </>
   );
 }

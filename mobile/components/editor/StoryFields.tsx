@@ -17,6 +17,7 @@ export function StoryFields({ draft, bodyHint, isSaving }: StoryFieldsProps) {
     <>
       <TextField
         label="Headline"
+        placeholder="The news in one line"
         multiline
         readOnly={isSaving}
         value={draft.values.title}
@@ -26,6 +27,7 @@ export function StoryFields({ draft, bodyHint, isSaving }: StoryFieldsProps) {
       />
       <TextField
         label="Story"
+        placeholder="What happened, and why it matters"
         multiline
         readOnly={isSaving}
         value={draft.values.body}

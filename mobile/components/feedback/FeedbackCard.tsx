@@ -1,17 +1,16 @@
-import { formatClockTime, formatLongDate } from "@chalkline/core/dates";
 import type { FeedbackEntry } from "@chalkline/core/schemas/feedback";
 import { openURL } from "expo-linking";
 
 import { Avatar } from "@/components/account/Avatar";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
+import { formatTimestamp } from "@/components/admin/formatTimestamp";
 import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconTile } from "@/components/ui/IconTile";
-import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
 import { useSetFeedbackStatusMutation } from "@/slices/feedback";
-import { getErrorMessage } from "@/utils/apiError";
 
 const REPLY_SUBJECT = encodeURIComponent("Your Chalkline feedback");
 
@@ -30,13 +29,13 @@ export function FeedbackCard({ entry }: { entry: FeedbackEntry }) {
   return (
     <AdminCard
       title={email ?? "Guest"}
-      subtitle={`${formatLongDate(createdAt)} · ${formatClockTime(createdAt)}`}
+      subtitle={formatTimestamp(createdAt)}
       leading={
         email ? <Avatar email={email} size={36} /> : <IconTile icon="person" accent="slate" />
       }
     >
       <Text selectable>{text}</Text>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <ActionRow>
         {email !== null && (
           <Button

@@ -12,7 +12,7 @@ const SKELETON = (
   </Skeleton>
 );
 
-/** An editor's screen while its story is loading, or has failed to load. */
+/** An editor's screen while its data is loading, or has failed to load. */
 export function EditorFallback({ title, query }: { title: string; query: QueryState }) {
   return (
     <Screen title={title} query={query}>

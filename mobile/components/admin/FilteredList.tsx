@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { QueryContent } from "@/components/ui/QueryContent";
+import { VirtualList } from "@/components/ui/VirtualList";
 import { SPACING } from "@/constants/layout";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { QueryState } from "@/slices/api";
@@ -28,14 +28,12 @@ export function FilteredList<Item extends { id: string }>({
   return (
     <>
       <View style={styles.filters}>{children}</View>
-      <FlashList
+      <VirtualList
         {...refreshProps}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </>

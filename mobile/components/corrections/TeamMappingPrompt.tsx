@@ -1,19 +1,22 @@
 import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
 import type { Team } from "@chalkline/core/schemas/teams";
 
+import { ActionRow } from "@/components/admin/ActionRow";
+import { AdminCard } from "@/components/admin/AdminCard";
 import { formatQuantity } from "@/components/corrections/labels";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import { Notice } from "@/components/ui/Notice";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { TeamMark } from "@/components/ui/TeamMark";
 import { useToast } from "@/components/ui/Toast";
 import { useMapTeamNameMutation } from "@/slices/corrections";
-import { getErrorMessage } from "@/utils/apiError";
 
 export interface TeamMapping {
   unknownTeam: UnknownTeam;
   team: Team;
 }
 
-export function TeamMappingDialog({
+/** Confirms a mapping. It is no dialog, because iOS cannot present one while the team sheet closes. */
+export function TeamMappingPrompt({
   unknownTeam,
   team,
   onClose,
@@ -31,16 +34,16 @@ export function TeamMappingDialog({
   }
 
   return (
-    <ConfirmDialog
-      isOpen
+    <AdminCard
       title={`Map “${unknownTeam.name}” to ${team.name}?`}
-      message="Its games, players and followers move over, and so does anything a feed sends under this name later. This can’t be undone."
-      confirmLabel="Map name"
-      isLoading={isLoading}
-      onConfirm={() => void saveMapping()}
-      onCancel={onClose}
+      subtitle="Its games, players and followers move over, and so does anything a feed sends under this name later. This can’t be undone."
+      leading={<TeamMark team={team} size={36} />}
     >
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-    </ConfirmDialog>
+      <ErrorNotice error={error} />
+      <ActionRow>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button label="Map name" isLoading={isLoading} onPress={() => void saveMapping()} />
+      </ActionRow>
+    </AdminCard>
   );
 }

@@ -1,0 +1,6 @@
+import { formatClockTime, formatLongDate } from "@chalkline/core/dates";
+
+/** "March 1, 2025 · 2:05 PM" */
+export function formatTimestamp(instant: string): string {
+  return `${formatLongDate(instant)} · ${formatClockTime(instant)}`;
+}

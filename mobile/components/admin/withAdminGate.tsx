@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ComponentType } from "react";
+
+import { AccessGate } from "@/components/account/AccessGate";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Screen } from "@/components/ui/Screen";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+
+function AccessDenied({ isSignedIn }: { isSignedIn: boolean }) {
+  const navigation = useNavigation();
+  const openScores = () => navigation.navigate("Tabs", { screen: "Scores" }, { pop: true });
+  const nextStep = isSignedIn
+    ? {
+        message: "This account doesn’t have access to the admin desk.",
+        action: { label: "Go to scores", onPress: openScores },
+      }
+    : {
+        message: "Sign in with an admin account to continue.",
+        action: { label: "Sign in", onPress: () => navigation.navigate("SignIn") },
+      };
+  return (
+    <Screen title="Admin">
+      <EmptyState icon="lock-closed-outline" accent="slate" title="Admins only" {...nextStep} />
+    </Screen>
+  );
+}
+
+/** Returns a screen that shows `Content` only to an admin. */
+export function withAdminGate<Props extends object>(Content: ComponentType<Props>) {
+  return function AdminGate(props: Props) {
+    const user = useCurrentUser();
+    return (
+      <AccessGate
+        hasAccess={user?.role === "admin"}
+        fallback={<AccessDenied isSignedIn={user !== null} />}
+      >
+        <Content {...props} />
+      </AccessGate>
+    );
+  };
+}
