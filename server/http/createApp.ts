@@ -59,6 +59,12 @@ export async function createApp(context: ServerContext, features: Feature[]): Pr
     throw createNotFoundError("address");
   });
 
+  // Phones write responses to disk unless told not to, where private ones would outlive sign-out.
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!reply.hasHeader("cache-control")) reply.header("cache-control", "no-store");
+    done();
+  });
+
   await registerSecurity(app, context);
   await app.register(etag, { weak: true });
   await registerOpenApi(app);
