@@ -7,10 +7,14 @@ import { readBearerToken } from "../http/bearerTokens";
 import { HttpError } from "../http/errors";
 import { findSessionUser } from "./sessions";
 
+export function createUnauthorizedError(): HttpError {
+  return new HttpError(401, "unauthorized", "Please sign in.");
+}
+
 /** Returns the user whose session token `request` carries, or throws a 401. */
 export async function requireUser(context: DataContext, request: FastifyRequest): Promise<User> {
   const user = await findSessionUser(context, readBearerToken(request));
-  if (!user) throw new HttpError(401, "unauthorized", "Please sign in.");
+  if (!user) throw createUnauthorizedError();
   return user;
 }
 

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { sql } from "kysely";
 
 import type { User } from "@chalkline/core/schemas/accounts";
 
@@ -28,33 +29,56 @@ export async function createSession(
   return token;
 }
 
-/** Returns the user of an unexpired session, and renews the session. */
-export async function findSessionUser(
+async function renewSessions(
   { database, clock }: DataContext,
-  token: string,
-): Promise<User | null> {
-  const now = clock.now();
-  const tokenHash = hashToken(token);
-  const row = await database
+  tokenHashes: string[],
+): Promise<void> {
+  // A locked session is being renewed or deleted, and waiting for it could deadlock.
+  const unlockedTokenHashes = database
+    .selectFrom("sessions")
+    .select("tokenHash")
+    .where("tokenHash", "=", sql<string>`any(${tokenHashes})`)
+    .forNoKeyUpdate()
+    .skipLocked();
+  await database
+    .updateTable("sessions")
+    .set({ lastUsedAt: clock.now().toISOString() })
+    .where("tokenHash", "in", unlockedTokenHashes)
+    .execute();
+}
+
+/** Maps each of `tokenHashes` whose session is unexpired to its user, and renews those sessions. */
+export async function findSessionUsers(
+  context: DataContext,
+  tokenHashes: string[],
+): Promise<Map<string, User>> {
+  const now = context.clock.now();
+  const renewalCutoff = dayjs(now).subtract(RENEWAL_INTERVAL_MINUTES, "minute").toISOString();
+  const rows = await context.database
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .leftJoin("pushDevices", "pushDevices.sessionTokenHash", "sessions.tokenHash")
     .selectAll("users")
-    .select(["lastUsedAt", "pushDevices.token as pushToken"])
-    .where("tokenHash", "=", tokenHash)
+    .select(["tokenHash", "pushDevices.token as pushToken"])
+    .select((builder) => builder("lastUsedAt", "<=", renewalCutoff).as("needsRenewal"))
+    .where("tokenHash", "=", sql<string>`any(${tokenHashes})`)
     .where("lastUsedAt", ">", getSessionCutoff(now))
-    .executeTakeFirst();
-  if (!row) return null;
+    .execute();
 
-  const { lastUsedAt, ...user } = row;
-  if (dayjs(now).diff(lastUsedAt, "minute") >= RENEWAL_INTERVAL_MINUTES) {
-    await database
-      .updateTable("sessions")
-      .set({ lastUsedAt: now.toISOString() })
-      .where("tokenHash", "=", tokenHash)
-      .execute();
+  const usersByTokenHash = new Map<string, User>();
+  const tokenHashesToRenew: string[] = [];
+  for (const { tokenHash, needsRenewal, ...user } of rows) {
+    usersByTokenHash.set(tokenHash, user);
+    if (needsRenewal) tokenHashesToRenew.push(tokenHash);
   }
-  return user;
+  if (tokenHashesToRenew.length > 0) await renewSessions(context, tokenHashesToRenew);
+  return usersByTokenHash;
+}
+
+/** Returns the user of an unexpired session, and renews the session. */
+export async function findSessionUser(context: DataContext, token: string): Promise<User | null> {
+  const tokenHash = hashToken(token);
+  return (await findSessionUsers(context, [tokenHash])).get(tokenHash) ?? null;
 }
 
 export async function deleteSession(context: DataContext, token: string): Promise<void> {

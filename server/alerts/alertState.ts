@@ -1,82 +1,127 @@
 import dayjs from "dayjs";
+import { uniq } from "es-toolkit";
+import { sql } from "kysely";
 
 import type { AlertKind } from "@chalkline/core/alertKinds";
 import { addDays, getLocalDate } from "@chalkline/core/dates";
 import type { AlertMessage, AlertState, FollowedGame } from "@chalkline/core/schemas/alerts";
 
 import type { DataContext } from "../context";
+import { groupRows } from "../database/groupRows";
+import { listFollows, listTeamIds } from "../follows/queries";
 
 const MAX_MESSAGE_COUNT = 30;
 /** Keeps a game that skips from scheduled to final listed until open apps have seen it. */
 const FINAL_LISTING_MINUTES = 15;
 
-async function findEnabledKinds({ database }: DataContext, userId: string): Promise<AlertKind[]> {
-  const subscriptions = await database
+/** One signed-in device, and the teams that its user follows. */
+interface AlertSession {
+  tokenHash: string;
+  userId: string;
+  teamIds: string[];
+}
+
+/** The stored data of several sessions, from which `buildAlertState` selects one session's. */
+interface AlertRows {
+  enabledKindsByUser: Map<string, AlertKind[]>;
+  messagesByTokenHash: Map<string, AlertMessage[]>;
+  games: { homeId: string; awayId: string; game: FollowedGame }[];
+}
+
+async function findEnabledKinds(
+  { database }: DataContext,
+  sessions: AlertSession[],
+): Promise<AlertRows["enabledKindsByUser"]> {
+  const rows = await database
     .selectFrom("alertSubscriptions")
-    .select("kind")
-    .where("userId", "=", userId)
+    .select(["userId", "kind"])
+    .where("userId", "=", sql<string>`any(${sessions.map((session) => session.userId)})`)
     .orderBy("kind")
     .execute();
-  return subscriptions.map(({ kind }) => kind);
+  return groupRows(rows, ({ userId, kind }) => [userId, kind]);
 }
 
 async function findDeviceMessages(
   { database, clock }: DataContext,
-  userId: string,
-  sessionTokenHash: string,
-): Promise<AlertMessage[]> {
-  const registeredAt = database
-    .selectFrom("pushDevices")
-    .select("createdAt")
-    .where("sessionTokenHash", "=", sessionTokenHash);
-  const newestFirst = await database
-    .selectFrom("alertMessages")
-    .select(["id", "kind", "title", "body", "gameId", "playerId", "createdAt"])
-    .where("userId", "=", userId)
-    .where("createdAt", ">=", registeredAt)
-    .where("expiresAt", ">", clock.now().toISOString())
-    .orderBy("id", "desc")
-    .limit(MAX_MESSAGE_COUNT)
+  sessions: AlertSession[],
+): Promise<AlertRows["messagesByTokenHash"]> {
+  if (sessions.length === 0) return new Map();
+  const rows = await database
+    .selectFrom("sessions")
+    .innerJoin("pushDevices", "pushDevices.sessionTokenHash", "sessions.tokenHash")
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom("alertMessages")
+        .select(["id", "kind", "title", "body", "gameId", "playerId", "alertMessages.createdAt"])
+        .whereRef("alertMessages.userId", "=", "sessions.userId")
+        .whereRef("alertMessages.createdAt", ">=", "pushDevices.createdAt")
+        .where("expiresAt", ">", clock.now().toISOString())
+        .orderBy("id", "desc")
+        .limit(MAX_MESSAGE_COUNT)
+        .as("messages"),
+    )
+    .select("tokenHash")
+    .selectAll("messages")
+    .where("tokenHash", "=", sql<string>`any(${sessions.map((session) => session.tokenHash)})`)
+    .orderBy("messages.id")
     .execute();
-  return newestFirst.reverse();
+  return groupRows(rows, ({ tokenHash, ...message }) => [tokenHash, message]);
 }
 
-function findFollowedGames(
+async function findFollowedGames(
   { database, clock }: DataContext,
-  userId: string,
-): Promise<FollowedGame[]> {
+  sessions: AlertSession[],
+): Promise<AlertRows["games"]> {
   const finalizedAfter = dayjs(clock.now()).subtract(FINAL_LISTING_MINUTES, "minute").toISOString();
   // An import finalizes a whole season at once.
   const earliestDate = addDays(getLocalDate(clock.now()), -2);
-  const teamIds = database
-    .selectFrom("follows")
-    .select("targetId")
-    .where("userId", "=", userId)
-    .where("targetType", "=", "team");
-  return database
+  const anyTeamId = sql<string>`any(${uniq(sessions.flatMap((session) => session.teamIds))})`;
+  const rows = await database
     .selectFrom("games")
-    .select(["id", "sport", "date", "status", "homeRuns", "awayRuns"])
+    .select(["homeId", "awayId", "id", "sport", "date", "status", "homeRuns", "awayRuns"])
     .where((builder) =>
       builder("status", "=", "live").or(
         builder("finalizedAt", ">", finalizedAfter).and("date", ">=", earliestDate),
       ),
     )
-    .where((builder) => builder("homeId", "in", teamIds).or("awayId", "in", teamIds))
+    .where((builder) => builder("homeId", "=", anyTeamId).or("awayId", "=", anyTeamId))
     .orderBy("id")
     .execute();
+  return rows.map(({ homeId, awayId, ...game }) => ({ homeId, awayId, game }));
 }
 
-/** Returns what the session `sessionTokenHash` of user `userId` needs to show its alerts. */
+/** Reads the alerts of all `sessions` in at most three queries. */
+export async function findAlertRows(
+  context: DataContext,
+  sessions: AlertSession[],
+): Promise<AlertRows> {
+  const enabledKindsByUser = await findEnabledKinds(context, sessions);
+  const subscribedSessions = sessions.filter(({ userId }) => enabledKindsByUser.has(userId));
+  return {
+    enabledKindsByUser,
+    messagesByTokenHash: await findDeviceMessages(context, subscribedSessions),
+    games: await findFollowedGames(context, sessions),
+  };
+}
+
+export function buildAlertState(rows: AlertRows, session: AlertSession): AlertState {
+  const teamIds = new Set(session.teamIds);
+  return {
+    enabledKinds: rows.enabledKindsByUser.get(session.userId) ?? [],
+    messages: rows.messagesByTokenHash.get(session.tokenHash) ?? [],
+    followedGames: rows.games
+      .filter(({ homeId, awayId }) => teamIds.has(homeId) || teamIds.has(awayId))
+      .map(({ game }) => game),
+  };
+}
+
+/** Returns what the session `tokenHash` of user `userId` needs to show its alerts. */
 export async function findAlertState(
   context: DataContext,
   userId: string,
-  sessionTokenHash: string,
+  tokenHash: string,
 ): Promise<AlertState> {
-  const enabledKinds = await findEnabledKinds(context, userId);
-  return {
-    enabledKinds,
-    messages:
-      enabledKinds.length > 0 ? await findDeviceMessages(context, userId, sessionTokenHash) : [],
-    followedGames: await findFollowedGames(context, userId),
-  };
+  const teamIds = listTeamIds(await listFollows(context.database, userId));
+  const session = { tokenHash, userId, teamIds };
+  return buildAlertState(await findAlertRows(context, [session]), session);
 }

@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import type { Claim, ClaimQueue, ClaimQueueQuery } from "@chalkline/core/schemas/claims";
 
 import { selectPage } from "../database/pagination";
@@ -18,14 +20,24 @@ export function selectClaims(database: Database) {
     ]);
 }
 
-/** Returns the user's open claim or, without one, the latest rejected claim. */
-export async function findUserClaim(database: Database, userId: string): Promise<Claim | null> {
-  const claim = await selectClaims(database)
-    .where("userId", "=", userId)
+/** Maps each of `userIds` to the user's open claim or, without one, the latest rejected claim. */
+export async function findClaimsByUser(
+  database: Database,
+  userIds: string[],
+): Promise<Map<string, Claim>> {
+  const rows = await selectClaims(database)
+    .select("userId")
+    .distinctOn("userId")
+    .where("userId", "=", sql<string>`any(${userIds})`)
+    .orderBy("userId")
     .orderBy((builder) => builder("status", "=", "rejected"))
     .orderBy("claims.updatedAt", "desc")
-    .executeTakeFirst();
-  return claim ?? null;
+    .execute();
+  return new Map(rows.map(({ userId, ...claim }) => [userId, claim]));
+}
+
+export async function findUserClaim(database: Database, userId: string): Promise<Claim | null> {
+  return (await findClaimsByUser(database, [userId])).get(userId) ?? null;
 }
 
 function isAddressInDomain(address: string, domain: string | null): boolean {

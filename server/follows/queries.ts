@@ -1,10 +1,16 @@
+import { sql } from "kysely";
+
 import type { Follow } from "@chalkline/core/schemas/follows";
 
 import { selectVerified } from "../claims/verification";
+import { groupRows } from "../database/groupRows";
 import type { Database } from "../database/schema";
 
-/** Lists a user's follows, oldest first. */
-export async function listFollows(database: Database, userId: string): Promise<Follow[]> {
+/** Maps each of `userIds` that has follows to them, oldest first. */
+export async function listFollowsByUser(
+  database: Database,
+  userIds: string[],
+): Promise<Map<string, Follow[]>> {
   const rows = await database
     .selectFrom("follows")
     .leftJoin("players", (join) =>
@@ -22,16 +28,22 @@ export async function listFollows(database: Database, userId: string): Promise<F
           .as("roster"),
       (join) => join.onTrue(),
     )
-    .select(["targetType", "targetId", "follows.createdAt", "players.name"])
+    .select(["follows.userId", "targetType", "targetId", "follows.createdAt", "players.name"])
     .select(["roster.teamId", "roster.number", "roster.position", selectVerified("players.id")])
-    .where("follows.userId", "=", userId)
+    .where("follows.userId", "=", sql<string>`any(${userIds})`)
     .orderBy("follows.createdAt")
     .orderBy("targetId")
     .execute();
-  return rows.map(({ targetType, targetId, createdAt, name, ...details }) => ({
-    targetType,
-    targetId,
-    createdAt,
-    player: name === null ? null : { name, ...details },
-  }));
+  return groupRows(rows, ({ userId, targetType, targetId, createdAt, name, ...details }) => {
+    const player = name === null ? null : { name, ...details };
+    return [userId, { targetType, targetId, createdAt, player }];
+  });
+}
+
+export async function listFollows(database: Database, userId: string): Promise<Follow[]> {
+  return (await listFollowsByUser(database, [userId])).get(userId) ?? [];
+}
+
+export function listTeamIds(follows: Follow[]): string[] {
+  return follows.filter((follow) => follow.targetType === "team").map((follow) => follow.targetId);
 }

@@ -4,6 +4,8 @@ import type { Topic } from "../database/topics";
 /** Tells one long poll when to reload. A change during a reload is kept for the next wait. */
 export class ChangeWatcher {
   isClosed = false;
+  /** Whether the user's own topic has been published, as opposed to a followed team's. */
+  hasUserChanged = false;
 
   private hasChanged = false;
   private resolveWait: (() => void) | undefined;
@@ -18,9 +20,11 @@ export class ChangeWatcher {
   /** Replaces the watched topics with those of `userId` and of the teams that the user follows. */
   watchUser(userId: string, teamIds: string[]): void {
     if (this.isClosed) return;
+    const userTopic: Topic = `user:${userId}`;
     const teamTopics = teamIds.map((teamId): Topic => `followers:${teamId}`);
     this.unsubscribe?.();
-    this.unsubscribe = this.changes.subscribe([`user:${userId}`, ...teamTopics], (topic) => {
+    this.unsubscribe = this.changes.subscribe([userTopic, ...teamTopics], (topic) => {
+      if (topic === userTopic) this.hasUserChanged = true;
       if (topic !== "all") return this.markChanged();
       this.bulkChangeTimer ??= setTimeout(() => this.markChanged(), this.getBulkChangeDelayMs());
     });

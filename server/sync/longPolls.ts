@@ -1,15 +1,21 @@
 import type { FastifyReply } from "fastify";
-import PQueue from "p-queue";
 
+import type { User } from "@chalkline/core/schemas/accounts";
 import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
-import { requireUser } from "../accounts/authenticate";
+import { createUnauthorizedError } from "../accounts/authenticate";
+import { findSessionUsers } from "../accounts/sessions";
 import type { DataContext } from "../context";
+import { hashToken, readBearerToken } from "../http/bearerTokens";
+import { BatchLoader } from "./batchLoader";
 import { ChangeWatcher } from "./changeWatcher";
-import { loadSyncState } from "./syncState";
+import { loadSyncStates, type Poll } from "./syncState";
 
-/** One run can wake thousands of polls, which must leave most of the connection pool to the feed. */
-const MAX_CONCURRENT_LOADS = 4;
+/**
+ * One run can wake thousands of polls. Other requests wait while a batch's responses are written, so
+ * batches are small, and they leave most of the connection pool to the feed.
+ */
+const BATCH_LIMITS = { maxBatchSize: 100, maxConcurrentBatches: 2 };
 /** The topic "all" reaches every poll and rarely changes an answer, so its reloads are spread out. */
 const BULK_RELOAD_SPACING_MS = 5;
 
@@ -18,12 +24,24 @@ export class LongPolls {
   isShuttingDown = false;
 
   private readonly watchers = new Set<ChangeWatcher>();
-  private readonly loadQueue = new PQueue({ concurrency: MAX_CONCURRENT_LOADS });
+  private readonly userLoader = new BatchLoader<string, User>({
+    ...BATCH_LIMITS,
+    loadValues: (tokenHashes) => findSessionUsers(this.context, tokenHashes),
+  });
+  private readonly stateLoader = new BatchLoader<Poll, SyncState>({
+    ...BATCH_LIMITS,
+    loadValues: (polls) => {
+      const openPolls = polls.filter(({ watcher }) => !watcher.isClosed);
+      return loadSyncStates(this.context, openPolls);
+    },
+    isUrgent: ({ watcher }) => watcher.hasUserChanged,
+  });
 
   constructor(private readonly context: DataContext) {}
 
   /** Resolves to the user's state once it differs from `cursor`, or to null after `wait` seconds. */
   async waitForState(reply: FastifyReply, { cursor, wait }: SyncQuery): Promise<SyncState | null> {
+    if (this.isShuttingDown) return null;
     const { context, watchers } = this;
     const getBulkChangeDelayMs = () => Math.random() * watchers.size * BULK_RELOAD_SPACING_MS;
     const watcher = new ChangeWatcher(context.changes, getBulkChangeDelayMs);
@@ -32,15 +50,11 @@ export class LongPolls {
 
     let timeout: NodeJS.Timeout | undefined;
     try {
-      const user = await requireUser(context, reply.request);
-      watcher.watchUser(user.id, []);
+      const tokenHash = hashToken(readBearerToken(reply.request));
+      await this.watchSessionUser({ tokenHash, watcher });
       do {
-        const state = await this.loadQueue.add(async () =>
-          watcher.isClosed || this.isShuttingDown
-            ? null
-            : loadSyncState(context, reply.request, watcher),
-        );
-        if (!state || state.cursor !== cursor) return state;
+        const state = await this.loadChangedState({ tokenHash, watcher }, cursor);
+        if (state) return state;
         timeout ??= setTimeout(() => watcher.close(), wait * 1000);
       } while (await watcher.waitForChange());
       return null;
@@ -55,5 +69,20 @@ export class LongPolls {
   shutDown(): void {
     this.isShuttingDown = true;
     for (const watcher of this.watchers) watcher.close();
+  }
+
+  /** Subscribes before the state is read, so that no change falls between the two. */
+  private async watchSessionUser({ tokenHash, watcher }: Poll): Promise<void> {
+    const user = await this.userLoader.loadValue(tokenHash);
+    if (!user) throw createUnauthorizedError();
+    watcher.watchUser(user.id, []);
+  }
+
+  /** Resolves to null if the state still has `cursor`, or if `poll` closed before its load. */
+  private async loadChangedState(poll: Poll, cursor?: string): Promise<SyncState | null> {
+    const state = await this.stateLoader.loadValue(poll);
+    if (state) return state.cursor === cursor ? null : state;
+    if (poll.watcher.isClosed) return null;
+    throw createUnauthorizedError();
   }
 }

@@ -21,16 +21,16 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 /** Starts `count` polls on `target`, and resolves to their pending responses once they are held. */
-async function holdPolls(count = 1, target = server) {
-  const { cursor } = await target.getJson("/me/sync", { token });
+async function holdPolls(count = 1, target = server, session = { token }) {
+  const { cursor } = await target.getJson("/me/sync", { token: session.token });
   const subscribe = vi.spyOn(target.context.changes, "subscribe");
   const responses = range(count).map(() =>
-    target.request("GET", `/me/sync?cursor=${cursor}`, { token }),
+    target.request("GET", `/me/sync?cursor=${cursor}`, { token: session.token }),
   );
   // A poll subscribes once for its user, and again when it knows the followed teams.
   await vi.waitUntil(() => subscribe.mock.calls.length >= 2 * count, { timeout: 30_000 });
   subscribe.mockRestore();
-  await target.getJson("/me/sync", { token });
+  await target.getJson("/me/sync", { token: session.token });
   return responses;
 }
 
@@ -90,6 +90,26 @@ test.each([
   const [response] = await holdPolls();
   await server.request(method, path, { token });
   expect((await response).status).toBe(401);
+});
+
+test("an ended session fails only its own poll among those that wake together", async () => {
+  const other = await server.createSession(`${randomUUID()}@example.com`);
+  await followTeam(server, token, "baseball-rice");
+  await followTeam(server, other.token, "baseball-rice");
+  const responses = [...(await holdPolls()), ...(await holdPolls(1, server, other))];
+  await runTransaction(server.context, async ({ database, publish }) => {
+    await database.deleteFrom("sessions").where("userId", "=", user.id).execute();
+    await database
+      .updateTable("users")
+      .set({ theme: "dark" })
+      .where("id", "=", other.user.id)
+      .execute();
+    publish("followers:baseball-rice");
+  });
+  expect(await Promise.all(responses)).toMatchObject([
+    { status: 401 },
+    { status: 200, body: { user: { id: other.user.id, theme: "dark" } } },
+  ]);
 });
 
 test("more polls than pool connections can be held while a write goes through", async () => {

@@ -1,36 +1,54 @@
 import { hash } from "node:crypto";
 
-import type { FastifyRequest } from "fastify";
-
 import type { SyncState } from "@chalkline/core/schemas/sync";
 
-import { requireUser } from "../accounts/authenticate";
-import { findAlertState } from "../alerts/alertState";
-import { findUserClaim } from "../claims/queries";
+import { findSessionUsers } from "../accounts/sessions";
+import { buildAlertState, findAlertRows } from "../alerts/alertState";
+import { findClaimsByUser } from "../claims/queries";
 import type { DataContext } from "../context";
-import { listFollows } from "../follows/queries";
-import { hashToken, readBearerToken } from "../http/bearerTokens";
+import { listFollowsByUser, listTeamIds } from "../follows/queries";
 import type { ChangeWatcher } from "./changeWatcher";
 
-/**
- * Loads the signed-in user's state. Its cursor is a hash of the state, so that any server process
- * can compare it. `watcher` subscribes to each followed team before the team's games are read.
- */
-export async function loadSyncState(
-  context: DataContext,
-  request: FastifyRequest,
-  watcher: ChangeWatcher,
-): Promise<SyncState> {
-  const user = await requireUser(context, request);
-  const follows = await listFollows(context.database, user.id);
-  const teamFollows = follows.filter((follow) => follow.targetType === "team");
-  watcher.watchUser(
-    user.id,
-    teamFollows.map((follow) => follow.targetId),
-  );
+export interface Poll {
+  tokenHash: string;
+  watcher: ChangeWatcher;
+}
 
-  const claim = await findUserClaim(context.database, user.id);
-  const alerts = await findAlertState(context, user.id, hashToken(readBearerToken(request)));
-  const state = { user, follows, claim, alerts };
+/** The cursor is a hash of the state, so that any server process can compare it. */
+function addCursor(state: Omit<SyncState, "cursor">): SyncState {
   return { cursor: hash("sha1", JSON.stringify(state), "base64url"), ...state };
+}
+
+/**
+ * Loads the states of `polls` in a fixed number of queries, and omits the polls whose session has
+ * ended. Each watcher subscribes to its user's teams before the teams' games are read.
+ */
+export async function loadSyncStates(
+  context: DataContext,
+  polls: Poll[],
+): Promise<Map<Poll, SyncState>> {
+  const tokenHashes = polls.map((poll) => poll.tokenHash);
+  const usersByTokenHash = await findSessionUsers(context, tokenHashes);
+  const userIds = [...usersByTokenHash.values()].map((user) => user.id);
+  const followsByUser = await listFollowsByUser(context.database, userIds);
+
+  const sessions = polls.flatMap((poll) => {
+    const { tokenHash } = poll;
+    const user = usersByTokenHash.get(tokenHash);
+    if (!user) return [];
+    const follows = followsByUser.get(user.id) ?? [];
+    return { poll, tokenHash, user, userId: user.id, follows, teamIds: listTeamIds(follows) };
+  });
+  for (const { poll, userId, teamIds } of sessions) poll.watcher.watchUser(userId, teamIds);
+
+  const claimsByUser = await findClaimsByUser(context.database, userIds);
+  const alertRows = await findAlertRows(context, sessions);
+  return new Map(
+    sessions.map((session) => {
+      const { poll, user, follows } = session;
+      const claim = claimsByUser.get(user.id) ?? null;
+      const alerts = buildAlertState(alertRows, session);
+      return [poll, addCursor({ user, follows, claim, alerts })];
+    }),
+  );
 }
