@@ -43,7 +43,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table feedback (
       id bigint primary key generated always as identity,
       user_id text references users on delete cascade,
-      text text not null check (char_length(text) between 1 and 2000),
+      text text not null,
       status text not null default 'open' check (status in ('open', 'archived')),
       created_at timestamptz not null
     );
