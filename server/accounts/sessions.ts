@@ -54,15 +54,24 @@ export async function findSessionUsers(
 ): Promise<Map<string, User>> {
   const now = context.clock.now();
   const renewalCutoff = dayjs(now).subtract(RENEWAL_INTERVAL_MINUTES, "minute").toISOString();
+  const requested = sql<{ hash: string }>`unnest(${tokenHashes}::text[])`;
+  // The lateral limit forces index lookups. With `= any`, the planner scans all three tables.
   const rows = await context.database
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .leftJoin("pushDevices", "pushDevices.sessionTokenHash", "sessions.tokenHash")
-    .selectAll("users")
-    .select(["tokenHash", "pushDevices.token as pushToken"])
-    .select((builder) => builder("lastUsedAt", "<=", renewalCutoff).as("needsRenewal"))
-    .where("tokenHash", "=", sql<string>`any(${tokenHashes})`)
-    .where("lastUsedAt", ">", getSessionCutoff(now))
+    .selectFrom(requested.as<"requested">(sql`requested (hash)`))
+    .crossJoinLateral((lateral) =>
+      lateral
+        .selectFrom("sessions")
+        .innerJoin("users", "users.id", "sessions.userId")
+        .leftJoin("pushDevices", "pushDevices.sessionTokenHash", "sessions.tokenHash")
+        .selectAll("users")
+        .select(["tokenHash", "pushDevices.token as pushToken"])
+        .select((builder) => builder("lastUsedAt", "<=", renewalCutoff).as("needsRenewal"))
+        .whereRef("tokenHash", "=", "requested.hash")
+        .where("lastUsedAt", ">", getSessionCutoff(now))
+        .limit(1)
+        .as("sessionUsers"),
+    )
+    .selectAll("sessionUsers")
     .execute();
 
   const usersByTokenHash = new Map<string, User>();

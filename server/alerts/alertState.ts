@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { uniq } from "es-toolkit";
+import { uniq, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 
 import type { AlertKind } from "@chalkline/core/alertKinds";
@@ -46,23 +46,37 @@ async function findDeviceMessages(
   sessions: AlertSession[],
 ): Promise<AlertRows["messagesByTokenHash"]> {
   if (sessions.length === 0) return new Map();
+  const distinctSessions = uniqBy(sessions, (session) => session.tokenHash);
+  const tokenHashes = distinctSessions.map((session) => session.tokenHash);
+  const userIds = distinctSessions.map((session) => session.userId);
+  const devices = sql<{
+    tokenHash: string;
+    userId: string;
+  }>`unnest(${tokenHashes}::text[], ${userIds}::text[])`;
+  // "is true" keeps the planner off the expiry index, whose statistics lag behind each fan-out.
+  const isUnexpired = sql<boolean>`(expires_at > ${clock.now().toISOString()}) is true`;
   const rows = await database
-    .selectFrom("sessions")
-    .innerJoin("pushDevices", "pushDevices.sessionTokenHash", "sessions.tokenHash")
+    .selectFrom(devices.as<"devices">(sql`devices (token_hash, user_id)`))
     .crossJoinLateral((builder) =>
       builder
         .selectFrom("alertMessages")
-        .select(["id", "kind", "title", "body", "gameId", "playerId", "alertMessages.createdAt"])
-        .whereRef("alertMessages.userId", "=", "sessions.userId")
-        .whereRef("alertMessages.createdAt", ">=", "pushDevices.createdAt")
-        .where("expiresAt", ">", clock.now().toISOString())
+        .select(["id", "kind", "title", "body", "gameId", "playerId", "createdAt"])
+        .whereRef("alertMessages.userId", "=", "devices.userId")
+        .where(
+          "createdAt",
+          ">=",
+          builder
+            .selectFrom("pushDevices")
+            .select("pushDevices.createdAt")
+            .whereRef("sessionTokenHash", "=", "devices.tokenHash"),
+        )
+        .where(isUnexpired)
         .orderBy("id", "desc")
         .limit(MAX_MESSAGE_COUNT)
         .as("messages"),
     )
     .select("tokenHash")
     .selectAll("messages")
-    .where("tokenHash", "=", sql<string>`any(${sessions.map((session) => session.tokenHash)})`)
     .orderBy("messages.id")
     .execute();
   return groupRows(rows, ({ tokenHash, ...message }) => [tokenHash, message]);
