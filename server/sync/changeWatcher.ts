@@ -4,7 +4,7 @@ import type { Topic } from "../database/topics";
 /** Tells one long poll when to reload. A change during a reload is kept for the next wait. */
 export class ChangeWatcher {
   isClosed = false;
-  /** Whether the user's own topic has been published, as opposed to a followed team's. */
+  /** Whether a pending change is to the user's own topic, as opposed to a followed team's. */
   hasUserChanged = false;
 
   private hasChanged = false;
@@ -30,13 +30,18 @@ export class ChangeWatcher {
     });
   }
 
-  /** Resolves to true after a change since the last call, or to false once closed. */
+  /** Resolves to true after a change since `clearChanges`, or to false once closed. */
   async waitForChange(): Promise<boolean> {
     if (!this.hasChanged && !this.isClosed) {
       await new Promise<void>((resolve) => (this.resolveWait = resolve));
     }
-    this.hasChanged = false;
     return !this.isClosed;
+  }
+
+  /** Call when a load starts, since it reads every earlier change. */
+  clearChanges(): void {
+    this.hasChanged = false;
+    this.hasUserChanged = false;
   }
 
   close(): void {

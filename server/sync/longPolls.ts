@@ -9,6 +9,7 @@ import type { DataContext } from "../context";
 import { hashToken, readBearerToken } from "../http/bearerTokens";
 import { BatchLoader } from "./batchLoader";
 import { ChangeWatcher } from "./changeWatcher";
+import { RetainedWatchers } from "./retainedWatchers";
 import { loadSyncStates, type Poll } from "./syncState";
 
 /**
@@ -24,6 +25,7 @@ export class LongPolls {
   isShuttingDown = false;
 
   private readonly watchers = new Set<ChangeWatcher>();
+  private readonly retainedWatchers = new RetainedWatchers();
   private readonly userLoader = new BatchLoader<string, User>({
     ...BATCH_LIMITS,
     loadValues: (tokenHashes) => findSessionUsers(this.context, tokenHashes),
@@ -42,26 +44,33 @@ export class LongPolls {
   /** Resolves to the user's state once it differs from `cursor`, or to null after `wait` seconds. */
   async waitForState(reply: FastifyReply, { cursor, wait }: SyncQuery): Promise<SyncState | null> {
     if (this.isShuttingDown) return null;
-    const { context, watchers } = this;
-    const getBulkChangeDelayMs = () => Math.random() * watchers.size * BULK_RELOAD_SPACING_MS;
-    const watcher = new ChangeWatcher(context.changes, getBulkChangeDelayMs);
-    watchers.add(watcher);
-    reply.raw.once("close", () => watcher.close());
+    const tokenHash = hashToken(readBearerToken(reply.request));
+    const retainedWatcher =
+      wait > 0 ? this.retainedWatchers.takeWatcher(tokenHash, cursor) : undefined;
+    const watcher = retainedWatcher ?? this.createWatcher();
+    const poll = { tokenHash, watcher };
+    const closeWatcher = () => watcher.close();
+    this.watchers.add(watcher);
+    reply.raw.on("close", closeWatcher);
 
+    let state: SyncState | null = null;
     let timeout: NodeJS.Timeout | undefined;
     try {
-      const tokenHash = hashToken(readBearerToken(reply.request));
-      await this.watchSessionUser({ tokenHash, watcher });
-      do {
-        const state = await this.loadChangedState({ tokenHash, watcher }, cursor);
-        if (state) return state;
-        timeout ??= setTimeout(() => watcher.close(), wait * 1000);
-      } while (await watcher.waitForChange());
-      return null;
+      if (!retainedWatcher) {
+        await this.watchSessionUser(poll);
+        state = await this.loadChangedState(poll, cursor);
+      }
+      timeout = setTimeout(closeWatcher, wait * 1000);
+      while (!state && (await watcher.waitForChange())) {
+        state = await this.loadChangedState(poll, cursor);
+      }
+      return state;
     } finally {
       clearTimeout(timeout);
-      watcher.close();
-      watchers.delete(watcher);
+      reply.raw.off("close", closeWatcher);
+      this.watchers.delete(watcher);
+      if (state && wait > 0) this.retainedWatchers.retainWatcher(tokenHash, state.cursor, watcher);
+      else watcher.close();
     }
   }
 
@@ -69,6 +78,12 @@ export class LongPolls {
   shutDown(): void {
     this.isShuttingDown = true;
     for (const watcher of this.watchers) watcher.close();
+    this.retainedWatchers.closeAll();
+  }
+
+  private createWatcher(): ChangeWatcher {
+    const getBulkChangeDelayMs = () => Math.random() * this.watchers.size * BULK_RELOAD_SPACING_MS;
+    return new ChangeWatcher(this.context.changes, getBulkChangeDelayMs);
   }
 
   /** Subscribes before the state is read, so that no change falls between the two. */

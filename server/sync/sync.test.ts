@@ -4,6 +4,8 @@ import { range } from "es-toolkit";
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 
 import { followTeam } from "../../test/support/accounts";
+import { countUnfinishedJobs } from "../../test/support/alerts";
+import { buildSnapshot, postGames } from "../../test/support/games";
 import { startTestServer } from "../../test/support/testServer";
 import { grantAdminRole } from "../accounts/roles";
 import { runTransaction } from "../database/transaction";
@@ -22,7 +24,7 @@ afterAll(() => server.stop());
 
 /** Starts `count` polls on `target`, and resolves to their pending responses once they are held. */
 async function holdPolls(count = 1, target = server, session = { token }) {
-  const { cursor } = await target.getJson("/me/sync", { token: session.token });
+  const { cursor } = await target.getJson("/me/sync?wait=0", { token: session.token });
   const subscribe = vi.spyOn(target.context.changes, "subscribe");
   const responses = range(count).map(() =>
     target.request("GET", `/me/sync?cursor=${cursor}`, { token: session.token }),
@@ -30,7 +32,7 @@ async function holdPolls(count = 1, target = server, session = { token }) {
   // A poll subscribes once for its user, and again when it knows the followed teams.
   await vi.waitUntil(() => subscribe.mock.calls.length >= 2 * count, { timeout: 30_000 });
   subscribe.mockRestore();
-  await target.getJson("/me/sync", { token: session.token });
+  await target.getJson("/me/sync?wait=0", { token: session.token });
   return responses;
 }
 
@@ -56,6 +58,42 @@ test("a poll answers a change that was made between polls", async () => {
   const { cursor } = await server.getJson("/me/sync", { token });
   await server.request("PATCH", "/me", { token, body: { theme: "cream" } });
   expect((await server.getJson(`/me/sync?cursor=${cursor}`, { token })).user.theme).toBe("cream");
+});
+
+test("a poll answers news of a followed team that was published between polls", async () => {
+  await followTeam(server, token, "baseball-texas");
+  const { cursor } = await server.getJson("/me/sync", { token });
+  const [{ gameId }] = await postGames(server, [buildSnapshot()]);
+  await vi.waitUntil(async () => (await countUnfinishedJobs(server, "game-events")) === 0, {
+    timeout: 30_000,
+  });
+  const { alerts } = await server.getJson(`/me/sync?cursor=${cursor}`, { token });
+  expect(alerts.followedGames).toMatchObject([{ id: gameId }]);
+});
+
+test("a poll answers 401 after a sign-out between polls", async () => {
+  const { cursor } = await server.getJson("/me/sync", { token });
+  await server.request("POST", "/auth/sign-out", { token });
+  expect((await server.request("GET", `/me/sync?cursor=${cursor}`, { token })).status).toBe(401);
+});
+
+test("a poll that repeats its cursor after a lost answer receives that answer again", async () => {
+  const { cursor } = await server.getJson("/me/sync", { token });
+  await followTeam(server, token, "baseball-lsu");
+  const lostAnswer = await server.getJson(`/me/sync?cursor=${cursor}`, { token });
+  expect(await server.getJson(`/me/sync?cursor=${cursor}`, { token })).toEqual(lostAnswer);
+});
+
+test("a poll with another user's cursor answers its own user's state", async () => {
+  const other = await server.createSession(`${randomUUID()}@example.com`);
+  const { cursor } = await server.getJson("/me/sync", { token: other.token });
+  expect((await server.getJson(`/me/sync?cursor=${cursor}`, { token })).user.id).toBe(user.id);
+});
+
+test("a held poll answers 204 after its wait", async () => {
+  const { cursor } = await server.getJson("/me/sync", { token });
+  const { status } = await server.request("GET", `/me/sync?cursor=${cursor}&wait=0.05`, { token });
+  expect(status).toBe(204);
 });
 
 test("a held poll answers a follow made on another device", async () => {

@@ -27,6 +27,7 @@ export async function loadSyncStates(
   context: DataContext,
   polls: Poll[],
 ): Promise<Map<Poll, SyncState>> {
+  for (const { watcher } of polls) watcher.clearChanges();
   const tokenHashes = polls.map((poll) => poll.tokenHash);
   const usersByTokenHash = await findSessionUsers(context, tokenHashes);
   const userIds = [...usersByTokenHash.values()].map((user) => user.id);
