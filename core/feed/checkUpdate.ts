@@ -1,11 +1,12 @@
+import { MINUTE_MS } from "../durations";
 import type { GameStatus } from "../schemas/games";
 import { hasSameScore } from "./matchGame";
 import type { ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
 
-const MAX_CLOCK_SKEW_MS = 10 * 60_000;
+const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 /** A pushed source that is silent on a game for this long no longer outranks the pulled one. */
-export const PUSH_TIMEOUT_MS = 10 * 60_000;
+export const PUSH_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export interface Refusal {
   outcome: "stale" | "rejected";

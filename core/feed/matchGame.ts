@@ -1,7 +1,9 @@
-import { hasStarted, type ResolvedUpdate, type TrackedGame } from "./trackedGame";
+import { MINUTE_MS } from "../durations";
+import { hasStarted } from "../gameStatus";
+import type { ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 /** Two starts closer together than this cannot belong to consecutive games. */
-const MIN_GAME_DURATION_MS = 60 * 60_000;
+const MIN_GAME_DURATION_MS = 60 * MINUTE_MS;
 
 /** How much later `update` starts than `game`, or `null` if their starts cannot be compared. */
 function calculateStartOffsetMs(

@@ -5,7 +5,7 @@ import type { BattingStats, Decision, FieldingStats, PitchingStats } from "../sc
 import type { SourceKind } from "./trackedGame";
 
 type Stats = BattingStats & PitchingStats & FieldingStats;
-type StoredPlay = Omit<Play, "id" | "gameId">;
+export type StoredPlay = Omit<Play, "id" | "gameId">;
 
 interface Line {
   type: BoxLineUpdate["type"];

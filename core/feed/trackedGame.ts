@@ -49,7 +49,3 @@ export interface TrackedGame {
   heldFields: GameCorrection | null;
   sourceLinks: SourceLink[];
 }
-
-export function hasStarted({ status }: { status: GameStatus }): boolean {
-  return status === "live" || status === "final";
-}

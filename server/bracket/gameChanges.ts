@@ -1,18 +1,15 @@
 import { uniqBy } from "es-toolkit";
 
 import type { WriteTransaction } from "../database/transaction";
-import type { GameChange } from "../games/gameChange";
+import { hasChangedField, type GameChange } from "../games/gameChange";
 import { bracketLinkQueue } from "./linkQueue";
 import { listFieldTeamIds } from "./queries";
 
 const MATCHING_FIELDS = ["status", "season", "date", "gameNumber", "homeId", "awayId"] as const;
 
 /** A pitch or a run in a live game cannot; a new, moved, finished or corrected game can. */
-function canRewireBracket({ previous, current }: GameChange): boolean {
-  return (
-    current.status === "final" ||
-    MATCHING_FIELDS.some((field) => previous?.[field] !== current[field])
-  );
+function canRewireBracket(change: GameChange): boolean {
+  return change.current.status === "final" || hasChangedField(change, MATCHING_FIELDS);
 }
 
 /** Refreshes the brackets that show a changed game, and relinks those whose tree may differ. */

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
+import { publishGame } from "../games/publishGameChanges";
 import { lockTeams } from "../games/teamLocks";
 import type { SportSeason } from "../teams/seasons";
 import { listFieldTeamIds, loadBracket } from "./queries";
@@ -44,16 +45,9 @@ export async function linkBracketGames(
     .where("sport", "=", sport)
     .where("season", "=", season)
     .where("bracketNodeId", "is distinct from", nodeId)
-    .returning(["id", "date", "homeId", "awayId"])
+    .returningAll()
     .execute();
 
   transaction.publish(`bracket:${sport}`);
-  for (const { id, date, homeId, awayId } of changedGames) {
-    transaction.publish(
-      `game:${id}`,
-      `scoreboard:${sport}:${date}`,
-      `team:${homeId}`,
-      `team:${awayId}`,
-    );
-  }
+  for (const game of changedGames) publishGame(transaction, game);
 }

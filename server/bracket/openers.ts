@@ -1,5 +1,6 @@
 import type { BracketField } from "@chalkline/core/schemas/bracket";
 
+import { upsertRows } from "../database/bulkWrites";
 import type { WriteTransaction } from "../database/transaction";
 import { HttpError } from "../http/errors";
 import { bracketLinkQueue } from "./linkQueue";
@@ -24,26 +25,8 @@ export async function setBracketOpeners(
     throw new HttpError(400, "unknown_team", `${unknownId} is not a Division I ${sport} team.`);
   }
 
-  await transaction.database
-    .insertInto("bracketOpeners")
-    .values(
-      openers.map(({ date, homeId, awayId }, index) => ({
-        sport,
-        season,
-        slot: index + 1,
-        date,
-        homeId,
-        awayId,
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict.columns(["sport", "season", "slot"]).doUpdateSet((builder) => ({
-        date: builder.ref("excluded.date"),
-        homeId: builder.ref("excluded.homeId"),
-        awayId: builder.ref("excluded.awayId"),
-      })),
-    )
-    .execute();
+  const rows = openers.map((opener, index) => ({ ...opener, sport, season, slot: index + 1 }));
+  await upsertRows(transaction.database, "bracketOpeners", ["sport", "season", "slot"], rows);
   transaction.publish(`bracket:${sport}`, `schedule:${sport}`);
   await transaction.enqueueJobs(bracketLinkQueue, [{ data: { sport, season } }]);
 }

@@ -4,9 +4,9 @@ import { matchPlayer } from "@chalkline/core/feed/matchPlayer";
 import type { TeamMappingResult } from "@chalkline/core/schemas/corrections";
 
 import type { DataContext } from "../context";
+import { insertMissingRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
-import { insertMissingRows } from "../games/bulkWrites";
 import { transferTeamIdentity } from "../games/identityTransfer";
 import { lockAllTeams } from "../games/teamLocks";
 import { HttpError } from "../http/errors";

@@ -1,8 +1,8 @@
 import { hasOppositeSides, swapRuns, swapSide, swapTeams } from "@chalkline/core/feed/swapSides";
 import type { GameFields, TrackedGame } from "@chalkline/core/feed/trackedGame";
 
+import { insertMissingRows, upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
-import { insertMissingRows, upsertRows } from "../games/bulkWrites";
 
 export interface StoredGame extends TrackedGame {
   id: string;

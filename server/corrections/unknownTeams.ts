@@ -3,8 +3,8 @@ import { sql } from "kysely";
 import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
 import type { Sport } from "@chalkline/core/sports";
 
+import { insertMissingRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
-import { insertMissingRows } from "../games/bulkWrites";
 import { createNotFoundError } from "../http/errors";
 
 /** Lists the teams outside Division I that have games, the most recently seen first. */

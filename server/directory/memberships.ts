@@ -1,9 +1,9 @@
 import type { Conference } from "@chalkline/core/schemas/teams";
 import type { Sport } from "@chalkline/core/sports";
 
+import { insertMissingRows, upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
-import { insertMissingRows, upsertRows } from "../games/bulkWrites";
 import { buildSlug } from "./slugs";
 
 /** Sources list teams without a conference under names such as "DI Independent". */

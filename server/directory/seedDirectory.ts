@@ -1,7 +1,7 @@
 import { SPORTS } from "@chalkline/core/sports";
 
+import { insertMissingRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
-import { insertMissingRows } from "../games/bulkWrites";
 import { writeMemberships } from "./memberships";
 import { listDirectoryTeams } from "./schools/listTeams";
 

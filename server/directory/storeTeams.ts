@@ -2,8 +2,8 @@ import { isNil, omitBy, union } from "es-toolkit";
 
 import { buildTeamId, type Sport } from "@chalkline/core/sports";
 
+import { upsertRows } from "../database/bulkWrites";
 import type { WriteTransaction } from "../database/transaction";
-import { upsertRows } from "../games/bulkWrites";
 import type { TeamRow } from "./tables";
 
 type TeamFacts = Pick<TeamRow, "slug" | "name"> &

@@ -1,7 +1,7 @@
 import type { Sport } from "@chalkline/core/sports";
 
+import { insertMissingRows } from "../database/bulkWrites";
 import type { WriteTransaction } from "../database/transaction";
-import { insertMissingRows } from "../games/bulkWrites";
 import { buildSlug } from "./slugs";
 import { buildUnlistedTeam } from "./storeTeams";
 import type { TeamRow } from "./tables";

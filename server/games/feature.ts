@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { idParamsSchema, sportSchema } from "@chalkline/core/schemas/common";
+import { HOUR_MS } from "@chalkline/core/durations";
+import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
 import {
   gameDatesSchema,
   gameDetailSchema,
@@ -13,7 +14,7 @@ import { loadGameDetail } from "./gameDetail";
 import { listGameDates, loadScoreboardJson } from "./queries";
 
 /** A date is current from its start in UTC until its end in the westernmost time zone. */
-const CURRENT_DATE_DURATION_MS = 36 * 3_600_000;
+const CURRENT_DATE_DURATION_MS = 36 * HOUR_MS;
 
 function isCurrentDate(date: string, now: Date): boolean {
   const elapsedMs = now.getTime() - Date.parse(date);
@@ -55,7 +56,7 @@ export const gamesFeature: Feature = {
         schema: {
           summary: "List the dates that have games",
           tags,
-          querystring: z.object({ sport: sportSchema }),
+          querystring: sportQuerySchema,
           response: { 200: gameDatesSchema },
         },
       },

@@ -11,11 +11,12 @@ import {
 } from "@chalkline/core/feed/mergeGame";
 import { numberGames } from "@chalkline/core/feed/numberGames";
 import { hasOppositeSides } from "@chalkline/core/feed/swapSides";
-import { hasStarted, type ResolvedUpdate, type SourceLink } from "@chalkline/core/feed/trackedGame";
+import type { ResolvedUpdate, SourceLink } from "@chalkline/core/feed/trackedGame";
+import { hasStarted } from "@chalkline/core/gameStatus";
 import { getSeasonOfDate } from "@chalkline/core/sports";
 
-import { UNASSIGNED_ID } from "./bulkWrites";
 import type { GameSource } from "./gameChange";
+import { UNASSIGNED_ID } from "./ids";
 import type { GameDraft } from "./loadGameDrafts";
 
 type Matchup = Pick<ResolvedUpdate, "date" | "homeId" | "awayId">;

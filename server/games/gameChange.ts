@@ -26,3 +26,10 @@ export type GameChangeHandler = (
   transaction: WriteTransaction,
   changes: GameChange[],
 ) => Promise<void>;
+
+export function hasChangedField(
+  { previous, current }: GameChange,
+  fields: readonly (keyof GameRow)[],
+): boolean {
+  return fields.some((field) => previous?.[field] !== current[field]);
+}

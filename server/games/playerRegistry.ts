@@ -11,9 +11,10 @@ import type { PlayerReference } from "@chalkline/core/schemas/feed";
 import { buildSearchKey } from "@chalkline/core/searchKey";
 import { getTeamSport, type Sport } from "@chalkline/core/sports";
 
+import { insertMissingRows, upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
-import { assignIds, insertMissingRows, UNASSIGNED_ID, upsertRows } from "./bulkWrites";
+import { assignIds, UNASSIGNED_ID } from "./ids";
 import {
   listKnownIdentities,
   listLinkedPlayers,

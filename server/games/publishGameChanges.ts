@@ -1,22 +1,17 @@
-import dayjs from "dayjs";
 import { sql } from "kysely";
 
+import { addDays } from "@chalkline/core/dates";
+
 import type { WriteTransaction } from "../database/transaction";
-import type { GameChange } from "./gameChange";
+import { hasChangedField, type GameChange } from "./gameChange";
 import type { GameRow } from "./tables";
 
 const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId", "status"] as const;
 /** What a player's game log shows of a game. */
 const GAME_LOG_FIELDS = [...SCHEDULE_FIELDS, "gameNumber", "homeRuns", "awayRuns"] as const;
 
-function hasChangedField(
-  { previous, current }: GameChange,
-  fields: readonly (keyof GameRow)[],
-): boolean {
-  return fields.some((field) => previous?.[field] !== current[field]);
-}
-
-function publishGame(transaction: WriteTransaction, game: GameRow): void {
+/** Publishes the topics of the game, and of the scoreboards and schedules that list it. */
+export function publishGame(transaction: WriteTransaction, game: GameRow): void {
   const { id, sport, date, homeId, awayId } = game;
   transaction.publish(
     `game:${id}`,
@@ -26,7 +21,7 @@ function publishGame(transaction: WriteTransaction, game: GameRow): void {
   );
   if (game.status === "live") {
     // A game that is live after midnight is also on the next date's scoreboard.
-    transaction.publish(`scoreboard:${sport}:${dayjs(date).add(1, "day").format("YYYY-MM-DD")}`);
+    transaction.publish(`scoreboard:${sport}:${addDays(date, 1)}`);
   }
 }
 

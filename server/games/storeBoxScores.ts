@@ -1,6 +1,7 @@
 import { groupBy, isEqual } from "es-toolkit";
 import { sql } from "kysely";
 
+import { upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import {
@@ -12,7 +13,6 @@ import {
   mergeLines,
   type LineDraft,
 } from "./boxLineDrafts";
-import { upsertRows } from "./bulkWrites";
 import type { DetailUpdate } from "./detailDigests";
 import { PlayerRegistry } from "./playerRegistry";
 import type { BoxLineRow } from "./tables";

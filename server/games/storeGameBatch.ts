@@ -1,11 +1,12 @@
 import { isEqual } from "es-toolkit";
 
+import { upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
-import { assignIds, upsertRows } from "./bulkWrites";
 import { recordDetailDigests } from "./detailDigests";
 import type { GameBatch } from "./gameBatch";
 import type { GameChange, GameSource } from "./gameChange";
+import { assignIds } from "./ids";
 import type { GameDraft } from "./loadGameDrafts";
 import { buildSourceKey } from "./sourceIds";
 import { storeBoxScores } from "./storeBoxScores";

@@ -4,8 +4,8 @@ import { sql } from "kysely";
 import { mergePlays } from "@chalkline/core/feed/mergeDetails";
 import { swapRuns } from "@chalkline/core/feed/swapSides";
 
+import { upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
-import { upsertRows } from "./bulkWrites";
 import type { DetailUpdate } from "./detailDigests";
 
 /** Stores the plays of `detailUpdates`. Returns the ids of the games whose plays changed. */

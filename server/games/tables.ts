@@ -1,8 +1,9 @@
 import type { Generated, JSONColumnType, Selectable } from "kysely";
 
+import type { StoredPlay } from "@chalkline/core/feed/mergeDetails";
 import type { FeedState } from "@chalkline/core/feed/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
-import type { GameDetail, Play, Side } from "@chalkline/core/schemas/games";
+import type { GameDetail, Side } from "@chalkline/core/schemas/games";
 import type {
   BattingStats,
   Decision,
@@ -10,8 +11,6 @@ import type {
   PitchingStats,
 } from "@chalkline/core/schemas/stats";
 import type { Sport } from "@chalkline/core/sports";
-
-export type StoredPlay = Omit<Play, "id" | "gameId">;
 
 export interface GamesTables {
   /** `nameKey` is `buildSearchKey(name)`. */

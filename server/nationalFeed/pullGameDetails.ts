@@ -1,6 +1,6 @@
 import { pick } from "es-toolkit";
 
-import { hasStarted } from "@chalkline/core/feed/trackedGame";
+import { hasStarted } from "@chalkline/core/gameStatus";
 import type { GameStatus } from "@chalkline/core/schemas/games";
 
 import { applyGameUpdates } from "../games/applyGameUpdates";

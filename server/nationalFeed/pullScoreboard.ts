@@ -5,10 +5,10 @@ import type { GameUpdate } from "@chalkline/core/schemas/feed";
 import type { GameStatus } from "@chalkline/core/schemas/games";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
 
+import { upsertRows } from "../database/bulkWrites";
 import { loadCachedTeamIndex } from "../directory/teamIndex";
 import { recordSourceError } from "../feed/sourceHealth";
 import { applyGameUpdates } from "../games/applyGameUpdates";
-import { upsertRows } from "../games/bulkWrites";
 import { listPulledGames, scheduleDetails } from "./pulledGames";
 import { UNKNOWN_SITUATION } from "./readers/contest";
 import { readScoreboard, type SourceTeam } from "./readers/scoreboard";

@@ -2,7 +2,7 @@ import { isEqual } from "es-toolkit";
 import { sql } from "kysely";
 
 import { HOUR_MS } from "@chalkline/core/durations";
-import { hasStarted } from "@chalkline/core/feed/trackedGame";
+import { hasStarted } from "@chalkline/core/gameStatus";
 
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";

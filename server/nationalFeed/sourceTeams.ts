@@ -3,10 +3,10 @@ import { capitalize, uniqBy } from "es-toolkit";
 import type { Sport } from "@chalkline/core/sports";
 
 import type { DataContext } from "../context";
+import { insertMissingRows } from "../database/bulkWrites";
 import { runTransaction } from "../database/transaction";
 import { buildConference, setConferenceMemberships } from "../directory/memberships";
 import { loadCachedTeamIndex, type TeamIndex } from "../directory/teamIndex";
-import { insertMissingRows } from "../games/bulkWrites";
 import { scheduleRecalculation } from "../standings/recalculationJobs";
 import type { SportSeason } from "../teams/seasons";
 import { selectSeasonTeams } from "../teams/seasonTeams";

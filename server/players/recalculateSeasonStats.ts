@@ -2,8 +2,8 @@ import { groupBy } from "es-toolkit";
 
 import { calculateSeasonLines } from "@chalkline/core/seasonStats";
 
+import { replaceRows } from "../database/replaceRows";
 import type { WriteTransaction } from "../database/transaction";
-import { replaceRows } from "../standings/replaceRows";
 import type { SportSeason } from "../teams/seasons";
 
 /** Rebuilds the season stats of one team's players from the box lines of its finals. */

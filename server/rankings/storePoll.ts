@@ -5,9 +5,9 @@ import { calculatePollRankings, type Poll } from "@chalkline/core/polls";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
 
 import { acquireLocks } from "../database/locks";
+import { replaceRows } from "../database/replaceRows";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
-import { replaceRows } from "../standings/replaceRows";
 import type { SportSeason } from "../teams/seasons";
 
 export function findSeasonPolls(database: Database, scope: SportSeason): Promise<Poll[]> {

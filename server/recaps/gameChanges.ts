@@ -1,16 +1,17 @@
 import { union } from "es-toolkit";
 
-import type { GameChange, GameChangeHandler } from "../games/gameChange";
+import { hasChangedField, type GameChange, type GameChangeHandler } from "../games/gameChange";
 import { isOnSchedule, listPrecedingGameIds } from "./nextGames";
 import { BULK_RECAP_QUEUE, LIVE_RECAP_QUEUE, queueRecapRewrites } from "./queues";
 
 const SCHEDULE_FIELDS = ["date", "gameNumber", "homeId", "awayId", "neutral"] as const;
 
-function changesSchedule({ previous, current }: GameChange): boolean {
+function changesSchedule(change: GameChange): boolean {
+  const { previous, current } = change;
   return (
     !previous ||
     isOnSchedule(previous) !== isOnSchedule(current) ||
-    SCHEDULE_FIELDS.some((field) => previous[field] !== current[field])
+    hasChangedField(change, SCHEDULE_FIELDS)
   );
 }
 

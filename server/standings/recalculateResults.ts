@@ -3,10 +3,10 @@ import type { NotNull } from "kysely";
 import { calculatePowerRankings } from "@chalkline/core/powerIndex";
 import { calculateHeadToHead, calculateStandings } from "@chalkline/core/standings";
 
+import { replaceRows } from "../database/replaceRows";
 import type { WriteTransaction } from "../database/transaction";
 import type { SportSeason } from "../teams/seasons";
 import { selectSeasonTeams } from "../teams/seasonTeams";
-import { replaceRows } from "./replaceRows";
 
 /** Rebuilds a season's power index, standings and head-to-head records from its finals. */
 export async function recalculateResults(

@@ -1,7 +1,7 @@
-import { mapKeys, memoize, snakeCase } from "es-toolkit";
 import { sql } from "kysely";
 
-import type { Database, Schema } from "../database/schema";
+import { serializeRows } from "./bulkWrites";
+import type { Database, Schema } from "./schema";
 
 const PRIMARY_KEYS = {
   rankings: ["sport", "system", "season", "date", "teamId"],
@@ -9,8 +9,6 @@ const PRIMARY_KEYS = {
   headToHead: ["sport", "season", "teamId", "opponentId"],
   seasonStats: ["playerId", "season", "teamId"],
 };
-
-const getColumnName = memoize(snakeCase);
 
 /**
  * Makes the rows of `table` that match `scope` equal to `rows`. It writes only the rows that
@@ -22,7 +20,6 @@ export async function replaceRows<Table extends keyof typeof PRIMARY_KEYS>(
   scope: Partial<Schema[Table]>,
   rows: Schema[Table][],
 ): Promise<Schema[Table][]> {
-  const records = rows.map((row) => mapKeys(row, (_value, key) => getColumnName(String(key))));
   const conditions = Object.entries(scope).map(([key, value]) => sql`${sql.ref(key)} = ${value}`);
   const primaryKey = sql.join(PRIMARY_KEYS[table].map((key) => sql.ref(key)));
   const target = sql.table(table);
@@ -30,7 +27,7 @@ export async function replaceRows<Table extends keyof typeof PRIMARY_KEYS>(
   // `inserted` reads `deleted` so that the old version of a row is gone before the new one arrives.
   const result = await sql<Schema[Table]>`
     with expected as (
-      select * from json_populate_recordset(null::${target}, ${JSON.stringify(records)})
+      select * from json_populate_recordset(null::${target}, ${serializeRows(rows)})
     ), stored as (
       select * from ${target} where ${sql.join(conditions, sql` and `)}
     ), deleted as (

@@ -1,7 +1,7 @@
 import { memoize, snakeCase } from "es-toolkit";
-import { CompiledQuery, sql, type Selectable } from "kysely";
+import { CompiledQuery, type Selectable } from "kysely";
 
-import type { Database, Schema } from "../database/schema";
+import type { Database, Schema } from "./schema";
 
 type Row<Table extends keyof Schema> = Partial<Selectable<Schema[Table]>>;
 
@@ -10,6 +10,17 @@ const getSqlName = memoize(snakeCase);
 
 function joinColumns(names: string[]): string {
   return names.map((name) => `"${getSqlName(name)}"`).join(", ");
+}
+
+/** The JSON that `json_populate_recordset` reads. All rows must have the same properties. */
+export function serializeRows(rows: Record<string, unknown>[]): string {
+  const columns = Object.keys(rows[0] ?? {}).map((name) => ({ name, sqlName: getSqlName(name) }));
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { name, sqlName } of columns) record[sqlName] = row[name];
+    return record;
+  });
+  return JSON.stringify(records);
 }
 
 /** Sends all rows as one JSON parameter, so that the statement's size does not grow with them. */
@@ -21,18 +32,12 @@ async function insertRows(
 ): Promise<void> {
   if (!rows[0]) return;
   const names = Object.keys(rows[0]);
-  const columns = names.map((name) => ({ name, sqlName: getSqlName(name) }));
-  const records = rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    for (const { name, sqlName } of columns) record[sqlName] = row[name];
-    return record;
-  });
   const statement = `
     insert into "${getSqlName(table)}" (${joinColumns(names)})
     select ${joinColumns(names)} from json_populate_recordset(null::"${getSqlName(table)}", $1)
     on conflict ${buildConflictClause(names)}
   `;
-  await database.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(records)]));
+  await database.executeQuery(CompiledQuery.raw(statement, [serializeRows(rows)]));
 }
 
 /** Inserts the rows whose keys are not stored yet. All rows must have the same properties. */
@@ -57,20 +62,4 @@ export function upsertRows<Table extends keyof Schema>(
       .map((name) => `"${getSqlName(name)}" = excluded."${getSqlName(name)}"`);
     return `(${joinColumns(keyColumns)}) do update set ${assignments.join(", ")}`;
   });
-}
-
-/** The `id` of a new game or player until `assignIds` replaces it. */
-export const UNASSIGNED_ID = "";
-
-/** Gives each of `records` the next id of `sequence`. */
-export async function assignIds(
-  database: Database,
-  sequence: "game_ids" | "player_ids",
-  records: { id: string }[],
-): Promise<void> {
-  if (records.length === 0) return;
-  const { rows } = await sql<{ id: string }>`
-    select nextval(${sequence})::text as id from generate_series(1, ${records.length})
-  `.execute(database);
-  records.forEach((record, index) => Object.assign(record, rows[index]));
 }
