@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { sql } from "kysely";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 
 import { startTestServer } from "../../test/support/testServer";
 
@@ -25,4 +26,34 @@ test("the content security policy allows only the server's own scripts", async (
 test("the OpenAPI document is generated from the route schemas", async () => {
   const document = await server.getJson("/docs/json");
   expect(document.paths["/health"].get.responses).toHaveProperty("200");
+});
+
+test.each([
+  ["/me", "no-store"],
+  ["/teams?sport=baseball", "no-cache"],
+])("GET %s has the cache policy %s", async (path, expected) => {
+  const { token } = await server.createSession("fan@example.com");
+  expect((await server.request("GET", path, { token })).headers.get("cache-control")).toBe(
+    expected,
+  );
+});
+
+test("an unsupported content type is answered with the ones to use", async () => {
+  const headers = { "content-type": "application/x-www-form-urlencoded" };
+  const { body } = await server.request("POST", "/feedback", { headers, body: "text=Hello" });
+  expect(body.error.message).toMatch("application/json");
+});
+
+test("a write that races with the deletion of its account is a 401", async () => {
+  const { token, user } = await server.createSession("leaving@example.com");
+  let response;
+  await server.context.database.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom("users").where("id", "=", user.id).execute();
+    response = server.request("POST", "/feedback", { token, body: { text: "Bye." } });
+    const blockedWrites = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await vi.waitUntil(async () => (await blockedWrites.execute(transaction)).rows.length > 0, {
+      timeout: 20_000,
+    });
+  });
+  expect((await response).status).toBe(401);
 });

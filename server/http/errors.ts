@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import pg from "pg";
 
 /** An error response whose `message` is fit to show to the user. */
 export class HttpError extends Error {
@@ -17,6 +18,11 @@ export function createNotFoundError(subject: string): HttpError {
 
 /** The SQLSTATE codes for text that PostgreSQL cannot store, such as U+0000. */
 const INVALID_TEXT_SQL_STATES = ["22021", "22P05"];
+
+/** Whether the account was deleted between the request's authentication and its write. */
+function isDeletedUserError(error: Error): boolean {
+  return error instanceof pg.DatabaseError && Boolean(error.constraint?.endsWith("_user_id_fkey"));
+}
 
 function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
@@ -38,6 +44,12 @@ function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpE
       "invalid_request",
       "The text holds a character that can't be stored.",
     );
+  }
+  if (isDeletedUserError(error)) return new HttpError(401, "unauthorized", "Please sign in.");
+  if (error.statusCode === 415) {
+    const message =
+      "Set Content-Type to application/json, or to application/xml for a press-box file.";
+    return new HttpError(415, "invalid_request", message);
   }
   if (error.statusCode === 413) {
     const limitKilobytes = Math.round(request.routeOptions.bodyLimit / 1024);
