@@ -1,3 +1,4 @@
+import { hasStarted } from "../gameStatus";
 import { getSeasonOfDate, REGULATION_INNINGS } from "../sports";
 import { hasOppositeSides, swapTeams, swapUpdateSides } from "./swapSides";
 import type { FeedState, GameFields, ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
@@ -66,6 +67,17 @@ function normalizeFields(fields: GameFields): GameFields {
   };
 }
 
+/** The season and start time of `stored` once it is on `date`, unless the update states them. */
+function moveToDate(stored: GameFields, date: string): GameFields {
+  if (date === stored.date) return stored;
+  const isSameYear = getSeasonOfDate(date) === getSeasonOfDate(stored.date);
+  return {
+    ...stored,
+    season: isSameYear ? stored.season : getSeasonOfDate(date),
+    startTime: hasStarted(stored) ? stored.startTime : null,
+  };
+}
+
 export function mergeFields(
   { fields, heldFields }: TrackedGame,
   update: ResolvedUpdate,
@@ -73,7 +85,8 @@ export function mergeFields(
   const stored = hasOppositeSides(fields, update) ? swapTeams(fields) : fields;
   // A note such as "Rain delay" describes one status, and ends with it.
   const statusNote = update.status === stored.status ? stored.statusNote : null;
-  return normalizeFields(overrideFields({ ...stored, statusNote }, { ...update, ...heldFields }));
+  const moved = moveToDate(stored, heldFields?.date ?? update.date);
+  return normalizeFields(overrideFields({ ...moved, statusNote }, { ...update, ...heldFields }));
 }
 
 export function mergeFeedState(

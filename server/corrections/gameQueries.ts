@@ -3,8 +3,8 @@ import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Sport } from "@chalkline/core/sports";
 
-import type { DataContext } from "../context";
 import type { Database } from "../database/schema";
+import type { WriteTransaction } from "../database/transaction";
 import { GAME_COLUMNS } from "../games/queries";
 import { createNotFoundError } from "../http/errors";
 
@@ -38,12 +38,12 @@ export async function loadAdminGame(database: Database, gameId: string): Promise
 
 /** Adds a correction to the game's history, or a release if `fields` is null. */
 export async function recordCorrection(
-  { database, clock }: DataContext,
+  { database, now }: WriteTransaction,
   gameId: string,
   fields: GameCorrection | null,
   userId: string,
 ): Promise<void> {
-  const createdAt = clock.now().toISOString();
+  const createdAt = now.toISOString();
   await database
     .insertInto("correctionHistory")
     .values({ gameId, fields: fields && JSON.stringify(fields), userId, createdAt })

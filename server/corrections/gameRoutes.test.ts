@@ -1,7 +1,8 @@
+import { sql } from "kysely";
 import { expect } from "vitest";
 
 import { ADMIN_EMAIL, test } from "../../test/support/adminTest";
-import { buildFinalSnapshot } from "../../test/support/corrections";
+import { buildBattingLine, buildFinalSnapshot } from "../../test/support/corrections";
 import { buildSnapshot, postGames } from "../../test/support/games";
 
 async function postGame(server, snapshot) {
@@ -109,4 +110,29 @@ test("lists only the games that a correction holds", async ({ server, admin }) =
   expect((await admin.getJson("/corrections?sport=baseball")).games).toMatchObject([
     { id: gameId },
   ]);
+});
+
+test("changes nothing if the history row cannot be written", async ({ server, admin }) => {
+  const { path, getGame } = await postGame(server, buildFinalSnapshot());
+  await sql`alter table correction_history add check (false)`.execute(server.context.database);
+  server.context.logger.level = "silent";
+
+  expect((await admin.request("PATCH", path, { homeRuns: 0 })).status).toBe(500);
+  expect(await getGame()).toMatchObject({ homeRuns: 9 });
+});
+
+test("moves a game to the season of its corrected date", async ({ server, admin }) => {
+  const { path, getGame } = await postGame(server, buildFinalSnapshot());
+  await admin.request("PATCH", path, { date: "2026-03-01" });
+  expect(await getGame()).toMatchObject({ season: 2026 });
+});
+
+test("shows a corrected site in a game log that was read before", async ({ server, admin }) => {
+  const box = [buildBattingLine("Sam Doe", "4")];
+  const { gameId, path } = await postGame(server, buildSnapshot({ box }));
+  const playerPath = `/players/${(await server.getJson(`/games/${gameId}`)).box[0].playerId}`;
+  await server.getJson(playerPath);
+
+  await admin.request("PATCH", path, { neutral: true });
+  expect((await server.getJson(playerPath)).gameLog).toMatchObject([{ neutral: true }]);
 });

@@ -50,10 +50,13 @@ export function registerGameAdminRoutes(routes: Routes, context: ServerContext):
       },
     },
     async (request) => {
+      const gameId = request.params.id;
       const admin = await requireAdmin(context, request);
-      await correctGame(context, request.params.id, request.body, admin.id);
-      await recordCorrection(context, request.params.id, request.body, admin.id);
-      return loadAdminGame(database, request.params.id);
+      await runTransaction(context, async (transaction) => {
+        await correctGame(context, transaction, gameId, request.body, admin.id);
+        await recordCorrection(transaction, gameId, request.body, admin.id);
+      });
+      return loadAdminGame(database, gameId);
     },
   );
 
@@ -63,11 +66,12 @@ export function registerGameAdminRoutes(routes: Routes, context: ServerContext):
     async (request) => {
       const gameId = request.params.id;
       const admin = await requireAdmin(context, request);
-      const adminGame = await loadAdminGame(database, gameId);
-      if (!adminGame.heldFields) return adminGame;
-      await releaseCorrection(context, gameId);
-      await recordCorrection(context, gameId, null, admin.id);
-      await runTransaction(context, (transaction) => requestGameRefresh(transaction, gameId));
+      await runTransaction(context, async (transaction) => {
+        const wasHeld = await releaseCorrection(transaction, gameId);
+        if (!wasHeld) return;
+        await recordCorrection(transaction, gameId, null, admin.id);
+        await requestGameRefresh(transaction, gameId);
+      });
       return loadAdminGame(database, gameId);
     },
   );

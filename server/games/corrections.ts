@@ -4,7 +4,7 @@ import type { ResolvedUpdate } from "@chalkline/core/feed/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 
 import type { DataContext } from "../context";
-import { runTransaction, type WriteTransaction } from "../database/transaction";
+import type { WriteTransaction } from "../database/transaction";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { flushGameBatch, openGameBatch } from "./applyGameUpdates";
 import type { GameSource } from "./gameChange";
@@ -23,45 +23,52 @@ async function lockGame(transaction: WriteTransaction, gameId: string) {
 }
 
 /** Sets the fields of `correction` and holds them, with those held before, against every source. */
-export function correctGame(
+export async function correctGame(
   context: DataContext,
+  transaction: WriteTransaction,
   gameId: string,
   correction: GameCorrection,
   userId: string,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const game = await lockGame(transaction, gameId);
-    const status = correction.status ?? game.status;
-    if (status === "scheduled" && (correction.homeRuns ?? correction.awayRuns) !== undefined) {
-      throw new HttpError(409, "correction_refused", "A scheduled game has no score to correct.");
-    }
+  const game = await lockGame(transaction, gameId);
+  const status = correction.status ?? game.status;
+  if (status === "scheduled" && (correction.homeRuns ?? correction.awayRuns) !== undefined) {
+    throw new HttpError(409, "correction_refused", "A scheduled game has no score to correct.");
+  }
 
-    const correctedAt = transaction.now.toISOString();
-    await transaction.database
-      .insertInto("gameCorrections")
-      .values({ gameId, fields: JSON.stringify(correction), correctedBy: userId, correctedAt })
-      .onConflict((conflict) =>
-        conflict.column("gameId").doUpdateSet({
-          fields: sql`game_corrections.fields || excluded.fields`,
-          correctedBy: userId,
-          correctedAt,
-        }),
-      )
-      .execute();
+  const correctedAt = transaction.now.toISOString();
+  await transaction.database
+    .insertInto("gameCorrections")
+    .values({ gameId, fields: JSON.stringify(correction), correctedBy: userId, correctedAt })
+    .onConflict((conflict) =>
+      conflict.column("gameId").doUpdateSet({
+        fields: sql`game_corrections.fields || excluded.fields`,
+        correctedBy: userId,
+        correctedAt,
+      }),
+    )
+    .execute();
 
-    // The held fields override every update, so this one needs only the required fields.
-    const update: ResolvedUpdate = { ...game, gameId, status, updatedAt: correctedAt };
-    const batch = await openGameBatch(transaction, [update], CORRECTION_SOURCE);
-    const { refusal } = batch.applyUpdate(update);
-    if (refusal) throw new HttpError(409, "correction_refused", refusal.reason);
-    await flushGameBatch(context, transaction, batch, CORRECTION_SOURCE);
-  });
+  // The held fields override every update, so this one needs only the required fields.
+  const update: ResolvedUpdate = { ...game, gameId, status, updatedAt: correctedAt };
+  const batch = await openGameBatch(transaction, [update], CORRECTION_SOURCE);
+  const { refusal } = batch.applyUpdate(update);
+  if (refusal) throw new HttpError(409, "correction_refused", refusal.reason);
+  await flushGameBatch(context, transaction, batch, CORRECTION_SOURCE);
 }
 
-/** Lets sources change the corrected fields again. Their values stay until a source does. */
-export function releaseCorrection(context: DataContext, gameId: string): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    await lockGame(transaction, gameId);
-    await transaction.database.deleteFrom("gameCorrections").where("gameId", "=", gameId).execute();
-  });
+/**
+ * Lets sources change the corrected fields again, whose values stay until a source does. Returns
+ * whether the game had a correction.
+ */
+export async function releaseCorrection(
+  transaction: WriteTransaction,
+  gameId: string,
+): Promise<boolean> {
+  await lockGame(transaction, gameId);
+  const { numDeletedRows } = await transaction.database
+    .deleteFrom("gameCorrections")
+    .where("gameId", "=", gameId)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }

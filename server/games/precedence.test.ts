@@ -8,6 +8,7 @@ import {
   buildPlay,
   useFeedFixture,
 } from "../../test/support/feedFixture";
+import { runTransaction } from "../database/transaction";
 import { correctGame, releaseCorrection } from "./corrections";
 
 const feed = useFeedFixture();
@@ -91,7 +92,10 @@ describe("pushed and pulled sources", () => {
 describe("corrections", () => {
   async function correctAsAdmin({ gameId }, correction) {
     const { user } = await feed.server.createSession("admin@example.com", "admin");
-    await correctGame(feed.server.context, gameId, correction, user.id);
+    const { context } = feed.server;
+    await runTransaction(context, (transaction) =>
+      correctGame(context, transaction, gameId, correction, user.id),
+    );
   }
 
   test("a held field outranks the feed, and other fields follow it", async () => {
@@ -128,7 +132,9 @@ describe("corrections", () => {
   test("the feed decides again after the release", async () => {
     const result = await feed.postGame({ homeRuns: 2 });
     await correctAsAdmin(result, { homeRuns: 5 });
-    await releaseCorrection(feed.server.context, result.gameId);
+    await runTransaction(feed.server.context, (transaction) =>
+      releaseCorrection(transaction, result.gameId),
+    );
     expect((await feed.getGame(await feed.postGame({ homeRuns: 2 }))).homeRuns).toBe(2);
   });
 

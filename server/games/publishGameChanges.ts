@@ -7,8 +7,15 @@ import { hasChangedField, type GameChange } from "./gameChange";
 import type { GameRow } from "./tables";
 
 const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId", "status"] as const;
-/** What a player's game log shows of a game. */
-const GAME_LOG_FIELDS = [...SCHEDULE_FIELDS, "gameNumber", "homeRuns", "awayRuns"] as const;
+/** What a player's game log shows of a game, or is ordered by. */
+const GAME_LOG_FIELDS = [
+  ...SCHEDULE_FIELDS,
+  "startTime",
+  "gameNumber",
+  "neutral",
+  "homeRuns",
+  "awayRuns",
+] as const;
 
 /** Publishes the topics of the game, and of the scoreboards and schedules that list it. */
 export function publishGame(transaction: WriteTransaction, game: GameRow): void {

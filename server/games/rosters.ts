@@ -18,7 +18,7 @@ interface SeasonRosters {
 /** Adds players to a season's rosters, or updates them, under the identity rules of box scores. */
 export function storeRosters(
   context: DataContext,
-  { season, entries }: SeasonRosters,
+  { sport, season, entries }: SeasonRosters,
   source: GameSource,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
@@ -33,5 +33,6 @@ export function storeRosters(
     for (const entry of entries)
       registry.registerPlayer({ teamId: entry.teamId, season }, entry, "roster");
     await registry.storePlayers(transaction);
+    transaction.publish(`schedule:${sport}`);
   });
 }
