@@ -1,7 +1,8 @@
 import { MINUTE_MS } from "../durations";
+import { hasStarted } from "../gameStatus";
 import type { GameStatus } from "../schemas/games";
 import { hasSameScore } from "./matchGame";
-import type { ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
+import type { ResolvedUpdate, Source, TrackedGame } from "./trackedGame";
 
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
@@ -27,8 +28,14 @@ function findStalePushReason({ state }: TrackedGame, update: ResolvedUpdate): st
   return isDelayed && update.status !== "final" ? OLDER_UPDATE_REASON : null;
 }
 
+function findCalledOffReason({ fields }: TrackedGame, update: ResolvedUpdate): string | null {
+  const isCalledOff = fields.status === "postponed" || fields.status === "cancelled";
+  const isReinstated = isCalledOff && update.status === "scheduled" && update.date === fields.date;
+  return isReinstated ? `The game is known to be ${fields.status}.` : null;
+}
+
 function findStalePullReason(game: TrackedGame, update: ResolvedUpdate, now: Date): string | null {
-  const { fields, state } = game;
+  const { state } = game;
   if (isBefore(Date.parse(update.updatedAt), state.pulledUpdatedAt)) return OLDER_UPDATE_REASON;
   if (state.pushedStatus === "final" && !hasSameScore(game, update)) {
     return "A pushed source has reported another final score.";
@@ -37,9 +44,41 @@ function findStalePullReason(game: TrackedGame, update: ResolvedUpdate, now: Dat
     return "A pushed source is reporting this game.";
   }
   // The pulled source reports every state other than live and final as scheduled.
-  const isCalledOff = fields.status === "postponed" || fields.status === "cancelled";
-  const isRevival = isCalledOff && update.status === "scheduled" && update.date === fields.date;
-  return isRevival ? `The game is known to be ${fields.status}.` : null;
+  return findCalledOffReason(game, update);
+}
+
+/** An import has no timestamp, so it is stale only where it would undo what a feed has reported. */
+function findStaleImportReason(game: TrackedGame, update: ResolvedUpdate): string | null {
+  const { pushedUpdatedAt, pulledUpdatedAt, importedRuns } = game.state;
+  if (!pushedUpdatedAt && !pulledUpdatedAt) return null;
+  const repeatsScore =
+    importedRuns && importedRuns[0] === update.homeRuns && importedRuns[1] === update.awayRuns;
+  if (repeatsScore && !hasSameScore(game, update)) {
+    return "The score has been corrected since this row was imported.";
+  }
+  return findCalledOffReason(game, update);
+}
+
+function findStaleReason(
+  game: TrackedGame,
+  update: ResolvedUpdate,
+  { kind, name }: Source,
+  now: Date,
+): string | null {
+  const { date: previousDate, rescheduledBy = name } = game.state.movedFrom ?? {};
+  if (update.date === previousDate && rescheduledBy !== name && !hasStarted(update)) {
+    return `Another source has moved the game to ${game.fields.date}.`;
+  }
+  switch (kind) {
+    case "pushed":
+      return findStalePushReason(game, update);
+    case "pulled":
+      return findStalePullReason(game, update, now);
+    case "import":
+      return findStaleImportReason(game, update);
+    case "correction":
+      return null;
+  }
 }
 
 function findStatusError({ fields, heldFields }: TrackedGame, status: GameStatus): string | null {
@@ -66,7 +105,7 @@ function findScoreError(
 export function checkUpdate(
   game: TrackedGame,
   update: ResolvedUpdate,
-  kind: SourceKind,
+  source: Source,
   now: Date,
 ): Refusal | null {
   if (Date.parse(update.updatedAt) > now.getTime() + MAX_CLOCK_SKEW_MS) {
@@ -78,10 +117,7 @@ export function checkUpdate(
     const reason = `sourceId already names the game between ${awayId} and ${homeId}.`;
     return { outcome: "rejected", reason };
   }
-  // Imports and corrections are an operator's actions, so they are never stale.
-  const staleReason =
-    (kind === "pushed" && findStalePushReason(game, update)) ||
-    (kind === "pulled" && findStalePullReason(game, update, now));
+  const staleReason = findStaleReason(game, update, source, now);
   if (staleReason) return { outcome: "stale", reason: staleReason };
   const reason = findStatusError(game, update.status) ?? findScoreError(game, update);
   return reason ? { outcome: "rejected", reason } : null;

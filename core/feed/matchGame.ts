@@ -2,8 +2,8 @@ import { MINUTE_MS } from "../durations";
 import { hasStarted } from "../gameStatus";
 import type { ResolvedUpdate, TrackedGame } from "./trackedGame";
 
-/** Two starts closer together than this cannot belong to consecutive games. */
-const MIN_GAME_DURATION_MS = 60 * MINUTE_MS;
+/** Two starts closer together than this cannot belong to consecutive games. It exceeds one time zone. */
+const MIN_GAME_DURATION_MS = 90 * MINUTE_MS;
 
 /** How much later `update` starts than `game`, or `null` if their starts cannot be compared. */
 function calculateStartOffsetMs(
@@ -71,11 +71,7 @@ function isCandidate(game: TrackedGame, update: ResolvedUpdate): boolean {
   return hasSameStart(game, update) && hasSameScore(game, update);
 }
 
-/**
- * Finds the game that `update` describes when its source id is absent or new. `games` are those
- * between the same two teams on the update's date, including games that began on that date.
- */
-export function matchGame<Game extends TrackedGame>(
+function findBestMatch<Game extends TrackedGame>(
   games: Game[],
   update: ResolvedUpdate,
 ): Game | undefined {
@@ -111,6 +107,32 @@ export function matchGame<Game extends TrackedGame>(
           a.fields.gameNumber - b.fields.gameNumber,
       )[0]
   );
+}
+
+/**
+ * Finds the game that `update` describes when its source id is absent or new. `games` are those
+ * between the same two teams on the update's date, including games that began on that date.
+ */
+export function matchGame<Game extends TrackedGame>(
+  games: Game[],
+  update: ResolvedUpdate,
+): Game | undefined {
+  const rescheduledGames = games.filter(
+    ({ fields, state }) => state.movedFrom?.rescheduledBy && fields.date !== update.date,
+  );
+  const match = findBestMatch(
+    games.filter((game) => !rescheduledGames.includes(game)),
+    update,
+  );
+  // A new id that is scheduled there may instead be another game of a series that shifted by a day.
+  const mayBeOutdated =
+    update.sourceId === undefined ? !hasStarted(update) : update.status === "postponed";
+  return match ?? (mayBeOutdated ? findBestMatch(rescheduledGames, update) : undefined);
+}
+
+/** A source that has an id for each of two games says that they are not the same game. */
+export function hasCommonSource(first: TrackedGame, second: TrackedGame): boolean {
+  return first.sourceKeys.some((sourceKey) => second.sourceKeys.includes(sourceKey));
 }
 
 /**

@@ -2,7 +2,7 @@ import { parseInningsPitched } from "../innings";
 import type { BoxLineUpdate, PlayUpdate } from "../schemas/feed";
 import type { GameStatus, Play, Side } from "../schemas/games";
 import type { BattingStats, Decision, FieldingStats, PitchingStats } from "../schemas/stats";
-import type { SourceKind } from "./trackedGame";
+import type { FeedState, SourceKind } from "./trackedGame";
 
 type Stats = BattingStats & PitchingStats & FieldingStats;
 export type StoredPlay = Omit<Play, "id" | "gameId">;
@@ -18,6 +18,16 @@ interface Line {
 export interface DetailPrecedence {
   kind: SourceKind;
   detailStatus: GameStatus | undefined;
+  /** Whether the stored box score outranks the sender's, so that a poorer one cannot replace it. */
+  isBoxProtected: boolean;
+}
+
+export function getDetailPrecedence(
+  { detailStatus, hasPushedBox = false }: FeedState,
+  kind: SourceKind,
+): DetailPrecedence {
+  const isBoxProtected = kind === "pulled" ? detailStatus !== undefined : hasPushedBox;
+  return { kind, detailStatus, isBoxProtected };
 }
 
 /** Converts a pitcher's innings to outs, and leaves out the statistics that are unknown. */
@@ -49,7 +59,7 @@ function countValues(lines: Line[]): number {
   );
 }
 
-function isPoorer(incoming: Line[], stored: Line[], storedStatus: GameStatus): boolean {
+function isPoorer(incoming: Line[], stored: Line[], storedStatus?: GameStatus): boolean {
   const coverageGain = measureCoverage(incoming) - measureCoverage(stored);
   // Fewer columns for the whole game beat more columns from a sender that stopped halfway.
   if (coverageGain > 0 && storedStatus !== "final") return false;
@@ -59,15 +69,15 @@ function isPoorer(incoming: Line[], stored: Line[], storedStatus: GameStatus): b
 /**
  * Returns a predicate for the lines that come from `incoming`; the rest stay as in `stored`.
  * A pushed box score replaces everything. Imports and the pulled feed deliver line types
- * separately, so they replace only the types they hold, and pulled lines never replace richer ones.
+ * separately, so they replace only the types they hold, and never richer, protected lines.
  */
 export function selectReplacedLines(
   stored: Line[],
   incoming: Line[],
-  { kind, detailStatus }: DetailPrecedence,
+  { kind, detailStatus, isBoxProtected }: DetailPrecedence,
 ): (line: Line) => boolean {
   if (kind === "pushed") return () => true;
-  if (kind !== "pulled") {
+  if (kind !== "pulled" && !isBoxProtected) {
     const types = new Set(incoming.map((line) => line.type));
     return (line) => types.has(line.type);
   }
@@ -75,7 +85,7 @@ export function selectReplacedLines(
   const sections = [...new Set(incoming.map(getSection))].filter((section) => {
     const isInSection = (line: Line) => getSection(line) === section;
     return (
-      !detailStatus ||
+      !isBoxProtected ||
       !isPoorer(incoming.filter(isInSection), stored.filter(isInSection), detailStatus)
     );
   });

@@ -1,7 +1,14 @@
 import { hasStarted } from "../gameStatus";
 import { getSeasonOfDate, REGULATION_INNINGS } from "../sports";
 import { hasOppositeSides, swapTeams, swapUpdateSides } from "./swapSides";
-import type { FeedState, GameFields, ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
+import type {
+  FeedState,
+  GameFields,
+  ResolvedUpdate,
+  Source,
+  SourceKind,
+  TrackedGame,
+} from "./trackedGame";
 
 const NO_SITUATION = {
   balls: null,
@@ -33,7 +40,7 @@ export function createBlankGame({ sport, date, homeId, awayId }: ResolvedUpdate)
     ...NO_SCORE,
     ...NO_SITUATION,
   };
-  return { fields, state: {}, heldFields: null, sourceLinks: [] };
+  return { fields, state: {}, heldFields: null, sourceLinks: [], sourceKeys: [] };
 }
 
 /** The newest update decides which team is at home, unless a higher-ranking source has. */
@@ -92,7 +99,7 @@ export function mergeFields(
 export function mergeFeedState(
   game: TrackedGame,
   update: ResolvedUpdate,
-  kind: SourceKind,
+  { kind, name }: Source,
   now: Date,
 ): FeedState {
   const { date, gameNumber, status } = game.fields;
@@ -101,7 +108,10 @@ export function mergeFeedState(
   if (newDate !== date) {
     delete state.reportedGameNumber;
     const wasLive = status === "live";
-    if (wasLive || kind === "correction") state.movedFrom ??= { date, gameNumber, wasLive };
+    const isRescheduling = !hasStarted(game.fields) && kind !== "correction";
+    if (state.movedFrom?.rescheduledBy) delete state.movedFrom;
+    if (isRescheduling) state.movedFrom ??= { date, gameNumber, wasLive, rescheduledBy: name };
+    else if (wasLive || kind === "correction") state.movedFrom ??= { date, gameNumber, wasLive };
     if (state.movedFrom?.date === newDate) delete state.movedFrom;
   }
   if (update.gameNumber && update.date === newDate) state.reportedGameNumber = update.gameNumber;
@@ -110,7 +120,11 @@ export function mergeFeedState(
     state.pushedUpdatedAt = update.updatedAt;
     state.pushReceivedAt = now.toISOString();
     state.pushedStatus = update.status;
+    if (update.box) state.hasPushedBox = update.box.length > 0;
   }
+  const { homeRuns, awayRuns } = update;
+  if (kind === "import" && homeRuns != null && awayRuns != null)
+    state.importedRuns = [homeRuns, awayRuns];
   if (kind === "pulled") state.pulledUpdatedAt = update.updatedAt;
   else if (update.box ?? update.plays) state.detailStatus = update.status;
   return state;

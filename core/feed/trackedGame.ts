@@ -3,6 +3,11 @@ import type { GameDetail, GameStatus } from "../schemas/games";
 
 export type SourceKind = "pushed" | "pulled" | "import" | "correction";
 
+export interface Source {
+  name: string;
+  kind: SourceKind;
+}
+
 /** The fields of a game that sources decide. */
 export type GameFields = Omit<GameDetail["game"], "id" | "bracketNodeId" | "updatedAt">;
 
@@ -24,14 +29,23 @@ export interface FeedState {
   pushedStatus?: GameStatus;
   /** The game's status when a box score or plays were last pushed or imported. */
   detailStatus?: GameStatus;
+  hasPushedBox?: boolean;
+  /** The home and away runs of the last import that stated a score. */
+  importedRuns?: [number, number];
   /** Hashes of the last list of players and the last plays that a source sent. */
   lineupDigest?: string;
   playsDigest?: string;
   /** The game number that a source stated, as opposed to one derived from start times. */
   reportedGameNumber?: number;
   localStartTime?: string;
-  /** Where other sources may still list a game that was suspended, or that an admin moved. */
-  movedFrom?: { date: string; gameNumber: number; wasLive: boolean };
+  /** Where other sources may still list a game that is now on another date. */
+  movedFrom?: {
+    date: string;
+    gameNumber: number;
+    wasLive: boolean;
+    /** The source that moved the game before it began. Absent if it was live, or an admin did. */
+    rescheduledBy?: string;
+  };
 }
 
 /** One of the current source's ids for a game. */
@@ -48,4 +62,6 @@ export interface TrackedGame {
   state: FeedState;
   heldFields: GameCorrection | null;
   sourceLinks: SourceLink[];
+  /** Every source that has a stored id for the game. */
+  sourceKeys: string[];
 }

@@ -1,13 +1,14 @@
+import { omit } from "es-toolkit";
+
 import { hasOppositeSides, swapRuns, swapSide, swapTeams } from "@chalkline/core/feed/swapSides";
 import type { GameFields, TrackedGame } from "@chalkline/core/feed/trackedGame";
 
 import { insertMissingRows, upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
+import { deleteDuplicateGame } from "../games/identityTransfer";
 
 export interface StoredGame extends TrackedGame {
   id: string;
-  /** The sources that have an id for the game. */
-  sources: string[];
 }
 
 interface GameMerge {
@@ -105,21 +106,10 @@ export async function mergeGames(
   await keepFullerBoxScore(database, merge);
   await keepLongerPlayList(database, merge);
   await keepEditedRecap(database, merge);
-  const state = { ...removed.state, ...kept.state };
+  // The digests describe lists that the other record's may have replaced.
+  const state = omit({ ...removed.state, ...kept.state }, ["lineupDigest", "playsDigest"]);
   await upsertRows(database, "gameFeedStates", ["gameId"], [{ gameId: kept.id, state }]);
-  for (const table of [
-    "gameSourceIds",
-    "pulledGames",
-    "liveActivities",
-    "correctionHistory",
-  ] as const) {
-    await database
-      .updateTable(table)
-      .set({ gameId: kept.id })
-      .where("gameId", "=", removed.id)
-      .execute();
-  }
-  await database.deleteFrom("games").where("id", "=", removed.id).execute();
+  await deleteDuplicateGame(database, merge);
 
   const removedFields = swapsSides ? swapTeams(removed.fields) : removed.fields;
   return { id: kept.id, fields: fillUnknownFields(kept.fields, removedFields) };

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { matchGame } from "@chalkline/core/feed/matchGame";
+import { hasCommonSource, matchGame } from "@chalkline/core/feed/matchGame";
 import type { ResolvedUpdate } from "@chalkline/core/feed/trackedGame";
 
 import type { DataContext } from "../context";
@@ -28,18 +28,18 @@ async function listTeamGames(database: Database, teamId: string): Promise<Stored
     .select(["state", "fields as heldFields"])
     .select(
       sql<string[]>`array(select source from game_source_ids where game_id = games.id)`.as(
-        "sources",
+        "sourceKeys",
       ),
     )
     .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
     .orderBy("gameNumber")
     .execute();
-  return rows.map(({ id, state, heldFields, sources, ...fields }) => ({
+  return rows.map(({ id, state, heldFields, sourceKeys, ...fields }) => ({
     id,
     fields,
     state: state ?? {},
     heldFields,
-    sources,
+    sourceKeys,
     sourceLinks: [],
   }));
 }
@@ -61,9 +61,7 @@ function findDuplicate(
 ): StoredGame | undefined {
   const sameMatchups = candidates.filter(
     (candidate) =>
-      buildMatchupKey(candidate) === buildMatchupKey(game) &&
-      // A source that has an id for each of the two says that they are two games.
-      !candidate.sources.some((source) => game.sources.includes(source)),
+      buildMatchupKey(candidate) === buildMatchupKey(game) && !hasCommonSource(candidate, game),
   );
   return matchGame(sameMatchups, {
     ...game.fields,

@@ -1,4 +1,4 @@
-import { memoize, snakeCase } from "es-toolkit";
+import { mapKeys, memoize, snakeCase } from "es-toolkit";
 import { CompiledQuery, type Selectable } from "kysely";
 
 import type { Database, Schema } from "./schema";
@@ -12,15 +12,9 @@ function joinColumns(names: string[]): string {
   return names.map((name) => `"${getSqlName(name)}"`).join(", ");
 }
 
-/** The JSON that `json_populate_recordset` reads. All rows must have the same properties. */
-export function serializeRows(rows: Record<string, unknown>[]): string {
-  const columns = Object.keys(rows[0] ?? {}).map((name) => ({ name, sqlName: getSqlName(name) }));
-  const records = rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    for (const { name, sqlName } of columns) record[sqlName] = row[name];
-    return record;
-  });
-  return JSON.stringify(records);
+/** The JSON that `json_populate_recordset` reads. */
+export function serializeRows(rows: object[]): string {
+  return JSON.stringify(rows.map((row) => mapKeys(row, (_value, name) => getSqlName(name))));
 }
 
 /** Sends all rows as one JSON parameter, so that the statement's size does not grow with them. */

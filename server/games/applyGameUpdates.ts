@@ -15,8 +15,9 @@ import { loadCachedTeamIndex } from "../directory/teamIndex";
 import { TeamResolver } from "../directory/teamResolver";
 import { GameBatch } from "./gameBatch";
 import type { GameSource } from "./gameChange";
-import { loadGameDrafts } from "./loadGameDrafts";
-import { publishGameChanges } from "./publishGameChanges";
+import { deleteDuplicateGame } from "./identityTransfer";
+import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
+import { publishGame, publishGameChanges } from "./publishGameChanges";
 import { buildSourceKey } from "./sourceIds";
 import { storeGameBatch } from "./storeGameBatch";
 import { lockTeams } from "./teamLocks";
@@ -30,6 +31,10 @@ function listTeamIds(updates: ResolvedUpdate[]): string[] {
   return updates.flatMap((update) => [update.homeId, update.awayId]);
 }
 
+function getKeptId(game: GameDraft): string {
+  return game.replacement ? getKeptId(game.replacement) : game.id;
+}
+
 /** Locks the teams of `updates`, and loads the games that they may change. */
 export async function openGameBatch(
   transaction: WriteTransaction,
@@ -41,6 +46,18 @@ export async function openGameBatch(
   return new GameBatch(games, source, transaction.now);
 }
 
+async function deleteReplacedGames(transaction: WriteTransaction, batch: GameBatch): Promise<void> {
+  for (const { id, fields, replacement } of batch.games) {
+    if (!replacement) continue;
+    await deleteDuplicateGame(transaction.database, {
+      keptId: getKeptId(replacement),
+      removedId: id,
+    });
+    publishGame(transaction, { id, ...fields });
+    transaction.publish(`schedule:${fields.sport}`);
+  }
+}
+
 /** Stores `batch`, publishes its changes and runs the other features' handlers on them. */
 export async function flushGameBatch(
   context: DataContext,
@@ -49,11 +66,13 @@ export async function flushGameBatch(
   source: GameSource,
 ): Promise<void> {
   const changes = await storeGameBatch(transaction, batch, source);
-  if (changes.length === 0) return;
-  await publishGameChanges(transaction, changes);
-  for (const handleGameChanges of context.gameChangeHandlers) {
-    await handleGameChanges(transaction, changes);
+  if (changes.length > 0) {
+    await publishGameChanges(transaction, changes);
+    for (const handleGameChanges of context.gameChangeHandlers) {
+      await handleGameChanges(transaction, changes);
+    }
   }
+  await deleteReplacedGames(transaction, batch);
 }
 
 function resolveUpdate(
@@ -118,7 +137,12 @@ async function applyParsedUpdates(
     );
     await flushGameBatch(context, transaction, batch, source);
     for (const { index, game, refusal } of batchResults) {
-      results[index] = { gameId: game?.id ?? null, outcome: "applied", reason: null, ...refusal };
+      results[index] = {
+        gameId: game ? getKeptId(game) : null,
+        outcome: "applied",
+        reason: null,
+        ...refusal,
+      };
     }
   });
   return results;

@@ -1,8 +1,8 @@
 import { sortBy } from "es-toolkit";
 
 import { checkUpdate, type Refusal } from "@chalkline/core/feed/checkUpdate";
-import { hasDiverged, matchGame } from "@chalkline/core/feed/matchGame";
-import type { DetailPrecedence } from "@chalkline/core/feed/mergeDetails";
+import { hasCommonSource, hasDiverged, matchGame } from "@chalkline/core/feed/matchGame";
+import { getDetailPrecedence, type DetailPrecedence } from "@chalkline/core/feed/mergeDetails";
 import {
   createBlankGame,
   mergeFeedState,
@@ -72,7 +72,7 @@ export class GameBatch {
     const update = orientUpdate(game, reportedUpdate, kind);
     const scopeRefusal = this.checkTeamScope([game.fields, update]);
     if (scopeRefusal) return { game: knownGame, refusal: scopeRefusal };
-    const refusal = checkUpdate(game, update, kind, this.now);
+    const refusal = checkUpdate(game, update, this.source, this.now);
     if (refusal) {
       // The link keeps this source's other game of a doubleheader from matching the same game.
       // A final that rejects an update is not linked, as the update may be that other game.
@@ -82,7 +82,7 @@ export class GameBatch {
     }
 
     const { fields: previousFields, state: previousState } = game;
-    game.state = mergeFeedState(game, update, kind, this.now);
+    game.state = mergeFeedState(game, update, this.source, this.now);
     game.fields = mergeFields(game, update);
     game.sourceUpdatedAt = update.updatedAt;
     if (!knownGame) this.games.push(game);
@@ -92,7 +92,7 @@ export class GameBatch {
     this.acceptedUpdates.push({
       game,
       update,
-      precedence: { kind, detailStatus: previousState.detailStatus },
+      precedence: getDetailPrecedence(previousState, kind),
       swapsSides: hasOppositeSides(previousFields, update),
     });
     return { game, refusal: null };
@@ -113,13 +113,17 @@ export class GameBatch {
     if (!linked || (linked.link.isDuplicate && hasDiverged(linked.game, update))) {
       return matchGame(gamesOnDate, update);
     }
-    const { fields } = linked.game;
-    if (fields.date === update.date || hasStarted(fields)) return linked.game;
+    const { fields, heldFields } = linked.game;
+    if (fields.date === update.date || hasStarted(fields) || heldFields) return linked.game;
     // Another source may have reported the rescheduled game before this one moved it.
     const gamesOfOtherSources = gamesOnDate.filter(
-      (game) => game.sourceLinks.length === 0 && hasStarted(game.fields),
+      (game) =>
+        game.fields.date === update.date &&
+        game.sourceLinks.length === 0 &&
+        !hasCommonSource(game, linked.game) &&
+        (game.fields.status !== "final" || update.status === "final"),
     );
-    return (hasStarted(update) && matchGame(gamesOfOtherSources, update)) || linked.game;
+    return matchGame(gamesOfOtherSources, update) ?? linked.game;
   }
 
   private findLink(update: ResolvedUpdate): { game: GameDraft; link: SourceLink } | undefined {
@@ -133,15 +137,31 @@ export class GameBatch {
   private linkSourceId(game: GameDraft, update: ResolvedUpdate): void {
     const linked = this.findLink(update);
     if (update.sourceId === undefined || linked?.game === game) return;
-    if (linked)
+    if (linked) {
       linked.game.sourceLinks = linked.game.sourceLinks.filter((link) => link !== linked.link);
+      const isObsolete = linked.game.sourceLinks.length === 0 && !hasStarted(linked.game.fields);
+      if (isObsolete) this.replaceGame(linked.game, game);
+    }
     const isDuplicate = game.sourceLinks.length > 0;
     const link = { sourceId: update.sourceId, season: getUpdateSeason(update), isDuplicate };
     game.sourceLinks = [...game.sourceLinks, link];
   }
 
+  private replaceGame(obsoleteGame: GameDraft, replacement: GameDraft): void {
+    const { date, gameNumber } = obsoleteGame.fields;
+    const movedFrom = { date, gameNumber, wasLive: false, rescheduledBy: this.source.name };
+    replacement.state = { movedFrom, ...replacement.state };
+    // Other features learn that the game has left its date as they do for any postponement.
+    obsoleteGame.fields = { ...obsoleteGame.fields, status: "postponed" };
+    obsoleteGame.replacement = replacement;
+    this.renumberGames(obsoleteGame.fields);
+  }
+
   private listGamesBetweenTeams({ homeId, awayId }: Matchup): GameDraft[] {
-    return this.games.filter(({ fields }) => hasTeam(fields, homeId) && hasTeam(fields, awayId));
+    return this.games.filter(
+      ({ fields, replacement }) =>
+        !replacement && hasTeam(fields, homeId) && hasTeam(fields, awayId),
+    );
   }
 
   private renumberGames(matchup: Matchup): void {

@@ -1,13 +1,11 @@
-import type { SourceKind } from "@chalkline/core/feed/trackedGame";
+import type { Source, SourceKind } from "@chalkline/core/feed/trackedGame";
 
 import type { WriteTransaction } from "../database/transaction";
 import type { GameRow } from "./tables";
 
 export type { SourceKind };
 
-export interface GameSource {
-  name: string;
-  kind: SourceKind;
+export interface GameSource extends Source {
   /** Restricts the source to this team's games. */
   teamId?: string | null;
 }

@@ -36,6 +36,12 @@ describe("two sources", () => {
     });
   });
 
+  test("starts that differ by one time zone are one game", async () => {
+    await feed.postGame({ startTime: feed.buildTime("18:00"), homeRuns: 1, awayRuns: 0 });
+    await feed.applyGame("pushed", { ...FINAL, startTime: feed.buildTime("17:00") });
+    expect(await feed.listGames()).toMatchObject([FINAL]);
+  });
+
   test("a doubleheader is matched by the nearest start time", async () => {
     await feed.postGame({
       sourceId: buildId("a"),

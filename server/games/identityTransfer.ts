@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import { getTeamSport } from "@chalkline/core/sports";
 
+import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { lockAllTeams } from "./teamLocks";
 
@@ -51,4 +52,24 @@ export async function transferTeamIdentity(
     where teams.id = ${toId} and source.id = ${fromId}
   `.execute(database);
   transaction.publish(`directory:${getTeamSport(toId)}`);
+}
+
+/** Deletes game `removedId`, and gives its source ids, live activities and history to `keptId`. */
+export async function deleteDuplicateGame(
+  database: Database,
+  { keptId, removedId }: { keptId: string; removedId: string },
+): Promise<void> {
+  for (const table of [
+    "gameSourceIds",
+    "pulledGames",
+    "liveActivities",
+    "correctionHistory",
+  ] as const) {
+    await database
+      .updateTable(table)
+      .set({ gameId: keptId })
+      .where("gameId", "=", removedId)
+      .execute();
+  }
+  await database.deleteFrom("games").where("id", "=", removedId).execute();
 }

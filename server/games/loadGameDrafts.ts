@@ -9,9 +9,11 @@ import type { GameRow } from "./tables";
 export interface GameDraft extends TrackedGame {
   id: string;
   /** What the database holds, or `null` for a new game. */
-  stored: ({ row: GameRow } & Omit<TrackedGame, "heldFields">) | null;
+  stored: ({ row: GameRow } & Omit<TrackedGame, "heldFields" | "sourceKeys">) | null;
   /** The `updatedAt` of the last update that the batch applied. */
   sourceUpdatedAt?: string;
+  /** Another source's record of this game on its new date. This record is deleted in its favor. */
+  replacement?: GameDraft;
 }
 
 /**
@@ -53,7 +55,8 @@ export async function loadGameDrafts(
       array(
         select json_build_object('sourceId', source_id, 'season', season, 'isDuplicate', is_duplicate)
         from game_source_ids where game_id = games.id and source = ${sourceKey}
-      ) as source_links
+      ) as source_links,
+      array(select source from game_source_ids where game_id = games.id) as source_keys
     from games
     where id = any(array(
       select unnest(array(
@@ -68,7 +71,7 @@ export async function loadGameDrafts(
     for no key update of games
   `.execute(database);
 
-  return rows.map(({ state, heldFields, sourceLinks, ...row }) => {
+  return rows.map(({ state, heldFields, sourceLinks, sourceKeys, ...row }) => {
     const { id, bracketNodeId, updatedAt, finalizedAt, ...fields } = row;
     return {
       id,
@@ -76,6 +79,7 @@ export async function loadGameDrafts(
       state,
       heldFields,
       sourceLinks,
+      sourceKeys,
       stored: { row, fields, state, sourceLinks },
     };
   });

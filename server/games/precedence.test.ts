@@ -89,6 +89,46 @@ describe("pushed and pulled sources", () => {
   });
 });
 
+describe("imports over fed games", () => {
+  test("a repeated schedule does not reinstate a game that a feed cancelled", async () => {
+    await feed.applyGame("import", { status: "scheduled" });
+    await feed.postGame({ status: "cancelled" });
+    await feed.applyGame("import", { status: "scheduled" });
+    expect(await feed.listGames()).toMatchObject([{ status: "cancelled" }]);
+  });
+
+  test("a repeated score does not undo a feed's correction", async () => {
+    await feed.applyGame("import", FINAL);
+    await feed.postGame({ ...FINAL, homeRuns: 4 });
+    await feed.applyGame("import", FINAL);
+    expect(await feed.listGames()).toMatchObject([{ homeRuns: 4 }]);
+  });
+
+  test("an edited score corrects a feed's", async () => {
+    await feed.applyGame("import", FINAL);
+    await feed.postGame(FINAL);
+    await feed.applyGame("import", { ...FINAL, homeRuns: 5 });
+    expect(await feed.listGames()).toMatchObject([{ homeRuns: 5 }]);
+  });
+
+  test("pitching lines without decisions do not replace a pushed box score's", async () => {
+    await feed.postGame({ ...FINAL, box: [buildPitchingLine("Sam Doe", { decision: "W" })] });
+    const result = await feed.applyGame("import", {
+      ...FINAL,
+      box: [buildPitchingLine("Sam Doe")],
+    });
+    expect((await feed.getDetail(result)).box).toMatchObject([{ decision: "W" }]);
+  });
+
+  test("a rescored hit changes a pushed box score", async () => {
+    await feed.postGame({ ...FINAL, box: [buildBattingLine("Al Roe")] });
+    const box = [buildBattingLine("Al Roe", { stats: { AB: 4, H: 0 } })];
+    expect(await feed.getDetail(await feed.applyGame("import", { ...FINAL, box }))).toMatchObject({
+      box,
+    });
+  });
+});
+
 describe("corrections", () => {
   async function correctAsAdmin({ gameId }, correction) {
     const { user } = await feed.server.createSession("admin@example.com", "admin");

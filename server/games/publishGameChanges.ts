@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import { addDays } from "@chalkline/core/dates";
+import type { GameFields } from "@chalkline/core/feed/trackedGame";
 
 import type { WriteTransaction } from "../database/transaction";
 import { hasChangedField, type GameChange } from "./gameChange";
@@ -18,7 +19,10 @@ const GAME_LOG_FIELDS = [
 ] as const;
 
 /** Publishes the topics of the game, and of the scoreboards and schedules that list it. */
-export function publishGame(transaction: WriteTransaction, game: GameRow): void {
+export function publishGame(
+  transaction: WriteTransaction,
+  game: GameFields & { id: string },
+): void {
   const { id, sport, date, homeId, awayId } = game;
   transaction.publish(
     `game:${id}`,

@@ -27,11 +27,6 @@ export async function registerSecurity(app: Routes, { cache }: ServerContext): P
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_DIRECTIVES },
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
-  // Phones write responses to disk, where private ones would outlive sign-out. Public routes override this.
-  app.addHook("onRequest", (_request, reply, done) => {
-    void reply.header("cache-control", "no-store");
-    done();
-  });
   // Any origin may call: credentials travel in a bearer header, which browsers never add themselves.
   await app.register(cors, {
     origin: "*",
