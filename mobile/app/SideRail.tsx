@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TabButton } from "@/app/TabButton";
 import { TABS } from "@/app/tabs";
 import { Logo } from "@/components/ui/Logo";
+import { TAB_LIST_PROPS } from "@/constants/accessibility";
 import { SIDE_RAIL_WIDTH, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -20,7 +21,7 @@ export function SideRail({ selectedTabName }: { selectedTabName: string }) {
       <View style={styles.logo}>
         <Logo size={48} />
       </View>
-      <View role="tablist" aria-label="Sections" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} aria-label="Sections" style={styles.tabs}>
         {TABS.map((tab) => (
           <TabButton
             key={tab.name}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { TabButton } from "@/app/TabButton";
 import { type Tab, TABS } from "@/app/tabs";
+import { TAB_LIST_PROPS } from "@/constants/accessibility";
 import { BRAND } from "@/constants/theme";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <LinearGradient colors={BRAND.gradient} start={[0, 0]} end={[1, 0]} style={styles.line} />
-      <View role="tablist" aria-label="Sections" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} aria-label="Sections" style={styles.tabs}>
         {TABS.map((tab) => (
           <TabButton
             key={tab.name}

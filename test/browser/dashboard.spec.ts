@@ -247,3 +247,12 @@ test.describe("in Honolulu", () => {
     await expect(page.getByTestId("game-card")).toContainText("2:05 PM");
   });
 });
+
+test("a wide window keeps the side rail beside a game", async ({ page, server }) => {
+  await postGames(server, [buildTodayGame("lsu", "texas")]);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto("");
+  await getGameCard(page, /^LSU \d/).click();
+  await page.getByRole("tab", { name: "More" }).click();
+  await expect(page).toHaveURL(/\/app\/more$/);
+});

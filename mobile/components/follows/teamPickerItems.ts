@@ -1,3 +1,4 @@
+import { compareText } from "@chalkline/core/results";
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
 import { buildSearchKey } from "@chalkline/core/searchKey";
 
@@ -25,7 +26,7 @@ export function buildTeamPickerItems(
   const searchKey = buildSearchKey(searchText);
   const teams = directory.teams
     .filter((team) => team.divisionOne)
-    .sort((first, second) => first.short.localeCompare(second.short));
+    .sort((first, second) => compareText(first.short.toLowerCase(), second.short.toLowerCase()));
   const rankedTeams = teams
     .filter((team) => searchKey === "" && team.pollRank !== null)
     .sort((first, second) => Number(first.pollRank) - Number(second.pollRank));

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
+import { OVERLAY_MODAL_PROPS } from "@/constants/modal";
 import { BRAND } from "@/constants/theme";
 import { getErrorMessage } from "@/utils/apiError";
 
@@ -41,9 +42,7 @@ export function ConfirmDialog({
   if (!isOpen) return null;
   return (
     <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+      {...OVERLAY_MODAL_PROPS}
       animationType="fade"
       aria-label={title}
       onRequestClose={onCancel}

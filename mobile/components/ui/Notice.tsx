@@ -4,6 +4,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import type { AccentName } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTheme } from "@/hooks/useTheme";
 
 const TONES = {
@@ -17,6 +18,7 @@ const TONES = {
 export function Notice({ tone = "info", message }: { tone?: keyof typeof TONES; message: string }) {
   const { accent, icon } = TONES[tone];
   const { color, tint } = useTheme().accents[accent];
+  useAnnouncement(tone === "error" ? message : undefined);
   return (
     <View
       role={tone === "error" ? "alert" : "status"}

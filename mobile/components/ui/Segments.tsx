@@ -2,6 +2,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { TAB_LIST_PROPS } from "@/constants/accessibility";
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from "@/constants/layout";
 import { SHADOWS } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -24,7 +25,7 @@ export function Segments<Value extends string | number>({
 }: SegmentsProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View {...TAB_LIST_PROPS} aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

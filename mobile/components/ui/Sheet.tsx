@@ -13,6 +13,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { MODAL_ANIMATION } from "@/constants/animation";
 import { RADII, SPACING } from "@/constants/layout";
+import { OVERLAY_MODAL_PROPS } from "@/constants/modal";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 const MAX_SHEET_WIDTH = 560;
@@ -96,9 +97,7 @@ export function Sheet(props: SheetProps) {
   return (
     <Modal
       visible={props.isOpen && isScreenFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+      {...OVERLAY_MODAL_PROPS}
       animationType={MODAL_ANIMATION}
       aria-label={props.title}
       onRequestClose={props.onClose}

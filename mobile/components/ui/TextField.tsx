@@ -3,6 +3,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
 export interface TextFieldProps extends TextInputProps {
@@ -16,6 +17,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({ label, error, hint, containerStyle, style, ...props }: TextFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, containerStyle]}>
       <Text variant="smallLabel">{label}</Text>

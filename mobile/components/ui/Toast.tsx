@@ -7,11 +7,12 @@ import {
   useRef,
   useState,
 } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const DEFAULT_DURATION_MS = 4000;
 const TAB_BAR_CLEARANCE = 64;
@@ -36,13 +37,13 @@ export function useToast(): ShowToast {
 
 function Toast({ toast, onDismiss }: { toast: VisibleToast; onDismiss: (id: number) => void }) {
   const { id, message, action, durationMs = DEFAULT_DURATION_MS } = toast;
+  useAnnouncement(message);
 
   // Snackbar's own timer starts after its fade, which would let Undo outlast its window.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => onDismiss(id), durationMs);
     return () => clearTimeout(timer);
-  }, [id, message, durationMs, onDismiss]);
+  }, [id, durationMs, onDismiss]);
 
   return (
     <Snackbar
