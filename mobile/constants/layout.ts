@@ -7,6 +7,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** From this window width, the tab bar becomes a side rail and games form a grid. */
 export const WIDE_LAYOUT_WIDTH = 900;
 
+/** From this window width, a page with a sidebar has two columns. */
+export const SPLIT_LAYOUT_WIDTH = 1080;
+
 export const SIDE_RAIL_WIDTH = 96;
 
 export const CONTENT_WIDTHS = { narrow: 480, regular: 760, wide: 1200, full: "100%" } as const;

@@ -1,10 +1,12 @@
 import { describeGame, formatMatchup } from "@chalkline/core/gameStatus";
+import { inferScoring } from "@chalkline/core/inferScoring";
 import { isAwaitingRecap } from "@chalkline/core/polling";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
 import { useMemo } from "react";
 
 import type { GameTab, ScreenProps } from "@/app/routes";
 import { GameHeader } from "@/components/game/GameHeader";
+import { GameSummary } from "@/components/game/GameSummary";
 import { GameTabContent } from "@/components/game/GameTabContent";
 import { PinButton } from "@/components/pins/PinButton";
 import { QueryContent } from "@/components/ui/QueryContent";
@@ -12,6 +14,8 @@ import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { ShareButton } from "@/components/ui/ShareButton";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { SplitLayout } from "@/components/ui/SplitLayout";
+import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
 import { RADII } from "@/constants/layout";
 import { useClock } from "@/hooks/useClock";
 import { useGameTeams } from "@/hooks/useGameTeams";
@@ -41,12 +45,13 @@ interface LoadedGameProps extends ScreenProps<"Game"> {
 
 function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
   const teams = useGameTeams(game);
+  const isSplitLayout = useIsSplitLayout();
   const tabs = TABS.filter(({ value }) => value !== "recap" || game.status === "final");
   const tab = tabs.find(({ value }) => value === route.params.tab)?.value ?? "box";
   const { currentData } = query;
   // `game` comes from the scoreboard while that is newer than the cached detail.
   const detail = useMemo(
-    () => currentData && { ...currentData, game: { ...currentData.game, ...game } },
+    () => currentData && inferScoring({ ...currentData, game: { ...currentData.game, ...game } }),
     [currentData, game],
   );
   const hasPainted = useHasPainted();
@@ -66,18 +71,26 @@ function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
         </>
       }
     >
-      <GameHeader game={game} teams={teams} detail={detail} />
-      <Segments
-        label="Game details"
-        options={tabs}
-        value={tab}
-        onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
-      />
-      <QueryContent query={{ ...query, currentData: detail }} skeleton={SKELETON}>
-        {(loadedDetail) =>
-          hasPainted ? <GameTabContent tab={tab} detail={loadedDetail} teams={teams} /> : SKELETON
+      <SplitLayout
+        sidebar={
+          <>
+            <GameHeader game={game} teams={teams} detail={detail} />
+            {isSplitLayout && detail && <GameSummary detail={detail} teams={teams} />}
+          </>
         }
-      </QueryContent>
+      >
+        <Segments
+          label="Game details"
+          options={tabs}
+          value={tab}
+          onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+        />
+        <QueryContent query={{ ...query, currentData: detail }} skeleton={SKELETON}>
+          {(loadedDetail) =>
+            hasPainted ? <GameTabContent tab={tab} detail={loadedDetail} teams={teams} /> : SKELETON
+          }
+        </QueryContent>
+      </SplitLayout>
     </Screen>
   );
 }

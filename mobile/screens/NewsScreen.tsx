@@ -1,4 +1,3 @@
-import type { ScreenProps } from "@/app/routes";
 import { ArticleCard, ArticleCardSkeleton } from "@/components/news/ArticleCard";
 import { ArticleGrid } from "@/components/news/ArticleGrid";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -6,6 +5,7 @@ import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useOpenScores } from "@/hooks/useOpenScores";
 import { useListArticlesInfiniteQuery } from "@/slices/news";
 
 const SKELETON = (
@@ -18,10 +18,10 @@ const SKELETON = (
   </Skeleton>
 );
 
-export function NewsScreen({ navigation }: ScreenProps<"News">) {
+export function NewsScreen() {
   const query = useListArticlesInfiniteQuery();
   const articles = query.currentData?.pages.flatMap((page) => page.articles) ?? [];
-  const openScores = () => navigation.navigate("Tabs", { screen: "Scores" }, { pop: true });
+  const openScores = useOpenScores();
   return (
     <Screen title="News" width="wide" query={query}>
       <QueryContent query={query} skeleton={SKELETON}>

@@ -22,6 +22,7 @@ export function PlayerScreen({ navigation, route: { params } }: ScreenProps<"Pla
   return (
     <Screen
       title={player?.name ?? "Player"}
+      width="wide"
       query={query}
       headerRight={
         selectedSeason !== undefined && (

@@ -10,6 +10,7 @@ import { StandingsTable } from "@/components/standings/StandingsTable";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { SplitLayout } from "@/components/ui/SplitLayout";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { Text } from "@/components/ui/Text";
 import { useFollowedIds } from "@/hooks/useFollowedIds";
@@ -42,12 +43,17 @@ function ConferenceStandings({ sport, season, standings }: StandingList & { spor
   }
 
   return (
-    <>
-      <ConferencePicker
-        conferences={tables}
-        value={table}
-        onSelect={(conferenceId) => dispatch(standingsConferenceSelected({ sport, conferenceId }))}
-      />
+    <SplitLayout
+      sidebar={
+        <ConferencePicker
+          conferences={tables}
+          value={table}
+          onSelect={(conferenceId) =>
+            dispatch(standingsConferenceSelected({ sport, conferenceId }))
+          }
+        />
+      }
+    >
       <View>
         <Text role="heading" variant="section">
           {table.name}
@@ -64,7 +70,7 @@ function ConferenceStandings({ sport, season, standings }: StandingList & { spor
           onClose={() => setOpenTeamId(null)}
         />
       )}
-    </>
+    </SplitLayout>
   );
 }
 
@@ -78,6 +84,7 @@ export function StandingsScreen() {
     <Screen
       title="Standings"
       isTab
+      width="wide"
       query={query}
       headerRight={<SportToggle value={sport} onChange={setSport} />}
     >

@@ -7,10 +7,11 @@ import { RankingHistoryTab } from "@/components/team/RankingHistoryTab";
 import { ResultsTab } from "@/components/team/ResultsTab";
 import { RosterTab } from "@/components/team/RosterTab";
 import { ScheduleTab } from "@/components/team/ScheduleTab";
-import { TeamHeader } from "@/components/team/TeamHeader";
+import { TeamSidebar } from "@/components/team/TeamSidebar";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
+import { SplitLayout } from "@/components/ui/SplitLayout";
 import { usePolling } from "@/hooks/usePolling";
 import { useGetTeamQuery } from "@/slices/teams";
 
@@ -35,6 +36,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
   return (
     <Screen
       title={query.data?.team.short ?? "Team"}
+      width="wide"
       query={query}
       headerRight={
         query.data &&
@@ -49,8 +51,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
     >
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {(detail) => (
-          <>
-            <TeamHeader detail={detail} />
+          <SplitLayout sidebar={<TeamSidebar detail={detail} />}>
             <Segments
               label="Team sections"
               options={width >= MIN_WIDTH_WITH_FULL_LABELS * fontScale ? TABS : SHORT_TABS}
@@ -58,7 +59,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
               onChange={(tab) => navigation.setParams({ tab })}
             />
             <selectedTab.Content detail={detail} />
-          </>
+          </SplitLayout>
         )}
       </QueryContent>
     </Screen>

@@ -119,3 +119,25 @@ test.describe("real press-box files", () => {
     await expect(page.getByRole("img", { name: "Runner on second" })).toBeHidden();
   });
 });
+
+test("a final whose plays have no running score gets a line score and scoring plays", async ({
+  page,
+  server,
+}) => {
+  const plays = [WALK, DOUBLE].map((play) => ({ ...play, awayRuns: null, homeRuns: null }));
+  const [{ gameId }] = await postGames(server, [
+    buildSnapshot({ status: "final", awayRuns: 1, homeRuns: 0, plays }),
+  ]);
+  await page.goto(`games/${gameId}`);
+  await expect(page.getByRole("group", { name: "Inning 1: UC Davis 1" })).toBeVisible();
+  await page.getByRole("tab", { name: "Plays" }).click();
+  await expect(page.getByText("UCD 1, TEX 0")).toBeVisible();
+});
+
+test("a wide window keeps the score in view at the end of the plays", async ({ page, server }) => {
+  const laterPlays = Array.from({ length: 40 }, (_, index) => ({ ...DOUBLE, seq: index + 2 }));
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto(`games/${await postPlays(server, [WALK, ...laterPlays])}?tab=plays`);
+  await page.getByText(WALK.text).scrollIntoViewIfNeeded();
+  await expect(page.getByTestId("away-score")).toBeInViewport();
+});

@@ -68,3 +68,10 @@ test("a team's head-to-head sheet leads to its games", async ({ page }) => {
   await page.getByRole("button", { name: "W 5–2 Mar 1" }).click();
   await expect(page).toHaveURL(/\/games\/\d+$/);
 });
+
+test("a wide window lists every conference beside the table", async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto("standings");
+  await page.getByRole("button", { name: "Sun Belt", exact: true }).click();
+  await expect(page.getByRole("heading", { name: "Sun Belt" })).toBeVisible();
+});

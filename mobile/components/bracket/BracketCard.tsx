@@ -55,7 +55,6 @@ const useStyles = createThemedStyles(({ accents }) => ({
     gap: SPACING.medium,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 6,
-    marginBottom: SPACING.gap,
     borderRadius: RADII.card,
     backgroundColor: accents.amber.tint,
   },

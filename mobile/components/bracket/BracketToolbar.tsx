@@ -1,9 +1,7 @@
 import type { Sport } from "@chalkline/core/sports";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { SPACING } from "@/constants/layout";
 
@@ -22,29 +20,12 @@ export function BracketToolbar({
   onSportChange,
   onSeasonChange,
 }: BracketToolbarProps) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = [...new Set(season ? [season, ...seasons] : seasons)]
-    .sort((first, second) => second - first)
-    .map((value) => ({ value, label: String(value) }));
   return (
     <View style={styles.toolbar}>
       <SportToggle value={sport} onChange={onSportChange} style={styles.toggle} />
       {season !== undefined && (
-        <Chip
-          label={String(season)}
-          aria-label={`Season, ${season}`}
-          hasMenu
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <SeasonPicker seasons={seasons} value={season} onSelect={onSeasonChange} />
       )}
-      <OptionSheet
-        title="Season"
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        options={options}
-        value={season}
-        onSelect={onSeasonChange}
-      />
     </View>
   );
 }
@@ -54,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.gap,
+    marginRight: -SPACING.medium,
   },
   toggle: { flex: 1, maxWidth: 360 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { FollowStar } from "@/components/follows/FollowStar";
 import { SwipeToUnfollow } from "@/components/follows/SwipeToUnfollow";
+import { BadgedName } from "@/components/ui/BadgedName";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -32,12 +33,9 @@ export function FollowCard({ target, mark, badge, details, onPress, children }: 
           <Touchable onPress={onPress} style={styles.link}>
             {mark}
             <View style={styles.labels}>
-              <View style={styles.nameRow}>
-                <Text variant="cardTitle" style={styles.name}>
-                  {target.name}
-                </Text>
-                {badge}
-              </View>
+              <BadgedName variant="cardTitle" badge={badge}>
+                {target.name}
+              </BadgedName>
               <Text variant="small" color="secondary">
                 {details}
               </Text>
@@ -62,6 +60,4 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   labels: { flex: 1 },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  name: { flexShrink: 1 },
 });

@@ -1,26 +1,22 @@
 import type { Game } from "@chalkline/core/schemas/games";
-import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
-import { formatRecord } from "@chalkline/core/teamRecord";
+import { getTeamSport } from "@chalkline/core/sports";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { FOLLOW_MARK_SIZE, FollowCard } from "@/components/follows/FollowCard";
-import { GameRow } from "@/components/scores/GameRow";
+import { describeTeam } from "@/components/team/describeTeam";
+import { GameRow } from "@/components/team/GameRow";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { joinDetails } from "@/utils/joinDetails";
 
 export function FollowedTeamCard({ teamId, game }: { teamId: string; game: Game | undefined }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { getTeam, conferences } = useTeams(getTeamSport(teamId));
   const team = getTeam(teamId);
-  const conference = conferences.find(({ id }) => id === team.conferenceId);
-  const { wins, losses, ties } = team.record;
-  const record = wins + losses + ties > 0 ? formatRecord(team.record) : null;
 
   return (
     <FollowCard
@@ -31,7 +27,7 @@ export function FollowedTeamCard({ teamId, game }: { teamId: string; game: Game 
           <Text variant="smallLabel" color="secondary">{`#${team.pollRank}`}</Text>
         )
       }
-      details={joinDetails(SPORT_LABELS[team.sport], conference?.name, record)}
+      details={describeTeam(team, conferences)}
       onPress={() => navigation.navigate("Team", { teamId })}
     >
       {game && (

@@ -1,5 +1,5 @@
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
-import { formatRecord } from "@chalkline/core/teamRecord";
+import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -29,7 +29,7 @@ function TeamRow({ team }: { team: Team }) {
       <View style={styles.labels}>
         <Text variant="label">{team.short}</Text>
         <Text variant="meta" color="secondary">
-          {joinDetails(rank, team.nickname, formatRecord(team.record))}
+          {joinDetails(rank, team.nickname, hasPlayed(team.record) && formatRecord(team.record))}
         </Text>
       </View>
       <StarIcon isFilled={isFollowed} size={22} />

@@ -1,12 +1,10 @@
 import type { GameDetail } from "@chalkline/core/schemas/games";
-import { StyleSheet, View } from "react-native";
 
-import { Decisions } from "@/components/game/Decisions";
-import { LineScoreTable } from "@/components/game/LineScoreTable";
+import { GameSummary } from "@/components/game/GameSummary";
 import { TeamBox } from "@/components/game/TeamBox";
 import { GamePreview } from "@/components/preview/GamePreview";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { SPACING } from "@/constants/layout";
+import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
 import type { GameTeams } from "@/hooks/useGameTeams";
 
 const EMPTY_BOX_STATES = {
@@ -33,24 +31,20 @@ const EMPTY_BOX_STATES = {
 } as const;
 
 export function BoxTab({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
+  const isSplitLayout = useIsSplitLayout();
   const { game, box } = detail;
   if (game.status === "scheduled") return <GamePreview game={game} />;
   return (
     <>
-      {game.lineScore && <LineScoreTable game={game} lineScore={game.lineScore} teams={teams} />}
-      <Decisions box={box} />
+      {!isSplitLayout && <GameSummary detail={detail} teams={teams} />}
       {box.length === 0 ? (
         <EmptyState accent="slate" {...EMPTY_BOX_STATES[game.status]} />
       ) : (
-        <View style={styles.teams}>
+        <>
           <TeamBox team={teams.away} lines={box.filter((line) => line.side === "away")} />
           <TeamBox team={teams.home} lines={box.filter((line) => line.side === "home")} />
-        </View>
+        </>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  teams: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.gutter },
-});

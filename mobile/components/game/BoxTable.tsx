@@ -5,6 +5,7 @@ import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats"
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { Notice } from "@/components/ui/Notice";
 import { type StatColumn, StatTable } from "@/components/ui/StatTable";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
@@ -78,7 +79,7 @@ export function BoxTable({
   const navigation = useNavigation();
   const nameWidth = Math.min(MAX_NAME_WIDTH, useWindowDimensions().width - RESERVED_WIDTH);
   const [firstLine, ...otherLines] = lines;
-  if (!firstLine) return null;
+  if (!firstLine) return <Notice message={`No ${title.toLowerCase()} lines were reported.`} />;
   return (
     <StatTable<BoxRow>
       title={title}

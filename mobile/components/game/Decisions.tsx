@@ -1,4 +1,3 @@
-import { summarizeBoxLine } from "@chalkline/core/boxScore";
 import type { GameDetail } from "@chalkline/core/schemas/games";
 import { StyleSheet } from "react-native";
 
@@ -16,15 +15,7 @@ export function Decisions({ box }: Pick<GameDetail, "box">) {
   const tiles = DECISIONS.flatMap(({ decision, ...captionProps }) => {
     const line = box.find((other) => other.type === "pitch" && other.decision === decision);
     if (!line) return [];
-    return (
-      <PlayerTile
-        key={decision}
-        {...captionProps}
-        name={line.name}
-        playerId={line.playerId}
-        summary={summarizeBoxLine(line)}
-      />
-    );
+    return <PlayerTile key={decision} {...captionProps} name={line.name} line={line} />;
   });
   return (
     tiles.length > 0 && (

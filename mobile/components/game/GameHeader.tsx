@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.medium,
     paddingVertical: SPACING.gutter,
-    paddingHorizontal: 10,
+    paddingHorizontal: 14,
     backgroundColor: BRAND.navy,
   },
   status: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },

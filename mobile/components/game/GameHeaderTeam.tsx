@@ -13,25 +13,29 @@ import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 
 const MARK_SIZE = 56;
-const SCORE_WIDTH = 56;
+const SCORE_WIDTH = 54;
 
 /** One half of the header: the team, which opens its page, and its score toward the middle. */
 export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; team: Team }) {
   const navigation = useNavigation();
   const winningSide = getWinningSide(game);
   const hasLost = winningSide !== null && winningSide !== side;
+  const isHome = side === "home";
+  const columnStyle = hasStarted(game) ? styles.outerColumn : styles.fullColumn;
   return (
-    <View style={[styles.half, side === "home" && styles.homeHalf]}>
+    <View style={styles.half}>
       <Touchable
         aria-label={team.short}
         onPress={() => navigation.navigate("Team", { teamId: team.id })}
-        style={styles.team}
+        style={isHome ? styles.homeTeam : styles.awayTeam}
       >
-        <TeamMark team={team} size={MARK_SIZE} />
+        <View style={[columnStyle, styles.mark]}>
+          <TeamMark team={team} size={MARK_SIZE} />
+        </View>
         <Text
           variant="smallLabel"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.name}
+          style={[columnStyle, styles.name]}
         >
           {team.pollRank !== null && (
             <Text variant="caption" style={styles.secondary}>
@@ -41,13 +45,13 @@ export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; t
           {team.short}
         </Text>
         {hasPlayed(team.record) && team.divisionOne && (
-          <Text variant="meta" style={styles.secondary}>
+          <Text variant="meta" style={[columnStyle, styles.secondary]}>
             {formatRecord(team.record)}
           </Text>
         )}
       </Touchable>
       {hasStarted(game) && (
-        <View style={styles.scoreFrame}>
+        <View style={[styles.scoreFrame, isHome ? styles.homeScore : styles.awayScore]}>
           <Score
             testID={`${side}-score`}
             gameId={game.id}
@@ -63,20 +67,19 @@ export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; t
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1, flexDirection: "row", alignItems: "flex-start" },
-  homeHalf: { flexDirection: "row-reverse" },
-  team: { flex: 1, alignItems: "center" },
-  // A long name spreads past the mark's column, under the score.
-  name: {
-    alignSelf: "stretch",
-    marginHorizontal: -SPACING.gap,
-    marginTop: SPACING.gap,
-    fontSize: 14,
-    color: BRAND.onNavy,
-    textAlign: "center",
-  },
-  secondary: { color: BRAND.onNavySecondary },
+  half: { flex: 1 },
+  awayTeam: { alignItems: "flex-start" },
+  homeTeam: { alignItems: "flex-end" },
+  // A name that is wider than this column extends inward, under the score.
+  outerColumn: { minWidth: "58%" },
+  fullColumn: { minWidth: "100%" },
+  mark: { alignItems: "center" },
+  name: { marginTop: SPACING.gap, fontSize: 14, color: BRAND.onNavy, textAlign: "center" },
+  secondary: { color: BRAND.onNavySecondary, textAlign: "center" },
+  awayScore: { right: 0 },
+  homeScore: { left: 0 },
   scoreFrame: {
+    position: "absolute",
     minWidth: SCORE_WIDTH,
     height: MARK_SIZE,
     alignItems: "center",

@@ -1,4 +1,4 @@
-import { findBoxLine, summarizeBoxLine } from "@chalkline/core/boxScore";
+import { findBoxLine } from "@chalkline/core/boxScore";
 import { formatCount, formatOuts } from "@chalkline/core/gameStatus";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
 import { View } from "react-native";
@@ -26,15 +26,7 @@ function Matchup({ detail }: { detail: GameDetail }) {
         const name = detail.game[field];
         if (name === null) return null;
         const line = findBoxLine(detail.box, type, name);
-        return (
-          <PlayerTile
-            key={field}
-            caption={caption}
-            name={name}
-            playerId={line?.playerId}
-            summary={line && summarizeBoxLine(line)}
-          />
-        );
+        return <PlayerTile key={field} caption={caption} name={name} line={line} />;
       })}
     </View>
   );

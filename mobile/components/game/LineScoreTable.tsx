@@ -1,5 +1,6 @@
 import { countLineScoreInnings, formatInningRuns } from "@chalkline/core/boxScore";
 import type { Game, LineScore, Side } from "@chalkline/core/schemas/games";
+import { MISSING_FIGURE } from "@chalkline/core/statFormat";
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
@@ -62,7 +63,7 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
               variant={heading === "R" ? "smallLabel" : "small"}
               color={getValue(side) === "0" ? "secondary" : "text"}
             >
-              {getValue(side) ?? "–"}
+              {getValue(side) ?? MISSING_FIGURE}
             </Figure>
           </View>
         ))}
@@ -136,6 +137,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
     height: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
+    paddingHorizontal: SPACING.tight,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

@@ -1,8 +1,12 @@
+import { summarizeBoxLine } from "@chalkline/core/boxScore";
+import type { GameDetail } from "@chalkline/core/schemas/games";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { BadgedName } from "@/components/ui/BadgedName";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/theme";
 
@@ -10,31 +14,26 @@ interface PlayerTileProps {
   caption: string;
   captionColor?: ColorName;
   name: string;
-  playerId?: string;
-  summary?: string;
+  line: GameDetail["box"][number] | undefined;
 }
 
-/** A player's name under a caption. Opens the player's page if `playerId` is known. */
-export function PlayerTile({
-  caption,
-  captionColor = "secondary",
-  name,
-  playerId,
-  summary,
-}: PlayerTileProps) {
+/** A player's name under a caption. Opens the player's page if `line` is known. */
+export function PlayerTile({ caption, captionColor = "secondary", name, line }: PlayerTileProps) {
   const navigation = useNavigation();
+  const summary = line && summarizeBoxLine(line);
   const content = (
     <>
       <Text variant="caption" color={captionColor}>
         {caption}
       </Text>
-      <Text
+      <BadgedName
         variant="smallLabel"
-        color={playerId === undefined ? "text" : "primary"}
+        color={line ? "primary" : "text"}
+        badge={line?.verified && <VerifiedCheck size={14} />}
         style={styles.centered}
       >
         {name}
-      </Text>
+      </BadgedName>
       {summary ? (
         <Text variant="meta" color="secondary" style={styles.centered}>
           {summary}
@@ -42,9 +41,12 @@ export function PlayerTile({
       ) : null}
     </>
   );
-  if (playerId === undefined) return <View style={styles.tile}>{content}</View>;
+  if (!line) return <View style={styles.tile}>{content}</View>;
   return (
-    <Touchable onPress={() => navigation.navigate("Player", { playerId })} style={styles.tile}>
+    <Touchable
+      onPress={() => navigation.navigate("Player", { playerId: line.playerId })}
+      style={styles.tile}
+    >
       {content}
     </Touchable>
   );
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     paddingVertical: SPACING.medium,
-    paddingHorizontal: SPACING.tight,
+    paddingHorizontal: SPACING.gap,
   },
   centered: { textAlign: "center" },
 });

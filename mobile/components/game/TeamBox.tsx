@@ -58,9 +58,6 @@ export function TeamBox({ team, lines }: { team: Team; lines: GameDetail["box"] 
         </Touchable>
         <FollowStar targetType="team" targetId={team.id} name={team.short} />
       </View>
-      {lines.length === 0 && (
-        <Text color="secondary">No player stats were reported for {team.short}.</Text>
-      )}
       <BoxTable title="Batting" lines={battingLines} />
       <BattingNotes lines={battingLines} />
       <BoxTable title="Pitching" lines={lines.filter((line) => line.type === "pitch")} />
@@ -69,8 +66,7 @@ export function TeamBox({ team, lines }: { team: Team; lines: GameDetail["box"] 
 }
 
 const styles = StyleSheet.create({
-  // Two boxes share a row where both get this width.
-  box: { flexGrow: 1, width: 460, maxWidth: "100%", gap: SPACING.gap },
+  box: { gap: SPACING.gap },
   heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   team: {
     flexShrink: 1,

@@ -12,6 +12,7 @@ import { listHeadlineStats } from "@/components/player/seasonLines";
 import { Section } from "@/components/stats/Section";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Segments } from "@/components/ui/Segments";
+import { SplitLayout } from "@/components/ui/SplitLayout";
 import { useTeams } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
 
@@ -37,7 +38,7 @@ export function PlayerProfile({ player, seasons, gameLog, season }: PlayerProfil
   // A player who transferred during the season has a line for each team.
   const seasonLines = careerLines.filter((stats) => stats.season === season);
 
-  return (
+  const sidebar = (
     <>
       <PlayerHeader
         player={player}
@@ -72,12 +73,16 @@ export function PlayerProfile({ player, seasons, gameLog, season }: PlayerProfil
           message={`No final box score ${season ? `of ${season}` : "so far"} has a ${category} line for ${player.name}.`}
         />
       )}
+    </>
+  );
+  return (
+    <SplitLayout sidebar={sidebar}>
       {careerLines.length > 1 && (
         <Section title="Career">
           <CareerTable seasons={careerLines} category={category} getTeam={getTeam} />
         </Section>
       )}
       <GameLog entries={gameLog} season={season} category={category} getTeam={getTeam} />
-    </>
+    </SplitLayout>
   );
 }

@@ -4,7 +4,7 @@ import { formatRecord } from "@chalkline/core/teamRecord";
 import { summarizeFinals } from "@chalkline/core/teamScore";
 import { Fragment } from "react";
 
-import { GameList } from "@/components/team/GameList";
+import { TeamGameList } from "@/components/team/TeamGameList";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { groupInOrder } from "@/utils/groupInOrder";
@@ -23,7 +23,7 @@ export function EarlierMeetings({ meetings, team }: { meetings: Game[]; team: Te
       <Text variant="smallLabel" color="secondary">
         {team.short} {formatRecord(summarizeFinals(games, team.id).record)} in {season}
       </Text>
-      <GameList games={games} teamId={team.id} />
+      <TeamGameList games={games} teamId={team.id} />
     </Fragment>
   ));
 }

@@ -1,7 +1,7 @@
 import type { RankingSystem } from "@chalkline/core/schemas/rankings";
-import { useNavigation } from "@react-navigation/native";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { useOpenScores } from "@/hooks/useOpenScores";
 
 const TEXTS = {
   poll: { title: "No poll yet", message: "The top 25 appears here once the first poll is out." },
@@ -9,8 +9,7 @@ const TEXTS = {
 };
 
 export function NoRankings({ system }: { system: RankingSystem }) {
-  const navigation = useNavigation();
-  const openScores = () => navigation.navigate("Tabs", { screen: "Scores" });
+  const openScores = useOpenScores();
   return (
     <EmptyState
       {...TEXTS[system]}

@@ -1,17 +1,18 @@
 import type { GameDetail } from "@chalkline/core/schemas/games";
 import type { Standout } from "@chalkline/core/schemas/recaps";
 import type { Team } from "@chalkline/core/schemas/teams";
+import { formatStat } from "@chalkline/core/statFormat";
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { StatFigure } from "@/components/stats/StatFigure";
+import { StatTiles } from "@/components/stats/StatTiles";
+import { BadgedName } from "@/components/ui/BadgedName";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
-import { RADII, SPACING } from "@/constants/layout";
-import { createThemedStyles } from "@/hooks/useTheme";
+import { SPACING } from "@/constants/layout";
 import { joinDetails } from "@/utils/joinDetails";
 
 const ROLE_LABELS: Record<Standout["role"], string> = {
@@ -31,12 +32,17 @@ interface StandoutCardProps {
 }
 
 export function StandoutCard({ standout, line, team }: StandoutCardProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const stats =
     line.type === "bat"
-      ? BATTING_STATS.map((name) => ({ name, value: line.stats[name] }))
-      : PITCHING_STATS.map((name) => ({ name, value: line.stats[name] }));
+      ? BATTING_STATS.map((label) => ({
+          label,
+          value: formatStat(label, line.stats[label] ?? null),
+        }))
+      : PITCHING_STATS.map((label) => ({
+          label,
+          value: formatStat(label, line.stats[label] ?? null),
+        }));
   return (
     <Card
       onPress={() => navigation.navigate("Player", { playerId: line.playerId })}
@@ -48,38 +54,22 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
           <Text variant="caption" color="primary">
             {ROLE_LABELS[standout.role]}
           </Text>
-          <View style={styles.nameRow}>
-            <Text variant="cardTitle" style={styles.name}>
-              {line.name}
-            </Text>
-            {line.verified && <VerifiedCheck />}
-          </View>
+          <BadgedName variant="cardTitle" badge={line.verified && <VerifiedCheck />}>
+            {line.name}
+          </BadgedName>
           <Text variant="meta" color="secondary">
             {joinDetails(team.name, line.number && `#${line.number}`, line.position?.toUpperCase())}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </View>
-      <View style={styles.stats}>
-        {stats.map(({ name, value }) => (
-          <StatFigure key={name} label={name} value={String(value ?? "–")} style={styles.stat} />
-        ))}
-      </View>
+      <StatTiles stats={stats} />
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: SPACING.medium },
   header: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: SPACING.medium },
   identity: { flex: 1, gap: 1 },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.tight },
-  name: { flexShrink: 1 },
-  stats: {
-    flexDirection: "row",
-    paddingVertical: 10,
-    borderRadius: RADII.control,
-    backgroundColor: colors.inset,
-  },
-  stat: { flex: 1 },
-}));
+});

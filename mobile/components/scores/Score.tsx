@@ -1,3 +1,4 @@
+import { MISSING_FIGURE } from "@chalkline/core/statFormat";
 import { useEffect, useRef, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 
@@ -32,7 +33,7 @@ export function Score({ gameId, runs, ...textProps }: ScoreProps) {
   return (
     <View>
       <Animated.View style={[styles.flash, { opacity }]} />
-      <Text {...textProps}>{runs ?? "–"}</Text>
+      <Text {...textProps}>{runs ?? MISSING_FIGURE}</Text>
     </View>
   );
 }

@@ -1,16 +1,15 @@
-import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
-import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { getTeamSport } from "@chalkline/core/sports";
 import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 
 import { FollowableRow } from "@/components/stats/FollowableRow";
 import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
+import { describeTeam } from "@/components/team/describeTeam";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { useAppDispatch } from "@/hooks/useStore";
 import { useTeams } from "@/hooks/useTeams";
 import { type SearchResult, searchResultOpened } from "@/slices/browsing";
-import { findConferenceName } from "@/utils/conferenceName";
 import { joinDetails } from "@/utils/joinDetails";
 
 function ResultRow({ result }: { result: SearchResult }) {
@@ -19,19 +18,14 @@ function ResultRow({ result }: { result: SearchResult }) {
   const teamId = result.type === "team" ? result.id : result.teamId;
   const { getTeam, conferences } = useTeams(getTeamSport(teamId));
   const team = getTeam(teamId);
-  const sportLabel = SPORT_LABELS[team.sport];
   const details =
     result.type === "team"
-      ? [
-          sportLabel,
-          findConferenceName(team, conferences),
-          hasPlayed(team.record) && formatRecord(team.record),
-        ]
-      : [
-          `${team.short} ${sportLabel.toLowerCase()}`,
+      ? describeTeam(team, conferences)
+      : joinDetails(
+          `${team.short} ${team.sport}`,
           result.number && `#${result.number}`,
           result.position,
-        ];
+        );
 
   function openResult() {
     dispatch(searchResultOpened(result));
@@ -43,7 +37,7 @@ function ResultRow({ result }: { result: SearchResult }) {
     <FollowableRow
       target={{ targetType: result.type, targetId: result.id, name: result.name }}
       mark={<TeamMark team={team} size={36} />}
-      details={joinDetails(...details)}
+      details={details}
       isVerified={result.type === "player" && result.verified}
       onPress={openResult}
     />

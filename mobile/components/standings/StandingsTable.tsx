@@ -18,22 +18,25 @@ import { createThemedStyles } from "@/hooks/useTheme";
 const MIN_WIDTH_WITH_MARKS = 360;
 const MIN_WIDTH_WITH_WIDE_COLUMNS = 600;
 const WIDE_COLUMN_SCALE = 1.7;
-const STREAK_WIDTH = 38;
+
+const STREAK_COLUMN = { heading: "Strk", wideHeading: "Streak", width: 40 };
 
 const COLUMNS = [
   {
     heading: "Conf",
+    wideHeading: "Conference",
     name: "conference",
     width: 50,
     format: (standing: Standing) => formatRecord(getConferenceRecord(standing)),
   },
   {
     heading: "Pct",
+    wideHeading: "Pct",
     name: "percentage",
     width: 38,
     format: ({ confPct }: Standing) => formatRate(confPct),
   },
-  { heading: "Overall", name: "overall", width: 56, format: formatRecord },
+  { heading: "Ovr", wideHeading: "Overall", name: "overall", width: 52, format: formatRecord },
 ];
 
 function Cell({ width, ...props }: TextProps & { width: number }) {
@@ -88,7 +91,7 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
             {format(standing)}
           </Cell>
         ))}
-        <View style={{ width: STREAK_WIDTH * scale }}>
+        <View style={{ width: STREAK_COLUMN.width * scale }}>
           <OutcomePill label={streak || MISSING_FIGURE} style={styles.streak} />
         </View>
       </Touchable>
@@ -101,9 +104,9 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
         <Text variant="caption" color="secondary" style={styles.team}>
           Team
         </Text>
-        {[...COLUMNS, { heading: "Strk", width: STREAK_WIDTH }].map(({ heading, width }) => (
+        {[...COLUMNS, STREAK_COLUMN].map(({ heading, wideHeading, width }) => (
           <Cell key={heading} variant="caption" color="secondary" width={width * scale}>
-            {heading}
+            {isWide ? wideHeading : heading}
           </Cell>
         ))}
       </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FollowStar } from "@/components/follows/FollowStar";
+import { BadgedName } from "@/components/ui/BadgedName";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
@@ -23,12 +24,9 @@ export function FollowableRow({ target, mark, details, isVerified, onPress }: Fo
       <Touchable onPress={onPress} style={[styles.row, styles.link]}>
         {mark}
         <View style={styles.shrink}>
-          <View style={styles.row}>
-            <Text variant="label" style={styles.shrink}>
-              {target.name}
-            </Text>
-            {isVerified && <VerifiedCheck />}
-          </View>
+          <BadgedName variant="label" badge={isVerified && <VerifiedCheck />}>
+            {target.name}
+          </BadgedName>
           {details !== "" && (
             <Text variant="meta" color="secondary">
               {details}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { FieldLines } from "@/components/stats/FieldLines";
 import type { Stat } from "@/components/stats/StatFigure";
 import { StatTiles } from "@/components/stats/StatTiles";
+import { BadgedName } from "@/components/ui/BadgedName";
 import { Card } from "@/components/ui/Card";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
@@ -47,17 +48,15 @@ export function ProfileHeader({
             <Text variant="caption" style={{ color }}>
               {caption}
             </Text>
-            <View style={styles.nameRow}>
-              <Text
-                role="heading"
-                variant="title"
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                style={[styles.name, { color }]}
-              >
-                {name}
-              </Text>
-              {badge}
-            </View>
+            <BadgedName
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              badge={badge}
+              style={[styles.name, { color }]}
+            >
+              {name}
+            </BadgedName>
             {details !== "" && (
               <Text variant="label" style={{ color }}>
                 {details}
@@ -98,8 +97,7 @@ const styles = StyleSheet.create({
   },
   markRing: { padding: SPACING.tight, borderRadius: RADII.pill },
   labels: { flex: 1, gap: 2 },
-  nameRow: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  name: { flexShrink: 1, fontSize: 26, lineHeight: 30 },
+  name: { fontSize: 26, lineHeight: 30 },
   stats: { padding: SPACING.gap },
   buttons: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: SPACING.gap },
 });

@@ -11,9 +11,12 @@ interface SeasonPickerProps {
   onSelect: (season: number) => void;
 }
 
-/** A header chip that names the season and opens a sheet of the others. */
+/** A chip that names the season and opens a sheet of the others. */
 export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const options = [...new Set([value, ...seasons])]
+    .sort((first, second) => second - first)
+    .map((season) => ({ value: season, label: String(season) }));
   return (
     <View style={styles.picker}>
       <Chip
@@ -26,7 +29,7 @@ export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
         title="Season"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        options={seasons.map((season) => ({ value: season, label: String(season) }))}
+        options={options}
         value={value}
         onSelect={onSelect}
       />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { StatFigure } from "@/components/stats/StatFigure";
-import { GameList } from "@/components/team/GameList";
+import { TeamGameList } from "@/components/team/TeamGameList";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SPACING } from "@/constants/layout";
@@ -36,7 +36,7 @@ export function ResultsTab({ detail: { team, results } }: { detail: TeamDetail }
           ))}
         </View>
       </Card>
-      <GameList games={results} teamId={team.id} />
+      <TeamGameList games={results} teamId={team.id} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { TeamDetail } from "@chalkline/core/schemas/teams";
 import dayjs from "dayjs";
 
 import { Section } from "@/components/stats/Section";
-import { GameList } from "@/components/team/GameList";
+import { TeamGameList } from "@/components/team/TeamGameList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useToday } from "@/hooks/useClock";
 import { groupInOrder } from "@/utils/groupInOrder";
@@ -30,12 +30,12 @@ export function ScheduleTab({ detail: { team, season, schedule } }: { detail: Te
     <>
       {nextGame && schedule.indexOf(nextGame) >= VISIBLE_GAME_COUNT && (
         <Section title={nextGame.status === "live" ? "Live now" : "Up next"}>
-          <GameList games={[nextGame]} teamId={team.id} />
+          <TeamGameList games={[nextGame]} teamId={team.id} />
         </Section>
       )}
       {months.map(([month, games]) => (
         <Section key={month} title={month}>
-          <GameList games={games} teamId={team.id} />
+          <TeamGameList games={games} teamId={team.id} />
         </Section>
       ))}
     </>

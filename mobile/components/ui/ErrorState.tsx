@@ -1,16 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
-
 import { EmptyState } from "@/components/ui/EmptyState";
+import { useOpenScores } from "@/hooks/useOpenScores";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsOnline } from "@/slices/device";
 import { getErrorMessage, isApiError } from "@/utils/apiError";
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const navigation = useNavigation();
+  const openScores = useOpenScores();
   const isOnline = useAppSelector(selectIsOnline);
 
   if (isApiError(error) && error.status === 404) {
-    const openScores = () => navigation.navigate("Tabs", { screen: "Scores" }, { pop: true });
     return (
       <EmptyState
         icon="help-circle-outline"

@@ -1,3 +1,4 @@
+import { MISSING_FIGURE } from "@chalkline/core/statFormat";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
@@ -56,7 +57,7 @@ export function StatTable<Row>({
   ];
 
   function renderFigures(row: Row, key: string, isTotal = false) {
-    const values = columns.map((column) => column.getValue(row) ?? "–");
+    const values = columns.map((column) => column.getValue(row) ?? MISSING_FIGURE);
     const summary = columns.map(({ label }, index) => `${label} ${values[index]}`).join(", ");
     return (
       <View

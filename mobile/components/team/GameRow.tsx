@@ -1,14 +1,12 @@
 import { formatShortDate } from "@chalkline/core/dates";
-import {
-  formatGameStatus,
-  getStatusNote,
-  getWinningSide,
-  hasStarted,
-} from "@chalkline/core/gameStatus";
-import type { Game, Side } from "@chalkline/core/schemas/games";
+import { formatGameStatus, getStatusNote, hasStarted } from "@chalkline/core/gameStatus";
+import { getOutcome } from "@chalkline/core/results";
+import type { Game } from "@chalkline/core/schemas/games";
+import { getTeamScore } from "@chalkline/core/teamScore";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { OutcomePill } from "@/components/stats/OutcomePill";
 import { Pill } from "@/components/ui/Pill";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
@@ -17,12 +15,6 @@ import { SPACING } from "@/constants/layout";
 import { useLatestGame } from "@/hooks/useLatestGame";
 import type { GetTeam } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
-
-function ResultLetter({ game, side }: { game: Game; side: Side }) {
-  const winningSide = getWinningSide(game);
-  if (winningSide === null) return <Pill label="T" />;
-  return winningSide === side ? <Pill label="W" accent="green" /> : <Pill label="L" accent="red" />;
-}
 
 interface GameRowProps {
   game: Game;
@@ -43,8 +35,8 @@ export function GameRow({
   const navigation = useNavigation();
   const isHome = game.homeId === teamId;
   const opponent = getTeam(isHome ? game.awayId : game.homeId);
-  const runs = isHome ? [game.homeRuns, game.awayRuns] : [game.awayRuns, game.homeRuns];
-  const hasScore = hasStarted(game) && !runs.includes(null);
+  const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
+  const hasScore = hasStarted(game) && teamRuns !== null && opponentRuns !== null;
   const hasResult = hasScore && game.status === "final";
   const status = formatGameStatus(game);
   const details = [
@@ -70,10 +62,12 @@ export function GameRow({
         </Text>
       </View>
       {game.status === "live" && <Pill label={status} accent="live" />}
-      {hasResult && <ResultLetter game={game} side={isHome ? "home" : "away"} />}
+      {hasResult && (
+        <OutcomePill label={getOutcome(teamRuns, opponentRuns)} style={styles.outcome} />
+      )}
       {hasScore && (
         <Text variant="label" style={styles.score}>
-          {runs.join("–")}
+          {`${teamRuns}–${opponentRuns}`}
         </Text>
       )}
       {!hasScore && game.status !== "live" && (
@@ -95,5 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   labels: { flex: 1, marginLeft: 2 },
-  score: { minWidth: 40, textAlign: "right", fontWeight: "800" },
+  outcome: { minWidth: 30, justifyContent: "center" },
+  score: { minWidth: 46, textAlign: "right", fontWeight: "800" },
 });

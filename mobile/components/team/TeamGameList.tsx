@@ -2,12 +2,12 @@ import type { Game } from "@chalkline/core/schemas/games";
 import { findDoubleheaderIds } from "@chalkline/core/scoreboard";
 import { getTeamSport } from "@chalkline/core/sports";
 
-import { GameRow } from "@/components/scores/GameRow";
 import { RowCard } from "@/components/stats/RowCard";
+import { GameRow } from "@/components/team/GameRow";
 import { useTeams } from "@/hooks/useTeams";
 
 /** The `games` of one season, from the side of the team `teamId`. */
-export function GameList({ games, teamId }: { games: Game[]; teamId: string }) {
+export function TeamGameList({ games, teamId }: { games: Game[]; teamId: string }) {
   const { getTeam } = useTeams(getTeamSport(teamId), games[0]?.season);
   const doubleheaderIds = findDoubleheaderIds(games);
   return (
