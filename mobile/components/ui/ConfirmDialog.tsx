@@ -1,14 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Notice } from "@/components/ui/Notice";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { OVERLAY_MODAL_PROPS } from "@/constants/modal";
 import { BRAND } from "@/constants/theme";
-import { getErrorMessage } from "@/utils/apiError";
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -39,7 +39,9 @@ export function ConfirmDialog({
   error,
   children,
 }: ConfirmDialogProps) {
-  if (!isOpen) return null;
+  // A modal would stay above any screen that opens over this one.
+  const isScreenFocused = useIsFocused();
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Modal
       {...OVERLAY_MODAL_PROPS}
@@ -55,7 +57,7 @@ export function ConfirmDialog({
             </Text>
             <Text color="secondary">{message}</Text>
             {children}
-            {error ? <Notice tone="error" message={getErrorMessage(error)} /> : null}
+            <ErrorNotice error={error} />
             <View style={styles.actions}>
               <Button
                 label={cancelLabel}

@@ -94,9 +94,10 @@ function SheetPanel({ onClose, title, header, isTall, children }: SheetProps) {
 export function Sheet(props: SheetProps) {
   // A modal would stay above any screen that opens over this one.
   const isScreenFocused = useIsFocused();
+  if (!isScreenFocused) return null;
   return (
     <Modal
-      visible={props.isOpen && isScreenFocused}
+      visible={props.isOpen}
       {...OVERLAY_MODAL_PROPS}
       animationType={MODAL_ANIMATION}
       aria-label={props.title}
