@@ -42,6 +42,12 @@ test("the desk links to every admin screen that needs no id", async () => {
   expect(navigate.mock.calls.flat().sort()).toEqual(expectedRoutes.sort());
 });
 
+test("the desk counts the feedback that is waiting", async () => {
+  const responses = { "GET /admin/feedback": { feedback: [{}, {}], nextOffset: null } };
+  renderSignedIn(AdminScreen, { responses });
+  expect(await screen.findByText("2 new")).toBeOnTheScreen();
+});
+
 test("an article's row opens its editor", async () => {
   const article = buildArticle();
   const responses = { "GET /admin/news": { articles: [article], nextOffset: null } };

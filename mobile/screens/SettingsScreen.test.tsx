@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { StatusBar } from "expo-status-bar";
 
+import { draftChanged } from "@/slices/drafts";
 import { followTarget } from "@/slices/follows";
 import { selectCurrentUser, signedIn } from "@/slices/session";
 
@@ -23,6 +24,14 @@ test("sign-out asks first when a follow is unsent", async () => {
   fireEvent.press(await screen.findByText("Sign out"));
   await screen.findByText("Sign out now?");
   expect(selectCurrentUser(store.getState())).toEqual(FAN);
+});
+
+test("sign-out asks first when an article is unsaved", async () => {
+  const saved = { title: "", body: "", version: 0 };
+  const edit = draftChanged({ key: "article:new", saved, changes: { title: "Opening day" } });
+  renderScreen(SettingsScreen, { actions: [signedIn({ ...FAN, role: "admin" }), edit] });
+  fireEvent.press(await screen.findByText("Sign out"));
+  expect(await screen.findByText(/unsaved changes on the admin desk/)).toBeOnTheScreen();
 });
 
 test("a failed deletion says so and keeps the user signed in", async () => {

@@ -2,6 +2,7 @@ import { type CodeRequest, codeRequestSchema } from "@chalkline/core/schemas/acc
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
+import { EMAIL_INPUT_PROPS } from "@/components/account/emailInputProps";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { FormField } from "@/components/ui/FormField";
@@ -39,11 +40,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
         label="Email"
         placeholder="you@example.com"
         autoFocus
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
-        enterKeyHint="send"
+        {...EMAIL_INPUT_PROPS}
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={error} />

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
 import { Logo } from "@/components/ui/Logo";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
@@ -9,18 +10,20 @@ import { RADII, SPACING } from "@/constants/layout";
 interface FormCardProps {
   title: string;
   message: ReactNode;
+  /** Replaces the logo. */
+  emblem?: ComponentProps<typeof IconTile>;
   /** Shown under the card. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** One step of a short form: a centred card under the logo. */
-export function FormCard({ title, message, footer, children }: FormCardProps) {
+export function FormCard({ title, message, emblem, footer, children }: FormCardProps) {
   return (
     <View style={styles.frame}>
       <View style={styles.spaceAbove} />
       <View style={styles.logo}>
-        <Logo size={LOGO_SIZE} />
+        {emblem ? <IconTile {...emblem} size={LOGO_SIZE} /> : <Logo size={LOGO_SIZE} />}
       </View>
       <Card style={styles.card}>
         <View style={styles.heading}>

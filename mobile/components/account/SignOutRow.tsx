@@ -1,19 +1,24 @@
 import { useState } from "react";
 
+import type { RootState } from "@/app/store";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 import { useToast } from "@/components/ui/Toast";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { signOut } from "@/slices/sessionActions";
 
-/** Signs out, asking first if that would discard follow changes. */
+function selectUnsavedWorkMessage({ drafts, followQueue }: RootState): string | null {
+  if (Object.keys(drafts).length > 0) return "You have unsaved changes on the admin desk.";
+  const unsentCount = followQueue.queuedChanges.length + followQueue.heldUnfollows.length;
+  return unsentCount > 0 ? "Some follow changes haven’t synced yet." : null;
+}
+
+/** Signs out, asking first if that would discard drafts or follow changes. */
 export function SignOutRow() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const hasUnsentChanges = useAppSelector(
-    ({ followQueue }) => followQueue.queuedChanges.length + followQueue.heldUnfollows.length > 0,
-  );
+  const unsavedWorkMessage = useAppSelector(selectUnsavedWorkMessage);
 
   function confirmSignOut() {
     void dispatch(signOut());
@@ -27,12 +32,12 @@ export function SignOutRow() {
         accent="slate"
         label="Sign out"
         hint="Your follows stay on your account"
-        onPress={hasUnsentChanges ? () => setIsDialogOpen(true) : confirmSignOut}
+        onPress={unsavedWorkMessage ? () => setIsDialogOpen(true) : confirmSignOut}
       />
       <ConfirmDialog
-        isOpen={isDialogOpen}
+        isOpen={isDialogOpen && unsavedWorkMessage !== null}
         title="Sign out now?"
-        message="Some follow changes haven’t synced yet. Signing out discards them."
+        message={`${unsavedWorkMessage} Signing out discards them.`}
         confirmLabel="Sign out anyway"
         isDestructive
         onConfirm={confirmSignOut}

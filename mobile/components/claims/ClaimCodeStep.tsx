@@ -2,6 +2,7 @@ import { type Claim, CLAIM_CODE_LIFETIME_MINUTES } from "@chalkline/core/schemas
 
 import { CodeForm } from "@/components/account/CodeForm";
 import { FormCard } from "@/components/account/FormCard";
+import { ClaimProgress } from "@/components/claims/ClaimProgress";
 import { Button } from "@/components/ui/Button";
 import { useConfirmClaimMutation, useStartClaimMutation } from "@/slices/claims";
 
@@ -21,6 +22,7 @@ export function ClaimCodeStep({
       message={`We sent a code to ${schoolEmail}. It expires in ${CLAIM_CODE_LIFETIME_MINUTES} minutes.`}
       footer={<Button label="Use a different email" variant="text" onPress={onChangeEmail} />}
     >
+      <ClaimProgress step="Code" />
       <CodeForm
         onSubmit={(code) => confirmClaim({ claimId, code }).unwrap()}
         onResend={() => startClaim({ playerId, schoolEmail }).unwrap()}

@@ -1,12 +1,12 @@
 import type { Claim } from "@chalkline/core/schemas/claims";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { FormCard } from "@/components/account/FormCard";
+import { ClaimProgress } from "@/components/claims/ClaimProgress";
 import { CLAIM_STATUSES } from "@/components/claims/claimStatuses";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
 import { useWithdrawClaimMutation } from "@/slices/claims";
@@ -31,23 +31,17 @@ function describeOutcome({ status, playerName, schoolEmail }: Claim) {
 }
 
 function WithdrawButton({ claimId }: { claimId: string }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [withdrawClaim, { error, isLoading }] = useWithdrawClaimMutation();
+  const [withdrawClaim, withdrawal] = useWithdrawClaimMutation();
   return (
-    <>
-      <Button label="Withdraw claim" variant="text" onPress={() => setIsConfirming(true)} />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Withdraw your claim?"
-        message="You can claim a profile again later, with a new code."
-        confirmLabel="Withdraw"
-        isDestructive
-        isLoading={isLoading}
-        onConfirm={() => void withdrawClaim(claimId)}
-        onCancel={() => setIsConfirming(false)}
-        error={error}
-      />
-    </>
+    <ConfirmedAction
+      label="Withdraw claim"
+      variant="text"
+      title="Withdraw your claim?"
+      message="You can claim a profile again later, with a new code."
+      confirmLabel="Withdraw"
+      mutation={withdrawal}
+      onConfirm={() => void withdrawClaim(claimId)}
+    />
   );
 }
 
@@ -55,19 +49,22 @@ function WithdrawButton({ claimId }: { claimId: string }) {
 export function ClaimOutcome({ claim, onClaimAgain }: { claim: Claim; onClaimAgain?: () => void }) {
   const navigation = useNavigation();
   const { id, status, reason, playerId } = claim;
+  const { icon, accent } = CLAIM_STATUSES[status];
   return (
     <FormCard
       {...describeOutcome(claim)}
+      emblem={{ icon, accent }}
       footer={status === "pending" && <WithdrawButton claimId={id} />}
     >
       <Pill {...CLAIM_STATUSES[status]} style={styles.status} />
+      {status === "pending" && <ClaimProgress step="Review" />}
       {reason && <Notice tone="warning" message={reason} />}
       {status === "rejected" && onClaimAgain && (
         <Button label="Claim again" onPress={onClaimAgain} />
       )}
       <Button
         label="View profile"
-        variant="secondary"
+        variant={status === "approved" ? "primary" : "secondary"}
         onPress={() => navigation.navigate("Player", { playerId }, { pop: true })}
       />
     </FormCard>

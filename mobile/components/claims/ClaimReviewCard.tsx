@@ -1,5 +1,6 @@
 import { formatLongDate } from "@chalkline/core/dates";
 import type { ReviewedClaim } from "@chalkline/core/schemas/claims";
+import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
@@ -11,10 +12,13 @@ import { ReasonDialog } from "@/components/claims/ReasonDialog";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Pill } from "@/components/ui/Pill";
+import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
+import { useTeams } from "@/hooks/useTeams";
 import { useDecideClaimMutation } from "@/slices/claims";
 import { getErrorMessage } from "@/utils/apiError";
+import { joinDetails } from "@/utils/joinDetails";
 
 function DomainHint({ schoolDomain, matchesSchoolDomain }: ReviewedClaim) {
   if (!schoolDomain) return <Notice message="We don’t know this school’s email domain." />;
@@ -23,6 +27,10 @@ function DomainHint({ schoolDomain, matchesSchoolDomain }: ReviewedClaim) {
   ) : (
     <Notice tone="warning" message={`Doesn’t match the school’s domain, ${schoolDomain}.`} />
   );
+}
+
+function ClaimTeamMark({ teamId }: { teamId: string }) {
+  return <TeamMark team={useTeams(getTeamSport(teamId)).getTeam(teamId)} size={36} />;
 }
 
 function Detail({ label, value }: { label: string; value: string }) {
@@ -51,7 +59,12 @@ export function ClaimReviewCard({ claim }: { claim: ReviewedClaim }) {
   return (
     <AdminCard
       title={playerName}
-      subtitle={[claim.teamName, formatLongDate(claim.updatedAt)].filter(Boolean).join(" · ")}
+      subtitle={joinDetails(
+        claim.teamName,
+        claim.teamId && SPORT_LABELS[getTeamSport(claim.teamId)],
+        formatLongDate(claim.updatedAt),
+      )}
+      leading={claim.teamId !== null && <ClaimTeamMark teamId={claim.teamId} />}
       status={<Pill {...CLAIM_STATUSES[status]} />}
     >
       <Detail label="Account" value={claim.accountEmail} />

@@ -3,7 +3,9 @@ import type { Player } from "@chalkline/core/schemas/players";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
+import { EMAIL_INPUT_PROPS } from "@/components/account/emailInputProps";
 import { FormCard } from "@/components/account/FormCard";
+import { ClaimProgress } from "@/components/claims/ClaimProgress";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { FormField } from "@/components/ui/FormField";
@@ -34,17 +36,14 @@ export function SchoolEmailStep({ player, initialEmail, onCodeSent }: SchoolEmai
       title={`Are you ${player.name}?`}
       message="Confirm your school email with a code. Once an admin approves, this profile gets the green check."
     >
+      <ClaimProgress step="Email" />
       <FormField
         control={control}
         name="schoolEmail"
         label="School email"
         placeholder="you@school.edu"
         hint="Only our admins see this address."
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
+        {...EMAIL_INPUT_PROPS}
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={error} />

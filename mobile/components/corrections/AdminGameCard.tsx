@@ -20,7 +20,7 @@ import { joinDetails } from "@/utils/joinDetails";
 interface AdminGameCardProps {
   game: Game;
   isHeld?: boolean;
-  /** Follows the sport and date in the card's last line. */
+  /** Follows the sport and date in the card's first line. */
   note?: string;
 }
 
@@ -31,7 +31,9 @@ function TeamLine({ team, runs }: { team: Team; runs: number | null }) {
       <Text variant="label" style={styles.fill}>
         {team.short}
       </Text>
-      <Text variant="cardTitle">{runs}</Text>
+      <Text variant="cardTitle" style={styles.runs}>
+        {runs}
+      </Text>
     </View>
   );
 }
@@ -58,19 +60,15 @@ export function AdminGameCard({ game, isHeld, note }: AdminGameCardProps) {
       style={styles.card}
     >
       <View style={styles.row}>
-        <View style={[styles.fill, styles.teams]}>
-          <TeamLine team={away} runs={hasStarted(game) ? game.awayRuns : null} />
-          <TeamLine team={home} runs={hasStarted(game) ? game.homeRuns : null} />
-        </View>
-        <View style={styles.pills}>
-          <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />
-          {isHeld && <StatusPill tone="edited" label="Held" />}
-        </View>
+        <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />
+        {isHeld && <StatusPill tone="edited" label="Held" />}
+        <Text variant="meta" color="secondary" style={styles.fill}>
+          {details}
+        </Text>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </View>
-      <Text variant="meta" color="secondary">
-        {details}
-      </Text>
+      <TeamLine team={away} runs={hasStarted(game) ? game.awayRuns : null} />
+      <TeamLine team={home} runs={hasStarted(game) ? game.homeRuns : null} />
     </Card>
   );
 }
@@ -79,6 +77,5 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.medium, borderRadius: RADII.control },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   fill: { flex: 1 },
-  teams: { gap: 6 },
-  pills: { minWidth: 84, alignItems: "flex-end", gap: SPACING.tight },
+  runs: { marginRight: SPACING.tight },
 });

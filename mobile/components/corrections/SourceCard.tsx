@@ -1,15 +1,13 @@
 import { formatUpdateTime } from "@chalkline/core/dates";
 import type { SourceHealth } from "@chalkline/core/schemas/corrections";
-import { View } from "react-native";
 
 import { AdminCard } from "@/components/admin/AdminCard";
+import { InsetBox } from "@/components/admin/InsetBox";
 import { StatusPill } from "@/components/admin/StatusPill";
 import { formatQuantity } from "@/components/corrections/labels";
 import { getSourceState } from "@/components/corrections/sourceState";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import { SPACING } from "@/constants/layout";
-import { createThemedStyles } from "@/hooks/useTheme";
 
 const STATE_PILLS = {
   active: { tone: "success", label: "Active" },
@@ -18,7 +16,6 @@ const STATE_PILLS = {
 } as const;
 
 export function SourceCard({ source, now }: { source: SourceHealth; now: number }) {
-  const styles = useStyles();
   const { kind, name, lastSuccessAt, lastErrorAt, lastError, errorCount } = source;
   const isNational = kind === "pulled";
   return (
@@ -33,19 +30,15 @@ export function SourceCard({ source, now }: { source: SourceHealth; now: number 
       status={<StatusPill {...STATE_PILLS[getSourceState(source, now)]} />}
     >
       {lastErrorAt !== null && (
-        <View style={styles.error}>
+        <InsetBox>
           <Text variant="caption" color="secondary">
             {formatQuantity(errorCount, "error")} · latest {formatUpdateTime(lastErrorAt, now)}
           </Text>
           <Text selectable variant="small">
             {lastError}
           </Text>
-        </View>
+        </InsetBox>
       )}
     </AdminCard>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  error: { gap: SPACING.tight, padding: 10, borderRadius: 8, backgroundColor: colors.inset },
-}));

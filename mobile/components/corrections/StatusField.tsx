@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { STATUS_LABELS } from "@/components/corrections/labels";
 import { Chip } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 
 interface StatusFieldProps {
@@ -23,6 +24,9 @@ export function StatusField({ control, storedStatus }: StatusFieldProps) {
   );
   return (
     <View role="group" aria-label="Status" style={styles.chips}>
+      <Text role="heading" variant="caption" color="secondary" style={styles.title}>
+        Status
+      </Text>
       {statuses.map((status) => (
         <Chip
           key={status}
@@ -36,5 +40,6 @@ export function StatusField({ control, storedStatus }: StatusFieldProps) {
 }
 
 const styles = StyleSheet.create({
+  title: { width: "100%", margin: SPACING.tight },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap },
 });

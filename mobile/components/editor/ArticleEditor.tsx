@@ -7,12 +7,12 @@ import {
 import { useState } from "react";
 
 import { ArticlePanes, type ArticlePane } from "@/components/editor/ArticlePanes";
-import { ConfirmedAction } from "@/components/editor/ConfirmedAction";
 import { ConflictCard } from "@/components/editor/ConflictCard";
 import { DraftStatus } from "@/components/editor/DraftStatus";
 import { EditorFooter } from "@/components/editor/EditorFooter";
 import { ArticleStatusPill } from "@/components/editor/StoryStatusPills";
 import { Button } from "@/components/ui/Button";
+import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/Toast";

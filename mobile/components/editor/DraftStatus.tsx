@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import type { DraftState } from "@/hooks/useDraft";
@@ -15,13 +14,6 @@ interface DraftStatusProps {
 }
 
 export function DraftStatus({ draft, pill, savedLabel }: DraftStatusProps) {
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmDiscard() {
-    setIsConfirming(false);
-    draft.discardChanges();
-  }
-
   return (
     <View style={styles.row}>
       {pill}
@@ -29,17 +21,15 @@ export function DraftStatus({ draft, pill, savedLabel }: DraftStatusProps) {
         {draft.hasChanges ? "Unsaved changes, kept on this device" : savedLabel}
       </Text>
       {draft.hasChanges && (
-        <Button label="Discard" variant="text" onPress={() => setIsConfirming(true)} />
+        <ConfirmedAction
+          label="Discard"
+          variant="text"
+          title="Discard your changes?"
+          message="Everything you changed since the last save will be lost."
+          confirmLabel="Discard changes"
+          onConfirm={draft.discardChanges}
+        />
       )}
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Discard your changes?"
-        message="Everything you changed since the last save will be lost."
-        confirmLabel="Discard changes"
-        isDestructive
-        onConfirm={confirmDiscard}
-        onCancel={() => setIsConfirming(false)}
-      />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { type AdminRecap, recapFormSchema } from "@chalkline/core/schemas/recaps
 import { useNavigation } from "@react-navigation/native";
 
 import { AdminCard } from "@/components/admin/AdminCard";
-import { ConfirmedAction } from "@/components/editor/ConfirmedAction";
 import { ConflictCard } from "@/components/editor/ConflictCard";
 import { DraftStatus } from "@/components/editor/DraftStatus";
 import { EditorFooter } from "@/components/editor/EditorFooter";
@@ -12,6 +11,7 @@ import { StoryExcerpt } from "@/components/editor/StoryExcerpt";
 import { StoryFields } from "@/components/editor/StoryFields";
 import { RecapStatusPill } from "@/components/editor/StoryStatusPills";
 import { Button } from "@/components/ui/Button";
+import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";

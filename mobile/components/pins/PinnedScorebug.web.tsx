@@ -20,6 +20,8 @@ import { isPinStale } from "@/services/pins/staleness";
 import { gameUnpinned, type Pin, selectPins } from "@/slices/pins";
 
 const MIN_WIDTH_FOR_NAMES = 380;
+/** Keeps the floating scorebug off the Save button in a form's footer. */
+const FOOTER_CLEARANCE = 84;
 
 function ScorebugContent({ pin }: { pin: Pin }) {
   const { game, teams } = pin;
@@ -101,7 +103,7 @@ const styles = StyleSheet.create({
   floating: {
     position: "absolute",
     right: SPACING.section,
-    bottom: SPACING.section,
+    bottom: FOOTER_CLEARANCE,
     width: 380,
     borderRadius: RADII.card,
     borderWidth: 1,

@@ -1,22 +1,22 @@
-import { useState } from "react";
+import { type ComponentProps, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
-import type { IconName } from "@/components/ui/Icon";
 
-interface ConfirmedActionProps {
-  label: string;
-  icon: IconName;
-  variant: "danger" | "secondary";
+interface ConfirmedActionProps extends Pick<
+  ComponentProps<typeof Button>,
+  "label" | "icon" | "variant"
+> {
   title: string;
   message: string;
   confirmLabel: string;
-  mutation: { isLoading: boolean; error?: unknown; reset: () => void };
-  /** Starts `mutation`. On success the caller unmounts this component. */
+  /** The request that `onConfirm` starts, if any. */
+  mutation?: { isLoading: boolean; error?: unknown; reset: () => void };
+  /** On success the caller unmounts this component. */
   onConfirm: () => void;
 }
 
-/** A button for a request that destroys text. It asks first, and shows a failure in its dialog. */
+/** A button for a destructive action. It asks first, and shows a failure in its dialog. */
 export function ConfirmedAction({
   label,
   icon,
@@ -28,7 +28,7 @@ export function ConfirmedAction({
 
   function closeDialog() {
     setIsOpen(false);
-    mutation.reset();
+    mutation?.reset();
   }
 
   return (
@@ -38,9 +38,9 @@ export function ConfirmedAction({
         {...dialog}
         isOpen={isOpen}
         isDestructive
-        isLoading={mutation.isLoading}
+        isLoading={mutation?.isLoading}
+        error={mutation?.error}
         onCancel={closeDialog}
-        error={mutation.error}
       />
     </>
   );
