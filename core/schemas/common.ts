@@ -16,7 +16,10 @@ export const textSchema = z
 export const dateSchema = z.iso.date().regex(/^(19|20)/, "The year must be from 1900 to 2099");
 
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
+  .datetime({
+    offset: true,
+    error: "Expected a time with seconds and an offset, as in 2025-03-01T20:10:00Z",
+  })
   .regex(/^(19|20)/, "The year must be from 1900 to 2099");
 
 export const seasonSchema = z.coerce.number<number>().int().min(1900).max(2099);

@@ -20,7 +20,7 @@ async function readGamesFile(run: ImportRun, path: string): Promise<GameTarget[]
   const rows = rejectDuplicates(run, path, datedRows, (row) =>
     row.game_id
       ? `game_id ${row.game_id}`
-      : `game ${row.game_number ?? 1} of ${row.away} at ${row.home} on ${row.start_time ?? row.date}`,
+      : `game_number ${row.game_number ?? 1} of ${row.away} at ${row.home} on ${row.start_time ?? row.date}`,
   );
   return rows.flatMap((row) => {
     const origin = { path, line: row.line };
