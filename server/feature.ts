@@ -13,5 +13,5 @@ export interface Feature {
   queues?: QueueDefinition<object>[];
   handleGameChanges?: GameChangeHandler;
   /** Starts background work. Job workers stop with the queue; other work returns a stop function. */
-  startWorkers?: (context: ServerContext) => Promise<StopFunction | void> | StopFunction;
+  startWorkers?: (context: ServerContext) => StopFunction | void;
 }

@@ -14,7 +14,7 @@ interface PeriodicTask {
 
 /** Calls `run` now and every `intervalMs`, one call at a time. A failed run is logged. */
 export function startPeriodicTask(
-  { changes, logger }: DataContext,
+  { changes, logger }: Pick<DataContext, "changes" | "logger">,
   { name, intervalMs, topics = [], run }: PeriodicTask,
 ): StopFunction {
   const runs = new PQueue({ concurrency: 1 });

@@ -31,11 +31,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
       throw new StartupError(`Cannot listen (${error.message}). Check HOST and PORT.`);
     });
 
-  const workerStopFunctions: StopFunction[] = [];
-  for (const feature of FEATURES) {
-    const stopWorkers = await feature.startWorkers?.(context);
-    if (stopWorkers) workerStopFunctions.push(stopWorkers);
-  }
+  const workerStopFunctions = FEATURES.flatMap((feature) => feature.startWorkers?.(context) ?? []);
 
   async function stop() {
     await app.close();

@@ -4,6 +4,8 @@ import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { z } from "zod";
 
+import type { StopFunction } from "../feature";
+import { startPeriodicTask } from "../periodicTask";
 import type { ChangeBus } from "./changeBus";
 import type { Database } from "./schema";
 
@@ -20,6 +22,9 @@ export interface JobRequest<Data> extends Pick<
   data: Data;
 }
 
+/** How soon a worker finds a delayed or retried job. A new job starts it at once. */
+const POLL_INTERVAL_MS = 2000;
+
 const DEFAULT_QUEUE_OPTIONS = {
   retryLimit: 10,
   retryDelay: 2,
@@ -30,6 +35,8 @@ const DEFAULT_QUEUE_OPTIONS = {
 /** Durable background jobs, stored in PostgreSQL and shared by all server processes. */
 export class JobQueue {
   private readonly boss: PgBoss;
+  private readonly workerStopFunctions: StopFunction[] = [];
+  private isStopping = false;
 
   constructor(
     pool: pg.Pool,
@@ -51,8 +58,11 @@ export class JobQueue {
     }
   }
 
+  /** Resolves once each worker has finished its current batch. */
   async stop(): Promise<void> {
-    await this.boss.stop({ timeout: 5000 });
+    this.isStopping = true;
+    await Promise.all(this.workerStopFunctions.map((stopWorker) => stopWorker()));
+    await this.boss.stop();
   }
 
   async insertJobs<Data extends object>(
@@ -69,21 +79,36 @@ export class JobQueue {
     );
   }
 
-  /** Calls `handleJobs` with up to `batchSize` jobs at a time. If it throws, the batch is retried. */
-  async startWorker<Data extends object>(
+  /**
+   * Calls `handleJobs` with up to `batchSize` jobs at a time. If it throws, the batch is retried.
+   * pg-boss's own `work` does not await its bookkeeping, so a database outage would end the process.
+   */
+  startWorker<Data extends object>(
     queue: QueueDefinition<Data>,
     batchSize: number,
     handleJobs: (jobs: Data[]) => Promise<void>,
-  ): Promise<void> {
-    const workerId: string = await this.boss.work(queue.name, { batchSize }, async (jobs) => {
-      try {
-        await handleJobs(jobs.map((job) => queue.dataSchema.parse(job.data)));
-      } catch (error) {
-        this.logger.error({ err: error, queue: queue.name }, "A job failed");
-        throw error;
+  ): void {
+    const { boss, changes, logger } = this;
+    const { name, dataSchema } = queue;
+    const drainQueue = async () => {
+      while (!this.isStopping) {
+        const jobs = await boss.fetch(name, { batchSize });
+        if (jobs.length === 0) return;
+        const jobIds = jobs.map((job) => job.id);
+        try {
+          await handleJobs(jobs.map((job) => dataSchema.parse(job.data)));
+          await boss.complete(name, jobIds);
+        } catch (error) {
+          logger.error({ err: error, queue: name }, "A job failed");
+          await boss.fail(name, jobIds);
+        }
       }
-      if (jobs.length === batchSize) this.boss.notifyWorker(workerId);
-    });
-    this.changes.subscribe([`queue:${queue.name}`], () => this.boss.notifyWorker(workerId));
+    };
+    this.workerStopFunctions.push(
+      startPeriodicTask(
+        { changes, logger },
+        { name, intervalMs: POLL_INTERVAL_MS, topics: [`queue:${name}`], run: drainQueue },
+      ),
+    );
   }
 }

@@ -10,10 +10,10 @@ export const liveActivitiesFeature: Feature = {
   queues: [activityPushQueue],
   handleGameChanges: queueActivityPushes,
 
-  async startWorkers(context) {
+  startWorkers(context) {
     const { pushSender } = context;
     if (!pushSender) return;
-    await context.jobs.startWorker(activityPushQueue, BATCH_SIZE, (jobs) => {
+    context.jobs.startWorker(activityPushQueue, BATCH_SIZE, (jobs) => {
       const gameIds = jobs.map((job) => job.gameId);
       return sendPushes(context, pushSender, gameIds);
     });

@@ -6,6 +6,6 @@ export const nationalFeedFeature: Feature = {
   registerRoutes: registerLogoRoute,
   startWorkers(context) {
     const url = context.settings.NCAA_API_URL;
-    return url ? startPuller(context, url) : Promise.resolve();
+    if (url) return startPuller(context, url);
   },
 };

@@ -12,12 +12,12 @@ export const recapsFeature: Feature = {
   registerAdminRoutes: registerRecapAdminRoutes,
   queues: [LIVE_RECAP_QUEUE, BULK_RECAP_QUEUE],
   handleGameChanges: queueAffectedRecaps,
-  async startWorkers(context) {
+  startWorkers(context) {
     function handleJobs(jobs: { gameIds: string[] }[]) {
       const gameIds = jobs.flatMap((job) => job.gameIds);
       return runTransaction(context, (transaction) => refreshRecaps(transaction, gameIds));
     }
-    await context.jobs.startWorker(LIVE_RECAP_QUEUE, LIVE_JOBS_PER_BATCH, handleJobs);
-    await context.jobs.startWorker(BULK_RECAP_QUEUE, BULK_JOBS_PER_BATCH, handleJobs);
+    context.jobs.startWorker(LIVE_RECAP_QUEUE, LIVE_JOBS_PER_BATCH, handleJobs);
+    context.jobs.startWorker(BULK_RECAP_QUEUE, BULK_JOBS_PER_BATCH, handleJobs);
   },
 };

@@ -2,8 +2,9 @@ import { range } from "es-toolkit";
 import pg from "pg";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
+import { executeOnServer } from "../../dev/server/localDatabase";
 import { createTestDatabase } from "../support/database";
-import { buildBattingLine, buildPlay } from "../support/feedFixture";
+import { buildBattingLine, buildPitchingLine, buildPlay } from "../support/feedFixture";
 import { buildSnapshot, postGames } from "../support/games";
 import { startProductionServer } from "../support/productionServer";
 
@@ -53,16 +54,21 @@ async function cutDatabaseConnections() {
   `);
 }
 
-/** Causes a fault while a post has written its game and box score, but not yet its plays. */
-async function interruptPost(snapshot, causeFault) {
-  await client.query("begin; lock table game_plays in share mode");
-  const outcomes = Promise.allSettled(postSeparately([snapshot]));
+/** Resolves once a query of the server waits for a lock of `client`. */
+async function waitUntilBlocking() {
   await vi.waitUntil(async () => {
     const { rowCount } = await client.query(
       "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))",
     );
     return rowCount > 0;
   }, WAIT_OPTIONS);
+}
+
+/** Causes a fault while a post has written its game and box score, but not yet its plays. */
+async function interruptPost(snapshot, causeFault) {
+  await client.query("begin; lock table game_plays in share mode");
+  const outcomes = Promise.allSettled(postSeparately([snapshot]));
+  await waitUntilBlocking();
   await causeFault();
   expect(await outcomes).toMatchObject([{ status: "rejected" }]);
   await client.query("rollback");
@@ -104,3 +110,24 @@ test.each(FAULTS)(
     await waitForWins(FINALS.length);
   },
 );
+
+test("the server outlives a database outage that begins during a job", async () => {
+  const postFinal = (index) =>
+    postGames(server, [{ ...FINALS[index], box: [buildPitchingLine("Sam Doe")] }]);
+  await client.query("begin; lock table recaps in share mode");
+  await postFinal(0);
+  await waitUntilBlocking();
+  await executeOnServer(`alter database ${database.name} allow_connections false`);
+  await cutDatabaseConnections();
+  await client.query("rollback");
+  await vi.waitUntil(
+    () => server.logLines.some((line) => line.includes('"task":"live-recaps"')),
+    WAIT_OPTIONS,
+  );
+  await executeOnServer(`alter database ${database.name} allow_connections true`);
+
+  const [{ gameId }] = await postFinal(1);
+  await expect
+    .poll(() => server.getJson(`/games/${gameId}`), WAIT_OPTIONS)
+    .toMatchObject({ recap: { gameId } });
+});
