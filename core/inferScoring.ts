@@ -1,12 +1,6 @@
 import { sumStatistic } from "./boxScore";
+import { countRunsInText } from "./playRuns";
 import type { GameDetail, LineScore, Play, Side } from "./schemas/games";
-
-/** The scorer's phrases that each stand for one run. */
-const RUN_PATTERN = /\b(scored|homered|stole home)\b/gi;
-
-function countRuns({ text }: Play): number {
-  return text.match(RUN_PATTERN)?.length ?? 0;
-}
 
 function getBattingSide({ half }: Play): Side {
   return half === "top" ? "away" : "home";
@@ -16,7 +10,10 @@ function buildLineScoreRow({ plays, box }: GameDetail, side: Side): LineScore[Si
   const runsByInning = new Map<number, number>();
   for (const play of plays) {
     if (getBattingSide(play) !== side) continue;
-    runsByInning.set(play.inning, (runsByInning.get(play.inning) ?? 0) + countRuns(play));
+    runsByInning.set(
+      play.inning,
+      (runsByInning.get(play.inning) ?? 0) + countRunsInText(play.text),
+    );
   }
   const battingStats = box.flatMap((line) =>
     line.type === "bat" && line.side === side ? line.stats : [],
@@ -43,7 +40,7 @@ export function inferScoring(detail: GameDetail): GameDetail {
 
   const runs = { away: 0, home: 0 };
   const scoredPlays = plays.map((play) => {
-    runs[getBattingSide(play)] += countRuns(play);
+    runs[getBattingSide(play)] += countRunsInText(play.text);
     return { ...play, awayRuns: runs.away, homeRuns: runs.home };
   });
   if (runs.away !== game.awayRuns || runs.home !== game.homeRuns) return detail;
