@@ -1,31 +1,29 @@
 import type { FastifyRequest } from "fastify";
-import PQueue from "p-queue";
 import { z } from "zod";
 
 import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
 import {
   feedResponseSchema,
   gameSnapshotSchema,
-  type FeedResponse,
-  type UpdateResult,
+  gameUpdateSchema,
 } from "@chalkline/core/schemas/feed";
 
 import type { ServerContext } from "../context";
 import type { Feature } from "../feature";
-import { applyGameSnapshots, applyGameUpdates } from "../games/applyGameUpdates";
+import type { ParsedUpdate } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
 import { readBearerToken } from "../http/bearerTokens";
 import { HttpError } from "../http/errors";
 import type { Routes } from "../http/routes";
 import { findFeedSource } from "./feedKeys";
-import { recordSourceError, recordSourceSuccess } from "./sourceHealth";
+import { PostQueue } from "./postQueue";
+import { recordSourceError } from "./sourceHealth";
 import { readStatcrewFile } from "./statcrew/readStatcrewFile";
 import { acceptXmlBodies, MAX_XML_BYTES } from "./statcrew/xmlBodies";
+import { storePosts } from "./storePosts";
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
 const MAX_GAME_COUNT = 1000;
-/** Leaves connections in the pool for reads, however many posts arrive at once. */
-const MAX_CONCURRENT_POSTS = 6;
 const SOURCE_DECORATOR = "feedSource";
 
 /** Each game is validated on its own later, so that a bad one does not fail the request. */
@@ -58,23 +56,13 @@ function registerFeedHooks(routes: Routes, context: ServerContext): void {
   });
 }
 
-async function reportResults(
-  context: ServerContext,
-  source: GameSource,
-  results: UpdateResult[],
-): Promise<FeedResponse> {
-  const rejection = results.find((result) => result.outcome === "rejected");
-  if (rejection?.reason) await recordSourceError(context, source, rejection.reason);
-  if (results.some((result) => result.outcome !== "rejected"))
-    await recordSourceSuccess(context, source);
-  return { results };
-}
-
 export const feedFeature: Feature = {
   registerRoutes(routes, context) {
     registerFeedHooks(routes, context);
     acceptXmlBodies(routes);
-    const postQueue = new PQueue({ concurrency: MAX_CONCURRENT_POSTS });
+    const postQueue = new PostQueue<ParsedUpdate>((source, posts) =>
+      storePosts(context, source, posts),
+    );
 
     routes.post(
       "/feed/games",
@@ -88,11 +76,8 @@ export const feedFeature: Feature = {
         },
       },
       async (request) => {
-        const source = getSource(request);
-        const results = await postQueue.add(() =>
-          applyGameSnapshots(context, request.body.games, source),
-        );
-        return reportResults(context, source, results);
+        const updates = request.body.games.map((game) => gameSnapshotSchema.safeParse(game));
+        return { results: await postQueue.addPost(getSource(request), updates) };
       },
     );
 
@@ -110,13 +95,12 @@ export const feedFeature: Feature = {
         },
       },
       async (request) => {
-        const source = getSource(request);
         const update = readStatcrewFile(request.body, {
           ...request.query,
           receivedAt: context.clock.now(),
         });
-        const results = await postQueue.add(() => applyGameUpdates(context, [update], source));
-        return reportResults(context, source, results);
+        const updates = [gameUpdateSchema.safeParse(update)];
+        return { results: await postQueue.addPost(getSource(request), updates) };
       },
     );
   },

@@ -2,12 +2,7 @@ import { groupBy, sortBy } from "es-toolkit";
 import type { z } from "zod";
 
 import type { ResolvedUpdate } from "@chalkline/core/feed/trackedGame";
-import {
-  gameSnapshotSchema,
-  gameUpdateSchema,
-  type GameUpdate,
-  type UpdateResult,
-} from "@chalkline/core/schemas/feed";
+import { gameUpdateSchema, type GameUpdate, type UpdateResult } from "@chalkline/core/schemas/feed";
 
 import type { DataContext } from "../context";
 import { runTransaction, type WriteTransaction } from "../database/transaction";
@@ -21,6 +16,8 @@ import { publishGame, publishGameChanges } from "./publishGameChanges";
 import { buildSourceKey } from "./sourceIds";
 import { storeGameBatch } from "./storeGameBatch";
 import { lockTeams } from "./teamLocks";
+
+export type ParsedUpdate = z.ZodSafeParseResult<GameUpdate>;
 
 interface IndexedUpdate {
   index: number;
@@ -76,7 +73,7 @@ export async function flushGameBatch(
 }
 
 function resolveUpdate(
-  parsed: z.ZodSafeParseResult<GameUpdate>,
+  parsed: ParsedUpdate,
   teams: TeamResolver,
 ): ResolvedUpdate | { error: string } {
   if (!parsed.success) {
@@ -105,9 +102,10 @@ function sortByStartTime(updates: IndexedUpdate[]): IndexedUpdate[] {
   return sortBy(Object.values(groups), [getStartMs]).flat();
 }
 
-async function applyParsedUpdates(
+/** `applyGameUpdates` for a caller that has already run the schema on each update. */
+export async function applyParsedUpdates(
   context: DataContext,
-  parsedUpdates: z.ZodSafeParseResult<GameUpdate>[],
+  parsedUpdates: ParsedUpdate[],
   source: GameSource,
 ): Promise<UpdateResult[]> {
   const teams = new TeamResolver(await loadCachedTeamIndex(context.database, context.changes));
@@ -160,19 +158,6 @@ export function applyGameUpdates(
   return applyParsedUpdates(
     context,
     updates.map((update) => gameUpdateSchema.safeParse(update)),
-    source,
-  );
-}
-
-/** `applyGameUpdates` for the games of the JSON feed, whose shape is not checked yet. */
-export function applyGameSnapshots(
-  context: DataContext,
-  snapshots: unknown[],
-  source: GameSource,
-): Promise<UpdateResult[]> {
-  return applyParsedUpdates(
-    context,
-    snapshots.map((snapshot) => gameSnapshotSchema.safeParse(snapshot)),
     source,
   );
 }

@@ -1,0 +1,68 @@
+import { range } from "es-toolkit";
+import { expect, test, vi } from "vitest";
+
+import { MAX_BATCH_GAME_COUNT, PostQueue } from "./postQueue";
+
+const SOURCE = { name: "provider", kind: "pushed", teamId: null };
+const FAILING_GAME_ID = "failing";
+
+function buildResult(gameId) {
+  return { gameId, outcome: "applied", reason: null };
+}
+
+/** A queue whose games are ids. A batch that holds `FAILING_GAME_ID` throws. */
+function createQueue() {
+  const storePosts = vi.fn(async (_source, posts) => {
+    if (posts.flat().includes(FAILING_GAME_ID)) throw new Error("The transaction failed.");
+    return posts.map((gameIds) => gameIds.map(buildResult));
+  });
+  const queue = new PostQueue(storePosts);
+  return {
+    queue,
+    storePosts,
+    addPosts: (posts) => posts.map((gameIds) => queue.addPost(SOURCE, gameIds)),
+    listBatches: () => storePosts.mock.calls.map(([, posts]) => posts),
+  };
+}
+
+test("posts that arrive during a source's transaction share the next one, in order", async () => {
+  const { addPosts, listBatches } = createQueue();
+  await Promise.all(addPosts([["1"], ["2", "3"], ["4"]]));
+  expect(listBatches()).toEqual([[["1"]], [["2", "3"], ["4"]]]);
+});
+
+test("a post that fails a shared transaction fails alone", async () => {
+  const { addPosts } = createQueue();
+  const outcomes = await Promise.allSettled(addPosts([["1"], ["2"], [FAILING_GAME_ID], ["3"]]));
+  expect(outcomes.map(({ value, reason }) => value ?? reason.message)).toEqual([
+    [buildResult("1")],
+    [buildResult("2")],
+    "The transaction failed.",
+    [buildResult("3")],
+  ]);
+});
+
+test("a backlog above the batch limit is split between posts", async () => {
+  const { addPosts, listBatches } = createQueue();
+  const gameCounts = [1, MAX_BATCH_GAME_COUNT - 1, 1, MAX_BATCH_GAME_COUNT + 1];
+  await Promise.all(addPosts(gameCounts.map((gameCount) => range(gameCount))));
+  expect(listBatches().map((posts) => posts.flat().length)).toEqual([
+    1,
+    MAX_BATCH_GAME_COUNT,
+    MAX_BATCH_GAME_COUNT + 1,
+  ]);
+});
+
+test("keys with one name and different teams share no transaction", async () => {
+  const { queue, storePosts } = createQueue();
+  const sources = [null, "baseball-lsu", "baseball-rice"].map((teamId) => ({ ...SOURCE, teamId }));
+  await Promise.all(sources.map((source) => queue.addPost(source, ["1"])));
+  expect(storePosts.mock.calls.map(([source]) => source)).toEqual(sources);
+});
+
+test("a source whose transaction is blocked does not block another source", async () => {
+  const { queue, storePosts } = createQueue();
+  storePosts.mockReturnValueOnce(new Promise(vi.fn()));
+  void queue.addPost(SOURCE, ["1"]);
+  expect(await queue.addPost({ ...SOURCE, name: "other" }, ["2"])).toEqual([buildResult("2")]);
+});
