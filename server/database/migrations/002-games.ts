@@ -74,7 +74,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       position text,
       starter boolean,
       decision text check (decision in ('W', 'L', 'S')),
-      stats jsonb not null,
+      -- Read only whole. As json, a line is half the size of jsonb and faster to write and read.
+      stats json not null,
       primary key (game_id, player_id, type)
     );
     create index on box_lines (player_id);
