@@ -88,10 +88,12 @@ export function mergeLines(
 export function buildRows(lines: LineDraft[]): Map<string, BoxLineRow> {
   const rows = new Map<string, BoxLineRow>();
   for (const { player, ...line } of lines) {
-    const row = { ...line, playerId: player.id };
-    const firstRow = rows.get(buildLineKey(row));
+    // With the spread first, V8 would give each row a hidden class of its own.
+    const row = { playerId: player.id, ...line };
+    const key = buildLineKey(row);
+    const firstRow = rows.get(key);
     if (!firstRow) {
-      rows.set(buildLineKey(row), row);
+      rows.set(key, row);
     } else if (!isEqual(firstRow.stats, row.stats)) {
       firstRow.stats = addStats(firstRow.stats, row.stats);
       firstRow.decision ??= row.decision;

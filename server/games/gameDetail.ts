@@ -23,10 +23,10 @@ function convertLine({
   decision,
   ...line
 }: StoredLine): BattingLine | PitchingLine | FieldingLine {
-  if (type !== "pitch") return { ...line, type };
+  if (type !== "pitch") return { type, ...line };
   const { outs } = line.stats;
   const IP = outs === undefined ? undefined : formatInningsPitched(outs);
-  return { ...line, type, decision, stats: { ...line.stats, IP } };
+  return { type, decision, ...line, stats: { IP, ...line.stats } };
 }
 
 /** An update or a correction can change the score and leave an older line score behind. */

@@ -80,7 +80,8 @@ export class PlayerRegistry {
     });
     for (const identity of identities) {
       const player = getPlayer(identity.playerId, identity.name, identity.hasSourceId);
-      this.getEntries(identity.teamId).push({ ...identity, player, stored: pickDetails(identity) });
+      // With the spread first, V8 would give each entry a hidden class of its own.
+      this.getEntries(identity.teamId).push({ player, stored: pickDetails(identity), ...identity });
     }
     for (const link of await listLinkedPlayers(database, this.sourceKey, uniq(sourceIds))) {
       this.playersBySourceId.set(
@@ -109,9 +110,9 @@ export class PlayerRegistry {
     );
     if (!entry) {
       entry = {
+        player,
         ...roster,
         ...identity,
-        player,
         position: null,
         classYear: null,
         isAlias: false,

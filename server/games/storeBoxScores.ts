@@ -51,8 +51,8 @@ export async function storeBoxScores(
     .execute();
 
   const storedLines = storedRows.map(({ playerId, ...line }): LineDraft => ({
-    ...line,
     player: { id: playerId },
+    ...line,
   }));
   const linesByGameId = groupBy(storedLines, (line) => line.gameId);
   // A pushed box score is stored line for line, unless two of its lines were one player's.
@@ -85,9 +85,9 @@ export async function storeBoxScores(
   const rowsByKey = buildRows(Object.values(linesByGameId).flat());
   const storedRowsByKey = new Map(storedRows.map((row) => [buildLineKey(row), row]));
   const removedRows = storedRows.filter((row) => !rowsByKey.has(buildLineKey(row)));
-  const changedRows = [...rowsByKey.values()].filter(
-    (row) => !isEqual(row, storedRowsByKey.get(buildLineKey(row))),
-  );
+  const changedRows = [...rowsByKey]
+    .filter(([key, row]) => !isEqual(row, storedRowsByKey.get(key)))
+    .map(([, row]) => row);
   await deleteLines(database, removedRows);
   await upsertRows(database, "boxLines", ["gameId", "playerId", "type"], changedRows);
 

@@ -1,9 +1,9 @@
 import { chunk, compact, sortBy } from "es-toolkit";
 
-import type { GameUpdate } from "@chalkline/core/schemas/feed";
+import { gameUpdateSchema, type GameUpdate } from "@chalkline/core/schemas/feed";
 
 import type { Database } from "../database/schema";
-import { applyGameUpdates } from "../games/applyGameUpdates";
+import { applyParsedUpdates, type ParsedUpdate } from "../games/applyGameUpdates";
 import type { ImportPaths } from "./findImportFiles";
 import { LIST_KINDS } from "./gameLists";
 import { loadGameTargets, type GameTarget } from "./gameTargets";
@@ -36,9 +36,11 @@ async function loadUpdates(
   connection: Database,
   files: StagedFile[],
   batch: GameTarget[] = [],
-): Promise<GameUpdate[]> {
-  const updates: GameUpdate[] = [];
-  for (const { update } of batch) updates.push(await attachLists(connection, files, update));
+): Promise<ParsedUpdate[]> {
+  const updates: ParsedUpdate[] = [];
+  for (const { update } of batch) {
+    updates.push(gameUpdateSchema.safeParse(await attachLists(connection, files, update)));
+  }
   return updates;
 }
 
@@ -52,9 +54,9 @@ async function writeGames(
   let acceptedCount = 0;
   let updates = await loadUpdates(connection, files, batches[0]);
   for (const [batchIndex, batch] of batches.entries()) {
-    // The next batch loads while PostgreSQL writes this one. If either fails, the other must
-    // still finish before `connection` returns to the pool.
-    const writing = applyGameUpdates(run.context, updates, IMPORT_SOURCE);
+    // The next batch is loaded and validated while PostgreSQL writes this one. If either fails,
+    // the other must still finish before `connection` returns to the pool.
+    const writing = applyParsedUpdates(run.context, updates, IMPORT_SOURCE);
     const loading = loadUpdates(connection, files, batches[batchIndex + 1]);
     await Promise.allSettled([writing, loading]);
     const results = await writing;

@@ -29,7 +29,7 @@ export async function recalculateSeasonStats(
 
   const decidedGameIds = new Set(lines.filter((line) => line.decision).map((line) => line.gameId));
   const linesByPlayer = groupBy(
-    lines.map((line) => ({ ...line, isDecisionKnown: decidedGameIds.has(line.gameId) })),
+    lines.map((line) => ({ isDecisionKnown: decidedGameIds.has(line.gameId), ...line })),
     (line) => line.playerId,
   );
   const rows = Object.entries(linesByPlayer).map(([playerId, playerLines]) => ({
