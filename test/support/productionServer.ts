@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { createRequire } from "node:module";
 import { resolve } from "node:path";
 import { createInterface } from "node:readline";
 
@@ -9,7 +10,11 @@ import { openDataContext } from "../../server/openDataContext";
 import { createApiClient } from "./apiClient";
 import { createTestEnvironment } from "./testServer";
 
-const SERVER_BUNDLE = resolve(import.meta.dirname, "../../server/dist/main.js");
+const ROOT_DIRECTORY = resolve(import.meta.dirname, "../..");
+/** The arguments that `npm start` gives to Node. */
+const START_ARGUMENTS = createRequire(import.meta.url)("../../package.json")
+  .scripts.start.split(" ")
+  .slice(1);
 
 /** Starts the output of `npm run build` as a child process, with the helpers of `startTestServer`. */
 export async function startProductionServer({ settings } = {}) {
@@ -17,7 +22,8 @@ export async function startProductionServer({ settings } = {}) {
     LOG_LEVEL: "info",
     ...settings,
   });
-  const child = spawn(process.execPath, [SERVER_BUNDLE], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
+    cwd: ROOT_DIRECTORY,
     env: variables,
     stdio: ["ignore", "pipe", "inherit"],
   });
