@@ -9,6 +9,8 @@ import type { WriteTransaction } from "../database/transaction";
 import { buildMail } from "../messaging/mailLayout";
 import { selectClaims } from "./queries";
 
+const CLAIM_AGAIN_HINT = "You can claim again from your player page in Chalkline.";
+
 const decisionMailSchema = z.object({
   claimId: z.string(),
   decision: z.enum(["approve", "reject", "revoke"]),
@@ -74,7 +76,7 @@ export async function sendDecisionMail(
     buildMail(claim.email, {
       subject: `${title} on Chalkline`,
       heading: title,
-      paragraphs: [body],
+      paragraphs: decision === "approve" ? [body] : [body, CLAIM_AGAIN_HINT],
     }),
   );
 }
