@@ -137,3 +137,22 @@ describe("plays", () => {
 test("character references are decoded", () => {
   expect(readFile({ awayName: "San Jos&#233; A&amp;M" }).away).toBe("San José A&M");
 });
+
+test.each([
+  ["6:30 PM", "18:30"],
+  ["1 p.m. CT", "13:00"],
+  ["11am", "11:00"],
+  ["12:05 pm", "12:05"],
+  ["8:30:00 AM", "08:30"],
+  ["16:30", "16:30"],
+  ["3:30", "15:30"],
+  ["10:00 PT", "10:00"],
+  ["Noon", "12:00"],
+  ["12 noon", "12:00"],
+  ["20 after G1", undefined],
+  ["TBA", undefined],
+])("the start %j, which tells a doubleheader's games apart, is %s", (start, expected) => {
+  const xml = buildStatcrewFile({ venue: `start="${start}"` });
+  const update = readStatcrewFile(xml, { sport: "baseball", receivedAt: new Date() });
+  expect(update.localStartTime).toBe(expected);
+});

@@ -2,6 +2,10 @@ import { dateSchema } from "@chalkline/core/schemas/common";
 
 import { createFileError, type XmlElement } from "./xml";
 
+const START_TIME = /^(2[0-3]|[01]?\d)(?:[:.]([0-5]\d)(?::\d\d)?)?\s*(?:([ap])\.?m?\b)?/;
+/** Without AM or PM, a lower hour is in the afternoon or evening. */
+const EARLIEST_START_HOUR = 9;
+
 function readDate(venue: XmlElement): string {
   const text = venue.readText("date") ?? "";
   const [, month = "", day = "", year] = /^(\d\d?)\/(\d\d?)\/(\d{4})$/.exec(text) ?? [];
@@ -10,13 +14,17 @@ function readDate(venue: XmlElement): string {
   throw createFileError(`venue@date must be a date such as "2/15/2026", not "${text}".`);
 }
 
-/** Converts "6:30 PM" to "18:30". Scorers type this field freely, so other text is ignored. */
+/**
+ * Converts "6:30 PM", "6:30" and "18:30" to "18:30". Scorers type this field freely, so other text
+ * is ignored.
+ */
 function readLocalStartTime(venue: XmlElement): string | undefined {
-  const match = /^(0?[1-9]|1[0-2])(?::([0-5]\d))?\s*([ap])/i.exec(venue.readText("start") ?? "");
-  if (!match) return undefined;
-  const [, hour, minute = "00", period] = match;
-  const hourOfDay = (Number(hour) % 12) + (period?.toLowerCase() === "p" ? 12 : 0);
-  return `${String(hourOfDay).padStart(2, "0")}:${minute}`;
+  const text = (venue.readText("start") ?? "").toLowerCase().replace(/^(12\S* ?)?noon/, "12 pm");
+  const [, hourText, minute, period] = START_TIME.exec(text) ?? [];
+  if (!minute && !period) return undefined;
+  const hour = Number(hourText);
+  const isAfternoon = period ? period === "p" : hour >= 12 || hour < EARLIEST_START_HOUR;
+  return `${String((hour % 12) + (isAfternoon ? 12 : 0)).padStart(2, "0")}:${minute ?? "00"}`;
 }
 
 /** Reads where and when the game is played. Files state no time zone, so there is no `startTime`. */
