@@ -4,6 +4,9 @@ export const RADII = { control: 12, card: 16, group: 20, sheet: 24, pill: 999 } 
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Below this window width, marks and labels shrink to leave room for names. */
+export const COMPACT_LAYOUT_WIDTH = 360;
+
 /** From this window width, the tab bar becomes a side rail and games form a grid. */
 export const WIDE_LAYOUT_WIDTH = 900;
 

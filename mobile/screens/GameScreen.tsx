@@ -9,6 +9,7 @@ import { GameHeader } from "@/components/game/GameHeader";
 import { GameSummary } from "@/components/game/GameSummary";
 import { GameTabContent } from "@/components/game/GameTabContent";
 import { PinButton } from "@/components/pins/PinButton";
+import { ProfileSkeleton } from "@/components/stats/ProfileSkeleton";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
@@ -107,7 +108,7 @@ export function GameScreen(props: ScreenProps<"Game">) {
   if (game) return <LoadedGame {...props} game={game} query={query} />;
   return (
     <Screen title="Game" width="wide">
-      <QueryContent query={query} skeleton={SKELETON}>
+      <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {() => null}
       </QueryContent>
     </Screen>

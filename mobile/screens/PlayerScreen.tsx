@@ -4,6 +4,7 @@ import { ProfileSkeleton } from "@/components/stats/ProfileSkeleton";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
+import { ShareButton } from "@/components/ui/ShareButton";
 import { usePolling } from "@/hooks/usePolling";
 import { useGetPlayerQuery } from "@/slices/players";
 
@@ -25,12 +26,17 @@ export function PlayerScreen({ navigation, route: { params } }: ScreenProps<"Pla
       width="wide"
       query={query}
       headerRight={
-        selectedSeason !== undefined && (
-          <SeasonPicker
-            seasons={seasons}
-            value={selectedSeason}
-            onSelect={(season) => navigation.setParams({ season })}
-          />
+        player && (
+          <>
+            {selectedSeason !== undefined && (
+              <SeasonPicker
+                seasons={seasons}
+                value={selectedSeason}
+                onSelect={(season) => navigation.setParams({ season })}
+              />
+            )}
+            <ShareButton text={player.name} path={`players/${player.id}`} />
+          </>
         )
       }
     >

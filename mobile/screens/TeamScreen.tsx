@@ -11,7 +11,9 @@ import { TeamSidebar } from "@/components/team/TeamSidebar";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
+import { ShareButton } from "@/components/ui/ShareButton";
 import { SplitLayout } from "@/components/ui/SplitLayout";
+import { COMPACT_LAYOUT_WIDTH } from "@/constants/layout";
 import { usePolling } from "@/hooks/usePolling";
 import { useGetTeamQuery } from "@/slices/teams";
 
@@ -22,8 +24,6 @@ const TABS = [
   { value: "results", label: "Results", Content: ResultsTab },
 ] as const;
 
-/** Below this window width, at the default text size, the four labels do not fit in one row. */
-const MIN_WIDTH_WITH_FULL_LABELS = 360;
 const SHORT_TABS = TABS.map((tab) => (tab.value === "rankings" ? { ...tab, label: "Ranks" } : tab));
 
 export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team">) {
@@ -39,13 +39,20 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
       width="wide"
       query={query}
       headerRight={
-        query.data &&
-        query.data.seasons.length > 1 && (
-          <SeasonPicker
-            seasons={query.data.seasons}
-            value={params.season ?? query.data.season}
-            onSelect={(season) => navigation.setParams({ season })}
-          />
+        query.data && (
+          <>
+            {query.data.seasons.length > 1 && (
+              <SeasonPicker
+                seasons={query.data.seasons}
+                value={params.season ?? query.data.season}
+                onSelect={(season) => navigation.setParams({ season })}
+              />
+            )}
+            <ShareButton
+              text={`${query.data.team.name} ${query.data.team.sport}`}
+              path={`teams/${params.teamId}`}
+            />
+          </>
         )
       }
     >
@@ -54,7 +61,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
           <SplitLayout sidebar={<TeamSidebar detail={detail} />}>
             <Segments
               label="Team sections"
-              options={width >= MIN_WIDTH_WITH_FULL_LABELS * fontScale ? TABS : SHORT_TABS}
+              options={width >= COMPACT_LAYOUT_WIDTH * fontScale ? TABS : SHORT_TABS}
               value={selectedTab.value}
               onChange={(tab) => navigation.setParams({ tab })}
             />

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    marginRight: -SPACING.medium,
+    gap: SPACING.gap,
   },
   toggle: { flex: 1, maxWidth: 360 },
 });

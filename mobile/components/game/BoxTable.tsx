@@ -5,11 +5,11 @@ import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats"
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { Notice } from "@/components/ui/Notice";
+import { Card } from "@/components/ui/Card";
 import { type StatColumn, StatTable } from "@/components/ui/StatTable";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
-import { SPACING } from "@/constants/layout";
+import { RADII, SPACING } from "@/constants/layout";
 
 const MAX_NAME_WIDTH = 160;
 
@@ -79,7 +79,15 @@ export function BoxTable({
   const navigation = useNavigation();
   const nameWidth = Math.min(MAX_NAME_WIDTH, useWindowDimensions().width - RESERVED_WIDTH);
   const [firstLine, ...otherLines] = lines;
-  if (!firstLine) return <Notice message={`No ${title.toLowerCase()} lines were reported.`} />;
+  if (!firstLine) {
+    return (
+      <Card style={styles.empty}>
+        <Text variant="small" color="secondary">
+          No {title.toLowerCase()} lines were reported.
+        </Text>
+      </Card>
+    );
+  }
   return (
     <StatTable<BoxRow>
       title={title}
@@ -96,5 +104,6 @@ export function BoxTable({
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1, fontWeight: "600", lineHeight: 16 },
+  empty: { borderRadius: RADII.control },
   substitute: { marginLeft: SPACING.medium },
 });

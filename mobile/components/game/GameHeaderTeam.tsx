@@ -3,21 +3,24 @@ import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Score } from "@/components/scores/Score";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { COMPACT_LAYOUT_WIDTH, MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 
 const MARK_SIZE = 56;
+const COMPACT_MARK_SIZE = 46;
 const SCORE_WIDTH = 54;
 
 /** One half of the header: the team, which opens its page, and its score toward the middle. */
 export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; team: Team }) {
   const navigation = useNavigation();
+  const markSize =
+    useWindowDimensions().width < COMPACT_LAYOUT_WIDTH ? COMPACT_MARK_SIZE : MARK_SIZE;
   const winningSide = getWinningSide(game);
   const hasLost = winningSide !== null && winningSide !== side;
   const isHome = side === "home";
@@ -30,7 +33,7 @@ export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; t
         style={isHome ? styles.homeTeam : styles.awayTeam}
       >
         <View style={[columnStyle, styles.mark]}>
-          <TeamMark team={team} size={MARK_SIZE} />
+          <TeamMark team={team} size={markSize} />
         </View>
         <Text
           variant="smallLabel"
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
   // A name that is wider than this column extends inward, under the score.
   outerColumn: { minWidth: "58%" },
   fullColumn: { minWidth: "100%" },
-  mark: { alignItems: "center" },
+  mark: { height: MARK_SIZE, alignItems: "center", justifyContent: "center" },
   name: { marginTop: SPACING.gap, fontSize: 14, color: BRAND.onNavy, textAlign: "center" },
   secondary: { color: BRAND.onNavySecondary, textAlign: "center" },
   awayScore: { right: 0 },

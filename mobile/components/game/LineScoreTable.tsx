@@ -73,7 +73,7 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
 
   return (
     <View role="group" aria-label="Line score" style={styles.table}>
-      <View>
+      <View style={styles.teams}>
         <View style={styles.heading} />
         {SIDES.map((side) => (
           <Touchable
@@ -117,9 +117,10 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  teams: { borderRightWidth: 1, borderRightColor: colors.border },
   innings: { flexGrow: 1 },
   totals: {
-    minWidth: "24%",
+    minWidth: "25%",
     flexDirection: "row",
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
@@ -144,7 +145,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
   team: {
     minWidth: MIN_TOUCH_SIZE,
     alignItems: "flex-start",
-    paddingLeft: SPACING.medium,
+    paddingLeft: SPACING.gap,
     paddingRight: SPACING.tight,
   },
 }));

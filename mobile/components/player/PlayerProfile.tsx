@@ -66,6 +66,10 @@ export function PlayerProfile({ player, seasons, gameLog, season }: PlayerProfil
           <SeasonLine stats={stats} category={category} />
         </Section>
       ))}
+    </>
+  );
+  return (
+    <SplitLayout sidebar={sidebar}>
       {seasonLines.length === 0 && (
         <EmptyState
           icon="stats-chart-outline"
@@ -73,10 +77,6 @@ export function PlayerProfile({ player, seasons, gameLog, season }: PlayerProfil
           message={`No final box score ${season ? `of ${season}` : "so far"} has a ${category} line for ${player.name}.`}
         />
       )}
-    </>
-  );
-  return (
-    <SplitLayout sidebar={sidebar}>
       {careerLines.length > 1 && (
         <Section title="Career">
           <CareerTable seasons={careerLines} category={category} getTeam={getTeam} />

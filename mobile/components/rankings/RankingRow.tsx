@@ -110,5 +110,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
   },
   labels: { flex: 1 },
-  figure: { alignItems: "flex-end", gap: 0 },
+  figure: { alignItems: "flex-end", gap: 0, marginLeft: SPACING.tight },
 }));

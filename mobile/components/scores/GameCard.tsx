@@ -46,7 +46,7 @@ const GameCardContent = memo(function GameCardContent({
           <GameCardTeam game={game} side="away" team={awayTeam} />
           <GameCardTeam game={game} side="home" team={homeTeam} />
         </View>
-        <View aria-hidden style={styles.status}>
+        <View aria-hidden style={[styles.status, game.status === "live" && styles.liveStatus]}>
           <GameCardStatus game={game} />
         </View>
       </View>
@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: "box-none",
   },
   status: {
-    minWidth: 86,
+    minWidth: 72,
     alignItems: "center",
     justifyContent: "center",
     gap: 5,
@@ -106,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderLeftColor: colors.border,
     pointerEvents: "none",
   },
+  liveStatus: { minWidth: 86 },
   notes: {
     paddingHorizontal: SPACING.medium,
     paddingVertical: 6,

@@ -1,5 +1,5 @@
 import { MISSING_FIGURE } from "@chalkline/core/statFormat";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 
 import { Text, type TextProps } from "@/components/ui/Text";
@@ -14,25 +14,35 @@ interface ScoreProps extends TextProps {
   runs: number | null;
 }
 
+function Flash() {
+  const prefersReducedMotion = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(0.6));
+  useEffect(() => {
+    const fade = Animated.timing(opacity, {
+      toValue: 0,
+      duration: FLASH_DURATION_MS,
+      ...NATIVE_DRIVER,
+    });
+    fade.start();
+    return () => fade.stop();
+  }, [opacity]);
+  return (
+    !prefersReducedMotion && (
+      <Animated.View testID="score-flash" style={[styles.flash, { opacity }]} />
+    )
+  );
+}
+
 /** One side's runs, which flash once when they change. */
 export function Score({ gameId, runs, ...textProps }: ScoreProps) {
-  const prefersReducedMotion = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(0));
-  const previous = useRef({ gameId, runs });
-
-  useEffect(() => {
+  const [shown, setShown] = useState({ gameId, runs, hasChanged: false });
+  if (shown.gameId !== gameId || shown.runs !== runs) {
     // The list recycles a card for another game, which is not a change of score.
-    const hasChanged = previous.current.gameId === gameId && previous.current.runs !== runs;
-    previous.current = { gameId, runs };
-    if (!hasChanged || prefersReducedMotion) return;
-    opacity.setValue(0.6);
-    Animated.timing(opacity, { toValue: 0, duration: FLASH_DURATION_MS, ...NATIVE_DRIVER }).start();
-    return () => opacity.setValue(0);
-  }, [gameId, runs, opacity, prefersReducedMotion]);
-
+    setShown({ gameId, runs, hasChanged: shown.gameId === gameId });
+  }
   return (
     <View>
-      <Animated.View style={[styles.flash, { opacity }]} />
+      {shown.hasChanged && <Flash key={runs} />}
       <Text {...textProps}>{runs ?? MISSING_FIGURE}</Text>
     </View>
   );

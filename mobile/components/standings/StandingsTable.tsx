@@ -10,12 +10,10 @@ import { RowCard } from "@/components/stats/RowCard";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text, type TextProps } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { COMPACT_LAYOUT_WIDTH, MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import type { GetTeam } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-/** Below this window width, the team marks give their room to the names. */
-const MIN_WIDTH_WITH_MARKS = 360;
 const MIN_WIDTH_WITH_WIDE_COLUMNS = 600;
 const WIDE_COLUMN_SCALE = 1.7;
 
@@ -63,7 +61,7 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
   const textScale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
   const isWide = windowWidth >= MIN_WIDTH_WITH_WIDE_COLUMNS;
   const scale = isWide ? WIDE_COLUMN_SCALE : textScale;
-  const hasMarks = windowWidth >= MIN_WIDTH_WITH_MARKS * textScale;
+  const hasMarks = windowWidth >= COMPACT_LAYOUT_WIDTH * textScale;
 
   function renderRow(standing: Standing) {
     const { teamId, streak } = standing;

@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { OptionSheet } from "@/components/ui/OptionSheet";
-import { SPACING } from "@/constants/layout";
 
 interface SeasonPickerProps {
   seasons: number[];
@@ -18,7 +17,7 @@ export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
     .sort((first, second) => second - first)
     .map((season) => ({ value: season, label: String(season) }));
   return (
-    <View style={styles.picker}>
+    <View>
       <Chip
         label={String(value)}
         aria-label={`Season ${value}`}
@@ -36,5 +35,3 @@ export function SeasonPicker({ seasons, value, onSelect }: SeasonPickerProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ picker: { marginHorizontal: SPACING.medium } });

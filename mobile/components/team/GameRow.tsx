@@ -12,6 +12,7 @@ import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
+import { useToday } from "@/hooks/useClock";
 import { useLatestGame } from "@/hooks/useLatestGame";
 import type { GetTeam } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
@@ -33,6 +34,7 @@ export function GameRow({
 }: GameRowProps) {
   const game = useLatestGame(listedGame);
   const navigation = useNavigation();
+  const today = useToday();
   const isHome = game.homeId === teamId;
   const opponent = getTeam(isHome ? game.awayId : game.homeId);
   const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
@@ -40,7 +42,7 @@ export function GameRow({
   const hasResult = hasScore && game.status === "final";
   const status = formatGameStatus(game);
   const details = [
-    formatShortDate(game.date),
+    game.date === today ? "Today" : formatShortDate(game.date),
     isDoubleheader && `Game ${game.gameNumber}`,
     hasResult && status,
     getStatusNote(game),
