@@ -5,7 +5,6 @@ import type { GameFields } from "@chalkline/core/feed/trackedGame";
 
 import type { WriteTransaction } from "../database/transaction";
 import { hasChangedField, type GameChange } from "./gameChange";
-import type { GameRow } from "./tables";
 
 const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId", "status"] as const;
 /** What a player's game log shows of a game, or is ordered by. */

@@ -152,7 +152,5 @@ test.each([
   ["20 after G1", undefined],
   ["TBA", undefined],
 ])("the start %j, which tells a doubleheader's games apart, is %s", (start, expected) => {
-  const xml = buildStatcrewFile({ venue: `start="${start}"` });
-  const update = readStatcrewFile(xml, { sport: "baseball", receivedAt: new Date() });
-  expect(update.localStartTime).toBe(expected);
+  expect(readFile({ venue: `start="${start}"` }).localStartTime).toBe(expected);
 });
