@@ -1,11 +1,10 @@
 import { sortBy, sum, sumBy } from "es-toolkit";
 
+import { countRunsInText } from "@chalkline/core/playRuns";
 import type { PlayUpdate } from "@chalkline/core/schemas/feed";
 import type { LineScore, Side } from "@chalkline/core/schemas/games";
 
 import type { XmlElement } from "./xml";
-
-const SCORING_PHRASE = /\b(scored|homered|stole home)\b/gi;
 
 export interface HalfInning {
   inning: number;
@@ -25,7 +24,7 @@ const RUN_COUNTERS: ((play: XmlElement) => number)[] = [
       [...play.listChildren("batter"), ...play.listChildren("runner")],
       (runner) => runner.readInteger("scored") ?? 0,
     ),
-  (play) => readNarrative(play)?.match(SCORING_PHRASE)?.length ?? 0,
+  (play) => countRunsInText(readNarrative(play) ?? ""),
 ];
 
 /**

@@ -1,3 +1,4 @@
+import { countRunsBattedIn } from "@chalkline/core/playRuns";
 import { buildSearchKey } from "@chalkline/core/searchKey";
 
 import type { RecapLine } from "../standouts";
@@ -39,18 +40,6 @@ export interface ScoringCause {
 
 export function isHit(action: ScoringAction): boolean {
   return HITS.some(([hit]) => hit === action);
-}
-
-function countRunsBattedIn(text: string): number {
-  const match = /\b(?:([1-4]) ?)?RBI\b/.exec(text);
-  if (match) return Number(match[1] ?? 1);
-  // Without the comma, "SF" is a pitch sequence: a strike and a foul.
-  return /, (SF|sacrifice fly)\b/.test(text) ? 1 : 0;
-}
-
-export function countRunsInText(text: string): number {
-  const runnerCount = text.match(/\b(scored|homered|stole home|advanced to home)\b/g)?.length ?? 0;
-  return Math.max(runnerCount, countRunsBattedIn(text));
 }
 
 /** Scorers shorten names ("Doe, S.", "S. Carmichae"), so each word may be a prefix. */

@@ -1,10 +1,11 @@
 import { sumBy } from "es-toolkit";
 
+import { countRunsInText } from "@chalkline/core/playRuns";
 import type { Half, LineScore, Side } from "@chalkline/core/schemas/games";
 
 import type { RecapInput, RecapPlay } from "../recapInput";
 import { listBatters, type Score } from "../standouts";
-import { countRunsInText, parseScoringCause, type ScoringCause } from "./playText";
+import { parseScoringCause, type ScoringCause } from "./playText";
 
 const BATTING_SIDES: Record<Half, Side> = { top: "away", bottom: "home" };
 const MAX_RUNS_PER_PLAY = 4;
