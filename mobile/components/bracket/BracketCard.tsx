@@ -10,12 +10,14 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import { usePolling } from "@/hooks/usePolling";
+import { type GetTeam, useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { useGetBracketQuery } from "@/slices/bracket";
 
-function describeProgress({ nodes, championId }: Bracket): string {
+function describeProgress({ nodes, championId }: Bracket, getTeam: GetTeam): string {
+  if (championId) return `${getTeam(championId).short} won the title`;
   const node = findCurrentNode(nodes);
-  if (championId || !node) return "We have a champion";
+  if (!node) return "The field is set";
   return `${formatNodeTitle(node)} ${node.game?.status === "live" ? "is live" : "is next"}`;
 }
 
@@ -25,6 +27,7 @@ export function BracketCard({ sport, date }: { sport: Sport; date: string }) {
   const navigation = useNavigation();
   const season = getSeasonOfDate(date);
   const query = useGetBracketQuery({ sport, season });
+  const { getTeam } = useTeams(sport, season);
   const bracket = query.currentData;
   usePolling(query, listBracketGames(bracket));
 
@@ -39,7 +42,7 @@ export function BracketCard({ sport, date }: { sport: Sport; date: string }) {
       <View style={styles.labels}>
         <Text variant="smallLabel">{SERIES_NAMES[sport]}</Text>
         <Text variant="meta" color="warning">
-          {describeProgress(bracket)} · See the bracket
+          {describeProgress(bracket, getTeam)} · See the bracket
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="warning" />

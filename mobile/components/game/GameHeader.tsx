@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   statusLabel: { color: BRAND.onNavy },
   notes: { marginTop: -SPACING.gap, color: BRAND.gold, textAlign: "center" },
   teams: { width: "100%", maxWidth: 520, flexDirection: "row" },
-  separator: { marginTop: 17, color: BRAND.onNavySecondary },
+  separator: { marginTop: 17, marginHorizontal: 3, color: BRAND.onNavySecondary },
   venue: { color: BRAND.onNavySecondary, textAlign: "center" },
 });

@@ -3,6 +3,7 @@ import type { StatCategory } from "@chalkline/core/playerRole";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
 import { formatResult } from "@chalkline/core/teamScore";
 import { useNavigation } from "@react-navigation/native";
+import dayjs from "dayjs";
 import { useState } from "react";
 
 import { GAME_LOG_COLUMNS } from "@/components/player/gameLogColumns";
@@ -55,18 +56,20 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
 
   return (
     <Section title="Game log" action={canToggle ? toggle : undefined}>
-      {groupInOrder(shownEntries, (entry) => `${entry.season} games`).map(([title, rows]) => (
-        <StatTable
-          key={title}
-          title={title}
-          rows={rows}
-          columns={GAME_LOG_COLUMNS[category]}
-          getRowKey={({ gameId }) => gameId}
-          renderName={renderName}
-          nameWidth={142}
-          onPressRow={({ gameId }) => navigation.navigate("Game", { gameId })}
-        />
-      ))}
+      {groupInOrder(shownEntries, (entry) => dayjs(entry.date).format("MMM YYYY")).map(
+        ([title, rows]) => (
+          <StatTable
+            key={title}
+            title={title}
+            rows={rows}
+            columns={GAME_LOG_COLUMNS[category]}
+            getRowKey={({ gameId }) => gameId}
+            renderName={renderName}
+            nameWidth={142}
+            onPressRow={({ gameId }) => navigation.navigate("Game", { gameId })}
+          />
+        ),
+      )}
     </Section>
   );
 }
