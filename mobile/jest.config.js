@@ -19,6 +19,8 @@ module.exports = {
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
+    // Gesture Handler binds `setImmediate` while it loads, and applies new callbacks through it.
+    fakeTimers: { enableGlobally: true, doNotFake: ["setImmediate"] },
     setupFilesAfterEnv: ["<rootDir>/../test/native/setup.ts"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     testPathIgnorePatterns: [`\\.${platform === "ios" ? "android" : "ios"}\\.test\\.`],

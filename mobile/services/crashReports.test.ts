@@ -2,7 +2,6 @@ import { AxiosError } from "axios";
 
 // Bugsnag's own notifier runs here. Only the device's modules and `fetch` are replaced.
 jest.mock("expo-secure-store", () => ({ getItem: () => null, setItem: jest.fn() }));
-jest.useFakeTimers();
 
 const API_KEY = "0123456789abcdef0123456789abcdef";
 const REPORT_URL = "http://127.0.0.1:0";
@@ -14,6 +13,7 @@ beforeEach(() => {
   jest.resetModules();
   crashReports = jest.requireActual("./crashReports");
   // Loading Expo installs its own `fetch`, so the replacement comes second.
+  jest.requireActual("expo");
   globalThis.fetch = jest.fn().mockResolvedValue({ ok: true, text: () => "" });
 });
 

@@ -12,7 +12,7 @@ import { startDeviceServices } from "@/services/startDeviceServices";
 
 import { widgetKit } from "./expoWidgets";
 
-// Importing this module puts each test on fake timers and on a phone in its initial state.
+// Importing this module puts each test at a fixed time and on a phone in its initial state.
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({

@@ -7,16 +7,11 @@ import { linking } from "@/app/linking";
 import { navigationRef } from "@/app/navigationRef";
 import { createAppStore } from "@/app/store";
 import { createHttpClient } from "@/services/httpClient";
-import { api } from "@/slices/api";
 
 import { createFakeApi } from "../support/fakeApi";
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
-const stores = [];
-
-// Clears the query cache's timers, which would keep Jest running.
-afterEach(() => stores.splice(0).forEach((store) => store.dispatch(api.util.resetApiState())));
 
 /** The app's HTTP client, with `fakeApi` in place of the network. */
 export function createFakeHttpClient(fakeApi) {
@@ -49,9 +44,7 @@ export function createFakeHttpClient(fakeApi) {
 
 /** A real store whose requests go to `fakeApi`. */
 export function createTestStore(fakeApi = createFakeApi()) {
-  const store = createAppStore(createFakeHttpClient(fakeApi));
-  stores.push(store);
-  return store;
+  return createAppStore(createFakeHttpClient(fakeApi));
 }
 
 /** Renders `Component` as a screen with route `params`, after dispatching `actions` to a new store. */

@@ -1,10 +1,17 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { format } from "node:util";
+
 import { configure } from "@testing-library/react-native";
 
 process.env.EXPO_PUBLIC_API_URL = "http://chalkline.test";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React reports missing keys, invalid props and updates outside act() only to the console.
+const consoleMessages = [];
+console.warn = console.error = (...values) => consoleMessages.push(format(...values));
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));
 
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
 jest.mock("@gorhom/bottom-sheet", () => ({
