@@ -1,11 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { persistStore } from "redux-persist";
 
+import { selectEnabledKinds } from "@/slices/alerts";
 import { api } from "@/slices/api";
+import { selectDraft } from "@/slices/drafts";
+import { selectFollowedIds } from "@/slices/follows";
 import { gamesApi } from "@/slices/games";
-import { themeSelected } from "@/slices/preferences";
+import { selectPinnedTitle } from "@/slices/pins";
+import { selectScoreboardFilter, selectThemePreference, themeSelected } from "@/slices/preferences";
+import { selectCurrentUser } from "@/slices/session";
 
 import { createTestStore } from "../../test/native/renderScreen";
+import { STORED_CACHE_V1, STORED_STATE_V1 } from "../../test/native/storedState";
 import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
 import { createFakeApi } from "../../test/support/fakeApi";
 
@@ -37,8 +43,15 @@ async function browseLargeGames({ store, fakeApi }, gameCount) {
       `GET /games/${game.id}`,
       buildGameDetail(game, { plays: [{ text: "x".repeat(30_000) }] }),
     );
+    jest.advanceTimersByTime(1);
     await store.dispatch(getGame.initiate(game.id));
   }
+}
+
+/** Writes `fields` as redux-persist does: an object whose values are JSON strings. */
+function storeFields(key, fields) {
+  const entries = Object.entries(fields).map(([name, value]) => [name, JSON.stringify(value)]);
+  return AsyncStorage.setItem(key, JSON.stringify(Object.fromEntries(entries)));
 }
 
 beforeEach(() => AsyncStorage.clear());
@@ -53,6 +66,40 @@ test("a field that the stored state lacks gets its initial value", async () => {
   await AsyncStorage.setItem("persist:state", JSON.stringify({ preferences: '{"theme":"dark"}' }));
   const { store } = await startApp();
   expect(store.getState().preferences).toMatchObject({ theme: "dark", sport: "baseball" });
+});
+
+test("the selectors read every slice of the state that version 1 stored", async () => {
+  await storeFields("persist:state", STORED_STATE_V1);
+  const state = (await startApp()).store.getState();
+  expect(selectThemePreference(state)).toBe("cream");
+  expect(selectScoreboardFilter(state)).toEqual({ type: "top25" });
+  expect(state.browsing.recentResults).toMatchObject([{ name: "LSU" }]);
+  expect(selectCurrentUser(state).id).toBe("user-1");
+  expect([...selectFollowedIds(state, "team")]).toEqual(["baseball-lsu", "baseball-duke"]);
+  expect(selectDraft(state, "article:new").title).toBe("Opening day");
+  expect(selectPinnedTitle(state)).toBe("LSU 1, TEX 2 · Top 5th");
+  expect(selectEnabledKinds(state)).toEqual(["scoring"]);
+});
+
+test("every field that version 1 stored still exists", () => {
+  const initialState = createTestStore().getState();
+  const { _persist, drafts: _drafts, ...slices } = STORED_STATE_V1;
+  for (const [name, slice] of Object.entries(slices)) {
+    expect(Object.keys(initialState[name])).toEqual(expect.arrayContaining(Object.keys(slice)));
+  }
+});
+
+test("the cache that version 1 stored opens", async () => {
+  await storeFields("persist:cache", STORED_CACHE_V1);
+  const state = (await startApp()).store.getState();
+  expect(getGameDates.select("baseball")(state).data).toEqual({ dates: ["2025-03-01"] });
+});
+
+test.each(["persist:state", "persist:cache"])("the app starts if %s is truncated", async (key) => {
+  // redux-persist logs the parse error outside production.
+  jest.spyOn(console, "log").mockImplementationOnce(() => undefined);
+  await AsyncStorage.setItem(key, '{"_persist":');
+  expect((await startApp()).store.getState().preferences.sport).toBe("baseball");
 });
 
 test("the last good response survives a failed refetch and a restart", async () => {
