@@ -16,6 +16,8 @@ import { ToastProvider } from "@/components/ui/Toast";
 import { THEMES } from "@/constants/theme";
 import { useAppSelector } from "@/hooks/useStore";
 import { ThemeContext } from "@/hooks/useTheme";
+import { setNativeColorScheme } from "@/services/colorScheme";
+import { openPendingTarget } from "@/services/links";
 import { selectPinnedTitle } from "@/slices/pins";
 import { selectThemePreference } from "@/slices/preferences";
 
@@ -40,6 +42,7 @@ function ThemedProviders({ linking, children }: ThemedProvidersProps) {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
 
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
+  useEffect(() => setNativeColorScheme(preference), [preference]);
 
   return (
     <ThemeContext value={theme}>
@@ -49,6 +52,7 @@ function ThemedProviders({ linking, children }: ThemedProvidersProps) {
           ref={navigationRef}
           theme={navigationTheme}
           linking={linking}
+          onReady={openPendingTarget}
           documentTitle={{
             formatter: (options) => pinnedTitle ?? formatDocumentTitle(options?.title),
           }}

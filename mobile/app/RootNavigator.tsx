@@ -20,6 +20,8 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
 const SCREEN_OPTIONS = { headerShown: false };
+/** From iOS 26 a drag to the right anywhere goes back, which would interrupt a pan or a scrub. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 function renderScreenLayout({ children }: { children: ReactNode }) {
   return <Suspense>{children}</Suspense>;
@@ -68,7 +70,7 @@ export function RootNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Game" component={GameScreen} />
-      <Stack.Screen name="Team" component={screens.Team} />
+      <Stack.Screen name="Team" component={screens.Team} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="Player" component={screens.Player} />
       <Stack.Screen name="Search" component={screens.Search} />
       <Stack.Screen name="SignIn" component={screens.SignIn} />
@@ -78,7 +80,7 @@ export function RootNavigator() {
       <Stack.Screen name="Privacy" component={screens.Privacy} />
       <Stack.Screen name="Widget" component={screens.Widget} />
       <Stack.Screen name="Claim" component={screens.Claim} />
-      <Stack.Screen name="Bracket" component={screens.Bracket} />
+      <Stack.Screen name="Bracket" component={screens.Bracket} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="News" component={screens.News} />
       <Stack.Screen name="Article" component={screens.Article} />
       <Stack.Screen name="Admin" component={screens.Admin} />

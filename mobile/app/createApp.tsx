@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import type { AxiosInstance } from "axios";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
@@ -10,6 +11,7 @@ import { RootNavigator } from "@/app/RootNavigator";
 import { type AppStore, createAppStore } from "@/app/store";
 import { AccountEffects } from "@/components/account/AccountEffects";
 import { CrashBoundary } from "@/components/crash/CrashBoundary";
+import { reportError } from "@/services/crashReports";
 import type { DeviceServices } from "@/services/deviceServices";
 import { startAccountServices } from "@/services/startAccountServices";
 import { startDeviceServices } from "@/services/startDeviceServices";
@@ -39,6 +41,12 @@ async function startStore({ httpClient, deviceServices }: AppServices): Promise<
   return store;
 }
 
+/** Icons are blank until their font has loaded. */
+async function hideSplashScreen(): Promise<void> {
+  await Ionicons.loadFont().catch(reportError);
+  SplashScreen.hide();
+}
+
 /** Builds the root component. `storeReady` resolves once persisted state and the session are loaded. */
 export function createApp(services: AppServices) {
   void SplashScreen.preventAutoHideAsync();
@@ -48,7 +56,7 @@ export function createApp(services: AppServices) {
     const [store, setStore] = useState<AppStore | null>(null);
     useEffect(() => void storeReady.then(setStore), []);
     useEffect(() => {
-      if (store) SplashScreen.hide();
+      if (store) void hideSplashScreen();
     }, [store]);
 
     if (!store) return null;

@@ -22,6 +22,8 @@ export function watchDeviceState(store: AppStore): void {
       if (isForeground === store.getState().device.isForeground) return;
       dispatch(deviceStateChanged({ isForeground }));
       dispatch(isForeground ? onFocus() : onFocusLost());
+      // iOS reports no network change that happened while the app was in the background.
+      if (isForeground) void NetInfo.refresh();
     });
     return () => {
       unsubscribeFromNetwork();
