@@ -2,6 +2,7 @@ import * as SecureStore from "expo-secure-store";
 
 import { createAppStore } from "@/app/store";
 import { accountApi, DELETION_CACHE_KEY } from "@/slices/account";
+import { searchResultOpened } from "@/slices/browsing";
 import { deviceStateChanged } from "@/slices/device";
 import { unfollowHeld } from "@/slices/followQueue";
 import { followTarget, selectIsFollowed, unfollowTarget } from "@/slices/follows";
@@ -19,7 +20,6 @@ jest.mock("expo-secure-store", () => ({
   setItemAsync: jest.fn().mockResolvedValue(undefined),
   deleteItemAsync: jest.fn().mockResolvedValue(undefined),
 }));
-jest.useFakeTimers();
 
 const SESSION = { token: "stored-token", user: FAN };
 const LSU = { targetType: "team", targetId: "baseball-lsu", name: "LSU" };
@@ -121,6 +121,13 @@ describe("the session", () => {
     await dispatchAndAdvance(signOut());
     expect(SecureStore.deleteItemAsync).toHaveBeenCalled();
     expect(JSON.stringify(store.getState())).not.toMatch(/user-1|fan@example|baseball-lsu/);
+  });
+
+  test("leaves no recent search after sign-out", async () => {
+    await startServices();
+    store.dispatch(searchResultOpened({ type: "team", id: DUKE.targetId, name: DUKE.name }));
+    await dispatchAndAdvance(signOut());
+    expect(store.getState().browsing.recentResults).toEqual([]);
   });
 
   test("does not poll in the background", async () => {

@@ -3,7 +3,7 @@ import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
 import type { AppThunk } from "@/app/store";
 import { accountApi } from "@/slices/account";
-import { followedGamesApi } from "@/slices/followedGames";
+import { invalidateFollowedGames } from "@/slices/followedGames";
 import { changeAccepted, changeRefused, type FollowChange } from "@/slices/followQueue";
 import { selectCurrentUser, syncReceived, themeSaved } from "@/slices/session";
 import { applyAccountTheme } from "@/slices/sessionActions";
@@ -34,7 +34,7 @@ export function sendFollowChange(change: FollowChange): AppThunk<Promise<void>> 
     }
     const { follows } = await request.unwrap();
     dispatch(changeAccepted({ id, follows }));
-    dispatch(followedGamesApi.util.invalidateTags(["FollowedGames"]));
+    dispatch(invalidateFollowedGames());
   };
 }
 
@@ -70,7 +70,7 @@ export function fetchAccountChanges(
     dispatch(syncReceived(state));
     dispatch(applyAccountTheme());
     if (getState().followQueue.confirmedFollows !== previousFollows) {
-      dispatch(followedGamesApi.util.invalidateTags(["FollowedGames"]));
+      dispatch(invalidateFollowedGames());
     }
     return state.cursor;
   };

@@ -2,6 +2,8 @@ import type { SearchResults } from "@chalkline/core/schemas/search";
 import type { Sport } from "@chalkline/core/sports";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { accountCleared } from "@/slices/session";
+
 const MAX_RECENT_RESULT_COUNT = 8;
 
 export type SearchResult =
@@ -39,6 +41,7 @@ export const browsingSlice = createSlice({
       state.recentResults = [];
     },
   },
+  extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
 });
 
 export const { standingsConferenceSelected, searchResultOpened, recentResultsCleared } =

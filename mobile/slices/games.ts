@@ -15,7 +15,7 @@ import { shallowEqual } from "react-redux";
 import type { RootState } from "@/app/store";
 import { api } from "@/slices/api";
 
-function isNewerGame(game: Game, other: Game): boolean {
+export function isNewerGame(game: Game, other: Game): boolean {
   return Date.parse(game.updatedAt) > Date.parse(other.updatedAt);
 }
 

@@ -4,7 +4,8 @@ import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities"
 import type { Team } from "@chalkline/core/schemas/teams";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { gamesApi } from "@/slices/games";
+import { gamesApi, isNewerGame } from "@/slices/games";
+import { isApiError } from "@/utils/apiError";
 
 export interface PinActivity {
   id: string;
@@ -24,10 +25,14 @@ export interface Pin {
 
 const initialState: { pins: Pin[] } = { pins: [] };
 
+function excludeGame(pins: Pin[], gameId: string): Pin[] {
+  return pins.filter(({ game }) => game.id !== gameId);
+}
+
 function updatePinnedGames(pins: Pin[], games: Game[], fetchedAt: number): void {
   for (const pin of pins) {
     const game = games.find(({ id }) => id === pin.game.id);
-    if (game && game.updatedAt >= pin.game.updatedAt) Object.assign(pin, { game, fetchedAt });
+    if (game && !isNewerGame(pin.game, game)) Object.assign(pin, { game, fetchedAt });
   }
 }
 
@@ -36,10 +41,10 @@ export const pinsSlice = createSlice({
   initialState,
   reducers: {
     gamePinned(state, { payload: pin }: PayloadAction<Pin>) {
-      state.pins = [...state.pins.filter(({ game }) => game.id !== pin.game.id), pin];
+      state.pins = [...excludeGame(state.pins, pin.game.id), pin];
     },
     gameUnpinned(state, { payload: gameId }: PayloadAction<string>) {
-      state.pins = state.pins.filter(({ game }) => game.id !== gameId);
+      state.pins = excludeGame(state.pins, gameId);
     },
     activityRegistered(state, { payload: activity }: PayloadAction<PinActivity>) {
       const pin = state.pins.find((candidate) => candidate.activity?.id === activity.id);
@@ -53,7 +58,12 @@ export const pinsSlice = createSlice({
       )
       .addMatcher(gamesApi.endpoints.getScoreboard.matchFulfilled, (state, { payload, meta }) =>
         updatePinnedGames(state.pins, payload.games, meta.fulfilledTimeStamp),
-      ),
+      )
+      // A game that was merged into another never goes final, so its pin would poll forever.
+      .addMatcher(gamesApi.endpoints.getGame.matchRejected, (state, { payload, meta }) => {
+        if (!isApiError(payload) || payload.code !== "not_found") return;
+        state.pins = excludeGame(state.pins, meta.arg.originalArgs);
+      }),
   selectors: {
     selectPins: (state) => state.pins,
     selectIsPinned: (state, gameId: string) => state.pins.some(({ game }) => game.id === gameId),

@@ -38,8 +38,9 @@ export function applySession(session: StoredSession): AppThunk {
     }
 
     if (ownerId !== null && ownerId !== session?.user.id) {
-      dispatch(accountCleared());
+      // The reset comes first, since it would discard the requests that `accountCleared` starts.
       dispatch(api.util.resetApiState());
+      dispatch(accountCleared());
     }
     if (session === null) return;
 

@@ -136,3 +136,10 @@ test("team names are escaped for Notifee's HTML parser", async () => {
   await restartWithPins([buildGame()]);
   expect(listNotifications()).toMatchObject([{ title: "LSU 1, Texas A&amp;M 2" }]);
 });
+
+test("the pin of a game that the server no longer has is removed", async () => {
+  const { fakeApi } = await startPin();
+  fakeApi.setGames([]);
+  await advanceTime(MINUTE_MS);
+  expect(listNotifications()).toEqual([]);
+});

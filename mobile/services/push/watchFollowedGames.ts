@@ -4,7 +4,7 @@ import { shallowEqual } from "react-redux";
 
 import type { AppStore } from "@/app/store";
 import { watchStore } from "@/services/watchStore";
-import { followedGamesApi } from "@/slices/followedGames";
+import { invalidateFollowedGames } from "@/slices/followedGames";
 import { gamesApi } from "@/slices/games";
 import { refetchGame, refetchScoreboard } from "@/slices/gameRefresh";
 
@@ -32,8 +32,7 @@ export function watchFollowedGames(store: AppStore): void {
         (game) => !previousGames.some((previous) => shallowEqual(previous, game)),
       );
       for (const game of changedGames) refreshGame(store, game);
-      if (changedGames.length > 0)
-        store.dispatch(followedGamesApi.util.invalidateTags(["FollowedGames"]));
+      if (changedGames.length > 0) store.dispatch(invalidateFollowedGames());
     },
   );
 }

@@ -10,7 +10,7 @@ import {
 } from "../../../test/native/device";
 import { widgetKit } from "../../../test/native/expoWidgets";
 import { createTestStore } from "../../../test/native/renderScreen";
-import { buildSyncState } from "../../../test/native/syncState";
+import { buildSyncState, FAN } from "../../../test/native/syncState";
 import { evaluateLayout, listPropValues, renderTree } from "../../../test/native/widgetTrees";
 import { buildGame, buildTeam } from "../../../test/support/apiFixtures";
 import { createFakeApi } from "../../../test/support/fakeApi";
@@ -18,7 +18,8 @@ import { createFakeApi } from "../../../test/support/fakeApi";
 import { linking } from "@/app/linking";
 import { THEMES } from "@/constants/theme";
 import { refetchGame } from "@/slices/gameRefresh";
-import { syncReceived } from "@/slices/session";
+import { signedIn, syncReceived } from "@/slices/session";
+import { applySession } from "@/slices/sessionActions";
 
 const DUKE_GAME = {
   id: "duke",
@@ -123,6 +124,26 @@ test("a failed refresh keeps the last scores and their time", async () => {
   fakeApi.setFailure("network");
   await runBackgroundRefresh();
   expect(listTexts()).toEqual(expect.arrayContaining(["Texas", "As of Mar 1, 2:30 PM"]));
+});
+
+test("a sign-out without a connection removes the account's games", async () => {
+  const { store, fakeApi } = await startWidget();
+  store.dispatch(signedIn(FAN));
+  await advanceTime();
+  fakeApi.setFailure("network");
+  store.dispatch(applySession(null));
+  await advanceTime();
+  expect(listGameUrls()).toEqual([]);
+});
+
+test("a sign-out reloads the games for a guest", async () => {
+  const { store, fakeApi } = await startWidget();
+  store.dispatch(signedIn(FAN));
+  await advanceTime();
+  fakeApi.setGames([buildGame({ homeRuns: 7 })]);
+  store.dispatch(applySession(null));
+  await advanceTime();
+  expect(listTexts()).toContain("7");
 });
 
 test("draws a logo from a downloaded file", async () => {

@@ -3,6 +3,7 @@ import { watchStore } from "@/services/watchStore";
 import { widgetDisplay } from "@/services/widget/widgetDisplay";
 import { loadWidgetContent, selectWidgetContent, selectWidgetSports } from "@/slices/widget";
 import { createTaskQueue } from "@/utils/taskQueue";
+import { UNLOADED_CONTENT } from "@/widgets/widgetContent";
 
 /** Drawing waits for logos, so without a queue older content could be drawn last. */
 const enqueueTask = createTaskQueue();
@@ -12,6 +13,10 @@ function drawWidget(store: AppStore): Promise<void> {
     const content = selectWidgetContent(store.getState());
     if (content) await widgetDisplay?.showContent(content);
   });
+}
+
+function clearWidget(): Promise<void> {
+  return enqueueTask(async () => widgetDisplay?.showContent(UNLOADED_CONTENT));
 }
 
 export async function refreshWidget(store: AppStore): Promise<void> {
@@ -28,6 +33,12 @@ function selectRefreshTriggers(state: RootState): unknown[] {
 /** Redraws the widget whenever the app receives one of its scoreboards, or the follows change. */
 export function startWidget(store: AppStore): void {
   if (widgetDisplay === null) return;
+  // After a sign-out without a connection, no refresh would replace that account's games.
+  watchStore(
+    store,
+    (state) => state.session.ownerId,
+    (_ownerId, previousOwnerId) => previousOwnerId !== null && clearWidget(),
+  );
   watchStore(store, selectWidgetContent, () => drawWidget(store));
   watchStore(store, selectRefreshTriggers, () => refreshWidget(store));
   void refreshWidget(store);
