@@ -20,6 +20,12 @@ module.exports = function buildAppConfig({ projectRoot }) {
     ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
     android: {
       package: APPLICATION_ID,
+      // Expo's template requests these. The system's photo and file pickers need none of them.
+      blockedPermissions: [
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+      ],
       adaptiveIcon: {
         foregroundImage: resolveAppPath("assets/adaptive-icon.png"),
         backgroundColor: NAVY,
@@ -31,6 +37,8 @@ module.exports = function buildAppConfig({ projectRoot }) {
         "expo-splash-screen",
         { image: resolveAppPath("assets/splash.png"), imageWidth: 180, backgroundColor: NAVY },
       ],
+      // Excludes the session from Android's backups, which lack the key that decrypts it.
+      ["expo-secure-store", { faceIDPermission: false }],
       [
         "expo-image-picker",
         {

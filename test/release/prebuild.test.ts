@@ -107,3 +107,22 @@ test("the Android project has the notification icon", async () => {
     "<vector",
   );
 });
+
+test.each([
+  "CAMERA",
+  "READ_EXTERNAL_STORAGE",
+  "RECORD_AUDIO",
+  "SCHEDULE_EXACT_ALARM",
+  "SYSTEM_ALERT_WINDOW",
+  "WRITE_EXTERNAL_STORAGE",
+])("the Android manifest removes the unused %s permission", async (permission) => {
+  expect(await readOutput(MANIFEST)).toMatch(
+    new RegExp(`"android\\.permission\\.${permission}"[^>]* tools:node="remove"`),
+  );
+});
+
+test("Android's backups leave out the secure store", async () => {
+  expect(await readOutput(MANIFEST)).toContain(
+    'android:dataExtractionRules="@xml/secure_store_data_extraction_rules"',
+  );
+});
