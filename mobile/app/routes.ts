@@ -17,7 +17,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Game: { gameId: string; tab?: GameTab };
   Team: { teamId: string; season?: number; tab?: string };
-  Player: { playerId: string; season?: number };
+  Player: { playerId: string; season?: number; tab?: string };
   Search: undefined;
   SignIn: undefined;
   TeamPicker: undefined;
