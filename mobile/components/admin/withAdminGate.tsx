@@ -5,10 +5,11 @@ import { AccessGate } from "@/components/account/AccessGate";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useOpenScores } from "@/hooks/useOpenScores";
 
 function AccessDenied({ isSignedIn }: { isSignedIn: boolean }) {
   const navigation = useNavigation();
-  const openScores = () => navigation.navigate("Tabs", { screen: "Scores" }, { pop: true });
+  const openScores = useOpenScores();
   const nextStep = isSignedIn
     ? {
         message: "This account doesn’t have access to the admin desk.",
