@@ -26,6 +26,7 @@ function ArticleLoader({ route, navigation }: ScreenProps<"AdminArticle">) {
     <ArticleEditor
       draftKey={draftKey}
       article={article}
+      query={article && query}
       notice={isDeleted ? DELETED_NOTICE : undefined}
       onSaved={(savedId) => navigation.setParams({ articleId: savedId })}
       onDeleted={() => navigation.popTo("AdminNews")}

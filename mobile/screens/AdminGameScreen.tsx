@@ -14,7 +14,7 @@ function GameLoader({ route }: ScreenProps<"AdminGame">) {
   if (query.currentData && query.currentData !== loaded) setLoaded(query.currentData);
 
   if (loaded?.game.id !== gameId) return <EditorFallback title={GAME_EDITOR_TITLE} query={query} />;
-  return <GameEditor key={gameId} {...loaded} />;
+  return <GameEditor key={gameId} {...loaded} query={query} />;
 }
 
 export const AdminGameScreen = withAdminGate(GameLoader);

@@ -54,7 +54,13 @@ test("a rejected claim shows its reason and can be made again", async () => {
 test("the admins' queue warns of an address from another school", async () => {
   const fakeApi = createFakeApi();
   const claims = [
-    { ...CLAIM, accountEmail: USER.email, schoolDomain: "lsu.edu", matchesSchoolDomain: false },
+    {
+      ...CLAIM,
+      teamId: "baseball-texas",
+      accountEmail: USER.email,
+      schoolDomain: "lsu.edu",
+      matchesSchoolDomain: false,
+    },
   ];
   fakeApi.setResponse("GET /admin/claims", { claims, nextOffset: null });
   renderScreen(AdminClaimsScreen, { fakeApi, actions: [signedIn({ ...USER, role: "admin" })] });

@@ -1,5 +1,6 @@
 import type { ScreenProps } from "@/app/routes";
 import { AccessGate } from "@/components/account/AccessGate";
+import { FormCardSkeleton } from "@/components/account/FormCard";
 import { ClaimSteps } from "@/components/claims/ClaimSteps";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
@@ -23,7 +24,9 @@ export function ClaimScreen({ navigation, route }: ScreenProps<"Claim">) {
           />
         }
       >
-        <QueryContent query={query}>{({ player }) => <ClaimSteps player={player} />}</QueryContent>
+        <QueryContent query={query} skeleton={<FormCardSkeleton />}>
+          {({ player }) => <ClaimSteps player={player} />}
+        </QueryContent>
       </AccessGate>
     </Screen>
   );

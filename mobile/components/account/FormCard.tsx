@@ -4,8 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Logo } from "@/components/ui/Logo";
+import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
+
+const LOGO_SIZE = 64;
 
 interface FormCardProps {
   title: string;
@@ -41,7 +44,15 @@ export function FormCard({ title, message, emblem, footer, children }: FormCardP
   );
 }
 
-const LOGO_SIZE = 64;
+export function FormCardSkeleton() {
+  return (
+    <Skeleton style={styles.frame}>
+      <View style={styles.spaceAbove} />
+      <SkeletonBlock height={360} radius={RADII.sheet} />
+      <View style={styles.footer} />
+    </Skeleton>
+  );
+}
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, width: "100%", maxWidth: 400, alignSelf: "center" },

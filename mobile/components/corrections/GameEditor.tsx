@@ -24,11 +24,17 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/Toast";
+import type { QueryState } from "@/slices/api";
 import { useCorrectGameMutation } from "@/slices/corrections";
 
 export const GAME_EDITOR_TITLE = "Correct game";
 
-export function GameEditor({ game, heldFields, history }: AdminGame) {
+export function GameEditor({
+  game,
+  heldFields,
+  history,
+  query,
+}: AdminGame & { query: QueryState }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const [correctGame, { isLoading, error }] = useCorrectGameMutation();
@@ -58,6 +64,7 @@ export function GameEditor({ game, heldFields, history }: AdminGame) {
     <Screen
       title={GAME_EDITOR_TITLE}
       width="narrow"
+      query={query}
       headerRight={
         <IconButton
           icon="eye-outline"

@@ -20,6 +20,7 @@ import { useClock } from "@/hooks/useClock";
 import { useDraft } from "@/hooks/useDraft";
 import { useAppDispatch } from "@/hooks/useStore";
 import { adminNewsApi, useDeleteArticleMutation, useSaveArticleMutation } from "@/slices/adminNews";
+import type { QueryState } from "@/slices/api";
 import type { DraftKey } from "@/slices/drafts";
 
 const EMPTY_ARTICLE = { title: "", body: "", heroImageId: null, version: 0 };
@@ -40,6 +41,8 @@ interface ArticleEditorProps {
   draftKey: DraftKey;
   /** Absent for an article that is not on the server. */
   article?: AdminArticle;
+  /** The query that loaded `article`. */
+  query?: QueryState;
   notice?: string;
   onSaved: (articleId: string) => void;
   onDeleted: () => void;
@@ -48,6 +51,7 @@ interface ArticleEditorProps {
 export function ArticleEditor({
   draftKey,
   article,
+  query,
   notice,
   onSaved,
   onDeleted,
@@ -103,7 +107,12 @@ export function ArticleEditor({
   );
 
   return (
-    <Screen title={article ? "Edit article" : "New article"} width="wide" footer={footer}>
+    <Screen
+      title={article ? "Edit article" : "New article"}
+      width="wide"
+      query={query}
+      footer={footer}
+    >
       <DraftStatus
         draft={draft}
         pill={<ArticleStatusPill status={currentStatus} />}

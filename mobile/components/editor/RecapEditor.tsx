@@ -24,6 +24,7 @@ import {
   useRestoreRecapMutation,
   useSaveRecapMutation,
 } from "@/slices/adminRecaps";
+import type { QueryState } from "@/slices/api";
 
 const REVIEW_NOTICE =
   "The game was corrected after this recap was edited. Check it against the automatic recap below, then save.";
@@ -33,7 +34,7 @@ function describeLastEdit({ editedAt, editedBy }: AdminRecap, now: number): stri
   return `Saved ${formatUpdateTime(editedAt, now)}${editedBy ? ` by ${editedBy}` : ""}`;
 }
 
-export function RecapEditor({ recap }: { recap: AdminRecap }) {
+export function RecapEditor({ recap, query }: { recap: AdminRecap; query: QueryState }) {
   const { gameId } = recap;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -79,7 +80,7 @@ export function RecapEditor({ recap }: { recap: AdminRecap }) {
   );
 
   return (
-    <Screen title="Edit recap" footer={footer}>
+    <Screen title="Edit recap" query={query} footer={footer}>
       <DraftStatus draft={draft} pill={<RecapStatusPill recap={recap} />} savedLabel={savedLabel} />
       <ConflictCard draft={draft} />
       {recap.needsReview && <Notice tone="warning" message={REVIEW_NOTICE} />}
