@@ -41,7 +41,15 @@ export function PlayerScreen({ navigation, route: { params } }: ScreenProps<"Pla
       }
     >
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>
-        {(detail) => <PlayerProfile key={detail.player.id} {...detail} season={selectedSeason} />}
+        {(detail) => (
+          <PlayerProfile
+            key={detail.player.id}
+            {...detail}
+            season={selectedSeason}
+            tab={params.tab}
+            onSelectTab={(tab) => navigation.setParams({ tab })}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

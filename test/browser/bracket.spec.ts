@@ -1,5 +1,5 @@
 import { buildField, buildOpenerSnapshot, putField } from "../support/bracket";
-import { postGames } from "../support/games";
+import { buildSnapshot, postGames } from "../support/games";
 import { storeBrowserSession } from "./accounts";
 import { expect, getBrowserToday, swipeTouch, test } from "./fixtures";
 
@@ -140,6 +140,7 @@ test("the scoreboard links to the bracket during the series", async ({ page, ser
 
 test("before the field is set, the last bracket played is offered", async ({ page, server }) => {
   await putField(server, buildField("2025-06-13"));
+  await postGames(server, [buildSnapshot({ date: getBrowserToday() })]);
   await page.goto("bracket");
   await expect(page.getByText("The field isn’t set yet")).toBeVisible();
   await page.getByRole("button", { name: "See the 2025 bracket" }).click();

@@ -63,3 +63,12 @@ test("a scheduled game shows the chance of winning and earlier meetings", async 
   await expect(page.getByRole("group", { name: "Texas 57%" })).toBeVisible();
   await expect(page.getByText("Texas 1-0 in 2024")).toBeVisible();
 });
+
+test("a player's selected tab survives a reload", async ({ page }) => {
+  await page.goto("teams/baseball-texas?tab=roster");
+  await page.getByRole("button", { name: /^21 Al Pérez/ }).click();
+  await page.getByRole("tab", { name: "Fielding" }).click();
+  await expect(page).toHaveURL(/tab=fielding/);
+  await page.reload();
+  await expect(page.getByRole("tab", { name: "Fielding", selected: true })).toBeVisible();
+});

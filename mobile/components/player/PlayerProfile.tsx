@@ -1,7 +1,6 @@
 import { getPrimaryCategory, type StatCategory } from "@chalkline/core/playerRole";
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
 import { getTeamSport } from "@chalkline/core/sports";
-import { useState } from "react";
 
 import { ClaimButton } from "@/components/claims/ClaimButton";
 import { CareerTable } from "@/components/player/CareerTable";
@@ -25,15 +24,24 @@ const CATEGORIES = [
 interface PlayerProfileProps extends PlayerDetail {
   /** Undefined for a player without games. */
   season: number | undefined;
+  /** A `StatCategory`. Any other value selects the player's primary category. */
+  tab: string | undefined;
+  onSelectTab: (tab: StatCategory) => void;
 }
 
-export function PlayerProfile({ player, seasons, gameLog, season }: PlayerProfileProps) {
+export function PlayerProfile({
+  player,
+  seasons,
+  gameLog,
+  season,
+  tab,
+  onSelectTab,
+}: PlayerProfileProps) {
   const { getTeam } = useTeams(getTeamSport(player.teamId));
-  const [selectedCategory, setSelectedCategory] = useState<StatCategory | null>(null);
 
   const headlineStats = seasons.find((stats) => stats.season === season);
   const primaryCategory = getPrimaryCategory(player.position, headlineStats);
-  const category = selectedCategory ?? primaryCategory;
+  const category = CATEGORIES.find(({ value }) => value === tab)?.value ?? primaryCategory;
   const careerLines = seasons.filter((stats) => stats[category].G > 0);
   // A player who transferred during the season has a line for each team.
   const seasonLines = careerLines.filter((stats) => stats.season === season);
@@ -49,12 +57,7 @@ export function PlayerProfile({ player, seasons, gameLog, season }: PlayerProfil
         }
       />
       <ClaimButton player={player} />
-      <Segments
-        label="Statistics"
-        options={CATEGORIES}
-        value={category}
-        onChange={setSelectedCategory}
-      />
+      <Segments label="Statistics" options={CATEGORIES} value={category} onChange={onSelectTab} />
       {seasonLines.map((stats) => (
         <Section
           key={stats.teamId}
