@@ -45,6 +45,15 @@ test("games sort by status, follows, rank and start time from any order", () => 
   );
 });
 
+test("a doubleheader without start times stays together", () => {
+  const games = [
+    buildGame({ id: "1", awayId: "a", homeId: "b", startTime: null }),
+    buildGame({ id: "2", awayId: "c", homeId: "d", startTime: null }),
+    buildGame({ id: "3", awayId: "b", homeId: "a", startTime: null, gameNumber: 2 }),
+  ];
+  expect(listIds(sortScoreboard(games, context))).toEqual(["1", "3", "2"]);
+});
+
 test.each([
   [{ type: "following" }, ["0", "7", "8"]],
   [{ type: "top25" }, ["1", "2"]],

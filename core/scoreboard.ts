@@ -1,3 +1,4 @@
+import { compareText } from "./results";
 import type { Game, GameStatus } from "./schemas/games";
 import type { Team } from "./schemas/teams";
 
@@ -24,11 +25,21 @@ const STATUS_ORDER: Record<GameStatus, number> = {
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
+function getTeamPairKey({ awayId, homeId }: Pick<Game, "awayId" | "homeId">): string {
+  return [awayId, homeId].sort().join();
+}
+
 /** Live, upcoming, final; within each, followed teams, then best rank, then start time. */
 export function sortScoreboard<Item extends SortedGame>(
   games: readonly Item[],
   { followedTeamIds, getTeam }: ScoreboardContext<"pollRank">,
 ): Item[] {
+  // A doubleheader without start times sorts under one id, which keeps its games together.
+  const lowestIds = new Map<string, string>();
+  for (const game of games) {
+    const lowestId = lowestIds.get(getTeamPairKey(game));
+    if (lowestId === undefined || game.id < lowestId) lowestIds.set(getTeamPairKey(game), game.id);
+  }
   const entries = games.map((game) => {
     const teamIds = [game.awayId, game.homeId];
     return {
@@ -36,6 +47,7 @@ export function sortScoreboard<Item extends SortedGame>(
       followOrder: teamIds.some((teamId) => followedTeamIds.has(teamId)) ? 0 : 1,
       bestRank: Math.min(...teamIds.map((teamId) => getTeam(teamId).pollRank ?? LAST)),
       startTime: game.startTime === null ? LAST : Date.parse(game.startTime),
+      groupId: lowestIds.get(getTeamPairKey(game)) ?? game.id,
     };
   });
   entries.sort(
@@ -44,6 +56,7 @@ export function sortScoreboard<Item extends SortedGame>(
       a.followOrder - b.followOrder ||
       a.bestRank - b.bestRank ||
       a.startTime - b.startTime ||
+      compareText(a.groupId, b.groupId) ||
       a.game.gameNumber - b.game.gameNumber ||
       // The server orders by `updatedAt`, so without this an update would move tied games.
       (a.game.id < b.game.id ? -1 : 1),
@@ -76,8 +89,7 @@ export function filterScoreboard(
 export function findDoubleheaderIds(
   games: readonly Pick<Game, "id" | "date" | "homeId" | "awayId" | "gameNumber">[],
 ): Set<string> {
-  const getMatchupKey = (game: (typeof games)[number]) =>
-    [game.date, game.homeId, game.awayId].sort().join();
+  const getMatchupKey = (game: (typeof games)[number]) => `${game.date},${getTeamPairKey(game)}`;
   const repeatedKeys = new Set(games.filter((game) => game.gameNumber > 1).map(getMatchupKey));
   return new Set(
     games.filter((game) => repeatedKeys.has(getMatchupKey(game))).map((game) => game.id),
