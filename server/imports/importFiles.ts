@@ -1,11 +1,10 @@
 import { noop } from "es-toolkit";
-import { sql } from "kysely";
 
 import type { DataContext } from "../context";
-import { runPendingRecalculations } from "../standings/recalculationWorker";
 import type { SportSeason } from "../teams/seasons";
 import type { DateOrder } from "./dates";
 import { findImportFiles } from "./findImportFiles";
+import { finishBulkLoad } from "./finishBulkLoad";
 import { importBracket } from "./importBracket";
 import { importGames } from "./importGames";
 import { importPolls } from "./importPolls";
@@ -49,10 +48,6 @@ export async function importFiles(
   if (files.bracket) await catchFileError(run, files.bracket, importBracket);
 
   onProgress("Calculating the power index, standings and season stats");
-  // Autovacuum may take minutes to notice a bulk load, and until then query plans are poor.
-  await sql`analyze (skip_locked) games, box_lines, players, roster_entries`.execute(
-    context.database,
-  );
-  await runPendingRecalculations(context);
+  await finishBulkLoad(context);
   return { problemCount };
 }

@@ -4,7 +4,7 @@ import type { GameSnapshot } from "@chalkline/core/schemas/feed";
 
 import type { DataContext } from "../../../server/context";
 import { applyGameUpdates } from "../../../server/games/applyGameUpdates";
-import { runPendingRecalculations } from "../../../server/standings/recalculationWorker";
+import { finishBulkLoad } from "../../../server/imports/finishBulkLoad";
 import { seedAccounts } from "./accounts";
 import { seedArticles } from "./articles";
 import { listDates } from "./calendar";
@@ -79,7 +79,7 @@ export async function seedSampleWorld(
 ): Promise<void> {
   const leagues = await loadLeagues(context, options);
   await Promise.all(leagues.map((league) => seedLeague(context, league)));
-  await runPendingRecalculations(context);
+  await finishBulkLoad(context);
   await seedArticles(context, leagues);
   await seedAccounts(context);
 }

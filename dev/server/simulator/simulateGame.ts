@@ -23,14 +23,14 @@ function buildPlayerReference(side: Side, player: SimulatedPlayer): PlayerRefere
 function buildBoxLines(game: GameState, { side, lineup, pitchers }: TeamState): BoxLineUpdate[] {
   const decisions = assignDecisions(game);
   const battingLines = lineup.map(({ player, stats }): BoxLineUpdate => ({
-    ...buildPlayerReference(side, player),
     type: "bat",
+    ...buildPlayerReference(side, player),
     starter: true,
     stats,
   }));
   const pitchingLines = pitchers.map((pitcher, index): BoxLineUpdate => ({
-    ...buildPlayerReference(side, pitcher.player),
     type: "pitch",
+    ...buildPlayerReference(side, pitcher.player),
     starter: index === 0,
     decision: decisions.get(pitcher) ?? null,
     stats: pitcher.stats,
@@ -38,8 +38,8 @@ function buildBoxLines(game: GameState, { side, lineup, pitchers }: TeamState): 
   const fieldingLines = [...lineup, ...pitchers]
     .filter(({ fielding }) => fielding.PO + fielding.A + fielding.E > 0)
     .map(({ player, fielding }): BoxLineUpdate => ({
-      ...buildPlayerReference(side, player),
       type: "field",
+      ...buildPlayerReference(side, player),
       stats: fielding,
     }));
   return [...battingLines, ...pitchingLines, ...fieldingLines];
