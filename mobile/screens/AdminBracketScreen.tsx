@@ -5,7 +5,6 @@ import {
   type BracketOpener,
 } from "@chalkline/core/schemas/bracket";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
-import { omit } from "es-toolkit";
 import { useState } from "react";
 
 import type { ScreenProps } from "@/app/routes";
@@ -67,7 +66,7 @@ function BracketFieldEditor({ navigation }: ScreenProps<"AdminBracket">) {
     if (error) return setErrorMessages({ [fieldKey]: getErrorMessage(error) });
 
     await query.refetch();
-    setEdits((current) => omit(current, [fieldKey]));
+    setEdits(({ [fieldKey]: savedEdit, ...otherEdits }) => otherEdits);
     const openBracket = () => navigation.navigate("Bracket", { sport, season });
     showToast({ message: "The field is set.", action: { label: "View", onPress: openBracket } });
   }
