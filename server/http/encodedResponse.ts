@@ -15,6 +15,12 @@ const ENCODERS = {
 };
 type Encoding = keyof typeof ENCODERS;
 const PREFERRED_ENCODINGS: Encoding[] = ["br", "gzip"];
+/** Bounds the distinct Accept-Encoding values remembered per response. Real clients send a handful. */
+const MAX_ACCEPT_ENCODING_COUNT = 8;
+
+function readAcceptEncoding(requestHeaders: IncomingHttpHeaders): string {
+  return String(requestHeaders["accept-encoding"] ?? "");
+}
 
 export interface ResponseVariant {
   statusCode: number;
@@ -28,6 +34,7 @@ export class EncodedResponse {
   private readonly etag: string;
   private readonly notModified: ResponseVariant;
   private readonly variants: Partial<Record<Encoding, Promise<ResponseVariant>>> = {};
+  private readonly variantsByAcceptEncoding = new Map<string, ResponseVariant>();
 
   /** `value` is serialized, unless it is a `Buffer` that already holds JSON. */
   constructor(value: object) {
@@ -48,12 +55,23 @@ export class EncodedResponse {
     return this.json.length;
   }
 
-  selectVariant(requestHeaders: IncomingHttpHeaders): Promise<ResponseVariant> {
-    if (requestHeaders["if-none-match"]?.includes(this.etag))
-      return Promise.resolve(this.notModified);
-    const accepted = String(requestHeaders["accept-encoding"] ?? "");
-    const encoding = negotiate(accepted, PREFERRED_ENCODINGS) ?? "identity";
-    return (this.variants[encoding] ??= this.encodeVariant(encoding));
+  /** Returns the variant for `requestHeaders` if it needs no negotiation and no compression. */
+  findReadyVariant(requestHeaders: IncomingHttpHeaders): ResponseVariant | undefined {
+    if (requestHeaders["if-none-match"]?.includes(this.etag)) return this.notModified;
+    return this.variantsByAcceptEncoding.get(readAcceptEncoding(requestHeaders));
+  }
+
+  async selectVariant(requestHeaders: IncomingHttpHeaders): Promise<ResponseVariant> {
+    const readyVariant = this.findReadyVariant(requestHeaders);
+    if (readyVariant) return readyVariant;
+
+    const acceptEncoding = readAcceptEncoding(requestHeaders);
+    const encoding = negotiate(acceptEncoding, PREFERRED_ENCODINGS) ?? "identity";
+    const variant = await (this.variants[encoding] ??= this.encodeVariant(encoding));
+    if (this.variantsByAcceptEncoding.size < MAX_ACCEPT_ENCODING_COUNT) {
+      this.variantsByAcceptEncoding.set(acceptEncoding, variant);
+    }
+    return variant;
   }
 
   private async encodeVariant(encoding: Encoding): Promise<ResponseVariant> {

@@ -21,6 +21,7 @@ type LoadFunction = () => Promise<object>;
 class CacheEntry {
   readonly loading: Promise<EncodedResponse>;
   isStale = false;
+  private response: EncodedResponse | undefined;
   private readCount = 0;
   private loadStartTime = 0;
   private unsubscribe: (() => void) | undefined;
@@ -32,7 +33,8 @@ class CacheEntry {
       if (!changes.isListening) this.invalidate();
       if (!this.isStale) this.unsubscribe = changes.subscribe(topics, () => this.invalidate());
       try {
-        return new EncodedResponse(await load());
+        this.response = new EncodedResponse(await load());
+        return this.response;
       } catch (error) {
         this.invalidate();
         throw error;
@@ -45,9 +47,13 @@ class CacheEntry {
     this.unsubscribe?.();
   }
 
-  async readVariant(requestHeaders: IncomingHttpHeaders): Promise<ResponseVariant> {
+  /** Synchronous once the bytes exist, because promises cost a measurable share of a cached read. */
+  readVariant(requestHeaders: IncomingHttpHeaders): ResponseVariant | Promise<ResponseVariant> {
     this.readCount++;
-    return (await this.loading).selectVariant(requestHeaders);
+    return (
+      this.response?.findReadyVariant(requestHeaders) ??
+      this.loading.then((response) => response.selectVariant(requestHeaders))
+    );
   }
 
   private async waitUntilReplaceable(): Promise<void> {
@@ -111,9 +117,12 @@ export class ResponseCache {
   ): void {
     const entry = method === "GET" ? this.entries.get(url) : undefined;
     if (!entry || entry.isStale) return route();
-    entry.readVariant(headers).then((variant) => {
+    const sendVariant = (variant: ResponseVariant) => {
       this.onRead?.(url);
       output.writeHead(variant.statusCode, variant.headers).end(variant.body);
-    }, route);
+    };
+    const variant = entry.readVariant(headers);
+    if (variant instanceof Promise) variant.then(sendVariant, route);
+    else sendVariant(variant);
   }
 }
