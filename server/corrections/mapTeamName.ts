@@ -9,6 +9,7 @@ import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { transferTeamIdentity } from "../games/identityTransfer";
 import { lockAllTeams } from "../games/teamLocks";
+import { lockRecalculation } from "../standings/recalculationWorker";
 import { HttpError } from "../http/errors";
 import { queueRecapRewrites } from "../recaps/queues";
 import { findMergeConflict, mergePlayers } from "./mergePlayers";
@@ -57,6 +58,7 @@ export async function mapTeamName(
 ): Promise<TeamMappingResult> {
   const { database } = transaction;
   const { fromId, toId } = mapping;
+  await lockRecalculation(transaction);
   await lockAllTeams(transaction);
   const { sport } = await requireUnknownTeam(database, fromId);
   const target = await database

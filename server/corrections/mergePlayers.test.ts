@@ -1,8 +1,11 @@
+import { sql } from "kysely";
 import { expect } from "vitest";
 
 import { test as adminTest } from "../../test/support/adminTest";
 import { buildBattingLine, buildFinalSnapshot } from "../../test/support/corrections";
 import { postGames } from "../../test/support/games";
+import { runTransaction } from "../database/transaction";
+import { lockRecalculation } from "../standings/recalculationWorker";
 
 const POLL_OPTIONS = { timeout: 30_000 };
 const WINNING_PITCHER = {
@@ -50,6 +53,26 @@ test("sums both pages' games on the kept page", async ({ server, pages }) => {
       player: { name: "Samuel Doe" },
       seasons: [{ batting: { G: 2, AB: 8, H: 4 } }],
     });
+});
+
+test("waits for a running recalculation before it locks any player", async ({ server, pages }) => {
+  const { merging } = await runTransaction(server.context, async (transaction) => {
+    await lockRecalculation(transaction);
+    const merging = pages.merge();
+    const selectBlocked = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+    await expect
+      .poll(async () => (await selectBlocked.execute(server.context.database)).rows, POLL_OPTIONS)
+      .not.toEqual([]);
+    const players = await transaction.database
+      .selectFrom("players")
+      .select("id")
+      .forShare()
+      .noWait()
+      .execute();
+    expect(players).toContainEqual({ id: pages.duplicateId });
+    return { merging };
+  });
+  expect((await merging).status).toBe(204);
 });
 
 test("leads the duplicate's address to the kept page", async ({ server, pages }) => {

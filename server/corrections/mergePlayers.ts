@@ -14,6 +14,7 @@ import { lockAllTeams } from "../games/teamLocks";
 import { createNotFoundError, HttpError } from "../http/errors";
 import { queueRecapRewrites } from "../recaps/queues";
 import { scheduleRecalculation } from "../standings/recalculationJobs";
+import { lockRecalculation } from "../standings/recalculationWorker";
 import { moveFollows } from "./moveFollows";
 
 const MERGED_CLAIM_REASON = "This profile was merged with one that is already verified.";
@@ -96,6 +97,7 @@ export async function mergePlayers(
 ): Promise<void> {
   const { database } = transaction;
   const { keptId, duplicateId } = merge;
+  await lockRecalculation(transaction);
   await lockAllTeams(transaction);
   await lockPlayerClaims(database, keptId);
   await lockPlayerClaims(database, duplicateId);

@@ -1,9 +1,11 @@
 import { uniq } from "es-toolkit";
 import { sql } from "kysely";
 
+import { SPORTS, type Sport } from "@chalkline/core/sports";
+
 import type { DataContext } from "../context";
 import { acquireLocks } from "../database/locks";
-import { runTransaction } from "../database/transaction";
+import { runTransaction, type WriteTransaction } from "../database/transaction";
 import type { StopFunction } from "../feature";
 import { startPeriodicTask } from "../periodicTask";
 import { recalculateSeasonStats } from "../players/recalculateSeasonStats";
@@ -18,12 +20,26 @@ const NOW = sql<string>`statement_timestamp()`;
 const ANY_TIME = sql<string>`'infinity'`;
 
 /**
+ * Excludes recalculations of `sports` until the transaction ends. A writer that deletes players or
+ * teams takes it too, because its cascade would deadlock with the rewrite of their derived rows.
+ */
+export function lockRecalculation(
+  { database }: WriteTransaction,
+  sports: readonly Sport[] = SPORTS,
+): Promise<void> {
+  return acquireLocks(
+    database,
+    sports.map((sport) => `recalculation:${sport}`),
+  );
+}
+
+/**
  * Runs a season's jobs as one. Deleting them in the transaction that writes their results means
  * that a crash leaves them ready to run at once, which is why they are not pg-boss jobs.
  */
 function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof NOW): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await acquireLocks(transaction.database, [`recalculation:${scope.sport}:${scope.season}`]);
+    await lockRecalculation(transaction, [scope.sport]);
     const jobs = await transaction.database
       .deleteFrom("recalculationJobs")
       .where((builder) => builder.and(scope))
