@@ -5,12 +5,15 @@ import closeWithGrace from "close-with-grace";
 import { systemClock } from "./clock";
 import { createApnsSender } from "./liveActivities/apnsSender";
 import { createSmtpMailer } from "./messaging/smtpMailer";
+import { retainTickObject } from "./retainTickObject";
 import { parseSettings, serverSettingsSchema } from "./settings";
 import { startServer } from "./startServer";
 import { runEntryPoint } from "./startupError";
 
 // Relative to the built file, server/dist/main.js.
 const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
+
+retainTickObject();
 
 await runEntryPoint(async () => {
   const settings = parseSettings(serverSettingsSchema, process.env);

@@ -1,5 +1,3 @@
-import { createServer } from "node:http";
-
 import etag from "@fastify/etag";
 import fastify, { LogController, type FastifyBaseLogger } from "fastify";
 import {
@@ -13,14 +11,13 @@ import type { ServerContext } from "../context";
 import type { Feature } from "../feature";
 import { createNotFoundError, sendError } from "./errors";
 import { registerHealthRoute } from "./health";
+import { createHttpServer } from "./httpServer";
 import { registerOpenApi } from "./openApi";
 import type { Routes } from "./routes";
 import { registerSecurity } from "./security";
 import { registerWebApp } from "./webApp";
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
-/** `keepAliveTimeout` exceeds the app's 20 s polling interval, so that polls reuse connections. */
-const HTTP_SERVER_OPTIONS = { keepAliveTimeout: 72_000, requestTimeout: 60_000 };
 
 /** Some clients declare a JSON body on every request, even on a DELETE that has none. */
 function acceptEmptyJsonBodies(app: Routes): void {
@@ -45,10 +42,7 @@ export async function createApp(context: ServerContext, features: Feature[]): Pr
     trustProxy: context.settings.TRUST_PROXY,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: sendError,
-    serverFactory: (route) =>
-      createServer(HTTP_SERVER_OPTIONS, (request, response) => {
-        context.cache.handleRequest(request, response, () => route(request, response));
-      }),
+    serverFactory: (route) => createHttpServer(context.cache, route),
   }).withTypeProvider<ZodTypeProvider>();
 
   acceptEmptyJsonBodies(app);

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import type { IncomingHttpHeaders, OutgoingHttpHeaders } from "node:http";
+import type { IncomingHttpHeaders } from "node:http";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 
@@ -24,8 +24,18 @@ function readAcceptEncoding(requestHeaders: IncomingHttpHeaders): string {
 
 export interface ResponseVariant {
   statusCode: number;
-  headers: OutgoingHttpHeaders;
-  body?: Buffer;
+  headers: Record<string, string>;
+  /** `headers` as alternating names and values, the form that `writeHead` reads fastest. */
+  rawHeaders: string[];
+  body: Buffer | undefined;
+}
+
+function createVariant(
+  statusCode: number,
+  headers: Record<string, string>,
+  body?: Buffer,
+): ResponseVariant {
+  return { statusCode, headers, rawHeaders: Object.entries(headers).flat(), body };
 }
 
 /** A JSON response that is serialized once, and compressed at most once per encoding. */
@@ -40,15 +50,12 @@ export class EncodedResponse {
   constructor(value: object) {
     this.json = Buffer.isBuffer(value) ? value : Buffer.from(JSON.stringify(value));
     this.etag = `W/"${hash("sha1", this.json, "base64url")}"`;
-    this.notModified = {
-      statusCode: 304,
-      headers: {
-        etag: this.etag,
-        "cache-control": "no-cache",
-        vary: "accept-encoding",
-        "access-control-allow-origin": "*",
-      },
-    };
+    this.notModified = createVariant(304, {
+      etag: this.etag,
+      "cache-control": "no-cache",
+      vary: "accept-encoding",
+      "access-control-allow-origin": "*",
+    });
   }
 
   get byteLength(): number {
@@ -83,6 +90,6 @@ export class EncodedResponse {
       "x-content-type-options": "nosniff",
       ...(encoding !== "identity" && { "content-encoding": encoding }),
     };
-    return { statusCode: 200, headers, body };
+    return createVariant(200, headers, body);
   }
 }

@@ -119,7 +119,7 @@ export class ResponseCache {
     if (!entry || entry.isStale) return route();
     const sendVariant = (variant: ResponseVariant) => {
       this.onRead?.(url);
-      output.writeHead(variant.statusCode, variant.headers).end(variant.body);
+      output.writeHead(variant.statusCode, variant.rawHeaders).end(variant.body);
     };
     const variant = entry.readVariant(headers);
     if (variant instanceof Promise) variant.then(sendVariant, route);
