@@ -4,6 +4,7 @@ import type { Clock } from "./clock";
 import type { ChangeBus } from "./database/changeBus";
 import type { JobQueue } from "./database/jobQueue";
 import type { Database } from "./database/schema";
+import type { PressBoxParser } from "./feed/statcrew/parseFile";
 import type { GameChangeHandler } from "./games/gameChange";
 import type { ResponseCache } from "./http/responseCache";
 import type { PushSender } from "./liveActivities/pushSender";
@@ -25,6 +26,8 @@ export interface ServerDependencies {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  /** A worker thread needs the built server. Run from source, files are parsed on the main thread. */
+  parsePressBoxFile: PressBoxParser;
   /** `null` when APNs is not configured. */
   pushSender: PushSender | null;
   /** The exported web app to serve under /app/, or `null` to serve the API alone. */

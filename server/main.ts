@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import closeWithGrace from "close-with-grace";
 
 import { systemClock } from "./clock";
+import { createWorkerParser } from "./feed/statcrew/workerParser";
 import { createApnsSender } from "./liveActivities/apnsSender";
 import { createSmtpMailer } from "./messaging/smtpMailer";
 import { retainTickObject } from "./retainTickObject";
@@ -12,6 +13,7 @@ import { runEntryPoint } from "./startupError";
 
 // Relative to the built file, server/dist/main.js.
 const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
+const PRESS_BOX_WORKER_URL = new URL("pressBoxWorker.js", import.meta.url);
 
 retainTickObject();
 
@@ -21,6 +23,7 @@ await runEntryPoint(async () => {
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    parsePressBoxFile: createWorkerParser(PRESS_BOX_WORKER_URL),
     pushSender: await createApnsSender(settings, systemClock),
     webAppDirectory: fileURLToPath(WEB_APP_URL),
   });

@@ -6,6 +6,7 @@ import { once } from "es-toolkit";
 import getPort from "get-port";
 
 import { systemClock } from "../../server/clock";
+import { parsePressBoxFile } from "../../server/feed/statcrew/parseFile";
 import type { Mailer } from "../../server/messaging/mailer";
 import { parseSettings, serverSettingsSchema } from "../../server/settings";
 import { startServer, type RunningServer } from "../../server/startServer";
@@ -50,6 +51,7 @@ async function startApi(databaseUrl: string, mailer: Mailer): Promise<RunningSer
     settings,
     clock: systemClock,
     mailer,
+    parsePressBoxFile,
     pushSender: null,
     webAppDirectory: null,
   });

@@ -5,9 +5,8 @@ import { feedHealthSchema } from "@chalkline/core/schemas/corrections";
 import { feedResponseSchema } from "@chalkline/core/schemas/feed";
 
 import type { ServerContext } from "../context";
-import { readStatcrewFile } from "../feed/statcrew/readStatcrewFile";
-import { acceptXmlBodies, MAX_XML_BYTES } from "../feed/statcrew/xmlBodies";
-import { applyGameUpdates } from "../games/applyGameUpdates";
+import { acceptXmlBodies, MAX_XML_BYTES, parseXmlBody } from "../feed/statcrew/xmlBodies";
+import { applyParsedUpdates } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
 import type { Routes } from "../http/routes";
 import { loadFeedHealth } from "./feedHealth";
@@ -46,8 +45,8 @@ export function registerFeedAdminRoutes(routes: Routes, context: ServerContext):
     async ({ body, query }) => {
       const receivedAt = context.clock.now();
       const updatedAt = receivedAt.toISOString();
-      const update = readStatcrewFile(body, { sport: query.sport, updatedAt, receivedAt });
-      return { results: await applyGameUpdates(context, [update], UPLOAD_SOURCE) };
+      const update = await parseXmlBody(context, { ...query, xml: body, updatedAt, receivedAt });
+      return { results: await applyParsedUpdates(context, [update], UPLOAD_SOURCE) };
     },
   );
 }

@@ -2,15 +2,14 @@ import { range } from "es-toolkit";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 
-import { gameSnapshotSchema } from "@chalkline/core/schemas/feed";
-
 import { buildBattingLine, buildPlay, useFeedFixture } from "../../test/support/feedFixture";
+import { parseUpdate } from "../games/parseUpdate";
 import { storePosts } from "./storePosts";
 
 const feed = useFeedFixture();
 
 function storeInOneTransaction(posts, sourceName = "provider") {
-  const parseSnapshot = (overrides) => gameSnapshotSchema.safeParse(feed.buildSnapshot(overrides));
+  const parseSnapshot = (overrides) => parseUpdate(feed.buildSnapshot(overrides));
   return storePosts(
     feed.server.context,
     { name: sourceName, kind: "pushed" },

@@ -2,24 +2,19 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
 import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
-import {
-  feedResponseSchema,
-  gameSnapshotSchema,
-  gameUpdateSchema,
-} from "@chalkline/core/schemas/feed";
+import { feedResponseSchema, gameSnapshotSchema } from "@chalkline/core/schemas/feed";
 
 import type { ServerContext } from "../context";
 import type { Feature } from "../feature";
-import type { ParsedUpdate } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
+import { parseUpdate, type ParsedUpdate } from "../games/parseUpdate";
 import { readBearerToken } from "../http/bearerTokens";
 import { HttpError } from "../http/errors";
 import type { Routes } from "../http/routes";
 import { findFeedSource } from "./feedKeys";
 import { PostQueue } from "./postQueue";
 import { recordSourceError } from "./sourceHealth";
-import { readStatcrewFile } from "./statcrew/readStatcrewFile";
-import { acceptXmlBodies, MAX_XML_BYTES } from "./statcrew/xmlBodies";
+import { acceptXmlBodies, MAX_XML_BYTES, parseXmlBody } from "./statcrew/xmlBodies";
 import { storePosts } from "./storePosts";
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
@@ -76,7 +71,7 @@ export const feedFeature: Feature = {
         },
       },
       async (request) => {
-        const updates = request.body.games.map((game) => gameSnapshotSchema.safeParse(game));
+        const updates = request.body.games.map((game) => parseUpdate(game, gameSnapshotSchema));
         return { results: await postQueue.addPost(getSource(request), updates) };
       },
     );
@@ -95,12 +90,9 @@ export const feedFeature: Feature = {
         },
       },
       async (request) => {
-        const update = readStatcrewFile(request.body, {
-          ...request.query,
-          receivedAt: context.clock.now(),
-        });
-        const updates = [gameUpdateSchema.safeParse(update)];
-        return { results: await postQueue.addPost(getSource(request), updates) };
+        const file = { ...request.query, xml: request.body, receivedAt: context.clock.now() };
+        const update = await parseXmlBody(context, file);
+        return { results: await postQueue.addPost(getSource(request), [update]) };
       },
     );
   },

@@ -1,8 +1,9 @@
 import type { UpdateResult } from "@chalkline/core/schemas/feed";
 
 import type { DataContext } from "../context";
-import { applyParsedUpdates, type ParsedUpdate } from "../games/applyGameUpdates";
+import { applyParsedUpdates } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
+import type { ParsedUpdate } from "../games/parseUpdate";
 import { recordSourceError, recordSourceSuccess } from "./sourceHealth";
 
 /** Applies `posts` in one transaction, and records the source's health. Returns each post's results. */

@@ -1,8 +1,7 @@
 import { groupBy, sortBy } from "es-toolkit";
-import type { z } from "zod";
 
 import type { ResolvedUpdate } from "@chalkline/core/feed/trackedGame";
-import { gameUpdateSchema, type GameUpdate, type UpdateResult } from "@chalkline/core/schemas/feed";
+import type { GameUpdate, UpdateResult } from "@chalkline/core/schemas/feed";
 
 import type { DataContext } from "../context";
 import { runTransaction, type WriteTransaction } from "../database/transaction";
@@ -12,12 +11,11 @@ import { GameBatch } from "./gameBatch";
 import type { GameSource } from "./gameChange";
 import { deleteDuplicateGame } from "./identityTransfer";
 import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
+import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
 import { publishGame, publishGameChanges } from "./publishGameChanges";
 import { buildSourceKey } from "./sourceIds";
 import { storeGameBatch } from "./storeGameBatch";
 import { lockTeams } from "./teamLocks";
-
-export type ParsedUpdate = z.ZodSafeParseResult<GameUpdate>;
 
 interface IndexedUpdate {
   index: number;
@@ -76,13 +74,8 @@ function resolveUpdate(
   parsed: ParsedUpdate,
   teams: TeamResolver,
 ): ResolvedUpdate | { error: string } {
-  if (!parsed.success) {
-    const problems = parsed.error.issues
-      .slice(0, 3)
-      .map(({ path, message }) => `${path.join(".") || "game"}: ${message}.`);
-    return { error: problems.join(" ") };
-  }
-  const { home: homeName, away: awayName, ...update } = parsed.data;
+  if ("error" in parsed) return parsed;
+  const { home: homeName, away: awayName, ...update } = parsed.update;
   const home = teams.resolveName(update.sport, homeName);
   if ("error" in home) return home;
   const away = teams.resolveName(update.sport, awayName);
@@ -157,7 +150,7 @@ export function applyGameUpdates(
 ): Promise<UpdateResult[]> {
   return applyParsedUpdates(
     context,
-    updates.map((update) => gameUpdateSchema.safeParse(update)),
+    updates.map((update) => parseUpdate(update)),
     source,
   );
 }

@@ -1,9 +1,10 @@
 import { chunk, compact, sortBy } from "es-toolkit";
 
-import { gameUpdateSchema, type GameUpdate } from "@chalkline/core/schemas/feed";
+import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
 import type { Database } from "../database/schema";
-import { applyParsedUpdates, type ParsedUpdate } from "../games/applyGameUpdates";
+import { applyParsedUpdates } from "../games/applyGameUpdates";
+import { parseUpdate, type ParsedUpdate } from "../games/parseUpdate";
 import type { ImportPaths } from "./findImportFiles";
 import { LIST_KINDS } from "./gameLists";
 import { loadGameTargets, type GameTarget } from "./gameTargets";
@@ -39,7 +40,7 @@ async function loadUpdates(
 ): Promise<ParsedUpdate[]> {
   const updates: ParsedUpdate[] = [];
   for (const { update } of batch) {
-    updates.push(gameUpdateSchema.safeParse(await attachLists(connection, files, update)));
+    updates.push(parseUpdate(await attachLists(connection, files, update)));
   }
   return updates;
 }

@@ -1,4 +1,5 @@
 import { systemClock } from "../../server/clock";
+import { parsePressBoxFile } from "../../server/feed/statcrew/parseFile";
 import { createSmtpMailer } from "../../server/messaging/smtpMailer";
 import { parseSettings, serverSettingsSchema } from "../../server/settings";
 import { startServer } from "../../server/startServer";
@@ -31,6 +32,7 @@ export async function startTestServer({ settings: overrides, ...dependencies } =
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    parsePressBoxFile,
     pushSender: null,
     webAppDirectory: null,
     ...dependencies,

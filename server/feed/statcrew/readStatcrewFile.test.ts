@@ -134,6 +134,10 @@ describe("plays", () => {
   });
 });
 
+test("an unescaped ampersand is read as text", () => {
+  expect(readFile({ awayName: "Texas A&M; W & M" }).away).toBe("Texas A&M; W & M");
+});
+
 test("character references are decoded", () => {
   expect(readFile({ awayName: "San Jos&#233; A&amp;M" }).away).toBe("San José A&M");
 });

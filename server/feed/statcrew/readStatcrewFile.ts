@@ -9,9 +9,9 @@ import { readLineScoreRow, removeUnplayedInning } from "./readLineScore";
 import { readBoxLines, readRoster } from "./readPlayers";
 import { listHalfInnings, readPlays } from "./readPlays";
 import { readVenue } from "./readVenue";
-import { createFileError, parseXml, type XmlElement } from "./xml";
+import { parseXml, PressBoxFileError, type XmlElement } from "./xml";
 
-interface FileContext {
+export interface FileContext {
   /** Files do not state their sport. */
   sport: Sport;
   updatedAt?: string;
@@ -21,7 +21,8 @@ interface FileContext {
 function readTeam(game: XmlElement, sideCode: "V" | "H") {
   const element = game.listChildren("team").find((team) => team.readText("vh") === sideCode);
   const name = element?.readText("name");
-  if (!element || !name) throw createFileError(`it has no <team vh="${sideCode}"> with a name.`);
+  if (!element || !name)
+    throw new PressBoxFileError(`it has no <team vh="${sideCode}"> with a name.`);
   const line = readLineScoreRow(element);
   const inningTotal = line.innings.length > 0 ? sumBy(line.innings, (runs) => runs ?? 0) : null;
   return {
@@ -56,7 +57,7 @@ function readUpdatedAt(game: XmlElement, receivedAt: Date): string {
   return (epochSeconds ? new Date(epochSeconds * 1000) : receivedAt).toISOString();
 }
 
-/** Converts a `<bsgame>` file to a game update. Throws an `HttpError` if the file is unreadable. */
+/** Converts a `<bsgame>` file to a game update. Throws a `PressBoxFileError` if the file is unreadable. */
 export function readStatcrewFile(
   xml: string,
   { sport, updatedAt, receivedAt }: FileContext,

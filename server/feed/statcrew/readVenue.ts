@@ -1,6 +1,6 @@
 import { dateSchema } from "@chalkline/core/schemas/common";
 
-import { createFileError, type XmlElement } from "./xml";
+import { PressBoxFileError, type XmlElement } from "./xml";
 
 const START_TIME = /^(2[0-3]|[01]?\d)(?:[:.]([0-5]\d)(?::\d\d)?)?\s*(?:([ap])\.?m?\b)?/;
 /** Without AM or PM, a lower hour is in the afternoon or evening. */
@@ -11,7 +11,7 @@ function readDate(venue: XmlElement): string {
   const [, month = "", day = "", year] = /^(\d\d?)\/(\d\d?)\/(\d{4})$/.exec(text) ?? [];
   const date = year ? `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}` : text;
   if (dateSchema.safeParse(date).success) return date;
-  throw createFileError(`venue@date must be a date such as "2/15/2026", not "${text}".`);
+  throw new PressBoxFileError(`venue@date must be a date such as "2/15/2026", not "${text}".`);
 }
 
 /**
@@ -30,7 +30,7 @@ function readLocalStartTime(venue: XmlElement): string | undefined {
 /** Reads where and when the game is played. Files state no time zone, so there is no `startTime`. */
 export function readVenue(game: XmlElement) {
   const venue = game.findChild("venue");
-  if (!venue) throw createFileError("it has no <venue>.");
+  if (!venue) throw new PressBoxFileError("it has no <venue>.");
   return {
     date: readDate(venue),
     localStartTime: readLocalStartTime(venue),

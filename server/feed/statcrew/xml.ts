@@ -1,40 +1,27 @@
-import { XMLParser, XMLValidator } from "fast-xml-parser";
-
-import { HttpError } from "../../http/errors";
+import { SaxesParser } from "saxes";
 
 const MAX_NESTING_DEPTH = 20;
 const MAX_MESSAGE_LENGTH = 300;
+/** An ampersand that starts no XML reference, as in a "Texas A&M" that a scorer typed. */
+const UNESCAPED_AMPERSAND = /&(?!(?:amp|lt|gt|quot|apos|nbsp|#\d+|#x[\dA-Fa-f]+);)/g;
 
-/** An element as the parser returns it with `preserveOrder`: its children under its tag name. */
-type ParsedNode = ChildrenByTagName & { ":@"?: Record<string, string> };
-
-interface ChildrenByTagName {
-  [tagName: string]: ParsedNode[];
-}
-
-const parser = new XMLParser({
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: "",
-  parseTagValue: false,
-  // Also decodes numeric references, such as &#233;.
-  htmlEntities: true,
-  maxNestedTags: MAX_NESTING_DEPTH,
-});
-
-export function createFileError(problem: string): HttpError {
-  const message = `The press-box file can't be read: ${problem}`;
-  return new HttpError(400, "invalid_file", message.slice(0, MAX_MESSAGE_LENGTH));
+/** A fault in a file, with a message that is fit to show to its sender. */
+export class PressBoxFileError extends Error {
+  constructor(problem: string) {
+    super(`The press-box file can't be read: ${problem}`.slice(0, MAX_MESSAGE_LENGTH));
+  }
 }
 
 export class XmlElement {
+  readonly children: XmlElement[] = [];
+
   constructor(
     private readonly tagName: string,
-    private readonly node: ParsedNode,
+    private readonly attributes: Record<string, string>,
   ) {}
 
   listChildren(tagName: string): XmlElement[] {
-    return selectElements(this.node[this.tagName] ?? [], tagName);
+    return this.children.filter((child) => child.tagName === tagName);
   }
 
   findChild(tagName: string): XmlElement | undefined {
@@ -43,7 +30,7 @@ export class XmlElement {
 
   /** An empty attribute counts as absent, here and in the other readers. */
   readText(attribute: string): string | undefined {
-    return this.node[":@"]?.[attribute]?.trim() || undefined;
+    return this.attributes[attribute]?.trim() || undefined;
   }
 
   readInteger(attribute: string): number | undefined {
@@ -66,33 +53,40 @@ export class XmlElement {
     if (text === undefined) return undefined;
     const match = pattern.exec(text);
     if (match) return match;
-    throw createFileError(`${this.tagName}@${attribute} must be ${expectedFormat}, not "${text}".`);
+    throw new PressBoxFileError(
+      `${this.tagName}@${attribute} must be ${expectedFormat}, not "${text}".`,
+    );
   }
 }
 
-function selectElements(nodes: ParsedNode[], tagName: string): XmlElement[] {
-  return nodes.filter((node) => tagName in node).map((node) => new XmlElement(tagName, node));
+/** Returns an unnamed element whose only child is the root of `xml`. */
+function parseDocument(xml: string): XmlElement {
+  const document = new XmlElement("", {});
+  const openElements = [document];
+  const parser = new SaxesParser();
+  parser.ENTITIES.nbsp = "\u00a0";
+  parser.on("opentag", ({ name, attributes }) => {
+    if (openElements.length > MAX_NESTING_DEPTH) {
+      throw new PressBoxFileError(`its elements are nested more than ${MAX_NESTING_DEPTH} deep.`);
+    }
+    const element = new XmlElement(name, attributes);
+    openElements.at(-1)?.children.push(element);
+    openElements.push(element);
+  });
+  parser.on("closetag", () => openElements.pop());
+  parser.on("error", ({ message }) => {
+    throw new PressBoxFileError(`the XML is incomplete or malformed (line ${message})`);
+  });
+  parser.write(xml.replace(UNESCAPED_AMPERSAND, "&amp;")).close();
+  return document;
 }
 
-function parseNodes(xml: string): ParsedNode[] {
-  try {
-    return parser.parse(xml) as ParsedNode[];
-  } catch (error) {
-    throw createFileError(`${(error as Error).message}.`);
-  }
-}
-
-/** Parses a whole, well-formed document whose root is `rootTagName`, or throws an `HttpError`. */
+/** Parses a whole, well-formed document whose root is `rootTagName`, or throws a `PressBoxFileError`. */
 export function parseXml(xml: string, rootTagName: string): XmlElement {
   if (/<!(DOCTYPE|ENTITY)/i.test(xml)) {
-    throw createFileError("DOCTYPE and entity declarations are not allowed.");
+    throw new PressBoxFileError("DOCTYPE and entity declarations are not allowed.");
   }
-  const validation = XMLValidator.validate(xml);
-  if (validation !== true) {
-    const { line, msg } = validation.err;
-    throw createFileError(`the XML is incomplete or malformed (line ${line}: ${msg})`);
-  }
-  const [root, ...otherRoots] = selectElements(parseNodes(xml), rootTagName);
-  if (!root || otherRoots.length > 0) throw createFileError(`it must hold one <${rootTagName}>.`);
+  const root = parseDocument(xml).findChild(rootTagName);
+  if (!root) throw new PressBoxFileError(`it must hold one <${rootTagName}>.`);
   return root;
 }

@@ -1,10 +1,17 @@
 import { isUtf8 } from "node:buffer";
 
+import type { ServerContext } from "../../context";
+import type { ParsedUpdate } from "../../games/parseUpdate";
+import { HttpError } from "../../http/errors";
 import type { Routes } from "../../http/routes";
-import { createFileError } from "./xml";
+import type { PressBoxFile } from "./parseFile";
 
 /** An eleven-inning game with full rosters takes under 200 KB. */
 export const MAX_XML_BYTES = 1024 * 1024;
+
+function createInvalidFileError(message: string): HttpError {
+  return new HttpError(400, "invalid_file", message);
+}
 
 /** Makes the routes of this scope receive an XML body as a string. */
 export function acceptXmlBodies(routes: Routes): void {
@@ -13,7 +20,17 @@ export function acceptXmlBodies(routes: Routes): void {
     { parseAs: "buffer" },
     (_request, body: Buffer, done) => {
       if (isUtf8(body)) done(null, body.toString());
-      else done(createFileError("it must be encoded as UTF-8."));
+      else done(createInvalidFileError("The press-box file must be encoded as UTF-8."));
     },
   );
+}
+
+/** Converts a posted file to a game update. Throws an `HttpError` if the file is unreadable. */
+export async function parseXmlBody(
+  context: ServerContext,
+  file: PressBoxFile,
+): Promise<ParsedUpdate> {
+  const parsed = await context.parsePressBoxFile(file);
+  if ("fileError" in parsed) throw createInvalidFileError(parsed.fileError);
+  return parsed;
 }
