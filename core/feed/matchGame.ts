@@ -24,7 +24,7 @@ function hasSameStart(game: TrackedGame, update: ResolvedUpdate): boolean {
   return calculateStartOffsetMs(game, update) === 0;
 }
 
-function hasDifferentStart(game: TrackedGame, update: ResolvedUpdate): boolean {
+export function hasDifferentStart(game: TrackedGame, update: ResolvedUpdate): boolean {
   return (calculateStartOffsetMs(game, update) ?? 0) !== 0;
 }
 
@@ -133,19 +133,4 @@ export function matchGame<Game extends TrackedGame>(
 /** A source that has an id for each of two games says that they are not the same game. */
 export function hasCommonSource(first: TrackedGame, second: TrackedGame): boolean {
   return first.sourceKeys.some((sourceKey) => second.sourceKeys.includes(sourceKey));
-}
-
-/**
- * Whether an id that was taken for a duplicate of `game` now describes a game of its own.
- * Schedules often give both games of a doubleheader the same start time.
- */
-export function hasDiverged(game: TrackedGame, update: ResolvedUpdate): boolean {
-  if ((update.gameNumber ?? game.fields.gameNumber) !== game.fields.gameNumber) return true;
-  if (hasDifferentStart(game, update)) return true;
-  const isNewer = [game.state.pushedUpdatedAt, game.state.pulledUpdatedAt].every(
-    (updatedAt) => !updatedAt || Date.parse(update.updatedAt) >= Date.parse(updatedAt),
-  );
-  return (
-    isNewer && game.fields.status === "final" && hasStarted(update) && !hasSameScore(game, update)
-  );
 }

@@ -38,6 +38,8 @@ export interface FeedState {
   /** The game number that a source stated, as opposed to one derived from start times. */
   reportedGameNumber?: number;
   localStartTime?: string;
+  /** Duplicate source ids that have repeated the final. Their later finals are corrections. */
+  confirmedDuplicateIds?: string[];
   /** Where other sources may still list a game that is now on another date. */
   movedFrom?: {
     date: string;

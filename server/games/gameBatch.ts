@@ -1,7 +1,8 @@
 import { sortBy } from "es-toolkit";
 
 import { checkUpdate, type Refusal } from "@chalkline/core/feed/checkUpdate";
-import { hasCommonSource, hasDiverged, matchGame } from "@chalkline/core/feed/matchGame";
+import { hasDiverged, reviseDuplicateId } from "@chalkline/core/feed/duplicateIds";
+import { hasCommonSource, matchGame } from "@chalkline/core/feed/matchGame";
 import { getDetailPrecedence, type DetailPrecedence } from "@chalkline/core/feed/mergeDetails";
 import {
   createBlankGame,
@@ -81,12 +82,13 @@ export class GameBatch {
       return { game: knownGame, refusal };
     }
 
+    if (!knownGame) this.games.push(game);
+    this.linkSourceId(game, update);
+    Object.assign(game, reviseDuplicateId(game, update, kind));
     const { fields: previousFields, state: previousState } = game;
     game.state = mergeFeedState(game, update, this.source, this.now);
     game.fields = mergeFields(game, update);
     game.sourceUpdatedAt = update.updatedAt;
-    if (!knownGame) this.games.push(game);
-    this.linkSourceId(game, update);
     this.renumberGames(previousFields);
     this.renumberGames(game.fields);
     this.acceptedUpdates.push({
