@@ -2,7 +2,7 @@ import { MINUTE_MS } from "../durations";
 import { hasStarted } from "../gameStatus";
 import type { GameStatus } from "../schemas/games";
 import { hasSameScore } from "./matchGame";
-import type { ResolvedUpdate, Source, TrackedGame } from "./trackedGame";
+import type { ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
@@ -59,12 +59,8 @@ function findStaleImportReason(game: TrackedGame, update: ResolvedUpdate): strin
   return findCalledOffReason(game, update);
 }
 
-function findStaleReason(
-  game: TrackedGame,
-  update: ResolvedUpdate,
-  { kind, name }: Source,
-  now: Date,
-): string | null {
+function findStaleReason(game: TrackedGame, update: ResolvedUpdate, now: Date): string | null {
+  const { kind, name } = update.source;
   const { date: previousDate, rescheduledBy = name } = game.state.movedFrom ?? {};
   if (update.date === previousDate && rescheduledBy !== name && !hasStarted(update)) {
     return `Another source has moved the game to ${game.fields.date}.`;
@@ -102,12 +98,7 @@ function findScoreError(
 }
 
 /** Returns why `update` must not be applied to `game`, or `null` if it may be. */
-export function checkUpdate(
-  game: TrackedGame,
-  update: ResolvedUpdate,
-  source: Source,
-  now: Date,
-): Refusal | null {
+export function checkUpdate(game: TrackedGame, update: ResolvedUpdate, now: Date): Refusal | null {
   if (Date.parse(update.updatedAt) > now.getTime() + MAX_CLOCK_SKEW_MS) {
     const reason = "updatedAt is more than 10 minutes in the future. Check the sender's clock.";
     return { outcome: "rejected", reason };
@@ -117,7 +108,7 @@ export function checkUpdate(
     const reason = `sourceId already names the game between ${awayId} and ${homeId}.`;
     return { outcome: "rejected", reason };
   }
-  const staleReason = findStaleReason(game, update, source, now);
+  const staleReason = findStaleReason(game, update, now);
   if (staleReason) return { outcome: "stale", reason: staleReason };
   const reason = findStatusError(game, update.status) ?? findScoreError(game, update);
   return reason ? { outcome: "rejected", reason } : null;

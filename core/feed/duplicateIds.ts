@@ -1,6 +1,7 @@
 import { hasStarted } from "../gameStatus";
 import { hasDifferentStart, hasSameScore } from "./matchGame";
-import type { ResolvedUpdate, SourceKind, TrackedGame } from "./trackedGame";
+import { listSourceLinks } from "./sourceLinks";
+import type { ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 /**
  * Whether an id that was taken for a duplicate of `game` now describes a game of its own.
@@ -21,20 +22,23 @@ export function hasDiverged(game: TrackedGame, update: ResolvedUpdate): boolean 
 
 /** Returns the links and state of `game` with what an update under a duplicate id says of that id. */
 export function reviseDuplicateId(
-  { fields, sourceLinks, state }: TrackedGame,
+  game: TrackedGame,
   update: ResolvedUpdate,
-  sourceKind: SourceKind,
 ): Pick<TrackedGame, "sourceLinks" | "state"> {
-  const link = sourceLinks.find(({ sourceId }) => sourceId === update.sourceId);
+  const { fields, sourceLinks, state } = game;
+  const ownLinks = listSourceLinks(game, update.source);
+  const link = ownLinks.find(({ sourceId }) => sourceId === update.sourceId);
   if (!link?.isDuplicate) return { sourceLinks, state };
 
   // The game belongs to the id that starts it. The other ids may yet be a second game.
   if (!hasStarted(fields) && hasStarted(update)) {
-    const links = sourceLinks.map((other) => ({ ...other, isDuplicate: other !== link }));
+    const links = sourceLinks.map((other) =>
+      ownLinks.includes(other) ? { ...other, isDuplicate: other !== link } : other,
+    );
     return { sourceLinks: links, state };
   }
   // An import states both rows each time, so rows with different scores are always two games.
-  if (fields.status !== "final" || sourceKind === "import") return { sourceLinks, state };
+  if (fields.status !== "final" || update.source.kind === "import") return { sourceLinks, state };
   const confirmedDuplicateIds = [...new Set(state.confirmedDuplicateIds).add(link.sourceId)];
   return { sourceLinks, state: { ...state, confirmedDuplicateIds } };
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "../durations";
 import { hasStarted } from "../gameStatus";
+import { listSourceLinks } from "./sourceLinks";
 import type { ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 /** Two starts closer together than this cannot belong to consecutive games. It exceeds one time zone. */
@@ -37,7 +38,7 @@ export function hasSameScore({ fields }: TrackedGame, update: ResolvedUpdate): b
 
 /** Whether the source of `update` already lists `game` under another id. */
 function hasOtherSourceId(game: TrackedGame, update: ResolvedUpdate): boolean {
-  return update.sourceId !== undefined && game.sourceLinks.length > 0;
+  return update.sourceId !== undefined && listSourceLinks(game, update.source).length > 0;
 }
 
 /** Whether one of the two had ended when the other began, as in a doubleheader. */
@@ -128,9 +129,4 @@ export function matchGame<Game extends TrackedGame>(
   const mayBeOutdated =
     update.sourceId === undefined ? !hasStarted(update) : update.status === "postponed";
   return match ?? (mayBeOutdated ? findBestMatch(rescheduledGames, update) : undefined);
-}
-
-/** A source that has an id for each of two games says that they are not the same game. */
-export function hasCommonSource(first: TrackedGame, second: TrackedGame): boolean {
-  return first.sourceKeys.some((sourceKey) => second.sourceKeys.includes(sourceKey));
 }

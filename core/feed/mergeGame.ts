@@ -1,14 +1,7 @@
 import { hasStarted } from "../gameStatus";
 import { getSeasonOfDate, REGULATION_INNINGS } from "../sports";
 import { hasOppositeSides, swapTeams, swapUpdateSides } from "./swapSides";
-import type {
-  FeedState,
-  GameFields,
-  ResolvedUpdate,
-  Source,
-  SourceKind,
-  TrackedGame,
-} from "./trackedGame";
+import type { FeedState, GameFields, ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 const NO_SITUATION = {
   balls: null,
@@ -40,16 +33,13 @@ export function createBlankGame({ sport, date, homeId, awayId }: ResolvedUpdate)
     ...NO_SCORE,
     ...NO_SITUATION,
   };
-  return { fields, state: {}, heldFields: null, sourceLinks: [], sourceKeys: [] };
+  return { fields, state: {}, heldFields: null, sourceLinks: [] };
 }
 
 /** The newest update decides which team is at home, unless a higher-ranking source has. */
-export function orientUpdate(
-  game: TrackedGame,
-  update: ResolvedUpdate,
-  kind: SourceKind,
-): ResolvedUpdate {
-  const keepsSides = game.heldFields !== null || (kind === "pulled" && game.state.pushReceivedAt);
+export function orientUpdate(game: TrackedGame, update: ResolvedUpdate): ResolvedUpdate {
+  const keepsSides =
+    game.heldFields !== null || (update.source.kind === "pulled" && game.state.pushReceivedAt);
   return keepsSides && hasOppositeSides(game.fields, update) ? swapUpdateSides(update) : update;
 }
 
@@ -96,12 +86,8 @@ export function mergeFields(
   return normalizeFields(overrideFields({ ...moved, statusNote }, { ...update, ...heldFields }));
 }
 
-export function mergeFeedState(
-  game: TrackedGame,
-  update: ResolvedUpdate,
-  { kind, name }: Source,
-  now: Date,
-): FeedState {
+export function mergeFeedState(game: TrackedGame, update: ResolvedUpdate, now: Date): FeedState {
+  const { kind, name } = update.source;
   const { date, gameNumber, status } = game.fields;
   const state = { ...game.state };
   const newDate = game.heldFields?.date ?? update.date;

@@ -3,9 +3,11 @@ import type { GameDetail, GameStatus } from "../schemas/games";
 
 export type SourceKind = "pushed" | "pulled" | "import" | "correction";
 
-export interface Source {
+export interface GameSource {
   name: string;
   kind: SourceKind;
+  /** Restricts the source to this team's games. */
+  teamId?: string | null;
 }
 
 /** The fields of a game that sources decide. */
@@ -13,6 +15,7 @@ export type GameFields = Omit<GameDetail["game"], "id" | "bracketNodeId" | "upda
 
 /** An update whose team names have been resolved to ids. */
 export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {
+  source: GameSource;
   homeId: string;
   awayId: string;
   /** Addresses a stored game directly, as a correction does. */
@@ -50,8 +53,9 @@ export interface FeedState {
   };
 }
 
-/** One of the current source's ids for a game. */
+/** One of a source's ids for a game. */
 export interface SourceLink {
+  sourceKey: string;
   sourceId: string;
   season: number;
   /** Whether the source already listed the game under another id. */
@@ -64,6 +68,4 @@ export interface TrackedGame {
   state: FeedState;
   heldFields: GameCorrection | null;
   sourceLinks: SourceLink[];
-  /** Every source that has a stored id for the game. */
-  sourceKeys: string[];
 }

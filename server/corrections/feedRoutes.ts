@@ -45,8 +45,8 @@ export function registerFeedAdminRoutes(routes: Routes, context: ServerContext):
     async ({ body, query }) => {
       const receivedAt = context.clock.now();
       const updatedAt = receivedAt.toISOString();
-      const update = await parseXmlBody(context, { ...query, xml: body, updatedAt, receivedAt });
-      return { results: await applyParsedUpdates(context, [update], UPLOAD_SOURCE) };
+      const parsed = await parseXmlBody(context, { ...query, xml: body, updatedAt, receivedAt });
+      return { results: await applyParsedUpdates(context, [{ source: UPLOAD_SOURCE, parsed }]) };
     },
   );
 }

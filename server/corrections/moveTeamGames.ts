@@ -1,6 +1,5 @@
-import { sql } from "kysely";
-
-import { hasCommonSource, matchGame } from "@chalkline/core/feed/matchGame";
+import { matchGame } from "@chalkline/core/feed/matchGame";
+import { hasCommonSource } from "@chalkline/core/feed/sourceLinks";
 import type { ResolvedUpdate } from "@chalkline/core/feed/trackedGame";
 
 import type { DataContext } from "../context";
@@ -8,6 +7,7 @@ import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { flushGameBatch, openGameBatch } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
+import { SOURCE_LINKS } from "../games/loadGameDrafts";
 import { HttpError } from "../http/errors";
 import { scheduleRecalculation } from "../standings/recalculationJobs";
 import { mergeGames, type StoredGame } from "./mergeGames";
@@ -26,21 +26,16 @@ async function listTeamGames(database: Database, teamId: string): Promise<Stored
     .leftJoin("gameCorrections", "gameCorrections.gameId", "games.id")
     .selectAll("games")
     .select(["state", "fields as heldFields"])
-    .select(
-      sql<string[]>`array(select source from game_source_ids where game_id = games.id)`.as(
-        "sourceKeys",
-      ),
-    )
+    .select(SOURCE_LINKS.as("sourceLinks"))
     .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
     .orderBy("gameNumber")
     .execute();
-  return rows.map(({ id, state, heldFields, sourceKeys, ...fields }) => ({
+  return rows.map(({ id, state, heldFields, sourceLinks, ...fields }) => ({
     id,
     fields,
     state: state ?? {},
     heldFields,
-    sourceKeys,
-    sourceLinks: [],
+    sourceLinks,
   }));
 }
 
@@ -65,6 +60,7 @@ function findDuplicate(
   );
   return matchGame(sameMatchups, {
     ...game.fields,
+    source: MAPPING_SOURCE,
     gameNumber: game.state.reportedGameNumber,
     localStartTime: game.state.localStartTime,
     updatedAt: now.toISOString(),
@@ -98,7 +94,13 @@ export async function moveTeamGames(
     if (duplicate) mergedGameCount++;
     const { id, fields } = duplicate ? await mergeGames(database, duplicate, movedGame) : movedGame;
     // Without a game number, the writer numbers the games of each date anew.
-    updates.push({ ...fields, gameId: id, gameNumber: undefined, updatedAt: now.toISOString() });
+    updates.push({
+      ...fields,
+      source: MAPPING_SOURCE,
+      gameId: id,
+      gameNumber: undefined,
+      updatedAt: now.toISOString(),
+    });
     // A merge can change a box score and no field, which the writer would not report.
     await scheduleRecalculation(transaction, {
       sport: fields.sport,
@@ -107,11 +109,11 @@ export async function moveTeamGames(
     });
   }
 
-  const batch = await openGameBatch(transaction, updates, MAPPING_SOURCE);
+  const batch = await openGameBatch(transaction, updates);
   for (const update of updates) {
     const { refusal } = batch.applyUpdate(update);
     if (refusal) throw new HttpError(409, "mapping_refused", refusal.reason);
   }
-  await flushGameBatch(context, transaction, batch, MAPPING_SOURCE);
+  await flushGameBatch(context, transaction, batch, MAPPING_SOURCE.kind);
   return { gameIds: updates.map((update) => update.gameId), mergedGameCount };
 }

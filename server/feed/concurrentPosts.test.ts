@@ -1,6 +1,6 @@
-import { range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 import { sql } from "kysely";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { buildBattingLine, buildPlay, useFeedFixture } from "../../test/support/feedFixture";
 import { parseUpdate } from "../games/parseUpdate";
@@ -8,12 +8,17 @@ import { storePosts } from "./storePosts";
 
 const feed = useFeedFixture();
 
-function storeInOneTransaction(posts, sourceName = "provider") {
-  const parseSnapshot = (overrides) => parseUpdate(feed.buildSnapshot(overrides));
+function buildPost(source, games) {
+  return {
+    source: { kind: "pushed", ...source },
+    games: games.map((overrides) => parseUpdate(feed.buildSnapshot(overrides))),
+  };
+}
+
+function storeInOneTransaction(gameLists, name = "provider") {
   return storePosts(
     feed.server.context,
-    { name: sourceName, kind: "pushed" },
-    posts.map((games) => games.map(parseSnapshot)),
+    gameLists.map((games) => buildPost({ name }, games)),
   );
 }
 
@@ -31,16 +36,16 @@ test("each post of a shared transaction gets the results of its own games", asyn
 });
 
 test("posts of one game in a shared transaction leave the last one's details", async () => {
-  const buildPost = (names, playCount) => [
+  const buildGames = (names, playCount) => [
     {
       box: names.map((name) => buildBattingLine(name, { stats: { AB: playCount } })),
       plays: range(playCount).map((seq) => buildPlay(seq)),
     },
   ];
-  const [[result]] = await storeInOneTransaction([buildPost(["Al Roe", "Bo Poe"], 1)]);
+  const [[result]] = await storeInOneTransaction([buildGames(["Al Roe", "Bo Poe"], 1)]);
   await storeInOneTransaction([
-    buildPost(["Al Roe", "Cy Moe"], 2),
-    buildPost(["Al Roe", "Cy Moe"], 3),
+    buildGames(["Al Roe", "Cy Moe"], 2),
+    buildGames(["Al Roe", "Cy Moe"], 3),
   ]);
   expect(await feed.getDetail(result)).toMatchObject({
     box: [
@@ -59,6 +64,71 @@ test("each rejected post of a shared transaction counts as one error of its sour
     .where("name", "=", "faulty")
     .executeTakeFirst();
   expect(health).toEqual({ errorCount: 2 });
+});
+
+describe("two sources in one transaction", () => {
+  /** Resolves to the results of one game from each source. */
+  async function storeFromTwoSources(firstGame, secondGame, secondSource = {}) {
+    const resultLists = await storePosts(feed.server.context, [
+      buildPost({ name: `first ${feed.date}` }, [firstGame]),
+      buildPost({ name: `second ${feed.date}`, ...secondSource }, [secondGame]),
+    ]);
+    return resultLists.flat();
+  }
+
+  test("make one game of their reports of a new game", async () => {
+    await storeFromTwoSources({ sourceId: "a", homeRuns: 1 }, { sourceId: "b", homeRuns: 2 });
+    expect(await feed.listGames()).toMatchObject([{ homeRuns: 2 }]);
+  });
+
+  test("keep their own games under equal ids", async () => {
+    const games = [{ sourceId: "1" }, { sourceId: "1", away: "rice" }];
+    const results = await storeFromTwoSources(...games);
+    const date = feed.addDays(1);
+    await storeFromTwoSources(...games.map((game) => ({ ...game, date })));
+    expect(sortBy(await feed.listGames(date), ["awayId"])).toMatchObject([
+      { id: results[1].gameId, awayId: "baseball-rice" },
+      { id: results[0].gameId, awayId: "baseball-uc-davis" },
+    ]);
+  });
+
+  test("keep their own players under equal ids", async () => {
+    const buildBox = (name) => [buildBattingLine(name, { playerSourceId: "1" })];
+    const [, result] = await storeFromTwoSources(
+      { box: buildBox("Di Loe") },
+      { home: "rice", box: buildBox("Ed Noe") },
+    );
+    expect((await feed.getDetail(result)).box).toMatchObject([{ name: "Ed Noe" }]);
+  });
+
+  test("make one player of a name that has a different id in each", async () => {
+    const buildBox = (playerSourceId) => [buildBattingLine("Flo Koe", { playerSourceId })];
+    const results = await storeFromTwoSources(
+      { box: buildBox("1") },
+      { away: "rice", box: buildBox("2") },
+    );
+    const [first, second] = await Promise.all(results.map((result) => feed.getDetail(result)));
+    expect(second.box[0].playerId).toBe(first.box[0].playerId);
+  });
+
+  test("are each held to their own team", async () => {
+    const results = await storeFromTwoSources({}, {}, { teamId: "baseball-lsu" });
+    expect(results.map(({ outcome }) => outcome)).toEqual(["applied", "rejected"]);
+  });
+
+  test("each get their own health", async () => {
+    await storeFromTwoSources({}, { inning: 0 });
+    const health = await feed.server.context.database
+      .selectFrom("sourceHealth")
+      .selectAll()
+      .where("name", "like", `% ${feed.date}`)
+      .orderBy("name")
+      .execute();
+    expect(health).toMatchObject([
+      { lastSuccessAt: expect.any(String), errorCount: 0 },
+      { lastSuccessAt: null, errorCount: 1 },
+    ]);
+  });
 });
 
 test("each of many concurrent posts is on the scoreboard once it is applied", async () => {

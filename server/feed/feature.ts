@@ -55,9 +55,7 @@ export const feedFeature: Feature = {
   registerRoutes(routes, context) {
     registerFeedHooks(routes, context);
     acceptXmlBodies(routes);
-    const postQueue = new PostQueue<ParsedUpdate>((source, posts) =>
-      storePosts(context, source, posts),
-    );
+    const postQueue = new PostQueue<ParsedUpdate>((posts) => storePosts(context, posts));
 
     routes.post(
       "/feed/games",

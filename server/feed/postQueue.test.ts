@@ -1,3 +1,5 @@
+import { setImmediate as waitForNextTurn } from "node:timers/promises";
+
 import { range } from "es-toolkit";
 import { expect, test, vi } from "vitest";
 
@@ -12,16 +14,18 @@ function buildResult(gameId) {
 
 /** A queue whose games are ids. A batch that holds `FAILING_GAME_ID` throws. */
 function createQueue() {
-  const storePosts = vi.fn(async (_source, posts) => {
-    if (posts.flat().includes(FAILING_GAME_ID)) throw new Error("The transaction failed.");
-    return posts.map((gameIds) => gameIds.map(buildResult));
+  const storePosts = vi.fn(async (posts) => {
+    if (posts.some(({ games }) => games.includes(FAILING_GAME_ID))) {
+      throw new Error("The transaction failed.");
+    }
+    return posts.map(({ games }) => games.map(buildResult));
   });
   const queue = new PostQueue(storePosts);
   return {
     queue,
     storePosts,
     addPosts: (posts) => posts.map((gameIds) => queue.addPost(SOURCE, gameIds)),
-    listBatches: () => storePosts.mock.calls.map(([, posts]) => posts),
+    listBatches: () => storePosts.mock.calls.map(([posts]) => posts.map(({ games }) => games)),
   };
 }
 
@@ -53,11 +57,26 @@ test("a backlog above the batch limit is split between posts", async () => {
   ]);
 });
 
-test("keys with one name and different teams share no transaction", async () => {
-  const { queue, storePosts } = createQueue();
-  const sources = [null, "baseball-lsu", "baseball-rice"].map((teamId) => ({ ...SOURCE, teamId }));
-  await Promise.all(sources.map((source) => queue.addPost(source, ["1"])));
-  expect(storePosts.mock.calls.map(([source]) => source)).toEqual(sources);
+test("posts of different sources share a transaction", async () => {
+  const { queue, listBatches } = createQueue();
+  await Promise.all(["a", "b", "c"].map((name) => queue.addPost({ ...SOURCE, name }, [name])));
+  expect(listBatches()).toEqual([[["a"]], [["b"], ["c"]]]);
+});
+
+test("a post to an idle queue is stored without a wait", async () => {
+  const { queue, listBatches } = createQueue();
+  await queue.addPost(SOURCE, ["1"]);
+  await waitForNextTurn();
+  void queue.addPost(SOURCE, ["2"]);
+  expect(listBatches()).toEqual([[["1"]], [["2"]]]);
+});
+
+test("a source's post waits for its earlier transaction", async () => {
+  const { queue, storePosts, addPosts, listBatches } = createQueue();
+  storePosts.mockReturnValueOnce(new Promise(vi.fn()));
+  addPosts([["1"], ["2"]]);
+  await queue.addPost({ ...SOURCE, name: "other" }, ["3"]);
+  expect(listBatches()).toEqual([[["1"]], [["3"]]]);
 });
 
 test("a source whose transaction is blocked does not block another source", async () => {

@@ -1,25 +1,29 @@
+import { zip } from "es-toolkit";
+
 import type { UpdateResult } from "@chalkline/core/schemas/feed";
 
 import type { DataContext } from "../context";
 import { applyParsedUpdates } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
 import type { ParsedUpdate } from "../games/parseUpdate";
-import { recordSourceError, recordSourceSuccess } from "./sourceHealth";
+import type { Post } from "./postQueue";
+import { recordSourceError, recordSourceSuccesses } from "./sourceHealth";
 
-/** Applies `posts` in one transaction, and records the source's health. Returns each post's results. */
+/** Applies `posts` in one transaction, and records their sources' health. Returns each post's results. */
 export async function storePosts(
   context: DataContext,
-  source: GameSource,
-  posts: ParsedUpdate[][],
+  posts: Post<ParsedUpdate>[],
 ): Promise<UpdateResult[][]> {
-  const results = await applyParsedUpdates(context, posts.flat(), source);
-  const hasAcceptedGame = results.some((result) => result.outcome !== "rejected");
-  const resultLists = posts.map((updates) => results.splice(0, updates.length));
+  const updates = posts.flatMap(({ source, games }) => games.map((parsed) => ({ source, parsed })));
+  const results = await applyParsedUpdates(context, updates);
+  const resultLists = posts.map(({ games }) => results.splice(0, games.length));
 
-  for (const postResults of resultLists) {
+  const successfulSources: GameSource[] = [];
+  for (const [{ source }, postResults] of zip(posts, resultLists)) {
     const rejection = postResults.find((result) => result.outcome === "rejected");
     if (rejection?.reason) await recordSourceError(context, source, rejection.reason);
+    if (postResults.some((result) => result.outcome !== "rejected")) successfulSources.push(source);
   }
-  if (hasAcceptedGame) await recordSourceSuccess(context, source);
+  await recordSourceSuccesses(context, successfulSources);
   return resultLists;
 }

@@ -8,14 +8,18 @@ import { runTransaction, type WriteTransaction } from "../database/transaction";
 import { loadCachedTeamIndex } from "../directory/teamIndex";
 import { TeamResolver } from "../directory/teamResolver";
 import { GameBatch } from "./gameBatch";
-import type { GameSource } from "./gameChange";
+import type { GameSource, SourceKind } from "./gameChange";
 import { deleteDuplicateGame } from "./identityTransfer";
 import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
 import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
 import { publishGame, publishGameChanges } from "./publishGameChanges";
-import { buildSourceKey } from "./sourceIds";
 import { storeGameBatch } from "./storeGameBatch";
 import { lockTeams } from "./teamLocks";
+
+interface ReportedUpdate {
+  source: GameSource;
+  parsed: ParsedUpdate;
+}
 
 interface IndexedUpdate {
   index: number;
@@ -34,11 +38,10 @@ function getKeptId(game: GameDraft): string {
 export async function openGameBatch(
   transaction: WriteTransaction,
   updates: ResolvedUpdate[],
-  source: GameSource,
 ): Promise<GameBatch> {
   await lockTeams(transaction, listTeamIds(updates));
-  const games = await loadGameDrafts(transaction.database, updates, buildSourceKey(source));
-  return new GameBatch(games, source, transaction.now);
+  const games = await loadGameDrafts(transaction.database, updates);
+  return new GameBatch(games, transaction.now);
 }
 
 async function deleteReplacedGames(transaction: WriteTransaction, batch: GameBatch): Promise<void> {
@@ -58,9 +61,9 @@ export async function flushGameBatch(
   context: DataContext,
   transaction: WriteTransaction,
   batch: GameBatch,
-  source: GameSource,
+  sourceKind: SourceKind,
 ): Promise<void> {
-  const changes = await storeGameBatch(transaction, batch, source);
+  const changes = await storeGameBatch(transaction, batch, sourceKind);
   if (changes.length > 0) {
     await publishGameChanges(transaction, changes);
     for (const handleGameChanges of context.gameChangeHandlers) {
@@ -71,7 +74,7 @@ export async function flushGameBatch(
 }
 
 function resolveUpdate(
-  parsed: ParsedUpdate,
+  { source, parsed }: ReportedUpdate,
   teams: TeamResolver,
 ): ResolvedUpdate | { error: string } {
   if ("error" in parsed) return parsed;
@@ -81,7 +84,7 @@ function resolveUpdate(
   const away = teams.resolveName(update.sport, awayName);
   if ("error" in away) return away;
   if (home.teamId === away.teamId) return { error: `home and away are both ${home.teamId}.` };
-  return { ...update, homeId: home.teamId, awayId: away.teamId };
+  return { ...update, source, homeId: home.teamId, awayId: away.teamId };
 }
 
 /**
@@ -89,34 +92,35 @@ function resolveUpdate(
  * updates of one game keep their order.
  */
 function sortByStartTime(updates: IndexedUpdate[]): IndexedUpdate[] {
-  const groups = groupBy(updates, ({ update }) => `${update.sport} ${update.sourceId ?? ""}`);
+  const groups = groupBy(updates, ({ update }) =>
+    [update.source.name, update.sport, update.sourceId].join(),
+  );
   const getStartMs = ([first]: IndexedUpdate[]) =>
     first?.update.startTime ? Date.parse(first.update.startTime) : Infinity;
   return sortBy(Object.values(groups), [getStartMs]).flat();
 }
 
-/** `applyGameUpdates` for a caller that has already run the schema on each update. */
+/** `applyGameUpdates` for updates that are already parsed. Their sources must be of one kind. */
 export async function applyParsedUpdates(
   context: DataContext,
-  parsedUpdates: ParsedUpdate[],
-  source: GameSource,
+  updates: ReportedUpdate[],
 ): Promise<UpdateResult[]> {
   const teams = new TeamResolver(await loadCachedTeamIndex(context.database, context.changes));
   const results: UpdateResult[] = [];
   const validUpdates: IndexedUpdate[] = [];
-  parsedUpdates.forEach((parsed, index) => {
-    const update = resolveUpdate(parsed, teams);
+  updates.forEach((reported, index) => {
+    const update = resolveUpdate(reported, teams);
     if ("error" in update)
       results[index] = { gameId: null, outcome: "rejected", reason: update.error };
     else validUpdates.push({ index, update });
   });
-  if (validUpdates.length === 0) return results;
+  const sourceKind = validUpdates[0]?.update.source.kind;
+  if (!sourceKind) return results;
 
   await runTransaction(context, async (transaction) => {
     const batch = await openGameBatch(
       transaction,
       validUpdates.map(({ update }) => update),
-      source,
     );
     const batchResults = sortByStartTime(validUpdates).map(({ index, update }) => ({
       index,
@@ -126,7 +130,7 @@ export async function applyParsedUpdates(
       transaction,
       listTeamIds(batch.acceptedUpdates.map(({ update }) => update)),
     );
-    await flushGameBatch(context, transaction, batch, source);
+    await flushGameBatch(context, transaction, batch, sourceKind);
     for (const { index, game, refusal } of batchResults) {
       results[index] = {
         gameId: game ? getKeptId(game) : null,
@@ -150,7 +154,6 @@ export function applyGameUpdates(
 ): Promise<UpdateResult[]> {
   return applyParsedUpdates(
     context,
-    updates.map((update) => parseUpdate(update)),
-    source,
+    updates.map((update) => ({ source, parsed: parseUpdate(update) })),
   );
 }

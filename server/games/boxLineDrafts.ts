@@ -3,6 +3,7 @@ import assert from "node:assert";
 import { isEqual } from "es-toolkit";
 
 import { addStats, normalizeBoxLine, selectReplacedLines } from "@chalkline/core/feed/mergeDetails";
+import { buildSourceKey } from "@chalkline/core/feed/sourceLinks";
 import { swapSide } from "@chalkline/core/feed/swapSides";
 import type { BoxLineUpdate } from "@chalkline/core/schemas/feed";
 import type { Side } from "@chalkline/core/schemas/games";
@@ -18,7 +19,8 @@ export type LineDraft = Omit<BoxLineRow, "playerId"> & { player: { id: string } 
 const SUBSTITUTE_ROLES = /^(P[HR](\/|$))+/i;
 
 export function getRoster({ game, update }: DetailUpdate, side: Side): Roster {
-  return { teamId: side === "home" ? update.homeId : update.awayId, season: game.fields.season };
+  const teamId = side === "home" ? update.homeId : update.awayId;
+  return { teamId, season: game.fields.season, sourceKey: buildSourceKey(update.source) };
 }
 
 export function buildLineKey({ gameId, playerId, type }: BoxLineRow): string {

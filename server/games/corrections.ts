@@ -50,11 +50,17 @@ export async function correctGame(
     .execute();
 
   // The held fields override every update, so this one needs only the required fields.
-  const update: ResolvedUpdate = { ...game, gameId, status, updatedAt: correctedAt };
-  const batch = await openGameBatch(transaction, [update], CORRECTION_SOURCE);
+  const update: ResolvedUpdate = {
+    ...game,
+    source: CORRECTION_SOURCE,
+    gameId,
+    status,
+    updatedAt: correctedAt,
+  };
+  const batch = await openGameBatch(transaction, [update]);
   const { refusal } = batch.applyUpdate(update);
   if (refusal) throw new HttpError(409, "correction_refused", refusal.reason);
-  await flushGameBatch(context, transaction, batch, CORRECTION_SOURCE);
+  await flushGameBatch(context, transaction, batch, CORRECTION_SOURCE.kind);
 }
 
 /**

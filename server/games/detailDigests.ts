@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 
+import { buildSourceKey } from "@chalkline/core/feed/sourceLinks";
 import type { PlayerReference } from "@chalkline/core/schemas/feed";
 
 import type { AcceptedUpdate } from "./gameBatch";
@@ -19,10 +20,10 @@ function describePlayer(line: PlayerReference & { type?: string }): unknown[] {
  * Compares an update's details with the game's previous ones, and records their digests in its
  * state. Most live snapshots differ by one pitch, so they need no queries for players or plays.
  */
-export function recordDetailDigests(accepted: AcceptedUpdate, sourceKey: string): DetailUpdate {
+export function recordDetailDigests(accepted: AcceptedUpdate): DetailUpdate {
   const { game, update, swapsSides } = accepted;
   const { box, roster, plays } = update;
-  const scope = [sourceKey, game.fields.season, update.homeId, update.awayId];
+  const scope = [buildSourceKey(update.source), game.fields.season, update.homeId, update.awayId];
   const buildDigest = (details: unknown) => hash("sha256", JSON.stringify([scope, details]));
 
   const previous = game.state;

@@ -2,7 +2,7 @@ import { sortBy } from "es-toolkit";
 
 import { checkUpdate, type Refusal } from "@chalkline/core/feed/checkUpdate";
 import { hasDiverged, reviseDuplicateId } from "@chalkline/core/feed/duplicateIds";
-import { hasCommonSource, matchGame } from "@chalkline/core/feed/matchGame";
+import { matchGame } from "@chalkline/core/feed/matchGame";
 import { getDetailPrecedence, type DetailPrecedence } from "@chalkline/core/feed/mergeDetails";
 import {
   createBlankGame,
@@ -11,6 +11,7 @@ import {
   orientUpdate,
 } from "@chalkline/core/feed/mergeGame";
 import { numberGames } from "@chalkline/core/feed/numberGames";
+import { buildSourceKey, hasCommonSource, listSourceLinks } from "@chalkline/core/feed/sourceLinks";
 import { hasOppositeSides } from "@chalkline/core/feed/swapSides";
 import type { ResolvedUpdate, SourceLink } from "@chalkline/core/feed/trackedGame";
 import { hasStarted } from "@chalkline/core/gameStatus";
@@ -46,34 +47,41 @@ function getUpdateSeason(update: ResolvedUpdate): number {
 }
 
 function isLinkOfUpdate(link: SourceLink, update: ResolvedUpdate): boolean {
-  return link.sourceId === update.sourceId && link.season === getUpdateSeason(update);
+  return (
+    link.sourceId === update.sourceId &&
+    link.sourceKey === buildSourceKey(update.source) &&
+    link.season === getUpdateSeason(update)
+  );
 }
 
-/** Applies one source's updates to games in memory, one after another. */
+function checkTeamScope({ teamId }: GameSource, matchups: Matchup[]): Refusal | null {
+  if (!teamId || matchups.every((matchup) => hasTeam(matchup, teamId))) return null;
+  return { outcome: "rejected", reason: `This feed key may post only games of ${teamId}.` };
+}
+
+/** Applies updates to games in memory, one after another. */
 export class GameBatch {
   readonly games: GameDraft[];
   readonly acceptedUpdates: AcceptedUpdate[] = [];
 
   constructor(
     storedGames: GameDraft[],
-    private readonly source: GameSource,
     private readonly now: Date,
   ) {
     this.games = sortBy(storedGames, [(game) => game.fields.gameNumber]);
   }
 
   applyUpdate(reportedUpdate: ResolvedUpdate): BatchResult {
-    const { kind } = this.source;
     const knownGame = this.findGame(reportedUpdate);
     const game: GameDraft = knownGame ?? {
       ...createBlankGame(reportedUpdate),
       id: UNASSIGNED_ID,
       stored: null,
     };
-    const update = orientUpdate(game, reportedUpdate, kind);
-    const scopeRefusal = this.checkTeamScope([game.fields, update]);
+    const update = orientUpdate(game, reportedUpdate);
+    const scopeRefusal = checkTeamScope(update.source, [game.fields, update]);
     if (scopeRefusal) return { game: knownGame, refusal: scopeRefusal };
-    const refusal = checkUpdate(game, update, this.source, this.now);
+    const refusal = checkUpdate(game, update, this.now);
     if (refusal) {
       // The link keeps this source's other game of a doubleheader from matching the same game.
       // A final that rejects an update is not linked, as the update may be that other game.
@@ -84,9 +92,9 @@ export class GameBatch {
 
     if (!knownGame) this.games.push(game);
     this.linkSourceId(game, update);
-    Object.assign(game, reviseDuplicateId(game, update, kind));
+    Object.assign(game, reviseDuplicateId(game, update));
     const { fields: previousFields, state: previousState } = game;
-    game.state = mergeFeedState(game, update, this.source, this.now);
+    game.state = mergeFeedState(game, update, this.now);
     game.fields = mergeFields(game, update);
     game.sourceUpdatedAt = update.updatedAt;
     this.renumberGames(previousFields);
@@ -94,16 +102,10 @@ export class GameBatch {
     this.acceptedUpdates.push({
       game,
       update,
-      precedence: getDetailPrecedence(previousState, kind),
+      precedence: getDetailPrecedence(previousState, update.source.kind),
       swapsSides: hasOppositeSides(previousFields, update),
     });
     return { game, refusal: null };
-  }
-
-  private checkTeamScope(matchups: Matchup[]): Refusal | null {
-    const { teamId } = this.source;
-    if (!teamId || matchups.every((matchup) => hasTeam(matchup, teamId))) return null;
-    return { outcome: "rejected", reason: `This feed key may post only games of ${teamId}.` };
   }
 
   private findGame(update: ResolvedUpdate): GameDraft | undefined {
@@ -121,7 +123,7 @@ export class GameBatch {
     const gamesOfOtherSources = gamesOnDate.filter(
       (game) =>
         game.fields.date === update.date &&
-        game.sourceLinks.length === 0 &&
+        listSourceLinks(game, update.source).length === 0 &&
         !hasCommonSource(game, linked.game) &&
         (game.fields.status !== "final" || update.status === "final"),
     );
@@ -138,20 +140,27 @@ export class GameBatch {
 
   private linkSourceId(game: GameDraft, update: ResolvedUpdate): void {
     const linked = this.findLink(update);
-    if (update.sourceId === undefined || linked?.game === game) return;
+    const { source, sourceId } = update;
+    if (sourceId === undefined || linked?.game === game) return;
     if (linked) {
       linked.game.sourceLinks = linked.game.sourceLinks.filter((link) => link !== linked.link);
-      const isObsolete = linked.game.sourceLinks.length === 0 && !hasStarted(linked.game.fields);
-      if (isObsolete) this.replaceGame(linked.game, game);
+      const isObsolete =
+        listSourceLinks(linked.game, source).length === 0 && !hasStarted(linked.game.fields);
+      if (isObsolete) this.replaceGame(linked.game, game, source);
     }
-    const isDuplicate = game.sourceLinks.length > 0;
-    const link = { sourceId: update.sourceId, season: getUpdateSeason(update), isDuplicate };
+    const isDuplicate = listSourceLinks(game, source).length > 0;
+    const link = {
+      sourceKey: buildSourceKey(source),
+      sourceId,
+      season: getUpdateSeason(update),
+      isDuplicate,
+    };
     game.sourceLinks = [...game.sourceLinks, link];
   }
 
-  private replaceGame(obsoleteGame: GameDraft, replacement: GameDraft): void {
+  private replaceGame(obsoleteGame: GameDraft, replacement: GameDraft, source: GameSource): void {
     const { date, gameNumber } = obsoleteGame.fields;
-    const movedFrom = { date, gameNumber, wasLive: false, rescheduledBy: this.source.name };
+    const movedFrom = { date, gameNumber, wasLive: false, rescheduledBy: source.name };
     replacement.state = { movedFrom, ...replacement.state };
     // Other features learn that the game has left its date as they do for any postponement.
     obsoleteGame.fields = { ...obsoleteGame.fields, status: "postponed" };

@@ -1,14 +1,9 @@
-import type { Source, SourceKind } from "@chalkline/core/feed/trackedGame";
+import type { GameSource, SourceKind } from "@chalkline/core/feed/trackedGame";
 
 import type { WriteTransaction } from "../database/transaction";
 import type { GameRow } from "./tables";
 
-export type { SourceKind };
-
-export interface GameSource extends Source {
-  /** Restricts the source to this team's games. */
-  teamId?: string | null;
-}
+export type { GameSource, SourceKind };
 
 export interface GameChange {
   /** `null` when the update created the game. */

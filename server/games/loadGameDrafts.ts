@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
-import type { ResolvedUpdate, TrackedGame } from "@chalkline/core/feed/trackedGame";
+import { buildSourceKey } from "@chalkline/core/feed/sourceLinks";
+import type { ResolvedUpdate, SourceLink, TrackedGame } from "@chalkline/core/feed/trackedGame";
 
 import type { Database } from "../database/schema";
 import type { GameRow } from "./tables";
@@ -9,12 +10,20 @@ import type { GameRow } from "./tables";
 export interface GameDraft extends TrackedGame {
   id: string;
   /** What the database holds, or `null` for a new game. */
-  stored: ({ row: GameRow } & Omit<TrackedGame, "heldFields" | "sourceKeys">) | null;
+  stored: ({ row: GameRow } & Omit<TrackedGame, "heldFields">) | null;
   /** The `updatedAt` of the last update that the batch applied. */
   sourceUpdatedAt?: string;
   /** Another source's record of this game on its new date. This record is deleted in its favor. */
   replacement?: GameDraft;
 }
+
+/** Selects every source's ids for a row of `games`. */
+export const SOURCE_LINKS = sql<SourceLink[]>`to_json(array(
+  select json_build_object(
+    'sourceKey', source, 'sourceId', source_id, 'season', season, 'isDuplicate', is_duplicate
+  )
+  from game_source_ids where game_id = games.id
+))`;
 
 /**
  * Loads and locks every game that `updates` may describe or renumber: the games that they address
@@ -23,7 +32,6 @@ export interface GameDraft extends TrackedGame {
 export async function loadGameDrafts(
   database: Database,
   updates: ResolvedUpdate[],
-  sourceKey: string,
 ): Promise<GameDraft[]> {
   const { rows } = await sql<GameRow & Omit<TrackedGame, "fields">>`
     with reported (date, home_id, away_id) as (
@@ -37,8 +45,12 @@ export async function loadGameDrafts(
       select unnest(${updates.flatMap((update) => update.gameId ?? [])}::text[])
       union all
       select game_id from game_source_ids
-      where source = ${sourceKey}
-        and source_id = any(${updates.flatMap((update) => update.sourceId ?? [])})
+      where (source, source_id) in (
+        select * from unnest(
+          ${updates.map((update) => buildSourceKey(update.source))}::text[],
+          ${updates.map((update) => update.sourceId ?? null)}::text[]
+        )
+      )
       union all
       select game_id from game_feed_states
       where state -> 'movedFrom' ->> 'date' = any(${updates.map((update) => update.date)})
@@ -52,11 +64,7 @@ export async function loadGameDrafts(
       games.*,
       coalesce((select state from game_feed_states where game_id = games.id), '{}') as state,
       (select fields from game_corrections where game_id = games.id) as held_fields,
-      array(
-        select json_build_object('sourceId', source_id, 'season', season, 'isDuplicate', is_duplicate)
-        from game_source_ids where game_id = games.id and source = ${sourceKey}
-      ) as source_links,
-      array(select source from game_source_ids where game_id = games.id) as source_keys
+      ${SOURCE_LINKS} as source_links
     from games
     where id = any(array(
       select unnest(array(
@@ -71,7 +79,7 @@ export async function loadGameDrafts(
     for no key update of games
   `.execute(database);
 
-  return rows.map(({ state, heldFields, sourceLinks, sourceKeys, ...row }) => {
+  return rows.map(({ state, heldFields, sourceLinks, ...row }) => {
     const { id, bracketNodeId, updatedAt, finalizedAt, ...fields } = row;
     return {
       id,
@@ -79,7 +87,6 @@ export async function loadGameDrafts(
       state,
       heldFields,
       sourceLinks,
-      sourceKeys,
       stored: { row, fields, state, sourceLinks },
     };
   });

@@ -14,14 +14,14 @@ interface KnownIdentity extends RosterEntry {
   nameKey: string;
   /** Whether the row is the former spelling of a merged player, rather than a roster entry. */
   isAlias: boolean;
-  /** Whether the current source has an id for the player. */
-  hasSourceId: boolean;
+  /** The sources that have an id for the player. */
+  sourceKeys: string[];
 }
 
 /** Lists the roster entries and aliases of `teamIds` in and around `seasons`. */
 export async function listKnownIdentities(
   database: Database,
-  { teamIds, seasons, sourceKey }: { teamIds: string[]; seasons: number[]; sourceKey: string },
+  { teamIds, seasons }: { teamIds: string[]; seasons: number[] },
 ): Promise<KnownIdentity[]> {
   const { rows } = await sql<KnownIdentity>`
     select
@@ -29,10 +29,8 @@ export async function listKnownIdentities(
       class_year as "classYear", players.name,
       coalesce(alias_key, players.name_key) as "nameKey",
       alias_key is not null as "isAlias",
-      exists (
-        select from player_source_ids link
-        where link.player_id = players.id and link.source = ${sourceKey}
-      ) as "hasSourceId"
+      to_json(array(select source from player_source_ids where player_id = players.id))
+        as "sourceKeys"
     from (
       select player_id, team_id, season, number, position, class_year, null as alias_key
       from roster_entries
@@ -48,18 +46,18 @@ export async function listKnownIdentities(
   return rows;
 }
 
-/** Lists the players, of any team, whom a source knows by one of `sourceIds`. */
+/** Lists the players, of any team, whom one of `sourceKeys` knows by one of `sourceIds`. */
 export async function listLinkedPlayers(
   database: Database,
-  sourceKey: string,
+  sourceKeys: string[],
   sourceIds: string[],
 ) {
   if (sourceIds.length === 0) return [];
   return database
     .selectFrom("playerSourceIds")
     .innerJoin("players", "players.id", "playerId")
-    .select(["playerId", "name", "sport", "sourceId"])
-    .where("source", "=", sourceKey)
+    .select(["playerId", "name", "source", "sport", "sourceId"])
+    .where("source", "=", sql<string>`any(${sourceKeys})`)
     .where("sourceId", "=", sql<string>`any(${sourceIds})`)
     .execute();
 }

@@ -27,21 +27,35 @@ interface PlayerDraft {
   name: string;
   /** The name in the database, or `null` for a new player. */
   storedName: string | null;
-  hasSourceId: boolean;
+  /** The sources that have an id for the player. */
+  sourceKeys: string[];
 }
 
 export type PlayerDescription = Omit<PlayerReference, "side">;
 
+/** A team's players in one season, as one source reports them. */
 export interface Roster {
   teamId: string;
   season: number;
+  sourceKey: string;
 }
 
 type RosterDetails = Pick<RosterEntry, "number" | "position" | "classYear">;
 
-interface RosterDraft extends PlayerCandidate<PlayerDraft>, RosterDetails, Roster {
+interface RosterDraft extends PlayerCandidate<PlayerDraft>, RosterDetails {
+  teamId: string;
   isAlias: boolean;
   stored: RosterDetails | null;
+}
+
+interface PlayerLink {
+  source: string;
+  sport: Sport;
+  sourceId: string;
+}
+
+function buildLinkKey({ source, sport, sourceId }: PlayerLink): string {
+  return JSON.stringify([source, sport, sourceId]);
 }
 
 function pickDetails({ number, position, classYear }: RosterDetails): RosterDetails {
@@ -53,22 +67,20 @@ export class PlayerRegistry {
   private readonly players: PlayerDraft[] = [];
   private readonly playersBySourceId = new Map<string, PlayerDraft>();
   private readonly entriesByTeamId = new Map<string, RosterDraft[]>();
-  private readonly newLinks: { sport: Sport; sourceId: string; player: PlayerDraft }[] = [];
+  private readonly newLinks: (PlayerLink & { player: PlayerDraft })[] = [];
 
   private readonly parseName = memoize((reportedName: string) => {
     const name = normalizePlayerName(reportedName);
     return { name, nameKey: buildSearchKey(name) };
   });
 
-  constructor(private readonly sourceKey: string) {}
-
   /** Loads the players of `rosters` and those with `sourceIds`. The caller holds the teams' locks. */
   async loadPlayers(database: Database, rosters: Roster[], sourceIds: string[]): Promise<void> {
     if (rosters.length === 0) return;
     const playersById = new Map<string, PlayerDraft>();
-    const getPlayer = (id: string, name: string, hasSourceId: boolean) => {
+    const getPlayer = (id: string, name: string, sourceKeys: string[]) => {
       const player =
-        playersById.get(id) ?? this.addPlayer({ id, name, storedName: name, hasSourceId });
+        playersById.get(id) ?? this.addPlayer({ id, name, storedName: name, sourceKeys });
       playersById.set(id, player);
       return player;
     };
@@ -76,18 +88,17 @@ export class PlayerRegistry {
     const identities = await listKnownIdentities(database, {
       teamIds: uniq(rosters.map((roster) => roster.teamId)),
       seasons: uniq(rosters.map((roster) => roster.season)),
-      sourceKey: this.sourceKey,
     });
     for (const identity of identities) {
-      const player = getPlayer(identity.playerId, identity.name, identity.hasSourceId);
+      const player = getPlayer(identity.playerId, identity.name, identity.sourceKeys);
       // With the spread first, V8 would give each entry a hidden class of its own.
       this.getEntries(identity.teamId).push({ player, stored: pickDetails(identity), ...identity });
     }
-    for (const link of await listLinkedPlayers(database, this.sourceKey, uniq(sourceIds))) {
-      this.playersBySourceId.set(
-        `${link.sport} ${link.sourceId}`,
-        getPlayer(link.playerId, link.name, true),
-      );
+    const sourceKeys = uniq(rosters.map((roster) => roster.sourceKey));
+    for (const link of await listLinkedPlayers(database, sourceKeys, uniq(sourceIds))) {
+      const player = getPlayer(link.playerId, link.name, []);
+      player.sourceKeys.push(link.source);
+      this.playersBySourceId.set(buildLinkKey(link), player);
     }
   }
 
@@ -102,7 +113,7 @@ export class PlayerRegistry {
   ): PlayerDraft {
     const { name, nameKey } = this.parseName(description.name);
     const identity = { nameKey, number: description.number || null, season: roster.season };
-    const player = this.identifyPlayer(roster.teamId, identity, name, description.playerSourceId);
+    const player = this.identifyPlayer(roster, identity, name, description.playerSourceId);
 
     const entries = this.getEntries(roster.teamId);
     let entry = entries.find(
@@ -111,7 +122,7 @@ export class PlayerRegistry {
     if (!entry) {
       entry = {
         player,
-        ...roster,
+        teamId: roster.teamId,
         ...identity,
         position: null,
         classYear: null,
@@ -154,11 +165,14 @@ export class PlayerRegistry {
 
     const linkRows = this.newLinks.map(({ player, ...link }) => ({
       ...link,
-      source: this.sourceKey,
       playerId: player.id,
     }));
     // No team lock covers a source id, so every writer inserts them in the same order.
-    await insertMissingRows(database, "playerSourceIds", sortBy(linkRows, ["sport", "sourceId"]));
+    await insertMissingRows(
+      database,
+      "playerSourceIds",
+      sortBy(linkRows, ["source", "sport", "sourceId"]),
+    );
 
     const entryRows = [...this.entriesByTeamId.values()]
       .flat()
@@ -175,7 +189,7 @@ export class PlayerRegistry {
   }
 
   private identifyPlayer(
-    teamId: string,
+    { teamId, sourceKey }: Roster,
     identity: PlayerIdentity,
     name: string,
     sourceId: string | undefined,
@@ -183,25 +197,28 @@ export class PlayerRegistry {
     const entries = this.getEntries(teamId);
     const findOrCreatePlayer = (candidates: RosterDraft[]) =>
       matchPlayer(candidates, identity) ??
-      this.addPlayer({ id: UNASSIGNED_ID, name, storedName: null, hasSourceId: false });
+      this.addPlayer({ id: UNASSIGNED_ID, name, storedName: null, sourceKeys: [] });
     if (sourceId === undefined) return findOrCreatePlayer(entries);
 
-    const sport = getTeamSport(teamId);
-    const linkedPlayer = this.playersBySourceId.get(`${sport} ${sourceId}`);
+    const link = { source: sourceKey, sport: getTeamSport(teamId), sourceId };
+    const linkedPlayer = this.playersBySourceId.get(buildLinkKey(link));
     if (linkedPlayer) return linkedPlayer;
 
     // Two ids in one season are two players, but some sources issue new ids every season.
     const linkedTeammates = new Set(
       entries
-        .filter((entry) => entry.season === identity.season && entry.player.hasSourceId)
+        .filter(
+          (entry) =>
+            entry.season === identity.season && entry.player.sourceKeys.includes(sourceKey),
+        )
         .map((entry) => entry.player),
     );
     const player = findOrCreatePlayer(
       entries.filter((entry) => !linkedTeammates.has(entry.player)),
     );
-    player.hasSourceId = true;
-    this.playersBySourceId.set(`${sport} ${sourceId}`, player);
-    this.newLinks.push({ sport, sourceId, player });
+    player.sourceKeys.push(sourceKey);
+    this.playersBySourceId.set(buildLinkKey(link), player);
+    this.newLinks.push({ player, ...link });
     return player;
   }
 

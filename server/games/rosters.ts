@@ -1,12 +1,12 @@
 import { uniq } from "es-toolkit";
 
+import { buildSourceKey } from "@chalkline/core/feed/sourceLinks";
 import type { Sport } from "@chalkline/core/sports";
 
 import type { DataContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import type { GameSource } from "./gameChange";
 import { PlayerRegistry, type PlayerDescription } from "./playerRegistry";
-import { buildSourceKey } from "./sourceIds";
 import { lockTeams } from "./teamLocks";
 
 interface SeasonRosters {
@@ -24,14 +24,15 @@ export function storeRosters(
   return runTransaction(context, async (transaction) => {
     const teamIds = uniq(entries.map((entry) => entry.teamId));
     await lockTeams(transaction, teamIds);
-    const registry = new PlayerRegistry(buildSourceKey(source));
+    const sourceKey = buildSourceKey(source);
+    const registry = new PlayerRegistry();
     await registry.loadPlayers(
       transaction.database,
-      teamIds.map((teamId) => ({ teamId, season })),
+      teamIds.map((teamId) => ({ teamId, season, sourceKey })),
       entries.flatMap((entry) => entry.playerSourceId ?? []),
     );
     for (const entry of entries)
-      registry.registerPlayer({ teamId: entry.teamId, season }, entry, "roster");
+      registry.registerPlayer({ teamId: entry.teamId, season, sourceKey }, entry, "roster");
     await registry.storePlayers(transaction);
     transaction.publish(`schedule:${sport}`);
   });

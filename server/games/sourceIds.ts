@@ -1,13 +1,9 @@
+import { buildSourceKey } from "@chalkline/core/feed/sourceLinks";
 import type { Sport } from "@chalkline/core/sports";
 
 import type { Database } from "../database/schema";
 import type { GameSource } from "./gameChange";
 import type { GameRow } from "./tables";
-
-/** The namespace of a source's game and player ids. Feed keys with one name share it. */
-export function buildSourceKey({ kind, name }: GameSource): string {
-  return `${kind}:${name}`;
-}
 
 /** Maps the ids that `source` has used in one season to their games. */
 export async function findGamesBySourceId(

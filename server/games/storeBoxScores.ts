@@ -35,7 +35,6 @@ async function deleteLines(database: Database, rows: BoxLineRow[]): Promise<void
 export async function storeBoxScores(
   transaction: WriteTransaction,
   detailUpdates: DetailUpdate[],
-  sourceKey: string,
 ): Promise<Set<string>> {
   const { database } = transaction;
   const updates = detailUpdates.filter(
@@ -62,7 +61,7 @@ export async function storeBoxScores(
       precedence.kind !== "pushed" ||
       update.box?.length !== (linesByGameId[game.id]?.length ?? 0),
   );
-  const registry = new PlayerRegistry(sourceKey);
+  const registry = new PlayerRegistry();
   await registry.loadPlayers(
     database,
     unidentifiedUpdates.flatMap((accepted) => [

@@ -5,10 +5,9 @@ import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { recordDetailDigests } from "./detailDigests";
 import type { GameBatch } from "./gameBatch";
-import type { GameChange, GameSource } from "./gameChange";
+import type { GameChange, SourceKind } from "./gameChange";
 import { assignIds } from "./ids";
 import type { GameDraft } from "./loadGameDrafts";
-import { buildSourceKey } from "./sourceIds";
 import { storeBoxScores } from "./storeBoxScores";
 import { storePlays } from "./storePlays";
 import type { GameRow } from "./tables";
@@ -28,11 +27,7 @@ function buildChangedRow({ id, fields, stored, sourceUpdatedAt }: GameDraft, now
   };
 }
 
-async function storeFeedStates(
-  database: Database,
-  games: GameDraft[],
-  sourceKey: string,
-): Promise<void> {
+async function storeFeedStates(database: Database, games: GameDraft[]): Promise<void> {
   const stateRows = games
     .filter((game) => !isEqual(game.state, game.stored?.state))
     .map((game) => ({ gameId: game.id, state: game.state }));
@@ -41,7 +36,12 @@ async function storeFeedStates(
   const linkRows = games.flatMap((game) =>
     game.sourceLinks
       .filter((link) => !game.stored?.sourceLinks.includes(link))
-      .map((link) => ({ ...link, source: sourceKey, sport: game.fields.sport, gameId: game.id })),
+      .map(({ sourceKey, ...link }) => ({
+        ...link,
+        source: sourceKey,
+        sport: game.fields.sport,
+        gameId: game.id,
+      })),
   );
   await upsertRows(database, "gameSourceIds", ["sourceId", "source", "sport", "season"], linkRows);
 }
@@ -50,10 +50,9 @@ async function storeFeedStates(
 export async function storeGameBatch(
   transaction: WriteTransaction,
   { games, acceptedUpdates }: GameBatch,
-  source: GameSource,
+  sourceKind: SourceKind,
 ): Promise<GameChange[]> {
   const { database, now } = transaction;
-  const sourceKey = buildSourceKey(source);
 
   const newGames = games.filter((game) => !game.stored);
   await assignIds(database, "game_ids", newGames);
@@ -63,9 +62,9 @@ export async function storeGameBatch(
     ["id"],
     newGames.map((game) => buildChangedRow(game, now)),
   );
-  const detailUpdates = acceptedUpdates.map((accepted) => recordDetailDigests(accepted, sourceKey));
-  await storeFeedStates(database, games, sourceKey);
-  const boxChangedIds = await storeBoxScores(transaction, detailUpdates, sourceKey);
+  const detailUpdates = acceptedUpdates.map(recordDetailDigests);
+  await storeFeedStates(database, games);
+  const boxChangedIds = await storeBoxScores(transaction, detailUpdates);
   const playsChangedIds = await storePlays(database, detailUpdates);
 
   const changes = games.flatMap((game): GameChange[] => {
@@ -74,7 +73,7 @@ export async function storeGameBatch(
     if (!boxChanged && !playsChanged && isEqual(game.fields, game.stored?.fields)) return [];
     const previous = game.stored?.row ?? null;
     const current = buildChangedRow(game, now);
-    return [{ previous, current, sourceKind: source.kind, boxChanged, playsChanged }];
+    return [{ previous, current, sourceKind, boxChanged, playsChanged }];
   });
   const updatedRows = changes.filter((change) => change.previous).map((change) => change.current);
   await upsertRows(database, "games", ["id"], updatedRows);

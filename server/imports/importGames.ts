@@ -57,7 +57,10 @@ async function writeGames(
   for (const [batchIndex, batch] of batches.entries()) {
     // The next batch is loaded and validated while PostgreSQL writes this one. If either fails,
     // the other must still finish before `connection` returns to the pool.
-    const writing = applyParsedUpdates(run.context, updates, IMPORT_SOURCE);
+    const writing = applyParsedUpdates(
+      run.context,
+      updates.map((parsed) => ({ source: IMPORT_SOURCE, parsed })),
+    );
     const loading = loadUpdates(connection, files, batches[batchIndex + 1]);
     await Promise.allSettled([writing, loading]);
     const results = await writing;

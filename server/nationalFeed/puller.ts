@@ -8,7 +8,7 @@ import { SECOND_MS } from "@chalkline/core/durations";
 
 import type { ServerContext } from "../context";
 import type { StopFunction } from "../feature";
-import { recordSourceError, recordSourceSuccess } from "../feed/sourceHealth";
+import { recordSourceError, recordSourceSuccesses } from "../feed/sourceHealth";
 import { NcaaApiClient } from "./client";
 import { acquireLease, releaseLease } from "./lease";
 import { NATIONAL_SOURCE } from "./source";
@@ -42,7 +42,7 @@ function createTaskRunner(context: ServerContext, url: string, signal: AbortSign
   async function runAndRecordHealth(task: Task): Promise<number> {
     try {
       const intervalMs = await task.run();
-      await recordSourceSuccess(context, NATIONAL_SOURCE);
+      await recordSourceSuccesses(context, [NATIONAL_SOURCE]);
       return intervalMs;
     } catch (error) {
       if (signal.aborted) throw error;
