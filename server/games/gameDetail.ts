@@ -40,12 +40,14 @@ function hasContradictoryLineScore({ lineScore, homeRuns, awayRuns }: GameDetail
 
 /** Reads the game in one statement, so that score, box score and plays come from the same update. */
 export async function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
+  // With a join, outdated table statistics make the planner read every player for each game.
   const boxLines = sql<StoredLine[]>`(
     select coalesce(json_agg(line), '[]') from (
       select
-        game_id as "gameId", player_id as "playerId", side, type, name, number, position, starter,
-        decision, stats, ${selectVerified("players.id")}
-      from box_lines join players on players.id = player_id
+        game_id as "gameId", player_id as "playerId", side, type,
+        (select name from players where id = player_id),
+        number, position, starter, decision, stats, ${selectVerified("boxLines.playerId")}
+      from box_lines
       where game_id = games.id
       order by side, type, line_index
     ) as line
