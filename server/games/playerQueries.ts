@@ -3,8 +3,6 @@ import { sql } from "kysely";
 import { MAX_SEASON_GAP } from "@chalkline/core/feed/matchPlayer";
 
 import type { Database } from "../database/schema";
-import type { Topic } from "../database/topics";
-import type { WriteTransaction } from "../database/transaction";
 import type { GamesTables } from "./tables";
 
 export type RosterEntry = GamesTables["rosterEntries"];
@@ -60,18 +58,4 @@ export async function listLinkedPlayers(
     .where("source", "=", sql<string>`any(${sourceKeys})`)
     .where("sourceId", "=", sql<string>`any(${sourceIds})`)
     .execute();
-}
-
-/** Publishes the topics of the pages, rosters and box scores that show these players' names. */
-export async function publishPlayerNames(
-  transaction: WriteTransaction,
-  playerIds: string[],
-): Promise<void> {
-  if (playerIds.length === 0) return;
-  const { rows } = await sql<{ topic: Topic }>`
-    select 'player:' || unnest(${playerIds}::text[]) as topic
-    union select 'team:' || team_id from roster_entries where player_id = any(${playerIds})
-    union select 'game:' || game_id from box_lines where player_id = any(${playerIds})
-  `.execute(transaction.database);
-  for (const { topic } of rows) transaction.publish(topic);
 }

@@ -15,12 +15,8 @@ import { insertMissingRows, upsertRows } from "../database/bulkWrites";
 import type { Database } from "../database/schema";
 import type { WriteTransaction } from "../database/transaction";
 import { assignIds, UNASSIGNED_ID } from "./ids";
-import {
-  listKnownIdentities,
-  listLinkedPlayers,
-  publishPlayerNames,
-  type RosterEntry,
-} from "./playerQueries";
+import { listKnownIdentities, listLinkedPlayers, type RosterEntry } from "./playerQueries";
+import { publishPlayerRenames } from "./playerRenames";
 
 interface PlayerDraft {
   id: string;
@@ -158,7 +154,7 @@ export class PlayerRegistry {
     }));
     await upsertRows(database, "players", ["id"], playerRows);
     const renamedPlayers = changedPlayers.filter((player) => player.storedName !== null);
-    await publishPlayerNames(
+    await publishPlayerRenames(
       transaction,
       renamedPlayers.map((player) => player.id),
     );

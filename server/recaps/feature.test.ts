@@ -57,6 +57,13 @@ function postFinalBetween(home, away, overrides) {
   return postAndReadRecap(buildFinalSnapshot({ home, away, ...overrides }));
 }
 
+test("a recap takes a player's full name from a later game", async () => {
+  const buildBox = (name) => [buildPitcher("home", name, { outs: 27, H: 5 })];
+  const { gameId } = await postFinalBetween("xavier", "yale", { box: buildBox("S. Doe") });
+  await postFinalBetween("xavier", "wofford", { date: "2025-02-20", box: buildBox("Sam Doe") });
+  expect((await server.getJson(`/games/${gameId}`)).recap.body).toContain("Sam Doe");
+});
+
 describe("when a recap is published", () => {
   test("a final gets one, with its standouts", async () => {
     const { gameId, standouts } = await postFinalBetween("lsu", "duke");
