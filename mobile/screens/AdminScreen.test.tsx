@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { linking } from "@/app/linking";
+import { deviceStateChanged } from "@/slices/device";
 import { signedIn } from "@/slices/session";
 
 import { renderScreen } from "../../test/native/renderScreen";
@@ -46,6 +47,14 @@ test("the desk counts the feedback that is waiting", async () => {
   const responses = { "GET /admin/feedback": { feedback: [{}, {}], nextOffset: null } };
   renderSignedIn(AdminScreen, { responses });
   expect(await screen.findByText("2 new")).toBeOnTheScreen();
+});
+
+test("the desk shows the offline banner", async () => {
+  const responses = { "GET /admin/feeds": { sources: [], silentGames: [{}] } };
+  const { store } = renderSignedIn(AdminScreen, { responses });
+  await screen.findByText("1 silent");
+  act(() => store.dispatch(deviceStateChanged({ isOnline: false })));
+  expect(await screen.findByText(/^Offline – updated/)).toBeOnTheScreen();
 });
 
 test("an article's row opens its editor", async () => {

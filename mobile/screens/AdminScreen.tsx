@@ -9,9 +9,9 @@ import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 
 function Desk({ navigation }: ScreenProps<"Admin">) {
-  const pills = useDeskPills();
+  const { pills, query } = useDeskPills();
   return (
-    <Screen title="Admin">
+    <Screen title="Admin" query={query}>
       <GroupGrid>
         {DESK_GROUPS.map(({ title, rows }) => (
           <SettingsGroup key={title} title={title}>

@@ -2,6 +2,7 @@ import type { RootStackParams } from "@/app/routes";
 import type { StatusTone } from "@/components/admin/StatusPill";
 import { countSources } from "@/components/corrections/sourceState";
 import { useListAdminRecapsInfiniteQuery } from "@/slices/adminRecaps";
+import type { QueryState } from "@/slices/api";
 import { useGetClaimQueueInfiniteQuery } from "@/slices/claims";
 import { useGetFeedHealthQuery } from "@/slices/corrections";
 import { useListFeedbackInfiniteQuery } from "@/slices/feedback";
@@ -16,18 +17,26 @@ function buildPill(tone: StatusTone, suffix: string, count = 0) {
   return { tone, label: `${count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count} ${suffix}` };
 }
 
-/** By route, the pill of each row of the admin desk that has work waiting. */
-export function useDeskPills(): DeskPills {
-  const claims = useGetClaimQueueInfiniteQuery("pending").currentData;
-  const feedback = useListFeedbackInfiniteQuery("open").currentData;
-  const recaps = useListAdminRecapsInfiniteQuery({ state: "flagged" }).currentData;
-  const health = useGetFeedHealthQuery().currentData;
-  return {
-    AdminClaims: buildPill("pending", "new", claims?.pages[0]?.claims.length),
-    AdminFeedback: buildPill("pending", "new", feedback?.pages[0]?.feedback.length),
-    AdminRecaps: buildPill("warning", "flagged", recaps?.pages[0]?.recaps.length),
+/** By route, the pill of each admin row that has work waiting. `query` reloads them all. */
+export function useDeskPills(): { pills: DeskPills; query: QueryState } {
+  const claimsQuery = useGetClaimQueueInfiniteQuery("pending");
+  const feedbackQuery = useListFeedbackInfiniteQuery("open");
+  const recapsQuery = useListAdminRecapsInfiniteQuery({ state: "flagged" });
+  const healthQuery = useGetFeedHealthQuery();
+  const health = healthQuery.currentData;
+  const pills = {
+    AdminClaims: buildPill("pending", "new", claimsQuery.currentData?.pages[0]?.claims.length),
+    AdminFeedback: buildPill(
+      "pending",
+      "new",
+      feedbackQuery.currentData?.pages[0]?.feedback.length,
+    ),
+    AdminRecaps: buildPill("warning", "flagged", recapsQuery.currentData?.pages[0]?.recaps.length),
     AdminFeeds:
       buildPill("failure", "failing", health && countSources(health, "failing")) ??
       buildPill("warning", "silent", health?.silentGames.length),
   };
+  const queries = [claimsQuery, feedbackQuery, recapsQuery, healthQuery];
+  const refetch = () => Promise.all(queries.map((query) => query.refetch()));
+  return { pills, query: { ...healthQuery, refetch } };
 }
