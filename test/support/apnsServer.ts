@@ -38,7 +38,7 @@ export async function startApnsServer() {
     failNextRequest: (token, failure) => failuresByToken.set(token, failure),
     async stop() {
       for (const session of sessions) session.destroy();
-      if (server.listening) await once(server.close(), "close");
+      if (server.listening) await new Promise((resolve) => server.close(resolve));
     },
   };
 }
