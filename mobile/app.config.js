@@ -13,7 +13,7 @@ module.exports = function buildAppConfig({ projectRoot }) {
     name: "Chalkline",
     slug: "chalkline",
     scheme: "chalkline",
-    version: "1.0.0",
+    version: "1.0.1",
     description: "Live scores, rankings and stats for every Division I baseball and softball team.",
     icon: resolveAppPath("assets/icon.png"),
     userInterfaceStyle: "automatic",
