@@ -9,6 +9,9 @@ const HASHED_ASSET_PATH = /^\/app\/(_expo|assets)\//;
 /** Serves the exported web app under /app/, with index.html for every screen's address. */
 export async function registerWebApp(app: Routes, directory: string): Promise<void> {
   app.get("/", { schema: { hide: true } }, (_request, reply) => reply.redirect("/app/"));
+  app.get("/favicon.ico", { schema: { hide: true } }, (_request, reply) =>
+    reply.redirect("/app/favicon.ico"),
+  );
 
   await app.register(
     async (routes) => {
