@@ -1,23 +1,23 @@
-import type { Feature } from "./feature";
-import { accountsFeature } from "./accounts/feature";
-import { alertsFeature } from "./alerts/feature";
-import { bracketFeature } from "./bracket/feature";
-import { claimsFeature } from "./claims/feature";
-import { correctionsFeature } from "./corrections/feature";
-import { feedFeature } from "./feed/feature";
-import { feedbackFeature } from "./feedback/feature";
-import { followsFeature } from "./follows/feature";
-import { gamesFeature } from "./games/feature";
-import { liveActivitiesFeature } from "./liveActivities/feature";
-import { nationalFeedFeature } from "./nationalFeed/feature";
-import { newsFeature } from "./news/feature";
-import { playersFeature } from "./players/feature";
-import { rankingsFeature } from "./rankings/feature";
-import { recapsFeature } from "./recaps/feature";
-import { searchFeature } from "./search/feature";
-import { standingsFeature } from "./standings/feature";
-import { syncFeature } from "./sync/feature";
-import { teamsFeature } from "./teams/feature";
+import type { Feature } from "./platform/feature";
+import { accountsFeature } from "./users/accounts/feature";
+import { alertsFeature } from "./users/alerts/feature";
+import { bracketFeature } from "./derived/tournaments/feature";
+import { claimsFeature } from "./users/claims/feature";
+import { correctionsFeature } from "./ingest/corrections/feature";
+import { feedFeature } from "./ingest/sources/feed/feature";
+import { feedbackFeature } from "./users/feedback/feature";
+import { followsFeature } from "./users/follows/feature";
+import { gamesFeature } from "./api/games/feature";
+import { liveActivitiesFeature } from "./users/liveActivities/feature";
+import { nationalFeedFeature } from "./ingest/sources/nationalFeed/feature";
+import { newsFeature } from "./api/news/feature";
+import { playersFeature } from "./api/players/feature";
+import { rankingsFeature } from "./derived/rankings/feature";
+import { recapsFeature } from "./derived/recaps/feature";
+import { searchFeature } from "./api/search/feature";
+import { standingsFeature } from "./derived/standings/feature";
+import { syncFeature } from "./users/sync/feature";
+import { teamsFeature } from "./api/teams/feature";
 
 export const FEATURES: Feature[] = [
   accountsFeature,

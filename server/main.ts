@@ -2,14 +2,14 @@ import { fileURLToPath } from "node:url";
 
 import closeWithGrace from "close-with-grace";
 
-import { systemClock } from "./clock";
-import { createWorkerParser } from "./feed/statcrew/workerParser";
-import { createApnsSender } from "./liveActivities/apnsSender";
-import { createSmtpMailer } from "./messaging/smtpMailer";
-import { retainTickObject } from "./retainTickObject";
-import { parseSettings, serverSettingsSchema } from "./settings";
+import { systemClock } from "./platform/clock";
+import { createWorkerParser } from "./ingest/sources/pressBox/workerParser";
+import { createApnsSender } from "./users/liveActivities/apnsSender";
+import { createSmtpMailer } from "./platform/mail/smtpMailer";
+import { retainTickObject } from "./platform/retainTickObject";
+import { parseSettings, serverSettingsSchema } from "./platform/settings/settings";
 import { startServer } from "./startServer";
-import { runEntryPoint } from "./startupError";
+import { runEntryPoint } from "./platform/startupError";
 
 // Relative to the built file, server/dist/main.js.
 const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);

@@ -3,9 +3,9 @@ import { sql } from "kysely";
 import { beforeEach, expect, test } from "vitest";
 
 import { createTestDatabase } from "../test/support/database";
-import { systemClock } from "./clock";
-import { migrateDatabase } from "./database/migrate";
-import { createLogger } from "./logger";
+import { systemClock } from "./platform/clock";
+import { migrateDatabase } from "./migrations/migrate";
+import { createLogger } from "./platform/logger";
 import { openDataContext } from "./openDataContext";
 
 let database;

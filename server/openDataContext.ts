@@ -1,15 +1,15 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import type { Logger } from "pino";
 
-import type { Clock } from "./clock";
-import type { DataContext } from "./context";
-import { ChangeBus } from "./database/changeBus";
-import { JobQueue } from "./database/jobQueue";
-import { acquireLocks } from "./database/locks";
-import { migrateDatabase } from "./database/migrate";
-import { openPool } from "./database/pool";
-import type { Schema } from "./database/schema";
-import type { StopFunction } from "./feature";
+import type { Clock } from "./platform/clock";
+import type { DataContext } from "./platform/context";
+import { ChangeBus } from "./platform/database/changeBus";
+import { JobQueue } from "./platform/jobs/jobQueue";
+import { acquireLocks } from "./platform/database/locks";
+import { migrateDatabase } from "./migrations/migrate";
+import { openPool } from "./platform/database/pool";
+import type { Schema } from "./platform/database/schema";
+import type { StopFunction } from "./platform/feature";
 import { FEATURES } from "./features";
 
 /** Connects to PostgreSQL and migrates it. */

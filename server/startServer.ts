@@ -1,11 +1,11 @@
-import type { ServerContext, ServerDependencies } from "./context";
-import type { StopFunction } from "./feature";
+import type { ServerContext, ServerDependencies } from "./platform/context";
+import type { StopFunction } from "./platform/feature";
 import { FEATURES } from "./features";
-import { createApp } from "./http/createApp";
-import { ResponseCache } from "./http/responseCache";
-import { createLogger } from "./logger";
+import { createApp } from "./platform/http/createApp";
+import { ResponseCache } from "./platform/cache/responseCache";
+import { createLogger } from "./platform/logger";
 import { openDataContext } from "./openDataContext";
-import { StartupError } from "./startupError";
+import { StartupError } from "./platform/startupError";
 
 export interface RunningServer {
   url: string;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { THEME_PREFERENCES } from "../accountRules";
+import { THEME_PREFERENCES } from "../accounts/accountRules";
 
 const EMAIL_MESSAGE = "Enter a valid email address.";
 const CODE_MESSAGE = "Enter the 6-digit code.";

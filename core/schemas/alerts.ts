@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { ALERT_KINDS } from "../alertKinds";
+import { ALERT_KINDS } from "../accounts/alertKinds";
 import { gameSchema } from "./games";
 
 const alertKindSchema = z.enum(ALERT_KINDS);

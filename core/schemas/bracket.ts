@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { OPENER_COUNT } from "../bracket/wiring";
+import { OPENER_COUNT } from "../tournaments/formats";
 import { dateSchema, seasonSchema, sportSchema } from "./common";
 import { gameSchema } from "./games";
 

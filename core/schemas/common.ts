@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { SPORTS } from "../sports";
+import { SPORTS } from "../games/sports";
 
 export const sportSchema = z.enum(SPORTS);
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_FEEDBACK_LENGTH } from "../accountRules";
+import { MAX_FEEDBACK_LENGTH } from "../accounts/accountRules";
 import { pageQuerySchema, pageSchema } from "./editorial";
 
 const EMPTY_MESSAGE = "Write a few words first.";

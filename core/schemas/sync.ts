@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { MAX_SYNC_WAIT_SECONDS } from "../accountRules";
+import { MAX_SYNC_WAIT_SECONDS } from "../accounts/accountRules";
 import { userSchema } from "./accounts";
 import { alertStateSchema } from "./alerts";
 import { claimSchema } from "./claims";

@@ -3,8 +3,8 @@ import { once } from "node:events";
 import { createRequire } from "node:module";
 import { setTimeout } from "node:timers/promises";
 
-import type { StopFunction } from "../../server/feature";
-import { StartupError } from "../../server/startupError";
+import type { StopFunction } from "../../server/platform/feature";
+import { StartupError } from "../../server/platform/startupError";
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 const PROJECT_DIRECTORY = new URL("..", import.meta.url);

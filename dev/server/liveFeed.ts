@@ -4,8 +4,8 @@ import { chunk } from "es-toolkit";
 
 import type { GameSnapshot } from "@chalkline/core/schemas/feed";
 
-import type { StopFunction } from "../../server/feature";
-import { createFeedKey, revokeFeedKeys } from "../../server/feed/feedKeys";
+import type { StopFunction } from "../../server/platform/feature";
+import { createFeedKey, revokeFeedKeys } from "../../server/ingest/sources/feed/feedKeys";
 import type { RunningServer } from "../../server/startServer";
 import { createCalendar } from "./sample/calendar";
 import { listDueSnapshots, SAMPLE_SOURCE_NAME } from "./sample/dueSnapshots";

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
 
-import { openPool } from "../../server/database/pool";
+import { openPool } from "../../server/platform/database/pool";
 
 /** Linux packages accept the system user on this socket, but ask for a password over TCP. */
 const LINUX_SOCKET_DIRECTORY = "/var/run/postgresql";

@@ -5,12 +5,12 @@ import { Command } from "commander";
 import { once } from "es-toolkit";
 import getPort from "get-port";
 
-import { systemClock } from "../../server/clock";
-import { parsePressBoxFile } from "../../server/feed/statcrew/parseFile";
-import type { Mailer } from "../../server/messaging/mailer";
-import { parseSettings, serverSettingsSchema } from "../../server/settings";
+import { systemClock } from "../../server/platform/clock";
+import { parsePressBoxFile } from "../../server/ingest/sources/pressBox/parseFile";
+import type { Mailer } from "../../server/platform/mail/mailer";
+import { parseSettings, serverSettingsSchema } from "../../server/platform/settings/settings";
 import { startServer, type RunningServer } from "../../server/startServer";
-import { runEntryPoint } from "../../server/startupError";
+import { runEntryPoint } from "../../server/platform/startupError";
 import { startExpoApp } from "./expoApp";
 import { startInbox } from "./inbox/startInbox";
 import { startLiveFeed } from "./liveFeed";

@@ -1,9 +1,9 @@
 import pg from "pg";
 
-import { systemClock } from "../../server/clock";
-import { createLogger } from "../../server/logger";
+import { systemClock } from "../../server/platform/clock";
+import { createLogger } from "../../server/platform/logger";
 import { openDataContext } from "../../server/openDataContext";
-import { StartupError } from "../../server/startupError";
+import { StartupError } from "../../server/platform/startupError";
 import { buildDatabaseUrl, executeOnServer } from "./localDatabase";
 import { importRealSeason, type RealSeason } from "./realSeason";
 import { seedAccounts } from "./sample/accounts";

@@ -1,11 +1,11 @@
 import { existsSync } from "node:fs";
 import { basename, join, resolve } from "node:path";
 
-import { SPORTS, type Sport } from "@chalkline/core/sports";
+import { SPORTS, type Sport } from "@chalkline/core/games/sports";
 
-import type { DataContext } from "../../server/context";
-import { importFiles } from "../../server/imports/importFiles";
-import { StartupError } from "../../server/startupError";
+import type { DataContext } from "../../server/platform/context";
+import { importFiles } from "../../server/ingest/sources/csv/importFiles";
+import { StartupError } from "../../server/platform/startupError";
 
 export interface RealSeason {
   season: number;

@@ -1,4 +1,4 @@
-import { SPORTS } from "@chalkline/core/sports";
+import { SPORTS } from "@chalkline/core/games/sports";
 import type { LinkingOptions } from "@react-navigation/native";
 
 import type { RootStackParams } from "@/app/routes";

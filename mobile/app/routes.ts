@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";

@@ -1,4 +1,4 @@
-import { getLocalDate } from "@chalkline/core/dates";
+import { getLocalDate } from "@chalkline/core/format/dates";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 

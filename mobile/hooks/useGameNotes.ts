@@ -1,6 +1,6 @@
-import { formatUpdateTime } from "@chalkline/core/dates";
-import { getStatusNote } from "@chalkline/core/gameStatus";
-import { isLiveGameStale } from "@chalkline/core/polling";
+import { formatUpdateTime } from "@chalkline/core/format/dates";
+import { getStatusNote } from "@chalkline/core/games/gameStatus";
+import { isLiveGameStale } from "@chalkline/core/games/polling";
 import type { Game } from "@chalkline/core/schemas/games";
 
 import { useClock } from "@/hooks/useClock";

@@ -4,8 +4,8 @@ import {
   isListedOnDate,
   type ScoreboardFilter,
   sortScoreboard,
-} from "@chalkline/core/scoreboard";
-import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
+} from "@chalkline/core/games/scoreboard";
+import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 

@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { sportSelected } from "@/slices/preferences";

@@ -1,5 +1,5 @@
 import type { Conference, Team, TeamDirectory } from "@chalkline/core/schemas/teams";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useMemo } from "react";
 

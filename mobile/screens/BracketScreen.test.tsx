@@ -1,4 +1,4 @@
-import { resolveBracket } from "@chalkline/core/bracket/resolveBracket";
+import { resolveBracket } from "@chalkline/core/tournaments/resolveBracket";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { signedIn } from "@/slices/session";
@@ -6,7 +6,7 @@ import { signedIn } from "@/slices/session";
 import { renderScreen } from "../../test/native/renderScreen";
 import { buildGame } from "../../test/support/apiFixtures";
 import { createFakeApi } from "../../test/support/fakeApi";
-import { AdminBracketScreen } from "./AdminBracketScreen";
+import { AdminBracketScreen } from "./admin/AdminBracketScreen";
 import { BracketScreen } from "./BracketScreen";
 
 const game = buildGame();

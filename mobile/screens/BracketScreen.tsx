@@ -1,4 +1,4 @@
-import { listBracketGames } from "@chalkline/core/bracket/progress";
+import { listBracketGames } from "@chalkline/core/tournaments/progress";
 import type { Bracket } from "@chalkline/core/schemas/bracket";
 import { useState } from "react";
 import { View } from "react-native";

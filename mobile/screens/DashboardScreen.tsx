@@ -1,4 +1,4 @@
-import { isCalendarDate } from "@chalkline/core/dates";
+import { isCalendarDate } from "@chalkline/core/format/dates";
 import { useCallback } from "react";
 import { View } from "react-native";
 

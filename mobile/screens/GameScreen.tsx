@@ -1,6 +1,6 @@
-import { describeGame, formatMatchup } from "@chalkline/core/gameStatus";
-import { inferScoring } from "@chalkline/core/inferScoring";
-import { isAwaitingRecap } from "@chalkline/core/polling";
+import { describeGame, formatMatchup } from "@chalkline/core/games/gameStatus";
+import { inferScoring } from "@chalkline/core/plays/inferScoring";
+import { isAwaitingRecap } from "@chalkline/core/games/polling";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
 import { useMemo } from "react";
 

@@ -1,4 +1,4 @@
-import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/sports";
+import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/games/sports";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 

@@ -1,6 +1,6 @@
-import { buildConferenceTables, chooseConferenceTable } from "@chalkline/core/conferenceTables";
+import { buildConferenceTables, chooseConferenceTable } from "@chalkline/core/rankings/conferenceTables";
 import type { StandingList } from "@chalkline/core/schemas/standings";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { useState } from "react";
 import { View } from "react-native";
 

@@ -1,4 +1,4 @@
-import type { ThemePreference } from "@chalkline/core/accountRules";
+import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 import { Appearance } from "react-native";
 
 const COLOR_SCHEMES = {

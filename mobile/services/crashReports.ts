@@ -1,5 +1,5 @@
 import type { Client, Event } from "@bugsnag/expo";
-import { scrubPersonalData } from "@chalkline/core/scrubPersonalData";
+import { scrubPersonalData } from "@chalkline/core/accounts/scrubPersonalData";
 import type { AxiosError } from "axios";
 
 import { startBugsnag } from "@/services/bugsnag";

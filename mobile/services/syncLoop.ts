@@ -1,4 +1,4 @@
-import { MAX_SYNC_WAIT_SECONDS } from "@chalkline/core/accountRules";
+import { MAX_SYNC_WAIT_SECONDS } from "@chalkline/core/accounts/accountRules";
 import { shallowEqual } from "react-redux";
 
 import type { AppStore, RootState } from "@/app/store";

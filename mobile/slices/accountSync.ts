@@ -1,4 +1,4 @@
-import type { ThemePreference } from "@chalkline/core/accountRules";
+import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
 import type { AppThunk } from "@/app/store";

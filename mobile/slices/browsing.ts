@@ -1,5 +1,5 @@
 import type { SearchResults } from "@chalkline/core/schemas/search";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { accountCleared } from "@/slices/session";

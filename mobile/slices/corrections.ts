@@ -8,7 +8,7 @@ import type {
 } from "@chalkline/core/schemas/corrections";
 import type { FeedResponse, GameCorrection } from "@chalkline/core/schemas/feed";
 import type { Scoreboard } from "@chalkline/core/schemas/games";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import { api } from "@/slices/api";
 

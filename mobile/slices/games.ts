@@ -1,4 +1,4 @@
-import { getLocalDate } from "@chalkline/core/dates";
+import { getLocalDate } from "@chalkline/core/format/dates";
 import type {
   Game,
   GameDates,
@@ -6,8 +6,8 @@ import type {
   Scoreboard,
   ScoreboardQuery,
 } from "@chalkline/core/schemas/games";
-import { findDoubleheaderIds } from "@chalkline/core/scoreboard";
-import type { Sport } from "@chalkline/core/sports";
+import { findDoubleheaderIds } from "@chalkline/core/games/scoreboard";
+import type { Sport } from "@chalkline/core/games/sports";
 import { createSelector, current, lruMemoize } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { shallowEqual } from "react-redux";

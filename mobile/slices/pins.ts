@@ -1,4 +1,4 @@
-import { formatGameStatus, formatScoreLine } from "@chalkline/core/gameStatus";
+import { formatGameStatus, formatScoreLine } from "@chalkline/core/games/gameStatus";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities";
 import type { Team } from "@chalkline/core/schemas/teams";

@@ -1,6 +1,6 @@
-import type { ScoreboardFilter } from "@chalkline/core/scoreboard";
-import type { Sport } from "@chalkline/core/sports";
-import type { ThemePreference } from "@chalkline/core/accountRules";
+import type { ScoreboardFilter } from "@chalkline/core/games/scoreboard";
+import type { Sport } from "@chalkline/core/games/sports";
+import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 interface Preferences {

@@ -1,4 +1,4 @@
-import type { ThemePreference } from "@chalkline/core/accountRules";
+import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 import type { User } from "@chalkline/core/schemas/accounts";
 import type { Claim } from "@chalkline/core/schemas/claims";
 import type { SyncState } from "@chalkline/core/schemas/sync";

@@ -1,4 +1,4 @@
-import type { ThemePreference } from "@chalkline/core/accountRules";
+import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 import type { SignInRequest } from "@chalkline/core/schemas/accounts";
 
 import type { AppThunk } from "@/app/store";

@@ -1,7 +1,7 @@
-import { getLocalDate } from "@chalkline/core/dates";
+import { getLocalDate } from "@chalkline/core/format/dates";
 import type { Game } from "@chalkline/core/schemas/games";
-import { getTeamSport, type Sport, SPORTS } from "@chalkline/core/sports";
-import { pickWidgetGames } from "@chalkline/core/widgetGames";
+import { getTeamSport, type Sport, SPORTS } from "@chalkline/core/games/sports";
+import { pickWidgetGames } from "@chalkline/core/games/widgetGames";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 

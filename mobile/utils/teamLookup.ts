@@ -1,6 +1,6 @@
-import { EMPTY_RECORD } from "@chalkline/core/results";
+import { EMPTY_RECORD } from "@chalkline/core/games/results";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { getTeamSport } from "@chalkline/core/sports";
+import { getTeamSport } from "@chalkline/core/games/sports";
 
 function buildUnlistedTeam(id: string): Team {
   const words = id.split("-").slice(1);

@@ -1,5 +1,5 @@
-import { LIVE_ACTIVITY_NAME } from "@chalkline/core/liveActivity";
-import { buildScorebug } from "@chalkline/core/scorebug";
+import { LIVE_ACTIVITY_NAME } from "@chalkline/core/games/liveActivity";
+import { buildScorebug } from "@chalkline/core/games/scorebug";
 
 import { buildTeamBadge } from "@/utils/teamBadge";
 import "@/widgets/GameActivity";

@@ -1,4 +1,4 @@
-import { LIVE_ACTIVITY_NAME, type ActivityProps } from "@chalkline/core/liveActivity";
+import { LIVE_ACTIVITY_NAME, type ActivityProps } from "@chalkline/core/games/liveActivity";
 import type { Bases, Side } from "@chalkline/core/schemas/games";
 import { Circle, HStack, Image, Spacer, Text, VStack, ZStack } from "@expo/ui/swift-ui";
 import {

@@ -1,9 +1,9 @@
-import { formatClockTime, formatMonthDay, getLocalDate } from "@chalkline/core/dates";
-import { describeGame, formatOuts } from "@chalkline/core/gameStatus";
+import { formatClockTime, formatMonthDay, getLocalDate } from "@chalkline/core/format/dates";
+import { describeGame, formatOuts } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { TeamBadge } from "@chalkline/core/schemas/liveActivities";
-import { buildScorebug } from "@chalkline/core/scorebug";
-import { SPORT_LABELS } from "@chalkline/core/sports";
+import { buildScorebug } from "@chalkline/core/games/scorebug";
+import { SPORT_LABELS } from "@chalkline/core/games/sports";
 
 import type { GetTeam } from "@/hooks/useTeams";
 import { buildGameUrl } from "@/services/links";

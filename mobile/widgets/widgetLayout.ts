@@ -1,4 +1,4 @@
-import { MAX_WIDGET_GAME_COUNT } from "@chalkline/core/widgetGames";
+import { MAX_WIDGET_GAME_COUNT } from "@chalkline/core/games/widgetGames";
 
 import { BRAND, type Theme, THEMES } from "@/constants/theme";
 import type { WidgetGame } from "@/widgets/widgetContent";

@@ -1,9 +1,9 @@
 import { Command } from "commander";
 
-import { registerAccountCommands } from "../accounts/commands";
-import { registerFeedCommands } from "../feed/commands";
-import { registerImportCommands } from "../imports/commands";
-import { runEntryPoint } from "../startupError";
+import { registerAccountCommands } from "../users/accounts/commands";
+import { registerFeedCommands } from "../ingest/sources/feed/commands";
+import { registerImportCommands } from "../ingest/sources/csv/commands";
+import { runEntryPoint } from "../platform/startupError";
 
 const program = new Command("npm run admin --").description(
   "Administers the Chalkline database at DATABASE_URL.",

@@ -1,8 +1,8 @@
-import { systemClock } from "../clock";
-import type { DataContext } from "../context";
-import { createLogger } from "../logger";
+import { systemClock } from "../platform/clock";
+import type { DataContext } from "../platform/context";
+import { createLogger } from "../platform/logger";
 import { openDataContext } from "../openDataContext";
-import { databaseSettingsSchema, parseSettings } from "../settings";
+import { databaseSettingsSchema, parseSettings } from "../platform/settings/settings";
 
 /** Migrates the database at DATABASE_URL, runs `action` on it and disconnects. */
 export async function runWithDatabase(

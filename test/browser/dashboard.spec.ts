@@ -1,7 +1,7 @@
-import { addDays } from "@chalkline/core/dates";
+import { addDays } from "@chalkline/core/format/dates";
 
-import { runTransaction } from "../../server/database/transaction";
-import { storePoll } from "../../server/rankings/storePoll";
+import { runTransaction } from "../../server/platform/database/transaction";
+import { storePoll } from "../../server/ingest/polls/storePoll";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, getBrowserToday, test } from "./fixtures";
 import { getGameCard, pollUntil, readCardLabels } from "./scores";

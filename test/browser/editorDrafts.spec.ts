@@ -1,4 +1,4 @@
-import { createArticle } from "../../server/news/articles";
+import { createArticle } from "../../server/api/news/articles";
 import { buildArticleForm } from "../support/news";
 import { postFinal } from "../support/recaps";
 import { completeSignIn, storeBrowserSession } from "./accounts";

@@ -1,4 +1,4 @@
-import { createArticle, deleteArticle, updateArticle } from "../../server/news/articles";
+import { createArticle, deleteArticle, updateArticle } from "../../server/api/news/articles";
 import { buildArticleForm, createImage } from "../support/news";
 import { storeBrowserSession } from "./accounts";
 import { expect, test } from "./fixtures";

@@ -1,6 +1,6 @@
-import { runTransaction } from "../../server/database/transaction";
-import { storePoll } from "../../server/rankings/storePoll";
-import { runPendingRecalculations } from "../../server/standings/recalculationWorker";
+import { runTransaction } from "../../server/platform/database/transaction";
+import { storePoll } from "../../server/ingest/polls/storePoll";
+import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, swipeTouch, test } from "./fixtures";
 

@@ -1,4 +1,4 @@
-import { runPendingRecalculations } from "../../server/standings/recalculationWorker";
+import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, test } from "./fixtures";
 

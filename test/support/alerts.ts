@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import { ALERT_KINDS } from "@chalkline/core/alertKinds";
+import { ALERT_KINDS } from "@chalkline/core/accounts/alertKinds";
 
 /** The snapshot fields of a game with every detail that a pin shows. */
 export const FIFTH_INNING = {

@@ -1,4 +1,4 @@
-import { generateToken, hashToken } from "../../server/http/bearerTokens";
+import { generateToken, hashToken } from "../../server/platform/http/bearerTokens";
 
 /** Request helpers for the server at `url`, whose database `context` is connected to. */
 export function createApiClient(url, context) {

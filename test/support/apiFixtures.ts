@@ -1,4 +1,4 @@
-import { getLocalDate } from "@chalkline/core/dates";
+import { getLocalDate } from "@chalkline/core/format/dates";
 
 /** A team of `GET /teams`. */
 export function buildTeam(slug, name, overrides = {}) {

@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import { sql } from "kysely";
 import { afterAll, beforeAll, beforeEach } from "vitest";
 
-import { applyGameUpdates } from "../../server/games/applyGameUpdates";
+import { applyGameUpdates } from "../../server/ingest/games/applyGameUpdates";
 import { buildSnapshot, postGames } from "./games";
 import { createTestClock, startTestServer } from "./testServer";
 

@@ -1,4 +1,4 @@
-import { createFeedKey } from "../../server/feed/feedKeys";
+import { createFeedKey } from "../../server/ingest/sources/feed/feedKeys";
 
 let lastTimestampMs = 0;
 

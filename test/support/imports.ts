@@ -5,7 +5,7 @@ import { basename, join, resolve } from "node:path";
 
 import { sql } from "kysely";
 
-import { importFiles } from "../../server/imports/importFiles";
+import { importFiles } from "../../server/ingest/sources/csv/importFiles";
 
 const PROJECT_DIRECTORY = resolve(import.meta.dirname, "../..");
 

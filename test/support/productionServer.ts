@@ -4,8 +4,8 @@ import { createRequire } from "node:module";
 import { resolve } from "node:path";
 import { createInterface } from "node:readline";
 
-import { systemClock } from "../../server/clock";
-import { createLogger } from "../../server/logger";
+import { systemClock } from "../../server/platform/clock";
+import { createLogger } from "../../server/platform/logger";
 import { openDataContext } from "../../server/openDataContext";
 import { createApiClient } from "./apiClient";
 import { createTestEnvironment } from "./testServer";

@@ -1,4 +1,4 @@
-import { runPendingRecalculations } from "../../server/standings/recalculationWorker";
+import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "./games";
 
 export const DERIVED_TABLES = ["rankings", "standings", "head_to_head", "season_stats"];

@@ -1,4 +1,4 @@
-import { calculateSeasonLines } from "@chalkline/core/seasonStats";
+import { calculateSeasonLines } from "@chalkline/core/stats/seasonStats";
 
 export const CURRENT_SEASON = new Date().getFullYear();
 

@@ -1,7 +1,7 @@
-import { systemClock } from "../../server/clock";
-import { parsePressBoxFile } from "../../server/feed/statcrew/parseFile";
-import { createSmtpMailer } from "../../server/messaging/smtpMailer";
-import { parseSettings, serverSettingsSchema } from "../../server/settings";
+import { systemClock } from "../../server/platform/clock";
+import { parsePressBoxFile } from "../../server/ingest/sources/pressBox/parseFile";
+import { createSmtpMailer } from "../../server/platform/mail/smtpMailer";
+import { parseSettings, serverSettingsSchema } from "../../server/platform/settings/settings";
 import { startServer } from "../../server/startServer";
 import { createApiClient } from "./apiClient";
 import { createTestDatabase } from "./database";

@@ -1,6 +1,6 @@
 import { escape } from "es-toolkit";
 
-import type { Mail } from "../../../server/messaging/mailer";
+import type { Mail } from "../../../server/platform/mail/mailer";
 
 export interface ReceivedMail extends Mail {
   id: number;

@@ -1,7 +1,7 @@
 import fastify from "fastify";
 
-import type { StopFunction } from "../../../server/feature";
-import type { Mailer } from "../../../server/messaging/mailer";
+import type { StopFunction } from "../../../server/platform/feature";
+import type { Mailer } from "../../../server/platform/mail/mailer";
 import { renderInboxPage, type ReceivedMail } from "./inboxPage";
 
 const MAX_MAIL_COUNT = 30;

@@ -1,6 +1,6 @@
-import type { DataContext } from "../../../server/context";
-import { runTransaction, type WriteTransaction } from "../../../server/database/transaction";
-import { addFollow } from "../../../server/follows/changeFollows";
+import type { DataContext } from "../../../server/platform/context";
+import { runTransaction, type WriteTransaction } from "../../../server/platform/database/transaction";
+import { addFollow } from "../../../server/users/follows/changeFollows";
 
 export const SAMPLE_EMAILS = {
   fan: "fan@example.com",

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 
-import type { DataContext } from "../../../server/context";
-import { createArticle } from "../../../server/news/articles";
+import type { DataContext } from "../../../server/platform/context";
+import { createArticle } from "../../../server/api/news/articles";
 import { getCyclicItem } from "../simulator/random";
 import { getRoster } from "../simulator/rosters";
 import type { League } from "./league";

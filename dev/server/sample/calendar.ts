@@ -3,8 +3,8 @@ import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
 import { range } from "es-toolkit";
 
-import { addDays } from "@chalkline/core/dates";
-import { getSeasonOfDate } from "@chalkline/core/sports";
+import { addDays } from "@chalkline/core/format/dates";
+import { getSeasonOfDate } from "@chalkline/core/games/sports";
 
 dayjs.extend(utc);
 dayjs.extend(timezone);

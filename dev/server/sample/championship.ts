@@ -1,12 +1,12 @@
-import { resolveBracket } from "@chalkline/core/bracket/resolveBracket";
-import { addDays } from "@chalkline/core/dates";
+import { resolveBracket } from "@chalkline/core/tournaments/resolveBracket";
+import { addDays } from "@chalkline/core/format/dates";
 import type { BracketField } from "@chalkline/core/schemas/bracket";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
-import { setBracketOpeners } from "../../../server/bracket/openers";
-import type { DataContext } from "../../../server/context";
-import type { Database } from "../../../server/database/schema";
-import { runTransaction } from "../../../server/database/transaction";
+import { setBracketOpeners } from "../../../server/ingest/brackets/openers";
+import type { DataContext } from "../../../server/platform/context";
+import type { Database } from "../../../server/platform/database/schema";
+import { runTransaction } from "../../../server/platform/database/transaction";
 import { getCyclicItem } from "../simulator/random";
 import { buildStartTime, getMidnight } from "./calendar";
 import type { League } from "./league";

@@ -1,7 +1,7 @@
 import type { GameSnapshot } from "@chalkline/core/schemas/feed";
-import { buildTeamId } from "@chalkline/core/sports";
+import { buildTeamId } from "@chalkline/core/games/sports";
 
-import type { Database } from "../../../server/database/schema";
+import type { Database } from "../../../server/platform/database/schema";
 import { findChampionship, planChampionshipGames, type Championship } from "./championship";
 import type { League } from "./league";
 import { buildCurrentSnapshot, buildSourceId, type PlannedGame } from "./plannedGame";

@@ -1,6 +1,6 @@
-import { SPORTS, type Sport } from "@chalkline/core/sports";
+import { SPORTS, type Sport } from "@chalkline/core/games/sports";
 
-import type { DataContext } from "../../../server/context";
+import type { DataContext } from "../../../server/platform/context";
 import { createCalendar, type Calendar } from "./calendar";
 import { loadSampleTeams, type SampleTeam } from "./teams";
 

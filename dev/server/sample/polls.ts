@@ -1,8 +1,8 @@
 import { orderBy, sumBy } from "es-toolkit";
 
-import type { DataContext } from "../../../server/context";
-import { runTransaction } from "../../../server/database/transaction";
-import { storePoll } from "../../../server/rankings/storePoll";
+import type { DataContext } from "../../../server/platform/context";
+import { runTransaction } from "../../../server/platform/database/transaction";
+import { storePoll } from "../../../server/ingest/polls/storePoll";
 import { isMonday } from "./calendar";
 import type { League } from "./league";
 

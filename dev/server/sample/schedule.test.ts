@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { SPORTS } from "@chalkline/core/sports";
+import { SPORTS } from "@chalkline/core/games/sports";
 
 import { createCalendar } from "./calendar";
 import { buildCurrentSnapshot } from "./plannedGame";

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
-import { SPORTS } from "@chalkline/core/sports";
+import { SPORTS } from "@chalkline/core/games/sports";
 
 import { getFeedKey } from "../../../test/support/games";
 import { createTestClock, startTestServer } from "../../../test/support/testServer";

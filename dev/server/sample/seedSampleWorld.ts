@@ -2,9 +2,9 @@ import { chunk, union } from "es-toolkit";
 
 import type { GameSnapshot } from "@chalkline/core/schemas/feed";
 
-import type { DataContext } from "../../../server/context";
-import { applyGameUpdates } from "../../../server/games/applyGameUpdates";
-import { finishBulkLoad } from "../../../server/imports/finishBulkLoad";
+import type { DataContext } from "../../../server/platform/context";
+import { applyGameUpdates } from "../../../server/ingest/games/applyGameUpdates";
+import { finishBulkLoad } from "../../../server/ingest/sources/csv/finishBulkLoad";
 import { seedAccounts } from "./accounts";
 import { seedArticles } from "./articles";
 import { listDates } from "./calendar";

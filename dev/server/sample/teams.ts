@@ -1,10 +1,10 @@
 import { orderBy } from "es-toolkit";
 
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
-import type { Database } from "../../../server/database/schema";
-import { selectSeasonTeams } from "../../../server/teams/seasonTeams";
-import type { SportSeason } from "../../../server/teams/seasons";
+import type { Database } from "../../../server/platform/database/schema";
+import { selectSeasonTeams } from "../../../server/catalog/teams/seasonTeams";
+import type { SportSeason } from "../../../server/catalog/seasons/seasons";
 import { createRandom } from "../simulator/random";
 
 export interface SampleTeam {

@@ -1,6 +1,6 @@
 import type { GameSnapshot, PlayUpdate } from "@chalkline/core/schemas/feed";
 import type { Half, Side } from "@chalkline/core/schemas/games";
-import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
+import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 
 import { createRandom, getCyclicItem, pickItem, shuffleItems, type Random } from "./random";
 import { getRoster, LINEUP_POSITIONS, type SimulatedPlayer } from "./rosters";

@@ -1,4 +1,4 @@
-import { REGULATION_INNINGS } from "@chalkline/core/sports";
+import { REGULATION_INNINGS } from "@chalkline/core/games/sports";
 
 import { getOffense, type GameState } from "./gameState";
 

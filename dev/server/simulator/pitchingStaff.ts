@@ -1,5 +1,5 @@
 import type { Decision } from "@chalkline/core/schemas/stats";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import { appendPlay, getDefense, getLatestPitcher, getOffense, type GameState } from "./gameState";
 import { createPitcher, type Pitcher } from "./participants";

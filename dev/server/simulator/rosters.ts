@@ -2,7 +2,7 @@ import { crc32 } from "node:zlib";
 
 import { fakerEN_US as faker } from "@faker-js/faker";
 
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import { createRandom, getCyclicItem, shuffleItems } from "./random";
 

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { gameSnapshotSchema } from "@chalkline/core/schemas/feed";
-import { SPORTS } from "@chalkline/core/sports";
+import { SPORTS } from "@chalkline/core/games/sports";
 
 import { getRoster } from "./rosters";
 import { simulateGame } from "./simulateGame";

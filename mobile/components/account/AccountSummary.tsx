@@ -1,4 +1,4 @@
-import { formatLongDate } from "@chalkline/core/dates";
+import { formatLongDate } from "@chalkline/core/format/dates";
 import type { User } from "@chalkline/core/schemas/accounts";
 import { StyleSheet, View } from "react-native";
 

@@ -1,4 +1,4 @@
-import { CODE_LENGTH } from "@chalkline/core/accountRules";
+import { CODE_LENGTH } from "@chalkline/core/accounts/accountRules";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 

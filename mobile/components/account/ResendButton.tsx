@@ -1,4 +1,4 @@
-import { CODE_RESEND_WAIT_SECONDS } from "@chalkline/core/accountRules";
+import { CODE_RESEND_WAIT_SECONDS } from "@chalkline/core/accounts/accountRules";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 

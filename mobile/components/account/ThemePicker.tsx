@@ -1,4 +1,4 @@
-import { THEME_PREFERENCES, type ThemePreference } from "@chalkline/core/accountRules";
+import { THEME_PREFERENCES, type ThemePreference } from "@chalkline/core/accounts/accountRules";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";

@@ -1,4 +1,4 @@
-import { formatShortDate } from "@chalkline/core/dates";
+import { formatShortDate } from "@chalkline/core/format/dates";
 import type { BracketOpener } from "@chalkline/core/schemas/bracket";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useState } from "react";

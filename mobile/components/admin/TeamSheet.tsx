@@ -1,6 +1,6 @@
 import type { Team } from "@chalkline/core/schemas/teams";
-import { buildSearchKey } from "@chalkline/core/searchKey";
-import { searchTeams } from "@chalkline/core/teamSearch";
+import { buildSearchKey } from "@chalkline/core/search/searchKey";
+import { searchTeams } from "@chalkline/core/search/teamSearch";
 import { useState } from "react";
 
 import { OptionSheet } from "@/components/ui/OptionSheet";

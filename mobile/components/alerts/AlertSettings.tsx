@@ -1,4 +1,4 @@
-import { ALERT_KINDS } from "@chalkline/core/alertKinds";
+import { ALERT_KINDS } from "@chalkline/core/accounts/alertKinds";
 import { useNavigation } from "@react-navigation/native";
 
 import { AlertToggleRow } from "@/components/alerts/AlertToggleRow";

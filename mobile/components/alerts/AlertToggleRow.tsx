@@ -1,4 +1,4 @@
-import type { AlertKind } from "@chalkline/core/alertKinds";
+import type { AlertKind } from "@chalkline/core/accounts/alertKinds";
 import type { ComponentProps } from "react";
 
 import { SettingsRow } from "@/components/ui/SettingsRow";

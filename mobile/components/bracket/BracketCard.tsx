@@ -1,6 +1,6 @@
-import { findCurrentNode, isSeriesDate, listBracketGames } from "@chalkline/core/bracket/progress";
+import { findCurrentNode, isSeriesDate, listBracketGames } from "@chalkline/core/tournaments/progress";
 import type { Bracket } from "@chalkline/core/schemas/bracket";
-import { getSeasonOfDate, type Sport } from "@chalkline/core/sports";
+import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 

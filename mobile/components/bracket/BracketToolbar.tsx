@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { StyleSheet, View } from "react-native";
 
 import { SeasonPicker } from "@/components/stats/SeasonPicker";

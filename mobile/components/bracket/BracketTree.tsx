@@ -1,6 +1,6 @@
-import { findCurrentNode } from "@chalkline/core/bracket/progress";
+import { findCurrentNode } from "@chalkline/core/tournaments/progress";
 import type { Bracket } from "@chalkline/core/schemas/bracket";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";

@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 

@@ -1,6 +1,6 @@
-import { describeGame, hasStarted } from "@chalkline/core/gameStatus";
+import { describeGame, hasStarted } from "@chalkline/core/games/gameStatus";
 import type { BracketNode } from "@chalkline/core/schemas/bracket";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import {

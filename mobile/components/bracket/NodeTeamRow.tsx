@@ -1,4 +1,4 @@
-import { getWinningSide, hasStarted } from "@chalkline/core/gameStatus";
+import { getWinningSide, hasStarted } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { View } from "react-native";

@@ -1,8 +1,8 @@
-import { FIRST_FINAL_NUMBER, WIRING } from "@chalkline/core/bracket/wiring";
-import { formatMonthDay } from "@chalkline/core/dates";
-import { formatGameStatus } from "@chalkline/core/gameStatus";
+import { FIRST_FINAL_NUMBER, WIRING } from "@chalkline/core/tournaments/formats";
+import { formatMonthDay } from "@chalkline/core/format/dates";
+import { formatGameStatus } from "@chalkline/core/games/gameStatus";
 import type { BracketNode } from "@chalkline/core/schemas/bracket";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import type { AccentName } from "@/constants/theme";
 

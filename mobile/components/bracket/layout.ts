@@ -1,5 +1,5 @@
-import { WIRING } from "@chalkline/core/bracket/wiring";
-import type { Sport } from "@chalkline/core/sports";
+import { WIRING } from "@chalkline/core/tournaments/formats";
+import type { Sport } from "@chalkline/core/games/sports";
 
 export interface Point {
   x: number;

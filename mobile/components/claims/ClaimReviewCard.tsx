@@ -1,6 +1,6 @@
-import { formatLongDate } from "@chalkline/core/dates";
+import { formatLongDate } from "@chalkline/core/format/dates";
 import type { ReviewedClaim } from "@chalkline/core/schemas/claims";
-import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
+import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";

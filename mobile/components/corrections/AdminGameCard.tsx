@@ -1,8 +1,8 @@
-import { formatRelativeDate } from "@chalkline/core/dates";
-import { describeGame, formatGameStatus, hasStarted } from "@chalkline/core/gameStatus";
+import { formatRelativeDate } from "@chalkline/core/format/dates";
+import { describeGame, formatGameStatus, hasStarted } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { SPORT_LABELS } from "@chalkline/core/sports";
+import { SPORT_LABELS } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 

@@ -3,8 +3,8 @@ import {
   buildGameFormValues,
   gameFormSchema,
   type GameFormValues,
-} from "@chalkline/core/gameCorrectionForm";
-import { hasStarted } from "@chalkline/core/gameStatus";
+} from "@chalkline/core/games/gameCorrectionForm";
+import { hasStarted } from "@chalkline/core/games/gameStatus";
 import type { AdminGame } from "@chalkline/core/schemas/corrections";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";

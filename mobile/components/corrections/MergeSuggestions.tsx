@@ -1,5 +1,5 @@
 import type { PlayerMerge } from "@chalkline/core/schemas/corrections";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import { AdminCard, AdminCardList } from "@/components/admin/AdminCard";
 import { Notice } from "@/components/ui/Notice";

@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 

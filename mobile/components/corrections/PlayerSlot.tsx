@@ -1,5 +1,5 @@
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
-import { getTeamSport } from "@chalkline/core/sports";
+import { getTeamSport } from "@chalkline/core/games/sports";
 import { StyleSheet, View } from "react-native";
 
 import { AdminCard } from "@/components/admin/AdminCard";

@@ -1,5 +1,5 @@
-import { formatLongDate } from "@chalkline/core/dates";
-import type { GameFormValues } from "@chalkline/core/gameCorrectionForm";
+import { formatLongDate } from "@chalkline/core/format/dates";
+import type { GameFormValues } from "@chalkline/core/games/gameCorrectionForm";
 import { useState } from "react";
 import { type Control, useController } from "react-hook-form";
 

@@ -1,4 +1,4 @@
-import type { GameFormValues } from "@chalkline/core/gameCorrectionForm";
+import type { GameFormValues } from "@chalkline/core/games/gameCorrectionForm";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Control } from "react-hook-form";
 import { StyleSheet, View } from "react-native";

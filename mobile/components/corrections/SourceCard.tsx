@@ -1,4 +1,4 @@
-import { formatUpdateTime } from "@chalkline/core/dates";
+import { formatUpdateTime } from "@chalkline/core/format/dates";
 import type { SourceHealth } from "@chalkline/core/schemas/corrections";
 
 import { AdminCard } from "@/components/admin/AdminCard";

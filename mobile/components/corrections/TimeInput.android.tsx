@@ -1,4 +1,4 @@
-import { formatClockTime } from "@chalkline/core/dates";
+import { formatClockTime } from "@chalkline/core/format/dates";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 
 import {

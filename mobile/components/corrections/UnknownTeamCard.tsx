@@ -1,4 +1,4 @@
-import { formatRelativeDate } from "@chalkline/core/dates";
+import { formatRelativeDate } from "@chalkline/core/format/dates";
 import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
 
 import { ActionRow } from "@/components/admin/ActionRow";

@@ -1,4 +1,4 @@
-import { describeGame } from "@chalkline/core/gameStatus";
+import { describeGame } from "@chalkline/core/games/gameStatus";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 

@@ -1,5 +1,5 @@
-import { formatShortDate } from "@chalkline/core/dates";
-import { formatStartTime } from "@chalkline/core/gameStatus";
+import { formatShortDate } from "@chalkline/core/format/dates";
+import { formatStartTime } from "@chalkline/core/games/gameStatus";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import type { GameStatus } from "@chalkline/core/schemas/games";
 import type { Player } from "@chalkline/core/schemas/players";

@@ -1,5 +1,5 @@
 import type { UpdateResult } from "@chalkline/core/schemas/feed";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
 

@@ -1,4 +1,4 @@
-import { formatUpdateTime } from "@chalkline/core/dates";
+import { formatUpdateTime } from "@chalkline/core/format/dates";
 import { type AdminRecap, recapFormSchema } from "@chalkline/core/schemas/recaps";
 import { useNavigation } from "@react-navigation/native";
 

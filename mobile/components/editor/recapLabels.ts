@@ -1,6 +1,6 @@
-import { formatLongDate } from "@chalkline/core/dates";
+import { formatLongDate } from "@chalkline/core/format/dates";
 import type { AdminRecapSummary } from "@chalkline/core/schemas/recaps";
-import { SPORT_LABELS } from "@chalkline/core/sports";
+import { SPORT_LABELS } from "@chalkline/core/games/sports";
 
 export function formatRecapScore({
   awayName,

@@ -1,5 +1,5 @@
 import type { FollowedPlayer } from "@chalkline/core/schemas/follows";
-import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
+import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 
 import { FOLLOW_MARK_SIZE, FollowCard } from "@/components/follows/FollowCard";

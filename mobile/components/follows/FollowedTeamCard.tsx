@@ -1,5 +1,5 @@
 import type { Game } from "@chalkline/core/schemas/games";
-import { getTeamSport } from "@chalkline/core/sports";
+import { getTeamSport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 

@@ -1,5 +1,5 @@
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
-import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 

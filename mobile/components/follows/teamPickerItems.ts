@@ -1,6 +1,6 @@
-import { compareText } from "@chalkline/core/results";
+import { compareText } from "@chalkline/core/games/results";
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
-import { buildSearchKey } from "@chalkline/core/searchKey";
+import { buildSearchKey } from "@chalkline/core/search/searchKey";
 
 /** A section's heading if `team` is null. */
 export interface TeamPickerItem {

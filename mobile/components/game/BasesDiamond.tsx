@@ -1,4 +1,4 @@
-import { describeBases } from "@chalkline/core/gameStatus";
+import { describeBases } from "@chalkline/core/games/gameStatus";
 import type { Bases } from "@chalkline/core/schemas/games";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";

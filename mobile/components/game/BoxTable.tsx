@@ -1,5 +1,5 @@
-import { sumStatistic } from "@chalkline/core/boxScore";
-import { formatInningsPitched } from "@chalkline/core/innings";
+import { sumStatistic } from "@chalkline/core/stats/boxScore";
+import { formatInningsPitched } from "@chalkline/core/format/innings";
 import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/games";
 import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
 import { useNavigation } from "@react-navigation/native";

@@ -1,5 +1,5 @@
-import { formatRelativeDate } from "@chalkline/core/dates";
-import { formatGameStatus, hasStarted } from "@chalkline/core/gameStatus";
+import { formatRelativeDate } from "@chalkline/core/format/dates";
+import { formatGameStatus, hasStarted } from "@chalkline/core/games/gameStatus";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { LinearGradient } from "expo-linear-gradient";

@@ -1,7 +1,7 @@
-import { getWinningSide, hasStarted } from "@chalkline/core/gameStatus";
+import { getWinningSide, hasStarted } from "@chalkline/core/games/gameStatus";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 

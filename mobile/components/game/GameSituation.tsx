@@ -1,5 +1,5 @@
-import { findBoxLine } from "@chalkline/core/boxScore";
-import { formatCount, formatOuts } from "@chalkline/core/gameStatus";
+import { findBoxLine } from "@chalkline/core/stats/boxScore";
+import { formatCount, formatOuts } from "@chalkline/core/games/gameStatus";
 import type { Game, GameDetail } from "@chalkline/core/schemas/games";
 import { View } from "react-native";
 

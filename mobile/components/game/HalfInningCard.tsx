@@ -1,5 +1,5 @@
-import { formatOrdinal } from "@chalkline/core/innings";
-import type { HalfInning, ScoredPlay } from "@chalkline/core/plays";
+import { formatOrdinal } from "@chalkline/core/format/innings";
+import type { HalfInning, ScoredPlay } from "@chalkline/core/plays/groupPlays";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";

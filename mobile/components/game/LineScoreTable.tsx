@@ -1,6 +1,6 @@
-import { countLineScoreInnings, formatInningRuns } from "@chalkline/core/boxScore";
+import { countLineScoreInnings, formatInningRuns } from "@chalkline/core/stats/boxScore";
 import type { Game, LineScore, Side } from "@chalkline/core/schemas/games";
-import { MISSING_FIGURE } from "@chalkline/core/statFormat";
+import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";

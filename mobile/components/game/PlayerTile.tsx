@@ -1,4 +1,4 @@
-import { summarizeBoxLine } from "@chalkline/core/boxScore";
+import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
 import type { GameDetail } from "@chalkline/core/schemas/games";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import { groupPlays } from "@chalkline/core/plays";
+import { groupPlays } from "@chalkline/core/plays/groupPlays";
 import type { GameDetail } from "@chalkline/core/schemas/games";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import { listBattingNotes } from "@chalkline/core/boxScore";
+import { listBattingNotes } from "@chalkline/core/stats/boxScore";
 import type { BattingLine, GameDetail } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";

@@ -1,4 +1,4 @@
-import { parseArticleBody, type TextSpan } from "@chalkline/core/articleBody";
+import { parseArticleBody, type TextSpan } from "@chalkline/core/format/articleBody";
 import { memo } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 

@@ -1,4 +1,4 @@
-import { formatRelativeDate, getLocalDate } from "@chalkline/core/dates";
+import { formatRelativeDate, getLocalDate } from "@chalkline/core/format/dates";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";

@@ -1,6 +1,6 @@
-import { formatClockTime } from "@chalkline/core/dates";
-import { describeGame, formatOuts } from "@chalkline/core/gameStatus";
-import { buildScorebug } from "@chalkline/core/scorebug";
+import { formatClockTime } from "@chalkline/core/format/dates";
+import { describeGame, formatOuts } from "@chalkline/core/games/gameStatus";
+import { buildScorebug } from "@chalkline/core/games/scorebug";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BasesDiamond } from "@/components/game/BasesDiamond";

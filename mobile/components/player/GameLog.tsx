@@ -1,7 +1,7 @@
-import { formatMonthDay } from "@chalkline/core/dates";
-import type { StatCategory } from "@chalkline/core/playerRole";
+import { formatMonthDay } from "@chalkline/core/format/dates";
+import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
-import { formatResult } from "@chalkline/core/teamScore";
+import { formatResult } from "@chalkline/core/games/teamScore";
 import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { useState } from "react";

@@ -1,5 +1,5 @@
 import type { Player } from "@chalkline/core/schemas/players";
-import { getTeamSport, SPORT_LABELS } from "@chalkline/core/sports";
+import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 

@@ -1,6 +1,6 @@
-import { getPrimaryCategory, type StatCategory } from "@chalkline/core/playerRole";
+import { getPrimaryCategory, type StatCategory } from "@chalkline/core/stats/playerRole";
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
-import { getTeamSport } from "@chalkline/core/sports";
+import { getTeamSport } from "@chalkline/core/games/sports";
 
 import { ClaimButton } from "@/components/claims/ClaimButton";
 import { CareerTable } from "@/components/player/CareerTable";

@@ -1,4 +1,4 @@
-import type { StatCategory } from "@chalkline/core/playerRole";
+import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
 import { StyleSheet, View } from "react-native";
 

@@ -1,5 +1,5 @@
-import { formatInningsPitched } from "@chalkline/core/innings";
-import type { StatCategory } from "@chalkline/core/playerRole";
+import { formatInningsPitched } from "@chalkline/core/format/innings";
+import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
 
 import type { StatColumn } from "@/components/ui/StatTable";

@@ -1,6 +1,6 @@
-import type { StatCategory } from "@chalkline/core/playerRole";
+import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
-import { formatStat } from "@chalkline/core/statFormat";
+import { formatStat } from "@chalkline/core/format/statFormat";
 
 import type { Stat } from "@/components/stats/StatFigure";
 

@@ -1,7 +1,7 @@
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { formatRecord } from "@chalkline/core/teamRecord";
-import { summarizeFinals } from "@chalkline/core/teamScore";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
+import { summarizeFinals } from "@chalkline/core/games/teamScore";
 import { Fragment } from "react";
 
 import { TeamGameList } from "@/components/team/TeamGameList";

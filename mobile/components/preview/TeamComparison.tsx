@@ -1,7 +1,7 @@
-import { getConferenceRecord } from "@chalkline/core/conferenceTables";
+import { getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
 import type { GamePreview, Team } from "@chalkline/core/schemas/teams";
-import { formatRank, formatRating, MISSING_FIGURE } from "@chalkline/core/statFormat";
-import { formatRecord } from "@chalkline/core/teamRecord";
+import { formatRank, formatRating, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 

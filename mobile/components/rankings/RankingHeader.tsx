@@ -1,5 +1,5 @@
-import { formatLongDate } from "@chalkline/core/dates";
-import { INITIAL_RATING } from "@chalkline/core/powerIndex";
+import { formatLongDate } from "@chalkline/core/format/dates";
+import { INITIAL_RATING } from "@chalkline/core/rankings/powerIndex";
 import type { Ranking } from "@chalkline/core/schemas/rankings";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";

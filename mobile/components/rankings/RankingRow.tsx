@@ -1,7 +1,7 @@
 import type { Ranking } from "@chalkline/core/schemas/rankings";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { formatRating } from "@chalkline/core/statFormat";
-import { formatRecord } from "@chalkline/core/teamRecord";
+import { formatRating } from "@chalkline/core/format/statFormat";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 

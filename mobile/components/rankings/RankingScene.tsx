@@ -1,5 +1,5 @@
 import type { RankingList, RankingSystem } from "@chalkline/core/schemas/rankings";
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { StyleSheet, View } from "react-native";
 
 import { NoRankings } from "@/components/rankings/NoRankings";

@@ -1,7 +1,7 @@
 import type { GameDetail } from "@chalkline/core/schemas/games";
 import type { Standout } from "@chalkline/core/schemas/recaps";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { formatStat } from "@chalkline/core/statFormat";
+import { formatStat } from "@chalkline/core/format/statFormat";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 

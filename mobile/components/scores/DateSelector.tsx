@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 import { memo, useState } from "react";
 import { View } from "react-native";
 

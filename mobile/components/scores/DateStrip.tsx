@@ -1,4 +1,4 @@
-import { addDays, formatLongDate, formatMonthDay } from "@chalkline/core/dates";
+import { addDays, formatLongDate, formatMonthDay } from "@chalkline/core/format/dates";
 import dayjs from "dayjs";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";

@@ -1,6 +1,6 @@
-import { formatRelativeDate } from "@chalkline/core/dates";
-import { findNearestDate, type ScoreboardFilter } from "@chalkline/core/scoreboard";
-import type { Sport } from "@chalkline/core/sports";
+import { formatRelativeDate } from "@chalkline/core/format/dates";
+import { findNearestDate, type ScoreboardFilter } from "@chalkline/core/games/scoreboard";
+import type { Sport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 
 import { ScoreboardSkeleton } from "@/components/scores/ScoreboardSkeleton";

@@ -1,5 +1,5 @@
 import type { Conference } from "@chalkline/core/schemas/teams";
-import type { ScoreboardFilter } from "@chalkline/core/scoreboard";
+import type { ScoreboardFilter } from "@chalkline/core/games/scoreboard";
 import { memo, useState } from "react";
 
 import { DeferredSheet } from "@/components/scores/DeferredSheet";

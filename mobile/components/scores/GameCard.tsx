@@ -1,4 +1,4 @@
-import { describeGame } from "@chalkline/core/gameStatus";
+import { describeGame } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";

@@ -1,4 +1,4 @@
-import { formatCount, formatGameStatus, formatOuts } from "@chalkline/core/gameStatus";
+import { formatCount, formatGameStatus, formatOuts } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import { StyleSheet } from "react-native";
 

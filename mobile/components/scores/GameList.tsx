@@ -1,4 +1,4 @@
-import { formatRelativeDate } from "@chalkline/core/dates";
+import { formatRelativeDate } from "@chalkline/core/format/dates";
 import type { Game, GameStatus } from "@chalkline/core/schemas/games";
 import { type ReactNode, useCallback, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";

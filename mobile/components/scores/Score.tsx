@@ -1,4 +1,4 @@
-import { MISSING_FIGURE } from "@chalkline/core/statFormat";
+import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { useEffect, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 

@@ -1,4 +1,4 @@
-import { getTeamSport } from "@chalkline/core/sports";
+import { getTeamSport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 

@@ -1,6 +1,6 @@
 import type { SearchQuery, SearchResults } from "@chalkline/core/schemas/search";
-import { buildSearchKey } from "@chalkline/core/searchKey";
-import { searchTeams } from "@chalkline/core/teamSearch";
+import { buildSearchKey } from "@chalkline/core/search/searchKey";
+import { searchTeams } from "@chalkline/core/search/teamSearch";
 
 import { ResultSection } from "@/components/search/ResultSection";
 import { EmptyState } from "@/components/ui/EmptyState";

@@ -1,4 +1,4 @@
-import type { Sport } from "@chalkline/core/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
 import { ResultSection } from "@/components/search/ResultSection";
 import { EmptyState } from "@/components/ui/EmptyState";

@@ -1,4 +1,4 @@
-import { compareText } from "@chalkline/core/results";
+import { compareText } from "@chalkline/core/games/results";
 import type { Conference } from "@chalkline/core/schemas/teams";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,10 +1,10 @@
-import { formatMonthDay } from "@chalkline/core/dates";
-import { formatGameStatus } from "@chalkline/core/gameStatus";
+import { formatMonthDay } from "@chalkline/core/format/dates";
+import { formatGameStatus } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { HeadToHeadList } from "@chalkline/core/schemas/standings";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
-import { formatResult, getTeamScore } from "@chalkline/core/teamScore";
+import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
+import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import { View } from "react-native";
 
 import { OutcomePill } from "@/components/stats/OutcomePill";

@@ -1,6 +1,6 @@
-import { getConferenceRecord } from "@chalkline/core/conferenceTables";
+import { getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
 import type { HeadToHeadList, Standing } from "@chalkline/core/schemas/standings";
-import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 

@@ -1,7 +1,7 @@
-import { type ConferenceTable, getConferenceRecord } from "@chalkline/core/conferenceTables";
+import { type ConferenceTable, getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
 import type { Standing } from "@chalkline/core/schemas/standings";
-import { formatRate, MISSING_FIGURE } from "@chalkline/core/statFormat";
-import { formatRecord } from "@chalkline/core/teamRecord";
+import { formatRate, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
 import { useWindowDimensions, View } from "react-native";
 
 import { FollowedMarker } from "@/components/stats/FollowedMarker";

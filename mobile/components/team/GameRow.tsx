@@ -1,8 +1,8 @@
-import { formatShortDate } from "@chalkline/core/dates";
-import { formatGameStatus, getStatusNote, hasStarted } from "@chalkline/core/gameStatus";
-import { getOutcome } from "@chalkline/core/results";
+import { formatShortDate } from "@chalkline/core/format/dates";
+import { formatGameStatus, getStatusNote, hasStarted } from "@chalkline/core/games/gameStatus";
+import { getOutcome } from "@chalkline/core/games/results";
 import type { Game } from "@chalkline/core/schemas/games";
-import { getTeamScore } from "@chalkline/core/teamScore";
+import { getTeamScore } from "@chalkline/core/games/teamScore";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 

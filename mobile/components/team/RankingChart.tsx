@@ -1,4 +1,4 @@
-import { formatMonthDay } from "@chalkline/core/dates";
+import { formatMonthDay } from "@chalkline/core/format/dates";
 import { useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";

@@ -1,6 +1,6 @@
-import { formatMonthDay } from "@chalkline/core/dates";
+import { formatMonthDay } from "@chalkline/core/format/dates";
 import type { RankingWeek, TeamDetail } from "@chalkline/core/schemas/teams";
-import { formatRank, formatRating } from "@chalkline/core/statFormat";
+import { formatRank, formatRating } from "@chalkline/core/format/statFormat";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,6 +1,6 @@
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
-import { formatRecord } from "@chalkline/core/teamRecord";
-import { summarizeFinals } from "@chalkline/core/teamScore";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
+import { summarizeFinals } from "@chalkline/core/games/teamScore";
 import { StyleSheet, View } from "react-native";
 
 import { OutcomePill } from "@/components/stats/OutcomePill";

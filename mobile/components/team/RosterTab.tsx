@@ -1,4 +1,4 @@
-import { isPitcherPosition } from "@chalkline/core/playerRole";
+import { isPitcherPosition } from "@chalkline/core/stats/playerRole";
 import type { Player } from "@chalkline/core/schemas/players";
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";

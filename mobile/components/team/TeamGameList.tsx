@@ -1,6 +1,6 @@
 import type { Game } from "@chalkline/core/schemas/games";
-import { findDoubleheaderIds } from "@chalkline/core/scoreboard";
-import { getTeamSport } from "@chalkline/core/sports";
+import { findDoubleheaderIds } from "@chalkline/core/games/scoreboard";
+import { getTeamSport } from "@chalkline/core/games/sports";
 
 import { RowCard } from "@/components/stats/RowCard";
 import { GameRow } from "@/components/team/GameRow";

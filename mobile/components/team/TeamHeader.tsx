@@ -1,8 +1,8 @@
-import { getConferenceRecord } from "@chalkline/core/conferenceTables";
+import { getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
-import { SPORT_LABELS } from "@chalkline/core/sports";
-import { formatRank, MISSING_FIGURE } from "@chalkline/core/statFormat";
-import { formatRecord } from "@chalkline/core/teamRecord";
+import { SPORT_LABELS } from "@chalkline/core/games/sports";
+import { formatRank, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
 
 import { FollowButton } from "@/components/follows/FollowButton";
 import { ProfileHeader } from "@/components/stats/ProfileHeader";

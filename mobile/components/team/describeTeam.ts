@@ -1,6 +1,6 @@
 import type { Conference, Team } from "@chalkline/core/schemas/teams";
-import { SPORT_LABELS } from "@chalkline/core/sports";
-import { formatRecord, hasPlayed } from "@chalkline/core/teamRecord";
+import { SPORT_LABELS } from "@chalkline/core/games/sports";
+import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
 
 import { findConferenceName } from "@/utils/conferenceName";
 import { joinDetails } from "@/utils/joinDetails";

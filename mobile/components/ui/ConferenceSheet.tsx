@@ -1,5 +1,5 @@
 import type { Conference } from "@chalkline/core/schemas/teams";
-import { buildSearchKey } from "@chalkline/core/searchKey";
+import { buildSearchKey } from "@chalkline/core/search/searchKey";
 import { useState } from "react";
 
 import { OptionSheet } from "@/components/ui/OptionSheet";

@@ -1,4 +1,4 @@
-import { formatLongDate } from "@chalkline/core/dates";
+import { formatLongDate } from "@chalkline/core/format/dates";
 import dayjs, { type Dayjs } from "dayjs";
 import { useState } from "react";
 import { View } from "react-native";

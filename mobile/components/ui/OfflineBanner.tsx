@@ -1,4 +1,4 @@
-import { formatUpdateTime } from "@chalkline/core/dates";
+import { formatUpdateTime } from "@chalkline/core/format/dates";
 import { useEffect, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 

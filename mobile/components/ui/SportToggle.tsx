@@ -1,4 +1,4 @@
-import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/sports";
+import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/games/sports";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import { Segments } from "@/components/ui/Segments";

@@ -1,4 +1,4 @@
-import { MISSING_FIGURE } from "@chalkline/core/statFormat";
+import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 

@@ -1,4 +1,4 @@
-import type { ActivityProps } from "@chalkline/core/liveActivity";
+import type { ActivityProps } from "@chalkline/core/games/liveActivity";
 import type { LiveActivity } from "expo-widgets";
 
 import type { AppThunk } from "@/app/store";

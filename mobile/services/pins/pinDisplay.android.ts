@@ -1,4 +1,4 @@
-import { getDismissalDate } from "@chalkline/core/liveActivity";
+import { getDismissalDate } from "@chalkline/core/games/liveActivity";
 import notifee from "@notifee/react-native";
 
 import { requestNotificationPermission } from "@/services/notifications/notifications";

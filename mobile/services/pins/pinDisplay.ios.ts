@@ -1,6 +1,6 @@
-import { type ActivityProps, getDismissalDate, getStaleDate } from "@chalkline/core/liveActivity";
+import { type ActivityProps, getDismissalDate, getStaleDate } from "@chalkline/core/games/liveActivity";
 import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities";
-import { buildScorebug } from "@chalkline/core/scorebug";
+import { buildScorebug } from "@chalkline/core/games/scorebug";
 import { after, type LiveActivity, widgetsDirectory } from "expo-widgets";
 
 import { BRAND } from "@/constants/theme";

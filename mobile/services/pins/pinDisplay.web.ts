@@ -1,4 +1,4 @@
-import { getDismissalDate } from "@chalkline/core/liveActivity";
+import { getDismissalDate } from "@chalkline/core/games/liveActivity";
 
 import type { PinDisplay } from "@/services/pins/types";
 import { gamePinned, gameUnpinned, selectPins } from "@/slices/pins";

@@ -1,6 +1,6 @@
-import { formatUpdateTime } from "@chalkline/core/dates";
-import { formatGameStatus, formatScoreLine } from "@chalkline/core/gameStatus";
-import { formatSituation } from "@chalkline/core/scorebug";
+import { formatUpdateTime } from "@chalkline/core/format/dates";
+import { formatGameStatus, formatScoreLine } from "@chalkline/core/games/gameStatus";
+import { formatSituation } from "@chalkline/core/games/scorebug";
 import {
   AndroidImportance,
   AndroidVisibility,

@@ -1,4 +1,4 @@
-import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/polling";
+import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/games/polling";
 
 import type { AppStore, AppThunk } from "@/app/store";
 import { pinDisplay } from "@/services/pins/pinDisplay";

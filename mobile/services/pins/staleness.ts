@@ -1,4 +1,4 @@
-import { getStaleDate } from "@chalkline/core/liveActivity";
+import { getStaleDate } from "@chalkline/core/games/liveActivity";
 
 import type { Pin } from "@/slices/pins";
 

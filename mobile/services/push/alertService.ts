@@ -1,4 +1,4 @@
-import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/polling";
+import { LIVE_POLL_INTERVAL_MS } from "@chalkline/core/games/polling";
 
 import type { AppStore, AppThunk, RootState } from "@/app/store";
 import {

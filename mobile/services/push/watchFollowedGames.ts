@@ -1,4 +1,4 @@
-import { getLocalDate } from "@chalkline/core/dates";
+import { getLocalDate } from "@chalkline/core/format/dates";
 import type { FollowedGame } from "@chalkline/core/schemas/alerts";
 import { shallowEqual } from "react-redux";
 

@@ -1,0 +1,105 @@
+import { formatClockTime } from "../format/dates";
+import { formatOrdinal } from "../format/innings";
+import type { Bases, Game, Side } from "../schemas/games";
+
+type StatusFields = Pick<Game, "status" | "startTime" | "inning" | "half" | "scheduledInnings"> &
+  Partial<Pick<Game, "statusNote">>;
+
+/** The status note of a game that is between half innings. */
+const INNING_BREAK_NOTE = /^(Mid|End) \d+\w\w$/;
+
+/** "2:05 PM" in the viewer's time zone, or "TBA". */
+export function formatStartTime(startTime: string | null): string {
+  return startTime === null ? "TBA" : formatClockTime(startTime);
+}
+
+/** "Top 5th", "Bot 11th", "5th" if the half is unknown, or "Live" if the inning is. */
+function formatInning({ inning, half }: Pick<Game, "inning" | "half">): string {
+  if (inning === null) return "Live";
+  if (half === null) return formatOrdinal(inning);
+  return `${half === "top" ? "Top" : "Bot"} ${formatOrdinal(inning)}`;
+}
+
+/** "2:05 PM", "TBA", "Top 5th", "Final", "Final/11", "Postponed" or "Cancelled". */
+export function formatGameStatus(game: StatusFields): string {
+  switch (game.status) {
+    case "scheduled":
+      return formatStartTime(game.startTime);
+    case "live":
+      return game.statusNote?.match(INNING_BREAK_NOTE)?.[0] ?? formatInning(game);
+    case "final":
+      return game.inning === null || game.inning === game.scheduledInnings
+        ? "Final"
+        : `Final/${game.inning}`;
+    case "postponed":
+      return "Postponed";
+    case "cancelled":
+      return "Cancelled";
+  }
+}
+
+/** The status note, such as "Rain delay", unless the formatted status already says the same. */
+export function getStatusNote(game: Game): string | null {
+  return game.statusNote === formatGameStatus(game) ? null : game.statusNote;
+}
+
+/** "1-2", or null if the count is unknown. */
+export function formatCount({ balls, strikes }: Pick<Game, "balls" | "strikes">): string | null {
+  return balls === null || strikes === null ? null : `${balls}-${strikes}`;
+}
+
+/** "1 out", "2 outs", or null if `outs` is unknown. */
+export function formatOuts(outs: number | null): string | null {
+  if (outs === null) return null;
+  return outs === 1 ? "1 out" : `${outs} outs`;
+}
+
+const BASE_NAMES = ["first", "second", "third"];
+
+/** "Bases empty", "Runner on second", "Runners on first and third" or "Bases loaded". */
+export function describeBases(bases: Bases): string {
+  const occupied = BASE_NAMES.filter((_name, index) => bases[index]);
+  if (occupied.length === 0) return "Bases empty";
+  if (occupied.length === 3) return "Bases loaded";
+  return `${occupied.length === 1 ? "Runner" : "Runners"} on ${occupied.join(" and ")}`;
+}
+
+/** Whether the game has a score to show. */
+export function hasStarted({ status }: Pick<Game, "status">): boolean {
+  return status === "live" || status === "final";
+}
+
+/** The side that won, or null for a tie, an unknown score or a game that is not final. */
+export function getWinningSide(game: Pick<Game, "status" | "homeRuns" | "awayRuns">): Side | null {
+  const { status, homeRuns, awayRuns } = game;
+  if (status !== "final" || homeRuns === null || awayRuns === null) return null;
+  if (homeRuns === awayRuns) return null;
+  return homeRuns > awayRuns ? "home" : "away";
+}
+
+/** "LSU 1, Texas 2", or "LSU at Texas" if `game` has no score. */
+export function formatScoreLine(game: Game, awayName: string, homeName: string): string {
+  const { awayRuns, homeRuns } = game;
+  const hasScore = hasStarted(game) && awayRuns !== null && homeRuns !== null;
+  return hasScore
+    ? `${awayName} ${awayRuns}, ${homeName} ${homeRuns}`
+    : formatMatchup(game, awayName, homeName);
+}
+
+/** A game as a screen reader says it: "LSU 1, Texas 2, Top 5th, 2 outs, Runner on second". */
+export function describeGame(game: Game, awayName: string, homeName: string): string {
+  const situation =
+    game.status === "live" ? [formatOuts(game.outs), game.bases && describeBases(game.bases)] : [];
+  return [formatScoreLine(game, awayName, homeName), formatGameStatus(game), ...situation]
+    .filter(Boolean)
+    .join(", ");
+}
+
+/** "LSU at Texas", or "LSU vs Texas" at a neutral site. */
+export function formatMatchup(
+  { neutral }: Pick<Game, "neutral">,
+  awayName: string,
+  homeName: string,
+): string {
+  return `${awayName} ${neutral ? "vs" : "at"} ${homeName}`;
+}

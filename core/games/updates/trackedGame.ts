@@ -1,0 +1,71 @@
+import type { GameCorrection, GameUpdate } from "../../schemas/feed";
+import type { GameDetail, GameStatus } from "../../schemas/games";
+
+export type SourceKind = "pushed" | "pulled" | "import" | "correction";
+
+export interface GameSource {
+  name: string;
+  kind: SourceKind;
+  /** Restricts the source to this team's games. */
+  teamId?: string | null;
+}
+
+/** The fields of a game that sources decide. */
+export type GameFields = Omit<GameDetail["game"], "id" | "bracketNodeId" | "updatedAt">;
+
+/** An update whose team names have been resolved to ids. */
+export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {
+  source: GameSource;
+  homeId: string;
+  awayId: string;
+  /** Addresses a stored game directly, as a correction does. */
+  gameId?: string;
+};
+
+/** What the matching and precedence rules remember about a game. Clients never see it. */
+export interface FeedState {
+  /** The `updatedAt` of the newest pushed and pulled updates. */
+  pushedUpdatedAt?: string;
+  pulledUpdatedAt?: string;
+  /** The server's time when it last accepted a pushed update. */
+  pushReceivedAt?: string;
+  pushedStatus?: GameStatus;
+  /** The game's status when a box score or plays were last pushed or imported. */
+  detailStatus?: GameStatus;
+  hasPushedBox?: boolean;
+  /** The home and away runs of the last import that stated a score. */
+  importedRuns?: [number, number];
+  /** Hashes of the last list of players and the last plays that a source sent. */
+  lineupDigest?: string;
+  playsDigest?: string;
+  /** The game number that a source stated, as opposed to one derived from start times. */
+  reportedGameNumber?: number;
+  localStartTime?: string;
+  /** Duplicate source ids that have repeated the final. Their later finals are corrections. */
+  confirmedDuplicateIds?: string[];
+  /** Where other sources may still list a game that is now on another date. */
+  movedFrom?: {
+    date: string;
+    gameNumber: number;
+    wasLive: boolean;
+    /** The source that moved the game before it began. Absent if it was live, or an admin did. */
+    rescheduledBy?: string;
+  };
+}
+
+/** One of a source's ids for a game. */
+export interface SourceLink {
+  sourceKey: string;
+  sourceId: string;
+  season: number;
+  /** Whether the source already listed the game under another id. */
+  isDuplicate: boolean;
+}
+
+/** A game as the update rules see it. */
+export interface TrackedGame {
+  fields: GameFields;
+  state: FeedState;
+  heldFields: GameCorrection | null;
+  sourceLinks: SourceLink[];
+}

@@ -1,0 +1,51 @@
+import { expect, test } from "vitest";
+
+import { buildGame } from "../../test/support/apiFixtures";
+import { pickWidgetGames } from "./widgetGames";
+
+const TODAY = "2025-03-01";
+const FOLLOWED = { homeId: "baseball-duke" };
+
+function pickIds(...overrides) {
+  const games = overrides.map((fields) => buildGame({ date: TODAY, ...fields }));
+  return pickWidgetGames(games, {
+    today: TODAY,
+    sport: "baseball",
+    followedTeamIds: new Set(["baseball-duke", "softball-duke"]),
+    getTeam: () => ({ pollRank: null }),
+  }).map(({ id }) => id);
+}
+
+test("puts a followed team's final before other teams' live games, and those before the rest", () => {
+  const ids = pickIds(
+    { id: "upcoming", status: "scheduled" },
+    { id: "live" },
+    { id: "followed", status: "final", ...FOLLOWED },
+  );
+  expect(ids).toEqual(["followed", "live", "upcoming"]);
+});
+
+test("picks at most four games", () => {
+  expect(pickIds(...["a", "b", "c", "d", "e"].map((id) => ({ id })))).toHaveLength(4);
+});
+
+test("leads with game 2 of a doubleheader while it is live and game 1 is final", () => {
+  const ids = pickIds(
+    { id: "first", status: "final", ...FOLLOWED },
+    { id: "second", gameNumber: 2, ...FOLLOWED },
+  );
+  expect(ids).toEqual(["second", "first"]);
+});
+
+test("takes only followed teams from the sport that is not selected", () => {
+  const ids = pickIds(
+    { id: "followed", sport: "softball", homeId: "softball-duke" },
+    { id: "other", sport: "softball", homeId: "softball-texas" },
+  );
+  expect(ids).toEqual(["followed"]);
+});
+
+test("keeps a game of the previous date only while it is live", () => {
+  const date = "2025-02-28";
+  expect(pickIds({ id: "live", date }, { id: "final", date, status: "final" })).toEqual(["live"]);
+});

@@ -1,0 +1,13 @@
+import dayjs from "dayjs";
+
+import { addDays } from "../format/dates";
+
+/** The Sunday that ends the week of `date`. Both are YYYY-MM-DD. */
+export function getWeekEnd(date: string): string {
+  return addDays(date, (7 - dayjs(date).day()) % 7);
+}
+
+/** The number of the week of `date`, where the week of `firstDate` is 1. */
+export function getWeekNumber(date: string, firstDate: string): number {
+  return dayjs(getWeekEnd(date)).diff(getWeekEnd(firstDate), "week") + 1;
+}

@@ -1,0 +1,75 @@
+import type { BattingLine, Game, GameDetail, LineScore, Side } from "../schemas/games";
+import { buildSearchKey } from "../search/searchKey";
+
+/** The total of `key` over the `lines` that report it, or undefined if none does. */
+export function sumStatistic<Key extends string>(
+  lines: readonly Partial<Record<NoInfer<Key>, number>>[],
+  key: Key,
+): number | undefined {
+  const values = lines.map((line) => line[key]).filter((value) => value !== undefined);
+  return values.length === 0 ? undefined : values.reduce<number>((sum, value) => sum + value, 0);
+}
+
+const NOTED_STATISTICS = ["2B", "3B", "HR", "SB"] as const;
+
+/** The notes under a batting table: who hit doubles, triples and home runs, and who stole bases. */
+export function listBattingNotes(lines: readonly BattingLine[]) {
+  return NOTED_STATISTICS.map((statistic) => ({
+    statistic,
+    batters: lines
+      .map(({ playerId, name, stats }) => ({ playerId, name, count: stats[statistic] ?? 0 }))
+      .filter(({ count }) => count > 0),
+  })).filter(({ batters }) => batters.length > 0);
+}
+
+/** The innings that a line score shows: those played, and until the final, those scheduled. */
+export function countLineScoreInnings(
+  game: Pick<Game, "status" | "inning" | "scheduledInnings">,
+  { home, away }: LineScore,
+): number {
+  const playedCount = Math.max(home.innings.length, away.innings.length, game.inning ?? 0);
+  return game.status === "final" ? playedCount : Math.max(playedCount, game.scheduledInnings);
+}
+
+/** The runs of `side` in `inning`: "X" if the home side never needed to bat, "" if unreported. */
+export function formatInningRuns(
+  game: Pick<Game, "status">,
+  lineScore: LineScore,
+  side: Side,
+  inning: number,
+): string {
+  const runs = lineScore[side].innings[inning - 1];
+  if (runs != null) return String(runs);
+  const isLastHomeHalf = side === "home" && inning === lineScore.away.innings.length;
+  return game.status === "final" && isLastHomeHalf ? "X" : "";
+}
+
+type BoxLine = GameDetail["box"][number];
+
+/** The one line of `type` whose player is called `name`. Undefined if there are none or several. */
+export function findBoxLine(
+  box: readonly BoxLine[],
+  type: BoxLine["type"],
+  name: string,
+): BoxLine | undefined {
+  const searchKey = buildSearchKey(name);
+  const matches = box.filter(
+    (line) => line.type === type && buildSearchKey(line.name) === searchKey,
+  );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** "2 for 3, 1 RBI" or "6.1 IP, 2 ER, 7 SO", without the figures that are unknown. */
+export function summarizeBoxLine({ type, stats }: BoxLine): string {
+  const parts =
+    type === "bat"
+      ? [
+          stats.H !== undefined && stats.AB !== undefined && `${stats.H} for ${stats.AB}`,
+          stats.HR && `${stats.HR} HR`,
+          stats.RBI && `${stats.RBI} RBI`,
+        ]
+      : (["IP", "ER", "SO"] as const).map(
+          (key) => stats[key] !== undefined && `${stats[key]} ${key}`,
+        );
+  return parts.filter(Boolean).join(", ");
+}

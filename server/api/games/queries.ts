@@ -1,0 +1,53 @@
+import { snakeCase } from "es-toolkit";
+import { sql } from "kysely";
+
+import { gameSchema, type ScoreboardQuery } from "@chalkline/core/schemas/games";
+import type { Sport } from "@chalkline/core/games/sports";
+
+import type { Database } from "../../platform/database/schema";
+
+/** The columns of `games` that make up a `Game`. */
+export const GAME_COLUMNS = gameSchema.keyof().options;
+
+const TIMESTAMP_COLUMNS = ["startTime", "updatedAt"];
+
+const GAME_JSON_SELECTION = sql.raw(
+  GAME_COLUMNS.map((name) => {
+    const column = snakeCase(name);
+    const isoTimestamp = `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return `${TIMESTAMP_COLUMNS.includes(name) ? isoTimestamp : column} as "${name}"`;
+  }).join(", "),
+);
+
+/**
+ * Returns the JSON of a `Scoreboard`, optionally with the previous date's live games. PostgreSQL
+ * serializes it, because on a busy day it reloads too often to parse its rows in this process.
+ */
+export async function loadScoreboardJson(
+  database: Database,
+  { sport, date }: ScoreboardQuery,
+  includesOvernightGames: boolean,
+): Promise<Buffer> {
+  const { rows } = await sql<{ games: string | null }>`
+    select string_agg(row_to_json(game)::text, ',') as games
+    from (
+      select ${GAME_JSON_SELECTION} from games
+      where sport = ${sport}
+        and date between ${date}::date - ${includesOvernightGames ? 1 : 0}::integer and ${date}
+        and (date = ${date} or status = 'live')
+      order by updated_at, id
+    ) as game
+  `.execute(database);
+  return Buffer.from(`{"games":[${rows[0]?.games ?? ""}]}`);
+}
+
+export async function listGameDates(database: Database, sport: Sport): Promise<string[]> {
+  const rows = await database
+    .selectFrom("games")
+    .select("date")
+    .distinct()
+    .where("sport", "=", sport)
+    .orderBy("date")
+    .execute();
+  return rows.map((row) => row.date);
+}

@@ -1,0 +1,86 @@
+import { idParamsSchema, seasonQuerySchema } from "@chalkline/core/schemas/common";
+import { headToHeadListSchema } from "@chalkline/core/schemas/standings";
+import {
+  gamePreviewSchema,
+  teamDetailSchema,
+  teamDirectorySchema,
+  teamQuerySchema,
+} from "@chalkline/core/schemas/teams";
+import { getTeamSport, SPORTS } from "@chalkline/core/games/sports";
+
+import type { Feature } from "../../platform/feature";
+import { loadGamePreview } from "../games/gamePreview";
+import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
+import { loadHeadToHead, loadTeamDetail } from "./teamDetail";
+import { loadTeamDirectory } from "./teamDirectory";
+
+const TEAM_ROUTES = [
+  {
+    path: "/teams/:id",
+    summary: "A team with its schedule, roster, ranking history and results",
+    responseSchema: teamDetailSchema,
+    load: loadTeamDetail,
+  },
+  {
+    path: "/teams/:id/head-to-head",
+    summary: "A team's results against each conference opponent",
+    responseSchema: headToHeadListSchema,
+    load: loadHeadToHead,
+  },
+];
+
+export const teamsFeature: Feature = {
+  registerRoutes(routes, context) {
+    const { cache, database } = context;
+
+    routes.get(
+      "/teams",
+      {
+        schema: {
+          summary: "Every team and conference of a sport, with records and ranks",
+          tags: ["Teams"],
+          querystring: seasonQuerySchema,
+          response: { 200: teamDirectorySchema },
+        },
+      },
+      ({ query }, reply) =>
+        cache.sendResponse(reply, listSeasonTopics(query.sport), async () =>
+          loadTeamDirectory(database, await resolveSeason(context, query)),
+        ),
+    );
+
+    for (const { path, summary, responseSchema, load } of TEAM_ROUTES) {
+      const schema = {
+        summary,
+        tags: ["Teams"],
+        params: idParamsSchema,
+        querystring: teamQuerySchema,
+        response: { 200: responseSchema },
+      };
+      routes.get(path, { schema }, ({ params, query }, reply) => {
+        const sport = getTeamSport(params.id);
+        return cache.sendResponse(
+          reply,
+          [`team:${params.id}`, "verifications", ...listSeasonTopics(sport)],
+          async () => load(database, await resolveSeason(context, { sport, ...query }), params.id),
+        );
+      });
+    }
+
+    routes.get(
+      "/games/:id/preview",
+      {
+        schema: {
+          summary: "Both sides' records, earlier meetings and the chance of a home win",
+          tags: ["Games"],
+          params: idParamsSchema,
+          response: { 200: gamePreviewSchema },
+        },
+      },
+      ({ params }, reply) =>
+        cache.sendResponse(reply, [`game:${params.id}`, ...SPORTS.flatMap(listSeasonTopics)], () =>
+          loadGamePreview(database, params.id),
+        ),
+    );
+  },
+};

@@ -1,0 +1,33 @@
+import { rankingListSchema, rankingsQuerySchema } from "@chalkline/core/schemas/rankings";
+
+import type { Feature } from "../../platform/feature";
+import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
+import { registerPollEntryRoutes } from "../../ingest/polls/pollEntry";
+import { buildRankingList, findLatestPoll, findLatestRankings } from "./queries";
+
+export const rankingsFeature: Feature = {
+  registerAdminRoutes: registerPollEntryRoutes,
+
+  registerRoutes(routes, context) {
+    routes.get(
+      "/rankings",
+      {
+        schema: {
+          summary: "The latest week of the poll or the power index",
+          tags: ["Rankings"],
+          querystring: rankingsQuerySchema,
+          response: { 200: rankingListSchema },
+        },
+      },
+      ({ query }, reply) =>
+        context.cache.sendResponse(reply, listSeasonTopics(query.sport), async () => {
+          const scope = await resolveSeason(context, query);
+          const rows =
+            query.system === "poll" && query.season === undefined
+              ? await findLatestPoll(context.database, scope)
+              : await findLatestRankings(context.database, scope, query.system);
+          return buildRankingList(scope.season, rows);
+        }),
+    );
+  },
+};

@@ -1,0 +1,81 @@
+import { uniq } from "es-toolkit";
+import { sql } from "kysely";
+
+import { SPORTS, type Sport } from "@chalkline/core/games/sports";
+
+import type { DataContext } from "../../platform/context";
+import { acquireLocks } from "../../platform/database/locks";
+import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
+import type { StopFunction } from "../../platform/feature";
+import { startPeriodicTask } from "../../platform/jobs/periodicTask";
+import { recalculateSeasonStats } from "../stats/recalculateSeasonStats";
+import type { SportSeason } from "../../catalog/seasons/seasons";
+import { recalculateResults } from "../standings/recalculateResults";
+import { RECALCULATION_TOPIC } from "./recalculationJobs";
+
+/** How soon a server retries jobs that failed or that a crashed process left. */
+const RETRY_INTERVAL_MS = 2000;
+
+const NOW = sql<string>`statement_timestamp()`;
+const ANY_TIME = sql<string>`'infinity'`;
+
+/**
+ * Excludes recalculations of `sports` until the transaction ends. A writer that deletes players or
+ * teams takes it too, because its cascade would deadlock with the rewrite of their derived rows.
+ */
+export function lockRecalculation(
+  { database }: WriteTransaction,
+  sports: readonly Sport[] = SPORTS,
+): Promise<void> {
+  return acquireLocks(
+    database,
+    sports.map((sport) => `recalculation:${sport}`),
+  );
+}
+
+/**
+ * Runs a season's jobs as one. Deleting them in the transaction that writes their results means
+ * that a crash leaves them ready to run at once, which is why they are not pg-boss jobs.
+ */
+function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof NOW): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockRecalculation(transaction, [scope.sport]);
+    const jobs = await transaction.database
+      .deleteFrom("recalculationJobs")
+      .where((builder) => builder.and(scope))
+      .where("dueAt", "<=", dueBy)
+      .returning("teamIds")
+      .execute();
+    if (jobs.length === 0) return;
+
+    await recalculateResults(transaction, scope);
+    for (const teamId of uniq(jobs.flatMap((job) => job.teamIds))) {
+      await recalculateSeasonStats(transaction, scope, teamId);
+    }
+  });
+}
+
+async function runJobs(context: DataContext, dueBy: typeof NOW): Promise<void> {
+  const scopes = await context.database
+    .selectFrom("recalculationJobs")
+    .select(["sport", "season"])
+    .distinct()
+    .where("dueAt", "<=", dueBy)
+    .orderBy("season", "desc")
+    .execute();
+  for (const scope of scopes) await runSeasonJobs(context, scope, dueBy);
+}
+
+/** Brings every derived table up to date with the writes that committed before the call. */
+export function runPendingRecalculations(context: DataContext): Promise<void> {
+  return runJobs(context, ANY_TIME);
+}
+
+export function startRecalculationWorker(context: DataContext): StopFunction {
+  return startPeriodicTask(context, {
+    name: "recalculation",
+    intervalMs: RETRY_INTERVAL_MS,
+    topics: [RECALCULATION_TOPIC],
+    run: () => runJobs(context, NOW),
+  });
+}

@@ -1,0 +1,32 @@
+import { standingListSchema, standingsQuerySchema } from "@chalkline/core/schemas/standings";
+
+import type { Feature } from "../../platform/feature";
+import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
+import { findStandings } from "./queries";
+import { scheduleGameRecalculations } from "../recalculation/recalculationJobs";
+import { startRecalculationWorker } from "../recalculation/recalculationWorker";
+
+export const standingsFeature: Feature = {
+  handleGameChanges: scheduleGameRecalculations,
+  startWorkers: startRecalculationWorker,
+
+  registerRoutes(routes, context) {
+    routes.get(
+      "/standings",
+      {
+        schema: {
+          summary: "Records and streaks of every team, or of one conference",
+          tags: ["Standings"],
+          querystring: standingsQuerySchema,
+          response: { 200: standingListSchema },
+        },
+      },
+      ({ query }, reply) =>
+        context.cache.sendResponse(reply, listSeasonTopics(query.sport), async () => {
+          const scope = await resolveSeason(context, query);
+          const standings = await findStandings(context.database, scope, query.conferenceId);
+          return { season: scope.season, standings };
+        }),
+    );
+  },
+};

@@ -1,6 +1,0 @@
-import { buildSearchKey } from "@chalkline/core/searchKey";
-
-/** "Wash. & Jeff." is "wash-jeff". */
-export function buildSlug(name: string): string {
-  return buildSearchKey(name).replaceAll(" ", "-");
-}

@@ -1,4 +1,0 @@
-import type { Feature } from "../feature";
-import { registerFollowRoutes } from "./routes";
-
-export const followsFeature: Feature = { registerRoutes: registerFollowRoutes };

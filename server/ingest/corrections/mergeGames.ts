@@ -1,0 +1,116 @@
+import { omit } from "es-toolkit";
+
+import { hasOppositeSides, swapRuns, swapSide, swapTeams } from "@chalkline/core/games/updates/swapSides";
+import type { GameFields, TrackedGame } from "@chalkline/core/games/updates/trackedGame";
+
+import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
+import type { Database } from "../../platform/database/schema";
+import { deleteDuplicateGame } from "../games/identityTransfer";
+
+export interface StoredGame extends TrackedGame {
+  id: string;
+}
+
+interface GameMerge {
+  keptId: string;
+  removedId: string;
+  swapsSides: boolean;
+}
+
+/** A final outranks a corrected game, which outranks a live one. */
+function calculatePrecedence({ fields, heldFields }: StoredGame): number {
+  return (
+    (fields.status === "final" ? 4 : 0) + (heldFields ? 2 : 0) + (fields.status === "live" ? 1 : 0)
+  );
+}
+
+function fillUnknownFields(kept: GameFields, removed: GameFields): GameFields {
+  return {
+    ...kept,
+    startTime: kept.startTime ?? removed.startTime,
+    venue: kept.venue ?? removed.venue,
+    conferenceGame: kept.conferenceGame ?? removed.conferenceGame,
+    neutral: kept.neutral || removed.neutral,
+    postseason: kept.postseason || removed.postseason,
+    ...(kept.status === removed.status && {
+      inning: kept.inning ?? removed.inning,
+      lineScore: kept.lineScore ?? removed.lineScore,
+    }),
+  };
+}
+
+async function keepFullerBoxScore(
+  database: Database,
+  { keptId, removedId, swapsSides }: GameMerge,
+) {
+  const listLines = (gameId: string) =>
+    database.selectFrom("boxLines").selectAll().where("gameId", "=", gameId).execute();
+  const keptLines = await listLines(keptId);
+  const removedLines = await listLines(removedId);
+  const countFigures = (lines: typeof keptLines) =>
+    lines.flatMap((line) => Object.keys(line.stats)).length;
+  if (countFigures(removedLines) <= countFigures(keptLines)) return;
+
+  await database.deleteFrom("boxLines").where("gameId", "=", keptId).execute();
+  const lines = removedLines.map((line) => ({ ...line, gameId: keptId }));
+  await insertMissingRows(database, "boxLines", swapsSides ? lines.map(swapSide) : lines);
+}
+
+async function keepLongerPlayList(
+  database: Database,
+  { keptId, removedId, swapsSides }: GameMerge,
+) {
+  const rows = await database
+    .selectFrom("gamePlays")
+    .selectAll()
+    .where("gameId", "in", [keptId, removedId])
+    .execute();
+  const getPlays = (gameId: string) => rows.find((row) => row.gameId === gameId)?.plays ?? [];
+  if (getPlays(removedId).length <= getPlays(keptId).length) return;
+
+  const plays = swapsSides ? getPlays(removedId).map(swapRuns) : getPlays(removedId);
+  await upsertRows(database, "gamePlays", ["gameId"], [{ gameId: keptId, plays }]);
+}
+
+/** An unedited recap is written again anyway, but an edited one must survive. */
+async function keepEditedRecap(database: Database, { keptId, removedId }: GameMerge) {
+  const editedRecaps = await database
+    .selectFrom("recaps")
+    .select("gameId")
+    .where("gameId", "in", [keptId, removedId])
+    .where("editedAt", "is not", null)
+    .execute();
+  if (editedRecaps.length !== 1 || editedRecaps[0]?.gameId === keptId) return;
+  await database.deleteFrom("recaps").where("gameId", "=", keptId).execute();
+  await database
+    .updateTable("recaps")
+    .set({ gameId: keptId })
+    .where("gameId", "=", removedId)
+    .execute();
+}
+
+/**
+ * Merges two records of one game, and deletes the one of lower precedence, or `second` in a tie.
+ * Resolves to the remaining game's id and fields, which the caller stores.
+ */
+export async function mergeGames(
+  database: Database,
+  first: StoredGame,
+  second: StoredGame,
+): Promise<Pick<StoredGame, "id" | "fields">> {
+  const keepsFirst = calculatePrecedence(first) >= calculatePrecedence(second);
+  const [kept, removed] = keepsFirst ? [first, second] : [second, first];
+  const swapsSides = hasOppositeSides(kept.fields, removed.fields);
+  const merge = { keptId: kept.id, removedId: removed.id, swapsSides };
+
+  await keepFullerBoxScore(database, merge);
+  await keepLongerPlayList(database, merge);
+  await keepEditedRecap(database, merge);
+  // The digests describe lists that the other record's may have replaced.
+  const state = omit({ ...removed.state, ...kept.state }, ["lineupDigest", "playsDigest"]);
+  await upsertRows(database, "gameFeedStates", ["gameId"], [{ gameId: kept.id, state }]);
+  await deleteDuplicateGame(database, merge);
+
+  const removedFields = swapsSides ? swapTeams(removed.fields) : removed.fields;
+  return { id: kept.id, fields: fillUnknownFields(kept.fields, removedFields) };
+}

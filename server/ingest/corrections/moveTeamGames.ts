@@ -1,0 +1,119 @@
+import { matchGame } from "@chalkline/core/games/updates/matchGame";
+import { hasCommonSource } from "@chalkline/core/games/updates/sourceLinks";
+import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
+
+import type { DataContext } from "../../platform/context";
+import type { Database } from "../../platform/database/schema";
+import type { WriteTransaction } from "../../platform/database/transaction";
+import { flushGameBatch, openGameBatch } from "../games/applyGameUpdates";
+import type { GameSource } from "../games/gameChange";
+import { SOURCE_LINKS } from "../games/loadGameDrafts";
+import { HttpError } from "../../platform/http/errors";
+import { scheduleRecalculation } from "../../derived/recalculation/recalculationJobs";
+import { mergeGames, type StoredGame } from "./mergeGames";
+
+export interface TeamMapping {
+  fromId: string;
+  toId: string;
+}
+
+const MAPPING_SOURCE: GameSource = { name: "team-mapping", kind: "correction" };
+
+async function listTeamGames(database: Database, teamId: string): Promise<StoredGame[]> {
+  const rows = await database
+    .selectFrom("games")
+    .leftJoin("gameFeedStates", "gameFeedStates.gameId", "games.id")
+    .leftJoin("gameCorrections", "gameCorrections.gameId", "games.id")
+    .selectAll("games")
+    .select(["state", "fields as heldFields"])
+    .select(SOURCE_LINKS.as("sourceLinks"))
+    .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
+    .orderBy("gameNumber")
+    .execute();
+  return rows.map(({ id, state, heldFields, sourceLinks, ...fields }) => ({
+    id,
+    fields,
+    state: state ?? {},
+    heldFields,
+    sourceLinks,
+  }));
+}
+
+function replaceTeam(game: StoredGame, { fromId, toId }: TeamMapping): StoredGame {
+  const column = game.fields.homeId === fromId ? "homeId" : "awayId";
+  return { ...game, fields: { ...game.fields, [column]: toId } };
+}
+
+function buildMatchupKey({ fields }: StoredGame): string {
+  return [fields.date, fields.homeId, fields.awayId].sort().join();
+}
+
+/** Finds the game among `candidates` that a feed would have matched `game` to. */
+function findDuplicate(
+  game: StoredGame,
+  candidates: StoredGame[],
+  now: Date,
+): StoredGame | undefined {
+  const sameMatchups = candidates.filter(
+    (candidate) =>
+      buildMatchupKey(candidate) === buildMatchupKey(game) && !hasCommonSource(candidate, game),
+  );
+  return matchGame(sameMatchups, {
+    ...game.fields,
+    source: MAPPING_SOURCE,
+    gameNumber: game.state.reportedGameNumber,
+    localStartTime: game.state.localStartTime,
+    updatedAt: now.toISOString(),
+  });
+}
+
+/** Gives the games of `fromId` to `toId`. A game that both have becomes one. */
+export async function moveTeamGames(
+  context: DataContext,
+  transaction: WriteTransaction,
+  mapping: TeamMapping,
+): Promise<{ gameIds: string[]; mergedGameCount: number }> {
+  const { database, now } = transaction;
+  const movedGames = (await listTeamGames(database, mapping.fromId)).map((game) =>
+    replaceTeam(game, mapping),
+  );
+  if (movedGames.some(({ fields }) => fields.homeId === fields.awayId)) {
+    throw new HttpError(
+      409,
+      "mapping_refused",
+      "These two have a game against each other, so they are two teams.",
+    );
+  }
+
+  let candidates = await listTeamGames(database, mapping.toId);
+  let mergedGameCount = 0;
+  const updates: (ResolvedUpdate & { gameId: string })[] = [];
+  for (const movedGame of movedGames) {
+    const duplicate = findDuplicate(movedGame, candidates, now);
+    candidates = candidates.filter((candidate) => candidate !== duplicate);
+    if (duplicate) mergedGameCount++;
+    const { id, fields } = duplicate ? await mergeGames(database, duplicate, movedGame) : movedGame;
+    // Without a game number, the writer numbers the games of each date anew.
+    updates.push({
+      ...fields,
+      source: MAPPING_SOURCE,
+      gameId: id,
+      gameNumber: undefined,
+      updatedAt: now.toISOString(),
+    });
+    // A merge can change a box score and no field, which the writer would not report.
+    await scheduleRecalculation(transaction, {
+      sport: fields.sport,
+      season: fields.season,
+      teamIds: [fields.homeId, fields.awayId],
+    });
+  }
+
+  const batch = await openGameBatch(transaction, updates);
+  for (const update of updates) {
+    const { refusal } = batch.applyUpdate(update);
+    if (refusal) throw new HttpError(409, "mapping_refused", refusal.reason);
+  }
+  await flushGameBatch(context, transaction, batch, MAPPING_SOURCE.kind);
+  return { gameIds: updates.map((update) => update.gameId), mergedGameCount };
+}

@@ -1,0 +1,159 @@
+import { groupBy, sortBy } from "es-toolkit";
+
+import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
+import type { GameUpdate, UpdateResult } from "@chalkline/core/schemas/feed";
+
+import type { DataContext } from "../../platform/context";
+import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
+import { loadCachedTeamIndex } from "../../catalog/teams/teamIndex";
+import { TeamResolver } from "../../catalog/teams/teamResolver";
+import { GameBatch } from "./gameBatch";
+import type { GameSource, SourceKind } from "./gameChange";
+import { deleteDuplicateGame } from "./identityTransfer";
+import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
+import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
+import { publishGame, publishGameChanges } from "./publishGameChanges";
+import { storeGameBatch } from "./storeGameBatch";
+import { lockTeams } from "../../catalog/teams/teamLocks";
+
+interface ReportedUpdate {
+  source: GameSource;
+  parsed: ParsedUpdate;
+}
+
+interface IndexedUpdate {
+  index: number;
+  update: ResolvedUpdate;
+}
+
+function listTeamIds(updates: ResolvedUpdate[]): string[] {
+  return updates.flatMap((update) => [update.homeId, update.awayId]);
+}
+
+function getKeptId(game: GameDraft): string {
+  return game.replacement ? getKeptId(game.replacement) : game.id;
+}
+
+/** Locks the teams of `updates`, and loads the games that they may change. */
+export async function openGameBatch(
+  transaction: WriteTransaction,
+  updates: ResolvedUpdate[],
+): Promise<GameBatch> {
+  await lockTeams(transaction, listTeamIds(updates));
+  const games = await loadGameDrafts(transaction.database, updates);
+  return new GameBatch(games, transaction.now);
+}
+
+async function deleteReplacedGames(transaction: WriteTransaction, batch: GameBatch): Promise<void> {
+  for (const { id, fields, replacement } of batch.games) {
+    if (!replacement) continue;
+    await deleteDuplicateGame(transaction.database, {
+      keptId: getKeptId(replacement),
+      removedId: id,
+    });
+    publishGame(transaction, { id, ...fields });
+    transaction.publish(`schedule:${fields.sport}`);
+  }
+}
+
+/** Stores `batch`, publishes its changes and runs the other features' handlers on them. */
+export async function flushGameBatch(
+  context: DataContext,
+  transaction: WriteTransaction,
+  batch: GameBatch,
+  sourceKind: SourceKind,
+): Promise<void> {
+  const changes = await storeGameBatch(transaction, batch, sourceKind);
+  if (changes.length > 0) {
+    await publishGameChanges(transaction, changes);
+    for (const handleGameChanges of context.gameChangeHandlers) {
+      await handleGameChanges(transaction, changes);
+    }
+  }
+  await deleteReplacedGames(transaction, batch);
+}
+
+function resolveUpdate(
+  { source, parsed }: ReportedUpdate,
+  teams: TeamResolver,
+): ResolvedUpdate | { error: string } {
+  if ("error" in parsed) return parsed;
+  const { home: homeName, away: awayName, ...update } = parsed.update;
+  const home = teams.resolveName(update.sport, homeName);
+  if ("error" in home) return home;
+  const away = teams.resolveName(update.sport, awayName);
+  if ("error" in away) return away;
+  if (home.teamId === away.teamId) return { error: `home and away are both ${home.teamId}.` };
+  return { ...update, source, homeId: home.teamId, awayId: away.teamId };
+}
+
+/**
+ * Orders games by start time, so that the first game of a doubleheader is matched first. The
+ * updates of one game keep their order.
+ */
+function sortByStartTime(updates: IndexedUpdate[]): IndexedUpdate[] {
+  const groups = groupBy(updates, ({ update }) =>
+    [update.source.name, update.sport, update.sourceId].join(),
+  );
+  const getStartMs = ([first]: IndexedUpdate[]) =>
+    first?.update.startTime ? Date.parse(first.update.startTime) : Infinity;
+  return sortBy(Object.values(groups), [getStartMs]).flat();
+}
+
+/** `applyGameUpdates` for updates that are already parsed. Their sources must be of one kind. */
+export async function applyParsedUpdates(
+  context: DataContext,
+  updates: ReportedUpdate[],
+): Promise<UpdateResult[]> {
+  const teams = new TeamResolver(await loadCachedTeamIndex(context.database, context.changes));
+  const results: UpdateResult[] = [];
+  const validUpdates: IndexedUpdate[] = [];
+  updates.forEach((reported, index) => {
+    const update = resolveUpdate(reported, teams);
+    if ("error" in update)
+      results[index] = { gameId: null, outcome: "rejected", reason: update.error };
+    else validUpdates.push({ index, update });
+  });
+  const sourceKind = validUpdates[0]?.update.source.kind;
+  if (!sourceKind) return results;
+
+  await runTransaction(context, async (transaction) => {
+    const batch = await openGameBatch(
+      transaction,
+      validUpdates.map(({ update }) => update),
+    );
+    const batchResults = sortByStartTime(validUpdates).map(({ index, update }) => ({
+      index,
+      ...batch.applyUpdate(update),
+    }));
+    await teams.storeNewTeams(
+      transaction,
+      listTeamIds(batch.acceptedUpdates.map(({ update }) => update)),
+    );
+    await flushGameBatch(context, transaction, batch, sourceKind);
+    for (const { index, game, refusal } of batchResults) {
+      results[index] = {
+        gameId: game ? getKeptId(game) : null,
+        outcome: "applied",
+        reason: null,
+        ...refusal,
+      };
+    }
+  });
+  return results;
+}
+
+/**
+ * Validates `updates` and stores the acceptable ones in one transaction. Returns one result for
+ * each update, in order. An update that changes nothing is "applied", and notifies nobody.
+ */
+export function applyGameUpdates(
+  context: DataContext,
+  updates: GameUpdate[],
+  source: GameSource,
+): Promise<UpdateResult[]> {
+  return applyParsedUpdates(
+    context,
+    updates.map((update) => ({ source, parsed: parseUpdate(update) })),
+  );
+}

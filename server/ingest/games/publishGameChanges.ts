@@ -1,0 +1,61 @@
+import { sql } from "kysely";
+
+import { addDays } from "@chalkline/core/format/dates";
+import type { GameFields } from "@chalkline/core/games/updates/trackedGame";
+
+import type { WriteTransaction } from "../../platform/database/transaction";
+import { hasChangedField, type GameChange } from "./gameChange";
+
+const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId", "status"] as const;
+/** What a player's game log shows of a game, or is ordered by. */
+const GAME_LOG_FIELDS = [
+  ...SCHEDULE_FIELDS,
+  "startTime",
+  "gameNumber",
+  "neutral",
+  "homeRuns",
+  "awayRuns",
+] as const;
+
+/** Publishes the topics of the game, and of the scoreboards and schedules that list it. */
+export function publishGame(
+  transaction: WriteTransaction,
+  game: GameFields & { id: string },
+): void {
+  const { id, sport, date, homeId, awayId } = game;
+  transaction.publish(
+    `game:${id}`,
+    `scoreboard:${sport}:${date}`,
+    `team:${homeId}`,
+    `team:${awayId}`,
+  );
+  if (game.status === "live") {
+    // A game that is live after midnight is also on the next date's scoreboard.
+    transaction.publish(`scoreboard:${sport}:${addDays(date, 1)}`);
+  }
+}
+
+/** Publishes the topic of every response that shows one of the changed games. */
+export async function publishGameChanges(
+  transaction: WriteTransaction,
+  changes: GameChange[],
+): Promise<void> {
+  for (const change of changes) {
+    if (change.previous) publishGame(transaction, change.previous);
+    publishGame(transaction, change.current);
+    if (hasChangedField(change, SCHEDULE_FIELDS))
+      transaction.publish(`schedule:${change.current.sport}`);
+  }
+
+  const gameIds = changes
+    .filter((change) => change.previous && hasChangedField(change, GAME_LOG_FIELDS))
+    .map((change) => change.current.id);
+  if (gameIds.length === 0) return;
+  const lines = await transaction.database
+    .selectFrom("boxLines")
+    .select("playerId")
+    .distinct()
+    .where("gameId", "=", sql<string>`any(${gameIds})`)
+    .execute();
+  for (const { playerId } of lines) transaction.publish(`player:${playerId}`);
+}

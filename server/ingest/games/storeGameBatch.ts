@@ -1,0 +1,81 @@
+import { isEqual } from "es-toolkit";
+
+import { upsertRows } from "../../platform/database/bulkWrites";
+import type { Database } from "../../platform/database/schema";
+import type { WriteTransaction } from "../../platform/database/transaction";
+import { recordDetailDigests } from "./detailDigests";
+import type { GameBatch } from "./gameBatch";
+import type { GameChange, SourceKind } from "./gameChange";
+import { assignIds } from "../../platform/database/ids";
+import type { GameDraft } from "./loadGameDrafts";
+import { storeBoxScores } from "./storeBoxScores";
+import { storePlays } from "./storePlays";
+import type { GameRow } from "./tables";
+
+/** The row of a changed game. Its `updatedAt` is the source's, raised to exceed the previous one. */
+function buildChangedRow({ id, fields, stored, sourceUpdatedAt }: GameDraft, now: Date): GameRow {
+  const updatedAtMs = Math.max(
+    sourceUpdatedAt ? Date.parse(sourceUpdatedAt) : 0,
+    stored ? Date.parse(stored.row.updatedAt) + 1 : 0,
+  );
+  return {
+    id,
+    ...fields,
+    bracketNodeId: stored?.row.bracketNodeId ?? null,
+    updatedAt: new Date(updatedAtMs).toISOString(),
+    finalizedAt: fields.status === "final" ? (stored?.row.finalizedAt ?? now.toISOString()) : null,
+  };
+}
+
+async function storeFeedStates(database: Database, games: GameDraft[]): Promise<void> {
+  const stateRows = games
+    .filter((game) => !isEqual(game.state, game.stored?.state))
+    .map((game) => ({ gameId: game.id, state: game.state }));
+  await upsertRows(database, "gameFeedStates", ["gameId"], stateRows);
+
+  const linkRows = games.flatMap((game) =>
+    game.sourceLinks
+      .filter((link) => !game.stored?.sourceLinks.includes(link))
+      .map(({ sourceKey, ...link }) => ({
+        ...link,
+        source: sourceKey,
+        sport: game.fields.sport,
+        gameId: game.id,
+      })),
+  );
+  await upsertRows(database, "gameSourceIds", ["sourceId", "source", "sport", "season"], linkRows);
+}
+
+/** Writes what `batch` changed, in a number of statements that does not depend on its size. */
+export async function storeGameBatch(
+  transaction: WriteTransaction,
+  { games, acceptedUpdates }: GameBatch,
+  sourceKind: SourceKind,
+): Promise<GameChange[]> {
+  const { database, now } = transaction;
+
+  const newGames = games.filter((game) => !game.stored);
+  await assignIds(database, "game_ids", newGames);
+  await upsertRows(
+    database,
+    "games",
+    ["id"],
+    newGames.map((game) => buildChangedRow(game, now)),
+  );
+  const detailUpdates = acceptedUpdates.map(recordDetailDigests);
+  await storeFeedStates(database, games);
+  const boxChangedIds = await storeBoxScores(transaction, detailUpdates);
+  const playsChangedIds = await storePlays(database, detailUpdates);
+
+  const changes = games.flatMap((game): GameChange[] => {
+    const boxChanged = boxChangedIds.has(game.id);
+    const playsChanged = playsChangedIds.has(game.id);
+    if (!boxChanged && !playsChanged && isEqual(game.fields, game.stored?.fields)) return [];
+    const previous = game.stored?.row ?? null;
+    const current = buildChangedRow(game, now);
+    return [{ previous, current, sourceKind, boxChanged, playsChanged }];
+  });
+  const updatedRows = changes.filter((change) => change.previous).map((change) => change.current);
+  await upsertRows(database, "games", ["id"], updatedRows);
+  return changes;
+}

@@ -1,0 +1,57 @@
+import { resolve } from "node:path";
+
+import { InvalidArgumentError, Option, type Command } from "commander";
+
+import { seasonSchema } from "@chalkline/core/schemas/common";
+import { SPORTS } from "@chalkline/core/games/sports";
+
+import { runWithDatabase } from "../../../cli/runWithDatabase";
+import type { DataContext } from "../../../platform/context";
+import { DATE_ORDERS } from "./dates";
+import { importFiles, type ImportOptions } from "./importFiles";
+import type { ImportProblem } from "./importRun";
+
+type CommandOptions = Pick<ImportOptions, "sport" | "season" | "dateOrder">;
+
+function parseSeason(text: string): number {
+  const { data: season } = seasonSchema.safeParse(text);
+  if (season === undefined) throw new InvalidArgumentError("Expected a year, as in 2025.");
+  return season;
+}
+
+function printProblem({ path, line, cause }: ImportProblem): void {
+  console.error(
+    line === null ? `${path} was skipped: ${cause}` : `${path}, line ${line}: ${cause}`,
+  );
+}
+
+async function runImport(context: DataContext, paths: string[], options: CommandOptions) {
+  const { problemCount } = await importFiles(context, {
+    ...options,
+    // npm runs scripts in the project's root, and keeps the caller's directory in INIT_CWD.
+    paths: paths.map((path) => resolve(process.env.INIT_CWD ?? "", path)),
+    onProblem: printProblem,
+    onProgress: console.log,
+  });
+  if (problemCount === 0) {
+    console.log(`Imported ${options.sport} ${options.season}.`);
+    return;
+  }
+  console.error(
+    `Problems: ${problemCount}. The other rows were imported. Correct the files and import them again.`,
+  );
+  process.exitCode = 1;
+}
+
+export function registerImportCommands(program: Command): void {
+  program
+    .command("import")
+    .description("load teams, polls, rosters, games, box lines, plays and bracket openers from CSV")
+    .addOption(new Option("--sport <sport>").choices(SPORTS).makeOptionMandatory())
+    .requiredOption("--season <year>", "the season that the files describe", parseSeason)
+    .addOption(new Option("--date-order <order>", "how to read 3/4/2025").choices(DATE_ORDERS))
+    .argument("<paths...>", "a directory, or files named as in games.csv or batting.csv.gz")
+    .action((paths: string[], options: CommandOptions) =>
+      runWithDatabase((context) => runImport(context, paths, options)),
+    );
+}

@@ -1,0 +1,13 @@
+import { sql } from "kysely";
+
+import type { DataContext } from "../../../platform/context";
+import { runPendingRecalculations } from "../../../derived/recalculation/recalculationWorker";
+
+/** Updates the planner's statistics, then the derived tables, after many games were written. */
+export async function finishBulkLoad(context: DataContext): Promise<void> {
+  // Autovacuum may take minutes to notice a bulk load, and until then query plans are poor.
+  await sql`analyze (skip_locked) games, box_lines, players, roster_entries`.execute(
+    context.database,
+  );
+  await runPendingRecalculations(context);
+}

@@ -1,0 +1,74 @@
+import { pick } from "es-toolkit";
+
+import { hasStarted } from "@chalkline/core/games/gameStatus";
+import type { GameStatus } from "@chalkline/core/schemas/games";
+
+import { applyGameUpdates } from "../../games/applyGameUpdates";
+import { getDetailsIntervalMs } from "./cadence";
+import { ignoreStatus } from "./client";
+import { readContest } from "./readers/contest";
+import { readGameDetails } from "./readers/gameDetails";
+import { NATIONAL_SOURCE, type PullContext } from "./source";
+import type { PulledGameRow } from "./tables";
+
+/** The source answers this for an empty box score or play list. */
+const EMPTY_LIST_STATUS = 502;
+
+interface ReadResult {
+  status: GameStatus;
+  /** False if a list that the game is said to have did not arrive. */
+  isComplete: boolean;
+}
+
+async function applyGameDetails(context: PullContext, game: PulledGameRow): Promise<ReadResult> {
+  const { client, clock } = context;
+  const path = `/game/${game.sourceId}`;
+  const contest = readContest(await client.getJson(path));
+  // Stamped now, so that a scoreboard that is read while the lists load makes this update stale.
+  const updatedAt = clock.now().toISOString();
+  const { status } = contest.state;
+  if (status === "scheduled") return { status, isComplete: !hasStarted(game.scoreboardUpdate) };
+
+  const getList = (name: string) =>
+    ignoreStatus(EMPTY_LIST_STATUS, client.getJson(`${path}/${name}`));
+  const [boxScore, plays] = await Promise.all([
+    contest.hasBoxScore ? getList("boxscore") : null,
+    contest.hasPlays ? getList("play-by-play") : null,
+  ]);
+  const update = {
+    ...pick(game.scoreboardUpdate, ["sourceId", "sport", "date", "startTime", "home", "away"]),
+    ...readGameDetails(contest, { boxScore, plays }),
+    updatedAt,
+  };
+  const [result] = await applyGameUpdates(context, [update], NATIONAL_SOURCE);
+  if (!result?.gameId) throw new Error(`The details are invalid: ${result?.reason}`);
+  return { status, isComplete: boxScore !== undefined && plays !== undefined };
+}
+
+async function scheduleNextRead(
+  { database, clock }: PullContext,
+  game: PulledGameRow,
+  { status, isComplete }: ReadResult,
+): Promise<void> {
+  const now = clock.now();
+  const failureCount = isComplete ? 0 : game.failureCount + 1;
+  const ageMs = now.getTime() - Date.parse(game.changedAt);
+  const intervalMs = getDetailsIntervalMs(status, ageMs, failureCount);
+  const detailsDueAt =
+    intervalMs === null ? null : new Date(now.getTime() + intervalMs).toISOString();
+  await database
+    .updateTable("pulledGames")
+    .set({ failureCount, detailsDueAt, detailsReadAt: now.toISOString() })
+    .where("sourceId", "=", game.sourceId)
+    .execute();
+}
+
+/** Stores a game's state, line score, box score and plays, and schedules their next read. */
+export async function pullGameDetails(context: PullContext, game: PulledGameRow): Promise<void> {
+  let result: ReadResult = { status: game.scoreboardUpdate.status, isComplete: false };
+  try {
+    result = await applyGameDetails(context, game);
+  } finally {
+    await scheduleNextRead(context, game, result);
+  }
+}

@@ -1,0 +1,133 @@
+import { range } from "es-toolkit";
+import { sql } from "kysely";
+import { expect } from "vitest";
+
+import { MINUTE_MS } from "@chalkline/core/format/durations";
+
+import { FINAL_ROW, getScoreboardPath, LIVE_ROW, test } from "../../../../test/support/nationalFeed";
+import { buildScoreboardTeam } from "../../../../test/support/ncaaApiReplies";
+import { acquireLease } from "./lease";
+import { TASK_CONCURRENCY } from "./taskRunner";
+
+/** The date farthest from today, and so the last that the backfill reads. */
+const LAST_SCOREBOARD_PATH = getScoreboardPath("2026-02-01");
+
+/** Starts a server that does not pull, and gives the lease to a process that does not exist. */
+async function startWithForeignLease(feed) {
+  const { database } = (await feed.startServer({ NCAA_API_URL: "" })).context;
+  const setExpiry = (interval) =>
+    sql`update puller_lease set expires_at = now() + ${interval}::interval`.execute(database);
+  await acquireLease(database, "other-process");
+  await setExpiry("1 hour");
+  return { database, expireLease: () => setExpiry("-1 second") };
+}
+
+test("reads the current scoreboards and the polls before the rest of the season", async ({
+  source,
+  feed,
+}) => {
+  await feed.startServer({ NCAA_API_REQUESTS_PER_SECOND: "6" });
+  await feed.poll(() => source.requests.length).toBeGreaterThan(6);
+
+  const firstPaths = source.requests.slice(0, 6).map((request) => request.path);
+  expect(firstPaths.filter((path) => !/rankings|2026\/04\/2[34]/.test(path))).toEqual([]);
+});
+
+test("fills in the season's results and schedule", async ({ feed }) => {
+  feed.setScoreboard([{ ...FINAL_ROW, start: "2026-02-06T20:00:00Z" }], "2026-02-06");
+  feed.setScoreboard([{ id: "7000002", start: "2026-06-04T20:00:00Z" }], "2026-06-04");
+  await feed.startServer();
+
+  await feed.poll(() => feed.listGames("2026-02-06")).toMatchObject([{ status: "final" }]);
+  await feed.poll(() => feed.listGames("2026-06-04")).toMatchObject([{ status: "scheduled" }]);
+});
+
+test("reads each scoreboard once although two servers run", async ({ source, feed }) => {
+  const { expireLease } = await startWithForeignLease(feed);
+  await feed.startServer();
+  await feed.startServer();
+  await expireLease();
+  await feed.poll(() => source.countRequests(LAST_SCOREBOARD_PATH)).toBe(1);
+
+  expect(source.countRequests(getScoreboardPath("2026-04-22"))).toBe(1);
+});
+
+test("takes over when the lease of a crashed server expires", async ({ source, feed }) => {
+  feed.setScoreboard([LIVE_ROW]);
+  const { expireLease } = await startWithForeignLease(feed);
+  await feed.startServer();
+  expect(await feed.listGames()).toEqual([]);
+  expect(source.requests).toEqual([]);
+
+  await expireLease();
+  await feed.poll(feed.listGames).toHaveLength(1);
+});
+
+test("takes over when the pulling server shuts down", async ({ feed }) => {
+  feed.setScoreboard([LIVE_ROW]);
+  await feed.startServer({ NCAA_API_URL: "" });
+  const firstPuller = await feed.startServer();
+  await feed.poll(feed.listGames).toHaveLength(1);
+  await feed.startServer();
+
+  await feed.stopServer(firstPuller);
+  feed.setScoreboard([FINAL_ROW]);
+  await feed.poll(feed.listGames).toMatchObject([{ status: "final" }]);
+});
+
+test("reads first the game that a fan watches through another server", async ({ source, feed }) => {
+  const sourceIds = range(7000001, 7000021).map(String);
+  feed.setScoreboard(
+    sourceIds.map((id) => ({ ...LIVE_ROW, id, away: buildScoreboardTeam("", `College ${id}`, 1) })),
+  );
+  const heldResponses = [];
+  for (const id of sourceIds)
+    source.setReply(`/game/${id}`, (response) => heldResponses.push(response));
+  const { database } = (await feed.startServer()).context;
+  await feed.poll(feed.listGames).toHaveLength(20);
+  const otherServer = await feed.startServer();
+  await feed.poll(() => heldResponses.length).toBeGreaterThanOrEqual(TASK_CONCURRENCY);
+
+  const findLastGame = () =>
+    database
+      .selectFrom("pulledGames")
+      .selectAll()
+      .where("sourceId", "=", "7000020")
+      .executeTakeFirst();
+  await otherServer.getJson(`/games/${(await findLastGame()).gameId}`);
+  await feed.poll(async () => (await findLastGame()).watchedUntil).not.toBeNull();
+  heldResponses[0].writeHead(404).end();
+
+  await feed.poll(() => source.countRequests("/game/7000020")).toBe(1);
+  expect(source.countRequests("/game/7000019")).toBe(0);
+});
+
+test("keeps its data while the source is away, and catches up when it returns", async ({
+  source,
+  feed,
+}) => {
+  feed.setScoreboard([LIVE_ROW]);
+  await feed.startServer();
+  await feed.poll(feed.listGames).toHaveLength(1);
+
+  source.setAvailable(false);
+  await feed.poll(async () => (await feed.getHealth()).errorCount, MINUTE_MS).toBeGreaterThan(14);
+  expect(await feed.listGames()).toMatchObject([{ status: "live", homeRuns: 3 }]);
+
+  feed.setScoreboard([FINAL_ROW]);
+  source.setAvailable(true);
+  await feed.poll(feed.listGames, MINUTE_MS).toMatchObject([{ status: "final" }]);
+});
+
+test("keeps pulling after its database connections are cut", async ({ feed }) => {
+  feed.setScoreboard([LIVE_ROW]);
+  const { context } = await feed.startServer({ LOG_LEVEL: "silent" });
+  await feed.poll(feed.listGames).toHaveLength(1);
+
+  await sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()
+  `.execute(context.database);
+  feed.setScoreboard([FINAL_ROW]);
+  await feed.poll(feed.listGames, MINUTE_MS).toMatchObject([{ status: "final" }]);
+});

@@ -1,0 +1,44 @@
+import { Migrator } from "kysely";
+
+import { StartupError } from "../platform/startupError";
+import * as directory from "./001-directory";
+import * as games from "./002-games";
+import * as accounts from "./003-accounts";
+import * as rankings from "./004-rankings";
+import * as claims from "./005-claims";
+import * as recaps from "./006-recaps";
+import * as news from "./007-news";
+import * as bracket from "./008-bracket";
+import * as alerts from "./009-alerts";
+import * as nationalFeed from "./010-national-feed";
+import * as corrections from "./011-corrections";
+import type { Database } from "../platform/database/schema";
+
+/** A released migration never changes: add a new one at the end. */
+const MIGRATIONS = {
+  "001-directory": directory,
+  "002-games": games,
+  "003-accounts": accounts,
+  "004-rankings": rankings,
+  "005-claims": claims,
+  "006-recaps": recaps,
+  "007-news": news,
+  "008-bracket": bracket,
+  "009-alerts": alerts,
+  "010-national-feed": nationalFeed,
+  "011-corrections": corrections,
+};
+
+/** Applies pending migrations in one transaction. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw new StartupError(
+      `Cannot migrate the database (${(error as Error).message}). The role in DATABASE_URL must own a database that is empty, or from this or an earlier version of Chalkline.`,
+    );
+  }
+}

@@ -1,9 +1,0 @@
-import type { DataContext } from "../context";
-import type { GameSource } from "../games/gameChange";
-import type { NcaaApiClient } from "./client";
-
-export const NATIONAL_SOURCE: GameSource = { name: "ncaa-api", kind: "pulled" };
-
-export interface PullContext extends DataContext {
-  client: NcaaApiClient;
-}

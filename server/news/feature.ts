@@ -1,8 +1,0 @@
-import type { Feature } from "../feature";
-import { registerNewsAdminRoutes } from "./adminRoutes";
-import { registerNewsRoutes } from "./routes";
-
-export const newsFeature: Feature = {
-  registerRoutes: registerNewsRoutes,
-  registerAdminRoutes: registerNewsAdminRoutes,
-};

@@ -1,0 +1,10 @@
+import { expect, test } from "vitest";
+
+import { buildDatabaseUrl } from "../../../dev/server/localDatabase";
+import { openPool } from "./pool";
+
+test("a failed connection says why and what to set, in one line", async () => {
+  await expect(openPool(buildDatabaseUrl("chalkline_missing"), console)).rejects.toThrow(
+    /^Cannot connect to PostgreSQL \(.*chalkline_missing.*\)\. Set DATABASE_URL .*$/,
+  );
+});

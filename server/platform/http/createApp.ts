@@ -1,0 +1,81 @@
+import etag from "@fastify/etag";
+import fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+
+import { requireAdmin } from "../../users/accounts/authenticate";
+import type { ServerContext } from "../context";
+import type { Feature } from "../feature";
+import { createNotFoundError, sendError } from "./errors";
+import { registerHealthRoute } from "./health";
+import { createHttpServer } from "./httpServer";
+import { registerOpenApi } from "./openApi";
+import type { Routes } from "./routes";
+import { registerSecurity } from "./security";
+import { registerWebApp } from "./webApp";
+
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+
+/** Some clients declare a JSON body on every request, even on a DELETE that has none. */
+function acceptEmptyJsonBodies(app: Routes): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser(
+    "application/json",
+    { parseAs: "string" },
+    (request, body: string, done) => {
+      if (body === "") done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
+export async function createApp(context: ServerContext, features: Feature[]): Promise<Routes> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    logController: new LogController({
+      disableRequestLogging: context.settings.LOG_LEVEL !== "debug",
+    }),
+    trustProxy: context.settings.TRUST_PROXY,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+    serverFactory: (route) => createHttpServer(context.cache, route),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  acceptEmptyJsonBodies(app);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError("address");
+  });
+
+  // Phones write responses to disk unless told not to, where private ones would outlive sign-out.
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (!reply.hasHeader("cache-control")) reply.header("cache-control", "no-store");
+    done();
+  });
+
+  await registerSecurity(app, context);
+  await app.register(etag, { weak: true });
+  await registerOpenApi(app);
+  registerHealthRoute(app, context);
+  if (context.webAppDirectory) await registerWebApp(app, context.webAppDirectory);
+
+  for (const { registerRoutes, registerAdminRoutes } of features) {
+    await app.register((routes: Routes) => Promise.resolve(registerRoutes?.(routes, context)));
+    await app.register(
+      (routes: Routes) => {
+        routes.addHook("onRequest", async (request) => {
+          await requireAdmin(context, request);
+        });
+        return Promise.resolve(registerAdminRoutes?.(routes, context));
+      },
+      { prefix: "/admin" },
+    );
+  }
+  return app;
+}

@@ -1,0 +1,71 @@
+import { z } from "zod";
+
+import { StartupError } from "../startupError";
+
+function buildUrlSchema(protocol: RegExp, example: string) {
+  const error = `must be a URL such as ${example}`;
+  return z.string({ error }).refine((url) => protocol.test(url) && URL.canParse(url), { error });
+}
+
+export const databaseSettingsSchema = z.object({
+  DATABASE_URL: z
+    .string({ error: "must be a URL such as postgres://user:password@localhost/chalkline" })
+    .regex(/^postgres(ql)?:\/\//),
+});
+
+const APNS_SETTINGS = [
+  "APNS_KEY",
+  "APNS_KEY_ID",
+  "APNS_TEAM_ID",
+  "APNS_BUNDLE_ID",
+  "APNS_URL",
+] as const;
+
+export const serverSettingsSchema = databaseSettingsSchema
+  .extend({
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number({ error: "must be a port number" }).int().min(0).max(65535).default(3000),
+    SMTP_URL: buildUrlSchema(/^smtps?:\/\//, "smtps://user:password@mail.example.com"),
+    MAIL_FROM: z.string({ error: "must hold an e-mail address" }).regex(/\S@\S/),
+    CODE_SECRET: z.string({ error: "must be 32 characters or more" }).min(32),
+    TRUST_PROXY: z
+      .union(
+        [
+          z.stringbool(),
+          z
+            .string()
+            .transform((list) => list.split(/\s*,\s*/))
+            .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+        ],
+        { error: "must be true, false or a list of proxy addresses" },
+      )
+      .default(false),
+    LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+    NCAA_API_URL: buildUrlSchema(/^https?:\/\//, "http://localhost:3001").optional(),
+    NCAA_API_KEY: z.string().optional(),
+    NCAA_API_REQUESTS_PER_SECOND: z.coerce.number().int().min(1).max(1000).default(5),
+    NCAA_BASEBALL_POLL: z.string().default("d1baseballcom-top-25"),
+    NCAA_SOFTBALL_POLL: z.string().default("espncom%2Fusa-softball"),
+    APNS_KEY: z.string().optional(),
+    APNS_KEY_ID: z.string().optional(),
+    APNS_TEAM_ID: z.string().optional(),
+    APNS_BUNDLE_ID: z.string().optional(),
+    APNS_URL: buildUrlSchema(/^https?:\/\//, "https://api.sandbox.push.apple.com").optional(),
+  })
+  .superRefine((settings, context) => {
+    const missingName = APNS_SETTINGS.find((name) => !settings[name]);
+    if (missingName && APNS_SETTINGS.some((name) => settings[name])) {
+      const message = "must be set together with the other APNS_ settings";
+      context.addIssue({ code: "custom", path: [missingName], message });
+    }
+  });
+export type Settings = z.infer<typeof serverSettingsSchema>;
+
+/** Reads settings from `environment`, where an empty value counts as unset. */
+export function parseSettings<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv): T {
+  const definedEntries = Object.entries(environment).filter(([, value]) => value);
+  const result = schema.safeParse(Object.fromEntries(definedEntries));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
+  throw new StartupError(`Invalid settings. ${problems.join("; ")}`);
+}

@@ -1,0 +1,26 @@
+import type { ServerContext } from "../../platform/context";
+import { runTransaction } from "../../platform/database/transaction";
+import { hashAddress } from "./codeHashes";
+import type { UserRow } from "./tables";
+
+/** Deletes `user`. Foreign keys delete or clear every row that references the user's id. */
+export async function deleteAccount(context: ServerContext, user: UserRow): Promise<void> {
+  await runTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    // Sign-in codes belong to an address, not to a user.
+    await database
+      .deleteFrom("oneTimeCodes")
+      .where("addressHash", "=", hashAddress(context.settings, user.email))
+      .where("purpose", "=", "sign_in")
+      .execute();
+    const claims = await database
+      .deleteFrom("claims")
+      .where("userId", "=", user.id)
+      .returning("status")
+      .execute();
+    await database.deleteFrom("users").where("id", "=", user.id).execute();
+
+    transaction.publish(`user:${user.id}`);
+    if (claims.some((claim) => claim.status === "approved")) transaction.publish("verifications");
+  });
+}

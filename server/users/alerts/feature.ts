@@ -1,0 +1,39 @@
+import type { QueueDefinition } from "../../platform/jobs/jobQueue";
+import { runTransaction } from "../../platform/database/transaction";
+import type { Feature } from "../../platform/feature";
+import { announceEvent } from "./announceEvent";
+import { gameEventSchema, listGameEvents, type GameEvent } from "./gameEvents";
+import { deleteExpiredMessages } from "./messages";
+import { registerAlertRoutes } from "./routes";
+
+const BATCH_SIZE = 50;
+
+/** The feed's transaction only stores a job, so its duration does not depend on follower counts. */
+const gameEventQueue: QueueDefinition<GameEvent> = {
+  name: "game-events",
+  dataSchema: gameEventSchema,
+};
+
+export const alertsFeature: Feature = {
+  registerRoutes: registerAlertRoutes,
+  queues: [gameEventQueue],
+
+  async handleGameChanges(transaction, changes) {
+    const events = changes.flatMap((change) => listGameEvents(change, transaction.now));
+    await transaction.enqueueJobs(
+      gameEventQueue,
+      events.map((data) => ({ data })),
+    );
+  },
+
+  startWorkers: (context) =>
+    context.jobs.startWorker(gameEventQueue, BATCH_SIZE, async (events) => {
+      const oldestFirst = events.toSorted((a, b) =>
+        a.game.updatedAt.localeCompare(b.game.updatedAt),
+      );
+      for (const event of oldestFirst) {
+        await runTransaction(context, (transaction) => announceEvent(transaction, event));
+      }
+      await runTransaction(context, deleteExpiredMessages);
+    }),
+};

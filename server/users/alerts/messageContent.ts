@@ -1,0 +1,98 @@
+import {
+  formatGameStatus,
+  formatMatchup,
+  formatScoreLine,
+  getWinningSide,
+} from "@chalkline/core/games/gameStatus";
+import { formatInningsPitched } from "@chalkline/core/format/innings";
+import type { Game, Side } from "@chalkline/core/schemas/games";
+import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
+import { SPORT_LABELS } from "@chalkline/core/games/sports";
+
+import type { MessageContent } from "./messages";
+
+export interface Matchup {
+  game: Game;
+  teamNames: Record<Side, string>;
+}
+
+interface PlayerLine {
+  name: string;
+  type: "bat" | "pitch" | "field";
+  stats: BattingStats & PitchingStats;
+}
+
+const BATTING_STAT_NAMES = ["HR", "RBI", "R", "BB", "SB"] as const;
+const PITCHING_STAT_NAMES = ["H", "ER", "BB", "SO"] as const;
+
+export function buildStartMessage({ game, teamNames }: Matchup): MessageContent {
+  const gameLabel = game.gameNumber > 1 ? `Game ${game.gameNumber}` : "The game";
+  return {
+    kind: "gameStart",
+    gameId: game.id,
+    title: formatMatchup(game, teamNames.away, teamNames.home),
+    body: `${SPORT_LABELS[game.sport]} · ${gameLabel} is underway.`,
+  };
+}
+
+export function buildScoringMessage(
+  { game, teamNames }: Matchup,
+  scoringSides: Side[],
+  playText: string | undefined,
+): MessageContent {
+  const summary = `${scoringSides.map((side) => teamNames[side]).join(" and ")} scored.`;
+  return {
+    kind: "scoring",
+    gameId: game.id,
+    title: formatScoreLine(game, teamNames.away, teamNames.home),
+    body: `${SPORT_LABELS[game.sport]} · ${formatGameStatus(game)} · ${playText ?? summary}`,
+  };
+}
+
+export function buildFinalMessage({ game, teamNames }: Matchup): MessageContent {
+  const winningSide = getWinningSide(game);
+  const result = winningSide ? `${teamNames[winningSide]} wins.` : "The game ends in a tie.";
+  return {
+    kind: "final",
+    gameId: game.id,
+    title: `${formatGameStatus(game)}: ${formatScoreLine(game, teamNames.away, teamNames.home)}`,
+    body: `${SPORT_LABELS[game.sport]} · ${result}`,
+  };
+}
+
+/** "2-for-4, 1 HR, 3 RBI", or "" for a player who neither batted nor ran. */
+function formatBattingLine(stats: BattingStats): string {
+  const counts = BATTING_STAT_NAMES.filter((name) => stats[name]).map(
+    (name) => `${stats[name]} ${name}`,
+  );
+  const hasAtBats = Boolean(stats.AB) && stats.H !== undefined;
+  return (hasAtBats ? [`${stats.H}-for-${stats.AB}`, ...counts] : counts).join(", ");
+}
+
+/** "6.2 IP, 3 H, 1 ER, 2 BB, 9 SO", without the statistics that are unknown. */
+function formatPitchingLine(stats: PitchingStats): string {
+  const counts = PITCHING_STAT_NAMES.filter((name) => stats[name] !== undefined).map(
+    (name) => `${stats[name]} ${name}`,
+  );
+  if (stats.outs !== undefined) counts.unshift(`${formatInningsPitched(stats.outs)} IP`);
+  return counts.join(", ");
+}
+
+/** `lines` are one player's batting and pitching lines. Returns null if they hold no statistic. */
+export function buildPlayerLineMessage(
+  matchup: Matchup,
+  lines: PlayerLine[],
+): MessageContent | null {
+  const summaries = lines
+    .map(({ type, stats }) =>
+      type === "bat" ? formatBattingLine(stats) : formatPitchingLine(stats),
+    )
+    .filter(Boolean);
+  if (!lines[0] || summaries.length === 0) return null;
+  return {
+    kind: "playerLine",
+    gameId: matchup.game.id,
+    title: lines[0].name,
+    body: [...summaries, buildFinalMessage(matchup).title].join(" · "),
+  };
+}

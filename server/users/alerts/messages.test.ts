@@ -1,0 +1,208 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+
+import { countUnfinishedJobs, createFollower, getAlertState } from "../../../test/support/alerts";
+import { buildSnapshot, postGames } from "../../../test/support/games";
+import { startTestServer } from "../../../test/support/testServer";
+import { applyGameUpdates } from "../../ingest/games/applyGameUpdates";
+
+const HOUR_MS = 3_600_000;
+const TODAY = new Date().toISOString().slice(0, 10);
+const TEXAS = { targetType: "team", targetId: "baseball-texas" };
+const UC_DAVIS = { targetType: "team", targetId: "baseball-uc-davis" };
+const FIRST_PITCH = { inning: 1, half: "top", homeRuns: 0, awayRuns: 0 };
+const FIFTH_INNING = { inning: 5, half: "bottom", homeRuns: 0, awayRuns: 0 };
+const FINAL = { status: "final", inning: 9, homeRuns: 5, awayRuns: 2 };
+const BATTING_LINE = {
+  side: "home",
+  type: "bat",
+  name: "Sam Doe",
+  stats: { AB: 4, H: 2, HR: 1, RBI: 3, BB: 0 },
+};
+const PITCHING_LINE = {
+  side: "home",
+  type: "pitch",
+  name: "Sam Doe",
+  stats: { IP: "6.2", ER: 0, SO: 9 },
+};
+
+let server, follower;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  await server.context.database.deleteFrom("games").execute();
+  await server.context.database.deleteFrom("users").execute();
+  follower = await createFollower(server, "fan@example.com", { follows: [TEXAS] });
+});
+
+async function waitForAnnouncements() {
+  await expect.poll(() => countUnfinishedJobs(server, "game-events"), { timeout: 30_000 }).toBe(0);
+}
+
+/** Posts each state of today's game in turn, and waits for its announcements. */
+async function postStates(...states) {
+  let gameId;
+  for (const state of states) {
+    [{ gameId }] = await postGames(server, [buildSnapshot({ date: TODAY, ...state })]);
+    await waitForAnnouncements();
+  }
+  return gameId;
+}
+
+async function listMessages(user = follower) {
+  return (await getAlertState(server, user)).messages;
+}
+
+async function listKinds(user = follower) {
+  return (await listMessages(user)).map(({ kind }) => kind);
+}
+
+async function createPlayerFollower() {
+  const gameId = await postStates({ ...FIFTH_INNING, box: [BATTING_LINE] });
+  const { box } = await server.getJson(`/games/${gameId}`);
+  const follows = [{ targetType: "player", targetId: box[0].playerId }];
+  return createFollower(server, "parent@example.com", { follows });
+}
+
+test("announces the start of a game", async () => {
+  const gameId = await postStates({ status: "scheduled" }, FIRST_PITCH);
+  expect(await listMessages()).toMatchObject([
+    {
+      kind: "gameStart",
+      gameId,
+      title: "UC Davis at Texas",
+      body: "Baseball · The game is underway.",
+    },
+  ]);
+});
+
+test("announces no start for a game first seen in a later inning", async () => {
+  await postStates({ ...FIFTH_INNING, homeRuns: 3 });
+  expect(await listMessages()).toEqual([]);
+});
+
+test("announces a run with the play that scored it", async () => {
+  const play = { inning: 5, half: "bottom", homeRuns: 2, awayRuns: 0 };
+  const plays = [
+    { ...play, seq: 1, text: "Doe homered." },
+    { ...play, seq: 2, text: "Roe struck out." },
+  ];
+  await postStates(FIFTH_INNING, { homeRuns: 2, plays });
+  expect(await listMessages()).toMatchObject([
+    { kind: "scoring", title: "UC Davis 0, Texas 2", body: "Baseball · Bot 5th · Doe homered." },
+  ]);
+});
+
+test("names the scoring team when the source has no plays", async () => {
+  await postStates(FIFTH_INNING, { homeRuns: 1 });
+  expect(await listMessages()).toMatchObject([{ body: "Baseball · Bot 5th · Texas scored." }]);
+});
+
+test("announces a game-ending run as the final alone", async () => {
+  await postStates(FIFTH_INNING, { ...FINAL, inning: 11 });
+  expect(await listMessages()).toMatchObject([
+    { kind: "final", title: "Final/11: UC Davis 2, Texas 5", body: "Baseball · Texas wins." },
+  ]);
+});
+
+test("writes only the kinds whose toggles are on", async () => {
+  const other = await createFollower(server, "other@example.com", {
+    follows: [TEXAS],
+    kinds: ["final"],
+  });
+  await postStates(FIRST_PITCH, { homeRuns: 1 }, FINAL);
+  expect(await listKinds(other)).toEqual(["final"]);
+});
+
+test("writes nothing for followers of other teams", async () => {
+  const follows = [{ targetType: "team", targetId: "softball-texas" }];
+  const other = await createFollower(server, "other@example.com", { follows });
+  await postStates(FIRST_PITCH, FINAL);
+  expect(await listMessages(other)).toEqual([]);
+});
+
+test("writes one message for a follower of both teams", async () => {
+  const other = await createFollower(server, "other@example.com", { follows: [TEXAS, UC_DAVIS] });
+  await postStates(FIRST_PITCH);
+  expect(await listKinds(other)).toEqual(["gameStart"]);
+});
+
+test("repeats nothing when a feed replays a game with new timestamps", async () => {
+  await postStates(FIRST_PITCH, { homeRuns: 1 }, FIRST_PITCH, { homeRuns: 1 }, FINAL, FINAL);
+  expect(await listKinds()).toEqual(["gameStart", "scoring", "final"]);
+});
+
+test("repeats nothing when a newly started server receives the replay", async ({
+  onTestFinished,
+}) => {
+  await postStates(FIFTH_INNING, { homeRuns: 1 }, FIFTH_INNING);
+  const newServer = await startTestServer({ settings: { DATABASE_URL: server.databaseUrl } });
+  onTestFinished(() => newServer.stop());
+  const replay = buildSnapshot({ date: TODAY, homeRuns: 1 });
+  await applyGameUpdates(newServer.context, [replay], { name: "test", kind: "pushed" });
+  await waitForAnnouncements();
+  expect(await listKinds()).toEqual(["scoring"]);
+});
+
+test("does not announce a corrected final again", async () => {
+  await postStates(FINAL, { ...FINAL, homeRuns: 6 });
+  expect(await listKinds()).toEqual(["final"]);
+});
+
+test("announces nothing for an import", async () => {
+  const update = buildSnapshot({ date: TODAY, ...FINAL });
+  await applyGameUpdates(server.context, [update], { name: "csv", kind: "import" });
+  await waitForAnnouncements();
+  expect(await listMessages()).toEqual([]);
+});
+
+test("announces nothing for an update stamped an hour ago", async () => {
+  await postStates({ ...FIRST_PITCH, updatedAt: new Date(Date.now() - HOUR_MS).toISOString() });
+  expect(await listMessages()).toEqual([]);
+});
+
+test("announces nothing for a backfilled final of a past date", async () => {
+  await postStates({ ...FINAL, date: "2025-03-01" });
+  expect(await listMessages()).toEqual([]);
+});
+
+test("sends a followed player's batting and pitching lines after the final", async () => {
+  const parent = await createPlayerFollower();
+  await postStates({ ...FINAL, box: [BATTING_LINE, PITCHING_LINE] });
+  expect(await listMessages(parent)).toMatchObject([
+    {
+      kind: "playerLine",
+      title: "Sam Doe",
+      body: "2-for-4, 1 HR, 3 RBI · 6.2 IP, 0 ER, 9 SO · Final: UC Davis 2, Texas 5",
+    },
+  ]);
+});
+
+test("sends a player's line once when the box score follows the final", async () => {
+  const parent = await createPlayerFollower();
+  await postStates(
+    { ...FINAL, box: [] },
+    { ...FINAL, box: [BATTING_LINE] },
+    { ...FINAL, box: [BATTING_LINE, PITCHING_LINE] },
+  );
+  expect(await listKinds(parent)).toEqual(["playerLine"]);
+});
+
+test("a run ends a follower's long poll although every toggle is off", async () => {
+  const { token } = await createFollower(server, "other@example.com", {
+    follows: [TEXAS],
+    kinds: [],
+  });
+  const gameId = await postStates(FIFTH_INNING);
+  const { cursor } = await server.getJson("/me/sync", { token });
+  const longPoll = server.getJson(`/me/sync?cursor=${cursor}`, { token });
+  await postStates({ balls: 1 }, { homeRuns: 1 });
+  expect((await longPoll).alerts).toMatchObject({
+    messages: [],
+    followedGames: [{ id: gameId, homeRuns: 1 }],
+  });
+});

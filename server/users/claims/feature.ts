@@ -1,0 +1,14 @@
+import type { Feature } from "../../platform/feature";
+import { registerClaimAdminRoutes } from "./adminRoutes";
+import { decisionMailQueue, sendDecisionMail } from "./decisionNotices";
+import { registerClaimRoutes } from "./routes";
+
+export const claimsFeature: Feature = {
+  registerRoutes: registerClaimRoutes,
+  registerAdminRoutes: registerClaimAdminRoutes,
+  queues: [decisionMailQueue],
+  startWorkers: (context) =>
+    context.jobs.startWorker(decisionMailQueue, 1, async (jobs) => {
+      for (const job of jobs) await sendDecisionMail(context, job);
+    }),
+};

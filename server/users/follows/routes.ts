@@ -1,0 +1,62 @@
+import {
+  followedGamesSchema,
+  followListSchema,
+  followTargetSchema,
+} from "@chalkline/core/schemas/follows";
+
+import { requireUser } from "../accounts/authenticate";
+import type { ServerContext } from "../../platform/context";
+import { runTransaction } from "../../platform/database/transaction";
+import type { Routes } from "../../platform/http/routes";
+import { addFollow, removeFollow } from "./changeFollows";
+import { listFollowedGames } from "./followedGames";
+import { listFollows } from "./queries";
+
+const tags = ["Follows"];
+const response = { 200: followListSchema };
+
+const WRITE_ROUTES = [
+  { method: "PUT", summary: "Follow a team or player", changeFollow: addFollow },
+  { method: "DELETE", summary: "Unfollow a team or player", changeFollow: removeFollow },
+];
+
+export function registerFollowRoutes(routes: Routes, context: ServerContext): void {
+  const { database, clock } = context;
+
+  routes.get(
+    "/follows",
+    { schema: { summary: "List the user's follows", tags, response } },
+    async (request) => {
+      const user = await requireUser(context, request);
+      return { follows: await listFollows(database, user.id) };
+    },
+  );
+
+  for (const { method, summary, changeFollow } of WRITE_ROUTES) {
+    routes.route({
+      method,
+      url: "/follows",
+      schema: { summary, tags, body: followTargetSchema, response },
+      async handler(request) {
+        const { id } = await requireUser(context, request);
+        await runTransaction(context, (transaction) => changeFollow(transaction, id, request.body));
+        return { follows: await listFollows(database, id) };
+      },
+    });
+  }
+
+  routes.get(
+    "/follows/games",
+    {
+      schema: {
+        summary: "List each followed team's live, next or latest game",
+        tags,
+        response: { 200: followedGamesSchema },
+      },
+    },
+    async (request) => {
+      const user = await requireUser(context, request);
+      return { games: await listFollowedGames(database, user.id, clock.now()) };
+    },
+  );
+}
