@@ -1,42 +1,57 @@
+import { gamesFeature } from "./api/games/feature";
+import { newsFeature } from "./api/news/feature";
+import { playersFeature } from "./api/players/feature";
+import { previewsFeature } from "./api/previews/feature";
+import { searchFeature } from "./api/search/feature";
+import { teamsFeature } from "./api/teams/feature";
+import { playerIdentityFeature } from "./catalog/players/feature";
+import { rankingsFeature } from "./derived/rankings/feature";
+import { recalculationFeature } from "./derived/recalculation/feature";
+import { recapsFeature } from "./derived/recaps/feature";
+import { standingsFeature } from "./derived/standings/feature";
+import { bracketFeature } from "./derived/tournaments/feature";
+import { bracketOpenersFeature } from "./ingest/brackets/feature";
+import { correctionsFeature } from "./ingest/corrections/feature";
+import { gameWriterFeature } from "./ingest/games/feature";
+import { pollEntryFeature } from "./ingest/polls/feature";
+import { csvImportFeature } from "./ingest/sources/csv/feature";
+import { feedFeature } from "./ingest/sources/feed/feature";
+import { nationalFeedFeature } from "./ingest/sources/nationalFeed/feature";
 import type { Feature } from "./platform/feature";
 import { accountsFeature } from "./users/accounts/feature";
 import { alertsFeature } from "./users/alerts/feature";
-import { bracketFeature } from "./derived/tournaments/feature";
 import { claimsFeature } from "./users/claims/feature";
-import { correctionsFeature } from "./ingest/corrections/feature";
-import { feedFeature } from "./ingest/sources/feed/feature";
 import { feedbackFeature } from "./users/feedback/feature";
 import { followsFeature } from "./users/follows/feature";
-import { gamesFeature } from "./api/games/feature";
 import { liveActivitiesFeature } from "./users/liveActivities/feature";
-import { nationalFeedFeature } from "./ingest/sources/nationalFeed/feature";
-import { newsFeature } from "./api/news/feature";
-import { playersFeature } from "./api/players/feature";
-import { rankingsFeature } from "./derived/rankings/feature";
-import { recapsFeature } from "./derived/recaps/feature";
-import { searchFeature } from "./api/search/feature";
-import { standingsFeature } from "./derived/standings/feature";
 import { syncFeature } from "./users/sync/feature";
-import { teamsFeature } from "./api/teams/feature";
 
+/** Lowest layer first, which is the order in which event handlers and pending jobs run. */
 export const FEATURES: Feature[] = [
-  accountsFeature,
-  alertsFeature,
-  bracketFeature,
-  claimsFeature,
-  correctionsFeature,
+  playerIdentityFeature,
+  gameWriterFeature,
+  pollEntryFeature,
+  bracketOpenersFeature,
   feedFeature,
-  feedbackFeature,
-  followsFeature,
-  gamesFeature,
-  liveActivitiesFeature,
   nationalFeedFeature,
-  newsFeature,
-  playersFeature,
+  csvImportFeature,
+  correctionsFeature,
   rankingsFeature,
-  recapsFeature,
-  searchFeature,
   standingsFeature,
+  bracketFeature,
+  recalculationFeature,
+  recapsFeature,
+  accountsFeature,
+  followsFeature,
+  alertsFeature,
+  claimsFeature,
+  feedbackFeature,
+  liveActivitiesFeature,
   syncFeature,
+  gamesFeature,
   teamsFeature,
+  previewsFeature,
+  playersFeature,
+  searchFeature,
+  newsFeature,
 ];

@@ -33,9 +33,19 @@ export async function openDataContext(
     await jobs.start(FEATURES.flatMap((feature) => feature.queues ?? []));
   });
 
-  const gameChangeHandlers = FEATURES.flatMap((feature) => feature.handleGameChanges ?? []);
+  const context: DataContext = {
+    database,
+    changes,
+    jobs,
+    clock,
+    logger,
+    eventHandlers: FEATURES.flatMap((feature) => feature.eventHandlers ?? []),
+    async runPendingJobs() {
+      for (const feature of FEATURES) await feature.runPendingJobs?.(context);
+    },
+  };
   return {
-    context: { database, changes, jobs, gameChangeHandlers, clock, logger },
+    context,
     async close() {
       await jobs.stop();
       await database.destroy();

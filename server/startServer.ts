@@ -6,6 +6,7 @@ import { ResponseCache } from "./platform/cache/responseCache";
 import { createLogger } from "./platform/logger";
 import { openDataContext } from "./openDataContext";
 import { StartupError } from "./platform/startupError";
+import { requireAdmin } from "./users/accounts/authenticate";
 
 export interface RunningServer {
   url: string;
@@ -24,7 +25,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const shutdown = new AbortController();
   const listening = context.changes.listen(settings.DATABASE_URL, logger, shutdown.signal);
 
-  const app = await createApp(context, FEATURES);
+  const app = await createApp(context, FEATURES, (request) => requireAdmin(context, request));
   const url = await app
     .listen({ host: settings.HOST, port: settings.PORT })
     .catch((error: Error) => {

@@ -1,9 +1,8 @@
 import type { Game } from "../schemas/games";
 import type { TeamRecord } from "../schemas/teams";
+import type { PlayingOrderFields } from "./playingOrder";
 
-type GameOrderFields = Pick<Game, "date" | "startTime" | "gameNumber" | "homeId" | "awayId">;
-
-export type FinalGame = GameOrderFields &
+export type FinalGame = PlayingOrderFields &
   Pick<Game, "neutral" | "conferenceGame" | "postseason"> & { homeRuns: number; awayRuns: number };
 
 export type Outcome = "W" | "L" | "T";
@@ -18,24 +17,6 @@ export interface TeamResult {
 export const EMPTY_RECORD: TeamRecord = { wins: 0, losses: 0, ties: 0 };
 
 const RECORD_FIELDS = { W: "wins", L: "losses", T: "ties" } as const;
-
-/** Orders by code point, which unlike `localeCompare` is the same everywhere. Null sorts last. */
-export function compareText(first: string | null, second: string | null): number {
-  if (first === second) return 0;
-  if (first === null) return 1;
-  return second === null || first < second ? -1 : 1;
-}
-
-/** Orders by date, start time and game number. Team ids break ties, so arrival order never does. */
-export function comparePlayingOrder(first: GameOrderFields, second: GameOrderFields): number {
-  return (
-    compareText(first.date, second.date) ||
-    compareText(first.startTime, second.startTime) ||
-    first.gameNumber - second.gameNumber ||
-    compareText(first.homeId, second.homeId) ||
-    compareText(first.awayId, second.awayId)
-  );
-}
 
 export function getOutcome(teamRuns: number, opponentRuns: number): Outcome {
   if (teamRuns === opponentRuns) return "T";

@@ -1,4 +1,4 @@
-import { compareText } from "./results";
+import { compareText } from "../format/compareText";
 import type { Game, GameStatus } from "../schemas/games";
 import type { Team } from "../schemas/teams";
 

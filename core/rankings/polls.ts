@@ -1,4 +1,4 @@
-import { compareText } from "../games/results";
+import { compareText } from "../format/compareText";
 import { buildSearchKey } from "../search/searchKey";
 import { getWeekNumber } from "./weeks";
 

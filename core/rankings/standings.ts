@@ -1,8 +1,8 @@
+import { compareText } from "../format/compareText";
+import { comparePlayingOrder } from "../games/playingOrder";
 import {
   addOutcome,
   calculateWinPercentage,
-  comparePlayingOrder,
-  compareText,
   EMPTY_RECORD,
   listTeamResults,
   type FinalGame,

@@ -1,4 +1,4 @@
-import { compareText } from "../games/results";
+import { compareText } from "../format/compareText";
 import type { Team } from "../schemas/teams";
 import { buildSearchKey } from "./searchKey";
 

@@ -1,4 +1,8 @@
-import { getPollInterval, LIVE_POLL_INTERVAL_MS, type PolledGame } from "@chalkline/core/games/polling";
+import {
+  getPollInterval,
+  LIVE_POLL_INTERVAL_MS,
+  type PolledGame,
+} from "@chalkline/core/games/polling";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 

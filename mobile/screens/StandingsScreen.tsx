@@ -1,4 +1,7 @@
-import { buildConferenceTables, chooseConferenceTable } from "@chalkline/core/rankings/conferenceTables";
+import {
+  buildConferenceTables,
+  chooseConferenceTable,
+} from "@chalkline/core/rankings/conferenceTables";
 import type { StandingList } from "@chalkline/core/schemas/standings";
 import type { Sport } from "@chalkline/core/games/sports";
 import { useState } from "react";

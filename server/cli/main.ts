@@ -1,15 +1,12 @@
 import { Command } from "commander";
 
-import { registerAccountCommands } from "../users/accounts/commands";
-import { registerFeedCommands } from "../ingest/sources/feed/commands";
-import { registerImportCommands } from "../ingest/sources/csv/commands";
+import { FEATURES } from "../features";
 import { runEntryPoint } from "../platform/startupError";
+import { runWithDatabase } from "./runWithDatabase";
 
 const program = new Command("npm run admin --").description(
   "Administers the Chalkline database at DATABASE_URL.",
 );
-registerAccountCommands(program);
-registerFeedCommands(program);
-registerImportCommands(program);
+for (const feature of FEATURES) feature.registerCommands?.(program, runWithDatabase);
 
 await runEntryPoint(() => program.parseAsync());

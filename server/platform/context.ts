@@ -2,12 +2,10 @@ import type { Logger } from "pino";
 
 import type { Clock } from "./clock";
 import type { ChangeBus } from "./database/changeBus";
+import type { EventHandlers } from "./database/events";
 import type { JobQueue } from "./jobs/jobQueue";
 import type { Database } from "./database/schema";
-import type { PressBoxParser } from "../ingest/sources/pressBox/parseFile";
-import type { GameChangeHandler } from "../ingest/games/gameChange";
 import type { ResponseCache } from "./cache/responseCache";
-import type { PushSender } from "../users/liveActivities/pushSender";
 import type { Mailer } from "./mail/mailer";
 import type { Settings } from "./settings/settings";
 
@@ -16,20 +14,18 @@ export interface DataContext {
   database: Database;
   changes: ChangeBus;
   jobs: JobQueue;
-  gameChangeHandlers: GameChangeHandler[];
+  eventHandlers: EventHandlers[];
+  /** Brings all derived data up to date with the writes that committed before the call. */
+  runPendingJobs: () => Promise<void>;
   clock: Clock;
   logger: Logger;
 }
 
-/** What an entry point hands to `startServer`. */
+/** What an entry point hands to `startServer`. A feature adds its own by declaration merging. */
 export interface ServerDependencies {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
-  /** A worker thread needs the built server. Run from source, files are parsed on the main thread. */
-  parsePressBoxFile: PressBoxParser;
-  /** `null` when APNs is not configured. */
-  pushSender: PushSender | null;
   /** The exported web app to serve under /app/, or `null` to serve the API alone. */
   webAppDirectory: string | null;
 }

@@ -118,9 +118,9 @@ async function openAsAdmin(page, { server, ids }, path) {
 test.use({ viewport: { width: 320, height: 844 }, contextOptions: { reducedMotion: "reduce" } });
 
 test("the sweep names every screen of the app", () => {
-  const screenNames = readdirSync(new URL("../../mobile/screens", import.meta.url)).flatMap(
-    (fileName) => /^(\w+)Screen\.tsx$/.exec(fileName)?.[1] ?? [],
-  );
+  const screenNames = readdirSync(new URL("../../mobile/screens", import.meta.url), {
+    recursive: true,
+  }).flatMap((fileName) => /(\w+)Screen\.tsx$/.exec(fileName)?.[1] ?? []);
   expect([...Object.keys(LOADED_TEXTS), "SignIn"].sort()).toEqual(screenNames.sort());
 });
 

@@ -52,7 +52,8 @@ function measureCoverage(lines: Line[]): number {
   return lines.reduce((sum, { stats }) => sum + (stats.AB ?? stats.outs ?? stats.PO ?? 0), 0);
 }
 
-function countValues(lines: Line[]): number {
+/** The number of known figures and decisions, by which one box score is fuller than another. */
+export function countBoxValues(lines: Line[]): number {
   return lines.reduce(
     (sum, line) => sum + Object.keys(line.stats).length + (line.decision ? 1 : 0),
     0,
@@ -63,7 +64,7 @@ function isPoorer(incoming: Line[], stored: Line[], storedStatus?: GameStatus): 
   const coverageGain = measureCoverage(incoming) - measureCoverage(stored);
   // Fewer columns for the whole game beat more columns from a sender that stopped halfway.
   if (coverageGain > 0 && storedStatus !== "final") return false;
-  return coverageGain < 0 || countValues(incoming) < countValues(stored);
+  return coverageGain < 0 || countBoxValues(incoming) < countBoxValues(stored);
 }
 
 /**

@@ -1,5 +1,8 @@
 import type { DataContext } from "../../../server/platform/context";
-import { runTransaction, type WriteTransaction } from "../../../server/platform/database/transaction";
+import {
+  runTransaction,
+  type WriteTransaction,
+} from "../../../server/platform/database/transaction";
 import { addFollow } from "../../../server/users/follows/changeFollows";
 
 export const SAMPLE_EMAILS = {

@@ -1,4 +1,8 @@
-import { findCurrentNode, isSeriesDate, listBracketGames } from "@chalkline/core/tournaments/progress";
+import {
+  findCurrentNode,
+  isSeriesDate,
+  listBracketGames,
+} from "@chalkline/core/tournaments/progress";
 import type { Bracket } from "@chalkline/core/schemas/bracket";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";

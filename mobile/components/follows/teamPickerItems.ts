@@ -1,4 +1,4 @@
-import { compareText } from "@chalkline/core/games/results";
+import { compareText } from "@chalkline/core/format/compareText";
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
 import { buildSearchKey } from "@chalkline/core/search/searchKey";
 

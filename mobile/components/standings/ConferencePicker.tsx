@@ -1,4 +1,4 @@
-import { compareText } from "@chalkline/core/games/results";
+import { compareText } from "@chalkline/core/format/compareText";
 import type { Conference } from "@chalkline/core/schemas/teams";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,7 @@
-import { type ConferenceTable, getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
+import {
+  type ConferenceTable,
+  getConferenceRecord,
+} from "@chalkline/core/rankings/conferenceTables";
 import type { Standing } from "@chalkline/core/schemas/standings";
 import { formatRate, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { formatRecord } from "@chalkline/core/format/teamRecord";

@@ -1,4 +1,8 @@
-import { type ActivityProps, getDismissalDate, getStaleDate } from "@chalkline/core/games/liveActivity";
+import {
+  type ActivityProps,
+  getDismissalDate,
+  getStaleDate,
+} from "@chalkline/core/games/liveActivity";
 import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities";
 import { buildScorebug } from "@chalkline/core/games/scorebug";
 import { after, type LiveActivity, widgetsDirectory } from "expo-widgets";

@@ -10,10 +10,10 @@ import type {
 } from "@chalkline/core/schemas/games";
 
 import { selectVerified } from "../../catalog/players/verification";
+import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
 import { findRecap } from "../../derived/recaps/queries";
-import { GAME_COLUMNS } from "./queries";
 import type { BoxLineRow } from "../../ingest/games/tables";
 
 type StoredLine = Omit<BoxLineRow, "lineIndex"> & { name: string; verified: boolean };

@@ -1,13 +1,12 @@
 import { snakeCase } from "es-toolkit";
 import { sql } from "kysely";
 
-import { gameSchema, type ScoreboardQuery } from "@chalkline/core/schemas/games";
+import type { Scoreboard, ScoreboardQuery } from "@chalkline/core/schemas/games";
 import type { Sport } from "@chalkline/core/games/sports";
 
+import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
+import type { SerializedJson } from "../../platform/cache/encodedResponse";
 import type { Database } from "../../platform/database/schema";
-
-/** The columns of `games` that make up a `Game`. */
-export const GAME_COLUMNS = gameSchema.keyof().options;
 
 const TIMESTAMP_COLUMNS = ["startTime", "updatedAt"];
 
@@ -27,7 +26,7 @@ export async function loadScoreboardJson(
   database: Database,
   { sport, date }: ScoreboardQuery,
   includesOvernightGames: boolean,
-): Promise<Buffer> {
+): Promise<SerializedJson<Scoreboard>> {
   const { rows } = await sql<{ games: string | null }>`
     select string_agg(row_to_json(game)::text, ',') as games
     from (
@@ -38,7 +37,7 @@ export async function loadScoreboardJson(
       order by updated_at, id
     ) as game
   `.execute(database);
-  return Buffer.from(`{"games":[${rows[0]?.games ?? ""}]}`);
+  return Buffer.from(`{"games":[${rows[0]?.games ?? ""}]}`) as SerializedJson<Scoreboard>;
 }
 
 export async function listGameDates(database: Database, sport: Sport): Promise<string[]> {

@@ -1,15 +1,13 @@
 import { idParamsSchema, seasonQuerySchema } from "@chalkline/core/schemas/common";
 import { headToHeadListSchema } from "@chalkline/core/schemas/standings";
 import {
-  gamePreviewSchema,
   teamDetailSchema,
   teamDirectorySchema,
   teamQuerySchema,
 } from "@chalkline/core/schemas/teams";
-import { getTeamSport, SPORTS } from "@chalkline/core/games/sports";
+import { getTeamSport } from "@chalkline/core/games/sports";
 
 import type { Feature } from "../../platform/feature";
-import { loadGamePreview } from "../games/gamePreview";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
 import { loadHeadToHead, loadTeamDetail } from "./teamDetail";
 import { loadTeamDirectory } from "./teamDirectory";
@@ -66,21 +64,5 @@ export const teamsFeature: Feature = {
         );
       });
     }
-
-    routes.get(
-      "/games/:id/preview",
-      {
-        schema: {
-          summary: "Both sides' records, earlier meetings and the chance of a home win",
-          tags: ["Games"],
-          params: idParamsSchema,
-          response: { 200: gamePreviewSchema },
-        },
-      },
-      ({ params }, reply) =>
-        cache.sendResponse(reply, [`game:${params.id}`, ...SPORTS.flatMap(listSeasonTopics)], () =>
-          loadGamePreview(database, params.id),
-        ),
-    );
   },
 };

@@ -1,13 +1,14 @@
 import { pick, sortBy } from "es-toolkit";
 
-import { comparePlayingOrder, EMPTY_RECORD } from "@chalkline/core/games/results";
+import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
+import { EMPTY_RECORD } from "@chalkline/core/games/results";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Player } from "@chalkline/core/schemas/players";
 import type { HeadToHeadList } from "@chalkline/core/schemas/standings";
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
 
+import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
-import { GAME_COLUMNS } from "../games/queries";
 import { selectRosterPlayers } from "../players/queries";
 import { findRankingHistory } from "../../derived/rankings/queries";
 import { findTeamStanding } from "../../derived/standings/queries";

@@ -6,7 +6,7 @@ import {
   useFeedFixture,
 } from "../../../test/support/feedFixture";
 import { runTransaction } from "../../platform/database/transaction";
-import { transferPlayerIdentity } from "../../ingest/games/identityTransfer";
+import { transferPlayerIdentity } from "./transferPlayerIdentity";
 import { storeRosters } from "../../ingest/sources/csv/storeRosters";
 
 const feed = useFeedFixture();

@@ -2,10 +2,9 @@ import { sql } from "kysely";
 
 import { MAX_SEASON_GAP } from "@chalkline/core/players/matchPlayer";
 
-import type { Database } from "../../platform/database/schema";
-import type { GamesTables } from "../../ingest/games/tables";
+import type { Database, Schema } from "../../platform/database/schema";
 
-export type RosterEntry = GamesTables["rosterEntries"];
+export type RosterEntry = Schema["rosterEntries"];
 
 interface KnownIdentity extends RosterEntry {
   name: string;

@@ -2,7 +2,6 @@ import type { Conference } from "@chalkline/core/schemas/teams";
 import type { Sport } from "@chalkline/core/games/sports";
 
 import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
-import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { buildSlug } from "./slugs";
 
@@ -21,10 +20,12 @@ export function buildConference(sport: Sport, name: string | null): Conference |
   return INDEPENDENT_SLUG.test(slug) ? null : { id: `${sport}-${slug}`, sport, name };
 }
 
-export async function writeMemberships(
-  database: Database,
+/** Sets teams' conferences from `season` until a later season replaces them. Creates new conferences. */
+export async function setConferenceMemberships(
+  transaction: WriteTransaction,
   { sport, season, memberships }: SeasonMemberships,
 ): Promise<void> {
+  const { database } = transaction;
   const conferencesByTeamId = new Map(
     memberships.map(({ teamId, conferenceName }) => [
       teamId,
@@ -39,13 +40,5 @@ export async function writeMemberships(
     conferenceId: conference?.id ?? null,
   }));
   await upsertRows(database, "conferenceMemberships", ["teamId", "fromSeason"], rows);
-}
-
-/** Sets teams' conferences from `season` until a later season replaces them. Creates new conferences. */
-export async function setConferenceMemberships(
-  transaction: WriteTransaction,
-  seasonMemberships: SeasonMemberships,
-): Promise<void> {
-  await writeMemberships(transaction.database, seasonMemberships);
-  transaction.publish(`directory:${seasonMemberships.sport}`);
+  transaction.publish(`directory:${sport}`);
 }

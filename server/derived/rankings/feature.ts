@@ -2,12 +2,9 @@ import { rankingListSchema, rankingsQuerySchema } from "@chalkline/core/schemas/
 
 import type { Feature } from "../../platform/feature";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
-import { registerPollEntryRoutes } from "../../ingest/polls/pollEntry";
 import { buildRankingList, findLatestPoll, findLatestRankings } from "./queries";
 
 export const rankingsFeature: Feature = {
-  registerAdminRoutes: registerPollEntryRoutes,
-
   registerRoutes(routes, context) {
     routes.get(
       "/rankings",

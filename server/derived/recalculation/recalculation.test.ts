@@ -35,7 +35,8 @@ test("Acceptance check 5: a 5–2 home win from 1500 each raises the home rating
 });
 
 test("a live game counts nowhere", async () => {
-  await postFinals(server, { status: "live" });
+  // The other teams' final queues a recalculation of the live game's season.
+  await postFinals(server, { status: "live" }, { home: "lsu", away: "rice" });
   expect(await getTexasStanding()).toMatchObject({ wins: 0, confPct: 0, streak: "" });
 });
 

@@ -1,10 +1,9 @@
 import { groupBy, uniq } from "es-toolkit";
 import { sql } from "kysely";
 
-import type { Sport } from "@chalkline/core/games/sports";
-
+import type { SeasonChange } from "../../catalog/seasons/events";
+import type { EventHandler } from "../../platform/database/events";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import type { GameChangeHandler } from "../../ingest/games/gameChange";
 import { listSeasons, type SportSeason } from "../../catalog/seasons/seasons";
 
 export const RECALCULATION_TOPIC = "queue:recalculation";
@@ -27,13 +26,9 @@ async function insertJobs(
   transaction.publish(RECALCULATION_TOPIC);
 }
 
-/**
- * Schedules the power index, standings and head-to-head of `season`, which defaults to every season
- * with games, and the season stats of the players of `teamIds`.
- */
 export async function scheduleRecalculation(
   transaction: WriteTransaction,
-  { sport, season, teamIds = [] }: { sport: Sport; season?: number; teamIds?: string[] },
+  { sport, season, teamIds = [] }: SeasonChange,
 ): Promise<void> {
   const seasons = season === undefined ? await listSeasons(transaction.database, sport) : [season];
   const jobs = seasons.map((jobSeason) => ({ sport, season: jobSeason, teamIds }));
@@ -41,7 +36,10 @@ export async function scheduleRecalculation(
 }
 
 /** Schedules one job for each season in which a game went final or a final was corrected. */
-export const scheduleGameRecalculations: GameChangeHandler = async (transaction, changes) => {
+export const scheduleGameRecalculations: EventHandler<"gamesChanged"> = async (
+  transaction,
+  changes,
+) => {
   const finals = changes
     .flatMap(({ previous, current }) => (previous ? [previous, current] : [current]))
     .filter((game) => game.status === "final");

@@ -1,37 +1,21 @@
 import { uniq } from "es-toolkit";
 import { sql } from "kysely";
 
-import { SPORTS, type Sport } from "@chalkline/core/games/sports";
-
+import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import type { DataContext } from "../../platform/context";
-import { acquireLocks } from "../../platform/database/locks";
 import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
 import type { StopFunction } from "../../platform/feature";
 import { startPeriodicTask } from "../../platform/jobs/periodicTask";
-import { recalculateSeasonStats } from "../stats/recalculateSeasonStats";
 import type { SportSeason } from "../../catalog/seasons/seasons";
-import { recalculateResults } from "../standings/recalculateResults";
+import { createSeasonInputs } from "../seasonInputs/seasonInputs";
 import { RECALCULATION_TOPIC } from "./recalculationJobs";
+import { RECALCULATION_STEPS } from "./steps";
 
 /** How soon a server retries jobs that failed or that a crashed process left. */
 const RETRY_INTERVAL_MS = 2000;
 
 const NOW = sql<string>`statement_timestamp()`;
 const ANY_TIME = sql<string>`'infinity'`;
-
-/**
- * Excludes recalculations of `sports` until the transaction ends. A writer that deletes players or
- * teams takes it too, because its cascade would deadlock with the rewrite of their derived rows.
- */
-export function lockRecalculation(
-  { database }: WriteTransaction,
-  sports: readonly Sport[] = SPORTS,
-): Promise<void> {
-  return acquireLocks(
-    database,
-    sports.map((sport) => `recalculation:${sport}`),
-  );
-}
 
 /**
  * Runs a season's jobs as one. Deleting them in the transaction that writes their results means
@@ -48,10 +32,9 @@ function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof N
       .execute();
     if (jobs.length === 0) return;
 
-    await recalculateResults(transaction, scope);
-    for (const teamId of uniq(jobs.flatMap((job) => job.teamIds))) {
-      await recalculateSeasonStats(transaction, scope, teamId);
-    }
+    const teamIds = uniq(jobs.flatMap((job) => job.teamIds));
+    const inputs = createSeasonInputs(transaction.database, scope, teamIds);
+    for (const runStep of RECALCULATION_STEPS) await runStep(transaction, inputs);
   });
 }
 

@@ -9,9 +9,9 @@ import {
   recapEditSchema,
 } from "@chalkline/core/schemas/recaps";
 
-import { requireAdmin } from "../../users/accounts/authenticate";
 import type { ServerContext } from "../../platform/context";
 import { runTransaction } from "../../platform/database/transaction";
+import { getAdminId } from "../../platform/http/adminAccess";
 import type { Routes } from "../../platform/http/routes";
 import { getAdminRecap, listAdminRecaps } from "./adminQueries";
 import { editRecap, restoreRecap } from "./edits";
@@ -50,9 +50,9 @@ export function registerRecapAdminRoutes(routes: Routes, context: ServerContext)
   }));
 
   routes.put("/recaps/:id", { schema: SCHEMAS.edit }, async (request) => {
-    const admin = await requireAdmin(context, request);
+    const adminId = getAdminId(request);
     const recap = await runTransaction(context, (transaction) =>
-      editRecap(transaction, request.params.id, request.body, admin.id),
+      editRecap(transaction, request.params.id, request.body, adminId),
     );
     return { recap };
   });

@@ -2,7 +2,8 @@ import { runTransaction } from "../../platform/database/transaction";
 import type { Feature } from "../../platform/feature";
 import { registerRecapAdminRoutes } from "./adminRoutes";
 import { queueAffectedRecaps } from "./gameChanges";
-import { BULK_RECAP_QUEUE, LIVE_RECAP_QUEUE } from "./queues";
+import { keepEditedRecap } from "./keepEditedRecap";
+import { BULK_RECAP_QUEUE, LIVE_RECAP_QUEUE, queueRecapRewrites } from "./queues";
 import { refreshRecaps } from "./refreshRecaps";
 
 const LIVE_JOBS_PER_BATCH = 10;
@@ -11,7 +12,11 @@ const BULK_JOBS_PER_BATCH = 1;
 export const recapsFeature: Feature = {
   registerAdminRoutes: registerRecapAdminRoutes,
   queues: [LIVE_RECAP_QUEUE, BULK_RECAP_QUEUE],
-  handleGameChanges: queueAffectedRecaps,
+  eventHandlers: {
+    gamesChanged: queueAffectedRecaps,
+    gameMerged: keepEditedRecap,
+    participantsChanged: (transaction, { gameIds }) => queueRecapRewrites(transaction, gameIds),
+  },
   startWorkers(context) {
     function handleJobs(jobs: { gameIds: string[] }[]) {
       const gameIds = jobs.flatMap((job) => job.gameIds);

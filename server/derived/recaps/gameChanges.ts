@@ -1,6 +1,7 @@
 import { union } from "es-toolkit";
 
-import { hasChangedField, type GameChange, type GameChangeHandler } from "../../ingest/games/gameChange";
+import { hasChangedField, type GameChange } from "../../ingest/games/gameChange";
+import type { EventHandler } from "../../platform/database/events";
 import { isOnSchedule, listPrecedingGameIds } from "./nextGames";
 import { BULK_RECAP_QUEUE, LIVE_RECAP_QUEUE, queueRecapRewrites } from "./queues";
 
@@ -16,7 +17,7 @@ function changesSchedule(change: GameChange): boolean {
 }
 
 /** Queues the finals that changed, and the games whose "Up next" a schedule change may affect. */
-export const queueAffectedRecaps: GameChangeHandler = async (transaction, changes) => {
+export const queueAffectedRecaps: EventHandler<"gamesChanged"> = async (transaction, changes) => {
   const finalIds = changes
     .filter(({ previous, current }) => current.status === "final" || previous?.status === "final")
     .map(({ current }) => current.id);

@@ -4,15 +4,14 @@ import { keyBy } from "es-toolkit";
 import type { Insertable, Selectable } from "kysely";
 
 import { acquireLocks } from "../../platform/database/locks";
-import type { Database } from "../../platform/database/schema";
+import type { Database, Schema } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { loadRecapInputs, type StoredFinal } from "./loadRecapInputs";
 import { LIVE_RECAP_QUEUE } from "./queues";
-import type { RecapsTables } from "./tables";
 import { calculateWaitMs } from "./writer/readiness";
 import { writeRecap } from "./writer/writeRecap";
 
-type RecapRow = Selectable<RecapsTables["recaps"]>;
+type RecapRow = Selectable<Schema["recaps"]>;
 
 /** Covers what a correction changes, and leaves out ranks and next games. */
 function hashGameData({
@@ -44,10 +43,7 @@ export async function lockRecaps(database: Database, gameIds: string[]): Promise
   return database.selectFrom("recaps").selectAll().where("gameId", "in", gameIds).execute();
 }
 
-async function storeRecaps(
-  transaction: WriteTransaction,
-  rows: Insertable<RecapsTables["recaps"]>[],
-) {
+async function storeRecaps(transaction: WriteTransaction, rows: Insertable<Schema["recaps"]>[]) {
   if (rows.length === 0) return;
   await transaction.database
     .insertInto("recaps")

@@ -3,13 +3,8 @@ import { standingListSchema, standingsQuerySchema } from "@chalkline/core/schema
 import type { Feature } from "../../platform/feature";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
 import { findStandings } from "./queries";
-import { scheduleGameRecalculations } from "../recalculation/recalculationJobs";
-import { startRecalculationWorker } from "../recalculation/recalculationWorker";
 
 export const standingsFeature: Feature = {
-  handleGameChanges: scheduleGameRecalculations,
-  startWorkers: startRecalculationWorker,
-
   registerRoutes(routes, context) {
     routes.get(
       "/standings",

@@ -5,9 +5,10 @@ import { calculateSeasonLines } from "@chalkline/core/stats/seasonStats";
 import { replaceRows } from "../../platform/database/replaceRows";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import type { SportSeason } from "../../catalog/seasons/seasons";
+import type { RecalculationStep } from "../seasonInputs/seasonInputs";
 
 /** Rebuilds the season stats of one team's players from the box lines of its finals. */
-export async function recalculateSeasonStats(
+async function recalculateTeamPlayers(
   transaction: WriteTransaction,
   { sport, season }: SportSeason,
   teamId: string,
@@ -42,3 +43,9 @@ export async function recalculateSeasonStats(
     transaction.publish(`player:${playerId}`);
   }
 }
+
+export const recalculateSeasonStats: RecalculationStep = async (transaction, inputs) => {
+  for (const teamId of inputs.changedTeamIds) {
+    await recalculateTeamPlayers(transaction, inputs.scope, teamId);
+  }
+};

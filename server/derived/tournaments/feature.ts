@@ -2,14 +2,14 @@ import { runTransaction } from "../../platform/database/transaction";
 import type { Feature } from "../../platform/feature";
 import { updateBrackets } from "./gameChanges";
 import { linkBracketGames } from "./linkGames";
-import { bracketLinkQueue } from "./linkQueue";
+import { bracketLinkQueue, queueBracketLinking } from "./linkQueue";
 import { registerBracketAdminRoutes, registerBracketRoutes } from "./routes";
 
 export const bracketFeature: Feature = {
   registerRoutes: registerBracketRoutes,
   registerAdminRoutes: registerBracketAdminRoutes,
   queues: [bracketLinkQueue],
-  handleGameChanges: updateBrackets,
+  eventHandlers: { gamesChanged: updateBrackets, bracketOpenersChanged: queueBracketLinking },
   startWorkers: (context) =>
     context.jobs.startWorker(bracketLinkQueue, 1, async (keys) => {
       for (const key of keys) {

@@ -1,9 +1,9 @@
 import { uniqBy } from "es-toolkit";
 
+import { listFieldTeamIds } from "../../ingest/brackets/openers";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { hasChangedField, type GameChange } from "../../ingest/games/gameChange";
-import { bracketLinkQueue } from "./linkQueue";
-import { listFieldTeamIds } from "./queries";
+import { queueBracketLinking } from "./linkQueue";
 
 const MATCHING_FIELDS = ["status", "season", "date", "gameNumber", "homeId", "awayId"] as const;
 
@@ -31,8 +31,7 @@ export async function updateBrackets(
       .execute();
     const teamIds = listFieldTeamIds(openers);
     if (games.some(({ homeId, awayId }) => teamIds.includes(homeId) && teamIds.includes(awayId))) {
-      transaction.publish(`bracket:${sport}`);
-      await transaction.enqueueJobs(bracketLinkQueue, [{ data: { sport, season } }]);
+      await queueBracketLinking(transaction, { sport, season });
     }
   }
 }

@@ -1,11 +1,12 @@
 import { sql } from "kysely";
 
+import { listFieldTeamIds } from "../../ingest/brackets/openers";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { publishGame } from "../../ingest/games/publishGameChanges";
 import { lockTeams } from "../../catalog/teams/teamLocks";
 import type { SportSeason } from "../../catalog/seasons/seasons";
-import { listFieldTeamIds, loadBracket } from "./queries";
+import { loadBracket } from "./queries";
 
 /** The teams of the field, and of the games that an earlier field left linked. */
 async function listAffectedTeamIds(database: Database, scope: SportSeason): Promise<string[]> {

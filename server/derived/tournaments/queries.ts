@@ -1,13 +1,10 @@
 import { resolveBracket } from "@chalkline/core/tournaments/resolveBracket";
-import type { Bracket, BracketOpener } from "@chalkline/core/schemas/bracket";
+import type { Bracket } from "@chalkline/core/schemas/bracket";
 
+import { listFieldTeamIds } from "../../ingest/brackets/openers";
+import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
-import { GAME_COLUMNS } from "../../api/games/queries";
 import type { SportSeason } from "../../catalog/seasons/seasons";
-
-export function listFieldTeamIds(openers: Omit<BracketOpener, "date">[]): string[] {
-  return openers.flatMap(({ homeId, awayId }) => [homeId, awayId]);
-}
 
 export async function loadBracket(
   database: Database,

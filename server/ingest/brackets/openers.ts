@@ -1,10 +1,12 @@
-import type { BracketField } from "@chalkline/core/schemas/bracket";
+import type { BracketField, BracketOpener } from "@chalkline/core/schemas/bracket";
 
 import { upsertRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { HttpError } from "../../platform/http/errors";
-import { bracketLinkQueue } from "../../derived/tournaments/linkQueue";
-import { listFieldTeamIds } from "../../derived/tournaments/queries";
+
+export function listFieldTeamIds(openers: Omit<BracketOpener, "date">[]): string[] {
+  return openers.flatMap(({ homeId, awayId }) => [homeId, awayId]);
+}
 
 /** Sets or replaces a season's openers. `field` must have passed `bracketFieldSchema`. */
 export async function setBracketOpeners(
@@ -27,6 +29,6 @@ export async function setBracketOpeners(
 
   const rows = openers.map((opener, index) => ({ ...opener, sport, season, slot: index + 1 }));
   await upsertRows(transaction.database, "bracketOpeners", ["sport", "season", "slot"], rows);
-  transaction.publish(`bracket:${sport}`, `schedule:${sport}`);
-  await transaction.enqueueJobs(bracketLinkQueue, [{ data: { sport, season } }]);
+  transaction.publish(`schedule:${sport}`);
+  await transaction.emit("bracketOpenersChanged", { sport, season });
 }

@@ -3,7 +3,6 @@ import { sql } from "kysely";
 import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 
-import type { DataContext } from "../../platform/context";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { createNotFoundError, HttpError } from "../../platform/http/errors";
 import { flushGameBatch, openGameBatch } from "../games/applyGameUpdates";
@@ -24,7 +23,6 @@ async function lockGame(transaction: WriteTransaction, gameId: string) {
 
 /** Sets the fields of `correction` and holds them, with those held before, against every source. */
 export async function correctGame(
-  context: DataContext,
   transaction: WriteTransaction,
   gameId: string,
   correction: GameCorrection,
@@ -60,7 +58,7 @@ export async function correctGame(
   const batch = await openGameBatch(transaction, [update]);
   const { refusal } = batch.applyUpdate(update);
   if (refusal) throw new HttpError(409, "correction_refused", refusal.reason);
-  await flushGameBatch(context, transaction, batch, CORRECTION_SOURCE.kind);
+  await flushGameBatch(transaction, batch, CORRECTION_SOURCE.kind);
 }
 
 /**

@@ -7,7 +7,7 @@ import type { FeedHealth, SourceHealth } from "@chalkline/core/schemas/correctio
 
 import type { ServerContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
-import { GAME_COLUMNS } from "../../api/games/queries";
+import { GAME_COLUMNS } from "../games/gameColumns";
 import { NATIONAL_SOURCE } from "../sources/nationalFeed/source";
 
 const MAX_GAME_COUNT = 50;

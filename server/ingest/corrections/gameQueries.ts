@@ -5,8 +5,8 @@ import type { Sport } from "@chalkline/core/games/sports";
 
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { GAME_COLUMNS } from "../../api/games/queries";
 import { createNotFoundError } from "../../platform/http/errors";
+import { GAME_COLUMNS } from "../games/gameColumns";
 
 export function listHeldGames(database: Database, sport: Sport): Promise<Game[]> {
   return database

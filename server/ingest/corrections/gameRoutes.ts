@@ -3,9 +3,9 @@ import { adminGameSchema } from "@chalkline/core/schemas/corrections";
 import { gameCorrectionSchema } from "@chalkline/core/schemas/feed";
 import { scoreboardSchema } from "@chalkline/core/schemas/games";
 
-import { requireAdmin } from "../../users/accounts/authenticate";
 import type { ServerContext } from "../../platform/context";
 import { runTransaction } from "../../platform/database/transaction";
+import { getAdminId } from "../../platform/http/adminAccess";
 import { correctGame, releaseCorrection } from "./correctGame";
 import type { Routes } from "../../platform/http/routes";
 import { requestGameRefresh } from "../sources/nationalFeed/pulledGames";
@@ -51,10 +51,10 @@ export function registerGameAdminRoutes(routes: Routes, context: ServerContext):
     },
     async (request) => {
       const gameId = request.params.id;
-      const admin = await requireAdmin(context, request);
+      const adminId = getAdminId(request);
       await runTransaction(context, async (transaction) => {
-        await correctGame(context, transaction, gameId, request.body, admin.id);
-        await recordCorrection(transaction, gameId, request.body, admin.id);
+        await correctGame(transaction, gameId, request.body, adminId);
+        await recordCorrection(transaction, gameId, request.body, adminId);
       });
       return loadAdminGame(database, gameId);
     },
@@ -65,11 +65,11 @@ export function registerGameAdminRoutes(routes: Routes, context: ServerContext):
     { schema: { ...gameRouteSchema, summary: "Release a game's held fields to the feeds" } },
     async (request) => {
       const gameId = request.params.id;
-      const admin = await requireAdmin(context, request);
+      const adminId = getAdminId(request);
       await runTransaction(context, async (transaction) => {
         const wasHeld = await releaseCorrection(transaction, gameId);
         if (!wasHeld) return;
-        await recordCorrection(transaction, gameId, null, admin.id);
+        await recordCorrection(transaction, gameId, null, adminId);
         await requestGameRefresh(transaction, gameId);
       });
       return loadAdminGame(database, gameId);

@@ -3,18 +3,16 @@ import { uniqBy } from "es-toolkit";
 import { matchPlayer } from "@chalkline/core/players/matchPlayer";
 import type { TeamMappingResult } from "@chalkline/core/schemas/corrections";
 
-import type { DataContext } from "../../platform/context";
+import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
+import type { TeamMapping } from "../../catalog/teams/events";
+import { transferTeamIdentity } from "../../catalog/teams/transferTeamIdentity";
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { transferTeamIdentity } from "../games/identityTransfer";
 import { lockAllTeams } from "../../catalog/teams/teamLocks";
-import { lockRecalculation } from "../../derived/recalculation/recalculationWorker";
 import { HttpError } from "../../platform/http/errors";
-import { queueRecapRewrites } from "../../derived/recaps/queues";
 import { findMergeConflict, mergePlayers } from "./mergePlayers";
-import { moveFollows } from "../../users/follows/moveFollows";
-import { moveTeamGames, type TeamMapping } from "./moveTeamGames";
+import { moveTeamGames } from "./moveTeamGames";
 import { requireUnknownTeam } from "./unknownTeams";
 
 function listRosterEntries(database: Database, teamId: string) {
@@ -52,7 +50,6 @@ async function moveRoster(transaction: WriteTransaction, { fromId, toId }: TeamM
 
 /** Makes the unknown team `fromId` a name of team `toId`, which receives everything that it had. */
 export async function mapTeamName(
-  context: DataContext,
   transaction: WriteTransaction,
   mapping: TeamMapping,
 ): Promise<TeamMappingResult> {
@@ -70,20 +67,13 @@ export async function mapTeamName(
     throw new HttpError(409, "mapping_refused", `Choose another ${sport} team.`);
   }
 
-  await transferTeamIdentity(transaction, fromId, toId);
+  await transferTeamIdentity(transaction, mapping);
   await moveRoster(transaction, mapping);
-  const { gameIds, mergedGameCount } = await moveTeamGames(context, transaction, mapping);
-  await moveFollows(database, "team", fromId, toId);
-  for (const column of ["homeId", "awayId"] as const) {
-    await database
-      .updateTable("bracketOpeners")
-      .set(column, toId)
-      .where(column, "=", fromId)
-      .execute();
-  }
+  const { gameIds, mergedGameCount } = await moveTeamGames(transaction, mapping);
+  await transaction.emit("teamMerged", mapping);
   await database.deleteFrom("teams").where("id", "=", fromId).execute();
 
-  await queueRecapRewrites(transaction, gameIds);
+  await transaction.emit("participantsChanged", { gameIds });
   transaction.publish("all");
   return { movedGameCount: gameIds.length, mergedGameCount };
 }

@@ -1,19 +1,25 @@
 import { omit } from "es-toolkit";
 
-import { hasOppositeSides, swapRuns, swapSide, swapTeams } from "@chalkline/core/games/updates/swapSides";
+import { countBoxValues } from "@chalkline/core/games/updates/mergeDetails";
+import {
+  hasOppositeSides,
+  swapRuns,
+  swapSide,
+  swapTeams,
+} from "@chalkline/core/games/updates/swapSides";
 import type { GameFields, TrackedGame } from "@chalkline/core/games/updates/trackedGame";
 
 import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
-import { deleteDuplicateGame } from "../games/identityTransfer";
+import type { WriteTransaction } from "../../platform/database/transaction";
+import { deleteDuplicateGame } from "../games/deleteDuplicateGame";
+import type { GameMerge } from "../games/events";
 
 export interface StoredGame extends TrackedGame {
   id: string;
 }
 
-interface GameMerge {
-  keptId: string;
-  removedId: string;
+interface OrientedMerge extends GameMerge {
   swapsSides: boolean;
 }
 
@@ -41,15 +47,13 @@ function fillUnknownFields(kept: GameFields, removed: GameFields): GameFields {
 
 async function keepFullerBoxScore(
   database: Database,
-  { keptId, removedId, swapsSides }: GameMerge,
+  { keptId, removedId, swapsSides }: OrientedMerge,
 ) {
   const listLines = (gameId: string) =>
     database.selectFrom("boxLines").selectAll().where("gameId", "=", gameId).execute();
   const keptLines = await listLines(keptId);
   const removedLines = await listLines(removedId);
-  const countFigures = (lines: typeof keptLines) =>
-    lines.flatMap((line) => Object.keys(line.stats)).length;
-  if (countFigures(removedLines) <= countFigures(keptLines)) return;
+  if (countBoxValues(removedLines) <= countBoxValues(keptLines)) return;
 
   await database.deleteFrom("boxLines").where("gameId", "=", keptId).execute();
   const lines = removedLines.map((line) => ({ ...line, gameId: keptId }));
@@ -58,7 +62,7 @@ async function keepFullerBoxScore(
 
 async function keepLongerPlayList(
   database: Database,
-  { keptId, removedId, swapsSides }: GameMerge,
+  { keptId, removedId, swapsSides }: OrientedMerge,
 ) {
   const rows = await database
     .selectFrom("gamePlays")
@@ -72,32 +76,16 @@ async function keepLongerPlayList(
   await upsertRows(database, "gamePlays", ["gameId"], [{ gameId: keptId, plays }]);
 }
 
-/** An unedited recap is written again anyway, but an edited one must survive. */
-async function keepEditedRecap(database: Database, { keptId, removedId }: GameMerge) {
-  const editedRecaps = await database
-    .selectFrom("recaps")
-    .select("gameId")
-    .where("gameId", "in", [keptId, removedId])
-    .where("editedAt", "is not", null)
-    .execute();
-  if (editedRecaps.length !== 1 || editedRecaps[0]?.gameId === keptId) return;
-  await database.deleteFrom("recaps").where("gameId", "=", keptId).execute();
-  await database
-    .updateTable("recaps")
-    .set({ gameId: keptId })
-    .where("gameId", "=", removedId)
-    .execute();
-}
-
 /**
  * Merges two records of one game, and deletes the one of lower precedence, or `second` in a tie.
  * Resolves to the remaining game's id and fields, which the caller stores.
  */
 export async function mergeGames(
-  database: Database,
+  transaction: WriteTransaction,
   first: StoredGame,
   second: StoredGame,
 ): Promise<Pick<StoredGame, "id" | "fields">> {
+  const { database } = transaction;
   const keepsFirst = calculatePrecedence(first) >= calculatePrecedence(second);
   const [kept, removed] = keepsFirst ? [first, second] : [second, first];
   const swapsSides = hasOppositeSides(kept.fields, removed.fields);
@@ -105,11 +93,10 @@ export async function mergeGames(
 
   await keepFullerBoxScore(database, merge);
   await keepLongerPlayList(database, merge);
-  await keepEditedRecap(database, merge);
   // The digests describe lists that the other record's may have replaced.
   const state = omit({ ...removed.state, ...kept.state }, ["lineupDigest", "playsDigest"]);
   await upsertRows(database, "gameFeedStates", ["gameId"], [{ gameId: kept.id, state }]);
-  await deleteDuplicateGame(database, merge);
+  await deleteDuplicateGame(transaction, merge);
 
   const removedFields = swapsSides ? swapTeams(removed.fields) : removed.fields;
   return { id: kept.id, fields: fillUnknownFields(kept.fields, removedFields) };

@@ -5,7 +5,7 @@ import { test as adminTest } from "../../../test/support/adminTest";
 import { buildBattingLine, buildFinalSnapshot } from "../../../test/support/corrections";
 import { postGames } from "../../../test/support/games";
 import { runTransaction } from "../../platform/database/transaction";
-import { lockRecalculation } from "../../derived/recalculation/recalculationWorker";
+import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 
 const POLL_OPTIONS = { timeout: 30_000 };
 const WINNING_PITCHER = {

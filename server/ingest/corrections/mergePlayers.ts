@@ -4,20 +4,14 @@ import { sql } from "kysely";
 import type { PlayerMerge } from "@chalkline/core/schemas/corrections";
 import { getTeamSport } from "@chalkline/core/games/sports";
 
-import { decideClaim } from "../../users/claims/decideClaim";
 import { lockPlayerClaims } from "../../catalog/players/playerLock";
+import { transferPlayerIdentity } from "../../catalog/players/transferPlayerIdentity";
 import { selectVerified } from "../../catalog/players/verification";
+import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { transferPlayerIdentity } from "../games/identityTransfer";
 import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import { createNotFoundError, HttpError } from "../../platform/http/errors";
-import { queueRecapRewrites } from "../../derived/recaps/queues";
-import { scheduleRecalculation } from "../../derived/recalculation/recalculationJobs";
-import { lockRecalculation } from "../../derived/recalculation/recalculationWorker";
-import { moveFollows } from "../../users/follows/moveFollows";
-
-const MERGED_CLAIM_REASON = "This profile was merged with one that is already verified.";
 
 function loadPlayerPage(database: Database, playerId: string) {
   return database
@@ -67,19 +61,6 @@ async function moveRosterEntries(database: Database, { keptId, duplicateId }: Pl
   `.execute(database);
 }
 
-async function moveClaims(transaction: WriteTransaction, { keptId, duplicateId }: PlayerMerge) {
-  const claims = await transaction.database
-    .updateTable("claims")
-    .set({ playerId: keptId })
-    .where("playerId", "in", [keptId, duplicateId])
-    .returning(["id", "status"])
-    .execute();
-  if (!claims.some((claim) => claim.status === "approved")) return;
-  for (const claim of claims.filter(({ status }) => status === "pending")) {
-    await decideClaim(transaction, claim.id, "reject", MERGED_CLAIM_REASON);
-  }
-}
-
 /** Redirects the duplicate's id, and the ids that were merged into it before, to the kept player. */
 async function redirectIds(database: Database, { keptId, duplicateId }: PlayerMerge) {
   await database
@@ -106,21 +87,13 @@ export async function mergePlayers(
 
   await transferPlayerIdentity(transaction, duplicateId, keptId);
   await moveRosterEntries(database, merge);
-  await moveFollows(database, "player", duplicateId, keptId);
-  await moveClaims(transaction, merge);
   await redirectIds(database, merge);
-  const movedLines = await database
-    .updateTable("boxLines")
-    .set({ playerId: keptId })
-    .where("playerId", "=", duplicateId)
-    .returning("gameId")
-    .execute();
+  await transaction.emit("playerMerged", merge);
   await database.deleteFrom("players").where("id", "=", duplicateId).execute();
 
-  await queueRecapRewrites(transaction, uniq(movedLines.map((line) => line.gameId)));
   const { teamIds } = await loadPlayerPage(database, keptId);
   for (const sport of uniq(teamIds.map(getTeamSport))) {
-    await scheduleRecalculation(transaction, { sport, teamIds: uniq(teamIds) });
+    await transaction.emit("seasonChanged", { sport, teamIds: uniq(teamIds) });
   }
   transaction.publish("all");
 }

@@ -2,20 +2,14 @@ import { matchGame } from "@chalkline/core/games/updates/matchGame";
 import { hasCommonSource } from "@chalkline/core/games/updates/sourceLinks";
 import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
 
-import type { DataContext } from "../../platform/context";
+import type { TeamMapping } from "../../catalog/teams/events";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { flushGameBatch, openGameBatch } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
 import { SOURCE_LINKS } from "../games/loadGameDrafts";
 import { HttpError } from "../../platform/http/errors";
-import { scheduleRecalculation } from "../../derived/recalculation/recalculationJobs";
 import { mergeGames, type StoredGame } from "./mergeGames";
-
-export interface TeamMapping {
-  fromId: string;
-  toId: string;
-}
 
 const MAPPING_SOURCE: GameSource = { name: "team-mapping", kind: "correction" };
 
@@ -69,7 +63,6 @@ function findDuplicate(
 
 /** Gives the games of `fromId` to `toId`. A game that both have becomes one. */
 export async function moveTeamGames(
-  context: DataContext,
   transaction: WriteTransaction,
   mapping: TeamMapping,
 ): Promise<{ gameIds: string[]; mergedGameCount: number }> {
@@ -92,7 +85,9 @@ export async function moveTeamGames(
     const duplicate = findDuplicate(movedGame, candidates, now);
     candidates = candidates.filter((candidate) => candidate !== duplicate);
     if (duplicate) mergedGameCount++;
-    const { id, fields } = duplicate ? await mergeGames(database, duplicate, movedGame) : movedGame;
+    const { id, fields } = duplicate
+      ? await mergeGames(transaction, duplicate, movedGame)
+      : movedGame;
     // Without a game number, the writer numbers the games of each date anew.
     updates.push({
       ...fields,
@@ -102,7 +97,7 @@ export async function moveTeamGames(
       updatedAt: now.toISOString(),
     });
     // A merge can change a box score and no field, which the writer would not report.
-    await scheduleRecalculation(transaction, {
+    await transaction.emit("seasonChanged", {
       sport: fields.sport,
       season: fields.season,
       teamIds: [fields.homeId, fields.awayId],
@@ -114,6 +109,6 @@ export async function moveTeamGames(
     const { refusal } = batch.applyUpdate(update);
     if (refusal) throw new HttpError(409, "mapping_refused", refusal.reason);
   }
-  await flushGameBatch(context, transaction, batch, MAPPING_SOURCE.kind);
+  await flushGameBatch(transaction, batch, MAPPING_SOURCE.kind);
   return { gameIds: updates.map((update) => update.gameId), mergedGameCount };
 }

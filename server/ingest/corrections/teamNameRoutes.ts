@@ -40,7 +40,7 @@ export function registerTeamNameRoutes(routes: Routes, context: ServerContext): 
     },
     ({ params, body }) =>
       runTransaction(context, (transaction) =>
-        mapTeamName(context, transaction, { fromId: params.id, toId: body.teamId }),
+        mapTeamName(transaction, { fromId: params.id, toId: body.teamId }),
       ),
   );
 

@@ -7,9 +7,9 @@ import type { DataContext } from "../../platform/context";
 import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
 import { loadCachedTeamIndex } from "../../catalog/teams/teamIndex";
 import { TeamResolver } from "../../catalog/teams/teamResolver";
+import { deleteDuplicateGame } from "./deleteDuplicateGame";
 import { GameBatch } from "./gameBatch";
 import type { GameSource, SourceKind } from "./gameChange";
-import { deleteDuplicateGame } from "./identityTransfer";
 import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
 import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
 import { publishGame, publishGameChanges } from "./publishGameChanges";
@@ -47,10 +47,7 @@ export async function openGameBatch(
 async function deleteReplacedGames(transaction: WriteTransaction, batch: GameBatch): Promise<void> {
   for (const { id, fields, replacement } of batch.games) {
     if (!replacement) continue;
-    await deleteDuplicateGame(transaction.database, {
-      keptId: getKeptId(replacement),
-      removedId: id,
-    });
+    await deleteDuplicateGame(transaction, { keptId: getKeptId(replacement), removedId: id });
     publishGame(transaction, { id, ...fields });
     transaction.publish(`schedule:${fields.sport}`);
   }
@@ -58,7 +55,6 @@ async function deleteReplacedGames(transaction: WriteTransaction, batch: GameBat
 
 /** Stores `batch`, publishes its changes and runs the other features' handlers on them. */
 export async function flushGameBatch(
-  context: DataContext,
   transaction: WriteTransaction,
   batch: GameBatch,
   sourceKind: SourceKind,
@@ -66,9 +62,7 @@ export async function flushGameBatch(
   const changes = await storeGameBatch(transaction, batch, sourceKind);
   if (changes.length > 0) {
     await publishGameChanges(transaction, changes);
-    for (const handleGameChanges of context.gameChangeHandlers) {
-      await handleGameChanges(transaction, changes);
-    }
+    await transaction.emit("gamesChanged", changes);
   }
   await deleteReplacedGames(transaction, batch);
 }
@@ -130,7 +124,7 @@ export async function applyParsedUpdates(
       transaction,
       listTeamIds(batch.acceptedUpdates.map(({ update }) => update)),
     );
-    await flushGameBatch(context, transaction, batch, sourceKind);
+    await flushGameBatch(transaction, batch, sourceKind);
     for (const { index, game, refusal } of batchResults) {
       results[index] = {
         gameId: game ? getKeptId(game) : null,

@@ -2,7 +2,11 @@ import assert from "node:assert";
 
 import { isEqual } from "es-toolkit";
 
-import { addStats, normalizeBoxLine, selectReplacedLines } from "@chalkline/core/games/updates/mergeDetails";
+import {
+  addStats,
+  normalizeBoxLine,
+  selectReplacedLines,
+} from "@chalkline/core/games/updates/mergeDetails";
 import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 import { swapSide } from "@chalkline/core/games/updates/swapSides";
 import type { BoxLineUpdate } from "@chalkline/core/schemas/feed";

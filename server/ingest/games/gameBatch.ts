@@ -3,7 +3,10 @@ import { sortBy } from "es-toolkit";
 import { checkUpdate, type Refusal } from "@chalkline/core/games/updates/checkUpdate";
 import { hasDiverged, reviseDuplicateId } from "@chalkline/core/games/updates/duplicateIds";
 import { matchGame } from "@chalkline/core/games/updates/matchGame";
-import { getDetailPrecedence, type DetailPrecedence } from "@chalkline/core/games/updates/mergeDetails";
+import {
+  getDetailPrecedence,
+  type DetailPrecedence,
+} from "@chalkline/core/games/updates/mergeDetails";
 import {
   createBlankGame,
   mergeFeedState,
@@ -11,7 +14,11 @@ import {
   orientUpdate,
 } from "@chalkline/core/games/updates/mergeGame";
 import { numberGames } from "@chalkline/core/games/updates/numberGames";
-import { buildSourceKey, hasCommonSource, listSourceLinks } from "@chalkline/core/games/updates/sourceLinks";
+import {
+  buildSourceKey,
+  hasCommonSource,
+  listSourceLinks,
+} from "@chalkline/core/games/updates/sourceLinks";
 import { hasOppositeSides } from "@chalkline/core/games/updates/swapSides";
 import type { ResolvedUpdate, SourceLink } from "@chalkline/core/games/updates/trackedGame";
 import { hasStarted } from "@chalkline/core/games/gameStatus";

@@ -1,6 +1,5 @@
 import type { GameSource, SourceKind } from "@chalkline/core/games/updates/trackedGame";
 
-import type { WriteTransaction } from "../../platform/database/transaction";
 import type { GameRow } from "./tables";
 
 export type { GameSource, SourceKind };
@@ -13,12 +12,6 @@ export interface GameChange {
   boxChanged: boolean;
   playsChanged: boolean;
 }
-
-/** Runs inside the transaction that stores `changes`, so that its writes commit with them. */
-export type GameChangeHandler = (
-  transaction: WriteTransaction,
-  changes: GameChange[],
-) => Promise<void>;
 
 export function hasChangedField(
   { previous, current }: GameChange,

@@ -1,7 +1,11 @@
 import { sql } from "kysely";
 
 import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
-import type { ResolvedUpdate, SourceLink, TrackedGame } from "@chalkline/core/games/updates/trackedGame";
+import type {
+  ResolvedUpdate,
+  SourceLink,
+  TrackedGame,
+} from "@chalkline/core/games/updates/trackedGame";
 
 import type { Database } from "../../platform/database/schema";
 import type { GameRow } from "./tables";

@@ -134,7 +134,7 @@ describe("corrections", () => {
     const { user } = await feed.server.createSession("admin@example.com", "admin");
     const { context } = feed.server;
     await runTransaction(context, (transaction) =>
-      correctGame(context, transaction, gameId, correction, user.id),
+      correctGame(transaction, gameId, correction, user.id),
     );
   }
 

@@ -1,5 +1,3 @@
-import type { Sport } from "@chalkline/core/games/sports";
-
 export type School = [
   slug: string,
   name: string,
@@ -11,7 +9,7 @@ export type School = [
     /** The name on a scoreboard, where it differs from `name`. */
     short?: string;
     /** Set where the school fields a Division I team in one sport only. */
-    only?: Sport;
+    only?: "baseball" | "softball";
     /** Set where softball plays in another conference than baseball. */
     softballConference?: string;
     aliases?: string[];

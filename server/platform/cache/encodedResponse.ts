@@ -22,6 +22,9 @@ function readAcceptEncoding(requestHeaders: IncomingHttpHeaders): string {
   return String(requestHeaders["accept-encoding"] ?? "");
 }
 
+/** The UTF-8 JSON of a `Body`. The property exists only in the type. */
+export type SerializedJson<Body> = Buffer & { readonly serializedType: Body };
+
 export interface ResponseVariant {
   statusCode: number;
   headers: Record<string, string>;

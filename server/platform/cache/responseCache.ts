@@ -1,12 +1,14 @@
 import type { IncomingHttpHeaders, IncomingMessage, ServerResponse } from "node:http";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import type { FastifyReply } from "fastify";
+import type { FastifyReply, FastifySchema } from "fastify";
 import { LRUCache } from "lru-cache";
+import type { z } from "zod";
 
 import type { ChangeBus } from "../database/changeBus";
 import type { Topic } from "../database/topics";
-import { EncodedResponse, type ResponseVariant } from "./encodedResponse";
+import type { RouteReply } from "../http/routes";
+import { EncodedResponse, type ResponseVariant, type SerializedJson } from "./encodedResponse";
 
 const MAX_ENTRY_COUNT = 5000;
 const MAX_TOTAL_BYTES = 48 * 1024 * 1024;
@@ -15,7 +17,17 @@ const MAX_TOTAL_BYTES = 48 * 1024 * 1024;
 const BUSY_READ_COUNT = 4;
 const BUSY_RELOAD_INTERVAL_MS = 40;
 
+interface CachedRouteSchema extends FastifySchema {
+  response: { 200: z.ZodType<object> };
+}
+
+type ResponseBody<RouteSchema extends CachedRouteSchema> = z.infer<RouteSchema["response"][200]>;
+
 type LoadFunction = () => Promise<object>;
+
+function sendEncodedVariant(reply: FastifyReply, { statusCode, headers, body }: ResponseVariant) {
+  return reply.status(statusCode).headers(headers).send(body);
+}
 
 /** One load of one URL. It turns stale at the first change published after the load began. */
 class CacheEntry {
@@ -93,7 +105,11 @@ export class ResponseCache {
   }
 
   /** Answers from the cache or from `load`, whose result must be the same for every user. */
-  async sendResponse(reply: FastifyReply, topics: Topic[], load: LoadFunction): Promise<void> {
+  async sendResponse<RouteSchema extends CachedRouteSchema>(
+    reply: RouteReply<RouteSchema>,
+    topics: Topic[],
+    load: () => Promise<ResponseBody<RouteSchema> | SerializedJson<ResponseBody<RouteSchema>>>,
+  ): Promise<void> {
     const { url, headers } = reply.request;
     let entry = this.entries.get(url);
     if (!entry || entry.isStale) {
@@ -103,7 +119,7 @@ export class ResponseCache {
     const variant = await entry.readVariant(headers);
     this.byteLengths.set(url, (await entry.loading).byteLength);
     this.onRead?.(url);
-    await reply.status(variant.statusCode).headers(variant.headers).send(variant.body);
+    await sendEncodedVariant(reply, variant);
   }
 
   /**

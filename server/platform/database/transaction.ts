@@ -2,6 +2,7 @@ import type { Transaction } from "kysely";
 
 import type { DataContext } from "../context";
 import type { JobRequest, QueueDefinition } from "../jobs/jobQueue";
+import type { Events } from "./events";
 import type { Schema } from "./schema";
 import type { Topic } from "./topics";
 
@@ -14,6 +15,8 @@ export interface WriteTransaction {
   now: Date;
   /** Announces `topics` to every server process once the transaction commits. */
   publish(...topics: Topic[]): void;
+  /** Runs every feature's handler of event `name`, in the order of the features. */
+  emit<Name extends keyof Events>(name: Name, payload: Events[Name]): Promise<void>;
   /** Stores durable jobs that become visible to workers once the transaction commits. */
   enqueueJobs<Data extends object>(
     queue: QueueDefinition<Data>,
@@ -30,16 +33,20 @@ export async function runTransaction<Result>(
   const listTopics = (): Topic[] => (topics.size > MAX_TOPIC_COUNT ? ["all"] : [...topics]);
 
   const result = await context.database.transaction().execute(async (database) => {
-    const value = await write({
+    const transaction: WriteTransaction = {
       database,
       now: context.clock.now(),
       publish: (...changedTopics) => changedTopics.forEach((topic) => topics.add(topic)),
+      async emit(name, payload) {
+        for (const handlers of context.eventHandlers) await handlers[name]?.(transaction, payload);
+      },
       async enqueueJobs(queue, jobs) {
         if (jobs.length === 0) return;
         await context.jobs.insertJobs(database, queue, jobs);
         topics.add(`queue:${queue.name}`);
       },
-    });
+    };
+    const value = await write(transaction);
     if (topics.size > 0) await context.changes.notifyOtherProcesses(database, listTopics());
     return value;
   });

@@ -6,9 +6,9 @@ import {
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
 
-import { requireAdmin } from "../../users/accounts/authenticate";
 import type { ServerContext } from "../context";
 import type { Feature } from "../feature";
+import { restrictToAdmins, type AdminAuthenticator } from "./adminAccess";
 import { createNotFoundError, sendError } from "./errors";
 import { registerHealthRoute } from "./health";
 import { createHttpServer } from "./httpServer";
@@ -32,7 +32,11 @@ function acceptEmptyJsonBodies(app: Routes): void {
   );
 }
 
-export async function createApp(context: ServerContext, features: Feature[]): Promise<Routes> {
+export async function createApp(
+  context: ServerContext,
+  features: Feature[],
+  authenticateAdmin: AdminAuthenticator,
+): Promise<Routes> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,
@@ -69,9 +73,7 @@ export async function createApp(context: ServerContext, features: Feature[]): Pr
     await app.register((routes: Routes) => Promise.resolve(registerRoutes?.(routes, context)));
     await app.register(
       (routes: Routes) => {
-        routes.addHook("onRequest", async (request) => {
-          await requireAdmin(context, request);
-        });
+        restrictToAdmins(routes, authenticateAdmin);
         return Promise.resolve(registerAdminRoutes?.(routes, context));
       },
       { prefix: "/admin" },

@@ -2,7 +2,7 @@ import { InvalidArgumentError, type Command } from "commander";
 
 import { emailSchema } from "@chalkline/core/schemas/accounts";
 
-import { runWithDatabase } from "../../cli/runWithDatabase";
+import type { DatabaseRunner } from "../../platform/feature";
 import { StartupError } from "../../platform/startupError";
 import { grantAdminRole, revokeAdminRole } from "./roles";
 
@@ -12,7 +12,7 @@ function parseEmailArgument(value: string): string {
   return result.data;
 }
 
-export function registerAccountCommands(program: Command): void {
+export function registerAccountCommands(program: Command, runWithDatabase: DatabaseRunner): void {
   program
     .command("grant")
     .description("make an account an admin, creating it if needed")

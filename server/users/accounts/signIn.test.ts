@@ -3,7 +3,12 @@ import { randomUUID } from "node:crypto";
 import { countBy, range } from "es-toolkit";
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from "vitest";
 
-import { buildWrongCode, requestCode, signInByMail, verifyCode } from "../../../test/support/accounts";
+import {
+  buildWrongCode,
+  requestCode,
+  signInByMail,
+  verifyCode,
+} from "../../../test/support/accounts";
 import { createTestClock, startTestServer } from "../../../test/support/testServer";
 
 const MINUTE_MS = 60_000;

@@ -2,30 +2,34 @@ import type { Generated, Selectable } from "kysely";
 
 import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 
+import type { Schema } from "../../platform/database/schema";
+
 export type CodePurpose = "sign_in" | "claim";
 
-export interface AccountsTables {
-  users: {
-    id: Generated<string>;
-    email: string;
-    role: Generated<"fan" | "admin">;
-    theme: Generated<ThemePreference>;
-    createdAt: Generated<string>;
-  };
-  /** One row per signed-in device. */
-  sessions: { tokenHash: string; userId: string; lastUsedAt: string };
-  /** One row per mail. Rows outlive their codes, because the hourly limit counts them. */
-  oneTimeCodes: {
-    id: Generated<number>;
-    addressHash: string;
-    purpose: CodePurpose;
-    userId: string | null;
-    codeHash: string;
-    status: "sending" | "sent" | "used";
-    wrongAttempts: Generated<number>;
-    createdAt: string;
-    expiresAt: string;
-  };
+declare module "../../platform/database/schema" {
+  interface Schema {
+    users: {
+      id: Generated<string>;
+      email: string;
+      role: Generated<"fan" | "admin">;
+      theme: Generated<ThemePreference>;
+      createdAt: Generated<string>;
+    };
+    /** One row per signed-in device. */
+    sessions: { tokenHash: string; userId: string; lastUsedAt: string };
+    /** One row per mail. Rows outlive their codes, because the hourly limit counts them. */
+    oneTimeCodes: {
+      id: Generated<number>;
+      addressHash: string;
+      purpose: CodePurpose;
+      userId: string | null;
+      codeHash: string;
+      status: "sending" | "sent" | "used";
+      wrongAttempts: Generated<number>;
+      createdAt: string;
+      expiresAt: string;
+    };
+  }
 }
 
-export type UserRow = Selectable<AccountsTables["users"]>;
+export type UserRow = Selectable<Schema["users"]>;

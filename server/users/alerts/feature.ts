@@ -18,12 +18,14 @@ export const alertsFeature: Feature = {
   registerRoutes: registerAlertRoutes,
   queues: [gameEventQueue],
 
-  async handleGameChanges(transaction, changes) {
-    const events = changes.flatMap((change) => listGameEvents(change, transaction.now));
-    await transaction.enqueueJobs(
-      gameEventQueue,
-      events.map((data) => ({ data })),
-    );
+  eventHandlers: {
+    async gamesChanged(transaction, changes) {
+      const events = changes.flatMap((change) => listGameEvents(change, transaction.now));
+      await transaction.enqueueJobs(
+        gameEventQueue,
+        events.map((data) => ({ data })),
+      );
+    },
   },
 
   startWorkers: (context) =>

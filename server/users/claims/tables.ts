@@ -1,13 +1,15 @@
 import type { Generated } from "kysely";
 
-export interface ClaimsTables {
-  claims: {
-    id: Generated<string>;
-    userId: string;
-    playerId: string;
-    schoolEmail: string;
-    status: "code_sent" | "pending" | "approved" | "rejected";
-    reason: string | null;
-    updatedAt: string;
-  };
+declare module "../../platform/database/schema" {
+  interface Schema {
+    claims: {
+      id: Generated<string>;
+      userId: string;
+      playerId: string;
+      schoolEmail: string;
+      status: "code_sent" | "pending" | "approved" | "rejected";
+      reason: string | null;
+      updatedAt: string;
+    };
+  }
 }

@@ -2,12 +2,14 @@ import type { Generated } from "kysely";
 
 import type { FeedbackStatus } from "@chalkline/core/schemas/feedback";
 
-export interface FeedbackTables {
-  feedback: {
-    id: Generated<number>;
-    userId: string | null;
-    text: string;
-    status: Generated<FeedbackStatus>;
-    createdAt: string;
-  };
+declare module "../../platform/database/schema" {
+  interface Schema {
+    feedback: {
+      id: Generated<number>;
+      userId: string | null;
+      text: string;
+      status: Generated<FeedbackStatus>;
+      createdAt: string;
+    };
+  }
 }

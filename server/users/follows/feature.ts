@@ -1,4 +1,12 @@
 import type { Feature } from "../../platform/feature";
+import { moveFollows } from "./moveFollows";
 import { registerFollowRoutes } from "./routes";
 
-export const followsFeature: Feature = { registerRoutes: registerFollowRoutes };
+export const followsFeature: Feature = {
+  registerRoutes: registerFollowRoutes,
+  eventHandlers: {
+    teamMerged: ({ database }, { fromId, toId }) => moveFollows(database, "team", fromId, toId),
+    playerMerged: ({ database }, { duplicateId, keptId }) =>
+      moveFollows(database, "player", duplicateId, keptId),
+  },
+};

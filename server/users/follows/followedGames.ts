@@ -1,10 +1,12 @@
 import dayjs from "dayjs";
+import { partition, sortBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 
+import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
 import type { FollowedGames } from "@chalkline/core/schemas/follows";
 
+import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
-import { GAME_COLUMNS } from "../../api/games/queries";
 
 /** Hawaii's offset from UTC: a date is over once it has ended at the westernmost venue. */
 const WESTERNMOST_OFFSET_HOURS = 10;
@@ -36,10 +38,10 @@ export async function listFollowedGames(
             ]),
           )
           .orderBy(sql`array_position(array['live', 'scheduled', 'final'], status)`)
-          // The earliest of the scheduled games, and the latest of the others.
-          .orderBy(sql`case when status = 'scheduled' then (date, game_number, start_time) end`)
-          .orderBy(sql`(date, game_number, start_time)`, "desc")
-          .limit(1)
+          // The first date of the scheduled games, and the last date of the others.
+          .orderBy(sql`case when status = 'scheduled' then date end`)
+          .orderBy("date", "desc")
+          .fetch(1, "with ties")
           .as("game"),
       (join) => join.onTrue(),
     )
@@ -47,7 +49,10 @@ export async function listFollowedGames(
     .select("follows.targetId as teamId")
     .where("follows.userId", "=", userId)
     .where("targetType", "=", "team")
-    .orderBy("follows.targetId")
     .execute();
-  return rows.map(({ teamId, ...game }) => ({ teamId, game }));
+
+  const sortedRows = rows.sort(comparePlayingOrder);
+  const [scheduledRows, startedRows] = partition(sortedRows, (row) => row.status === "scheduled");
+  const chosenRows = uniqBy([...scheduledRows, ...startedRows.reverse()], (row) => row.teamId);
+  return sortBy(chosenRows, ["teamId"]).map(({ teamId, ...game }) => ({ teamId, game }));
 }

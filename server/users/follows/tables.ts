@@ -1,10 +1,12 @@
 import type { Generated } from "kysely";
 
-export interface FollowsTables {
-  follows: {
-    userId: string;
-    targetType: "team" | "player";
-    targetId: string;
-    createdAt: Generated<string>;
-  };
+declare module "../../platform/database/schema" {
+  interface Schema {
+    follows: {
+      userId: string;
+      targetType: "team" | "player";
+      targetId: string;
+      createdAt: Generated<string>;
+    };
+  }
 }

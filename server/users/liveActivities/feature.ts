@@ -1,3 +1,4 @@
+import { createGameRowMover } from "../../ingest/games/deleteDuplicateGame";
 import type { Feature } from "../../platform/feature";
 import { activityPushQueue, queueActivityPushes } from "./pushQueue";
 import { registerLiveActivityRoutes } from "./routes";
@@ -8,7 +9,10 @@ const BATCH_SIZE = 50;
 export const liveActivitiesFeature: Feature = {
   registerRoutes: registerLiveActivityRoutes,
   queues: [activityPushQueue],
-  handleGameChanges: queueActivityPushes,
+  eventHandlers: {
+    gamesChanged: queueActivityPushes,
+    gameMerged: createGameRowMover("liveActivities"),
+  },
 
   startWorkers(context) {
     const { pushSender } = context;

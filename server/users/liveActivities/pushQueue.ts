@@ -4,8 +4,9 @@ import { z } from "zod";
 
 import type { Game } from "@chalkline/core/schemas/games";
 
+import type { EventHandler } from "../../platform/database/events";
 import type { JobRequest, QueueDefinition } from "../../platform/jobs/jobQueue";
-import type { GameChange, GameChangeHandler } from "../../ingest/games/gameChange";
+import type { GameChange } from "../../ingest/games/gameChange";
 import { countRuns } from "./activityPush";
 
 const COALESCING_INTERVAL = "5 seconds";
@@ -36,7 +37,7 @@ function buildJob({ previous, current }: GameChange): JobRequest<PushJob> {
 }
 
 /** Queues a push at once for a change of score or status, and coalesces all other changes. */
-export const queueActivityPushes: GameChangeHandler = async (transaction, changes) => {
+export const queueActivityPushes: EventHandler<"gamesChanged"> = async (transaction, changes) => {
   const liveChanges = changes.filter(({ previous }) => previous?.status === "live");
   if (liveChanges.length === 0) return;
   const pinnedGames = await transaction.database

@@ -25,3 +25,10 @@ export interface PushSender {
   sendActivityPush(push: ActivityPush): Promise<PushOutcome>;
   close(): void;
 }
+
+declare module "../../platform/context" {
+  interface ServerDependencies {
+    /** `null` when APNs is not configured. */
+    pushSender: PushSender | null;
+  }
+}

@@ -5,8 +5,8 @@ import { InvalidArgumentError, Option, type Command } from "commander";
 import { seasonSchema } from "@chalkline/core/schemas/common";
 import { SPORTS } from "@chalkline/core/games/sports";
 
-import { runWithDatabase } from "../../../cli/runWithDatabase";
 import type { DataContext } from "../../../platform/context";
+import type { DatabaseRunner } from "../../../platform/feature";
 import { DATE_ORDERS } from "./dates";
 import { importFiles, type ImportOptions } from "./importFiles";
 import type { ImportProblem } from "./importRun";
@@ -43,7 +43,7 @@ async function runImport(context: DataContext, paths: string[], options: Command
   process.exitCode = 1;
 }
 
-export function registerImportCommands(program: Command): void {
+export function registerImportCommands(program: Command, runWithDatabase: DatabaseRunner): void {
   program
     .command("import")
     .description("load teams, polls, rosters, games, box lines, plays and bracket openers from CSV")

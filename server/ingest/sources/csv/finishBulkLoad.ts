@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 
 import type { DataContext } from "../../../platform/context";
-import { runPendingRecalculations } from "../../../derived/recalculation/recalculationWorker";
 
 /** Updates the planner's statistics, then the derived tables, after many games were written. */
 export async function finishBulkLoad(context: DataContext): Promise<void> {
@@ -9,5 +8,5 @@ export async function finishBulkLoad(context: DataContext): Promise<void> {
   await sql`analyze (skip_locked) games, box_lines, players, roster_entries`.execute(
     context.database,
   );
-  await runPendingRecalculations(context);
+  await context.runPendingJobs();
 }

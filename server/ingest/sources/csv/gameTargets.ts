@@ -1,4 +1,4 @@
-import { compareText } from "@chalkline/core/games/results";
+import { compareText } from "@chalkline/core/format/compareText";
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
 import { findGamesBySourceId } from "../../games/sourceIds";

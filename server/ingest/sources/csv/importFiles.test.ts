@@ -11,7 +11,11 @@ import {
   runWithFiles,
   SEASON_FILES,
 } from "../../../../test/support/imports";
-import { buildFinalSnapshot, DERIVED_TABLES, getPlayerByName } from "../../../../test/support/results";
+import {
+  buildFinalSnapshot,
+  DERIVED_TABLES,
+  getPlayerByName,
+} from "../../../../test/support/results";
 import { startTestServer } from "../../../../test/support/testServer";
 
 const IMPORTED_TABLES = [
@@ -93,8 +97,10 @@ describe("a season's files", () => {
       "games.csv": `game_id,date,home,away,status,home_runs,away_runs\n${rows.join("\n")}`,
     };
     let batchCount = 0;
-    server.context.gameChangeHandlers.push(async () => {
-      if (++batchCount === 2) throw new Error("Interrupted");
+    server.context.eventHandlers.push({
+      async gamesChanged() {
+        if (++batchCount === 2) throw new Error("Interrupted");
+      },
     });
     await expect(importContents(server, files)).rejects.toThrow("Interrupted");
     await importContents(server, files);

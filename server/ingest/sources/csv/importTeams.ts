@@ -5,7 +5,6 @@ import { buildTeamId } from "@chalkline/core/games/sports";
 import { runTransaction } from "../../../platform/database/transaction";
 import { setConferenceMemberships } from "../../../catalog/teams/memberships";
 import { storeTeams } from "../../../catalog/teams/storeTeams";
-import { scheduleRecalculation } from "../../../derived/recalculation/recalculationJobs";
 import { selectSeasonTeams } from "../../../catalog/teams/seasonTeams";
 import { collectRows, rejectDuplicates } from "./collectRows";
 import type { ImportRun } from "./importRun";
@@ -40,7 +39,7 @@ export async function importTeams(run: ImportRun, path: string): Promise<void> {
     await storeTeams(transaction, sport, teams);
     await setConferenceMemberships(transaction, { sport, season, memberships });
     // Memberships carry forward, so later seasons change too.
-    await scheduleRecalculation(transaction, { sport });
+    await transaction.emit("seasonChanged", { sport });
   });
   run.reportProgress(`Teams: ${teams.length}`);
 }

@@ -1,7 +1,7 @@
 import type { Command } from "commander";
 
-import { runWithDatabase } from "../../../cli/runWithDatabase";
 import type { DataContext } from "../../../platform/context";
+import type { DatabaseRunner } from "../../../platform/feature";
 import { StartupError } from "../../../platform/startupError";
 import { createFeedKey, listFeedKeys, revokeFeedKeys } from "./feedKeys";
 
@@ -39,7 +39,7 @@ async function revokeKeys(context: DataContext, idOrName: string): Promise<void>
   console.log(`Revoked ${keyCount} feed ${keyCount === 1 ? "key" : "keys"}.`);
 }
 
-export function registerFeedCommands(program: Command): void {
+export function registerFeedCommands(program: Command, runWithDatabase: DatabaseRunner): void {
   program
     .command("feed-key <name>")
     .description("create a feed key and print it")

@@ -5,12 +5,14 @@ import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
 import { feedResponseSchema, gameSnapshotSchema } from "@chalkline/core/schemas/feed";
 
 import type { ServerContext } from "../../../platform/context";
+import { replaceId } from "../../../platform/database/replaceId";
 import type { Feature } from "../../../platform/feature";
 import type { GameSource } from "../../games/gameChange";
 import { parseUpdate, type ParsedUpdate } from "../../games/parseUpdate";
 import { readBearerToken } from "../../../platform/http/bearerTokens";
 import { HttpError } from "../../../platform/http/errors";
 import type { Routes } from "../../../platform/http/routes";
+import { registerFeedCommands } from "./commands";
 import { findFeedSource } from "./feedKeys";
 import { PostQueue } from "./postQueue";
 import { recordSourceError } from "../health/sourceHealth";
@@ -52,6 +54,11 @@ function registerFeedHooks(routes: Routes, context: ServerContext): void {
 }
 
 export const feedFeature: Feature = {
+  registerCommands: registerFeedCommands,
+  eventHandlers: {
+    teamMerged: ({ database }, mapping) => replaceId(database, "feedKeys", "teamId", mapping),
+  },
+
   registerRoutes(routes, context) {
     registerFeedHooks(routes, context);
     acceptXmlBodies(routes);

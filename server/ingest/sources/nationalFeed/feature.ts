@@ -1,8 +1,11 @@
 import type { Feature } from "../../../platform/feature";
+import { createGameRowMover } from "../../games/deleteDuplicateGame";
 import { registerLogoRoute } from "./logos";
 import { startPuller } from "./puller";
 
 export const nationalFeedFeature: Feature = {
+  eventHandlers: { gameMerged: createGameRowMover("pulledGames") },
+
   registerRoutes: registerLogoRoute,
   startWorkers(context) {
     const url = context.settings.NCAA_API_URL;

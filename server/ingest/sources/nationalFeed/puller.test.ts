@@ -4,7 +4,12 @@ import { expect } from "vitest";
 
 import { MINUTE_MS } from "@chalkline/core/format/durations";
 
-import { FINAL_ROW, getScoreboardPath, LIVE_ROW, test } from "../../../../test/support/nationalFeed";
+import {
+  FINAL_ROW,
+  getScoreboardPath,
+  LIVE_ROW,
+  test,
+} from "../../../../test/support/nationalFeed";
 import { buildScoreboardTeam } from "../../../../test/support/ncaaApiReplies";
 import { acquireLease } from "./lease";
 import { TASK_CONCURRENCY } from "./taskRunner";

@@ -7,7 +7,6 @@ import { insertMissingRows } from "../../../platform/database/bulkWrites";
 import { runTransaction } from "../../../platform/database/transaction";
 import { buildConference, setConferenceMemberships } from "../../../catalog/teams/memberships";
 import { loadCachedTeamIndex, type TeamIndex } from "../../../catalog/teams/teamIndex";
-import { scheduleRecalculation } from "../../../derived/recalculation/recalculationJobs";
 import type { SportSeason } from "../../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../../catalog/teams/seasonTeams";
 import { CONFERENCE_NAMES_BY_SLUG } from "./assumptions";
@@ -80,6 +79,6 @@ export async function storeSourceTeams(
       .where("id", "in", teamIds)
       .execute();
     await setConferenceMemberships(transaction, { ...scope, memberships });
-    await scheduleRecalculation(transaction, scope);
+    await transaction.emit("seasonChanged", scope);
   });
 }

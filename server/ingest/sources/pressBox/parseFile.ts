@@ -20,3 +20,10 @@ export function parsePressBoxFile({ xml, ...fileContext }: PressBoxFile): Parsed
     throw error;
   }
 }
+
+declare module "../../../platform/context" {
+  interface ServerDependencies {
+    /** A worker thread needs the built server. Run from source, files are parsed on the main thread. */
+    parsePressBoxFile: PressBoxParser;
+  }
+}

@@ -1,9 +1,10 @@
+import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
 import { calculateHomeWinProbability, INITIAL_RATING } from "@chalkline/core/rankings/powerIndex";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { GamePreview } from "@chalkline/core/schemas/teams";
 
+import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
-import { GAME_COLUMNS } from "./queries";
 import { createNotFoundError } from "../../platform/http/errors";
 import { findLatestRankings } from "../../derived/rankings/queries";
 import { findTeamStanding } from "../../derived/standings/queries";
@@ -11,25 +12,20 @@ import { loadTeam } from "../teams/teamDirectory";
 
 const MAX_MEETING_COUNT = 10;
 
-function findEarlierMeetings(database: Database, game: Game): Promise<Game[]> {
+async function findEarlierMeetings(database: Database, game: Game): Promise<Game[]> {
   const teamIds = [game.homeId, game.awayId];
-  return database
+  const meetings = await database
     .selectFrom("games")
     .select(GAME_COLUMNS)
     .where("homeId", "in", teamIds)
     .where("awayId", "in", teamIds)
     .where("status", "=", "final")
-    .where((builder) =>
-      builder(
-        builder.refTuple("date", "gameNumber"),
-        "<",
-        builder.tuple(game.date, game.gameNumber),
-      ),
-    )
-    .orderBy("date", "desc")
-    .orderBy("gameNumber", "desc")
-    .limit(MAX_MEETING_COUNT)
     .execute();
+  return meetings
+    .filter((meeting) => comparePlayingOrder(meeting, game) < 0)
+    .sort(comparePlayingOrder)
+    .slice(-MAX_MEETING_COUNT)
+    .reverse();
 }
 
 export async function loadGamePreview(database: Database, gameId: string): Promise<GamePreview> {

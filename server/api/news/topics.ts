@@ -1,0 +1,7 @@
+export {};
+
+declare module "../../platform/database/topics" {
+  interface Topics {
+    news: "news";
+  }
+}

@@ -1,0 +1,11 @@
+import { recalculatePowerIndex } from "../rankings/recalculatePowerIndex";
+import type { RecalculationStep } from "../seasonInputs/seasonInputs";
+import { recalculateStandings } from "../standings/recalculateStandings";
+import { recalculateSeasonStats } from "../stats/recalculateSeasonStats";
+
+/** The steps run in this order in one transaction, so each can read what the earlier ones wrote. */
+export const RECALCULATION_STEPS: RecalculationStep[] = [
+  recalculatePowerIndex,
+  recalculateStandings,
+  recalculateSeasonStats,
+];

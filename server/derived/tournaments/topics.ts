@@ -1,0 +1,7 @@
+import type { Sport } from "@chalkline/core/games/sports";
+
+declare module "../../platform/database/topics" {
+  interface Topics {
+    bracket: `bracket:${Sport}`;
+  }
+}

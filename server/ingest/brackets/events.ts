@@ -1,0 +1,7 @@
+import type { SportSeason } from "../../catalog/seasons/seasons";
+
+declare module "../../platform/database/events" {
+  interface Events {
+    bracketOpenersChanged: SportSeason;
+  }
+}

@@ -1,0 +1,16 @@
+import type { GameChange } from "./gameChange";
+
+export interface GameMerge {
+  keptId: string;
+  removedId: string;
+}
+
+declare module "../../platform/database/events" {
+  interface Events {
+    gamesChanged: GameChange[];
+    /** Game `removedId` is about to be deleted. A handler gives its rows to `keptId`. */
+    gameMerged: GameMerge;
+    /** A player or team of these games was renamed or merged. */
+    participantsChanged: { gameIds: string[] };
+  }
+}

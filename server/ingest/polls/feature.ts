@@ -1,0 +1,4 @@
+import type { Feature } from "../../platform/feature";
+import { registerPollEntryRoutes } from "./pollEntry";
+
+export const pollEntryFeature: Feature = { registerAdminRoutes: registerPollEntryRoutes };
