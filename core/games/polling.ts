@@ -1,4 +1,5 @@
-import type { Game, GameDetail } from "../schemas/games";
+import type { GameDetail } from "../schemas/gameDetail";
+import type { Game } from "../schemas/games";
 
 const MINUTE_MS = 60_000;
 

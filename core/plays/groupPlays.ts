@@ -1,4 +1,5 @@
-import type { Half, Play } from "../schemas/games";
+import type { Half } from "../schemas/games";
+import type { Play } from "../schemas/plays";
 
 export interface ScoredPlay extends Play {
   /** How many runs the batting side's score rose by; 0 if it did not, or if that is unknown. */

@@ -1,6 +1,8 @@
 import { sumStatistic } from "../stats/boxScore";
 import { countRunsInText } from "./playRuns";
-import type { GameDetail, LineScore, Play, Side } from "../schemas/games";
+import type { GameDetail } from "../schemas/gameDetail";
+import type { LineScore, Side } from "../schemas/games";
+import type { Play } from "../schemas/plays";
 
 function getBattingSide({ half }: Play): Side {
   return half === "top" ? "away" : "home";

@@ -1,7 +1,16 @@
 import { z } from "zod";
 
 import { dateSchema, sportSchema, textSchema, timestampSchema } from "./common";
-import { basesSchema, gameStatusSchema, halfSchema, lineScoreSchema, sideSchema } from "./games";
+import { inningSchema, nameSchema, runsSchema } from "./feedValues";
+import {
+  basesSchema,
+  gameStatusSchema,
+  halfSchema,
+  lineScoreSchema,
+  sideSchema,
+  stageSchema,
+} from "./games";
+import { playUpdateSchema } from "./plays";
 import {
   battingStatsSchema,
   decisionSchema,
@@ -9,10 +18,7 @@ import {
   pitchingStatsSchema,
 } from "./stats";
 
-const nameSchema = textSchema.min(1).max(120);
 const labelSchema = textSchema.max(40);
-const runsSchema = z.int().min(0).max(199);
-const inningSchema = z.int().min(1).max(40);
 /** Accepts ball four, strike three and the third out, which the server brings into range. */
 const pitchCountSchema = z.int().min(0).max(9);
 
@@ -44,16 +50,6 @@ const boxLineUpdateSchema = z.discriminatedUnion("type", [
 ]);
 export type BoxLineUpdate = z.infer<typeof boxLineUpdateSchema>;
 
-const playUpdateSchema = z.object({
-  seq: z.int().min(0).max(1_000_000),
-  inning: inningSchema,
-  half: halfSchema,
-  text: textSchema.min(1).max(1000),
-  homeRuns: runsSchema.nullish(),
-  awayRuns: runsSchema.nullish(),
-});
-export type PlayUpdate = z.infer<typeof playUpdateSchema>;
-
 /**
  * One game as a source reports it. An omitted field keeps its stored value, `null` makes it
  * unknown, and a list replaces the stored list.
@@ -69,11 +65,13 @@ export const gameSnapshotSchema = z.object({
   season: z.int().min(1900).max(2099).optional().describe("Defaults to the year of `date`."),
   startTime: timestampSchema.nullish(),
   gameNumber: z.int().min(1).max(9).optional(),
-  neutral: z.boolean().optional(),
+  stage: stageSchema.nullish(),
+  neutral: z.boolean().nullish(),
   conferenceGame: z.boolean().nullish(),
-  postseason: z.boolean().optional(),
+  postseason: z.boolean().nullish(),
   scheduledInnings: inningSchema.optional(),
   venue: textSchema.max(200).nullish(),
+  network: textSchema.max(80).nullish(),
   statusNote: textSchema.max(80).nullish(),
   homeRuns: runsSchema.nullish(),
   awayRuns: runsSchema.nullish(),
@@ -100,6 +98,8 @@ export type GameSnapshot = z.infer<typeof gameSnapshotSchema>;
 export const gameUpdateSchema = gameSnapshotSchema.partial({ sourceId: true }).extend({
   /** The start as HH:mm in an unknown time zone. It only tells a doubleheader's games apart. */
   localStartTime: z.iso.time({ precision: -1 }).optional(),
+  /** The game's index in its source's list. It orders a date's games where nothing else does. */
+  sourceOrder: z.int32().min(0).nullish(),
 });
 export type GameUpdate = z.infer<typeof gameUpdateSchema>;
 
@@ -110,6 +110,7 @@ export const gameCorrectionSchema = gameSnapshotSchema
     statusNote: true,
     date: true,
     startTime: true,
+    stage: true,
     neutral: true,
     conferenceGame: true,
   })

@@ -1,4 +1,5 @@
-import type { BattingLine, Game, GameDetail, LineScore, Side } from "../schemas/games";
+import type { BattingLine, GameDetail } from "../schemas/gameDetail";
+import type { Game, LineScore, Side } from "../schemas/games";
 import { buildSearchKey } from "../search/searchKey";
 
 /** The total of `key` over the `lines` that report it, or undefined if none does. */

@@ -1,7 +1,8 @@
 import { describeGame, formatMatchup } from "@chalkline/core/games/gameStatus";
 import { inferScoring } from "@chalkline/core/plays/inferScoring";
 import { isAwaitingRecap } from "@chalkline/core/games/polling";
-import type { Game, GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
+import type { Game } from "@chalkline/core/schemas/games";
 import { useMemo } from "react";
 
 import type { GameTab, ScreenProps } from "@/app/routes";

@@ -1,11 +1,6 @@
 import { getLocalDate } from "@chalkline/core/format/dates";
-import type {
-  Game,
-  GameDates,
-  GameDetail,
-  Scoreboard,
-  ScoreboardQuery,
-} from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
+import type { Game, GameDates, Scoreboard, ScoreboardQuery } from "@chalkline/core/schemas/games";
 import { findDoubleheaderIds } from "@chalkline/core/games/scoreboard";
 import type { Sport } from "@chalkline/core/games/sports";
 import { createSelector, current, lruMemoize } from "@reduxjs/toolkit";

@@ -12,6 +12,7 @@ import * as bracket from "./008-bracket";
 import * as alerts from "./009-alerts";
 import * as nationalFeed from "./010-national-feed";
 import * as corrections from "./011-corrections";
+import * as gameLabels from "./012-game-labels";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -27,6 +28,7 @@ const MIGRATIONS = {
   "009-alerts": alerts,
   "010-national-feed": nationalFeed,
   "011-corrections": corrections,
+  "012-game-labels": gameLabels,
 };
 
 /** Applies pending migrations in one transaction. */

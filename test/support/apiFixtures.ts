@@ -64,6 +64,8 @@ export function buildGame(overrides = {}) {
     outs: 2,
     bases: [false, true, false],
     scheduledInnings: 9,
+    network: null,
+    stage: "regular",
     neutral: false,
     conferenceGame: null,
     postseason: false,

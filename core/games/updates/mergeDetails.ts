@@ -1,6 +1,8 @@
 import { parseInningsPitched } from "../../format/innings";
-import type { BoxLineUpdate, PlayUpdate } from "../../schemas/feed";
-import type { GameStatus, Play, Side } from "../../schemas/games";
+import type { BoxLineUpdate } from "../../schemas/feed";
+import type { PlayUpdate } from "../../schemas/plays";
+import type { GameStatus, Side } from "../../schemas/games";
+import type { Play } from "../../schemas/plays";
 import type { BattingStats, Decision, FieldingStats, PitchingStats } from "../../schemas/stats";
 import type { FeedState, SourceKind } from "./trackedGame";
 

@@ -1,5 +1,5 @@
 import type { GameCorrection, GameUpdate } from "../../schemas/feed";
-import type { GameDetail, GameStatus } from "../../schemas/games";
+import type { Game, GameStatus, LineScore, Stage } from "../../schemas/games";
 
 export type SourceKind = "pushed" | "pulled" | "import" | "correction";
 
@@ -10,8 +10,46 @@ export interface GameSource {
   teamId?: string | null;
 }
 
+/** A game's labels as a source or an admin stated them. `null` is unreported. */
+export interface ReportedLabels {
+  stage: Stage | null;
+  neutral: boolean | null;
+  conferenceGame: boolean | null;
+  postseason: boolean | null;
+}
+
+/** The fields that sources decide, and that are stored under the same names. */
+export interface SourceColumns extends Pick<
+  Game,
+  | "sport"
+  | "season"
+  | "date"
+  | "startTime"
+  | "gameNumber"
+  | "homeId"
+  | "awayId"
+  | "status"
+  | "statusNote"
+  | "homeRuns"
+  | "awayRuns"
+  | "inning"
+  | "half"
+  | "balls"
+  | "strikes"
+  | "outs"
+  | "bases"
+  | "scheduledInnings"
+  | "network"
+> {
+  sourceOrder: number | null;
+  venue: string | null;
+  batter: string | null;
+  pitcher: string | null;
+  lineScore: LineScore | null;
+}
+
 /** The fields of a game that sources decide. */
-export type GameFields = Omit<GameDetail["game"], "id" | "bracketNodeId" | "updatedAt">;
+export type GameFields = SourceColumns & ReportedLabels;
 
 /** An update whose team names have been resolved to ids. */
 export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {

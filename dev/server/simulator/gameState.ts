@@ -1,4 +1,5 @@
-import type { GameSnapshot, PlayUpdate } from "@chalkline/core/schemas/feed";
+import type { GameSnapshot } from "@chalkline/core/schemas/feed";
+import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 import type { Half, Side } from "@chalkline/core/schemas/games";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 

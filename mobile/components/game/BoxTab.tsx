@@ -1,4 +1,4 @@
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 
 import { GameSummary } from "@/components/game/GameSummary";
 import { TeamBox } from "@/components/game/TeamBox";

@@ -1,6 +1,6 @@
 import { sumStatistic } from "@chalkline/core/stats/boxScore";
 import { formatInningsPitched } from "@chalkline/core/format/innings";
-import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/games";
+import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/gameDetail";
 import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";

@@ -1,4 +1,4 @@
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { StyleSheet } from "react-native";
 
 import { PlayerTile } from "@/components/game/PlayerTile";

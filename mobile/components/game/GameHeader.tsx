@@ -1,6 +1,7 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
 import { formatGameStatus, hasStarted } from "@chalkline/core/games/gameStatus";
-import type { Game, GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
+import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";

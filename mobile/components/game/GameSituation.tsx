@@ -1,6 +1,7 @@
 import { findBoxLine } from "@chalkline/core/stats/boxScore";
 import { formatCount, formatOuts } from "@chalkline/core/games/gameStatus";
-import type { Game, GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
+import type { Game } from "@chalkline/core/schemas/games";
 import { View } from "react-native";
 
 import { BasesDiamond } from "@/components/game/BasesDiamond";

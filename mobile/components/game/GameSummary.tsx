@@ -1,4 +1,4 @@
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 
 import { Decisions } from "@/components/game/Decisions";
 import { LineScoreTable } from "@/components/game/LineScoreTable";

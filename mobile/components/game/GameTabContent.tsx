@@ -1,4 +1,4 @@
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { memo } from "react";
 
 import type { GameTab } from "@/app/routes";

@@ -1,5 +1,5 @@
 import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 

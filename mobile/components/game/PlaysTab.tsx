@@ -1,5 +1,5 @@
 import { groupPlays } from "@chalkline/core/plays/groupPlays";
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,5 +1,5 @@
 import { listBattingNotes } from "@chalkline/core/stats/boxScore";
-import type { BattingLine, GameDetail } from "@chalkline/core/schemas/games";
+import type { BattingLine, GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";

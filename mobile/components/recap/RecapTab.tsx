@@ -1,4 +1,4 @@
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 

@@ -1,4 +1,4 @@
-import type { GameDetail } from "@chalkline/core/schemas/games";
+import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Standout } from "@chalkline/core/schemas/recaps";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatStat } from "@chalkline/core/format/statFormat";

@@ -2,9 +2,9 @@ import { z } from "zod";
 
 import { HOUR_MS } from "@chalkline/core/format/durations";
 import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
+import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
 import {
   gameDatesSchema,
-  gameDetailSchema,
   scoreboardQuerySchema,
   scoreboardSchema,
 } from "@chalkline/core/schemas/games";

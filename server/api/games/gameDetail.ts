@@ -7,7 +7,7 @@ import type {
   FieldingLine,
   GameDetail,
   PitchingLine,
-} from "@chalkline/core/schemas/games";
+} from "@chalkline/core/schemas/gameDetail";
 
 import { selectVerified } from "../../catalog/players/verification";
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";

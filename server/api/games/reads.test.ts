@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
-import { gameDetailSchema, gameSchema } from "@chalkline/core/schemas/games";
+import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
+import { gameSchema } from "@chalkline/core/schemas/games";
 
 import { simulateGame } from "../../../dev/server/simulator/simulateGame";
 import { useFeedFixture } from "../../../test/support/feedFixture";

@@ -36,8 +36,10 @@ function fillUnknownFields(kept: GameFields, removed: GameFields): GameFields {
     startTime: kept.startTime ?? removed.startTime,
     venue: kept.venue ?? removed.venue,
     conferenceGame: kept.conferenceGame ?? removed.conferenceGame,
-    neutral: kept.neutral || removed.neutral,
-    postseason: kept.postseason || removed.postseason,
+    network: kept.network ?? removed.network,
+    stage: kept.stage ?? removed.stage,
+    neutral: kept.neutral ?? removed.neutral,
+    postseason: kept.postseason ?? removed.postseason,
     ...(kept.status === removed.status && {
       inning: kept.inning ?? removed.inning,
       lineScore: kept.lineScore ?? removed.lineScore,

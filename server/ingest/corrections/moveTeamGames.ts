@@ -7,6 +7,7 @@ import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { flushGameBatch, openGameBatch } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
+import { readGameFields } from "../games/gameRows";
 import { SOURCE_LINKS } from "../games/loadGameDrafts";
 import { HttpError } from "../../platform/http/errors";
 import { mergeGames, type StoredGame } from "./mergeGames";
@@ -24,9 +25,9 @@ async function listTeamGames(database: Database, teamId: string): Promise<Stored
     .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
     .orderBy("gameNumber")
     .execute();
-  return rows.map(({ id, state, heldFields, sourceLinks, ...fields }) => ({
-    id,
-    fields,
+  return rows.map(({ state, heldFields, sourceLinks, ...row }) => ({
+    id: row.id,
+    fields: readGameFields(row),
     state: state ?? {},
     heldFields,
     sourceLinks,

@@ -8,6 +8,7 @@ import type {
 } from "@chalkline/core/games/updates/trackedGame";
 
 import type { Database } from "../../platform/database/schema";
+import { readGameFields } from "./gameRows";
 import type { GameRow } from "./tables";
 
 /** A game that a batch changes in memory before it writes the differences. */
@@ -84,9 +85,9 @@ export async function loadGameDrafts(
   `.execute(database);
 
   return rows.map(({ state, heldFields, sourceLinks, ...row }) => {
-    const { id, bracketNodeId, updatedAt, finalizedAt, ...fields } = row;
+    const fields = readGameFields(row);
     return {
-      id,
+      id: row.id,
       fields,
       state,
       heldFields,

@@ -7,6 +7,7 @@ import { recordDetailDigests } from "./detailDigests";
 import type { GameBatch } from "./gameBatch";
 import type { GameChange, SourceKind } from "./gameChange";
 import { assignIds } from "../../platform/database/ids";
+import { buildGameColumns } from "./gameRows";
 import type { GameDraft } from "./loadGameDrafts";
 import { storeBoxScores } from "./storeBoxScores";
 import { storePlays } from "./storePlays";
@@ -20,7 +21,7 @@ function buildChangedRow({ id, fields, stored, sourceUpdatedAt }: GameDraft, now
   );
   return {
     id,
-    ...fields,
+    ...buildGameColumns(fields, stored?.row),
     bracketNodeId: stored?.row.bracketNodeId ?? null,
     updatedAt: new Date(updatedAtMs).toISOString(),
     finalizedAt: fields.status === "final" ? (stored?.row.finalizedAt ?? now.toISOString()) : null,

@@ -1,9 +1,13 @@
 import type { Generated, JSONColumnType, Selectable } from "kysely";
 
 import type { StoredPlay } from "@chalkline/core/games/updates/mergeDetails";
-import type { FeedState } from "@chalkline/core/games/updates/trackedGame";
+import type {
+  FeedState,
+  ReportedLabels,
+  SourceColumns,
+} from "@chalkline/core/games/updates/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
-import type { GameDetail, Side } from "@chalkline/core/schemas/games";
+import type { Game, Side } from "@chalkline/core/schemas/games";
 import type {
   BattingStats,
   Decision,
@@ -14,9 +18,19 @@ import type { Sport } from "@chalkline/core/games/sports";
 
 import type { Schema } from "../../platform/database/schema";
 
+/** The columns of `games` that the game writer knows. Derived features write the others. */
+export interface GameRow
+  extends SourceColumns, Pick<Game, "id" | "bracketNodeId" | "updatedAt" | keyof ReportedLabels> {
+  reportedStage: ReportedLabels["stage"];
+  reportedNeutral: boolean | null;
+  reportedConferenceGame: boolean | null;
+  reportedPostseason: boolean | null;
+  finalizedAt: string | null;
+}
+
 declare module "../../platform/database/schema" {
   interface Schema {
-    games: Omit<GameDetail["game"], "id"> & { id: Generated<string>; finalizedAt: string | null };
+    games: Omit<Game & GameRow, "id"> & { id: Generated<string> };
     gamePlays: { gameId: string; plays: JSONColumnType<StoredPlay[]> };
     boxLines: {
       gameId: string;
@@ -49,5 +63,4 @@ declare module "../../platform/database/schema" {
   }
 }
 
-export type GameRow = Selectable<Schema["games"]>;
 export type BoxLineRow = Selectable<Schema["boxLines"]>;

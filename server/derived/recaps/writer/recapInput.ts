@@ -1,4 +1,5 @@
-import type { LineScore, Play, Side } from "@chalkline/core/schemas/games";
+import type { LineScore, Side } from "@chalkline/core/schemas/games";
+import type { Play } from "@chalkline/core/schemas/plays";
 
 import type { RecapLine, Score } from "./standouts";
 

@@ -1,7 +1,8 @@
 import { pick } from "es-toolkit";
 import type { z } from "zod";
 
-import type { BoxLineUpdate, PlayUpdate } from "@chalkline/core/schemas/feed";
+import type { BoxLineUpdate } from "@chalkline/core/schemas/feed";
+import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 import { BATTING_KEYS, FIELDING_KEYS, PITCHING_KEYS } from "@chalkline/core/stats/seasonStats";
 
 import type { ImportRun } from "./importRun";

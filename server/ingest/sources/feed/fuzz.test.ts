@@ -3,7 +3,7 @@ import { set } from "es-toolkit/compat";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 
-import { gameDetailSchema } from "@chalkline/core/schemas/games";
+import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
 
 import {
   buildBattingLine,

@@ -1,7 +1,7 @@
 import { sortBy, sum, sumBy } from "es-toolkit";
 
 import { countRunsInText } from "@chalkline/core/plays/playRuns";
-import type { PlayUpdate } from "@chalkline/core/schemas/feed";
+import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 import type { LineScore, Side } from "@chalkline/core/schemas/games";
 
 import type { XmlElement } from "./xml";

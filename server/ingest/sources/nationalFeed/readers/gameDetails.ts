@@ -1,4 +1,5 @@
-import type { GameUpdate, PlayUpdate } from "@chalkline/core/schemas/feed";
+import type { GameUpdate } from "@chalkline/core/schemas/feed";
+import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 
 import { readBoxScore } from "./boxScore";
 import type { Contest } from "./contest";

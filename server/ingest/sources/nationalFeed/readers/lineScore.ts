@@ -1,6 +1,6 @@
 import { range, sumBy } from "es-toolkit";
 
-import type { PlayUpdate } from "@chalkline/core/schemas/feed";
+import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 import type { LineScore, Side } from "@chalkline/core/schemas/games";
 
 import type { Score } from "./gameState";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { PlayUpdate } from "@chalkline/core/schemas/feed";
+import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 
 import type { Score } from "./gameState";
 import { buildListSchema, countSchema, sidesByTeamIdSchema, textSchema } from "./values";

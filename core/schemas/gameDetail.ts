@@ -1,0 +1,56 @@
+import { z } from "zod";
+
+import { gameSchema, lineScoreSchema, sideSchema } from "./games";
+import { playSchema } from "./plays";
+import { recapSchema } from "./recaps";
+import {
+  battingStatsSchema,
+  decisionSchema,
+  fieldingStatsSchema,
+  pitchingStatsSchema,
+} from "./stats";
+
+const boxLineBaseSchema = z.object({
+  gameId: z.string(),
+  playerId: z.string(),
+  side: sideSchema,
+  name: z.string(),
+  number: z.string().nullable(),
+  position: z.string().nullable(),
+  starter: z.boolean().nullable(),
+  verified: z.boolean(),
+});
+
+const battingLineSchema = boxLineBaseSchema.extend({
+  type: z.literal("bat"),
+  stats: battingStatsSchema,
+});
+export type BattingLine = z.infer<typeof battingLineSchema>;
+
+const pitchingLineSchema = boxLineBaseSchema.extend({
+  type: z.literal("pitch"),
+  decision: decisionSchema.nullable(),
+  stats: pitchingStatsSchema.extend({ IP: z.string().optional() }),
+});
+export type PitchingLine = z.infer<typeof pitchingLineSchema>;
+
+const fieldingLineSchema = boxLineBaseSchema.extend({
+  type: z.literal("field"),
+  stats: fieldingStatsSchema,
+});
+export type FieldingLine = z.infer<typeof fieldingLineSchema>;
+
+/** `GET /games/:id`. `box` is in lineup order and `plays` in playing order. */
+export const gameDetailSchema = z.object({
+  game: gameSchema.extend({
+    venue: z.string().nullable(),
+    batter: z.string().nullable(),
+    pitcher: z.string().nullable(),
+    lineScore: lineScoreSchema.nullable(),
+  }),
+  box: z.array(z.discriminatedUnion("type", [battingLineSchema, pitchingLineSchema])),
+  fielding: z.array(fieldingLineSchema),
+  plays: z.array(playSchema),
+  recap: recapSchema.nullable(),
+});
+export type GameDetail = z.infer<typeof gameDetailSchema>;
