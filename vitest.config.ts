@@ -5,6 +5,9 @@ import { skippedTestReporter } from "./test/support/skippedTestReporter.ts";
 export default defineConfig({
   test: {
     include: ["{core,server,dev,test}/**/*.test.ts"],
+    globalSetup: ["test/support/templateSetup.ts"],
+    // Test files share a worker, so that each does not import the server again.
+    isolate: false,
     setupFiles: ["test/support/seedProperties.ts"],
     reporters: ["default", skippedTestReporter],
     testTimeout: 60_000,

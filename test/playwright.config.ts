@@ -4,6 +4,7 @@ import { chromiumLaunchOptions } from "./support/chromium";
 
 export default defineConfig({
   testDir: "browser",
+  globalSetup: "./support/templateSetup.ts",
   outputDir: "results",
   reporter: "list",
   fullyParallel: true,

@@ -6,7 +6,7 @@ import { openPool } from "../../server/platform/database/pool";
 /** Linux packages accept the system user on this socket, but ask for a password over TCP. */
 const LINUX_SOCKET_DIRECTORY = "/var/run/postgresql";
 
-function getServerUrl(): string {
+export function getServerUrl(): string {
   const host = existsSync(`${LINUX_SOCKET_DIRECTORY}/.s.PGSQL.5432`)
     ? LINUX_SOCKET_DIRECTORY
     : "localhost";

@@ -4,12 +4,12 @@ import { createSmtpMailer } from "../../server/platform/mail/smtpMailer";
 import { parseSettings, serverSettingsSchema } from "../../server/platform/settings/settings";
 import { startServer } from "../../server/startServer";
 import { createApiClient } from "./apiClient";
-import { createTestDatabase } from "./database";
+import { cloneTemplateDatabase } from "./database";
 import { startSmtpServer } from "./smtpServer";
 
 /** Creates an SMTP server and, unless `overrides` has a DATABASE_URL, a throwaway database. */
 export async function createTestEnvironment(overrides = {}) {
-  const database = overrides.DATABASE_URL ? null : await createTestDatabase();
+  const database = overrides.DATABASE_URL ? null : await cloneTemplateDatabase();
   const smtp = await startSmtpServer();
   const variables = {
     DATABASE_URL: database?.url,
