@@ -17,7 +17,7 @@ const STATE_VERSION = 1;
 const STATE_MIGRATIONS: MigrationManifest = {};
 
 /** Raise this when a public response changes shape. A cache of another version is discarded. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
 /** Stores the user's own state, the slices named in `sliceNames`, on every change. */
