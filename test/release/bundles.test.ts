@@ -51,7 +51,7 @@ describe.each([
 ])("the %s bundle", (_name, directory) => {
   test("is built from no file of dev/ or test/", async () => {
     const sources = (await readFiles(directory, ".map")).flatMap((map) => JSON.parse(map).sources);
-    expect(sources).toContainEqual(expect.stringMatching(/^[./]*core\/sports\.ts$/));
+    expect(sources).toContainEqual(expect.stringMatching(/^[./]*core\/games\/sports\.ts$/));
     expect(sources.filter((source) => STAND_IN_SOURCE.test(source))).toEqual([]);
   });
 
