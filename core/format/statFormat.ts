@@ -1,9 +1,16 @@
 /** Stands for a figure that is unknown, or a rate with no denominator. */
 export const MISSING_FIGURE = "–";
 
+/** `toFixed` rounds 0.2875 down, because the nearest double is slightly smaller. */
+export function formatDecimal(value: number, decimalCount: number): string {
+  const scale = 10 ** decimalCount;
+  const scaledValue = Number((value * scale).toPrecision(12));
+  return (Math.round(scaledValue) / scale).toFixed(decimalCount);
+}
+
 /** ".333", ".000" or "1.042". */
 export function formatRate(rate: number): string {
-  return rate.toFixed(3).replace(/^0/, "");
+  return formatDecimal(rate, 3).replace(/^0/, "");
 }
 
 const THREE_DECIMAL_STATS = ["AVG", "OBP", "SLG", "OPS", "FPCT"];
@@ -14,7 +21,7 @@ export function formatStat(key: string, value: number | string | null): string {
   if (value === null) return MISSING_FIGURE;
   if (typeof value === "string") return value;
   if (THREE_DECIMAL_STATS.includes(key)) return formatRate(value);
-  return value.toFixed(TWO_DECIMAL_STATS.includes(key) ? 2 : 0);
+  return formatDecimal(value, TWO_DECIMAL_STATS.includes(key) ? 2 : 0);
 }
 
 /** "#4", or a dash for an unranked team. */
@@ -23,5 +30,5 @@ export function formatRank(rank: number | null): string {
 }
 
 export function formatRating(rating: number | null): string {
-  return rating === null ? MISSING_FIGURE : rating.toFixed(1);
+  return rating === null ? MISSING_FIGURE : formatDecimal(rating, 1);
 }
