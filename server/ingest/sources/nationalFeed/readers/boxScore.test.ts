@@ -54,6 +54,11 @@ describe("in a box without pitcherStats", () => {
   const leakedStats = { runsScored: "2", walks: "3", strikeouts: "9" };
   const pitcher = { position: "p", batterStats: { atBats: "0", hits: "0", ...leakedStats } };
 
+  test("a batter's 0 strikeouts are unknown", () => {
+    const [line] = readHomeLines("bat", [{ batterStats: { strikeouts: "0" } }]);
+    expect(line.stats).not.toHaveProperty("SO");
+  });
+
   test("a pitcher who did not bat has no batting line", () => {
     expect(readHomeLines("bat", [pitcher])).toEqual([]);
   });

@@ -18,10 +18,13 @@ function listPositions(player: ReportedPlayer): string[] {
   return player.position.toLowerCase().split("/");
 }
 
+function hasPitcherStats(team: ReportedTeam): boolean {
+  return team.playerStats.some((player) => player.pitcherStats);
+}
+
 /** In a box without `pitcherStats`, a pitcher's runs, walks and strikeouts are in `batterStats`. */
 function hasLeakedPitching(player: ReportedPlayer, team: ReportedTeam): boolean {
-  const hasPitcherStats = team.playerStats.some((teammate) => teammate.pitcherStats);
-  return !hasPitcherStats && listPositions(player).includes("p");
+  return !hasPitcherStats(team) && listPositions(player).includes("p");
 }
 
 function isNonBattingPitcher({ position, batterStats }: ReportedPlayer): boolean {
@@ -53,6 +56,8 @@ function readExtraBaseHits(
 export function readBattingStats(player: ReportedPlayer, team: ReportedTeam): BattingStats | null {
   if (!player.batterStats) return null;
   const { atBats, runsScored, hits, runsBattedIn, walks, strikeouts } = player.batterStats;
+  // A box without `pitcherStats` gives every batter 0 strikeouts, whatever happened.
+  const SO = strikeouts === 0 && !hasPitcherStats(team) ? undefined : strikeouts;
   const stats = {
     AB: atBats,
     H: hits,
@@ -60,7 +65,7 @@ export function readBattingStats(player: ReportedPlayer, team: ReportedTeam): Ba
     "2B": readExtraBaseHits(player, team, "doubles"),
     "3B": readExtraBaseHits(player, team, "triples"),
     HR: readExtraBaseHits(player, team, "homeRuns"),
-    ...(!hasLeakedPitching(player, team) && { R: runsScored, BB: walks, SO: strikeouts }),
+    ...(!hasLeakedPitching(player, team) && { R: runsScored, BB: walks, SO }),
   };
   const hasPitched = player.pitcherStats !== undefined || isNonBattingPitcher(player);
   return hasPitched && !Object.values(stats).some(Boolean) ? null : omitUnknown(stats);
