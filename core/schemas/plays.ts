@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { textSchema } from "./common";
-import { inningSchema, runsSchema } from "./feedValues";
-import { halfSchema } from "./games";
+import { inningSchema, nameSchema, runsSchema } from "./feedValues";
+import { basesSchema, halfSchema } from "./games";
 
 export const playSchema = z.object({
   id: z.string(),
@@ -16,6 +16,7 @@ export const playSchema = z.object({
 });
 export type Play = z.infer<typeof playSchema>;
 
+/** A play as a source reports it. The state before it, where given, outranks `text`. */
 export const playUpdateSchema = z.object({
   seq: z.int().min(0).max(1_000_000),
   inning: inningSchema,
@@ -23,5 +24,14 @@ export const playUpdateSchema = z.object({
   text: textSchema.min(1).max(1000),
   homeRuns: runsSchema.nullish(),
   awayRuns: runsSchema.nullish(),
+  outsBefore: z.int().min(0).max(3).nullish(),
+  basesBefore: basesSchema.nullish(),
+  runnersBefore: z
+    .array(nameSchema.nullable())
+    .length(3)
+    .nullish()
+    .describe("The names of the runners on first, second and third; null for an empty base."),
+  batter: nameSchema.nullish(),
+  pitcher: nameSchema.nullish(),
 });
 export type PlayUpdate = z.infer<typeof playUpdateSchema>;

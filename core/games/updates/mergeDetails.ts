@@ -1,13 +1,14 @@
+import { isNil, omitBy } from "es-toolkit";
+
 import { parseInningsPitched } from "../../format/innings";
 import type { BoxLineUpdate } from "../../schemas/feed";
 import type { PlayUpdate } from "../../schemas/plays";
 import type { GameStatus, Side } from "../../schemas/games";
-import type { Play } from "../../schemas/plays";
 import type { BattingStats, Decision, FieldingStats, PitchingStats } from "../../schemas/stats";
 import type { FeedState, SourceKind } from "./trackedGame";
 
 type Stats = BattingStats & PitchingStats & FieldingStats;
-export type StoredPlay = Omit<Play, "id" | "gameId">;
+export type StoredPlay = PlayUpdate & { homeRuns: number | null; awayRuns: number | null };
 
 interface Line {
   type: BoxLineUpdate["type"];
@@ -110,13 +111,14 @@ export function mergePlays(
     if (detailStatus === "final" || incoming.length < stored.length) return stored;
   }
   return incoming
-    .map(({ seq, inning, half, text, homeRuns = null, awayRuns = null }) => ({
+    .map(({ seq, inning, half, text, homeRuns = null, awayRuns = null, ...state }) => ({
       seq,
       inning,
       half,
       text,
       homeRuns,
       awayRuns,
+      ...omitBy(state, isNil),
     }))
     .sort((a, b) => getHalfInningIndex(a) - getHalfInningIndex(b) || a.seq - b.seq);
 }
