@@ -14,6 +14,7 @@ import { bracketOpenersFeature } from "./ingest/brackets/feature";
 import { correctionsFeature } from "./ingest/corrections/feature";
 import { gameWriterFeature } from "./ingest/games/feature";
 import { pollEntryFeature } from "./ingest/polls/feature";
+import { publishedRecordsFeature } from "./ingest/publishedRecords/feature";
 import { csvImportFeature } from "./ingest/sources/csv/feature";
 import { feedFeature } from "./ingest/sources/feed/feature";
 import { nationalFeedFeature } from "./ingest/sources/nationalFeed/feature";
@@ -32,6 +33,7 @@ export const FEATURES: Feature[] = [
   gameWriterFeature,
   pollEntryFeature,
   bracketOpenersFeature,
+  publishedRecordsFeature,
   feedFeature,
   nationalFeedFeature,
   csvImportFeature,
