@@ -1,43 +1,33 @@
-import type { Conference } from "@chalkline/core/schemas/teams";
-import type { Sport } from "@chalkline/core/games/sports";
+import { compact, uniqBy } from "es-toolkit";
 
-import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
+import { upsertRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { buildSlug } from "./slugs";
+import type { SportSeason } from "../seasons/seasons";
+import { addMissingConferences, loadConferenceFinder } from "./conferences";
 
-/** Sources list teams without a conference under names such as "DI Independent". */
-const INDEPENDENT_SLUG = /^(di-)?independents?$/;
-
-interface SeasonMemberships {
-  sport: Sport;
-  season: number;
-  memberships: { teamId: string; conferenceName: string | null }[];
+export interface Membership {
+  teamId: string;
+  /** A conference's name or slug, or `null` for an independent. */
+  conferenceName: string | null;
 }
 
-export function buildConference(sport: Sport, name: string | null): Conference | null {
-  if (!name) return null;
-  const slug = buildSlug(name);
-  return INDEPENDENT_SLUG.test(slug) ? null : { id: `${sport}-${slug}`, sport, name };
-}
-
-/** Sets teams' conferences from `season` until a later season replaces them. Creates new conferences. */
+/**
+ * Puts teams in Division I and in their conferences, from `season` until a later season replaces
+ * them. Creates unknown conferences.
+ */
 export async function setConferenceMemberships(
   transaction: WriteTransaction,
-  { sport, season, memberships }: SeasonMemberships,
+  { sport, season, memberships }: SportSeason & { memberships: Membership[] },
 ): Promise<void> {
   const { database } = transaction;
-  const conferencesByTeamId = new Map(
-    memberships.map(({ teamId, conferenceName }) => [
-      teamId,
-      buildConference(sport, conferenceName),
-    ]),
-  );
-  const conferences = [...conferencesByTeamId.values()].filter((conference) => conference !== null);
-  await insertMissingRows(database, "conferences", conferences);
-  const rows = [...conferencesByTeamId].map(([teamId, conference]) => ({
+  const names = compact(memberships.map((membership) => membership.conferenceName));
+  await addMissingConferences(database, sport, names);
+  const findConferenceId = await loadConferenceFinder(database, sport);
+  const rows = uniqBy(memberships, ({ teamId }) => teamId).map(({ teamId, conferenceName }) => ({
     teamId,
     fromSeason: season,
-    conferenceId: conference?.id ?? null,
+    conferenceId: conferenceName ? findConferenceId(conferenceName) : null,
+    inDivisionOne: true,
   }));
   await upsertRows(database, "conferenceMemberships", ["teamId", "fromSeason"], rows);
   transaction.publish(`directory:${sport}`);

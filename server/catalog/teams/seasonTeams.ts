@@ -4,14 +4,14 @@ import type { Database } from "../../platform/database/schema";
 import type { SportSeason } from "../seasons/seasons";
 
 /**
- * Selects a sport's teams by name, each with its conference in `season`. A team is in Division I
- * from the season of its first membership, so a promotion leaves earlier seasons unchanged.
+ * Selects a sport's teams by name, each with its conference and division in `season`. A team is
+ * outside Division I before its first membership, so a promotion leaves earlier seasons unchanged.
  */
 export function selectSeasonTeams(database: Database, { sport, season }: SportSeason) {
   const memberships = database
     .selectFrom("conferenceMemberships")
     .distinctOn("teamId")
-    .select(["teamId", "conferenceId"])
+    .select(["teamId", "conferenceId", "inDivisionOne"])
     .where("fromSeason", "<=", season)
     .orderBy("teamId")
     .orderBy("fromSeason", "desc");
@@ -21,7 +21,7 @@ export function selectSeasonTeams(database: Database, { sport, season }: SportSe
     .select([
       "teams.id",
       "membership.conferenceId",
-      sql<boolean>`teams.division_one and membership.team_id is not null`.as("divisionOne"),
+      sql<boolean>`teams.division_one and membership.in_division_one is true`.as("divisionOne"),
     ])
     .where("teams.sport", "=", sport)
     .orderBy("teams.name");

@@ -6,7 +6,9 @@ import type { Schema } from "../../platform/database/schema";
 
 declare module "../../platform/database/schema" {
   interface Schema {
-    conferences: { id: string; sport: Sport; name: string };
+    /** `name` is the first name, and `otherSlugs` are the slugs of its other names. */
+    conferences: { id: string; sport: Sport; name: string; otherSlugs: Generated<string[]> };
+    conferenceRenames: { conferenceId: string; fromSeason: number; name: string };
     teams: {
       id: string;
       sport: Sport;
@@ -20,10 +22,18 @@ declare module "../../platform/database/schema" {
       eduDomain: string | null;
       logoUrl: string | null;
       aliases: Generated<string[]>;
+      /** Whether the team is in Division I in any season. `selectSeasonTeams` gives one season's. */
       divisionOne: boolean;
     };
-    /** A row holds from `fromSeason` until a later row replaces it. `conferenceId` null is independent. */
-    conferenceMemberships: { teamId: string; fromSeason: number; conferenceId: string | null };
+    /** A row applies from `fromSeason` until a later row replaces it. */
+    conferenceMemberships: {
+      teamId: string;
+      fromSeason: number;
+      /** `null` for an independent, and outside Division I. */
+      conferenceId: string | null;
+      /** False once the team has left Division I or dropped the sport. */
+      inDivisionOne: Generated<boolean>;
+    };
   }
 }
 

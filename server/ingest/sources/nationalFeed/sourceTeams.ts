@@ -5,7 +5,8 @@ import type { Sport } from "@chalkline/core/games/sports";
 import type { DataContext } from "../../../platform/context";
 import { insertMissingRows } from "../../../platform/database/bulkWrites";
 import { runTransaction } from "../../../platform/database/transaction";
-import { buildConference, setConferenceMemberships } from "../../../catalog/teams/memberships";
+import { loadConferenceFinder } from "../../../catalog/teams/conferences";
+import { setConferenceMemberships } from "../../../catalog/teams/memberships";
 import { loadCachedTeamIndex, type TeamIndex } from "../../../catalog/teams/teamIndex";
 import type { SportSeason } from "../../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../../catalog/teams/seasonTeams";
@@ -40,12 +41,14 @@ async function listConferenceChanges(
 ): Promise<{ teamId: string; conferenceName: string }[]> {
   const storedTeams = await selectSeasonTeams(database, scope).execute();
   const conferenceIdsByTeamId = new Map(storedTeams.map((team) => [team.id, team.conferenceId]));
+  const findConferenceId = await loadConferenceFinder(database, scope.sport);
   const knownConferenceIds = new Set(conferenceIdsByTeamId.values());
 
   return teams.flatMap((team) => {
     if (!SOURCE_SLUG.test(team.conferenceSlug)) return [];
     const conferenceName = getConferenceName(team.conferenceSlug);
-    const conferenceId = buildConference(scope.sport, conferenceName)?.id ?? null;
+    const conferenceId = findConferenceId(conferenceName);
+    if (conferenceId === undefined) return [];
     let teamId = findDivisionOneTeamId(teamIndex, scope.sport, team);
     if (!teamId && conferenceId && knownConferenceIds.has(conferenceId)) {
       teamId = teamIndex.findTeams(scope.sport, team.name).find((match) => !match.divisionOne)?.id;
