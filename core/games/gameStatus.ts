@@ -1,12 +1,25 @@
 import { formatClockTime } from "../format/dates";
 import { formatOrdinal } from "../format/innings";
-import type { Bases, Game, Side } from "../schemas/games";
+import type { Bases, Game, Half, Side } from "../schemas/games";
 
 type StatusFields = Pick<Game, "status" | "startTime" | "inning" | "half" | "scheduledInnings"> &
   Partial<Pick<Game, "statusNote">>;
 
 /** The status note of a game that is between half innings. */
 const INNING_BREAK_NOTE = /^(Mid|End) \d+\w\w$/;
+
+/** The status note for the break that follows `half` of `inning`: "Mid 5th" or "End 5th". */
+export function formatInningBreak(inning: number, half: Half): string {
+  return `${half === "top" ? "Mid" : "End"} ${formatOrdinal(inning)}`;
+}
+
+/** Whether the game is between half innings. */
+export function isInningBreak({
+  status,
+  statusNote,
+}: Pick<StatusFields, "status" | "statusNote">): boolean {
+  return status === "live" && INNING_BREAK_NOTE.test(statusNote ?? "");
+}
 
 /** "2:05 PM" in the viewer's time zone, or "TBA". */
 export function formatStartTime(startTime: string | null): string {
