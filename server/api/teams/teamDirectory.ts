@@ -8,6 +8,7 @@ import { createNotFoundError } from "../../platform/http/errors";
 import { findLatestPoll, findLatestRankings } from "../../derived/rankings/queries";
 import { selectStandings } from "../../derived/standings/queries";
 import { listSeasons, type SportSeason } from "../../catalog/seasons/seasons";
+import { listSeasonConferences } from "../../catalog/teams/conferences";
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
 
 /** A sport's teams, or only the one with `teamId`, with their records and ranks in a season. */
@@ -49,11 +50,7 @@ export async function loadTeamDirectory(
   const [teams, seasons, conferences] = await Promise.all([
     findTeams(database, scope),
     listSeasons(database, scope.sport),
-    database
-      .selectFrom("conferences")
-      .select(["id", "sport", "name"])
-      .where("sport", "=", scope.sport)
-      .execute(),
+    listSeasonConferences(database, scope),
   ]);
   const activeConferenceIds = new Set(teams.map((team) => team.conferenceId));
   return {
