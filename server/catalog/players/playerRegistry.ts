@@ -7,6 +7,8 @@ import {
   type PlayerCandidate,
   type PlayerIdentity,
 } from "@chalkline/core/players/matchPlayer";
+import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
+import type { GameSource } from "@chalkline/core/games/updates/trackedGame";
 import type { PlayerReference } from "@chalkline/core/schemas/feed";
 import { buildSearchKey } from "@chalkline/core/search/searchKey";
 import { getTeamSport, type Sport } from "@chalkline/core/games/sports";
@@ -33,7 +35,12 @@ export type PlayerDescription = Omit<PlayerReference, "side">;
 export interface Roster {
   teamId: string;
   season: number;
-  sourceKey: string;
+  sourceKey?: string;
+  source?: GameSource;
+}
+
+function getSourceKey({ source, sourceKey = "" }: Roster): string {
+  return source ? buildSourceKey(source) : sourceKey;
 }
 
 type RosterDetails = Pick<RosterEntry, "number" | "position" | "classYear">;
@@ -90,7 +97,7 @@ export class PlayerRegistry {
       // With the spread first, V8 would give each entry a hidden class of its own.
       this.getEntries(identity.teamId).push({ player, stored: pickDetails(identity), ...identity });
     }
-    const sourceKeys = uniq(rosters.map((roster) => roster.sourceKey));
+    const sourceKeys = uniq(rosters.map(getSourceKey));
     for (const link of await listLinkedPlayers(database, sourceKeys, uniq(sourceIds))) {
       const player = getPlayer(link.playerId, link.name, []);
       player.sourceKeys.push(link.source);
@@ -136,6 +143,14 @@ export class PlayerRegistry {
       entry.nameKey = nameKey;
     }
     return player;
+  }
+
+  registerRoster(roster: Roster, descriptions: PlayerDescription[]): void {
+    for (const description of descriptions) this.registerPlayer(roster, description, "roster");
+  }
+
+  registerLineup(roster: Roster, descriptions: PlayerDescription[]): { id: string }[] {
+    return descriptions.map((description) => this.registerPlayer(roster, description, "box"));
   }
 
   /** Writes what changed, and gives the new players their ids. */
@@ -185,11 +200,13 @@ export class PlayerRegistry {
   }
 
   private identifyPlayer(
-    { teamId, sourceKey }: Roster,
+    roster: Roster,
     identity: PlayerIdentity,
     name: string,
     sourceId: string | undefined,
   ): PlayerDraft {
+    const { teamId } = roster;
+    const sourceKey = getSourceKey(roster);
     const entries = this.getEntries(teamId);
     const findOrCreatePlayer = (candidates: RosterDraft[]) =>
       matchPlayer(candidates, identity) ??
