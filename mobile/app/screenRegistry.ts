@@ -1,0 +1,87 @@
+import { type Sport, SPORTS } from "@chalkline/core/games/sports";
+
+import { defineScreen } from "@/app/defineScreen";
+
+/** From iOS 26 a drag to the right anywhere goes back, which would interrupt a pan or a scrub. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
+const parseSeason = (text: string) => Number(text) || undefined;
+const parseSport = (text: string) => SPORTS.find((sport) => sport === text);
+
+export const TAB_SCREENS = {
+  Scores: defineScreen<{ date?: string } | undefined>({ file: "DashboardScreen", path: "" }),
+  Rankings: defineScreen<{ system?: string } | undefined>({
+    file: "RankingsScreen",
+    path: "rankings",
+  }),
+  Standings: defineScreen({ file: "StandingsScreen", path: "standings" }),
+  Following: defineScreen({ file: "FollowingScreen", path: "following" }),
+  More: defineScreen({ file: "MoreScreen", path: "more" }),
+};
+
+/** The screens that open above the tabs. Routes, links and param types all derive from these entries. */
+export const STACK_SCREENS = {
+  Game: defineScreen<{ gameId: string; tab?: "box" | "plays" | "recap" }>({
+    file: "GameScreen",
+    path: "games/:gameId",
+  }),
+  Team: defineScreen<{ teamId: string; season?: number; tab?: string }>({
+    file: "TeamScreen",
+    path: "teams/:teamId",
+    parse: { season: parseSeason },
+    options: EDGE_SWIPE_OPTIONS,
+  }),
+  Player: defineScreen<{ playerId: string; season?: number; tab?: string }>({
+    file: "PlayerScreen",
+    path: "players/:playerId",
+    parse: { season: parseSeason },
+  }),
+  Search: defineScreen({ file: "SearchScreen", path: "search" }),
+  TeamPicker: defineScreen({ file: "TeamPickerScreen", path: "following/teams" }),
+  Widget: defineScreen({ file: "WidgetScreen", path: "widget" }),
+  Bracket: defineScreen<{ sport?: Sport; season?: number } | undefined>({
+    file: "BracketScreen",
+    path: "bracket",
+    parse: { sport: parseSport, season: parseSeason },
+    options: EDGE_SWIPE_OPTIONS,
+  }),
+  News: defineScreen({ file: "NewsScreen", path: "news" }),
+  Article: defineScreen<{ articleId: string }>({ file: "ArticleScreen", path: "news/:articleId" }),
+
+  SignIn: defineScreen({ file: "account/SignInScreen", path: "sign-in" }),
+  Settings: defineScreen({ file: "account/SettingsScreen", path: "settings" }),
+  Feedback: defineScreen({ file: "account/FeedbackScreen", path: "feedback" }),
+  Privacy: defineScreen({ file: "account/PrivacyScreen", path: "privacy" }),
+  Claim: defineScreen<{ playerId: string }>({
+    file: "account/ClaimScreen",
+    path: "players/:playerId/claim",
+  }),
+
+  Admin: defineScreen({ file: "admin/AdminScreen", path: "admin" }),
+  AdminClaims: defineScreen({ file: "admin/AdminClaimsScreen", path: "admin/claims" }),
+  AdminNews: defineScreen({ file: "admin/AdminNewsScreen", path: "admin/news" }),
+  AdminArticle: defineScreen<{ articleId?: string } | undefined>({
+    file: "admin/AdminArticleScreen",
+    path: "admin/article/:articleId?",
+  }),
+  AdminRecaps: defineScreen({ file: "admin/AdminRecapsScreen", path: "admin/recaps" }),
+  AdminRecap: defineScreen<{ gameId: string }>({
+    file: "admin/AdminRecapScreen",
+    path: "admin/recaps/:gameId",
+  }),
+  AdminFeedback: defineScreen({ file: "admin/AdminFeedbackScreen", path: "admin/feedback" }),
+  AdminPoll: defineScreen({ file: "admin/AdminPollScreen", path: "admin/poll" }),
+  AdminBracket: defineScreen({ file: "admin/AdminBracketScreen", path: "admin/bracket" }),
+  AdminFeeds: defineScreen({ file: "admin/AdminFeedsScreen", path: "admin/feeds" }),
+  AdminTeamNames: defineScreen({ file: "admin/AdminTeamNamesScreen", path: "admin/team-names" }),
+  AdminPlayerMerge: defineScreen({
+    file: "admin/AdminPlayerMergeScreen",
+    path: "admin/player-merge",
+  }),
+  AdminUpload: defineScreen({ file: "admin/AdminUploadScreen", path: "admin/upload" }),
+  AdminGames: defineScreen({ file: "admin/AdminGamesScreen", path: "admin/games" }),
+  AdminGame: defineScreen<{ gameId: string }>({
+    file: "admin/AdminGameScreen",
+    path: "admin/games/:gameId",
+  }),
+};
