@@ -13,6 +13,8 @@ import * as alerts from "./009-alerts";
 import * as nationalFeed from "./010-national-feed";
 import * as corrections from "./011-corrections";
 import * as gameLabels from "./012-game-labels";
+import * as playerIdentity from "./015-player-identity";
+import * as scorebook from "./016-scorebook";
 import * as realignment from "./017-realignment";
 import * as publishedRecords from "./018-published-records";
 import type { Database } from "../platform/database/schema";
@@ -31,6 +33,8 @@ const MIGRATIONS = {
   "010-national-feed": nationalFeed,
   "011-corrections": corrections,
   "012-game-labels": gameLabels,
+  "015-player-identity": playerIdentity,
+  "016-scorebook": scorebook,
   "017-realignment": realignment,
   "018-published-records": publishedRecords,
 };
