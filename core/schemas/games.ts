@@ -66,6 +66,12 @@ const lineScoreRowSchema = z.object({
     .describe("Runs by inning; null where the side did not bat."),
   hits: z.int().min(0).max(999).nullable(),
   errors: z.int().min(0).max(999).nullable(),
+  earnedRunsAllowed: z
+    .int()
+    .min(0)
+    .max(199)
+    .optional()
+    .describe("The team's earned runs, where they are fewer than the sum of its pitchers'."),
 });
 export const lineScoreSchema = z.object({ home: lineScoreRowSchema, away: lineScoreRowSchema });
 export type LineScore = z.infer<typeof lineScoreSchema>;
