@@ -19,6 +19,7 @@ export const teamSchema = z.object({
   short: z.string(),
   abbreviation: z.string(),
   nickname: z.string().nullable(),
+  aliases: z.array(z.string()).optional().describe("Other names by which a search finds the team."),
   conferenceId: z.string().nullable(),
   logoUrl: z.string().nullable().describe("A path on this server."),
   primaryColor: z.string().nullable(),

@@ -14,7 +14,7 @@ import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
 /** A sport's teams, or only the one with `teamId`, with their records and ranks in a season. */
 async function findTeams(database: Database, scope: SportSeason, teamId?: string): Promise<Team[]> {
   const query = selectSeasonTeams(database, scope)
-    .select(["sport", "name", "short", "abbreviation", "nickname"])
+    .select(["sport", "name", "short", "abbreviation", "nickname", "aliases"])
     .select(["logoUrl", "primaryColor", "secondaryColor"]);
   const [teams, standings, poll, powerIndex] = await Promise.all([
     (teamId ? query.where("teams.id", "=", teamId) : query).execute(),
