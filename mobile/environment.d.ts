@@ -1,5 +1,5 @@
-/** Expo inlines these variables when it bundles the app. */
-declare const process: { env: Record<`EXPO_PUBLIC_${string}`, string | undefined> };
+// Declares `require.context`, and `process.env`, whose EXPO_PUBLIC_ variables Expo inlines.
+/// <reference types="expo/types/metro-require" />
 
 declare module "*.svg" {
   const assetId: number;

@@ -7,6 +7,7 @@ import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { Provider as StoreProvider } from "react-redux";
 
+import { GestureRoot } from "@/app/GestureRoot";
 import { buildNavigationTheme, buildPaperTheme } from "@/app/libraryThemes";
 import { navigationRef } from "@/app/navigationRef";
 import type { RootStackParams } from "@/app/routes";
@@ -66,8 +67,10 @@ function ThemedProviders({ linking, children }: ThemedProvidersProps) {
 
 export function AppProviders({ store, ...props }: ThemedProvidersProps & { store: AppStore }) {
   return (
-    <StoreProvider store={store}>
-      <ThemedProviders {...props} />
-    </StoreProvider>
+    <GestureRoot>
+      <StoreProvider store={store}>
+        <ThemedProviders {...props} />
+      </StoreProvider>
+    </GestureRoot>
   );
 }

@@ -1,50 +1,17 @@
-import type { Sport } from "@chalkline/core/games/sports";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-export type GameTab = "box" | "plays" | "recap";
+import type { ParamsByScreen } from "@/app/defineScreen";
+import type { STACK_SCREENS, TAB_SCREENS } from "@/app/screenRegistry";
 
-export type TabParams = {
-  Scores: { date?: string } | undefined;
-  Rankings: { system?: string } | undefined;
-  Standings: undefined;
-  Following: undefined;
-  More: undefined;
-};
+export type TabParams = ParamsByScreen<typeof TAB_SCREENS>;
 
-export type RootStackParams = {
+export type RootStackParams = ParamsByScreen<typeof STACK_SCREENS> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Game: { gameId: string; tab?: GameTab };
-  Team: { teamId: string; season?: number; tab?: string };
-  Player: { playerId: string; season?: number; tab?: string };
-  Search: undefined;
-  SignIn: undefined;
-  TeamPicker: undefined;
-  Settings: undefined;
-  Feedback: undefined;
-  Privacy: undefined;
-  Widget: undefined;
-  Claim: { playerId: string };
-  Bracket: { sport?: Sport; season?: number } | undefined;
-  News: undefined;
-  Article: { articleId: string };
-  Admin: undefined;
-  AdminClaims: undefined;
-  AdminNews: undefined;
-  AdminArticle: { articleId?: string } | undefined;
-  AdminRecaps: undefined;
-  AdminRecap: { gameId: string };
-  AdminFeedback: undefined;
-  AdminPoll: undefined;
-  AdminBracket: undefined;
-  AdminFeeds: undefined;
-  AdminTeamNames: undefined;
-  AdminPlayerMerge: undefined;
-  AdminUpload: undefined;
-  AdminGames: undefined;
-  AdminGame: { gameId: string };
 };
+
+export type GameTab = NonNullable<RootStackParams["Game"]["tab"]>;
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
   RootStackParams,

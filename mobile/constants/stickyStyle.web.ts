@@ -1,3 +1,9 @@
+import type { ViewStyle } from "react-native";
+
 import { SPACING } from "@/constants/layout";
 
-export const STICKY_STYLE = { position: "sticky", top: SPACING.gutter };
+/** react-native-web supports "sticky", which React Native's types lack. */
+export const STICKY_STYLE: ViewStyle = {
+  position: "sticky" as ViewStyle["position"],
+  top: SPACING.gutter,
+};

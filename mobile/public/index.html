@@ -13,6 +13,11 @@
       #root {
         height: 100%;
       }
+      /* A swipe to the right would otherwise go back in history instead of moving a pager. */
+      html,
+      body {
+        overscroll-behavior-x: none;
+      }
       body {
         margin: 0;
         overflow: hidden;

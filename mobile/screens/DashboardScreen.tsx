@@ -14,8 +14,8 @@ import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { RADII, SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
-import { usePreloadDeferredBundle } from "@/hooks/useDeferredBundle";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
+import { usePreloadScreens } from "@/hooks/usePreloadScreens";
 import { useScoreboard } from "@/hooks/useScoreboard";
 import { useSport } from "@/hooks/useSport";
 import { useAppSelector } from "@/hooks/useStore";
@@ -31,7 +31,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<"Scores">)
   const requestedDate = route.params?.date;
   const date = requestedDate && isCalendarDate(requestedDate) ? requestedDate : today;
   const scoreboard = useScoreboard(sport, date, filter);
-  usePreloadDeferredBundle(!scoreboard.isLoading);
+  usePreloadScreens(!scoreboard.isLoading);
 
   // Today is stored as no date, so that the screen moves on at midnight.
   const selectDate = useCallback(

@@ -1,2 +1,4 @@
+import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
+
 /** react-native-web has no `Appearance.setColorScheme`. */
-export function setNativeColorScheme(): void {}
+export const setNativeColorScheme: (preference: ThemePreference) => void = () => undefined;

@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 
-import type { SharedLink, ShareOutcome } from "./shareLink";
+import type { SharedLink, ShareOutcome } from "@/services/sharedLink";
 
 export async function shareLink(link: SharedLink): Promise<ShareOutcome> {
   if (!("share" in navigator)) {

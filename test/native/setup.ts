@@ -31,6 +31,11 @@ jest.mock(
 jest.mock("@notifee/react-native", () => jest.requireActual("@notifee/react-native/jest-mock"));
 jest.mock("expo-widgets", () => jest.requireActual("./expoWidgets"));
 
+// Jest lacks Metro's `require.context`.
+jest.mock("@/app/screenModules", () => ({
+  screenModules: (path) => jest.requireActual(`../../mobile/screens/${path}`),
+}));
+
 // Jest performs no layout, and FlashList renders only the items that fit its measured size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

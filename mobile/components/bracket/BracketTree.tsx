@@ -3,7 +3,7 @@ import type { Bracket } from "@chalkline/core/schemas/bracket";
 import type { Sport } from "@chalkline/core/games/sports";
 import { useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { ChampionCard } from "@/components/bracket/ChampionCard";
@@ -96,7 +96,7 @@ function MeasuredTree({
 export function BracketTree(props: BracketViewProps) {
   const [viewport, setViewport] = useState<Size | null>(null);
   return (
-    <GestureHandlerRootView
+    <View
       role="group"
       aria-label="Bracket tree"
       style={styles.fill}
@@ -110,7 +110,7 @@ export function BracketTree(props: BracketViewProps) {
           viewport={{ width: viewport.width, height: viewport.height }}
         />
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

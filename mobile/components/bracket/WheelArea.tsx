@@ -1,12 +1,6 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Point } from "@/components/bracket/layout";
-
-export interface WheelAreaProps {
-  onWheel: (deltaX: number, zoomFactor: number, focus: Point) => void;
-  children: ReactNode;
-}
+import type { WheelAreaProps } from "@/components/bracket/wheelAreaProps";
 
 /** Clips `children` to its own bounds. Only the web has wheel events. */
 export function WheelArea({ children }: WheelAreaProps) {

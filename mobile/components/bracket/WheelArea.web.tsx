@@ -1,6 +1,6 @@
 import { type CSSProperties, useEffect, useRef } from "react";
 
-import type { WheelAreaProps } from "./WheelArea";
+import type { WheelAreaProps } from "@/components/bracket/wheelAreaProps";
 
 const WHEEL_ZOOM_RATE = 0.002;
 /** A trackpad pinch arrives as wheel events with `ctrlKey` and small deltas. */

@@ -3,7 +3,7 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 
 import { DateStrip } from "@/components/scores/DateStrip";
-import { DeferredSheet } from "@/components/scores/DeferredSheet";
+import { DateSheet } from "@/components/scores/sheets";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { RADII, SPACING } from "@/constants/layout";
@@ -48,17 +48,13 @@ export const DateSelector = memo(function DateSelector({
           onPress={() => setIsCalendarOpen(true)}
         />
       </View>
-      <DeferredSheet isOpen={isCalendarOpen} onClose={closeCalendar}>
-        {({ DateSheet }) => (
-          <DateSheet
-            isOpen={isCalendarOpen}
-            onClose={closeCalendar}
-            value={date}
-            gameDates={gameDates}
-            onSelect={onSelect}
-          />
-        )}
-      </DeferredSheet>
+      <DateSheet
+        isOpen={isCalendarOpen}
+        onClose={closeCalendar}
+        value={date}
+        gameDates={gameDates}
+        onSelect={onSelect}
+      />
     </View>
   );
 });

@@ -2,7 +2,7 @@ import type { Conference } from "@chalkline/core/schemas/teams";
 import type { ScoreboardFilter } from "@chalkline/core/games/scoreboard";
 import { memo, useState } from "react";
 
-import { DeferredSheet } from "@/components/scores/DeferredSheet";
+import { ConferenceSheet } from "@/components/scores/sheets";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { useAppDispatch } from "@/hooks/useStore";
 import { scoreboardFilterSelected } from "@/slices/preferences";
@@ -47,17 +47,13 @@ export const FilterChips = memo(function FilterChips({ filter, conferences }: Fi
           onPress={() => selectFilter({ type: "top25" })}
         />
       </ChipRow>
-      <DeferredSheet isOpen={isSheetOpen} onClose={closeSheet}>
-        {({ ConferenceSheet }) => (
-          <ConferenceSheet
-            isOpen={isSheetOpen}
-            onClose={closeSheet}
-            conferences={conferences}
-            value={selectedConference?.id}
-            onSelect={(conferenceId) => selectFilter({ type: "conference", conferenceId })}
-          />
-        )}
-      </DeferredSheet>
+      <ConferenceSheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        conferences={conferences}
+        value={selectedConference?.id}
+        onSelect={(conferenceId) => selectFilter({ type: "conference", conferenceId })}
+      />
     </>
   );
 });

@@ -1,11 +1,6 @@
-import type { ReactNode, RefObject } from "react";
-
-export interface ListLayoutGuardProps {
-  listRef: RefObject<{ getScrollableNode: () => unknown } | null>;
-  children: ReactNode;
-}
+import type { ListLayoutGuardProps } from "@/components/ui/listLayoutGuardProps";
 
 /** On a phone, a covered screen keeps its layout, so a list needs no guard. */
-export function ListLayoutGuard({ children }: ListLayoutGuardProps): ReactNode {
+export function ListLayoutGuard({ children }: ListLayoutGuardProps) {
   return children;
 }

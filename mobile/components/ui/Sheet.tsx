@@ -48,6 +48,7 @@ function SheetPanel({ onClose, title, header, isTall, children }: SheetProps) {
   const { width } = useWindowDimensions();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {/* On Android a Modal is a separate window, which the app's gesture root does not cover. */}
       <GestureHandlerRootView>
         <BottomSheet
           accessible={false}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import { linking } from "@/app/linking";
+import { STACK_SCREENS } from "@/app/screenRegistry";
 import { deviceStateChanged } from "@/slices/device";
 import { signedIn } from "@/slices/session";
 
@@ -37,8 +37,8 @@ test("the desk links to every admin screen that needs no id", async () => {
   renderSignedIn(() => <AdminScreen navigation={{ navigate }} />);
   const [, ...rows] = await screen.findAllByRole("button");
   rows.forEach((row) => fireEvent.press(row));
-  const expectedRoutes = Object.entries(linking.config.screens)
-    .filter(([, path]) => /^admin\/[^:]+$/.test(path))
+  const expectedRoutes = Object.entries(STACK_SCREENS)
+    .filter(([, { path }]) => /^admin\/[^:]+$/.test(path))
     .map(([name]) => name);
   expect(navigate.mock.calls.flat().sort()).toEqual(expectedRoutes.sort());
 });

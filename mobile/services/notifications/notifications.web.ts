@@ -17,7 +17,7 @@ export async function requestNotificationPermission(): Promise<PermissionStatus>
   return getNotificationPermission();
 }
 
-export const openNotificationSettings = null;
+export const openNotificationSettings: (() => Promise<void>) | null = null;
 
 export function showAlert(message: AlertMessage): Promise<void> {
   // The tag makes several open tabs show one notification.

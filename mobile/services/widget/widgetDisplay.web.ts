@@ -1,2 +1,4 @@
+import type { WidgetDisplay } from "@/services/widget/types";
+
 /** Browsers have no home screen widget. */
-export const widgetDisplay = null;
+export const widgetDisplay: WidgetDisplay | null = null;

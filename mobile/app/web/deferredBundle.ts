@@ -1,0 +1,5 @@
+// Everything that only this module imports is the second download. There is one such module
+// because Metro moves code that two lazy chunks share into the first download.
+export { requireScreen } from "@/app/requireScreen";
+export { ConferenceSheet } from "@/components/ui/ConferenceSheet";
+export { DateSheet } from "@/components/ui/DateSheet";

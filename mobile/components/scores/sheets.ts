@@ -1,0 +1,2 @@
+export { ConferenceSheet } from "@/components/ui/ConferenceSheet";
+export { DateSheet } from "@/components/ui/DateSheet";
