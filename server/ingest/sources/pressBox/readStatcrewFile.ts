@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit";
 
-import { normalizePlayerName } from "@chalkline/core/players/matchPlayer";
+import { normalizePlayerName } from "@chalkline/core/players/playerName";
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 import type { Sport } from "@chalkline/core/games/sports";
 
