@@ -16,6 +16,10 @@ export const PLAY_RESULTS = [
 /** How a plate appearance ended. */
 export type PlayResult = (typeof PLAY_RESULTS)[number];
 
+export function isHit(result: PlayResult | null): boolean {
+  return result === "single" || result === "double" || result === "triple" || result === "home_run";
+}
+
 /** In scorer's order: the index plus 1 is the position's number, as in "E6". */
 export const FIELD_POSITIONS = ["p", "c", "1b", "2b", "3b", "ss", "lf", "cf", "rf"] as const;
 export type FieldPosition = (typeof FIELD_POSITIONS)[number];
@@ -24,6 +28,8 @@ export type LineupPosition = FieldPosition | "dh" | "dp" | "flex" | "ph" | "pr";
 
 /** 0 is the batter's box and 4 is home plate. */
 export type Base = 0 | 1 | 2 | 3 | 4;
+
+export const HOME_PLATE = 4;
 
 export type BattedBall = "ground" | "fly" | "line" | "pop" | "foul" | "infield_fly";
 
@@ -63,6 +69,8 @@ export interface PlateAppearance {
   /** The fielders who handled the ball, in order. For the result `error`, the one who made it. */
   fielders: FieldPosition[];
   strikeoutKind: "swinging" | "looking" | null;
+  /** Also set where the result is an error or a double play. */
+  sacrifice: "fly" | "bunt" | null;
   isBunt: boolean;
   isIntentionalWalk: boolean;
   isGroundRuleDouble: boolean;

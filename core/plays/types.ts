@@ -66,7 +66,8 @@ export type Player = Readonly<RosterEntry>;
 export type Runners = [Player | null, Player | null, Player | null];
 
 export interface RunnerMove {
-  runner: Player;
+  /** Null for a runner whom the rules move and no source names. */
+  runner: Player | null;
   /** Null where the runner's base is unknown. */
   from: Base | null;
   /** Null for a runner who was put out. */
@@ -129,6 +130,8 @@ export interface LiveState {
   runners: Runners | null;
   batter: Player | null;
   pitcher: Player | null;
+  /** The pitches that the plays record for `pitcher`. Null if a plate appearance lacks them. */
+  pitchCount: number | null;
   /** The two batters after `batter`, as far as they are known. */
   dueUp: Player[];
 }

@@ -1,0 +1,57 @@
+import { groupByHalfInning, SIDES } from "./halfInnings";
+import { assignFielders } from "./lines/fielders";
+import { copyReportedLines, fillLines } from "./lines/fillLines";
+import { hasEveryOut } from "./lines/reconcile";
+import { buildLineScore, fillRunningScore } from "./lines/score";
+import { TeamPlayers, type GamePlayers } from "./names/teamPlayers";
+import { assignPitchers } from "./pitchers/assignPitchers";
+import { chargeRuns } from "./pitchers/chargeRuns";
+import { buildLiveState, completeBattingOrders } from "./state/liveState";
+import { readEvents } from "./state/readEvents";
+import { findUnannouncedTiebreaker } from "./state/tiebreaker";
+import type { PlayEvent, ReportedGame, Scorebook } from "./types";
+
+function readGame({ plays }: ReportedGame, players: GamePlayers) {
+  const reportedHalfInnings = groupByHalfInning(plays);
+  const reading = readEvents(reportedHalfInnings, players);
+  const tiebreakerInning = findUnannouncedTiebreaker(reading.halfInnings);
+  return tiebreakerInning ? readEvents(reportedHalfInnings, players, tiebreakerInning) : reading;
+}
+
+/** Where a scorer records no pitches, "(0-0)" does not mean that the first pitch was put in play. */
+function clearUnrecordedPitchCounts(events: PlayEvent[]): void {
+  if (events.some(({ plateAppearance }) => plateAppearance?.pitchSequence)) return;
+  for (const { plateAppearance } of events) if (plateAppearance) plateAppearance.pitchCount = null;
+}
+
+/** Reads the plays of `game` as a scorer would. It does not modify `game`. See docs/scorebook.md. */
+export function buildScorebook(game: ReportedGame): Scorebook {
+  const players = { away: new TeamPlayers(game, "away"), home: new TeamPlayers(game, "home") };
+  const { halfInnings, orders } = readGame(game, players);
+  const events = ([] as PlayEvent[]).concat(...halfInnings.map(({ items }) => items));
+  clearUnrecordedPitchCounts(events);
+  completeBattingOrders(orders, players);
+
+  const currentPitchers = {
+    away: assignPitchers(events, "away", players.away),
+    home: assignPitchers(events, "home", players.home),
+  };
+  for (const { items } of halfInnings) chargeRuns(items);
+  for (const side of SIDES) assignFielders(events, side, players[side]);
+
+  const hasEveryRun = fillRunningScore(game, events);
+  const hasUnreadRun = events.some(({ kind, runsScored }) => kind === "unreadable" && runsScored);
+  const isReconciled = hasEveryRun && !hasUnreadRun && hasEveryOut(game, halfInnings);
+  const isScoreUnknown = game.homeRuns == null || game.awayRuns == null;
+  return {
+    events,
+    liveState:
+      hasEveryRun || isScoreUnknown ? buildLiveState(game, events, orders, currentPitchers) : null,
+    battingOrders: { away: orders.away.slots, home: orders.home.slots },
+    isReconciled,
+    lineScore: hasEveryRun ? buildLineScore(halfInnings, isReconciled) : null,
+    lines: isReconciled
+      ? fillLines(game, players, halfInnings, events)
+      : copyReportedLines(game.box),
+  };
+}

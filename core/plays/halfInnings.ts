@@ -1,0 +1,43 @@
+import type { Half, Side } from "../schemas/games";
+
+export const OUTS_PER_HALF_INNING = 3;
+
+export const SIDES = ["away", "home"] as const;
+
+interface HalfInningKey {
+  inning: number;
+  half: Half;
+}
+
+export interface HalfInning<Item> extends HalfInningKey {
+  items: Item[];
+}
+
+export function getBattingSide(half: Half): Side {
+  return half === "top" ? "away" : "home";
+}
+
+export function getFieldingSide(half: Half): Side {
+  return half === "top" ? "home" : "away";
+}
+
+/** 0 for the top of the first inning, 1 for its bottom, and so on. */
+export function getHalfInningIndex({ inning, half }: HalfInningKey): number {
+  return (inning - 1) * 2 + (half === "top" ? 0 : 1);
+}
+
+/** Groups `plays` by half inning. Both the groups and their items are in playing order. */
+export function groupByHalfInning<Play extends HalfInningKey & { seq: number }>(
+  plays: readonly Play[],
+): HalfInning<Play>[] {
+  const sortedPlays = [...plays].sort(
+    (a, b) => getHalfInningIndex(a) - getHalfInningIndex(b) || a.seq - b.seq,
+  );
+  const halfInnings: HalfInning<Play>[] = [];
+  for (const play of sortedPlays) {
+    const current = halfInnings.at(-1);
+    if (current?.inning === play.inning && current.half === play.half) current.items.push(play);
+    else halfInnings.push({ inning: play.inning, half: play.half, items: [play] });
+  }
+  return halfInnings;
+}

@@ -1,0 +1,53 @@
+import { REGULATION_INNINGS, type Sport } from "../../games/sports";
+import { getHalfInningIndex, OUTS_PER_HALF_INNING, type HalfInning } from "../halfInnings";
+import { hasCaughtUp } from "../state/liveState";
+import type { PlayEvent, ReportedGame } from "../types";
+
+/** The lead that may end a game early, and the first inning in which it does. */
+const RUN_RULES: Record<Sport, { inning: number; lead: number }> = {
+  baseball: { inning: 7, lead: 10 },
+  softball: { inning: 5, lead: 8 },
+};
+
+function countOuts({ items }: HalfInning<PlayEvent>): number {
+  return items.reduce((total, { outsRecorded }) => total + outsRecorded, 0);
+}
+
+function countReportedOuts({ box }: ReportedGame): number {
+  return box.reduce((total, line) => total + ((line.type === "pitch" && line.stats.outs) || 0), 0);
+}
+
+function canBeLastInning(game: ReportedGame, inning: number, lead: number): boolean {
+  if (game.inning && inning <= game.inning) return inning === game.inning;
+  const runRule = RUN_RULES[game.sport];
+  return (
+    inning >= (game.scheduledInnings ?? REGULATION_INNINGS[game.sport]) ||
+    (inning >= runRule.inning && lead >= runRule.lead)
+  );
+}
+
+function reachesEndOfGame(game: ReportedGame, last: HalfInning<PlayEvent>): boolean {
+  const outCount = getHalfInningIndex(last) * OUTS_PER_HALF_INNING + countOuts(last);
+  const reportedOutCount = countReportedOuts(game);
+  if (reportedOutCount > 0 && reportedOutCount >= outCount) return reportedOutCount === outCount;
+
+  const homeLead = (game.homeRuns ?? 0) - (game.awayRuns ?? 0);
+  if (!canBeLastInning(game, last.inning, Math.abs(homeLead))) return false;
+  if (countOuts(last) === OUTS_PER_HALF_INNING) return last.half === "bottom" || homeLead > 0;
+  const lastAction = last.items.findLast(({ moves }) => moves.length > 0);
+  return last.half === "bottom" && homeLead > 0 && Boolean(lastAction?.runsScored);
+}
+
+/** Whether the plays hold every out of `game` so far. */
+export function hasEveryOut(game: ReportedGame, halfInnings: HalfInning<PlayEvent>[]): boolean {
+  const last = halfInnings.at(-1);
+  const lastEvent = last?.items.at(-1);
+  if (!last || !lastEvent || getHalfInningIndex(last) !== halfInnings.length - 1) return false;
+  const isComplete = (halfInning: HalfInning<PlayEvent>) =>
+    countOuts(halfInning) === OUTS_PER_HALF_INNING;
+  if (!halfInnings.slice(0, -1).every(isComplete) || countOuts(last) > OUTS_PER_HALF_INNING) {
+    return false;
+  }
+  if (game.status === "final") return reachesEndOfGame(game, last);
+  return hasCaughtUp(game, { ...lastEvent, outsAfter: countOuts(last) });
+}

@@ -1,0 +1,38 @@
+import type { Player } from "../types";
+import { compareReadings, listNameReadings, NO_MATCH, type NameReading } from "./compareNames";
+
+/** The readings of players' names, by the surname's initial. */
+export type NameIndex = Map<string, { player: Player; reading: NameReading }[]>;
+
+export function buildNameIndex(players: Iterable<Player>): NameIndex {
+  const index: NameIndex = new Map();
+  for (const player of players) {
+    const readings = listNameReadings(player.name);
+    for (const reading of readings) {
+      const initial = reading.surname.charAt(0);
+      const entries = index.get(initial) ?? [];
+      entries.push({ player, reading });
+      index.set(initial, entries);
+    }
+  }
+  return index;
+}
+
+export interface NameMatches {
+  score: number;
+  players: Player[];
+}
+
+/** Finds the players whose names fit `readings` best. */
+export function findBestMatches(index: NameIndex, readings: NameReading[]): NameMatches {
+  let best: NameMatches = { score: NO_MATCH, players: [] };
+  for (const written of readings) {
+    for (const { player, reading } of index.get(written.surname.charAt(0)) ?? []) {
+      const score = compareReadings(written, reading);
+      if (score === NO_MATCH || score < best.score) continue;
+      if (score > best.score) best = { score, players: [player] };
+      else if (!best.players.includes(player)) best.players.push(player);
+    }
+  }
+  return best;
+}

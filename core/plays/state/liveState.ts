@@ -1,0 +1,94 @@
+import type { Side } from "../../schemas/games";
+import {
+  getBattingSide,
+  getFieldingSide,
+  getHalfInningIndex,
+  OUTS_PER_HALF_INNING,
+  SIDES,
+} from "../halfInnings";
+import type { GamePlayers } from "../names/teamPlayers";
+import type { LiveState, Player, PlayEvent, ReportedGame } from "../types";
+import { getBatter, LINEUP_SIZE } from "./battingOrder";
+import type { BattingOrders } from "./readEvents";
+
+const MIN_CONFIRMED_SLOTS = 2;
+
+/** Fills the slots of those who have not batted yet, if the box proves to be in batting order. */
+export function completeBattingOrders(orders: BattingOrders, players: GamePlayers): void {
+  const listStarters = (side: Side) =>
+    players[side].lines
+      .filter(({ line }) => line.type === "bat" && line.starter !== false)
+      .map(({ player }) => player);
+  const starters = { away: listStarters("away"), home: listStarters("home") };
+  const isInBoxOrder = (side: Side) =>
+    starters[side].length >= LINEUP_SIZE &&
+    orders[side].slots.every(
+      (player, index) => !player || [-1, index].includes(starters[side].indexOf(player)),
+    );
+  const confirmedSlots = orders.away.slots.filter(
+    (player, index) => player === starters.away[index],
+  );
+  if (confirmedSlots.length < MIN_CONFIRMED_SLOTS || !SIDES.every(isInBoxOrder)) return;
+  for (const side of SIDES) {
+    const { slots } = orders[side];
+    orders[side].slots = slots.map((player, index) => player ?? starters[side][index] ?? null);
+  }
+}
+
+/** Whether `lastEvent` leaves the game at the inning and outs that its source reports. */
+export function hasCaughtUp({ inning, half, outs }: ReportedGame, lastEvent: PlayEvent): boolean {
+  const isHalfOver = lastEvent.outsAfter === OUTS_PER_HALF_INNING;
+  if (!inning) return true;
+  if (!half) return inning <= lastEvent.inning + (isHalfOver ? 1 : 0);
+  const lag = getHalfInningIndex({ inning, half }) - getHalfInningIndex(lastEvent);
+  if (isHalfOver) return lag === 0 || (lag === 1 && !outs);
+  return (
+    lag === 0 && (outs == null || lastEvent.outsAfter === null || outs === lastEvent.outsAfter)
+  );
+}
+
+function countRecordedPitches(events: PlayEvent[], pitcher: Player): number | null {
+  let total = 0;
+  for (const { plateAppearance } of events.filter((event) => event.pitcher === pitcher)) {
+    if (plateAppearance?.pitchCount === null) return null;
+    total += plateAppearance?.pitchCount ?? 0;
+  }
+  return total;
+}
+
+type Situation = Pick<LiveState, "inning" | "half" | "outs" | "bases" | "runners">;
+
+function getSituationAfter(event: PlayEvent): Situation {
+  const { inning, half, outsAfter, basesAfter, runnersAfter } = event;
+  if (outsAfter !== OUTS_PER_HALF_INNING) {
+    return { inning, half, outs: outsAfter, bases: basesAfter, runners: runnersAfter };
+  }
+  return {
+    inning: half === "top" ? inning : inning + 1,
+    half: half === "top" ? "bottom" : "top",
+    outs: 0,
+    bases: [false, false, false],
+    runners: [null, null, null],
+  };
+}
+
+export function buildLiveState(
+  game: ReportedGame,
+  events: PlayEvent[],
+  orders: BattingOrders,
+  currentPitchers: Record<Side, Player | null>,
+): LiveState | null {
+  const lastEvent = events.at(-1);
+  if (game.status !== "live" || !lastEvent || !hasCaughtUp(game, lastEvent)) return null;
+  const situation = getSituationAfter(lastEvent);
+  const order = orders[getBattingSide(situation.half)];
+  const pitcher = currentPitchers[getFieldingSide(situation.half)];
+  const onDeck = getBatter(order, 1);
+  return {
+    ...situation,
+    batter: getBatter(order),
+    pitcher,
+    pitchCount: pitcher && countRecordedPitches(events, pitcher),
+    dueUp: [onDeck, onDeck && getBatter(order, 2)].filter((player) => player !== null),
+  };
+}
