@@ -7,7 +7,6 @@ import {
   normalizeBoxLine,
   selectReplacedLines,
 } from "@chalkline/core/games/updates/mergeDetails";
-import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 import { swapSide } from "@chalkline/core/games/updates/swapSides";
 import type { BoxLineUpdate } from "@chalkline/core/schemas/feed";
 import type { Side } from "@chalkline/core/schemas/games";
@@ -24,7 +23,7 @@ const SUBSTITUTE_ROLES = /^(P[HR](\/|$))+/i;
 
 export function getRoster({ game, update }: DetailUpdate, side: Side): Roster {
   const teamId = side === "home" ? update.homeId : update.awayId;
-  return { teamId, season: game.fields.season, sourceKey: buildSourceKey(update.source) };
+  return { teamId, season: game.fields.season, source: update.source };
 }
 
 export function buildLineKey({ gameId, playerId, type }: BoxLineRow): string {
@@ -38,12 +37,22 @@ export function createRegistryLookup(
   accepted: DetailUpdate,
   registry: PlayerRegistry,
 ): PlayerLookup {
-  for (const reference of accepted.update.roster ?? []) {
-    registry.registerPlayer(getRoster(accepted, reference.side), reference, "roster");
+  const { box = [], roster = [] } = accepted.update;
+  for (const side of ["home", "away"] as const) {
+    const references = roster.filter((reference) => reference.side === side);
+    registry.registerRoster(getRoster(accepted, side), references);
   }
-  return (line) => {
-    const description = { ...line, position: line.position?.replace(SUBSTITUTE_ROLES, "") };
-    return registry.registerPlayer(getRoster(accepted, line.side), description, "box");
+  const lineups = new Map<string, LineDraft["player"][]>();
+  return ({ side, type }, lineIndex) => {
+    if (!lineups.has(side + type)) {
+      const lines = box
+        .filter((line) => line.side === side && line.type === type)
+        .map((line) => ({ ...line, position: line.position?.replace(SUBSTITUTE_ROLES, "") }));
+      lineups.set(side + type, registry.registerLineup(getRoster(accepted, side), lines));
+    }
+    const player = lineups.get(side + type)?.[lineIndex];
+    assert(player, `The update has no ${side} ${type} line ${lineIndex}.`);
+    return player;
   };
 }
 
