@@ -70,6 +70,9 @@ export interface FeedState {
   pushedStatus?: GameStatus;
   /** The game's status when a box score or plays were last pushed or imported. */
   detailStatus?: GameStatus;
+  /** The game's status when any source last sent a box score, and a line score. */
+  boxStatus?: GameStatus;
+  lineScoreStatus?: GameStatus;
   hasPushedBox?: boolean;
   /** The home and away runs of the last import that stated a score. */
   importedRuns?: [number, number];

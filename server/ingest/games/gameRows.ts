@@ -20,8 +20,6 @@ const SOURCE_COLUMNS = [
   "half",
   "balls",
   "strikes",
-  "outs",
-  "bases",
   "scheduledInnings",
   "network",
   "sourceOrder",
@@ -34,6 +32,8 @@ const SOURCE_COLUMNS = [
 export function readGameFields(row: GameRow): GameFields {
   return {
     ...pick(row, SOURCE_COLUMNS),
+    outs: row.reportedOuts,
+    bases: row.reportedBases,
     stage: row.reportedStage,
     neutral: row.reportedNeutral,
     conferenceGame: row.reportedConferenceGame,
@@ -51,6 +51,8 @@ export function buildGameColumns(
 ) {
   return {
     ...sourceColumns,
+    reportedOuts: sourceColumns.outs,
+    reportedBases: sourceColumns.bases,
     reportedStage: stage,
     reportedNeutral: neutral,
     reportedConferenceGame: conferenceGame,

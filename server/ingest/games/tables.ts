@@ -21,6 +21,9 @@ import type { Schema } from "../../platform/database/schema";
 /** The columns of `games` that the game writer knows. Derived features write the others. */
 export interface GameRow
   extends SourceColumns, Pick<Game, "id" | "bracketNodeId" | "updatedAt" | keyof ReportedLabels> {
+  /** Where these are null, the scorebook fills `outs` and `bases` from the plays. */
+  reportedOuts: Game["outs"];
+  reportedBases: Game["bases"];
   reportedStage: ReportedLabels["stage"];
   reportedNeutral: boolean | null;
   reportedConferenceGame: boolean | null;

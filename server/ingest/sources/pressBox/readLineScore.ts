@@ -6,6 +6,12 @@ import type { LineScore, Side } from "@chalkline/core/schemas/games";
 import type { HalfInning } from "./readPlays";
 import type { XmlElement } from "./xml";
 
+/** `teamue` counts the runs that are earned against a reliever and unearned against the team. */
+function readTeamEarnedRuns(team: XmlElement): Pick<LineScore[Side], "earnedRunsAllowed"> {
+  const totals = team.findChild("totals")?.findChild("pitching");
+  return totals?.readInteger("teamue") ? { earnedRunsAllowed: totals.readInteger("er") ?? 0 } : {};
+}
+
 export function readLineScoreRow(team: XmlElement): LineScore[Side] {
   const line = team.findChild("linescore");
   const innings = sortBy(line?.listChildren("lineinn") ?? [], [
@@ -19,6 +25,7 @@ export function readLineScoreRow(team: XmlElement): LineScore[Side] {
     ),
     hits: line?.readInteger("hits") ?? 0,
     errors: line?.readInteger("errs") ?? 0,
+    ...readTeamEarnedRuns(team),
   };
 }
 
