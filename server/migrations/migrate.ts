@@ -17,6 +17,7 @@ import * as playerIdentity from "./015-player-identity";
 import * as scorebook from "./016-scorebook";
 import * as realignment from "./017-realignment";
 import * as publishedRecords from "./018-published-records";
+import * as seasonStructure from "./019-season-structure";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -37,6 +38,7 @@ const MIGRATIONS = {
   "016-scorebook": scorebook,
   "017-realignment": realignment,
   "018-published-records": publishedRecords,
+  "019-season-structure": seasonStructure,
 };
 
 /** Applies pending migrations in one transaction. */
