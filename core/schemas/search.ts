@@ -14,5 +14,7 @@ export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export const searchResultsSchema = z.object({
   teams: z.array(teamSchema.pick({ id: true, sport: true, name: true })),
   players: z.array(playerSchema.extend({ season: z.int() })),
+  hasMoreTeams: z.boolean().describe("Whether more teams match than are listed."),
+  hasMorePlayers: z.boolean().describe("Whether more players match than are listed."),
 });
 export type SearchResults = z.infer<typeof searchResultsSchema>;

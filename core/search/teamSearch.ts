@@ -1,31 +1,57 @@
 import { compareText } from "../format/compareText";
+import { SPORTS } from "../games/sports";
 import type { Team } from "../schemas/teams";
+import { buildSearchTerms, createScorer, type SearchTerms } from "./nameSearch";
+import { buildExpandedKey } from "./schoolKeys";
+import { listFanNames, listSchoolNames } from "./schoolNames";
 import { buildSearchKey } from "./searchKey";
 
-type SearchableTeam = Pick<
+export type SearchableTeam = Pick<
   Team,
-  "id" | "name" | "short" | "abbreviation" | "nickname" | "divisionOne"
-> & { aliases: string[] };
+  "id" | "sport" | "name" | "short" | "abbreviation" | "nickname" | "divisionOne"
+> & { aliases?: string[] };
 
-/** How well `queryKey` matches `team`: higher is better, and 0 is no match. */
-function scoreMatch(team: SearchableTeam, queryKey: string): number {
-  const fullName = team.name.replace(/ St\.$/, " State");
-  const names = [team.name, fullName, team.short, ...team.aliases].map(buildSearchKey);
-  if (names.includes(queryKey)) return 4;
-  if (buildSearchKey(team.abbreviation) === queryKey) return 3;
-  if (names.some((name) => name.startsWith(queryKey))) return 2;
+/** How many teams Search lists, online or offline. */
+export const MAX_TEAM_RESULT_COUNT = 20;
 
-  const words = ` ${names.join(" ")} ${buildSearchKey(team.nickname ?? "")}`;
-  return queryKey.split(" ").every((prefix) => words.includes(` ${prefix}`)) ? 1 : 0;
+const termsByTeam = new WeakMap<SearchableTeam, SearchTerms>();
+
+/** "Michigan State" is also "MSU", and "Florida" is also "UF". */
+function listInitials(name: string): string[] {
+  const initials = buildExpandedKey(name).replace(/(\S)\S* ?/g, "$1");
+  return initials.length === 1 ? [`u${initials}`] : [`u${initials}`, `${initials}u`];
 }
 
-/** The teams whose name, alias, abbreviation or nickname matches `queryKey`, best match first. */
+function buildTeamTerms(team: SearchableTeam): SearchTerms {
+  const slug = team.id.slice(`${team.sport}-`.length);
+  const isAcronym = /^[A-Z]{2}/.test(team.name);
+  return buildSearchTerms(
+    [team.short, ...listSchoolNames({ ...team, slug })],
+    [team.abbreviation, ...(team.nickname?.split(",") ?? []), ...listFanNames(slug)],
+    isAcronym ? [] : listInitials(team.name),
+  );
+}
+
+function getTeamTerms(team: SearchableTeam): SearchTerms {
+  let terms = termsByTeam.get(team);
+  if (!terms) termsByTeam.set(team, (terms = buildTeamTerms(team)));
+  return terms;
+}
+
+/**
+ * The teams whose name, alias, abbreviation or nickname matches `searchText`, best match first.
+ * The text may also name the sport, as in "LSU softball".
+ */
 export function searchTeams<Candidate extends SearchableTeam>(
-  teams: Candidate[],
-  queryKey: string,
+  teams: readonly Candidate[],
+  searchText: string,
 ): Candidate[] {
+  const words = buildSearchKey(searchText).split(" ");
+  const sport = SPORTS.find((name) => words.includes(name));
+  const scoreTerms = createScorer(words.filter((word) => word !== sport).join(" "));
   return teams
-    .map((team) => ({ team, score: scoreMatch(team, queryKey) }))
+    .filter((team) => sport === undefined || team.sport === sport)
+    .map((team) => ({ team, score: scoreTerms(getTeamTerms(team)) }))
     .filter(({ score }) => score > 0)
     .sort(
       (first, second) =>

@@ -5,8 +5,12 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
     alter table players add column name_origin text not null default 'source'
       check (name_origin in ('opponent', 'source', 'admin'));
 
-    create table roster_checks (team_id text primary key references teams on delete cascade);
-    insert into roster_checks select distinct team_id from roster_entries;
+    -- team_id is not unique, so that a game writer's insert never waits for a running check.
+    create table roster_checks (
+      id bigint primary key generated always as identity,
+      team_id text not null references teams on delete cascade
+    );
+    insert into roster_checks (team_id) select distinct team_id from roster_entries;
 
     -- Without foreign keys: an id that a merge deletes is resolved through merged_players.
     create table distinct_players (

@@ -1,6 +1,8 @@
 import { compareText } from "@chalkline/core/format/compareText";
 import type { Team, TeamDirectory } from "@chalkline/core/schemas/teams";
-import { buildSearchKey } from "@chalkline/core/search/searchKey";
+import { searchConferences } from "@chalkline/core/search/conferenceSearch";
+import { listTextSplits } from "@chalkline/core/search/nameSearch";
+import { searchTeams } from "@chalkline/core/search/teamSearch";
 
 /** A section's heading if `team` is null. */
 export interface TeamPickerItem {
@@ -8,10 +10,19 @@ export interface TeamPickerItem {
   team: Team | null;
 }
 
-function matchesSearch(team: Team, conferenceName: string, searchKey: string): boolean {
-  const names = [team.name, team.short, team.abbreviation, team.nickname, conferenceName];
-  const teamKey = ` ${buildSearchKey(names.join(" "))}`;
-  return searchKey.split(" ").every((word) => teamKey.includes(` ${word}`));
+interface TeamGroup {
+  name: string;
+  members: Team[];
+}
+
+/** `searchText` names a team, a conference, or both as in "SEC Tigers". */
+function findMatchingTeams(groups: TeamGroup[], searchText: string): Set<Team> {
+  function findTeams([conferenceText, teamText]: [string, string]): Team[] {
+    const members = searchConferences(groups, conferenceText).flatMap((group) => group.members);
+    return searchTeams(members, teamText);
+  }
+  const teams = [...findTeams(["", searchText]), ...findTeams([searchText, ""])];
+  return new Set(teams.length > 0 ? teams : listTextSplits(searchText).flatMap(findTeams));
 }
 
 function buildSection(section: string, teams: Team[]): TeamPickerItem[] {
@@ -23,21 +34,22 @@ export function buildTeamPickerItems(
   directory: Pick<TeamDirectory, "teams" | "conferences">,
   searchText: string,
 ): TeamPickerItem[] {
-  const searchKey = buildSearchKey(searchText);
   const teams = directory.teams
     .filter((team) => team.divisionOne)
     .sort((first, second) => compareText(first.short.toLowerCase(), second.short.toLowerCase()));
   const rankedTeams = teams
-    .filter((team) => searchKey === "" && team.pollRank !== null)
+    .filter((team) => searchText.trim() === "" && team.pollRank !== null)
     .sort((first, second) => Number(first.pollRank) - Number(second.pollRank));
 
-  const conferences = [...directory.conferences, { id: null, name: "Independent" }];
-  const conferenceItems = conferences.flatMap(({ id, name }) => {
-    const members = teams.filter((team) => team.conferenceId === id);
-    return buildSection(
+  const groups = [...directory.conferences, { id: null, name: "Independent" }].map(
+    ({ id, name }) => ({ name, members: teams.filter((team) => team.conferenceId === id) }),
+  );
+  const matchingTeams = findMatchingTeams(groups, searchText);
+  const conferenceItems = groups.flatMap(({ name, members }) =>
+    buildSection(
       name,
-      members.filter((team) => matchesSearch(team, name, searchKey)),
-    );
-  });
+      members.filter((team) => matchingTeams.has(team)),
+    ),
+  );
   return [...buildSection("Top 25", rankedTeams), ...conferenceItems];
 }

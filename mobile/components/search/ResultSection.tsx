@@ -7,6 +7,7 @@ import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
 import { describeTeam } from "@/components/team/describeTeam";
 import { TeamMark } from "@/components/ui/TeamMark";
+import { Text } from "@/components/ui/Text";
 import { useAppDispatch } from "@/hooks/useStore";
 import { useTeams } from "@/hooks/useTeams";
 import { type SearchResult, searchResultOpened } from "@/slices/browsing";
@@ -46,12 +47,18 @@ function ResultRow({ result }: { result: SearchResult }) {
 
 type ResultSectionProps = Omit<ComponentProps<typeof Section>, "children"> & {
   results: SearchResult[];
+  note?: string;
 };
 
-export function ResultSection({ results, ...sectionProps }: ResultSectionProps) {
+export function ResultSection({ results, note, ...sectionProps }: ResultSectionProps) {
   if (results.length === 0) return null;
   return (
     <Section {...sectionProps}>
+      {note !== undefined && (
+        <Text variant="small" color="secondary">
+          {note}
+        </Text>
+      )}
       <RowCard>
         {results.map((result) => (
           <ResultRow key={`${result.type} ${result.id}`} result={result} />

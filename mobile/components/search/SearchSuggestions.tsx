@@ -22,7 +22,7 @@ export function SearchSuggestions({ sport }: { sport: Sport }) {
       <EmptyState
         icon="search-outline"
         title="Find a team or player"
-        message="Type a school, a nickname or a player’s name."
+        message="Type a school, a nickname, a conference or a player’s name."
       />
     );
   }

@@ -1,5 +1,5 @@
 import type { Conference } from "@chalkline/core/schemas/teams";
-import { buildSearchKey } from "@chalkline/core/search/searchKey";
+import { searchConferences } from "@chalkline/core/search/conferenceSearch";
 import { useState } from "react";
 
 import { OptionSheet } from "@/components/ui/OptionSheet";
@@ -16,10 +16,10 @@ interface ConferenceSheetProps {
 
 export function ConferenceSheet({ conferences, onClose, ...props }: ConferenceSheetProps) {
   const [searchText, setSearchText] = useState("");
-  const searchKey = buildSearchKey(searchText);
-  const options = conferences
-    .filter(({ name }) => buildSearchKey(name).includes(searchKey))
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const options = searchConferences(conferences, searchText).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
 
   function closeSheet() {
     setSearchText("");
@@ -37,7 +37,7 @@ export function ConferenceSheet({ conferences, onClose, ...props }: ConferenceSh
         <SearchField label="Search conferences" value={searchText} onChangeText={setSearchText} />
       }
       emptyMessage={
-        searchKey
+        conferences.length > 0
           ? `No conference matches “${searchText.trim()}”.`
           : "Conferences appear once you’re back online."
       }

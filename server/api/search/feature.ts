@@ -4,19 +4,19 @@ import type { Feature } from "../../platform/feature";
 import { loadSearchResults } from "./queries";
 
 export const searchFeature: Feature = {
-  registerRoutes(routes, { database }) {
+  registerRoutes(routes, context) {
     // Not cached: queries rarely repeat, and would evict the scoreboards that do.
     routes.get(
       "/search",
       {
         schema: {
-          summary: "Teams and players by name, whatever the case and accents",
+          summary: "Teams by any of their names, and players by name and school",
           tags: ["Search"],
           querystring: searchQuerySchema,
           response: { 200: searchResultsSchema },
         },
       },
-      ({ query }) => loadSearchResults(database, query),
+      ({ query }) => loadSearchResults(context, query),
     );
   },
 };

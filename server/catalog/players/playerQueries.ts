@@ -4,7 +4,7 @@ import { MAX_SEASON_GAP } from "@chalkline/core/players/matchPlayer";
 
 import type { Database, Schema } from "../../platform/database/schema";
 
-export type RosterEntry = Schema["rosterEntries"];
+export type RosterEntry = Omit<Schema["rosterEntries"], "onlyGameId">;
 
 interface KnownIdentity extends RosterEntry {
   name: string;

@@ -37,6 +37,7 @@ export interface Roster {
   season: number;
   sourceKey?: string;
   source?: GameSource;
+  gameId?: string;
 }
 
 function getSourceKey({ source, sourceKey = "" }: Roster): string {

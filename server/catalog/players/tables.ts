@@ -14,6 +14,8 @@ declare module "../../platform/database/schema" {
       number: string | null;
       position: string | null;
       classYear: string | null;
+      /** The game that listed the entry, as long as no other game or import has. */
+      onlyGameId: Generated<string | null>;
     };
     playerSourceIds: { source: string; sport: Sport; sourceId: string; playerId: string };
     /** The roster entries of players who were merged into `playerId`, which sources still send. */
