@@ -10,11 +10,16 @@ const parseSport = (text: string) => SPORTS.find((sport) => sport === text);
 
 export const TAB_SCREENS = {
   Scores: defineScreen<{ date?: string } | undefined>({ file: "DashboardScreen", path: "" }),
-  Rankings: defineScreen<{ system?: string } | undefined>({
+  Rankings: defineScreen<{ system?: string; season?: number } | undefined>({
     file: "RankingsScreen",
     path: "rankings",
+    parse: { season: parseSeason },
   }),
-  Standings: defineScreen({ file: "StandingsScreen", path: "standings" }),
+  Standings: defineScreen<{ season?: number } | undefined>({
+    file: "StandingsScreen",
+    path: "standings",
+    parse: { season: parseSeason },
+  }),
   Following: defineScreen({ file: "FollowingScreen", path: "following" }),
   More: defineScreen({ file: "MoreScreen", path: "more" }),
 };

@@ -69,7 +69,11 @@ export function buildGame(overrides = {}) {
     neutral: false,
     conferenceGame: null,
     postseason: false,
+    hostBatsFirst: false,
     bracketNodeId: null,
+    dayOrder: 1,
+    series: null,
+    pregame: null,
     updatedAt: now.toISOString(),
     ...overrides,
   };
