@@ -13,6 +13,7 @@ import * as alerts from "./009-alerts";
 import * as nationalFeed from "./010-national-feed";
 import * as corrections from "./011-corrections";
 import * as gameLabels from "./012-game-labels";
+import * as gameTools from "./014-game-tools";
 import * as playerIdentity from "./015-player-identity";
 import * as scorebook from "./016-scorebook";
 import * as realignment from "./017-realignment";
@@ -34,6 +35,7 @@ const MIGRATIONS = {
   "010-national-feed": nationalFeed,
   "011-corrections": corrections,
   "012-game-labels": gameLabels,
+  "014-game-tools": gameTools,
   "015-player-identity": playerIdentity,
   "016-scorebook": scorebook,
   "017-realignment": realignment,
