@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { idSchema } from "./common";
-import { gameCorrectionSchema } from "./feed";
 import { gameSchema } from "./games";
 
 const sourceHealthSchema = z.object({
@@ -59,19 +58,3 @@ export type MergeSuggestion = z.infer<typeof mergeSuggestionSchema>;
 /** `GET /admin/players/duplicates?sport` */
 export const mergeSuggestionListSchema = z.object({ suggestions: z.array(mergeSuggestionSchema) });
 export type MergeSuggestionList = z.infer<typeof mergeSuggestionListSchema>;
-
-const correctionRecordSchema = z.object({
-  id: z.int(),
-  fields: gameCorrectionSchema.nullable().describe("Null for a release."),
-  adminEmail: z.string().nullable().describe("Null once the account is deleted."),
-  createdAt: z.string(),
-});
-export type CorrectionRecord = z.infer<typeof correctionRecordSchema>;
-
-/** `GET /admin/games/:id`. `history` is newest first. */
-export const adminGameSchema = z.object({
-  game: gameSchema,
-  heldFields: gameCorrectionSchema.nullable(),
-  history: z.array(correctionRecordSchema),
-});
-export type AdminGame = z.infer<typeof adminGameSchema>;

@@ -18,6 +18,8 @@ import {
   pitchingStatsSchema,
 } from "./stats";
 
+export const MAX_GAME_NUMBER = 9;
+
 const labelSchema = textSchema.max(40);
 /** Accepts ball four, strike three and the third out, which the server brings into range. */
 const pitchCountSchema = z.int().min(0).max(9);
@@ -62,9 +64,14 @@ export const gameSnapshotSchema = z.object({
   away: nameSchema,
   status: gameStatusSchema,
   updatedAt: timestampSchema,
-  season: z.int().min(1900).max(2099).optional().describe("Defaults to the year of `date`."),
+  season: z
+    .int()
+    .min(1900)
+    .max(2099)
+    .optional()
+    .describe("Defaults to the year of `date`, or to the next year for a fall exhibition."),
   startTime: timestampSchema.nullish(),
-  gameNumber: z.int().min(1).max(9).optional(),
+  gameNumber: z.int().min(1).max(MAX_GAME_NUMBER).optional(),
   stage: stageSchema.nullish(),
   neutral: z.boolean().nullish(),
   conferenceGame: z.boolean().nullish(),
@@ -94,22 +101,38 @@ export const gameSnapshotSchema = z.object({
 });
 export type GameSnapshot = z.infer<typeof gameSnapshotSchema>;
 
+/** What identifies a press-box file when it is sent again with another date or start time. */
+const scoresheetSchema = z.object({
+  /** A hash of the scoring program's id for the game. A scorer may reuse an id for several games. */
+  fileId: z.string().optional(),
+  /** A hash of the first plays. */
+  openingDigest: z.string().optional(),
+  /** A hash of a final's line score and box score. */
+  resultDigest: z.string().optional(),
+});
+export type Scoresheet = z.infer<typeof scoresheetSchema>;
+
 /** What every source becomes. `sourceId` is absent where the source has no ids of its own. */
 export const gameUpdateSchema = gameSnapshotSchema.partial({ sourceId: true }).extend({
   /** The start as HH:mm in an unknown time zone. It only tells a doubleheader's games apart. */
   localStartTime: z.iso.time({ precision: -1 }).optional(),
   /** The game's index in its source's list. It orders a date's games where nothing else does. */
   sourceOrder: z.int32().min(0).nullish(),
+  scoresheet: scoresheetSchema.optional(),
 });
 export type GameUpdate = z.infer<typeof gameUpdateSchema>;
 
-/** The fields that an admin can set and hold against the feeds. */
+/**
+ * The fields that an admin can override. `null` sets `stage`, `neutral` or `conferenceGame` back
+ * to automatic.
+ */
 export const gameCorrectionSchema = gameSnapshotSchema
   .pick({
     status: true,
     statusNote: true,
     date: true,
     startTime: true,
+    inning: true,
     stage: true,
     neutral: true,
     conferenceGame: true,

@@ -1,5 +1,5 @@
+import type { AdminGame } from "@chalkline/core/schemas/adminGames";
 import type {
-  AdminGame,
   FeedHealth,
   MergeSuggestionList,
   PlayerMerge,

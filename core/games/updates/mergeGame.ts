@@ -1,7 +1,9 @@
-import { hasStarted } from "../gameStatus";
-import { getSeasonOfDate, REGULATION_INNINGS } from "../sports";
+import { getGameSeason, isInSeason } from "../gameSeason";
+import { formatInningBreak } from "../gameStatus";
+import { REGULATION_INNINGS } from "../sports";
+import { inheritFields } from "./inheritFields";
 import { hasOppositeSides, swapTeams, swapUpdateSides } from "./swapSides";
-import type { FeedState, GameFields, ResolvedUpdate, TrackedGame } from "./trackedGame";
+import type { GameFields, ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 const NO_SITUATION = {
   balls: null,
@@ -12,12 +14,14 @@ const NO_SITUATION = {
   pitcher: null,
 };
 const NO_SCORE = { homeRuns: null, awayRuns: null, inning: null, half: null, lineScore: null };
+const SUSPENSION_NOTE = /suspend|halted/i;
 
 /** A game of which nothing is known but who plays, and on which date. */
-export function createBlankGame({ sport, date, homeId, awayId }: ResolvedUpdate): TrackedGame {
+export function createBlankGame(update: ResolvedUpdate): TrackedGame {
+  const { sport, date, homeId, awayId, teamNames } = update;
   const fields: GameFields = {
     sport,
-    season: getSeasonOfDate(date),
+    season: getGameSeason({ date }),
     date,
     startTime: null,
     gameNumber: 1,
@@ -36,85 +40,66 @@ export function createBlankGame({ sport, date, homeId, awayId }: ResolvedUpdate)
     ...NO_SCORE,
     ...NO_SITUATION,
   };
-  return { fields, state: {}, heldFields: null, sourceLinks: [] };
+  return { fields, state: teamNames ? { teamNames } : {}, overrides: null, sourceLinks: [] };
 }
 
 /** The newest update decides which team is at home, unless a higher-ranking source has. */
 export function orientUpdate(game: TrackedGame, update: ResolvedUpdate): ResolvedUpdate {
   const keepsSides =
-    game.heldFields !== null || (update.source.kind === "pulled" && game.state.pushReceivedAt);
+    game.overrides !== null || (update.source.kind === "pulled" && game.state.pushReceivedAt);
   return keepsSides && hasOppositeSides(game.fields, update) ? swapUpdateSides(update) : update;
 }
 
-/** Copies the values of `overrides` that are not `undefined` onto the keys that `base` has. */
-function overrideFields(base: GameFields, overrides: Partial<GameFields>): GameFields {
-  const entries = Object.entries(overrides).filter(
+/** Copies the values of `values` that are not `undefined` onto the keys that `base` has. */
+function assignFields(base: GameFields, values: Partial<GameFields>): GameFields {
+  const entries = Object.entries(values).filter(
     ([key, value]) => key in base && value !== undefined,
   );
   return { ...base, ...Object.fromEntries(entries) };
 }
 
 function normalizeFields(fields: GameFields): GameFields {
-  const { startTime, balls, strikes, outs, status } = fields;
+  const { startTime, statusNote, inning, half, balls, strikes, outs, status } = fields;
+  const isThirdOut = status === "live" && outs !== null && outs >= 3;
   return {
     ...fields,
     startTime: startTime && new Date(startTime).toISOString(),
     balls: balls && Math.min(balls, 3),
     strikes: strikes && Math.min(strikes, 2),
     outs: outs && Math.min(outs, 2),
+    ...(isThirdOut &&
+      inning &&
+      half && { statusNote: statusNote ?? formatInningBreak(inning, half) }),
     ...(status !== "live" && NO_SITUATION),
-    ...(status === "scheduled" && NO_SCORE),
   };
 }
 
-/** The season and start time of `stored` once it is on `date`, unless the update states them. */
-function moveToDate(stored: GameFields, date: string): GameFields {
-  if (date === stored.date) return stored;
-  const isSameYear = getSeasonOfDate(date) === getSeasonOfDate(stored.date);
-  return {
-    ...stored,
-    season: isSameYear ? stored.season : getSeasonOfDate(date),
-    startTime: hasStarted(stored) ? stored.startTime : null,
-  };
+/** A scheduled game has no score, unless it is a suspended game that is yet to resume. */
+function settleScore(stored: GameFields, merged: GameFields): GameFields {
+  const isSuspended = ({ status, statusNote }: GameFields) =>
+    status === "postponed" && SUSPENSION_NOTE.test(statusNote ?? "");
+  if (isSuspended(merged) && merged.homeRuns === null) {
+    const { homeRuns, awayRuns, inning, half, lineScore } = stored;
+    return { ...merged, homeRuns, awayRuns, inning, half, lineScore };
+  }
+  if (merged.status !== "scheduled") return merged;
+  const willResume =
+    isSuspended(stored) || (stored.status === "scheduled" && stored.homeRuns !== null);
+  return willResume ? merged : { ...merged, ...NO_SCORE };
 }
 
-export function mergeFields(
-  { fields, heldFields }: TrackedGame,
-  update: ResolvedUpdate,
-): GameFields {
+/** A stated season holds until the game's date or stage puts it in another. */
+function settleSeason(stored: GameFields, merged: GameFields, statedSeason?: number): number {
+  if (statedSeason !== undefined && isInSeason(merged, statedSeason)) return statedSeason;
+  const season = getGameSeason(merged);
+  return season === getGameSeason(stored) ? stored.season : season;
+}
+
+export function mergeFields(game: TrackedGame, update: ResolvedUpdate): GameFields {
+  const { fields, state, overrides } = game;
   const stored = hasOppositeSides(fields, update) ? swapTeams(fields) : fields;
-  // A note such as "Rain delay" describes one status, and ends with it.
-  const statusNote = update.status === stored.status ? stored.statusNote : null;
-  const moved = moveToDate(stored, heldFields?.date ?? update.date);
-  return normalizeFields(overrideFields({ ...moved, statusNote }, { ...update, ...heldFields }));
-}
-
-export function mergeFeedState(game: TrackedGame, update: ResolvedUpdate, now: Date): FeedState {
-  const { kind, name } = update.source;
-  const { date, gameNumber, status } = game.fields;
-  const state = { ...game.state };
-  const newDate = game.heldFields?.date ?? update.date;
-  if (newDate !== date) {
-    delete state.reportedGameNumber;
-    const wasLive = status === "live";
-    const isRescheduling = !hasStarted(game.fields) && kind !== "correction";
-    if (state.movedFrom?.rescheduledBy) delete state.movedFrom;
-    if (isRescheduling) state.movedFrom ??= { date, gameNumber, wasLive, rescheduledBy: name };
-    else if (wasLive || kind === "correction") state.movedFrom ??= { date, gameNumber, wasLive };
-    if (state.movedFrom?.date === newDate) delete state.movedFrom;
-  }
-  if (update.gameNumber && update.date === newDate) state.reportedGameNumber = update.gameNumber;
-  if (update.localStartTime) state.localStartTime = update.localStartTime;
-  if (kind === "pushed") {
-    state.pushedUpdatedAt = update.updatedAt;
-    state.pushReceivedAt = now.toISOString();
-    state.pushedStatus = update.status;
-    if (update.box) state.hasPushedBox = update.box.length > 0;
-  }
-  const { homeRuns, awayRuns } = update;
-  if (kind === "import" && homeRuns != null && awayRuns != null)
-    state.importedRuns = [homeRuns, awayRuns];
-  if (kind === "pulled") state.pulledUpdatedAt = update.updatedAt;
-  else if (update.box ?? update.plays) state.detailStatus = update.status;
-  return state;
+  const overriddenUpdate = { ...update, ...overrides };
+  const merged = assignFields(inheritFields(stored, overriddenUpdate, state), overriddenUpdate);
+  const season = settleSeason(stored, merged, update.season);
+  return normalizeFields({ ...settleScore(stored, merged), season });
 }

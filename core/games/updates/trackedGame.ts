@@ -1,4 +1,4 @@
-import type { GameCorrection, GameUpdate } from "../../schemas/feed";
+import type { GameCorrection, GameUpdate, Scoresheet } from "../../schemas/feed";
 import type { Game, GameStatus, LineScore, Stage } from "../../schemas/games";
 
 export type SourceKind = "pushed" | "pulled" | "import" | "correction";
@@ -8,6 +8,8 @@ export interface GameSource {
   kind: SourceKind;
   /** Restricts the source to this team's games. */
   teamId?: string | null;
+  /** Whether an admin sends each update by hand. Such an update is never outdated. */
+  isManual?: boolean;
 }
 
 /** A game's labels as a source or an admin stated them. `null` is unreported. */
@@ -17,6 +19,9 @@ export interface ReportedLabels {
   conferenceGame: boolean | null;
   postseason: boolean | null;
 }
+
+/** The labels that an admin can override, and set back to automatic. */
+export const LABEL_NAMES = ["stage", "neutral", "conferenceGame"] as const;
 
 /** The fields that sources decide, and that are stored under the same names. */
 export interface SourceColumns extends Pick<
@@ -58,16 +63,35 @@ export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {
   awayId: string;
   /** Addresses a stored game directly, as a correction does. */
   gameId?: string;
+  /** Both teams' names as the source wrote them. */
+  teamNames?: string[];
+  /** A hash of a pushed update without its `updatedAt`. */
+  contentDigest?: string;
 };
+
+export type Matchup = Pick<GameFields, "date" | "homeId" | "awayId">;
 
 /** What the matching and precedence rules remember about a game. Clients never see it. */
 export interface FeedState {
   /** The `updatedAt` of the newest pushed and pulled updates. */
   pushedUpdatedAt?: string;
   pulledUpdatedAt?: string;
-  /** The server's time when it last accepted a pushed update. */
+  /** How far `pushedUpdatedAt` was ahead of the server's clock when it arrived. */
+  pushLeadMs?: number;
+  /** The server's time when a pushed update last differed from its sender's previous one. */
   pushReceivedAt?: string;
+  /** The `contentDigest` of each pushed source's last update, by source name. */
+  pushDigests?: Record<string, string>;
+  /** The key of the last source whose update was applied, corrections aside. */
+  lastSourceKey?: string;
+  scoresheet?: Scoresheet;
+  /** The `teamNames` of the update that created the game, by which a team mapping is undone. */
+  teamNames?: string[];
+  /** What the sources report for the labels that an admin overrides. */
+  sourceLabels?: Partial<ReportedLabels>;
   pushedStatus?: GameStatus;
+  /** The server's time when the game last stopped being live. */
+  liveEndedAt?: string;
   /** The game's status when a box score or plays were last pushed or imported. */
   detailStatus?: GameStatus;
   /** The game's status when any source last sent a box score, and a line score. */
@@ -107,6 +131,7 @@ export interface SourceLink {
 export interface TrackedGame {
   fields: GameFields;
   state: FeedState;
-  heldFields: GameCorrection | null;
+  /** The fields that an admin has set, which no source can change. */
+  overrides: GameCorrection | null;
   sourceLinks: SourceLink[];
 }

@@ -105,6 +105,7 @@ export async function planChampionshipGames(
       ...planGame(league, { home, away }, { date, gameNumber: 1, startTime }),
       season: field.season,
       venue: VENUES[league.sport],
+      stage: "world_series",
       neutral: true,
       postseason: true,
     };

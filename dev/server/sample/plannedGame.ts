@@ -1,3 +1,4 @@
+import { isFallDate } from "@chalkline/core/games/gameSeason";
 import type { GameSnapshot } from "@chalkline/core/schemas/feed";
 
 import type { Matchup } from "../simulator/gameState";
@@ -13,7 +14,7 @@ export interface Pairing {
   away: SampleTeam;
 }
 
-export interface PlannedGame extends Matchup {
+export interface PlannedGame extends Matchup, Pick<GameSnapshot, "stage"> {
   gameNumber: number;
   startTime: string | null;
   isPostponed: boolean;
@@ -39,6 +40,8 @@ export function planGame(
     sourceId: buildSourceId({ ...slot, homeId: home.id, awayId: away.id }),
     sport,
     season,
+    // The sample season runs all year, and a fall game without a stage would be an exhibition.
+    ...(isFallDate(slot.date) && { stage: "regular" }),
     home: home.slug,
     away: away.slug,
     venue: `${home.nickname ?? home.name} ${sport === "baseball" ? "Ballpark" : "Field"}`,

@@ -1,4 +1,4 @@
-import type { CorrectionRecord } from "@chalkline/core/schemas/corrections";
+import type { CorrectionRecord } from "@chalkline/core/schemas/adminGames";
 
 import { formatTimestamp } from "@/components/admin/formatTimestamp";
 import { describeCorrection } from "@/components/corrections/labels";

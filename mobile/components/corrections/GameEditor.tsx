@@ -5,7 +5,7 @@ import {
   type GameFormValues,
 } from "@chalkline/core/games/gameCorrectionForm";
 import { hasStarted } from "@chalkline/core/games/gameStatus";
-import type { AdminGame } from "@chalkline/core/schemas/corrections";
+import type { AdminGame } from "@chalkline/core/schemas/adminGames";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";

@@ -11,7 +11,7 @@ import type { GameSource } from "../games/gameChange";
 import type { Routes } from "../../platform/http/routes";
 import { loadFeedHealth } from "./feedHealth";
 
-const UPLOAD_SOURCE: GameSource = { name: "admin-upload", kind: "pushed" };
+const UPLOAD_SOURCE: GameSource = { name: "admin-upload", kind: "pushed", isManual: true };
 
 export function registerFeedAdminRoutes(routes: Routes, context: ServerContext): void {
   const tags = ["Admin"];

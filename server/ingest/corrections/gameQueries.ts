@@ -1,14 +1,13 @@
-import type { AdminGame } from "@chalkline/core/schemas/corrections";
-import type { GameCorrection } from "@chalkline/core/schemas/feed";
-import type { Game } from "@chalkline/core/schemas/games";
 import type { Sport } from "@chalkline/core/games/sports";
+import type { AdminGame } from "@chalkline/core/schemas/adminGames";
+import type { Game } from "@chalkline/core/schemas/games";
 
 import type { Database } from "../../platform/database/schema";
-import type { WriteTransaction } from "../../platform/database/transaction";
 import { createNotFoundError } from "../../platform/http/errors";
 import { GAME_COLUMNS } from "../games/gameColumns";
+import { listGameHistory } from "./gameHistory";
 
-export function listHeldGames(database: Database, sport: Sport): Promise<Game[]> {
+export function listOverriddenGames(database: Database, sport: Sport): Promise<Game[]> {
   return database
     .selectFrom("games")
     .innerJoin("gameCorrections", "gameId", "games.id")
@@ -18,34 +17,39 @@ export function listHeldGames(database: Database, sport: Sport): Promise<Game[]>
     .execute();
 }
 
-export async function loadAdminGame(database: Database, gameId: string): Promise<AdminGame> {
-  const { heldFields, ...game } = await database
-    .selectFrom("games")
-    .leftJoin("gameCorrections", "gameId", "games.id")
-    .select(GAME_COLUMNS)
-    .select("fields as heldFields")
-    .where("id", "=", gameId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("game"));
-  const history = await database
-    .selectFrom("correctionHistory as history")
-    .leftJoin("users", "users.id", "userId")
-    .select(["history.id", "fields", "email as adminEmail", "history.createdAt"])
-    .where("gameId", "=", gameId)
-    .orderBy("history.id", "desc")
+export async function listVoidedGames(database: Database, sport: Sport): Promise<Game[]> {
+  const rows = await database
+    .selectFrom("voidedGames")
+    .select("game")
+    .where("sport", "=", sport)
+    .orderBy("voidedAt", "desc")
+    .orderBy("date", "desc")
     .execute();
-  return { game, heldFields, history };
+  return rows.map((row) => row.game);
 }
 
-/** Adds a correction to the game's history, or a release if `fields` is null. */
-export async function recordCorrection(
-  { database, now }: WriteTransaction,
-  gameId: string,
-  fields: GameCorrection | null,
-  userId: string,
-): Promise<void> {
-  const createdAt = now.toISOString();
-  await database
-    .insertInto("correctionHistory")
-    .values({ gameId, fields: fields && JSON.stringify(fields), userId, createdAt })
-    .execute();
+async function findStoredGame(database: Database, gameId: string) {
+  const row = await database
+    .selectFrom("games")
+    .leftJoin("gameCorrections", "gameId", "games.id")
+    .select([...GAME_COLUMNS, "fields"])
+    .where("id", "=", gameId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { fields, ...game } = row;
+  return { game, heldFields: fields, voidedAt: null };
+}
+
+async function loadVoidedGame(database: Database, gameId: string) {
+  const row = await database
+    .selectFrom("voidedGames")
+    .select(["game", "voidedAt"])
+    .where("id", "=", gameId)
+    .executeTakeFirstOrThrow(() => createNotFoundError("game"));
+  return { ...row, heldFields: null };
+}
+
+export async function loadAdminGame(database: Database, gameId: string): Promise<AdminGame> {
+  const game = (await findStoredGame(database, gameId)) ?? (await loadVoidedGame(database, gameId));
+  return { ...game, history: await listGameHistory(database, gameId) };
 }

@@ -7,26 +7,23 @@ import {
   swapSide,
   swapTeams,
 } from "@chalkline/core/games/updates/swapSides";
-import type { GameFields, TrackedGame } from "@chalkline/core/games/updates/trackedGame";
+import type { GameFields } from "@chalkline/core/games/updates/trackedGame";
 
 import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { deleteDuplicateGame } from "../games/deleteDuplicateGame";
 import type { GameMerge } from "../games/events";
-
-export interface StoredGame extends TrackedGame {
-  id: string;
-}
+import type { GameDraft } from "../games/loadGameDrafts";
 
 interface OrientedMerge extends GameMerge {
   swapsSides: boolean;
 }
 
 /** A final outranks a corrected game, which outranks a live one. */
-function calculatePrecedence({ fields, heldFields }: StoredGame): number {
+function calculatePrecedence({ fields, overrides }: GameDraft): number {
   return (
-    (fields.status === "final" ? 4 : 0) + (heldFields ? 2 : 0) + (fields.status === "live" ? 1 : 0)
+    (fields.status === "final" ? 4 : 0) + (overrides ? 2 : 0) + (fields.status === "live" ? 1 : 0)
   );
 }
 
@@ -84,9 +81,9 @@ async function keepLongerPlayList(
  */
 export async function mergeGames(
   transaction: WriteTransaction,
-  first: StoredGame,
-  second: StoredGame,
-): Promise<Pick<StoredGame, "id" | "fields">> {
+  first: GameDraft,
+  second: GameDraft,
+): Promise<Pick<GameDraft, "id" | "fields">> {
   const { database } = transaction;
   const keepsFirst = calculatePrecedence(first) >= calculatePrecedence(second);
   const [kept, removed] = keepsFirst ? [first, second] : [second, first];

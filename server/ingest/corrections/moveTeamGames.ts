@@ -1,3 +1,6 @@
+import { sortBy } from "es-toolkit";
+import { sql } from "kysely";
+
 import { matchGame } from "@chalkline/core/games/updates/matchGame";
 import { hasCommonSource } from "@chalkline/core/games/updates/sourceLinks";
 import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
@@ -7,48 +10,28 @@ import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { flushGameBatch, openGameBatch } from "../games/applyGameUpdates";
 import type { GameSource } from "../games/gameChange";
-import { readGameFields } from "../games/gameRows";
-import { SOURCE_LINKS } from "../games/loadGameDrafts";
+import { loadStoredGames, type GameDraft } from "../games/loadGameDrafts";
 import { HttpError } from "../../platform/http/errors";
-import { mergeGames, type StoredGame } from "./mergeGames";
+import { mergeGames } from "./mergeGames";
 
 const MAPPING_SOURCE: GameSource = { name: "team-mapping", kind: "correction" };
 
-async function listTeamGames(database: Database, teamId: string): Promise<StoredGame[]> {
-  const rows = await database
-    .selectFrom("games")
-    .leftJoin("gameFeedStates", "gameFeedStates.gameId", "games.id")
-    .leftJoin("gameCorrections", "gameCorrections.gameId", "games.id")
-    .selectAll("games")
-    .select(["state", "fields as heldFields"])
-    .select(SOURCE_LINKS.as("sourceLinks"))
-    .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
-    .orderBy("gameNumber")
-    .execute();
-  return rows.map(({ state, heldFields, sourceLinks, ...row }) => ({
-    id: row.id,
-    fields: readGameFields(row),
-    state: state ?? {},
-    heldFields,
-    sourceLinks,
-  }));
+async function listTeamGames(database: Database, teamId: string): Promise<GameDraft[]> {
+  const games = await loadStoredGames(database, sql`${teamId} in (home_id, away_id)`);
+  return sortBy(games, [(game) => game.fields.gameNumber]);
 }
 
-function replaceTeam(game: StoredGame, { fromId, toId }: TeamMapping): StoredGame {
+function replaceTeam(game: GameDraft, { fromId, toId }: TeamMapping): GameDraft {
   const column = game.fields.homeId === fromId ? "homeId" : "awayId";
   return { ...game, fields: { ...game.fields, [column]: toId } };
 }
 
-function buildMatchupKey({ fields }: StoredGame): string {
+function buildMatchupKey({ fields }: GameDraft): string {
   return [fields.date, fields.homeId, fields.awayId].sort().join();
 }
 
 /** Finds the game among `candidates` that a feed would have matched `game` to. */
-function findDuplicate(
-  game: StoredGame,
-  candidates: StoredGame[],
-  now: Date,
-): StoredGame | undefined {
+function findDuplicate(game: GameDraft, candidates: GameDraft[], now: Date): GameDraft | undefined {
   const sameMatchups = candidates.filter(
     (candidate) =>
       buildMatchupKey(candidate) === buildMatchupKey(game) && !hasCommonSource(candidate, game),
@@ -107,8 +90,8 @@ export async function moveTeamGames(
 
   const batch = await openGameBatch(transaction, updates);
   for (const update of updates) {
-    const { refusal } = batch.applyUpdate(update);
-    if (refusal) throw new HttpError(409, "mapping_refused", refusal.reason);
+    const { rejection } = batch.applyUpdate(update);
+    if (rejection) throw new HttpError(409, "mapping_refused", rejection.reason);
   }
   await flushGameBatch(transaction, batch, MAPPING_SOURCE.kind);
   return { gameIds: updates.map((update) => update.gameId), mergedGameCount };

@@ -1,5 +1,6 @@
 import type { ColumnType, Generated } from "kysely";
 
+import type { CorrectionRecord } from "@chalkline/core/schemas/adminGames";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 
 declare module "../../platform/database/schema" {
@@ -7,7 +8,7 @@ declare module "../../platform/database/schema" {
     correctionHistory: {
       id: Generated<number>;
       gameId: string;
-      /** `null` for a release. */
+      action: CorrectionRecord["action"];
       fields: ColumnType<GameCorrection | null, string | null, never>;
       userId: string | null;
       createdAt: string;

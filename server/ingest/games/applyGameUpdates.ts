@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { groupBy, sortBy } from "es-toolkit";
 
 import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
@@ -11,8 +13,9 @@ import { deleteDuplicateGame } from "./deleteDuplicateGame";
 import { GameBatch } from "./gameBatch";
 import type { GameSource, SourceKind } from "./gameChange";
 import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
+import { loadVoidedGames } from "./loadVoidedGames";
 import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
-import { publishGame, publishGameChanges } from "./publishGameChanges";
+import { announceGameChanges, publishGame } from "./publishGameChanges";
 import { storeGameBatch } from "./storeGameBatch";
 import { lockTeams } from "../../catalog/teams/teamLocks";
 
@@ -41,7 +44,8 @@ export async function openGameBatch(
 ): Promise<GameBatch> {
   await lockTeams(transaction, listTeamIds(updates));
   const games = await loadGameDrafts(transaction.database, updates);
-  return new GameBatch(games, transaction.now);
+  const voidedGames = await loadVoidedGames(transaction.database, updates);
+  return new GameBatch(games, voidedGames, transaction.now);
 }
 
 async function deleteReplacedGames(transaction: WriteTransaction, batch: GameBatch): Promise<void> {
@@ -59,12 +63,12 @@ export async function flushGameBatch(
   batch: GameBatch,
   sourceKind: SourceKind,
 ): Promise<void> {
-  const changes = await storeGameBatch(transaction, batch, sourceKind);
-  if (changes.length > 0) {
-    await publishGameChanges(transaction, changes);
-    await transaction.emit("gamesChanged", changes);
-  }
+  await announceGameChanges(transaction, await storeGameBatch(transaction, batch, sourceKind));
   await deleteReplacedGames(transaction, batch);
+}
+
+function hashContent(update: GameUpdate): string {
+  return hash("sha1", JSON.stringify({ ...update, updatedAt: undefined }), "base64url");
 }
 
 function resolveUpdate(
@@ -78,7 +82,14 @@ function resolveUpdate(
   const away = teams.resolveName(update.sport, awayName);
   if ("error" in away) return away;
   if (home.teamId === away.teamId) return { error: `home and away are both ${home.teamId}.` };
-  return { ...update, source, homeId: home.teamId, awayId: away.teamId };
+  return {
+    ...update,
+    source,
+    homeId: home.teamId,
+    awayId: away.teamId,
+    teamNames: [homeName, awayName],
+    contentDigest: source.kind === "pushed" ? hashContent(parsed.update) : undefined,
+  };
 }
 
 /**
@@ -125,12 +136,12 @@ export async function applyParsedUpdates(
       listTeamIds(batch.acceptedUpdates.map(({ update }) => update)),
     );
     await flushGameBatch(transaction, batch, sourceKind);
-    for (const { index, game, refusal } of batchResults) {
+    for (const { index, game, rejection } of batchResults) {
       results[index] = {
         gameId: game ? getKeptId(game) : null,
         outcome: "applied",
         reason: null,
-        ...refusal,
+        ...rejection,
       };
     }
   });

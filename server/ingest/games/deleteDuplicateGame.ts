@@ -4,7 +4,7 @@ import type { Schema } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import type { GameMerge } from "./events";
 
-type GameTable = {
+export type GameTable = {
   [Table in keyof Schema]: "gameId" extends keyof Schema[Table] ? Table : never;
 }[keyof Schema];
 
@@ -14,11 +14,15 @@ export function createGameRowMover(table: GameTable): EventHandler<"gameMerged">
     replaceId(database, table, "gameId", { fromId: removedId, toId: keptId });
 }
 
-/** Deletes game `removedId`, once every feature has given its rows to `keptId`. */
+/** Deletes game `removedId`, once every feature has given its rows to `keptId`, and redirects its id. */
 export async function deleteDuplicateGame(
   transaction: WriteTransaction,
   merge: GameMerge,
 ): Promise<void> {
+  const { database } = transaction;
+  const { keptId, removedId } = merge;
   await transaction.emit("gameMerged", merge);
-  await transaction.database.deleteFrom("games").where("id", "=", merge.removedId).execute();
+  await replaceId(database, "mergedGames", "keptId", { fromId: removedId, toId: keptId });
+  await database.insertInto("mergedGames").values({ keptId, removedId }).execute();
+  await database.deleteFrom("games").where("id", "=", removedId).execute();
 }

@@ -1,3 +1,4 @@
+import type { GameArchive } from "./gameArchives";
 import type { GameChange } from "./gameChange";
 
 export interface GameMerge {
@@ -10,6 +11,8 @@ declare module "../../platform/database/events" {
     gamesChanged: GameChange[];
     /** Game `removedId` is about to be deleted. A handler gives its rows to `keptId`. */
     gameMerged: GameMerge;
+    /** These games may be deleted and restored. A handler adds the rows that it cannot derive again. */
+    archivingGames: GameArchive[];
     /** A player or team of these games was renamed or merged. */
     participantsChanged: { gameIds: string[] };
   }

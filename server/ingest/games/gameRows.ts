@@ -1,6 +1,7 @@
 import { pick } from "es-toolkit";
 
-import type { GameFields } from "@chalkline/core/games/updates/trackedGame";
+import { isExhibition } from "@chalkline/core/games/gameSeason";
+import type { GameFields, ReportedLabels } from "@chalkline/core/games/updates/trackedGame";
 
 import type { GameRow } from "./tables";
 
@@ -41,6 +42,16 @@ export function readGameFields(row: GameRow): GameFields {
   };
 }
 
+/** The labels that a recalculation inferred for `row`, and the defaults for the others. */
+function readInferredLabels(row: GameRow | undefined): Pick<GameRow, keyof ReportedLabels> {
+  return {
+    stage: row?.reportedStage === null && row.stage !== "exhibition" ? row.stage : "regular",
+    neutral: row?.reportedNeutral === null && row.neutral,
+    conferenceGame: row?.reportedConferenceGame === null ? row.conferenceGame : null,
+    postseason: row?.reportedPostseason === null && row.postseason,
+  };
+}
+
 /**
  * Converts `fields` to columns. A reported label is served at once. An unreported one keeps its
  * value in `storedRow`, which the season's recalculation infers.
@@ -48,7 +59,8 @@ export function readGameFields(row: GameRow): GameFields {
 export function buildGameColumns(
   { stage, neutral, conferenceGame, postseason, ...sourceColumns }: GameFields,
   storedRow: GameRow | undefined,
-) {
+): Omit<GameRow, "id" | "bracketNodeId" | "updatedAt" | "finalizedAt"> {
+  const inferred = readInferredLabels(storedRow);
   return {
     ...sourceColumns,
     reportedOuts: sourceColumns.outs,
@@ -57,9 +69,11 @@ export function buildGameColumns(
     reportedNeutral: neutral,
     reportedConferenceGame: conferenceGame,
     reportedPostseason: postseason,
-    stage: stage ?? storedRow?.stage ?? "regular",
-    neutral: neutral ?? storedRow?.neutral ?? false,
-    conferenceGame: conferenceGame ?? storedRow?.conferenceGame ?? null,
-    postseason: postseason ?? storedRow?.postseason ?? false,
+    stage: isExhibition({ date: sourceColumns.date, stage, postseason })
+      ? "exhibition"
+      : (stage ?? inferred.stage),
+    neutral: neutral ?? inferred.neutral,
+    conferenceGame: conferenceGame ?? inferred.conferenceGame,
+    postseason: postseason ?? inferred.postseason,
   };
 }

@@ -1,4 +1,5 @@
-import { sql } from "kysely";
+import { compact } from "es-toolkit";
+import { sql, type RawBuilder } from "kysely";
 
 import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 import type {
@@ -7,6 +8,7 @@ import type {
   TrackedGame,
 } from "@chalkline/core/games/updates/trackedGame";
 
+import { serializeRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import { readGameFields } from "./gameRows";
 import type { GameRow } from "./tables";
@@ -15,7 +17,7 @@ import type { GameRow } from "./tables";
 export interface GameDraft extends TrackedGame {
   id: string;
   /** What the database holds, or `null` for a new game. */
-  stored: ({ row: GameRow } & Omit<TrackedGame, "heldFields">) | null;
+  stored: ({ row: GameRow } & TrackedGame) | null;
   /** The `updatedAt` of the last update that the batch applied. */
   sourceUpdatedAt?: string;
   /** Another source's record of this game on its new date. This record is deleted in its favor. */
@@ -23,22 +25,64 @@ export interface GameDraft extends TrackedGame {
 }
 
 /** Selects every source's ids for a row of `games`. */
-export const SOURCE_LINKS = sql<SourceLink[]>`to_json(array(
+const SOURCE_LINKS = sql<SourceLink[]>`to_json(array(
   select json_build_object(
     'sourceKey', source, 'sourceId', source_id, 'season', season, 'isDuplicate', is_duplicate
   )
   from game_source_ids where game_id = games.id
 ))`;
 
+/** Loads and locks the rows of `games` that meet `condition`. */
+export async function loadStoredGames(
+  database: Database,
+  condition: RawBuilder<unknown>,
+): Promise<GameDraft[]> {
+  const { rows } = await sql<GameRow & Omit<TrackedGame, "fields">>`
+    select
+      games.*,
+      coalesce((select state from game_feed_states where game_id = games.id), '{}') as state,
+      (select fields from game_corrections where game_id = games.id) as overrides,
+      ${SOURCE_LINKS} as source_links
+    from games
+    where ${condition}
+    order by id
+    for no key update of games
+  `.execute(database);
+
+  return rows.map(({ state, overrides, sourceLinks, ...row }) => {
+    const game = { fields: readGameFields(row), state, overrides, sourceLinks };
+    return { id: row.id, ...game, stored: { row, ...game } };
+  });
+}
+
+/** Selects the games, on any date, that a press-box file among `updates` may be a later version of. */
+function selectResentGameIds(updates: ResolvedUpdate[]): RawBuilder<unknown> {
+  const files = updates.flatMap(({ homeId, awayId, scoresheet }) =>
+    scoresheet ? { homeId, awayId, keys: compact(Object.values(scoresheet)) } : [],
+  );
+  return sql`
+    select unnest(array(
+      select id from games
+      where least(home_id, away_id) = least(file.home_id, file.away_id)
+        and greatest(home_id, away_id) = greatest(file.home_id, file.away_id)
+        and (status in ('live', 'postponed') or file.keys && array(
+          select value from game_feed_states, jsonb_each_text(state -> 'scoresheet')
+          where game_id = games.id
+        ))
+    ))
+    from json_to_recordset(${serializeRows(files)}) as file (home_id text, away_id text, keys text[])
+  `;
+}
+
 /**
  * Loads and locks every game that `updates` may describe or renumber: the games that they address
  * by id, and all games between the same teams on the old and the new dates.
  */
-export async function loadGameDrafts(
+export function loadGameDrafts(
   database: Database,
   updates: ResolvedUpdate[],
 ): Promise<GameDraft[]> {
-  const { rows } = await sql<GameRow & Omit<TrackedGame, "fields">>`
+  const gameIds = sql`
     with reported (date, home_id, away_id) as (
       select * from unnest(
         ${updates.map((update) => update.date)}::date[],
@@ -59,40 +103,21 @@ export async function loadGameDrafts(
       union all
       select game_id from game_feed_states
       where state -> 'movedFrom' ->> 'date' = any(${updates.map((update) => update.date)})
+      union all
+      ${selectResentGameIds(updates)}
     ),
     matchups as (
       select * from reported
       union
       select date, home_id, away_id from games where id = any(array(select id from addressed))
     )
-    select
-      games.*,
-      coalesce((select state from game_feed_states where game_id = games.id), '{}') as state,
-      (select fields from game_corrections where game_id = games.id) as held_fields,
-      ${SOURCE_LINKS} as source_links
-    from games
-    where id = any(array(
-      select unnest(array(
-        select id from games
-        where date = matchups.date
-          and least(home_id, away_id) = least(matchups.home_id, matchups.away_id)
-          and greatest(home_id, away_id) = greatest(matchups.home_id, matchups.away_id)
-      ))
-      from matchups
+    select unnest(array(
+      select id from games
+      where date = matchups.date
+        and least(home_id, away_id) = least(matchups.home_id, matchups.away_id)
+        and greatest(home_id, away_id) = greatest(matchups.home_id, matchups.away_id)
     ))
-    order by id
-    for no key update of games
-  `.execute(database);
-
-  return rows.map(({ state, heldFields, sourceLinks, ...row }) => {
-    const fields = readGameFields(row);
-    return {
-      id: row.id,
-      fields,
-      state,
-      heldFields,
-      sourceLinks,
-      stored: { row, fields, state, sourceLinks },
-    };
-  });
+    from matchups
+  `;
+  return loadStoredGames(database, sql`id = any(array(${gameIds}))`);
 }

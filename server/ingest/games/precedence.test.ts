@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { PUSH_TIMEOUT_MS } from "@chalkline/core/games/updates/checkUpdate";
+import { PUSH_TIMEOUT_MS } from "@chalkline/core/games/updates/staleness";
 
 import {
   buildBattingLine,
@@ -131,21 +131,18 @@ describe("imports over fed games", () => {
 
 describe("corrections", () => {
   async function correctAsAdmin({ gameId }, correction) {
-    const { user } = await feed.server.createSession("admin@example.com", "admin");
     const { context } = feed.server;
-    await runTransaction(context, (transaction) =>
-      correctGame(transaction, gameId, correction, user.id),
-    );
+    await runTransaction(context, (transaction) => correctGame(transaction, gameId, correction));
   }
 
-  test("a held field outranks the feed, and other fields follow it", async () => {
+  test("an overridden field outranks the feed, and other fields follow it", async () => {
     const result = await feed.postGame({ homeRuns: 2, inning: 3 });
     await correctAsAdmin(result, { homeRuns: 5 });
     await feed.postGame({ homeRuns: 2, inning: 4 });
     expect(await feed.getGame(result)).toMatchObject({ homeRuns: 5, inning: 4 });
   });
 
-  test("a held score stays with its team when a feed swaps the sides", async () => {
+  test("an overridden score stays with its team when a feed swaps the sides", async () => {
     const result = await feed.postGame({ homeRuns: 2, awayRuns: 0 });
     await correctAsAdmin(result, { homeRuns: 5 });
     await feed.applyGame("pushed", { home: "uc-davis", away: "texas", homeRuns: 1, awayRuns: 2 });
@@ -156,7 +153,7 @@ describe("corrections", () => {
     });
   });
 
-  test("a held status rejects updates with another status", async () => {
+  test("an overridden status rejects updates with another status", async () => {
     await correctAsAdmin(await feed.postGame(), { status: "cancelled" });
     expect((await feed.postGame(FINAL)).reason).toMatch(/holds this game as cancelled/);
   });

@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 
-import { addDays } from "@chalkline/core/format/dates";
 import type { GameFields } from "@chalkline/core/games/updates/trackedGame";
 
 import type { WriteTransaction } from "../../platform/database/transaction";
@@ -29,14 +28,25 @@ export function publishGame(
     `team:${homeId}`,
     `team:${awayId}`,
   );
-  if (game.status === "live") {
-    // A game that is live after midnight is also on the next date's scoreboard.
-    transaction.publish(`scoreboard:${sport}:${addDays(date, 1)}`);
-  }
+}
+
+/** Publishes the topics of the players whose game logs list one of `gameIds`. */
+export async function publishGameLogs(
+  transaction: WriteTransaction,
+  gameIds: string[],
+): Promise<void> {
+  if (gameIds.length === 0) return;
+  const lines = await transaction.database
+    .selectFrom("boxLines")
+    .select("playerId")
+    .distinct()
+    .where("gameId", "=", sql<string>`any(${gameIds})`)
+    .execute();
+  for (const { playerId } of lines) transaction.publish(`player:${playerId}`);
 }
 
 /** Publishes the topic of every response that shows one of the changed games. */
-export async function publishGameChanges(
+async function publishGameChanges(
   transaction: WriteTransaction,
   changes: GameChange[],
 ): Promise<void> {
@@ -50,12 +60,15 @@ export async function publishGameChanges(
   const gameIds = changes
     .filter((change) => change.previous && hasChangedField(change, GAME_LOG_FIELDS))
     .map((change) => change.current.id);
-  if (gameIds.length === 0) return;
-  const lines = await transaction.database
-    .selectFrom("boxLines")
-    .select("playerId")
-    .distinct()
-    .where("gameId", "=", sql<string>`any(${gameIds})`)
-    .execute();
-  for (const { playerId } of lines) transaction.publish(`player:${playerId}`);
+  await publishGameLogs(transaction, gameIds);
+}
+
+/** Publishes `changes` and runs the other features' handlers on them. */
+export async function announceGameChanges(
+  transaction: WriteTransaction,
+  changes: GameChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  await publishGameChanges(transaction, changes);
+  await transaction.emit("gamesChanged", changes);
 }

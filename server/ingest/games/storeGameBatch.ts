@@ -47,6 +47,18 @@ async function storeFeedStates(database: Database, games: GameDraft[]): Promise<
   await upsertRows(database, "gameSourceIds", ["sourceId", "source", "sport", "season"], linkRows);
 }
 
+async function storeOverrides({ database, now }: WriteTransaction, games: GameDraft[]) {
+  const changedGames = games.filter((game) => game.overrides !== (game.stored?.overrides ?? null));
+  const rows = changedGames.flatMap(({ id, overrides }) =>
+    overrides ? { gameId: id, fields: overrides, correctedAt: now.toISOString() } : [],
+  );
+  await upsertRows(database, "gameCorrections", ["gameId"], rows);
+
+  const releasedIds = changedGames.filter((game) => !game.overrides).map((game) => game.id);
+  if (releasedIds.length === 0) return;
+  await database.deleteFrom("gameCorrections").where("gameId", "in", releasedIds).execute();
+}
+
 /** Writes what `batch` changed, in a number of statements that does not depend on its size. */
 export async function storeGameBatch(
   transaction: WriteTransaction,
@@ -65,6 +77,7 @@ export async function storeGameBatch(
   );
   const detailUpdates = acceptedUpdates.map(recordDetailDigests);
   await storeFeedStates(database, games);
+  await storeOverrides(transaction, games);
   const boxChangedIds = await storeBoxScores(transaction, detailUpdates);
   const playsChangedIds = await storePlays(database, detailUpdates);
 

@@ -5,6 +5,7 @@ import type {
   FeedState,
   ReportedLabels,
   SourceColumns,
+  SourceLink,
 } from "@chalkline/core/games/updates/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import type { Game, Side } from "@chalkline/core/schemas/games";
@@ -17,6 +18,8 @@ import type {
 import type { Sport } from "@chalkline/core/games/sports";
 
 import type { Schema } from "../../platform/database/schema";
+import type { GameMerge } from "./events";
+import type { GameArchive } from "./gameArchives";
 
 /** The columns of `games` that the game writer knows. Derived features write the others. */
 export interface GameRow
@@ -56,13 +59,22 @@ declare module "../../platform/database/schema" {
       isDuplicate: boolean;
     };
     gameFeedStates: { gameId: string; state: JSONColumnType<FeedState> };
-    /** The fields that an admin holds against the feeds. */
+    /** The fields that an admin overrides. */
     gameCorrections: {
       gameId: string;
       fields: JSONColumnType<GameCorrection>;
-      correctedBy: string | null;
       correctedAt: string;
     };
+    /** `homeId` and `awayId` follow team mappings. The JSON columns stay as they were voided. */
+    voidedGames: Pick<Game, "id" | "sport" | "date" | "homeId" | "awayId"> & {
+      sourceIds: string[];
+      state: JSONColumnType<FeedState>;
+      sourceLinks: JSONColumnType<SourceLink[]>;
+      game: JSONColumnType<GameArchive["game"]>;
+      rows: JSONColumnType<GameArchive["rows"]>;
+      voidedAt: string;
+    };
+    mergedGames: GameMerge;
   }
 }
 

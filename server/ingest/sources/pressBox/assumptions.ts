@@ -1,6 +1,6 @@
 // What the reader assumes without having seen it in a real file. It has seen finished baseball
 // games and one live demo game; it reads softball files like baseball files.
-import { formatOrdinal } from "@chalkline/core/format/innings";
+import { formatInningBreak } from "@chalkline/core/games/gameStatus";
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
 import type { XmlElement } from "./xml";
@@ -21,7 +21,7 @@ export function readInningBreak(status: XmlElement): Partial<GameUpdate> {
   const inning = status.readInteger("inning");
   if (!inning || !status.readFlag("endinn") || status.readInteger("outs") !== 3) return {};
   return {
-    statusNote: `${status.readText("vh") === "H" ? "End" : "Mid"} ${formatOrdinal(inning)}`,
+    statusNote: formatInningBreak(inning, status.readText("vh") === "H" ? "bottom" : "top"),
     balls: null,
     strikes: null,
     bases: [false, false, false],

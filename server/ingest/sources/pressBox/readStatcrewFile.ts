@@ -8,6 +8,7 @@ import { isPregame, readInningBreak } from "./assumptions";
 import { readLineScoreRow, removeUnplayedInning } from "./readLineScore";
 import { readBoxLines, readRoster } from "./readPlayers";
 import { listHalfInnings, readPlays } from "./readPlays";
+import { readScoresheet } from "./readScoresheet";
 import { readVenue } from "./readVenue";
 import { parseXml, PressBoxFileError, type XmlElement } from "./xml";
 
@@ -57,12 +58,7 @@ function readUpdatedAt(game: XmlElement, receivedAt: Date): string {
   return (epochSeconds ? new Date(epochSeconds * 1000) : receivedAt).toISOString();
 }
 
-/** Converts a `<bsgame>` file to a game update. Throws a `PressBoxFileError` if the file is unreadable. */
-export function readStatcrewFile(
-  xml: string,
-  { sport, updatedAt, receivedAt }: FileContext,
-): GameUpdate {
-  const game = parseXml(xml, "bsgame");
+function readGame(game: XmlElement, { sport, updatedAt, receivedAt }: FileContext): GameUpdate {
   const away = readTeam(game, "V");
   const home = readTeam(game, "H");
   const matchup = {
@@ -102,4 +98,11 @@ export function readStatcrewFile(
   }
   if (isPregame(status, plays.length)) return { ...matchup, status: "scheduled" };
   return { ...startedGame, status: "live", lineScore, ...(status && readSituation(status)) };
+}
+
+/** Converts a `<bsgame>` file to a game update. Throws a `PressBoxFileError` if the file is unreadable. */
+export function readStatcrewFile(xml: string, fileContext: FileContext): GameUpdate {
+  const game = parseXml(xml, "bsgame");
+  const update = readGame(game, fileContext);
+  return { ...update, scoresheet: readScoresheet(game, update) };
 }

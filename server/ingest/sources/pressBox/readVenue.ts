@@ -37,6 +37,7 @@ export function readVenue(game: XmlElement) {
     gameNumber: venue.readInteger("dhgame") || undefined,
     scheduledInnings: venue.readInteger("schedinn") || undefined,
     venue: venue.readText("stadium"),
+    stage: venue.readFlag("exhibition") ? ("exhibition" as const) : undefined,
     neutral: venue.readFlag("neutralgame"),
     conferenceGame: venue.readFlag("leaguegame"),
     postseason: venue.readFlag("postseason"),

@@ -1,5 +1,7 @@
 import { isUtf8 } from "node:buffer";
 
+import iconv from "iconv-lite";
+
 import type { ServerContext } from "../../../platform/context";
 import type { ParsedUpdate } from "../../games/parseUpdate";
 import { HttpError } from "../../../platform/http/errors";
@@ -9,8 +11,20 @@ import type { PressBoxFile } from "./parseFile";
 /** An eleven-inning game with full rosters takes under 200 KB. */
 export const MAX_XML_BYTES = 1024 * 1024;
 
+const MAX_DECLARATION_BYTES = 200;
+const DECLARED_ENCODING = /^<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)["']/;
+const UTF16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
+const UTF8_NAME = /^utf-?8$/i;
+
 function createInvalidFileError(message: string): HttpError {
   return new HttpError(400, "invalid_file", message);
+}
+
+/** Reads the encoding that an XML document states by its byte-order mark or its declaration. */
+function readEncoding(body: Buffer): string {
+  const start = body.toString("latin1", 0, MAX_DECLARATION_BYTES);
+  if (UTF16_BYTE_ORDER_MARK.test(start)) return "utf-16";
+  return DECLARED_ENCODING.exec(start)?.[1] ?? "utf-8";
 }
 
 /** Makes the routes of this scope receive an XML body as a string. */
@@ -19,8 +33,14 @@ export function acceptXmlBodies(routes: Routes): void {
     ["application/xml", "text/xml"],
     { parseAs: "buffer" },
     (_request, body: Buffer, done) => {
-      if (isUtf8(body)) done(null, body.toString());
-      else done(createInvalidFileError("The press-box file must be encoded as UTF-8."));
+      const encoding = readEncoding(body);
+      if (!iconv.encodingExists(encoding)) {
+        done(createInvalidFileError(`The press-box file's encoding, "${encoding}", is unknown.`));
+      } else if (UTF8_NAME.test(encoding) && !isUtf8(body)) {
+        done(createInvalidFileError("The press-box file must be UTF-8, or declare its encoding."));
+      } else {
+        done(null, iconv.decode(body, encoding));
+      }
     },
   );
 }
