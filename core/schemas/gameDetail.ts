@@ -12,13 +12,17 @@ import {
 
 const boxLineBaseSchema = z.object({
   gameId: z.string(),
-  playerId: z.string(),
+  playerId: z.string().nullable().describe("Null for a name in the plays that fits no one player."),
   side: sideSchema,
   name: z.string(),
   number: z.string().nullable(),
   position: z.string().nullable(),
   starter: z.boolean().nullable(),
   verified: z.boolean(),
+  countedKeys: z
+    .array(z.string())
+    .optional()
+    .describe('The keys of `stats`, and "decision", that were counted from the plays.'),
 });
 
 const battingLineSchema = boxLineBaseSchema.extend({
@@ -52,5 +56,7 @@ export const gameDetailSchema = z.object({
   fielding: z.array(fieldingLineSchema),
   plays: z.array(playSchema),
   recap: recapSchema.nullable(),
+  isBoxPartial: z.boolean().describe("The game is final, and `box` stops before it did."),
+  scoreCorrectedAt: z.string().nullable().describe("When the final score was last corrected."),
 });
 export type GameDetail = z.infer<typeof gameDetailSchema>;

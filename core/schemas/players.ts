@@ -23,7 +23,14 @@ export type Player = z.infer<typeof playerSchema>;
 /** A season line: `G` games, and a figure for each of `keys` that is null where unknown. */
 function createSeasonLineSchema<const Key extends string>(keys: Key[]) {
   const figures = Object.fromEntries(keys.map((key) => [key, z.number().nullable()]));
-  return z.object({ G: z.int(), ...(figures as Record<Key, z.ZodNullable<z.ZodNumber>>) });
+  return z.object({
+    G: z.int(),
+    ...(figures as Record<Key, z.ZodNullable<z.ZodNumber>>),
+    gameCounts: z
+      .record(z.string(), z.int())
+      .optional()
+      .describe("For each figure that covers fewer than `G` games, how many it covers."),
+  });
 }
 
 const seasonBattingSchema = createSeasonLineSchema([

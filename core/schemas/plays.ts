@@ -1,9 +1,11 @@
 import { z } from "zod";
 
+import { PLAY_RESULTS } from "../plays/playDetails";
 import { textSchema } from "./common";
 import { inningSchema, nameSchema, runsSchema } from "./feedValues";
 import { basesSchema, halfSchema } from "./games";
 
+/** Each nullable field is null where neither the source nor the text of the plays gives it. */
 export const playSchema = z.object({
   id: z.string(),
   gameId: z.string(),
@@ -13,6 +15,11 @@ export const playSchema = z.object({
   text: z.string(),
   homeRuns: z.int().nullable().describe("The score after the play."),
   awayRuns: z.int().nullable(),
+  outsBefore: z.int().nullable(),
+  basesBefore: basesSchema.nullable(),
+  batterId: z.string().nullable(),
+  pitcherId: z.string().nullable(),
+  result: z.enum(PLAY_RESULTS).nullable().describe("Set if the play ends a plate appearance."),
 });
 export type Play = z.infer<typeof playSchema>;
 

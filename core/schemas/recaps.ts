@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { sportSchema } from "./common";
-import { bodySchema, headlineSchema, pageSchema, versionedSchema } from "./editorial";
+import { bodySchema, headlineSchema, pageSchema } from "./editorial";
 
 export const standoutSchema = z.object({
   role: z.enum(["winningPitcher", "topPitcher", "topHitter", "save"]),
@@ -26,12 +26,17 @@ export const recapFormSchema = z.object({
 });
 export type RecapForm = z.infer<typeof recapFormSchema>;
 
-export const recapEditSchema = recapFormSchema.extend(versionedSchema.shape);
+export const recapEditSchema = recapFormSchema.extend({
+  version: z
+    .int32()
+    .min(0)
+    .describe("The version that the change started from; 0 for a new recap."),
+});
 export type RecapEdit = z.infer<typeof recapEditSchema>;
 
 const adminRecapSummarySchema = z.object({
   ...recapSchema.pick({ gameId: true, title: true, editedAt: true }).shape,
-  needsReview: z.boolean().describe("The game was corrected after the recap was edited."),
+  needsReview: z.boolean().describe("The game or a next game changed after the recap was edited."),
   sport: sportSchema,
   date: z.string(),
   homeName: z.string(),
@@ -54,7 +59,7 @@ export type AdminRecapList = z.infer<typeof adminRecapListSchema>;
 
 export const adminRecapSchema = adminRecapSummarySchema.extend({
   body: z.string(),
-  version: z.int(),
+  version: z.int().describe("0, with an empty title and body, for a final that has no recap."),
   editedBy: z.string().nullable().describe("The editor's address, until that account is deleted."),
   generated: z
     .object({ title: z.string(), body: z.string() })

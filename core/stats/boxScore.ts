@@ -1,6 +1,9 @@
 import type { BattingLine, GameDetail } from "../schemas/gameDetail";
 import type { Game, LineScore, Side } from "../schemas/games";
+import type { BattingStats, PitchingStats } from "../schemas/stats";
 import { buildSearchKey } from "../search/searchKey";
+
+export type BoxStats = BattingStats & PitchingStats;
 
 /** The total of `key` over the `lines` that report it, or undefined if none does. */
 export function sumStatistic<Key extends string>(
@@ -9,6 +12,18 @@ export function sumStatistic<Key extends string>(
 ): number | undefined {
   const values = lines.map((line) => line[key]).filter((value) => value !== undefined);
   return values.length === 0 ? undefined : values.reduce<number>((sum, value) => sum + value, 0);
+}
+
+/** A team's totals. A total is unknown if any of `lines` lacks its statistic. */
+export function sumTeamStats(lines: readonly BoxStats[]): BoxStats {
+  const keys = Object.keys(lines[0] ?? {}) as (keyof BoxStats)[];
+  const knownKeys = keys.filter((key) => lines.every((line) => typeof line[key] === "number"));
+  return Object.fromEntries(knownKeys.map((key) => [key, sumStatistic(lines, key)]));
+}
+
+/** Identifies a player within one game, also one whom only the plays name. */
+export function buildPlayerKey(line: Pick<BattingLine, "playerId" | "side" | "name">): string {
+  return line.playerId ?? `${line.side} ${line.name}`;
 }
 
 const NOTED_STATISTICS = ["2B", "3B", "HR", "SB"] as const;

@@ -28,9 +28,22 @@ describe("batting", () => {
     });
   });
 
-  test("a rate is unknown if one game lacks one of its inputs", () => {
+  test("a rate is taken over the games that have all its inputs, and says how many", () => {
     const { batting } = sumSeason("bat", [FULL_LINE, { AB: 4, H: 1 }]);
-    expect(batting).toMatchObject({ AVG: 0.375, OBP: null, SLG: null, OPS: null });
+    expect(batting).toMatchObject({ AVG: 0.375, OBP: 0.625, gameCounts: { OBP: 1 } });
+  });
+
+  test("a total that some games lack says how many it covers", () => {
+    const { batting } = sumSeason("bat", [FULL_LINE, FULL_LINE, { AB: 4, H: 1 }]);
+    expect(batting).toMatchObject({ G: 3, HR: 2, gameCounts: { HR: 2 } });
+  });
+
+  test("a total that most games lack is unknown", () => {
+    expect(sumSeason("bat", [FULL_LINE, { AB: 4 }, { AB: 4 }]).batting.HR).toBeNull();
+  });
+
+  test("a complete line has no game counts", () => {
+    expect(sumSeason("bat", [FULL_LINE]).batting).not.toHaveProperty("gameCounts");
   });
 
   test("a count that no game reports is unknown, not 0", () => {
@@ -45,6 +58,11 @@ describe("batting", () => {
 describe("pitching", () => {
   test("innings add up as outs", () => {
     expect(sumSeason("pitch", [{ outs: 2 }, { outs: 14 }]).pitching.IP).toBe("5.1");
+  });
+
+  test("innings and batters faced are unknown if other games' strikeouts exceed them", () => {
+    const { pitching } = sumSeason("pitch", [{ outs: 3, BF: 4, SO: 1 }, { SO: 12 }]);
+    expect(pitching).toMatchObject({ IP: null, BF: null, SO: 13 });
   });
 
   test("ERA is unknown without an out", () => {

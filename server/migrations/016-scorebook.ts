@@ -68,6 +68,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       or exists (select from box_lines where game_id = games.id)
     order by season, home_id, date;
 
+    create table unmatched_scorebooks (
+      game_id text collate "C" primary key references games on delete cascade
+    );
+
     create table score_corrections (
       game_id text collate "C" primary key references games on delete cascade,
       corrected_at timestamptz not null

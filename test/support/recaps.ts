@@ -1,25 +1,36 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { REGULATION_INNINGS } from "@chalkline/core/games/sports";
+import { settleGame } from "@chalkline/core/stats/settleGame";
+
+import { buildRecapInput } from "../../server/derived/recaps/writer/recapInput";
 import { buildSnapshot, postGames } from "./games";
 
 const POLL_INTERVAL_MS = 10;
 
-/** Converts a final snapshot to the writer's input, as storing and loading it would. */
+/** Settles a snapshot, as storing and loading it would. */
+export function settleSnapshot({ box = [], plays = [], ...snapshot }, reportOverrides = {}) {
+  const scheduledInnings = REGULATION_INNINGS[snapshot.sport];
+  return settleGame({
+    game: { gameNumber: 1, inning: null, scheduledInnings, lineScore: null, ...snapshot },
+    lines: box.map((line) => ({
+      playerId: line.side + line.name,
+      starter: null,
+      decision: null,
+      ...line,
+    })),
+    plays,
+    roster: [],
+    boxStatus: snapshot.status,
+    lineScoreStatus: snapshot.status,
+    ...reportOverrides,
+  });
+}
+
 export function convertToRecapInput(snapshot) {
   const buildTeam = (name) => ({ name, nickname: null, pollRank: null, nextGame: null });
-  return {
-    date: snapshot.date,
-    gameNumber: snapshot.gameNumber ?? 1,
-    score: { home: snapshot.homeRuns, away: snapshot.awayRuns },
-    inning: snapshot.inning ?? null,
-    scheduledInnings: snapshot.scheduledInnings ?? (snapshot.sport === "softball" ? 7 : 9),
-    lineScore: snapshot.lineScore ?? null,
-    teams: { home: buildTeam(snapshot.home), away: buildTeam(snapshot.away) },
-    lines: snapshot.box
-      .filter(({ type }) => type !== "field")
-      .map((line) => ({ playerId: line.side + line.name, starter: null, decision: null, ...line })),
-    plays: snapshot.plays ?? [],
-  };
+  const teams = { home: buildTeam(snapshot.home), away: buildTeam(snapshot.away) };
+  return buildRecapInput(settleSnapshot(snapshot), teams);
 }
 
 export function buildPitcher(side, name, stats, decision = null) {

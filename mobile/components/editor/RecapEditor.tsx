@@ -3,6 +3,7 @@ import { type AdminRecap, recapFormSchema } from "@chalkline/core/schemas/recaps
 import { useNavigation } from "@react-navigation/native";
 
 import { AdminCard } from "@/components/admin/AdminCard";
+import { StatusPill } from "@/components/admin/StatusPill";
 import { ConflictCard } from "@/components/editor/ConflictCard";
 import { DraftStatus } from "@/components/editor/DraftStatus";
 import { EditorFooter } from "@/components/editor/EditorFooter";
@@ -27,9 +28,10 @@ import {
 import type { QueryState } from "@/slices/api";
 
 const REVIEW_NOTICE =
-  "The game was corrected after this recap was edited. Check it against the automatic recap below, then save.";
+  "The game was corrected, or a team’s next game changed, after this recap was edited. Check it, then save.";
 
-function describeLastEdit({ editedAt, editedBy }: AdminRecap, now: number): string {
+function describeLastEdit({ version, editedAt, editedBy }: AdminRecap, now: number): string {
+  if (version === 0) return "Fans see it as soon as you save";
   if (!editedAt) return "Follows corrections until you edit it";
   return `Saved ${formatUpdateTime(editedAt, now)}${editedBy ? ` by ${editedBy}` : ""}`;
 }
@@ -68,6 +70,7 @@ export function RecapEditor({ recap, query }: { recap: AdminRecap; query: QueryS
     );
   }
 
+  const isNew = recap.version === 0;
   const footer = (
     <EditorFooter draft={draft} saveError={saving.error}>
       <Button
@@ -80,8 +83,14 @@ export function RecapEditor({ recap, query }: { recap: AdminRecap; query: QueryS
   );
 
   return (
-    <Screen title="Edit recap" query={query} footer={footer}>
-      <DraftStatus draft={draft} pill={<RecapStatusPill recap={recap} />} savedLabel={savedLabel} />
+    <Screen title={isNew ? "Write recap" : "Edit recap"} query={query} footer={footer}>
+      <DraftStatus
+        draft={draft}
+        pill={
+          isNew ? <StatusPill tone="pending" label="Draft" /> : <RecapStatusPill recap={recap} />
+        }
+        savedLabel={savedLabel}
+      />
       <ConflictCard draft={draft} />
       {recap.needsReview && <Notice tone="warning" message={REVIEW_NOTICE} />}
       <AdminCard

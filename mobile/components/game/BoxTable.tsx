@@ -1,7 +1,6 @@
-import { sumStatistic } from "@chalkline/core/stats/boxScore";
+import { type BoxStats, buildPlayerKey, sumTeamStats } from "@chalkline/core/stats/boxScore";
 import { formatInningsPitched } from "@chalkline/core/format/innings";
 import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/gameDetail";
-import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -18,27 +17,17 @@ const RESERVED_WIDTH = 200;
 
 type BoxLine = BattingLine | PitchingLine;
 
-/** A row shows the sum of its lines: one for a player, and all of them for the totals. */
-type BoxRow = readonly [BoxLine, ...BoxLine[]];
+type BoxRow = Omit<BoxLine, "stats"> &
+  Partial<Pick<PitchingLine, "decision">> & { stats: BoxStats };
 
-function sumRow(row: BoxRow, key: keyof BattingStats | keyof PitchingStats) {
-  return sumStatistic(
-    row.map((line) => line.stats),
-    key,
-  );
-}
-
-function buildColumn(key: Parameters<typeof sumRow>[1]): StatColumn<BoxRow> {
-  return { label: key, width: 26, getValue: (row) => sumRow(row, key) };
+function buildColumn(key: keyof BoxStats): StatColumn<BoxRow> {
+  return { label: key, width: 26, getValue: ({ stats }) => stats[key] };
 }
 
 const INNINGS_COLUMN: StatColumn<BoxRow> = {
   label: "IP",
   width: 30,
-  getValue(row) {
-    const outs = sumRow(row, "outs");
-    return outs === undefined ? undefined : formatInningsPitched(outs);
-  },
+  getValue: ({ stats: { outs } }) => (outs === undefined ? undefined : formatInningsPitched(outs)),
 };
 
 const COLUMNS = {
@@ -46,7 +35,7 @@ const COLUMNS = {
   Pitching: [INNINGS_COLUMN, ...(["H", "R", "ER", "BB", "SO"] as const).map(buildColumn)],
 };
 
-function renderName([line]: BoxRow) {
+function renderName(line: BoxRow) {
   const suffix = line.type === "pitch" ? line.decision && `(${line.decision})` : line.position;
   const isSubstitute = line.type === "bat" && line.starter === false;
   return (
@@ -69,16 +58,17 @@ function renderName([line]: BoxRow) {
   );
 }
 
-export function BoxTable({
-  title,
-  lines,
-}: {
+interface BoxTableProps {
   title: keyof typeof COLUMNS;
   lines: readonly BoxLine[];
-}) {
+  /** The team's totals that are not the sums of `lines`. */
+  teamStats?: BoxStats;
+}
+
+export function BoxTable({ title, lines, teamStats }: BoxTableProps) {
   const navigation = useNavigation();
   const nameWidth = Math.min(MAX_NAME_WIDTH, useWindowDimensions().width - RESERVED_WIDTH);
-  const [firstLine, ...otherLines] = lines;
+  const [firstLine] = lines;
   if (!firstLine) {
     return (
       <Card style={styles.empty}>
@@ -88,15 +78,17 @@ export function BoxTable({
       </Card>
     );
   }
+  const totals = { ...sumTeamStats(lines.map((line) => line.stats)), ...teamStats };
   return (
     <StatTable<BoxRow>
       title={title}
-      rows={lines.map((line) => [line])}
+      rows={lines}
       columns={COLUMNS[title]}
-      totals={{ label: "Totals", row: [firstLine, ...otherLines] }}
-      getRowKey={([line]) => line.playerId}
+      totals={{ label: "Totals", row: { ...firstLine, stats: totals } }}
+      getRowKey={buildPlayerKey}
       renderName={renderName}
-      onPressRow={([line]) => navigation.navigate("Player", { playerId: line.playerId })}
+      isRowPressable={({ playerId }) => playerId !== null}
+      onPressRow={({ playerId }) => playerId && navigation.navigate("Player", { playerId })}
       nameWidth={nameWidth}
     />
   );

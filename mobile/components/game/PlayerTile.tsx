@@ -17,9 +17,10 @@ interface PlayerTileProps {
   line: GameDetail["box"][number] | undefined;
 }
 
-/** A player's name under a caption. Opens the player's page if `line` is known. */
+/** A player's name under a caption. Opens the player's page if `line` is a known player's. */
 export function PlayerTile({ caption, captionColor = "secondary", name, line }: PlayerTileProps) {
   const navigation = useNavigation();
+  const playerId = line?.playerId;
   const summary = line && summarizeBoxLine(line);
   const content = (
     <>
@@ -28,7 +29,7 @@ export function PlayerTile({ caption, captionColor = "secondary", name, line }: 
       </Text>
       <BadgedName
         variant="smallLabel"
-        color={line ? "primary" : "text"}
+        color={playerId ? "primary" : "text"}
         badge={line?.verified && <VerifiedCheck size={14} />}
         style={styles.centered}
       >
@@ -41,12 +42,9 @@ export function PlayerTile({ caption, captionColor = "secondary", name, line }: 
       ) : null}
     </>
   );
-  if (!line) return <View style={styles.tile}>{content}</View>;
+  if (!playerId) return <View style={styles.tile}>{content}</View>;
   return (
-    <Touchable
-      onPress={() => navigation.navigate("Player", { playerId: line.playerId })}
-      style={styles.tile}
-    >
+    <Touchable onPress={() => navigation.navigate("Player", { playerId })} style={styles.tile}>
       {content}
     </Touchable>
   );

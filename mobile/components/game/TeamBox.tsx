@@ -12,8 +12,22 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 
-function BattingNotes({ lines }: { lines: readonly BattingLine[] }) {
+function BatterName({ playerId, label }: { playerId: string | null; label: string }) {
   const navigation = useNavigation();
+  if (playerId === null) return <Text variant="small">{label}</Text>;
+  return (
+    <Text
+      role="link"
+      variant="small"
+      color="primary"
+      onPress={() => navigation.navigate("Player", { playerId })}
+    >
+      {label}
+    </Text>
+  );
+}
+
+function BattingNotes({ lines }: { lines: readonly BattingLine[] }) {
   const notes = listBattingNotes(lines);
   if (notes.length === 0) return null;
   return (
@@ -22,16 +36,9 @@ function BattingNotes({ lines }: { lines: readonly BattingLine[] }) {
         <Text key={statistic} variant="smallLabel">
           {statistic}
           {batters.map(({ playerId, name, count }, index) => (
-            <Fragment key={playerId}>
+            <Fragment key={playerId ?? name}>
               {index === 0 ? ": " : ", "}
-              <Text
-                role="link"
-                variant="small"
-                color="primary"
-                onPress={() => navigation.navigate("Player", { playerId })}
-              >
-                {count > 1 ? `${name} ${count}` : name}
-              </Text>
+              <BatterName playerId={playerId} label={count > 1 ? `${name} ${count}` : name} />
             </Fragment>
           ))}
         </Text>
@@ -40,8 +47,15 @@ function BattingNotes({ lines }: { lines: readonly BattingLine[] }) {
   );
 }
 
+interface TeamBoxProps {
+  team: Team;
+  lines: GameDetail["box"];
+  /** Set where the team's earned runs are fewer than the sum of its pitchers'. */
+  earnedRunsAllowed: number | undefined;
+}
+
 /** One team's batting and pitching `lines`. */
-export function TeamBox({ team, lines }: { team: Team; lines: GameDetail["box"] }) {
+export function TeamBox({ team, lines, earnedRunsAllowed }: TeamBoxProps) {
   const navigation = useNavigation();
   const battingLines = lines.filter((line) => line.type === "bat");
   return (
@@ -60,7 +74,11 @@ export function TeamBox({ team, lines }: { team: Team; lines: GameDetail["box"] 
       </View>
       <BoxTable title="Batting" lines={battingLines} />
       <BattingNotes lines={battingLines} />
-      <BoxTable title="Pitching" lines={lines.filter((line) => line.type === "pitch")} />
+      <BoxTable
+        title="Pitching"
+        lines={lines.filter((line) => line.type === "pitch")}
+        teamStats={earnedRunsAllowed === undefined ? undefined : { ER: earnedRunsAllowed }}
+      />
     </View>
   );
 }

@@ -31,15 +31,30 @@ const HEADLINE_LABELS: Record<StatCategory, string[]> = {
   fielding: ["PO", "A", "E", "FPCT"],
 };
 
+/** The figures whose number of games is listed under another key. */
+const GAME_COUNT_KEYS: Partial<Record<string, string>> = { IP: "outs", "W-L": "W" };
+
+interface SeasonStat extends Stat {
+  /** Set if the figure covers only some of the games. */
+  gameCount: number | undefined;
+}
+
 function formatRows<Key extends string>(
   rows: readonly (readonly Key[])[],
-  line: Record<NoInfer<Key>, number | string | null>,
-): Stat[][] {
-  return rows.map((keys) => keys.map((key) => ({ label: key, value: formatStat(key, line[key]) })));
+  line: Record<NoInfer<Key>, number | string | null> &
+    Pick<SeasonStats[StatCategory], "gameCounts">,
+): SeasonStat[][] {
+  return rows.map((keys) =>
+    keys.map((key) => {
+      const gameCount = line.gameCounts?.[GAME_COUNT_KEYS[key] ?? key];
+      const value = formatStat(key, line[key]);
+      return { label: key, value: gameCount ? `${value}*` : value, gameCount };
+    }),
+  );
 }
 
 /** A season's full line in `category`, as rows of formatted figures. */
-export function buildStatRows(stats: SeasonStats, category: StatCategory): Stat[][] {
+export function buildStatRows(stats: SeasonStats, category: StatCategory): SeasonStat[][] {
   if (category === "batting") return formatRows(BATTING_ROWS, stats.batting);
   if (category === "fielding") return formatRows(FIELDING_ROWS, stats.fielding);
   const { W, L } = stats.pitching;
@@ -50,4 +65,19 @@ export function buildStatRows(stats: SeasonStats, category: StatCategory): Stat[
 export function listHeadlineStats(stats: SeasonStats, category: StatCategory): Stat[] {
   const line = buildStatRows(stats, category).flat();
   return HEADLINE_LABELS[category].flatMap((label) => line.filter((stat) => stat.label === label));
+}
+
+/** The footnote to the starred figures: "* ERA, WHIP: 3 of 20 games." Null if there are none. */
+export function describePartialStats(stats: SeasonStats, category: StatCategory): string | null {
+  const partialStats = buildStatRows(stats, category)
+    .flat()
+    .filter((stat) => stat.gameCount);
+  if (partialStats.length === 0) return null;
+  const notes = [...new Set(partialStats.map((stat) => stat.gameCount))].map((gameCount) => {
+    const labels = partialStats
+      .filter((stat) => stat.gameCount === gameCount)
+      .map((stat) => stat.label);
+    return `${labels.join(", ")}: ${gameCount} of ${stats[category].G} games.`;
+  });
+  return `* Not reported for every game. ${notes.join(" ")}`;
 }

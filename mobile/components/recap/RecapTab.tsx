@@ -2,6 +2,7 @@ import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { ScoreCorrectionNotice } from "@/components/game/ScoreCorrectionNotice";
 import { RecapStory } from "@/components/recap/RecapStory";
 import { StandoutCard } from "@/components/recap/StandoutCard";
 import { Button } from "@/components/ui/Button";
@@ -11,16 +12,19 @@ import { SPACING } from "@/constants/layout";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useTeams } from "@/hooks/useTeams";
 
-export function RecapTab({ detail: { game, box, recap } }: { detail: GameDetail }) {
+export function RecapTab({ detail }: { detail: GameDetail }) {
+  const { game, box, recap } = detail;
   const navigation = useNavigation();
-  const user = useCurrentUser();
+  const isAdmin = useCurrentUser()?.role === "admin";
   const { getTeam } = useTeams(game.sport, game.season);
+  const openEditor = () => navigation.navigate("AdminRecap", { gameId: game.id });
   if (!recap) {
     return (
       <EmptyState
         icon="newspaper-outline"
         title="Recap coming soon"
-        message="The story follows once the box score and pitching decisions are in."
+        message="The story follows once the whole game’s box score is in."
+        action={isAdmin ? { label: "Write recap", onPress: openEditor } : undefined}
       />
     );
   }
@@ -36,6 +40,7 @@ export function RecapTab({ detail: { game, box, recap } }: { detail: GameDetail 
   });
   return (
     <View style={styles.tab}>
+      <ScoreCorrectionNotice detail={detail} />
       <RecapStory recap={recap} />
       {standoutCards.length > 0 && (
         <>
@@ -43,13 +48,8 @@ export function RecapTab({ detail: { game, box, recap } }: { detail: GameDetail 
           <View style={styles.standouts}>{standoutCards}</View>
         </>
       )}
-      {user?.role === "admin" && (
-        <Button
-          label="Edit recap"
-          icon="pencil"
-          variant="secondary"
-          onPress={() => navigation.navigate("AdminRecap", { gameId: game.id })}
-        />
+      {isAdmin && (
+        <Button label="Edit recap" icon="pencil" variant="secondary" onPress={openEditor} />
       )}
     </View>
   );

@@ -45,7 +45,7 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
         }));
   return (
     <Card
-      onPress={() => navigation.navigate("Player", { playerId: line.playerId })}
+      onPress={() => navigation.navigate("Player", { playerId: standout.playerId })}
       style={styles.card}
     >
       <View style={styles.header}>

@@ -31,6 +31,8 @@ interface StatTableProps<Row> {
   /** The content of the pinned cell, laid out as a row. */
   renderName: (row: Row) => ReactNode;
   onPressRow?: (row: Row) => void;
+  /** Which rows `onPressRow` applies to. The default is all. */
+  isRowPressable?: (row: Row) => boolean;
   totals?: { label: string; row: Row };
   nameWidth?: number;
 }
@@ -43,6 +45,7 @@ export function StatTable<Row>({
   getRowKey,
   renderName,
   onPressRow,
+  isRowPressable = () => true,
   totals,
   nameWidth = 148,
 }: StatTableProps<Row>) {
@@ -91,7 +94,7 @@ export function StatTable<Row>({
           </Text>
         </View>
         {rows.map((row) =>
-          onPressRow ? (
+          onPressRow && isRowPressable(row) ? (
             <Touchable
               key={getRowKey(row)}
               onPress={() => onPressRow(row)}

@@ -1,4 +1,3 @@
-import { sumBy } from "es-toolkit";
 import { sql } from "kysely";
 
 import { formatInningsPitched } from "@chalkline/core/format/innings";
@@ -8,63 +7,77 @@ import type {
   GameDetail,
   PitchingLine,
 } from "@chalkline/core/schemas/gameDetail";
+import type { Play } from "@chalkline/core/schemas/plays";
+import type { SettledEvent, SettledLine } from "@chalkline/core/stats/settleGame";
 
 import { selectVerified } from "../../catalog/players/verification";
-import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
+import { findRecap } from "../../derived/recaps/queries";
+import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
+import { findScoreCorrectionTime } from "../../derived/scorebook/scoreCorrections";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
-import { findRecap } from "../../derived/recaps/queries";
-import type { BoxLineRow } from "../../ingest/games/tables";
 
-type StoredLine = Omit<BoxLineRow, "lineIndex"> & { name: string; verified: boolean };
-
-function convertLine({
-  type,
-  decision,
-  ...line
-}: StoredLine): BattingLine | PitchingLine | FieldingLine {
+function convertLine(
+  { type, decision, countedKeys, ...fields }: SettledLine,
+  gameId: string,
+  verified: boolean,
+): BattingLine | PitchingLine | FieldingLine {
+  const line = { gameId, verified, ...fields, ...(countedKeys.length > 0 && { countedKeys }) };
   if (type !== "pitch") return { type, ...line };
   const { outs } = line.stats;
   const IP = outs === undefined ? undefined : formatInningsPitched(outs);
   return { type, decision, ...line, stats: { IP, ...line.stats } };
 }
 
-/** An update or a correction can change the score and leave an older line score behind. */
-function hasContradictoryLineScore({ lineScore, homeRuns, awayRuns }: GameDetail["game"]): boolean {
-  const contradicts = (runs: number | null, innings: (number | null)[] = []) =>
-    runs !== null && innings.length > 0 && sumBy(innings, (inningRuns) => inningRuns ?? 0) !== runs;
-  return (
-    contradicts(homeRuns, lineScore?.home.innings) || contradicts(awayRuns, lineScore?.away.innings)
-  );
+function convertEvent(event: SettledEvent, gameId: string, index: number): Play {
+  return {
+    id: `${gameId}-${index + 1}`,
+    gameId,
+    seq: event.seq,
+    inning: event.inning,
+    half: event.half,
+    text: event.text,
+    homeRuns: event.homeRuns,
+    awayRuns: event.awayRuns,
+    outsBefore: event.outsBefore,
+    basesBefore: event.basesBefore,
+    batterId: event.batter?.playerId ?? null,
+    pitcherId: event.pitcher?.playerId ?? null,
+    result: event.result,
+  };
 }
 
-/** Reads the game in one statement, so that score, box score and plays come from the same update. */
+async function listVerifiedIds(database: Database, lines: SettledLine[]): Promise<string[]> {
+  const playerIds = lines.flatMap((line) => line.playerId ?? []);
+  const players = await database
+    .selectFrom("players")
+    .select(["id", selectVerified("players.id")])
+    .where("id", "=", sql<string>`any(${playerIds})`)
+    .execute();
+  return players.filter((player) => player.verified).map((player) => player.id);
+}
+
 export async function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
-  // With a join, outdated table statistics make the planner read every player for each game.
-  const boxLines = sql<StoredLine[]>`(
-    select coalesce(json_agg(line), '[]') from (
-      select
-        game_id as "gameId", player_id as "playerId", side, type,
-        (select name from players where id = player_id),
-        number, position, starter, decision, stats, ${selectVerified("boxLines.playerId")}
-      from box_lines
-      where game_id = games.id
-      order by side, type, line_index
-    ) as line
-  )`;
-  const { plays, storedLines, ...game } = await database
-    .selectFrom("games")
-    .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
-    .select([...GAME_COLUMNS, "venue", "batter", "pitcher", "lineScore", "plays"])
-    .select(boxLines.as("storedLines"))
-    .where("id", "=", gameId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("game"));
-  const lines = storedLines.map(convertLine);
+  const [settled] = await loadSettledGames(database, [gameId]);
+  if (!settled) throw createNotFoundError("game");
+
+  const { game, events, isBoxPartial } = settled;
+  const isFinal = game.status === "final";
+  const [verifiedIds, recap, scoreCorrectedAt] = await Promise.all([
+    listVerifiedIds(database, settled.lines),
+    isFinal ? findRecap(database, settled) : null,
+    isFinal ? findScoreCorrectionTime(database, gameId) : null,
+  ]);
+  const lines = settled.lines.map((line) =>
+    convertLine(line, gameId, line.playerId !== null && verifiedIds.includes(line.playerId)),
+  );
   return {
-    game: hasContradictoryLineScore(game) ? { ...game, lineScore: null } : game,
+    game,
     box: lines.filter((line) => line.type !== "field"),
     fielding: lines.filter((line) => line.type === "field"),
-    plays: (plays ?? []).map((play, index) => ({ id: `${gameId}-${index + 1}`, gameId, ...play })),
-    recap: game.status === "final" ? await findRecap(database, gameId) : null,
+    plays: events.map((event, index) => convertEvent(event, gameId, index)),
+    recap,
+    isBoxPartial,
+    scoreCorrectedAt,
   };
 }

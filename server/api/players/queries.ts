@@ -1,12 +1,11 @@
-import { sql } from "kysely";
-
-import type { GameLogEntry, PlayerDetail, SeasonStats } from "@chalkline/core/schemas/players";
+import type { PlayerDetail, SeasonStats } from "@chalkline/core/schemas/players";
 import { calculateSeasonLines } from "@chalkline/core/stats/seasonStats";
 import { getTeamSport } from "@chalkline/core/games/sports";
 
 import { selectVerified } from "../../catalog/players/verification";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
+import { loadGameLog } from "./gameLog";
 
 /** Selects a `Player` for each roster entry. */
 export function selectRosterPlayers(database: Database) {
@@ -39,25 +38,6 @@ async function findSeasons(database: Database, playerId: string): Promise<Season
   );
 }
 
-async function findGameLog(database: Database, playerId: string): Promise<GameLogEntry[]> {
-  const { rows } = await sql<GameLogEntry>`
-    select games.id as game_id, season, date, game_number, status, side, neutral,
-      case side when 'home' then home_id else away_id end as team_id,
-      case side when 'home' then away_id else home_id end as opponent_id,
-      case side when 'home' then home_runs else away_runs end as team_runs,
-      case side when 'home' then away_runs else home_runs end as opponent_runs,
-      jsonb_object_agg(type, stats) -> 'bat' as batting,
-      jsonb_object_agg(type, stats) -> 'pitch' as pitching,
-      jsonb_object_agg(type, stats) -> 'field' as fielding,
-      max(decision) as decision
-    from box_lines join games on games.id = box_lines.game_id
-    where player_id = ${playerId} and status in ('live', 'final')
-    group by games.id, side
-    order by date desc, start_time desc, game_number desc, games.id
-  `.execute(database);
-  return rows;
-}
-
 export async function loadPlayerDetail(
   database: Database,
   playerId: string,
@@ -69,7 +49,7 @@ export async function loadPlayerDetail(
       .orderBy("teamId")
       .executeTakeFirstOrThrow(() => createNotFoundError("player")),
     findSeasons(database, playerId),
-    findGameLog(database, playerId),
+    loadGameLog(database, playerId),
   ]);
   return { player, seasons, gameLog };
 }

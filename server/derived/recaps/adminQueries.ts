@@ -6,16 +6,15 @@ import { selectPage } from "../../platform/database/pagination";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
 import { loadRecapInputs } from "./loadRecapInputs";
-import { calculateWaitMs } from "./writer/readiness";
+import { hasWholeBox } from "./writer/readiness";
 import { writeRecap } from "./writer/writeRecap";
 
-function selectSummaries(database: Database) {
+function selectGames(database: Database) {
   return database
-    .selectFrom("recaps")
-    .innerJoin("games", "games.id", "recaps.gameId")
+    .selectFrom("games")
     .innerJoin("teams as home", "home.id", "games.homeId")
     .innerJoin("teams as away", "away.id", "games.awayId")
-    .select(["gameId", "title", "editedAt", "needsReview", "games.sport", "date"])
+    .select(["games.id as gameId", "games.sport", "date"])
     .select(["homeRuns", "awayRuns", "home.name as homeName", "away.name as awayName"]);
 }
 
@@ -24,7 +23,9 @@ export async function listAdminRecaps(
   { state, sport, q: searchText }: AdminRecapFilters,
   offset: number,
 ): Promise<AdminRecapList> {
-  let query = selectSummaries(database)
+  let query = selectGames(database)
+    .innerJoin("recaps", "recaps.gameId", "games.id")
+    .select(["title", "editedAt", "needsReview"])
     .orderBy("needsReview", "desc")
     .orderBy("date", "desc")
     .orderBy("publishedAt", "desc")
@@ -40,17 +41,27 @@ export async function listAdminRecaps(
   return { recaps: rows, nextOffset };
 }
 
-export async function getAdminRecap(
-  database: Database,
-  gameId: string,
-  now: Date,
-): Promise<AdminRecap> {
-  const recap = await selectSummaries(database)
+const BLANK_RECAP = {
+  title: "",
+  body: "",
+  version: 0,
+  editedAt: null,
+  editedBy: null,
+  needsReview: false,
+};
+
+/** A final without a recap has a blank one, for an admin to write. */
+export async function getAdminRecap(database: Database, gameId: string): Promise<AdminRecap> {
+  const game = await selectGames(database).where("games.id", "=", gameId).executeTakeFirst();
+  const recap = await database
+    .selectFrom("recaps")
     .leftJoin("users", "users.id", "recaps.editedBy")
-    .select(["body", "recaps.version", "users.email as editedBy"])
+    .select(["title", "body", "recaps.version", "editedAt", "needsReview"])
+    .select("users.email as editedBy")
     .where("gameId", "=", gameId)
-    .executeTakeFirstOrThrow(() => createNotFoundError("recap"));
+    .executeTakeFirst();
   const [final] = await loadRecapInputs(database, [gameId]);
-  const isReady = final && calculateWaitMs(final, final.finalizedAt, now) === 0;
-  return { ...recap, generated: isReady ? writeRecap(final) : null };
+  if (!game || !(recap ?? final)) throw createNotFoundError("recap");
+  const generated = final && hasWholeBox(final) ? writeRecap(final) : null;
+  return { ...game, ...(recap ?? BLANK_RECAP), generated };
 }

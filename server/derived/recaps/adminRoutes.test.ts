@@ -1,7 +1,7 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
-import { postGames } from "../../../test/support/games";
-import { buildFinalSnapshot, postFinal } from "../../../test/support/recaps";
+import { buildSnapshot, postGames } from "../../../test/support/games";
+import { buildFinalSnapshot, postFinal, waitForRecap } from "../../../test/support/recaps";
 import { startTestServer } from "../../../test/support/testServer";
 import { runTransaction } from "../../platform/database/transaction";
 import { refreshRecaps } from "./refreshRecaps";
@@ -47,18 +47,53 @@ test("an edit reaches the public recap without naming its editor", async () => {
   expect(JSON.stringify(recap)).not.toMatch(new RegExp(`${admin.user.id}|${admin.user.email}`));
 });
 
-test("of two edits of one version, one is refused", async () => {
+test("of two edits of one version, one is rejected", async () => {
   const { gameId } = await postFinal(server, { home: "akron", away: "army" });
   const responses = await Promise.all([sendEdit(gameId), sendEdit(gameId, { title: "Another" })]);
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
 
-test("a blank headline is refused with a message for the editor", async () => {
+test("a blank headline is rejected with a message for the editor", async () => {
   const { status, body } = await sendEdit("1", { title: "  " });
   expect([status, body.error.message]).toEqual([400, "Write a headline."]);
 });
 
-test("a game without a recap cannot be edited", async () => {
+test("an admin writes the recap of a final that has none", async () => {
+  const snapshot = buildFinalSnapshot({ home: "maine", away: "marist", box: [], plays: [] });
+  const [{ gameId }] = await postGames(server, [snapshot]);
+  const { version } = await readAdminRecap(gameId);
+  await sendEdit(gameId, { version });
+  expect((await server.getJson(`/games/${gameId}`)).recap.body).toBe(EDIT.body);
+});
+
+describe("when the next game of an edited recap is cancelled", () => {
+  async function editAndCancel(home, away, editBody) {
+    const nextGame = { home, away, date: "2025-03-04" };
+    await postGames(server, [buildSnapshot({ ...nextGame, status: "scheduled" })]);
+    const { gameId, body } = await postFinal(server, { home, away });
+    await sendEdit(gameId, { body: editBody(body) });
+    await postGames(server, [buildSnapshot({ ...nextGame, status: "cancelled" })]);
+    await waitForRecap(server, gameId, (recap) => !recap.body.includes("Tuesday"));
+    return readAdminRecap(gameId);
+  }
+
+  test("only its last paragraph changes", async () => {
+    const recap = await editAndCancel("navy", "nevada", (body) => `What a night. ${body}`);
+    expect(recap.body).toMatch(/^What a night\..*Neither team has another game scheduled\.$/s);
+    expect(recap.needsReview).toBe(false);
+  });
+
+  test("it is flagged if the admin had reworded that paragraph", async () => {
+    const recap = await editAndCancel(
+      "ohio",
+      "oregon",
+      () => "A win.\n\nUp next: Tuesday's rematch.",
+    );
+    expect(recap.needsReview).toBe(true);
+  });
+});
+
+test("an unknown game has no recap to edit", async () => {
   expect((await sendEdit("unknown")).status).toBe(404);
 });
 

@@ -28,7 +28,7 @@ const SCHEMAS = {
     response: { 200: adminRecapListSchema },
   },
   read: { summary: "Read a game's recap for editing", tags, params, response },
-  edit: { summary: "Edit a game's recap", tags, params, body: recapEditSchema, response },
+  edit: { summary: "Write or edit a game's recap", tags, params, body: recapEditSchema, response },
   restore: {
     summary: "Return to the generated recap",
     tags,
@@ -39,14 +39,14 @@ const SCHEMAS = {
 };
 
 export function registerRecapAdminRoutes(routes: Routes, context: ServerContext): void {
-  const { database, clock } = context;
+  const { database } = context;
 
   routes.get("/recaps", { schema: SCHEMAS.list }, ({ query }) =>
     listAdminRecaps(database, query, query.offset),
   );
 
   routes.get("/recaps/:id", { schema: SCHEMAS.read }, async (request) => ({
-    recap: await getAdminRecap(database, request.params.id, clock.now()),
+    recap: await getAdminRecap(database, request.params.id),
   }));
 
   routes.put("/recaps/:id", { schema: SCHEMAS.edit }, async (request) => {

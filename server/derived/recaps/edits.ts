@@ -2,9 +2,11 @@ import type { AdminRecap, RecapEdit, RecapForm } from "@chalkline/core/schemas/r
 
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { assertVersion } from "../../platform/http/editConflicts";
-import { HttpError } from "../../platform/http/errors";
+import { createNotFoundError, HttpError } from "../../platform/http/errors";
 import { getAdminRecap } from "./adminQueries";
-import { lockRecaps } from "./refreshRecaps";
+import { loadRecapInputs } from "./loadRecapInputs";
+import { buildRecapBasis } from "./recapBasis";
+import { lockRecaps, storeRecaps } from "./refreshRecaps";
 
 async function replaceRecap(
   transaction: WriteTransaction,
@@ -14,17 +16,16 @@ async function replaceRecap(
 ): Promise<AdminRecap> {
   const { database, now } = transaction;
   const [stored] = await lockRecaps(database, [gameId]);
-  assertVersion("recap", stored, expectedVersion);
-  await database
-    .updateTable("recaps")
-    .set({ ...columns, needsReview: false, version: stored.version + 1 })
-    .where("gameId", "=", gameId)
-    .execute();
-  transaction.publish(`game:${gameId}`);
-  return getAdminRecap(database, gameId, now);
+  if (stored) assertVersion("recap", stored, expectedVersion);
+  const [final] = await loadRecapInputs(database, [gameId]);
+  const previous =
+    stored ?? (final && { ...buildRecapBasis(final), publishedAt: now.toISOString() });
+  if (!previous) throw createNotFoundError("recap");
+  await storeRecaps(transaction, [{ ...previous, ...columns, gameId, needsReview: false }]);
+  return getAdminRecap(database, gameId);
 }
 
-/** Publishes an admin's text, which corrections then flag and never rewrite. */
+/** Publishes an admin's text, also for a final without a recap. Corrections then only flag it. */
 export function editRecap(
   transaction: WriteTransaction,
   gameId: string,
@@ -41,7 +42,7 @@ export async function restoreRecap(
   gameId: string,
   version: number,
 ): Promise<AdminRecap> {
-  const { generated } = await getAdminRecap(transaction.database, gameId, transaction.now);
+  const { generated } = await getAdminRecap(transaction.database, gameId);
   if (!generated) {
     throw new HttpError(409, "missing_data", "This game lacks the data for an automatic recap.");
   }

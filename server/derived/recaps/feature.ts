@@ -16,6 +16,7 @@ export const recapsFeature: Feature = {
     gamesChanged: queueAffectedRecaps,
     gameMerged: keepEditedRecap,
     participantsChanged: (transaction, { gameIds }) => queueRecapRewrites(transaction, gameIds),
+    scorebooksChanged: (transaction, { gameIds }) => queueRecapRewrites(transaction, gameIds),
   },
   startWorkers(context) {
     function handleJobs(jobs: { gameIds: string[] }[]) {

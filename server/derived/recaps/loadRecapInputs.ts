@@ -1,52 +1,56 @@
-import { groupBy } from "es-toolkit";
 import { sql } from "kysely";
 
 import type { Side } from "@chalkline/core/schemas/games";
+import type { GameReport } from "@chalkline/core/stats/settleGame";
 
 import type { Database } from "../../platform/database/schema";
 import { selectPollRank } from "../rankings/queries";
-import { selectNextGame } from "./nextGames";
-import { listRecapLines } from "./queries";
-import type { RecapInput, RecapTeam } from "./writer/recapInput";
+import { loadSettledGames } from "../scorebook/loadSettledGames";
+import { findNextGame, loadLaterSchedule } from "./nextGames";
+import { buildRecapInput, type RecapInput, type RecapTeam } from "./writer/recapInput";
 
 export interface StoredFinal extends RecapInput {
   gameId: string;
   finalizedAt: string | null;
+  report: GameReport;
 }
 
 function selectTeam(side: Side) {
-  return sql<RecapTeam>`json_build_object(
+  return sql<Omit<RecapTeam, "nextGame">>`json_build_object(
     'name', ${sql.ref(`${side}.name`)},
     'nickname', ${sql.ref(`${side}.nickname`)},
-    'pollRank', ${selectPollRank(`${side}.id`, "games.date")},
-    'nextGame', ${selectNextGame(side)}
+    'pollRank', ${selectPollRank(`${side}.id`, "games.date")}
   )`;
 }
 
-/** Loads what the writer needs for those of `gameIds` that are final, in two queries. */
+/** Loads what the writer needs for those of `gameIds` that are final. */
 export async function loadRecapInputs(
   database: Database,
   gameIds: string[],
 ): Promise<StoredFinal[]> {
-  const games = await database
+  const settledGames = await loadSettledGames(database, gameIds);
+  const finals = settledGames.filter(({ game }) => game.status === "final");
+  const schedule = await loadLaterSchedule(
+    database,
+    finals.map(({ game }) => game),
+  );
+  const rows = await database
     .selectFrom("games")
     .innerJoin("teams as home", "home.id", "games.homeId")
     .innerJoin("teams as away", "away.id", "games.awayId")
-    .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
-    .select(["games.id as gameId", "date", "gameNumber", "finalizedAt", "homeRuns", "awayRuns"])
-    .select(["inning", "scheduledInnings", "lineScore", "plays"])
+    .select(["games.id as gameId", "finalizedAt"])
     .select([selectTeam("home").as("home"), selectTeam("away").as("away")])
     .where("games.id", "in", gameIds)
-    .where("status", "=", "final")
-    .$narrowType<{ homeRuns: number; awayRuns: number }>()
     .execute();
-  const linesByGame = groupBy(await listRecapLines(database, gameIds), ({ gameId }) => gameId);
 
-  return games.map(({ home, away, homeRuns, awayRuns, plays, ...game }) => ({
-    ...game,
-    score: { home: homeRuns, away: awayRuns },
-    teams: { home, away },
-    lines: linesByGame[game.gameId] ?? [],
-    plays: plays ?? [],
-  }));
+  return rows.flatMap(({ gameId, finalizedAt, ...teams }) => {
+    const settled = finals.find(({ game }) => game.id === gameId);
+    if (!settled) return [];
+    const buildTeam = (side: Side) => ({
+      ...teams[side],
+      nextGame: findNextGame(schedule, gameId, settled.game[`${side}Id`]),
+    });
+    const input = buildRecapInput(settled, { home: buildTeam("home"), away: buildTeam("away") });
+    return { gameId, finalizedAt, report: settled.report, ...input };
+  });
 }

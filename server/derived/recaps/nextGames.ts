@@ -1,6 +1,7 @@
-import { sql, type RawBuilder } from "kysely";
+import { sql } from "kysely";
 
-import type { GameStatus, Side } from "@chalkline/core/schemas/games";
+import { comparePlayingOrder, PLAYING_ORDER_FIELDS } from "@chalkline/core/games/playingOrder";
+import type { Game, GameStatus } from "@chalkline/core/schemas/games";
 
 import type { Database } from "../../platform/database/schema";
 import type { GameRow } from "../../ingest/games/tables";
@@ -12,31 +13,46 @@ export function isOnSchedule({ status }: GameRow): boolean {
   return ON_SCHEDULE_STATUSES.includes(status);
 }
 
-/**
- * Selects the game that follows a row of `games` for the team on `side`. A final on the same date
- * counts only if its game number or start time shows that it came later.
- */
-export function selectNextGame(side: Side): RawBuilder<NextGame | null> {
-  const teamId = sql.ref(`games.${side}Id`);
-  return sql`(
-    select json_build_object(
-      'gameId', next.id,
-      'date', next.date,
-      'opponentName', (
-        select name from teams
-        where id = case when next.home_id = ${teamId} then next.away_id else next.home_id end
-      ),
-      'site', case when next.neutral then 'neutral' when next.home_id = ${teamId} then 'home' else 'away' end
-    )
-    from games next
-    where (next.home_id = ${teamId} or next.away_id = ${teamId})
-      and next.season >= games.season and next.status = any(${ON_SCHEDULE_STATUSES})
-      and (next.date > games.date or (next.date = games.date and (
-        next.status <> 'final' or next.game_number > games.game_number or next.start_time > games.start_time
-      )))
-    order by next.date, next.game_number, next.start_time, next.id
-    limit 1
-  )`;
+/** Lists the games of the teams in `finals` from the earliest final's date on, in playing order. */
+export async function loadLaterSchedule(database: Database, finals: Game[]) {
+  const [firstDate] = finals.map((game) => game.date).sort();
+  if (!firstDate) return [];
+  const teamIds = sql<string>`any(${finals.flatMap((game) => [game.homeId, game.awayId])})`;
+  const games = await database
+    .selectFrom("games")
+    .select(PLAYING_ORDER_FIELDS)
+    .select(["id as gameId", "status", "neutral"])
+    .select([
+      sql<string>`(select name from teams where id = home_id)`.as("homeName"),
+      sql<string>`(select name from teams where id = away_id)`.as("awayName"),
+    ])
+    .where((where) => where("homeId", "=", teamIds).or("awayId", "=", teamIds))
+    .where("date", ">=", firstDate)
+    .where("status", "in", ON_SCHEDULE_STATUSES)
+    .execute();
+  return games.sort(comparePlayingOrder);
+}
+
+/** A game on the same date that has not ended comes later, whatever the playing order says. */
+export function findNextGame(
+  schedule: Awaited<ReturnType<typeof loadLaterSchedule>>,
+  finalId: string,
+  teamId: string,
+): NextGame | null {
+  const games = schedule.filter((game) => game.homeId === teamId || game.awayId === teamId);
+  const finalIndex = games.findIndex((game) => game.gameId === finalId);
+  const next = games.find(
+    (game, index) =>
+      index > finalIndex || (game.date === games[finalIndex]?.date && game.status !== "final"),
+  );
+  if (!next) return null;
+  const side = next.homeId === teamId ? "home" : "away";
+  return {
+    gameId: next.gameId,
+    date: next.date,
+    opponentName: side === "home" ? next.awayName : next.homeName,
+    site: next.neutral ? "neutral" : side,
+  };
 }
 
 /**

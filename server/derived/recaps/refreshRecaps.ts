@@ -1,38 +1,15 @@
-import { hash } from "node:crypto";
-
-import { keyBy } from "es-toolkit";
-import type { Insertable, Selectable } from "kysely";
+import { isEqual, keyBy } from "es-toolkit";
+import type { Insertable } from "kysely";
 
 import { acquireLocks } from "../../platform/database/locks";
 import type { Database, Schema } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { loadRecapInputs, type StoredFinal } from "./loadRecapInputs";
 import { LIVE_RECAP_QUEUE } from "./queues";
-import { calculateWaitMs } from "./writer/readiness";
+import { buildRecapBasis, reviseEditedRecap } from "./recapBasis";
+import type { RecapRow } from "./tables";
+import { calculateWaitMs, hasWholeBox } from "./writer/readiness";
 import { writeRecap } from "./writer/writeRecap";
-
-type RecapRow = Selectable<Schema["recaps"]>;
-
-/** Covers what a correction changes, and leaves out ranks and next games. */
-function hashGameData({
-  date,
-  teams,
-  score,
-  inning,
-  lineScore,
-  lines,
-  plays,
-}: StoredFinal): string {
-  const box = lines.map(({ name, side, type, decision, stats }) => [
-    name,
-    side,
-    type,
-    decision,
-    stats,
-  ]);
-  const data = [date, teams.home.name, teams.away.name, score, inning, lineScore, box, plays];
-  return hash("sha1", JSON.stringify(data), "base64url");
-}
 
 /** Serializes workers and editors per game. A row lock would miss a recap that does not exist yet. */
 export async function lockRecaps(database: Database, gameIds: string[]): Promise<RecapRow[]> {
@@ -43,7 +20,11 @@ export async function lockRecaps(database: Database, gameIds: string[]): Promise
   return database.selectFrom("recaps").selectAll().where("gameId", "in", gameIds).execute();
 }
 
-async function storeRecaps(transaction: WriteTransaction, rows: Insertable<Schema["recaps"]>[]) {
+/** Inserts `rows`, or replaces the stored ones and raises their versions. */
+export async function storeRecaps(
+  transaction: WriteTransaction,
+  rows: Insertable<Schema["recaps"]>[],
+) {
   if (rows.length === 0) return;
   await transaction.database
     .insertInto("recaps")
@@ -53,6 +34,9 @@ async function storeRecaps(transaction: WriteTransaction, rows: Insertable<Schem
         title: builder.ref("excluded.title"),
         body: builder.ref("excluded.body"),
         gameDataHash: builder.ref("excluded.gameDataHash"),
+        upNext: builder.ref("excluded.upNext"),
+        editedAt: builder.ref("excluded.editedAt"),
+        editedBy: builder.ref("excluded.editedBy"),
         needsReview: builder.ref("excluded.needsReview"),
         version: builder("recaps.version", "+", 1),
       })),
@@ -69,7 +53,7 @@ async function deleteRecaps(transaction: WriteTransaction, gameIds: string[]) {
 
 /**
  * Brings the recaps of `gameIds` in line with the stored games. An unedited recap is written,
- * rewritten or withdrawn; an edited one keeps its text and is flagged if its game was corrected.
+ * rewritten or withdrawn; an edited one keeps its story.
  */
 export async function refreshRecaps(
   transaction: WriteTransaction,
@@ -87,21 +71,28 @@ export async function refreshRecaps(
   for (const final of await loadRecapInputs(database, gameIds)) {
     const { gameId } = final;
     const stored = storedByGame[gameId];
-    const gameDataHash = hashGameData(final);
-    const isCorrected = stored?.gameDataHash !== gameDataHash;
-    const waitMs = calculateWaitMs(final, final.finalizedAt, now);
-
+    const basis = buildRecapBasis(final);
     if (stored?.editedAt) {
-      if (isCorrected) changedRows.push({ ...stored, gameDataHash, needsReview: true });
-    } else if (waitMs === 0) {
-      withdrawnIds.delete(gameId);
-      const story = writeRecap(final);
-      if (isCorrected || story.title !== stored.title || story.body !== stored.body) {
-        changedRows.push({ ...story, gameId, gameDataHash, publishedAt: now.toISOString() });
-      }
-    } else if (waitMs !== Infinity) {
-      delayedJobs.push({ data: { gameIds: [gameId] }, startAfter: `${waitMs} milliseconds` });
+      const revised = reviseEditedRecap(stored, basis);
+      if (!isEqual(revised, stored)) changedRows.push(revised);
+      continue;
     }
+    if (!hasWholeBox(final)) continue;
+
+    const waitMs = stored ? 0 : calculateWaitMs(final, final.finalizedAt, now);
+    if (waitMs > 0) {
+      delayedJobs.push({ data: { gameIds: [gameId] }, startAfter: `${waitMs} milliseconds` });
+      continue;
+    }
+    withdrawnIds.delete(gameId);
+    const row = {
+      gameId,
+      publishedAt: now.toISOString(),
+      ...stored,
+      ...writeRecap(final),
+      ...basis,
+    };
+    if (!isEqual(row, stored)) changedRows.push(row);
   }
 
   await storeRecaps(transaction, changedRows);

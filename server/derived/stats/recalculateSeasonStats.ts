@@ -1,5 +1,7 @@
 import { groupBy } from "es-toolkit";
+import { sql } from "kysely";
 
+import type { Side } from "@chalkline/core/schemas/games";
 import { calculateSeasonLines } from "@chalkline/core/stats/seasonStats";
 
 import { replaceRows } from "../../platform/database/replaceRows";
@@ -7,30 +9,42 @@ import type { WriteTransaction } from "../../platform/database/transaction";
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
 
-/** Rebuilds the season stats of one team's players from the box lines of its finals. */
+/** Rebuilds the season stats of one team's players from the settled lines of its finals. */
 async function recalculateTeamPlayers(
   transaction: WriteTransaction,
   { sport, season }: SportSeason,
   teamId: string,
 ): Promise<void> {
   const { database } = transaction;
-  const lines = await database
+  const games = await database
     .selectFrom("games")
-    .innerJoin("boxLines", "boxLines.gameId", "games.id")
-    .select(["gameId", "playerId", "type", "starter", "decision", "stats"])
+    .select(["id", "homeId", "awayId", "homeRuns", "awayRuns"])
     .where("season", "=", season)
     .where("status", "=", "final")
-    .where((builder) =>
-      builder.or([
-        builder.and({ homeId: teamId, side: "home" }),
-        builder.and({ awayId: teamId, side: "away" }),
-      ]),
-    )
+    .where("stage", "!=", "exhibition")
+    .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
     .execute();
+  const selectLines = (side: Side) => {
+    const gameIds = games.filter((game) => game[`${side}Id`] === teamId).map((game) => game.id);
+    return database
+      .selectFrom("settledLines")
+      .select(["gameId", "playerId", "type", "starter", "decision", "stats"])
+      .where("gameId", "=", sql<string>`any(${gameIds})`)
+      .where("side", "=", side);
+  };
+  const lines = await selectLines("home").unionAll(selectLines("away")).execute();
 
-  const decidedGameIds = new Set(lines.filter((line) => line.decision).map((line) => line.gameId));
+  const decidedGameIds = new Set([
+    ...lines
+      .filter((line) => line.decision === "W" || line.decision === "L")
+      .map((line) => line.gameId),
+    ...games.filter((game) => game.homeRuns === game.awayRuns).map((game) => game.id),
+  ]);
   const linesByPlayer = groupBy(
-    lines.map((line) => ({ isDecisionKnown: decidedGameIds.has(line.gameId), ...line })),
+    lines.map((line) => ({
+      isDecisionKnown: line.decision !== null || decidedGameIds.has(line.gameId),
+      ...line,
+    })),
     (line) => line.playerId,
   );
   const rows = Object.entries(linesByPlayer).map(([playerId, playerLines]) => ({

@@ -22,7 +22,7 @@ function describePlayer(line: PlayerReference & { type?: string }): unknown[] {
  */
 export function recordDetailDigests(accepted: AcceptedUpdate): DetailUpdate {
   const { game, update, swapsSides } = accepted;
-  const { box, roster, plays } = update;
+  const { box, roster, plays, lineScore, status } = update;
   const scope = [buildSourceKey(update.source), game.fields.season, update.homeId, update.awayId];
   const buildDigest = (details: unknown) => hash("sha256", JSON.stringify([scope, details]));
 
@@ -31,6 +31,9 @@ export function recordDetailDigests(accepted: AcceptedUpdate): DetailUpdate {
     ...previous,
     ...(box && { lineupDigest: buildDigest([...box, ...(roster ?? [])].map(describePlayer)) }),
     ...(plays && { playsDigest: buildDigest(plays) }),
+    ...(box && { boxStatus: status }),
+    // A correction repeats the stored line score.
+    ...(lineScore && update.source.kind !== "correction" && { lineScoreStatus: status }),
   };
   return {
     ...accepted,

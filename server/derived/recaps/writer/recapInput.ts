@@ -1,5 +1,6 @@
+import type { PlayEvent } from "@chalkline/core/plays/types";
 import type { LineScore, Side } from "@chalkline/core/schemas/games";
-import type { Play } from "@chalkline/core/schemas/plays";
+import type { SettledGame } from "@chalkline/core/stats/settleGame";
 
 import type { RecapLine, Score } from "./standouts";
 
@@ -18,8 +19,6 @@ export interface RecapTeam {
   nextGame: NextGame | null;
 }
 
-export type RecapPlay = Pick<Play, "inning" | "half" | "text" | "homeRuns" | "awayRuns">;
-
 /** Everything that a recap may state about one final. */
 export interface RecapInput {
   date: string;
@@ -31,7 +30,27 @@ export interface RecapInput {
   teams: Record<Side, RecapTeam>;
   lines: RecapLine[];
   /** In playing order. */
-  plays: RecapPlay[];
+  plays: PlayEvent[];
+  isBoxPartial: boolean;
+}
+
+export function buildRecapInput(
+  { game, lines, events, isBoxPartial }: SettledGame,
+  teams: RecapInput["teams"],
+): RecapInput {
+  const { date, gameNumber, inning, scheduledInnings, lineScore } = game;
+  return {
+    date,
+    gameNumber,
+    score: { home: game.homeRuns ?? 0, away: game.awayRuns ?? 0 },
+    inning,
+    scheduledInnings,
+    lineScore,
+    teams,
+    lines: lines.filter((line) => line.type !== "field"),
+    plays: events,
+    isBoxPartial,
+  };
 }
 
 export const OPPOSING_SIDES: Record<Side, Side> = { home: "away", away: "home" };

@@ -37,9 +37,9 @@ test("a recap says walk-off exactly when the home side won in its last at-bat", 
 });
 
 test("the text of the plays alone gives the same story as their running score", () => {
-  for (const { input, body } of stories) {
-    const plays = input.plays.map((play) => ({ ...play, homeRuns: null, awayRuns: null }));
-    expect(writeRecap({ ...input, plays }).body).toBe(body);
+  for (const { game, body } of stories) {
+    const plays = game.plays.map((play) => ({ ...play, homeRuns: null, awayRuns: null }));
+    expect(writeRecap(convertToRecapInput({ ...game, plays })).body).toBe(body);
   }
 });
 

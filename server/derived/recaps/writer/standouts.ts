@@ -1,18 +1,13 @@
 import { getWinningSide } from "@chalkline/core/games/gameStatus";
 import type { Side } from "@chalkline/core/schemas/games";
 import type { Standout } from "@chalkline/core/schemas/recaps";
-import type { BattingStats, Decision, PitchingStats } from "@chalkline/core/schemas/stats";
+import type { SettledLine } from "@chalkline/core/stats/settleGame";
 
 /** One batting or pitching line. Lists of them are in lineup order. */
-export interface RecapLine {
-  playerId: string;
-  name: string;
-  side: Side;
-  type: "bat" | "pitch";
-  starter: boolean | null;
-  decision: Decision | null;
-  stats: BattingStats & PitchingStats;
-}
+export type RecapLine = Pick<
+  SettledLine,
+  "playerId" | "name" | "side" | "type" | "starter" | "decision" | "stats"
+>;
 
 export type Score = Record<Side, number>;
 

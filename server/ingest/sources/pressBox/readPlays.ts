@@ -1,10 +1,11 @@
 import { sortBy, sum, sumBy } from "es-toolkit";
 
-import { countRunsInText } from "@chalkline/core/plays/playRuns";
 import type { PlayUpdate } from "@chalkline/core/schemas/plays";
 import type { LineScore, Side } from "@chalkline/core/schemas/games";
 
 import type { XmlElement } from "./xml";
+
+type Score = Record<Side, number>;
 
 export interface HalfInning {
   inning: number;
@@ -12,8 +13,15 @@ export interface HalfInning {
   element: XmlElement;
 }
 
-function readNarrative(play: XmlElement): string | undefined {
-  return play.findChild("narrative")?.readText("text");
+/** An empty base has no attribute, so the runners are known only from a play that states its outs. */
+function readStateBefore(play: XmlElement): Partial<PlayUpdate> {
+  const outsBefore = play.readInteger("outs");
+  const runners = ["first", "second", "third"].map((base) => play.readText(base) ?? null);
+  return {
+    batter: play.readText("batter"),
+    pitcher: play.readText("pitcher"),
+    ...(outsBefore !== undefined && outsBefore <= 3 && { outsBefore, runnersBefore: runners }),
+  };
 }
 
 /** Scoring programs record a play's runs in different ways. The most reliable comes first. */
@@ -24,20 +32,23 @@ const RUN_COUNTERS: ((play: XmlElement) => number)[] = [
       [...play.listChildren("batter"), ...play.listChildren("runner")],
       (runner) => runner.readInteger("scored") ?? 0,
     ),
-  (play) => countRunsInText(readNarrative(play) ?? ""),
 ];
 
 /**
  * Returns the half inning's runs after each of `plays`. If no way of counting gives `runTotal`,
- * the runs are unknown until the last play.
+ * the runs are unknown until the last play, and the scorebook counts them from the text.
  */
 function accumulateRuns(plays: XmlElement[], runTotal: number | undefined): (number | null)[] {
   const countings = RUN_COUNTERS.map((countRuns) => plays.map(countRuns));
-  const expectedTotal = runTotal ?? countings.map(sum).find((total) => total > 0) ?? 0;
+  const expectedTotal = runTotal ?? countings.map(sum).find((total) => total > 0) ?? null;
   const runCounts = countings.find((counting) => sum(counting) === expectedTotal);
   if (!runCounts) return plays.map((play) => (play === plays.at(-1) ? expectedTotal : null));
   let runs = 0;
   return runCounts.map((runCount) => (runs += runCount));
+}
+
+function addRuns(score: Score | null, side: Side, runs: number | null = null): Score | null {
+  return score && runs !== null ? { ...score, [side]: score[side] + runs } : null;
 }
 
 export function listHalfInnings(game: XmlElement): HalfInning[] {
@@ -51,10 +62,10 @@ export function listHalfInnings(game: XmlElement): HalfInning[] {
   return sortBy(halfInnings, ["inning", "side"]);
 }
 
-/** Reads the plays and gives each the score after it, which files do not record. */
+/** Reads the plays with the state before each, and the score after it where the file has its runs. */
 export function readPlays(halfInnings: HalfInning[], lineScore: LineScore): PlayUpdate[] {
   const plays: PlayUpdate[] = [];
-  const score = { home: 0, away: 0 };
+  let score: Score | null = { home: 0, away: 0 };
   for (const { inning, side, element } of halfInnings) {
     const playElements = element.listChildren("play");
     const runTotal =
@@ -63,10 +74,9 @@ export function readPlays(halfInnings: HalfInning[], lineScore: LineScore): Play
       undefined;
     const accumulatedRuns = accumulateRuns(playElements, runTotal);
     playElements.forEach((playElement, index) => {
-      const text = readNarrative(playElement);
+      const text = playElement.findChild("narrative")?.readText("text");
       if (!text) return;
-      const runs = accumulatedRuns[index] ?? null;
-      const scoreAfter = runs === null ? null : { ...score, [side]: score[side] + runs };
+      const scoreAfter = addRuns(score, side, accumulatedRuns[index]);
       plays.push({
         seq: plays.length + 1,
         inning,
@@ -74,9 +84,10 @@ export function readPlays(halfInnings: HalfInning[], lineScore: LineScore): Play
         text,
         homeRuns: scoreAfter?.home,
         awayRuns: scoreAfter?.away,
+        ...readStateBefore(playElement),
       });
     });
-    score[side] += runTotal ?? accumulatedRuns.at(-1) ?? 0;
+    score = addRuns(score, side, runTotal ?? accumulatedRuns.at(-1));
   }
   return plays;
 }

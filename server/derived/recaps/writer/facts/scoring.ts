@@ -1,11 +1,11 @@
 import { sumBy } from "es-toolkit";
 
-import { countRunsInText } from "@chalkline/core/plays/playRuns";
+import type { PlayEvent } from "@chalkline/core/plays/types";
 import type { Half, LineScore, Side } from "@chalkline/core/schemas/games";
 
-import type { RecapInput, RecapPlay } from "../recapInput";
+import type { RecapInput } from "../recapInput";
 import { listBatters, type Score } from "../standouts";
-import { parseScoringCause, type ScoringCause } from "./playText";
+import { findScoringCause, type ScoringCause } from "./scoringCause";
 
 const BATTING_SIDES: Record<Half, Side> = { top: "away", bottom: "home" };
 const MAX_RUNS_PER_PLAY = 4;
@@ -46,17 +46,18 @@ function listLineScoreEvents(lineScore: LineScore | null): ScoringEvent[] {
 
 function listPlayEvents({ plays, lines }: RecapInput, runsByPlay: number[]): ScoringEvent[] {
   return addRunningScore(
-    plays.map(({ inning, half, text }, index) => {
+    plays.map((play, index) => {
+      const { inning, half } = play;
       const side = BATTING_SIDES[half];
       const runs = runsByPlay[index] ?? 0;
-      const cause = runs > 0 ? parseScoringCause(text, runs, listBatters(lines, side)) : null;
+      const cause = runs > 0 ? findScoringCause(play, runs, listBatters(lines, side)) : null;
       return { inning, side, runs, cause, isLastPlay: index === plays.length - 1 };
     }),
   );
 }
 
 /** Returns no runs if a half-inning is missing, as its runs would be credited to a later play. */
-function countRunsByRunningScore(plays: RecapPlay[]): number[] {
+function countRunsByRunningScore(plays: PlayEvent[]): number[] {
   const halfInningNumbers = plays.map(({ inning, half }) => inning * 2 - Number(half === "top"));
   if (new Set(halfInningNumbers).size !== halfInningNumbers.at(-1)) return [];
 
@@ -94,7 +95,7 @@ export function listScoringEvents(input: RecapInput): ScoringEvent[] {
 
   const playEvents = [
     countRunsByRunningScore(input.plays),
-    input.plays.map(({ text }) => countRunsInText(text)),
+    input.plays.map((play) => play.runsScored),
   ]
     .map((runsByPlay) => listPlayEvents(input, runsByPlay))
     .find(

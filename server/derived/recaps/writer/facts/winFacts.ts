@@ -4,8 +4,8 @@ import { OPPOSING_SIDES } from "../recapInput";
 import { listBatters, listPitchers, type RecapLine } from "../standouts";
 import { hasCompletePitching } from "./boxTotals";
 import type { GameFacts } from "./gameFacts";
-import { isHit, type ScoringAction } from "./playText";
 import type { ScoringEvent } from "./scoring";
+import { isHit, type ScoringAction } from "./scoringCause";
 
 const MIN_UPSET_RANK_GAP = 10;
 const MIN_ROUT_MARGIN = 8;

@@ -1,6 +1,7 @@
 import { compact, uniqBy } from "es-toolkit";
 
 import type { Side } from "@chalkline/core/schemas/games";
+import { buildPlayerKey } from "@chalkline/core/stats/boxScore";
 
 import type { GameFacts } from "../facts/gameFacts";
 import { OPPOSING_SIDES } from "../recapInput";
@@ -30,7 +31,7 @@ function selectHitters(facts: GameFacts, side: Side, starHitter?: RecapLine): Re
   const featured = compact([facts.standouts.topHitter, starHitter]).filter(
     (line) => line.side === side,
   );
-  if (featured.length > 0) return uniqBy(featured, ({ playerId }) => playerId);
+  if (featured.length > 0) return uniqBy(featured, buildPlayerKey);
 
   const minHits = side === getWinner(facts.score) ? 1 : 2;
   return rankHitters(listBatters(facts.lines, side), side)

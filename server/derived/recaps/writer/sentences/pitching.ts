@@ -1,3 +1,7 @@
+import { compact } from "es-toolkit";
+
+import { buildPlayerKey } from "@chalkline/core/stats/boxScore";
+
 import type { GameFacts } from "../facts/gameFacts";
 import { getWinner, listPitchers, type RecapLine } from "../standouts";
 import {
@@ -86,12 +90,12 @@ function describeLoss(line: RecapLine, wording: Wording): string {
 export function writePitchingSummary(facts: GameFacts, wording: Wording): string {
   const { winningPitcher, topPitcher, save } = facts.standouts;
   const winner = getWinner(facts.score);
-  const decidedIds = [winningPitcher?.playerId, save?.playerId];
+  const decidedKeys = compact([winningPitcher, save]).map(buildPlayerKey);
   const undecidedPitcher =
     topPitcher ??
     listPitchers(facts.lines, winner).find(
-      ({ playerId, stats }) =>
-        !decidedIds.includes(playerId) && (stats.outs ?? 0) >= MIN_NOTABLE_OUTS,
+      (line) =>
+        !decidedKeys.includes(buildPlayerKey(line)) && (line.stats.outs ?? 0) >= MIN_NOTABLE_OUTS,
     );
   const losingPitcher =
     winner && facts.lines.find(({ decision, side }) => decision === "L" && side !== winner);

@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit";
 
 import type { GameFacts } from "../facts/gameFacts";
-import { isHit, type ScoringAction } from "../facts/playText";
+import { isHit, type ScoringAction } from "../facts/scoringCause";
 import { countHalfInningRuns, listHalfInningEvents, type ScoringEvent } from "../facts/scoring";
 import { addArticle, addPossessive, spellCount, spellNumber, spellOrdinal } from "./grammar";
 import type { Wording } from "./wording";

@@ -1,4 +1,5 @@
 import type { Side } from "@chalkline/core/schemas/games";
+import { buildPlayerKey } from "@chalkline/core/stats/boxScore";
 
 import { OPPOSING_SIDES, type RecapInput } from "../recapInput";
 import type { RecapLine, Score } from "../standouts";
@@ -25,7 +26,7 @@ export function formatScore({ home, away }: Score): string {
 
 /** The word choices of one story. Its paragraphs must be written in reading order. */
 export class Wording {
-  private readonly mentionedPlayerIds = new Set<string>();
+  private readonly mentionedPlayerKeys = new Set<string>();
 
   constructor(private readonly input: RecapInput) {}
 
@@ -37,23 +38,24 @@ export class Wording {
   }
 
   hasMentioned(line: RecapLine): boolean {
-    return this.mentionedPlayerIds.has(line.playerId);
+    return this.mentionedPlayerKeys.has(buildPlayerKey(line));
   }
 
   /** The full name on first mention, and the short name from then on. */
   mentionPlayer(line: RecapLine): string {
     if (this.hasMentioned(line)) return this.getShortName(line);
-    this.mentionedPlayerIds.add(line.playerId);
+    this.mentionedPlayerKeys.add(buildPlayerKey(line));
     return line.name;
   }
 
   /** The surname, unless another player in the game shares it. */
-  getShortName({ name, playerId }: RecapLine): string {
-    const surname = getSurname(name);
+  getShortName(line: RecapLine): string {
+    const surname = getSurname(line.name);
     const isShared = this.input.lines.some(
-      (line) => line.playerId !== playerId && getSurname(line.name) === surname,
+      (other) =>
+        buildPlayerKey(other) !== buildPlayerKey(line) && getSurname(other.name) === surname,
     );
-    return isShared ? name : surname;
+    return isShared ? line.name : surname;
   }
 
   getRankedName(side: Side): string {

@@ -1,0 +1,80 @@
+import { groupBy, uniq } from "es-toolkit";
+
+import type { Game } from "@chalkline/core/schemas/games";
+
+import type { DataContext } from "../../platform/context";
+import { insertMissingRows } from "../../platform/database/bulkWrites";
+import { acquireLocks } from "../../platform/database/locks";
+import type { Database } from "../../platform/database/schema";
+import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
+import type { StopFunction } from "../../platform/feature";
+import { startPeriodicTask } from "../../platform/jobs/periodicTask";
+import { storeScorebooks } from "./storeScorebooks";
+
+/** A worker runs one batch an interval, so a backlog takes a bounded share of the process. */
+const JOBS_PER_BATCH = 25;
+const BATCH_INTERVAL_MS = 500;
+
+export function queueScorebookJobs(database: Database, gameIds: string[]): Promise<void> {
+  return insertMissingRows(
+    database,
+    "scorebookJobs",
+    gameIds.map((gameId) => ({ gameId })),
+  );
+}
+
+/** Excludes scorebook jobs until the transaction ends. */
+export function lockScorebookJobs(database: Database): Promise<void> {
+  return acquireLocks(database, ["scorebook-jobs"]);
+}
+
+async function announceFinals(transaction: WriteTransaction, finals: Game[]): Promise<void> {
+  if (finals.length === 0) return;
+  const finalsBySeason = groupBy(finals, ({ sport, season }) => `${sport} ${season}`);
+  for (const games of Object.values(finalsBySeason)) {
+    if (!games[0]) continue;
+    const { sport, season } = games[0];
+    const teamIds = uniq(games.flatMap((game) => [game.homeId, game.awayId]));
+    await transaction.emit("seasonChanged", { sport, season, teamIds });
+  }
+  await transaction.emit("scorebooksChanged", { gameIds: finals.map((game) => game.id) });
+}
+
+/** Runs the newest jobs, so that a live game never waits for a backlog. Resolves to their number. */
+function runJobBatch(context: DataContext): Promise<number> {
+  return runTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    await lockScorebookJobs(database);
+    const newestIds = database
+      .selectFrom("scorebookJobs")
+      .select("id")
+      .orderBy("id", "desc")
+      .limit(JOBS_PER_BATCH);
+    const jobs = await database
+      .deleteFrom("scorebookJobs")
+      .where("id", "in", newestIds)
+      .returning("gameId")
+      .execute();
+    const games = await storeScorebooks(transaction, uniq(jobs.map((job) => job.gameId)));
+    const finals = games.map(({ game }) => game).filter((game) => game.status === "final");
+    await announceFinals(transaction, finals);
+    return jobs.length;
+  });
+}
+
+export async function runPendingScorebookJobs(context: DataContext): Promise<void> {
+  let jobCount;
+  do {
+    jobCount = await runJobBatch(context);
+  } while (jobCount === JOBS_PER_BATCH);
+}
+
+export function startScorebookWorker(context: DataContext): StopFunction {
+  return startPeriodicTask(context, {
+    name: "scorebook",
+    intervalMs: BATCH_INTERVAL_MS,
+    async run() {
+      await runJobBatch(context);
+    },
+  });
+}
