@@ -8,6 +8,7 @@ import { playerIdentityFeature } from "./catalog/players/feature";
 import { rankingsFeature } from "./derived/rankings/feature";
 import { recalculationFeature } from "./derived/recalculation/feature";
 import { recapsFeature } from "./derived/recaps/feature";
+import { scorebookFeature } from "./derived/scorebook/feature";
 import { standingsFeature } from "./derived/standings/feature";
 import { bracketFeature } from "./derived/tournaments/feature";
 import { bracketOpenersFeature } from "./ingest/brackets/feature";
@@ -38,6 +39,7 @@ export const FEATURES: Feature[] = [
   nationalFeedFeature,
   csvImportFeature,
   correctionsFeature,
+  scorebookFeature,
   rankingsFeature,
   standingsFeature,
   bracketFeature,

@@ -87,6 +87,8 @@ export function buildGameDetail(game = buildGame(), overrides = {}) {
     fielding: [],
     plays: [],
     recap: null,
+    isBoxPartial: false,
+    scoreCorrectedAt: null,
     ...overrides,
   };
 }
