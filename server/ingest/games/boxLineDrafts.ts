@@ -23,7 +23,7 @@ const SUBSTITUTE_ROLES = /^(P[HR](\/|$))+/i;
 
 export function getRoster({ game, update }: DetailUpdate, side: Side): Roster {
   const teamId = side === "home" ? update.homeId : update.awayId;
-  return { teamId, season: game.fields.season, source: update.source };
+  return { teamId, season: game.fields.season, source: update.source, gameId: game.id };
 }
 
 export function buildLineKey({ gameId, playerId, type }: BoxLineRow): string {
