@@ -10,9 +10,14 @@ export async function runWithDatabase(
 ): Promise<void> {
   const { DATABASE_URL } = parseSettings(databaseSettingsSchema, process.env);
   const { context, close } = await openDataContext(DATABASE_URL, systemClock, createLogger("warn"));
+  // While it listens, a long command keeps the team index cached between its writes.
+  const shutdown = new AbortController();
+  const listening = context.changes.listen(DATABASE_URL, context.logger, shutdown.signal);
   try {
     await action(context);
   } finally {
+    shutdown.abort();
+    await listening;
     await close();
   }
 }

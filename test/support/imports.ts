@@ -1,13 +1,11 @@
-import { execFile } from "node:child_process";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { basename, join, resolve } from "node:path";
+import { basename, join } from "node:path";
 
 import { sql } from "kysely";
 
 import { importFiles } from "../../server/ingest/sources/csv/importFiles";
-
-const PROJECT_DIRECTORY = resolve(import.meta.dirname, "../..");
+import { runAdminCommand } from "./adminCommand";
 
 /** A small baseball season of 2025, with one file of each kind. */
 export const SEASON_FILES = {
@@ -82,17 +80,12 @@ export function importContents({ context }, contentsByName, options = {}) {
   });
 }
 
-/** Runs the admin import command in a child process. Resolves to its exit code and output. */
-export function runImportCommand(databaseUrl, commandArguments, nodeArguments = []) {
-  return new Promise((resolveResult) => {
-    execFile(
-      process.execPath,
-      [...nodeArguments, "--import", "tsx", "server/cli/main.ts", "import", ...commandArguments],
-      { cwd: PROJECT_DIRECTORY, env: { ...process.env, DATABASE_URL: databaseUrl } },
-      (error, stdout, stderr) =>
-        resolveResult({ exitCode: error ? error.code : 0, stdout, stderr }),
-    );
-  });
+export function runImportCommand(databaseUrl, commandArguments, nodeArguments) {
+  return runAdminCommand(
+    ["import", ...commandArguments],
+    { DATABASE_URL: databaseUrl },
+    nodeArguments,
+  );
 }
 
 /** Resolves to every row of `tables` as sorted text, by table name. */

@@ -1,17 +1,14 @@
 import { expect, test as baseTest } from "vitest";
 
+import { createClient } from "../../server/ingest/sources/nationalFeed/client";
 import { buildScoreboardReply, buildScoreboardRow } from "./ncaaApiReplies";
-import { startNcaaApiServer } from "./ncaaApiServer";
+import { getScoreboardPath, startNcaaApiServer, TODAY } from "./ncaaApiServer";
 import { createTestClock, startTestServer } from "./testServer";
 
-export const TODAY = "2026-04-24";
+export { getScoreboardPath, TODAY };
 export const GAME_PATH = "/game/7000001";
 export const LIVE_ROW = { gameState: "live", currentPeriod: "Top 2nd", homeScore: 3, awayScore: 1 };
 export const FINAL_ROW = { gameState: "final", currentPeriod: "FINAL", homeScore: 3, awayScore: 1 };
-
-export function getScoreboardPath(date = TODAY, sport = "softball") {
-  return `/scoreboard/${sport}/d1/${date.replaceAll("-", "/")}/all-conf`;
-}
 
 /**
  * Gives each test `source`, a stand-in for ncaa-api, and `feed`, which starts servers that pull
@@ -78,5 +75,12 @@ export const test = baseTest.extend({
         ),
     });
     for (const server of servers.toReversed()) await server.stop();
+  },
+  /** For tests that call one pull function on a server that does not pull by itself. */
+  pullContext: async ({ source, feed }, use) => {
+    const { context } = await feed.startServer({ NCAA_API_URL: "" });
+    const client = createClient({ ...context.settings, NCAA_API_URL: source.url });
+    const problems = [];
+    await use({ ...context, client, problems, reportProblem: (message) => problems.push(message) });
   },
 });

@@ -126,3 +126,10 @@ export function buildPollReply(teamNames) {
   const data = teamNames.map((name, index) => ({ RANK: String(index + 1), TEAM: name }));
   return { title: "Media Top 25", updated: "Through Games APR. 19, 2026", data };
 }
+
+/** Each of `rows` needs a `School`. `throughDate` reads as "Apr. 19 2026". */
+export function buildRpiReply(rows, throughDate) {
+  const records = { Record: "9-3", Road: "2-2", Neutral: "3-1", Home: "4-0", "Non-Div I": "1-0" };
+  const data = rows.map((row, index) => ({ Rank: String(index + 1), ...records, ...row }));
+  return { title: "RPI", updated: `Through Games ${throughDate}`, data };
+}

@@ -1,11 +1,21 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 
-import { buildPollReply } from "./ncaaApiReplies";
+import { buildPollReply, buildRpiReply } from "./ncaaApiReplies";
 
-/** A small poll, or what ncaa-api answers where it has no data. */
+export const TODAY = "2026-04-24";
+export const SOFTBALL_RPI_PATH = "/rankings/softball/d1/ncaa-womens-softball-rpi";
+
+export function getScoreboardPath(date = TODAY, sport = "softball") {
+  return `/scoreboard/${sport}/d1/${date.replaceAll("-", "/")}/all-conf`;
+}
+
+/** A small poll or RPI table, or ncaa-api's response where it has no data. */
 function getDefaultReply(path) {
   if (path.startsWith("/scoreboard/")) return { status: 200, body: { games: [] } };
+  if (path.endsWith("rpi")) {
+    return { status: 200, body: buildRpiReply([{ School: "Texas" }], "Jun. 06 2025") };
+  }
   if (path.startsWith("/rankings/")) return { status: 200, body: buildPollReply(["Texas"]) };
   if (/\/(boxscore|play-by-play)$/.test(path)) return { status: 502, body: "Error fetching data" };
   return { status: 404, body: { message: "Resource not found" } };

@@ -110,6 +110,13 @@ describe("team names in a feed", () => {
     );
   });
 
+  test("TBA is no team", async () => {
+    expect(await feed.postGame({ away: "TBA" })).toMatchObject({
+      outcome: "rejected",
+      reason: expect.stringContaining('"TBA" is no team'),
+    });
+  });
+
   test("a team cannot play itself", async () => {
     expect((await feed.postGame({ away: "Texas Longhorns" })).outcome).toBe("rejected");
   });

@@ -2,6 +2,7 @@ import type { Sport } from "@chalkline/core/games/sports";
 
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
+import { isPlaceholderTeamName } from "./placeholderNames";
 import { buildSlug } from "./slugs";
 import { buildUnlistedTeam } from "./storeTeams";
 import type { TeamRow } from "./tables";
@@ -17,6 +18,9 @@ export class TeamResolver {
   constructor(private readonly index: TeamIndex) {}
 
   resolveName(sport: Sport, name: string): { teamId: string } | { error: string } {
+    if (isPlaceholderTeamName(name)) {
+      return { error: `"${name}" is no team. Send the game once both teams are known.` };
+    }
     const teams = this.index.findTeams(sport, name);
     if (teams.length > 1) {
       const teamList = teams.map((team) => `${team.name} (${team.id})`).join(", ");

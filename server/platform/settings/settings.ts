@@ -13,6 +13,13 @@ export const databaseSettingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//),
 });
 
+export const nationalFeedSettingsSchema = z.object({
+  NCAA_API_URL: buildUrlSchema(/^https?:\/\//, "http://localhost:3001"),
+  NCAA_API_KEY: z.string().optional(),
+  NCAA_API_REQUESTS_PER_SECOND: z.coerce.number().int().min(1).max(1000).default(5),
+});
+export type NationalFeedSettings = z.infer<typeof nationalFeedSettingsSchema>;
+
 const APNS_SETTINGS = [
   "APNS_KEY",
   "APNS_KEY_ID",
@@ -41,9 +48,7 @@ export const serverSettingsSchema = databaseSettingsSchema
       )
       .default(false),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
-    NCAA_API_URL: buildUrlSchema(/^https?:\/\//, "http://localhost:3001").optional(),
-    NCAA_API_KEY: z.string().optional(),
-    NCAA_API_REQUESTS_PER_SECOND: z.coerce.number().int().min(1).max(1000).default(5),
+    ...nationalFeedSettingsSchema.partial({ NCAA_API_URL: true }).shape,
     NCAA_BASEBALL_POLL: z.string().default("d1baseballcom-top-25"),
     NCAA_SOFTBALL_POLL: z.string().default("espncom%2Fusa-softball"),
     APNS_KEY: z.string().optional(),

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { parseStageName } from "@chalkline/core/games/stageNames";
 import { idSchema, timestampSchema } from "@chalkline/core/schemas/common";
+import { stageSchema } from "@chalkline/core/schemas/games";
 
 import { parseDateReadings } from "./dates";
 
@@ -38,11 +40,20 @@ const TRUE_KEYWORDS = { "1": true, true: true, yes: true, y: true };
 
 export const flagCell = createKeywordCell({ ...FALSE_KEYWORDS, ...TRUE_KEYWORDS }).optional();
 
-/** Any name of a round, such as "regional", means true. */
-export const postseasonCell = createCell(
-  (text) => !Object.hasOwn(FALSE_KEYWORDS, normalizeKeyword(text)) && !/^regular/i.test(text),
-  z.boolean().optional(),
+export const stageCell = createCell(
+  (text) => parseStageName(text) ?? text,
+  z.enum(stageSchema.options, `expected one of ${stageSchema.options.join(", ")}`).optional(),
 );
+
+/** A flag, or the name of a round. A name such as "regional" also states the stage. */
+export const postseasonCell = z
+  .string()
+  .transform((text) => {
+    const stage = parseStageName(text);
+    const isFalse = Object.hasOwn(FALSE_KEYWORDS, normalizeKeyword(text));
+    return { stage, isPostseason: !isFalse && stage !== "regular" && stage !== "exhibition" };
+  })
+  .optional();
 
 export const idCell = idSchema.refine(
   (id) => !/^\d(\.\d+)?e\+\d+$/i.test(id),

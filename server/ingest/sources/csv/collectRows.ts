@@ -24,9 +24,9 @@ export async function collectRows<Schema extends RowSchema>(
   return rows;
 }
 
-/** A season also takes in the autumn before it. */
+/** A season also takes in the fall before it. */
 function isInSeason(date: string, season: number): boolean {
-  return date >= `${season - 1}-08-01` && getSeasonOfDate(date) <= season;
+  return date >= `${season - 1}-07-01` && getSeasonOfDate(date) <= season;
 }
 
 /** Gives each row of a file its date as YYYY-MM-DD. The order of day and month is never guessed. */

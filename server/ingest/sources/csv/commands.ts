@@ -1,23 +1,15 @@
 import { resolve } from "node:path";
 
-import { InvalidArgumentError, Option, type Command } from "commander";
-
-import { seasonSchema } from "@chalkline/core/schemas/common";
-import { SPORTS } from "@chalkline/core/games/sports";
+import { Option, type Command } from "commander";
 
 import type { DataContext } from "../../../platform/context";
 import type { DatabaseRunner } from "../../../platform/feature";
 import { DATE_ORDERS } from "./dates";
 import { importFiles, type ImportOptions } from "./importFiles";
 import type { ImportProblem } from "./importRun";
+import { addSeasonCommand } from "./seasonCommand";
 
 type CommandOptions = Pick<ImportOptions, "sport" | "season" | "dateOrder">;
-
-function parseSeason(text: string): number {
-  const { data: season } = seasonSchema.safeParse(text);
-  if (season === undefined) throw new InvalidArgumentError("Expected a year, as in 2025.");
-  return season;
-}
 
 function printProblem({ path, line, cause }: ImportProblem): void {
   console.error(
@@ -44,11 +36,8 @@ async function runImport(context: DataContext, paths: string[], options: Command
 }
 
 export function registerImportCommands(program: Command, runWithDatabase: DatabaseRunner): void {
-  program
-    .command("import")
+  addSeasonCommand(program, "import")
     .description("load teams, polls, rosters, games, box lines, plays and bracket openers from CSV")
-    .addOption(new Option("--sport <sport>").choices(SPORTS).makeOptionMandatory())
-    .requiredOption("--season <year>", "the season that the files describe", parseSeason)
     .addOption(new Option("--date-order <order>", "how to read 3/4/2025").choices(DATE_ORDERS))
     .argument("<paths...>", "a directory, or files named as in games.csv or batting.csv.gz")
     .action((paths: string[], options: CommandOptions) =>

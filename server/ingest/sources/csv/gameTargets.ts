@@ -2,9 +2,8 @@ import { compareText } from "@chalkline/core/format/compareText";
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
 import { findGamesBySourceId } from "../../games/sourceIds";
-import { collectRows, rejectDuplicates, resolveDates } from "./collectRows";
 import { catchFileError, IMPORT_SOURCE, type ImportRun } from "./importRun";
-import { gameRowSchema } from "./rowSchemas";
+import { readGamesFile } from "./readGamesFile";
 
 /** A game that the import may write. */
 export interface GameTarget {
@@ -15,41 +14,9 @@ export interface GameTarget {
   storedId?: string;
 }
 
-async function readGamesFile(run: ImportRun, path: string): Promise<GameTarget[]> {
-  const datedRows = resolveDates(run, path, await collectRows(run, path, gameRowSchema));
-  const rows = rejectDuplicates(run, path, datedRows, (row) =>
-    row.game_id
-      ? `game_id ${row.game_id}`
-      : `game_number ${row.game_number ?? 1} of ${row.away} at ${row.home} on ${row.start_time ?? row.date}`,
-  );
-  return rows.flatMap((row) => {
-    const origin = { path, line: row.line };
-    if (!row.status && (row.home_runs ?? row.away_runs) !== undefined) {
-      run.reportProblem({ ...origin, cause: "status is blank, but the game has runs" });
-      return [];
-    }
-    const update: GameUpdate = {
-      sport: run.sport,
-      season: run.season,
-      updatedAt: run.context.clock.now().toISOString(),
-      sourceId: row.game_id,
-      date: row.date,
-      startTime: row.start_time,
-      home: row.home,
-      away: row.away,
-      status: row.status ?? "scheduled",
-      homeRuns: row.home_runs,
-      awayRuns: row.away_runs,
-      inning: row.innings,
-      scheduledInnings: row.scheduled_innings,
-      gameNumber: row.game_number,
-      neutral: row.neutral,
-      conferenceGame: row.conference_game,
-      postseason: row.postseason,
-      venue: row.venue,
-    };
-    return { update, origin };
-  });
+async function readTargets(run: ImportRun, path: string): Promise<GameTarget[]> {
+  const games = await readGamesFile(run, path);
+  return games.map(({ update, line }) => ({ update, origin: { path, line } }));
 }
 
 /**
@@ -64,7 +31,7 @@ function buildSortKey({ home, away, date, gameNumber, startTime, sourceId }: Gam
 /** The games of `gamesPath` and of the season's earlier imports, in an order that no file affects. */
 export async function loadGameTargets(run: ImportRun, gamesPath?: string): Promise<GameTarget[]> {
   const { context, sport, season } = run;
-  const targets = (gamesPath && (await catchFileError(run, gamesPath, readGamesFile))) || [];
+  const targets = (gamesPath && (await catchFileError(run, gamesPath, readTargets))) || [];
   const storedGames = await findGamesBySourceId(context.database, IMPORT_SOURCE, { sport, season });
 
   const listedTargets = new Map(targets.map((target) => [target.update.sourceId, target]));

@@ -1,4 +1,4 @@
-import { chunk, compact, sortBy } from "es-toolkit";
+import { chunk, compact, countBy, identity, sortBy } from "es-toolkit";
 
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
@@ -53,6 +53,7 @@ async function writeGames(
 ): Promise<void> {
   const batches = chunk(targets, BATCH_SIZE);
   let acceptedCount = 0;
+  const staleReasons: string[] = [];
   let updates = await loadUpdates(connection, files, batches[0]);
   for (const [batchIndex, batch] of batches.entries()) {
     // The next batch is loaded and validated while PostgreSQL writes this one. If either fails,
@@ -68,11 +69,16 @@ async function writeGames(
     for (const [index, { outcome, reason }] of results.entries()) {
       const origin = batch[index]?.origin;
       if (outcome === "applied") acceptedCount++;
+      else if (outcome === "stale") staleReasons.push(reason ?? outcome);
       else if (origin) run.reportProblem({ ...origin, cause: reason ?? outcome });
     }
     if ((batchIndex + 1) % PROGRESS_BATCH_COUNT === 0 || batchIndex === batches.length - 1) {
       run.reportProgress(`Games: ${acceptedCount} of ${targets.length}`);
     }
+  }
+  // A file may lag behind the feeds, as a schedule does once its games are played. That is no error.
+  for (const [reason, count] of Object.entries(countBy(staleReasons, identity))) {
+    run.reportProgress(`Games left as they are: ${count}. ${reason}`);
   }
 }
 

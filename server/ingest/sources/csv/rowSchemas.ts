@@ -17,6 +17,7 @@ import {
   flagCell,
   idCell,
   postseasonCell,
+  stageCell,
   startTimeCell,
 } from "./cells";
 
@@ -86,7 +87,9 @@ export const gameRowSchema = z.object({
   neutral: flagCell,
   conference_game: flagCell,
   postseason: postseasonCell,
+  stage: stageCell,
   venue: game.venue,
+  network: game.network,
 });
 
 export const boxRowSchema = z.object({

@@ -5,6 +5,14 @@ import type { GameSource } from "../../games/gameChange";
 
 const MAX_ERROR_LENGTH = 500;
 
+export function buildErrorColumns(now: Date, message: string) {
+  return {
+    lastErrorAt: now.toISOString(),
+    // A message may quote the input, and PostgreSQL cannot store U+0000.
+    lastError: message.slice(0, MAX_ERROR_LENGTH).replaceAll("\0", ""),
+  };
+}
+
 /** Writes at most every 15 seconds, or after an error, so that a busy source costs few commits. */
 export async function recordSourceSuccesses(
   { database, clock }: DataContext,
@@ -35,11 +43,7 @@ export async function recordSourceError(
   { kind, name }: GameSource,
   message: string,
 ): Promise<void> {
-  const error = {
-    lastErrorAt: clock.now().toISOString(),
-    // A message may quote the input, and PostgreSQL cannot store U+0000.
-    lastError: message.slice(0, MAX_ERROR_LENGTH).replaceAll("\0", ""),
-  };
+  const error = buildErrorColumns(clock.now(), message);
   await database
     .insertInto("sourceHealth")
     .values({ kind, name, ...error, errorCount: 1 })

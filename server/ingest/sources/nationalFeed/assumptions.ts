@@ -12,16 +12,21 @@ export function parseLivePeriod(period: string): { inning: number | null; half: 
   return { inning, half: null };
 }
 
-/** Assumes that a game that is called off says so in `currentPeriod` or `finalMessage`. */
+/** Assumes that a game that is called off says so in `statusCodeDisplay`, `currentPeriod` or `finalMessage`. */
 export function parseCalledOffStatus(message: string): GameStatus | null {
   if (/postponed|\bppd\b/i.test(message)) return "postponed";
   return /cancel/i.test(message) ? "cancelled" : null;
 }
 
-/** Assumes that an interrupted game says so in `currentPeriod` or `finalMessage`. */
+/** Assumes that an interrupted game says so in the same fields. */
 export function parseStatusNote(message: string): string | null {
   if (/suspend/i.test(message)) return "Suspended";
   return /delay/i.test(message) ? "Delayed" : null;
+}
+
+/** Assumes that a forfeit says so in the same fields, and marks its winner. */
+export function isForfeit(message: string): boolean {
+  return /forfeit/i.test(message);
 }
 
 /** Assumes that an unknown start is "TBA", "TBD", blank, or a time before 6:00 near the venue. */
@@ -36,12 +41,3 @@ export const SCOREBOARD_TIME_ZONE = "America/New_York";
 export function getDateTimeZone(homeSlug: string): string {
   return homeSlug === "hawaii" ? "Pacific/Honolulu" : SCOREBOARD_TIME_ZONE;
 }
-
-/** The names of conferences whose `conferenceSeo` is assumed not to spell the name. */
-export const CONFERENCE_NAMES_BY_SLUG = new Map([
-  ["american", "The American"],
-  ["aac", "The American"],
-  ["c-usa", "CUSA"],
-  ["mwc", "Mountain West"],
-  ["ind", "Independent"],
-]);

@@ -1,13 +1,14 @@
 import { clamp } from "es-toolkit";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@chalkline/core/format/durations";
+import { getGameSeason } from "@chalkline/core/games/gameSeason";
 import { getPollInterval, type PolledGame } from "@chalkline/core/games/polling";
 import type { GameStatus } from "@chalkline/core/schemas/games";
 
 import { countDaysApart, getScoreboardDate } from "./calendar";
 
-/** The source caches polls for 30 minutes. */
-export const POLL_INTERVAL_MS = 30 * MINUTE_MS;
+/** The source caches polls and the RPI for 30 minutes. */
+export const RANKINGS_INTERVAL_MS = 30 * MINUTE_MS;
 /** How long after a game's last change its details are still read again. */
 export const RECHECK_WINDOW_MS = 72 * HOUR_MS;
 
@@ -17,7 +18,9 @@ const MAX_DETAILS_FAILURE_COUNT = 12;
 
 /** The time until the next read of the scoreboard of `date`, which has just listed `games`. */
 export function getScoreboardIntervalMs(date: string, games: PolledGame[], now: Date): number {
-  const dayCount = countDaysApart(date, getScoreboardDate(now));
+  const today = getScoreboardDate(now);
+  if (getGameSeason({ date }) < getGameSeason({ date: today })) return 7 * DAY_MS;
+  const dayCount = countDaysApart(date, today);
   if (dayCount > 7) return DAY_MS;
   if (dayCount > 1) return HOUR_MS;
   return getPollInterval(games, now.getTime());

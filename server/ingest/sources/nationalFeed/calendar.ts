@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
-import { range } from "es-toolkit";
+import { memoize, range } from "es-toolkit";
 
 import { addDays } from "@chalkline/core/format/dates";
 import { DAY_MS } from "@chalkline/core/format/durations";
@@ -25,9 +25,14 @@ export function countDaysApart(firstDate: string, secondDate: string): number {
   return Math.abs(Date.parse(firstDate) - Date.parse(secondDate)) / DAY_MS;
 }
 
+/** Conference tournaments end in May, and schools change conferences in the summer. */
+export function hasConferencePlayEnded(season: number, now: Date): boolean {
+  return getScoreboardDate(now) >= `${season}-06-01`;
+}
+
 /** Both sports play from February to June. */
-export function listSeasonDates(season: number): string[] {
+export const listSeasonDates = memoize((season: number): readonly string[] => {
   const firstDate = `${season}-02-01`;
   const dateCount = countDaysApart(firstDate, `${season}-06-30`) + 1;
   return range(dateCount).map((dayIndex) => addDays(firstDate, dayIndex));
-}
+});

@@ -3,7 +3,10 @@ import PQueue from "p-queue";
 
 import { SECOND_MS } from "@chalkline/core/format/durations";
 
+import type { NationalFeedSettings } from "../../../platform/settings/settings";
+
 const MAX_REPLY_BYTES = 4 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 interface ClientOptions {
   url: string;
@@ -24,7 +27,11 @@ class RequestError extends Error {
   }
 }
 
-/** Resolves to `undefined` if `request` is answered with the error `status`. */
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof RequestError && error.status === status;
+}
+
+/** Resolves to `undefined` if `request` fails with `status`. */
 export async function ignoreStatus<Reply>(
   status: number,
   request: Promise<Reply>,
@@ -32,7 +39,7 @@ export async function ignoreStatus<Reply>(
   try {
     return await request;
   } catch (error) {
-    if (error instanceof RequestError && error.status === status) return undefined;
+    if (hasStatus(error, status)) return undefined;
     throw error;
   }
 }
@@ -80,4 +87,17 @@ export class NcaaApiClient {
       throw new RequestError(`GET ${path}: ${reason}`, status);
     }
   }
+}
+
+export function createClient(
+  settings: NationalFeedSettings,
+  signal = new AbortController().signal,
+): NcaaApiClient {
+  return new NcaaApiClient({
+    url: settings.NCAA_API_URL,
+    key: settings.NCAA_API_KEY,
+    requestsPerSecond: settings.NCAA_API_REQUESTS_PER_SECOND,
+    timeoutMs: REQUEST_TIMEOUT_MS,
+    signal,
+  });
 }

@@ -24,15 +24,14 @@ function convertToSquarePng(svg: Buffer, size: number): Promise<Buffer> {
 }
 
 /** Lists the source's slugs of the teams that have no logo yet. */
-export async function listMissingLogoSlugs(database: Database): Promise<string[]> {
-  const rows = await database
+export function listMissingLogos(database: Database) {
+  return database
     .selectFrom("pulledTeams")
     .innerJoin("teams", "teams.id", "teamId")
-    .select("sourceSlug")
+    .select(["sport", "sourceSlug"])
     .distinct()
     .where("logoUrl", "is", null)
     .execute();
-  return rows.map((row) => row.sourceSlug);
 }
 
 function findLogo(database: Database, slug: string) {

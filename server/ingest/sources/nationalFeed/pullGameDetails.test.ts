@@ -93,6 +93,30 @@ test("finds the result of a game that the scoreboard still lists as unplayed", a
   await feed.poll(feed.listGames).toMatchObject([{ status: "final", homeRuns: 3, awayRuns: 1 }]);
 });
 
+test.for([
+  ["postponed", { status: "postponed" }],
+  ["canceled", { status: "cancelled" }],
+  ["delayed", { status: "scheduled", statusNote: "Delayed" }],
+])(
+  "reads the statusCodeDisplay %j of a game that the scoreboard lists as unplayed",
+  async ([statusCodeDisplay, expectedGame], { source, feed }) => {
+    feed.setScoreboard([{}]);
+    const noScore = { currentPeriod: "", homeScore: null, awayScore: null };
+    setDetails(source, { ...noScore, gameState: "O", statusCodeDisplay });
+    await feed.startServer();
+    await feed.poll(feed.listGames).toMatchObject([expectedGame]);
+  },
+);
+
+test("stores the box score and network while the plays fail", async ({ source, feed }) => {
+  feed.setScoreboard([FINAL_ROW]);
+  setDetails(source, { network: "ESPNU" });
+  source.setReply(`${GAME_PATH}/play-by-play`, "Internal error", 500);
+  await feed.startServer();
+
+  await feed.poll(feed.getGameDetail).toMatchObject({ game: { network: "ESPNU" }, box: [{}, {}] });
+});
+
 test("requests no lists for a game that has only a score", async ({ source, feed }) => {
   feed.setScoreboard([FINAL_ROW]);
   setDetails(source, { hasBoxscore: false, hasPbp: false, location: { venue: "Elm Field" } });

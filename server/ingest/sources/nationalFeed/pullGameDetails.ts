@@ -11,7 +11,7 @@ import { readGameDetails } from "./readers/gameDetails";
 import { NATIONAL_SOURCE, type PullContext } from "./source";
 import type { PulledGameRow } from "./tables";
 
-/** The source answers this for an empty box score or play list. */
+/** The source responds with this for an empty box score or play list. */
 const EMPTY_LIST_STATUS = 502;
 
 interface ReadResult {
@@ -23,25 +23,33 @@ interface ReadResult {
 async function applyGameDetails(context: PullContext, game: PulledGameRow): Promise<ReadResult> {
   const { client, clock } = context;
   const path = `/game/${game.sourceId}`;
-  const contest = readContest(await client.getJson(path));
+  const { scoreboardUpdate } = game;
+  const contest = readContest(await client.getJson(path), scoreboardUpdate.sport);
   // Stamped now, so that a scoreboard that is read while the lists load makes this update stale.
   const updatedAt = clock.now().toISOString();
   const { status } = contest.state;
-  if (status === "scheduled") return { status, isComplete: !hasStarted(game.scoreboardUpdate) };
+  if (status === "scheduled" && hasStarted(scoreboardUpdate)) return { status, isComplete: false };
 
+  // A list that fails must not lose the contest or the other list, so its error is thrown last.
+  const listErrors: unknown[] = [];
   const getList = (name: string) =>
-    ignoreStatus(EMPTY_LIST_STATUS, client.getJson(`${path}/${name}`));
+    ignoreStatus(EMPTY_LIST_STATUS, client.getJson(`${path}/${name}`)).catch((error: unknown) => {
+      listErrors.push(error);
+    });
+  const hasLists = contest.state.homeRuns != null;
   const [boxScore, plays] = await Promise.all([
-    contest.hasBoxScore ? getList("boxscore") : null,
-    contest.hasPlays ? getList("play-by-play") : null,
+    hasLists && contest.hasBoxScore ? getList("boxscore") : null,
+    hasLists && contest.hasPlays ? getList("play-by-play") : null,
   ]);
   const update = {
-    ...pick(game.scoreboardUpdate, ["sourceId", "sport", "date", "startTime", "home", "away"]),
+    ...pick(scoreboardUpdate, ["sourceId", "sport", "date", "startTime", "home", "away"]),
     ...readGameDetails(contest, { boxScore, plays }),
+    ...contest.labels,
     updatedAt,
   };
   const [result] = await applyGameUpdates(context, [update], NATIONAL_SOURCE);
   if (!result?.gameId) throw new Error(`The details are invalid: ${result?.reason}`);
+  if (listErrors.length > 0) throw listErrors[0];
   return { status, isComplete: boxScore !== undefined && plays !== undefined };
 }
 

@@ -1,66 +1,84 @@
-import { isEqual } from "es-toolkit";
+import { isUndefined, omitBy } from "es-toolkit";
 
+import { getGameSeason } from "@chalkline/core/games/gameSeason";
 import type { PolledGame } from "@chalkline/core/games/polling";
-import type { GameUpdate } from "@chalkline/core/schemas/feed";
-import type { GameStatus } from "@chalkline/core/schemas/games";
-import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
+import type { Sport } from "@chalkline/core/games/sports";
 
-import { upsertRows } from "../../../platform/database/bulkWrites";
+import type { SportSeason } from "../../../catalog/seasons/seasons";
+import { selectSeasonTeams } from "../../../catalog/teams/seasonTeams";
 import { loadCachedTeamIndex } from "../../../catalog/teams/teamIndex";
-import { recordSourceError } from "../health/sourceHealth";
-import { applyGameUpdates } from "../../games/applyGameUpdates";
-import { listPulledGames, scheduleDetails } from "./pulledGames";
-import { UNKNOWN_SITUATION } from "./readers/contest";
-import { readScoreboard, type SourceTeam } from "./readers/scoreboard";
-import { NATIONAL_SOURCE, type PullContext } from "./source";
-import { findDivisionOneTeamId, storeSourceTeams } from "./sourceTeams";
+import type { Database } from "../../../platform/database/schema";
+import { runTransaction } from "../../../platform/database/transaction";
+import { replaceIncompleteRows } from "../../publishedRecords/incompleteRows";
+import { applyScoreboardRows } from "./applyScoreboardRows";
+import { hasConferencePlayEnded } from "./calendar";
+import { listPulledGames } from "./pulledGames";
+import { readScoreboard, type ScoreboardGame, type SourceTeam } from "./readers/scoreboard";
+import type { PullContext } from "./source";
+import {
+  findDivisionOneTeamId,
+  storeConferenceChanges,
+  storeLogoSlugs,
+  type IdentifiedTeam,
+} from "./sourceTeams";
 import type { ScoreboardUpdate } from "./tables";
 
-/** Erases what a change on the scoreboard outdates in a live game, until its details are read. */
-function clearOutdatedFields(
-  update: ScoreboardUpdate,
-  storedStatus: GameStatus | undefined,
-): ScoreboardUpdate {
-  if (storedStatus !== "live") return update;
-  const inning = update.status === "final" ? (update.inning ?? null) : update.inning;
-  return { ...update, ...UNKNOWN_SITUATION, batter: null, pitcher: null, inning };
+type IdentifiedGame = ScoreboardGame & { home: IdentifiedTeam; away: IdentifiedTeam };
+
+async function identifyTeams(
+  { database, changes }: PullContext,
+  sport: Sport,
+  games: ScoreboardGame[],
+): Promise<IdentifiedGame[]> {
+  const teamIndex = await loadCachedTeamIndex(database, changes);
+  const addId = (team: SourceTeam) => ({
+    ...team,
+    id: findDivisionOneTeamId(teamIndex, sport, team),
+  });
+  return games.map((game) => ({ ...game, home: addId(game.home), away: addId(game.away) }));
 }
 
-/**
- * Applies the rows that changed since the last read. The source caches each route on its own, so
- * an unchanged row may be older than the details that were read in between.
- */
-async function applyChangedRows(
+async function filterDivisionOneGames(
+  database: Database,
+  scope: SportSeason,
+  games: IdentifiedGame[],
+): Promise<IdentifiedGame[]> {
+  const teams = await selectSeasonTeams(database, scope).execute();
+  const memberIds = new Set(teams.filter((team) => team.divisionOne).map((team) => team.id));
+  return games.filter(({ home, away }) => [home.id, away.id].some((id) => id && memberIds.has(id)));
+}
+
+function buildUpdate(sport: Sport, game: IdentifiedGame): ScoreboardUpdate {
+  const { sourceId, sourceOrder, date, startTime, home, away, state, labels } = game;
+  const teams = { home: home.id ?? home.name, away: away.id ?? away.name };
+  const update = { sourceId, sourceOrder, sport, date, startTime, ...teams, ...state, ...labels };
+  // It is compared with its stored JSON, which has no undefined values.
+  return omitBy(update, isUndefined) as ScoreboardUpdate;
+}
+
+async function storeIncompleteRows(
   context: PullContext,
-  rows: ScoreboardUpdate[],
-  readAt: Date,
+  { sport, season, date }: SportSeason & { date: string },
+  games: IdentifiedGame[],
 ): Promise<void> {
-  const knownGames = await listPulledGames(context.database, rows);
-  const pendingRows = rows
-    .map((row) => ({ row, known: knownGames.get(row.sourceId) }))
-    .filter(({ row, known }) => !known?.isApplied || !isEqual(known.scoreboardUpdate, row));
-  const updates = pendingRows.map(({ row, known }): GameUpdate => ({
-    ...clearOutdatedFields(row, known?.status),
-    updatedAt: readAt.toISOString(),
+  const incompleteGames = games.flatMap(({ missing, ...game }) =>
+    missing ? { missing, ...game } : [],
+  );
+  const pulledGames = await listPulledGames(context.database, incompleteGames);
+  const rows = incompleteGames.map(({ sourceId, missing, home, away }) => ({
+    sourceId,
+    sport,
+    season,
+    date,
+    missing,
+    homeId: home.id ?? null,
+    awayId: away.id ?? null,
+    gameId: pulledGames.get(sourceId)?.gameId ?? null,
   }));
-  const results = await applyGameUpdates(context, updates, NATIONAL_SOURCE);
-
-  const pulledGames = pendingRows.flatMap(({ row, known }, index) => {
-    const result = results[index];
-    if (!result?.gameId) return [];
-    return {
-      sourceId: row.sourceId,
-      gameId: result.gameId,
-      scoreboardUpdate: row,
-      isApplied: result.outcome === "applied",
-      ...scheduleDetails(row, known, readAt),
-    };
-  });
-  await upsertRows(context.database, "pulledGames", ["sourceId"], pulledGames);
-
-  // A rejected row of a stored game only lags behind another source, which is no error.
-  const rejection = results.find((result) => result.outcome === "rejected" && !result.gameId);
-  if (rejection?.reason) await recordSourceError(context, NATIONAL_SOURCE, rejection.reason);
+  const teamRows = rows.filter(({ homeId, awayId }) => homeId ?? awayId);
+  await runTransaction(context, (transaction) =>
+    replaceIncompleteRows(transaction, { sport, date }, teamRows),
+  );
 }
 
 /** Stores the games, conferences and logo slugs on one scoreboard. Resolves to its games. */
@@ -70,23 +88,23 @@ export async function pullScoreboard(
   date: string,
 ): Promise<PolledGame[]> {
   const path = `/scoreboard/${sport}/d1/${date.replaceAll("-", "/")}/all-conf`;
-  const games = readScoreboard(await context.client.getJson(path), date);
+  const listedGames = readScoreboard(await context.client.getJson(path), { sport, date });
   const readAt = context.clock.now();
-  if (games.length === 0) return [];
+  if (listedGames.length === 0) return [];
 
-  const teamIndex = await loadCachedTeamIndex(context.database, context.changes);
-  const identifyTeam = (team: SourceTeam) =>
-    findDivisionOneTeamId(teamIndex, sport, team) ?? team.name;
-  const rows = games.map(({ home, away, state, ...schedule }) => ({
-    ...schedule,
-    ...state,
-    sport,
-    home: identifyTeam(home),
-    away: identifyTeam(away),
-  }));
-  await applyChangedRows(context, rows, readAt);
+  const scope = { sport, season: getGameSeason({ date }) };
+  // The source relabels a finished season's games with today's conferences and divisions.
+  const isFinished = hasConferencePlayEnded(scope.season, readAt);
+  let games = await identifyTeams(context, sport, listedGames);
+  if (isFinished) games = await filterDivisionOneGames(context.database, scope, games);
 
-  const teams = games.flatMap((game) => [game.home, game.away]);
-  await storeSourceTeams(context, { sport, season: getSeasonOfDate(date) }, teams);
-  return rows.map(({ status, startTime = null }) => ({ status, startTime }));
+  const matchups = games.filter((game) => game.missing !== "opponent");
+  const updates = matchups.map((game) => buildUpdate(sport, game));
+  await applyScoreboardRows(context, updates, readAt);
+  await storeIncompleteRows(context, { ...scope, date }, games);
+
+  const teams = matchups.flatMap((game) => [game.home, game.away]);
+  await storeLogoSlugs(context.database, teams);
+  if (!isFinished) await storeConferenceChanges(context, scope, teams);
+  return updates.map(({ status, startTime = null }) => ({ status, startTime }));
 }

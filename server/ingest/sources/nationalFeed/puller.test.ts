@@ -2,7 +2,7 @@ import { range } from "es-toolkit";
 import { sql } from "kysely";
 import { expect } from "vitest";
 
-import { MINUTE_MS } from "@chalkline/core/format/durations";
+import { DAY_MS, MINUTE_MS } from "@chalkline/core/format/durations";
 
 import {
   FINAL_ROW,
@@ -10,11 +10,13 @@ import {
   LIVE_ROW,
   test,
 } from "../../../../test/support/nationalFeed";
-import { buildScoreboardTeam } from "../../../../test/support/ncaaApiReplies";
+import { buildRpiReply, buildScoreboardTeam } from "../../../../test/support/ncaaApiReplies";
+import { SOFTBALL_RPI_PATH } from "../../../../test/support/ncaaApiServer";
+import { listPublishedRecords } from "../../publishedRecords/publishedRecords";
 import { acquireLease } from "./lease";
 import { TASK_CONCURRENCY } from "./taskRunner";
 
-/** The date farthest from today, and so the last that the backfill reads. */
+/** The date of this season that is farthest from today, and so is read last. */
 const LAST_SCOREBOARD_PATH = getScoreboardPath("2026-02-01");
 
 /** Starts a server that does not pull, and gives the lease to a process that does not exist. */
@@ -45,6 +47,30 @@ test("fills in the season's results and schedule", async ({ feed }) => {
 
   await feed.poll(() => feed.listGames("2026-02-06")).toMatchObject([{ status: "final" }]);
   await feed.poll(() => feed.listGames("2026-06-04")).toMatchObject([{ status: "scheduled" }]);
+});
+
+test("fills in last season's results and published records in January", async ({
+  source,
+  feed,
+}) => {
+  feed.setScoreboard([FINAL_ROW]);
+  source.setReply(SOFTBALL_RPI_PATH, buildRpiReply([{ School: "Kansas" }], "Jun. 04 2026"));
+  feed.clock.advance(260 * DAY_MS);
+  const { database } = (await feed.startServer()).context;
+
+  await feed.poll(feed.listGames).toMatchObject([{ status: "final" }]);
+  expect(await listPublishedRecords(database, { sport: "softball", season: 2026 })).toHaveLength(1);
+});
+
+test("records health for each sport and kind of read", async ({ source, feed }) => {
+  source.setReply(SOFTBALL_RPI_PATH, "Error fetching data", 502);
+  const { database } = (await feed.startServer()).context;
+  const listFailingGroups = () =>
+    database.selectFrom("readHealth").selectAll().where("failingSince", "is not", null).execute();
+  await feed.poll(listFailingGroups).toMatchObject([{ sport: "softball", kind: "records" }]);
+
+  source.setReply(SOFTBALL_RPI_PATH, buildRpiReply([{ School: "Kansas" }], "Apr. 19 2026"));
+  await feed.poll(listFailingGroups, MINUTE_MS).toEqual([]);
 });
 
 test("reads each scoreboard once although two servers run", async ({ source, feed }) => {
@@ -85,13 +111,13 @@ test("reads first the game that a fan watches through another server", async ({ 
   feed.setScoreboard(
     sourceIds.map((id) => ({ ...LIVE_ROW, id, away: buildScoreboardTeam("", `College ${id}`, 1) })),
   );
-  const heldResponses = [];
+  const pendingResponses = [];
   for (const id of sourceIds)
-    source.setReply(`/game/${id}`, (response) => heldResponses.push(response));
+    source.setReply(`/game/${id}`, (response) => pendingResponses.push(response));
   const { database } = (await feed.startServer()).context;
   await feed.poll(feed.listGames).toHaveLength(20);
   const otherServer = await feed.startServer();
-  await feed.poll(() => heldResponses.length).toBeGreaterThanOrEqual(TASK_CONCURRENCY);
+  await feed.poll(() => pendingResponses.length).toBeGreaterThanOrEqual(TASK_CONCURRENCY);
 
   const findLastGame = () =>
     database
@@ -101,7 +127,7 @@ test("reads first the game that a fan watches through another server", async ({ 
       .executeTakeFirst();
   await otherServer.getJson(`/games/${(await findLastGame()).gameId}`);
   await feed.poll(async () => (await findLastGame()).watchedUntil).not.toBeNull();
-  heldResponses[0].writeHead(404).end();
+  pendingResponses[0].writeHead(404).end();
 
   await feed.poll(() => source.countRequests("/game/7000020")).toBe(1);
   expect(source.countRequests("/game/7000019")).toBe(0);

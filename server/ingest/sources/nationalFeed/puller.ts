@@ -2,40 +2,28 @@ import { randomUUID } from "node:crypto";
 import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { z } from "zod";
-
 import { SECOND_MS } from "@chalkline/core/format/durations";
 
 import type { ServerContext } from "../../../platform/context";
 import type { StopFunction } from "../../../platform/feature";
+import { recordReadFailure, recordReadSuccess } from "../health/readHealth";
 import { recordSourceError, recordSourceSuccesses } from "../health/sourceHealth";
-import { NcaaApiClient } from "./client";
+import { createClient } from "./client";
 import { acquireLease, releaseLease } from "./lease";
+import { describeReadFailure } from "./readFailures";
 import { NATIONAL_SOURCE } from "./source";
 import { TaskRunner, type Task } from "./taskRunner";
 import { createTaskListers } from "./tasks";
 import { collectWatchedGames } from "./watchedGames";
 
-const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const TICK_INTERVAL_MS = 500;
-
-function describeError(error: Error): string {
-  if (!(error instanceof z.ZodError)) return error.message;
-  const [issue] = error.issues;
-  return `The reply has an unexpected shape (${issue?.path.join(".")}: ${issue?.message}).`;
-}
 
 function createTaskRunner(context: ServerContext, url: string, signal: AbortSignal): TaskRunner {
   const { settings, clock, logger } = context;
-  const client = new NcaaApiClient({
-    url,
-    key: settings.NCAA_API_KEY,
-    requestsPerSecond: settings.NCAA_API_REQUESTS_PER_SECOND,
-    timeoutMs: REQUEST_TIMEOUT_MS,
-    signal,
-  });
+  const client = createClient({ ...settings, NCAA_API_URL: url }, signal);
+  const reportProblem = (message: string) => recordSourceError(context, NATIONAL_SOURCE, message);
   const listers = createTaskListers(
-    { ...context, client },
+    { ...context, client, reportProblem },
     { baseball: settings.NCAA_BASEBALL_POLL, softball: settings.NCAA_SOFTBALL_POLL },
   );
 
@@ -43,12 +31,14 @@ function createTaskRunner(context: ServerContext, url: string, signal: AbortSign
     try {
       const intervalMs = await task.run();
       await recordSourceSuccesses(context, [NATIONAL_SOURCE]);
+      await recordReadSuccess(context, task);
       return intervalMs;
     } catch (error) {
       if (signal.aborted) throw error;
       logger.warn({ err: error, task: task.key }, "A pull failed");
-      const message = `Could not read the ${task.key}. ${describeError(error as Error)}`;
-      await recordSourceError(context, NATIONAL_SOURCE, message);
+      const message = describeReadFailure(task.key, error);
+      await recordReadFailure(context, task, message);
+      await reportProblem(message);
       throw error;
     }
   }

@@ -1,19 +1,23 @@
-import { capitalize, uniqBy } from "es-toolkit";
+import { keyBy, sortBy, uniqBy } from "es-toolkit";
 
 import type { Sport } from "@chalkline/core/games/sports";
 
+import type { SportSeason } from "../../../catalog/seasons/seasons";
+import { loadConferenceFinder } from "../../../catalog/teams/conferences";
+import { setConferenceMemberships, type Membership } from "../../../catalog/teams/memberships";
+import { selectSeasonTeams } from "../../../catalog/teams/seasonTeams";
+import { loadCachedTeamIndex, type TeamIndex } from "../../../catalog/teams/teamIndex";
 import type { DataContext } from "../../../platform/context";
 import { insertMissingRows } from "../../../platform/database/bulkWrites";
+import { acquireLocks } from "../../../platform/database/locks";
+import type { Database } from "../../../platform/database/schema";
 import { runTransaction } from "../../../platform/database/transaction";
-import { loadConferenceFinder } from "../../../catalog/teams/conferences";
-import { setConferenceMemberships } from "../../../catalog/teams/memberships";
-import { loadCachedTeamIndex, type TeamIndex } from "../../../catalog/teams/teamIndex";
-import type { SportSeason } from "../../../catalog/seasons/seasons";
-import { selectSeasonTeams } from "../../../catalog/teams/seasonTeams";
-import { CONFERENCE_NAMES_BY_SLUG } from "./assumptions";
 import type { SourceTeam } from "./readers/scoreboard";
 
 const SOURCE_SLUG = /^[a-z\d-]{1,80}$/;
+
+/** `id` is set for a team that is in Division I in any season. */
+export type IdentifiedTeam = SourceTeam & { id: string | undefined };
 
 /** The source renames slugs, so the name is tried too. */
 export function findDivisionOneTeamId(
@@ -26,56 +30,48 @@ export function findDivisionOneTeamId(
     .find((teams) => teams.length === 1 && teams[0]?.divisionOne)?.[0]?.id;
 }
 
-/** A known conference keeps its name, so this one shows only for a new one: "pac-12" is "Pac-12". */
-function getConferenceName(slug: string): string {
-  const words = slug.split(/-(?!\d)/);
-  return CONFERENCE_NAMES_BY_SLUG.get(slug) ?? words.map(capitalize).join(" ");
+export async function storeLogoSlugs(database: Database, teams: IdentifiedTeam[]): Promise<void> {
+  const rows = teams.flatMap(({ id, slug }) =>
+    id && SOURCE_SLUG.test(slug) ? { teamId: id, sourceSlug: slug } : [],
+  );
+  // Concurrent inserts that share rows would deadlock in different orders.
+  await insertMissingRows(database, "pulledTeams", sortBy(rows, ["teamId", "sourceSlug"]));
 }
 
-/** A team outside Division I counts only if the source puts it in a known conference. */
+/**
+ * An unknown slug changes nothing: it may be a list such as "top-25", or a conference of another
+ * division. A team outside Division I joins it if the source puts it in a known conference.
+ */
 async function listConferenceChanges(
-  { database }: DataContext,
-  teamIndex: TeamIndex,
+  { database, changes }: DataContext,
   scope: SportSeason,
-  teams: SourceTeam[],
-): Promise<{ teamId: string; conferenceName: string }[]> {
-  const storedTeams = await selectSeasonTeams(database, scope).execute();
-  const conferenceIdsByTeamId = new Map(storedTeams.map((team) => [team.id, team.conferenceId]));
+  teams: IdentifiedTeam[],
+): Promise<Membership[]> {
+  const teamIndex = await loadCachedTeamIndex(database, changes);
   const findConferenceId = await loadConferenceFinder(database, scope.sport);
-  const knownConferenceIds = new Set(conferenceIdsByTeamId.values());
+  const storedTeams = keyBy(await selectSeasonTeams(database, scope).execute(), ({ id }) => id);
 
-  return teams.flatMap((team) => {
-    if (!SOURCE_SLUG.test(team.conferenceSlug)) return [];
-    const conferenceName = getConferenceName(team.conferenceSlug);
-    const conferenceId = findConferenceId(conferenceName);
-    if (conferenceId === undefined) return [];
-    let teamId = findDivisionOneTeamId(teamIndex, scope.sport, team);
-    if (!teamId && conferenceId && knownConferenceIds.has(conferenceId)) {
-      teamId = teamIndex.findTeams(scope.sport, team.name).find((match) => !match.divisionOne)?.id;
-    }
-    if (!teamId || conferenceId === conferenceIdsByTeamId.get(teamId)) return [];
-    return { teamId, conferenceName };
+  return uniqBy(teams, (team) => team.name).flatMap((team) => {
+    const slug = team.conferenceSlugs.find((name) => findConferenceId(name) !== undefined);
+    const teamId =
+      team.id ??
+      teamIndex.findTeams(scope.sport, team.name).find((match) => !match.divisionOne)?.id;
+    if (!slug || !teamId || findConferenceId(slug) === storedTeams[teamId]?.conferenceId) return [];
+    return { teamId, conferenceName: slug };
   });
 }
 
-/** Stores the conference of each of `sourceTeams`, and the slug of its logo. */
-export async function storeSourceTeams(
+/** Moves each of `teams` to the conference in which the source lists it, from `scope`'s season on. */
+export async function storeConferenceChanges(
   context: DataContext,
   scope: SportSeason,
-  sourceTeams: SourceTeam[],
+  teams: IdentifiedTeam[],
 ): Promise<void> {
-  const teamIndex = await loadCachedTeamIndex(context.database, context.changes);
-  const teams = uniqBy(sourceTeams, (team) => team.name);
-  const slugRows = teams.flatMap((team) => {
-    const teamId = findDivisionOneTeamId(teamIndex, scope.sport, team);
-    return teamId && SOURCE_SLUG.test(team.slug) ? { teamId, sourceSlug: team.slug } : [];
-  });
-  await insertMissingRows(context.database, "pulledTeams", slugRows);
-
-  const memberships = await listConferenceChanges(context, teamIndex, scope, teams);
+  const memberships = await listConferenceChanges(context, scope, teams);
   if (memberships.length === 0) return;
   const teamIds = memberships.map((membership) => membership.teamId);
   await runTransaction(context, async (transaction) => {
+    await acquireLocks(transaction.database, [`memberships:${scope.sport}`]);
     await transaction.database
       .updateTable("teams")
       .set({ divisionOne: true })

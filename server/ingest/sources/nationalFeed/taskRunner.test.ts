@@ -5,11 +5,15 @@ import { TaskRunner } from "./taskRunner";
 
 const rejectRequest = () => Promise.reject(new Error("The source is down."));
 
+function buildTask(kind, sport, index) {
+  return { kind, sport, key: `${sport} ${kind} ${index}`, maxBackoffMs: 20_000 };
+}
+
 /** Ticks a runner once a second for `secondCount` seconds. Resolves to the second of each start. */
 async function recordStarts(taskCount, secondCount, runAtSecond) {
   let second = 0;
   const startSeconds = [];
-  const tasks = range(taskCount).map((index) => ({ key: `task ${index}`, maxBackoffMs: 20_000 }));
+  const tasks = range(taskCount).map((index) => buildTask("scores", "softball", index));
   const runner = new TaskRunner({ now: () => new Date(second * 1000) }, [() => tasks], () => {
     startSeconds.push(second);
     return runAtSecond(second);
@@ -38,4 +42,24 @@ test("returns to full concurrency after a successful probe", async () => {
   const runAtSecond = (second) => (second < 10 ? rejectRequest() : Promise.resolve(60_000));
   const startSeconds = await recordStarts(300, 16, runAtSecond);
   expect(startSeconds.slice(13)).toEqual([14, 15, 15, 15, 15]);
+});
+
+test.each([
+  ["logos", "softball"],
+  ["details", "baseball"],
+])("reads softball's details while the %s of %s fail", async (kind, sport) => {
+  const failingTasks = range(300).map((index) => buildTask(kind, sport, index));
+  const healthyTasks = range(20).map((index) => buildTask("details", "softball", index));
+  const finishedTasks = [];
+  const listers = [() => failingTasks, () => healthyTasks];
+  const runner = new TaskRunner({ now: () => new Date(0) }, listers, async (task) => {
+    if (failingTasks.includes(task)) return rejectRequest();
+    finishedTasks.push(task);
+    return 60_000;
+  });
+  for (let tick = 0; tick < 10; tick++) {
+    await runner.startDueTasks();
+    await Promise.all(runner.runningTasks.values());
+  }
+  expect(finishedTasks).toEqual(healthyTasks);
 });

@@ -1,9 +1,14 @@
-import { MINUTE_MS, SECOND_MS } from "@chalkline/core/format/durations";
+import { memoize } from "es-toolkit";
+
+import { SECOND_MS } from "@chalkline/core/format/durations";
 
 import type { Clock } from "../../../platform/clock";
+import type { ReadGroup } from "../health/tables";
 import { getBackoffMs } from "./cadence";
+import { CircuitBreaker } from "./circuitBreaker";
+import { hasStatus } from "./client";
 
-export interface Task {
+export interface Task extends ReadGroup {
   /** Names the data. Tasks with one key never run at the same time, and share a due time. */
   key: string;
   /** The longest wait before a retry. */
@@ -12,19 +17,23 @@ export interface Task {
   run(): Promise<number>;
 }
 
-export type TaskLister = () => Task[] | Promise<Task[]>;
+export type GroupFilter = (group: ReadGroup) => boolean;
+
+/** A lister that limits its list must leave out the groups for which `canStart` is false. */
+export type TaskLister = (canStart: GroupFilter) => Task[] | Promise<Task[]>;
 
 /** Low, because an urgent task waits behind the requests of those that are running. */
 export const TASK_CONCURRENCY = 4;
-/** This many consecutive failures, of any tasks, mean that the source is down. */
-const OUTAGE_FAILURE_COUNT = 10;
 
 /** Starts due tasks in order of priority, and keeps their due times and their back-off. */
 export class TaskRunner {
   readonly runningTasks = new Map<string, Promise<void>>();
   private readonly waitingTasks = new Map<string, { dueTime: number; failureCount: number }>();
-  private consecutiveFailureCount = 0;
-  private nextProbeTime = 0;
+  /** Each group has its own breaker, so that its outage does not stop the other groups. */
+  private readonly getBreaker = memoize<(group: ReadGroup) => CircuitBreaker>(
+    () => new CircuitBreaker(),
+    { getCacheKey: ({ kind, sport }) => `${sport} ${kind}` },
+  );
 
   constructor(
     private readonly clock: Clock,
@@ -33,24 +42,18 @@ export class TaskRunner {
   ) {}
 
   async startDueTasks(): Promise<void> {
-    // Both are fixed now: a task that ends during a listing may still be in the list.
+    // Fixed now: a task that ends during a listing may still be in the list.
     const runningKeys = new Set(this.runningTasks.keys());
-    const concurrency = this.getConcurrency();
+    const canStart: GroupFilter = (group) => this.getBreaker(group).canStart(this.getTime());
     for (const listTasks of this.listers) {
-      if (runningKeys.size >= concurrency) return;
-      for (const task of await listTasks()) {
-        if (runningKeys.size >= concurrency) return;
-        if (runningKeys.has(task.key) || !this.isDue(task)) continue;
+      if (runningKeys.size >= TASK_CONCURRENCY) return;
+      for (const task of await listTasks(canStart)) {
+        if (runningKeys.size >= TASK_CONCURRENCY) return;
+        if (runningKeys.has(task.key) || !this.isDue(task) || !canStart(task)) continue;
         runningKeys.add(task.key);
         this.startTask(task);
       }
     }
-  }
-
-  /** During an outage, one task at a time probes the source, after a growing pause. */
-  private getConcurrency(): number {
-    if (this.consecutiveFailureCount < OUTAGE_FAILURE_COUNT) return TASK_CONCURRENCY;
-    return this.getTime() >= this.nextProbeTime ? 1 : 0;
   }
 
   private isDue({ key }: Task): boolean {
@@ -59,27 +62,29 @@ export class TaskRunner {
 
   private startTask(task: Task): void {
     const startTime = this.getTime();
+    this.getBreaker(task).recordStart();
     const completion = this.runTask(task)
       .then((intervalMs) => this.recordSuccess(task, startTime + intervalMs))
-      .catch(() => this.recordFailure(task))
+      .catch((error: unknown) => this.recordFailure(task, error))
       .finally(() => this.runningTasks.delete(task.key));
     this.runningTasks.set(task.key, completion);
   }
 
-  private recordSuccess({ key }: Task, dueTime: number): void {
-    this.consecutiveFailureCount = 0;
-    if (dueTime > this.getTime()) this.waitingTasks.set(key, { dueTime, failureCount: 0 });
-    else this.waitingTasks.delete(key);
+  private recordSuccess(task: Task, dueTime: number): void {
+    this.getBreaker(task).recordSuccess();
+    if (dueTime > this.getTime()) this.waitingTasks.set(task.key, { dueTime, failureCount: 0 });
+    else this.waitingTasks.delete(task.key);
   }
 
-  private recordFailure({ key, maxBackoffMs }: Task): void {
-    const failureCount = (this.waitingTasks.get(key)?.failureCount ?? 0) + 1;
-    const dueTime = this.getTime() + getBackoffMs(failureCount, 5 * SECOND_MS, maxBackoffMs);
-    this.waitingTasks.set(key, { dueTime, failureCount });
+  private recordFailure(task: Task, error: unknown): void {
+    const failureCount = (this.waitingTasks.get(task.key)?.failureCount ?? 0) + 1;
+    const dueTime = this.getTime() + getBackoffMs(failureCount, 5 * SECOND_MS, task.maxBackoffMs);
+    this.waitingTasks.set(task.key, { dueTime, failureCount });
 
-    this.consecutiveFailureCount++;
-    const probeCount = this.consecutiveFailureCount - OUTAGE_FAILURE_COUNT + 1;
-    this.nextProbeTime = this.getTime() + getBackoffMs(probeCount, SECOND_MS, MINUTE_MS);
+    // Any number of games may have no details while the other games' details are readable.
+    const isMissingGame = task.kind === "details" && hasStatus(error, 404);
+    if (isMissingGame) this.getBreaker(task).recordSuccess();
+    else this.getBreaker(task).recordFailure(this.getTime());
   }
 
   private getTime(): number {

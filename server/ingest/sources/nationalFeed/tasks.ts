@@ -1,22 +1,32 @@
+import { difference, sortBy } from "es-toolkit";
+
 import { addDays } from "@chalkline/core/format/dates";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@chalkline/core/format/durations";
-import { getSeasonOfDate, SPORTS, type Sport } from "@chalkline/core/games/sports";
+import { getGameSeason } from "@chalkline/core/games/gameSeason";
+import { SPORTS, type Sport } from "@chalkline/core/games/sports";
 
-import { getScoreboardIntervalMs, POLL_INTERVAL_MS } from "./cadence";
+import { getScoreboardIntervalMs, RANKINGS_INTERVAL_MS } from "./cadence";
 import { countDaysApart, getScoreboardDate, listSeasonDates } from "./calendar";
-import { listMissingLogoSlugs, pullLogo } from "./logos";
-import { listDueGames } from "./pulledGames";
+import { listMissingLogos, pullLogo } from "./logos";
+import { listDueGames, type DetailsPriority } from "./pulledGames";
 import { pullGameDetails } from "./pullGameDetails";
 import { pullPoll } from "./pullPoll";
+import { pullPublishedRecords } from "./pullPublishedRecords";
 import { pullScoreboard } from "./pullScoreboard";
 import type { PullContext } from "./source";
-import { TASK_CONCURRENCY, type Task, type TaskLister } from "./taskRunner";
+import { TASK_CONCURRENCY, type GroupFilter, type Task, type TaskLister } from "./taskRunner";
 
-function listScoreboardTasks(context: PullContext, dates: string[], maxBackoffMs: number): Task[] {
+function listScoreboardTasks(
+  context: PullContext,
+  kind: "scores" | "schedule",
+  dates: string[],
+): Task[] {
   return dates.flatMap((date) =>
     SPORTS.map((sport) => ({
+      kind,
+      sport,
       key: `${sport} scoreboard of ${date}`,
-      maxBackoffMs,
+      maxBackoffMs: kind === "scores" ? MINUTE_MS : HOUR_MS,
       async run() {
         const games = await pullScoreboard(context, sport, date);
         return getScoreboardIntervalMs(date, games, context.clock.now());
@@ -26,35 +36,58 @@ function listScoreboardTasks(context: PullContext, dates: string[], maxBackoffMs
 }
 
 /** Yesterday's scoreboard holds the games that run past midnight. */
-function listCurrentScoreboardTasks(context: PullContext): Task[] {
-  const today = getScoreboardDate(context.clock.now());
-  return listScoreboardTasks(context, [today, addDays(today, -1)], MINUTE_MS);
+function listCurrentDates(today: string): string[] {
+  return [today, addDays(today, -1)];
 }
 
-function listSeasonScoreboardTasks(context: PullContext): Task[] {
+function listScoresTasks(context: PullContext): Task[] {
   const today = getScoreboardDate(context.clock.now());
-  const dates = listSeasonDates(getSeasonOfDate(today)).toSorted(
-    (first, second) => countDaysApart(first, today) - countDaysApart(second, today),
-  );
-  return listScoreboardTasks(context, dates, HOUR_MS);
+  return listScoreboardTasks(context, "scores", listCurrentDates(today));
 }
 
-function listPollTasks(context: PullContext, pollSlugs: Record<Sport, string>): Task[] {
+/**
+ * Lists the other scoreboards of the current season plus `seasonOffset`, nearest first. From July
+ * on, the coming season is the current one.
+ */
+function listScheduleTasks(context: PullContext, seasonOffset: number): Task[] {
+  const today = getScoreboardDate(context.clock.now());
+  const seasonDates = listSeasonDates(getGameSeason({ date: today }) + seasonOffset);
+  const days = difference(seasonDates, listCurrentDates(today)).map((date) => ({
+    date,
+    distance: countDaysApart(date, today),
+  }));
+  const dates = sortBy(days, ["distance"]).map(({ date }) => date);
+  return listScoreboardTasks(context, "schedule", dates);
+}
+
+function listRankingsTasks(
+  kind: "poll" | "records",
+  pullTable: (sport: Sport) => Promise<unknown>,
+): Task[] {
   return SPORTS.map((sport) => ({
-    key: `${sport} poll`,
-    maxBackoffMs: POLL_INTERVAL_MS,
-    run: () => pullPoll(context, sport, pollSlugs[sport]).then(() => POLL_INTERVAL_MS),
+    kind,
+    sport,
+    key: `${sport} ${kind}`,
+    maxBackoffMs: RANKINGS_INTERVAL_MS,
+    run: () => pullTable(sport).then(() => RANKINGS_INTERVAL_MS),
   }));
 }
 
 /** The database holds these tasks' due times and back-off, so that they survive a restart. */
 async function listDetailsTasks(
   context: PullContext,
-  filter: { isWatchedOnly: boolean },
+  priority: DetailsPriority,
+  canStart: GroupFilter,
 ): Promise<Task[]> {
-  const query = { ...filter, now: context.clock.now(), limit: TASK_CONCURRENCY };
-  const games = await listDueGames(context.database, query);
+  const games = await listDueGames(context.database, {
+    priority,
+    sports: SPORTS.filter((sport) => canStart({ kind: "details", sport })),
+    now: context.clock.now(),
+    limit: TASK_CONCURRENCY,
+  });
   return games.map((game) => ({
+    kind: "details",
+    sport: game.scoreboardUpdate.sport,
     key: `details of game ${game.sourceId}`,
     maxBackoffMs: 0,
     run: () => pullGameDetails(context, game).then(() => 0),
@@ -62,11 +95,13 @@ async function listDetailsTasks(
 }
 
 async function listLogoTasks(context: PullContext): Promise<Task[]> {
-  const slugs = await listMissingLogoSlugs(context.database);
-  return slugs.map((slug) => ({
-    key: `logo of ${slug}`,
+  const logos = await listMissingLogos(context.database);
+  return logos.map(({ sport, sourceSlug }) => ({
+    kind: "logos",
+    sport,
+    key: `logo of ${sourceSlug}`,
     maxBackoffMs: DAY_MS,
-    run: () => pullLogo(context, slug).then((hasLogo) => (hasLogo ? 0 : DAY_MS)),
+    run: () => pullLogo(context, sourceSlug).then((hasLogo) => (hasLogo ? 0 : DAY_MS)),
   }));
 }
 
@@ -76,11 +111,14 @@ export function createTaskListers(
   pollSlugs: Record<Sport, string>,
 ): TaskLister[] {
   return [
-    () => listCurrentScoreboardTasks(context),
-    () => listPollTasks(context, pollSlugs),
-    () => listDetailsTasks(context, { isWatchedOnly: true }),
-    () => listSeasonScoreboardTasks(context),
+    () => listScoresTasks(context),
+    () => listRankingsTasks("poll", (sport) => pullPoll(context, sport, pollSlugs[sport])),
+    (canStart) => listDetailsTasks(context, "watched", canStart),
+    () => listRankingsTasks("records", (sport) => pullPublishedRecords(context, sport)),
+    () => listScheduleTasks(context, 0),
+    (canStart) => listDetailsTasks(context, "recent", canStart),
     () => listLogoTasks(context),
-    () => listDetailsTasks(context, { isWatchedOnly: false }),
+    () => listScheduleTasks(context, -1),
+    (canStart) => listDetailsTasks(context, "backfill", canStart),
   ];
 }

@@ -1,8 +1,10 @@
 import { z } from "zod";
 
+import type { Sport } from "@chalkline/core/games/sports";
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 import type { LineScore } from "@chalkline/core/schemas/games";
 
+import { labelsSchema, readGameLabels, type GameLabels } from "./gameLabels";
 import { readGameState, type GameState } from "./gameState";
 import {
   buildListSchema,
@@ -16,6 +18,7 @@ type Situation = Required<Pick<GameUpdate, "balls" | "strikes" | "outs" | "bases
 
 export interface Contest {
   state: GameState;
+  labels: GameLabels;
   situation: Situation;
   venue: string | undefined;
   /** As reported: it may contradict the score. */
@@ -26,13 +29,16 @@ export interface Contest {
 
 export const UNKNOWN_SITUATION: Situation = { balls: null, strikes: null, outs: null, bases: null };
 
-const contestSchema = z.object({
+const contestSchema = labelsSchema.extend({
   gameState: textSchema,
   currentPeriod: textSchema,
   finalMessage: textSchema,
+  statusCodeDisplay: textSchema,
   hasBoxscore: flagSchema,
   hasPbp: flagSchema,
-  teams: z.array(z.object({ isHome: z.boolean(), score: countSchema })).length(2),
+  teams: z
+    .array(z.object({ isHome: z.boolean(), score: countSchema, isWinner: flagSchema }))
+    .length(2),
   linescores: buildListSchema(
     z.object({ period: textSchema, home: countSchema, visit: countSchema }),
   ).catch([]),
@@ -76,14 +82,14 @@ function readLineScoreRow(rows: ReportedContest["linescores"], column: "home" | 
 }
 
 /** Reads the reply of `/game/:id`. */
-export function readContest(reply: unknown): Contest {
+export function readContest(reply: unknown, sport: Sport): Contest {
   const [contest] = replySchema.parse(reply).contests;
-  const state = readGameState(contest, {
-    home: contest.teams.find((team) => team.isHome)?.score,
-    away: contest.teams.find((team) => !team.isHome)?.score,
-  });
+  const home = contest.teams.find((team) => team.isHome);
+  const away = contest.teams.find((team) => !team.isHome);
+  const state = readGameState(contest, { home, away }, sport);
   return {
     state,
+    labels: readGameLabels(contest),
     situation: state.status === "live" ? readSituation(contest.stats) : UNKNOWN_SITUATION,
     venue: contest.location?.venue || undefined,
     lineScore: {

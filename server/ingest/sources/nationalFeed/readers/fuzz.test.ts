@@ -30,15 +30,15 @@ function replaceValue(targetIndex, replacement) {
 
 function findReadError(replies) {
   try {
-    readScoreboard(replies.scoreboard, "2026-04-24");
-    readGameDetails(readContest(replies.contest), replies);
+    readScoreboard(replies.scoreboard, { sport: "softball", date: "2026-04-24" });
+    readGameDetails(readContest(replies.contest, "softball"), replies);
     return null;
   } catch (error) {
     return error;
   }
 }
 
-test("a reply with any one value replaced is either read or refused as invalid", () => {
+test("a reply with any one value replaced is either read or rejected as invalid", () => {
   const replacements = fc.oneof(fc.jsonValue(), fc.integer(), fc.maxSafeNat().map(String));
   const property = fc.property(
     fc.integer({ min: 1, max: 170 }),

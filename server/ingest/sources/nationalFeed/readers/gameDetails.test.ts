@@ -10,7 +10,9 @@ import { readGameDetails } from "./gameDetails";
 const LIVE = { gameState: "I", currentPeriod: "Top 2nd" };
 
 function readDetails(contestReply, plays) {
-  return readGameDetails(readContest(contestReply), { plays: plays && buildPlaysReply(plays) });
+  return readGameDetails(readContest(contestReply, "softball"), {
+    plays: plays && buildPlaysReply(plays),
+  });
 }
 
 function readSharedReply(name) {
@@ -95,5 +97,5 @@ test("omits an empty play list, so that the stored one stays", () => {
 });
 
 test("throws for a reply without a contest", () => {
-  expect(() => readContest({ contests: [] })).toThrow(/contests/);
+  expect(() => readContest({ contests: [] }, "softball")).toThrow(/contests/);
 });

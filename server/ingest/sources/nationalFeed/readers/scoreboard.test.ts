@@ -10,21 +10,27 @@ import {
 import { getSharedPath, hasSharedFiles } from "../../../../../test/support/sharedFiles";
 import { readScoreboard } from "./scoreboard";
 
-const DATE = "2026-04-24";
+const SCOPE = { sport: "softball", date: "2026-04-24" };
 const FINAL = { gameState: "final", currentPeriod: "FINAL", homeScore: 3, awayScore: 0 };
 
 function readRows(...rows) {
-  return readScoreboard(buildScoreboardReply(rows.map(buildScoreboardRow)), DATE);
+  return readScoreboard(buildScoreboardReply(rows.map(buildScoreboardRow)), SCOPE);
+}
+
+function readSharedScoreboard(name, date) {
+  return readScoreboard(JSON.parse(readFileSync(getSharedPath(name), "utf8")), { ...SCOPE, date });
 }
 
 test.skipIf(!hasSharedFiles)("reads every game of a real scoreboard", () => {
-  const path = getSharedPath("feeds/ncaa-api/volleyball-scoreboard.json");
-  const games = readScoreboard(JSON.parse(readFileSync(path, "utf8")), "2025-10-16");
+  const games = readSharedScoreboard(
+    "feeds/ncaa-api/volleyball-scoreboard.json",
+    "2025-10-16",
+  ).filter((game) => game.missing !== "opponent");
   expect(games).toHaveLength(38);
   expect(games.find((game) => game.sourceId === "6482767")).toMatchObject({
     date: "2025-10-16",
     startTime: "2025-10-16T20:00:00.000Z",
-    away: { slug: "la-monroe", name: "ULM", conferenceSlug: "sun-belt" },
+    away: { slug: "la-monroe", name: "ULM", conferenceSlugs: ["sun-belt"] },
     state: { status: "final", homeRuns: 3, awayRuns: 0 },
   });
 });
@@ -40,6 +46,11 @@ test("keeps the furthest along of duplicate rows", () => {
 test.each([
   ["a blank team", { home: buildScoreboardTeam("", "") }],
   ["an undecided team", { away: buildScoreboardTeam("tba", "TBA") }],
+])("marks a row with %s as lacking its opponent", (_description, overrides) => {
+  expect(readRows(overrides)[0].missing).toBe("opponent");
+});
+
+test.each([
   ["no id", { gameID: "", url: "" }],
   ["no teams", { home: null, away: null }],
 ])("skips a row with %s and keeps the others", (_description, overrides) => {
@@ -52,7 +63,10 @@ test.each([
   ["4", ""],
   ["0", "0"],
 ])("reads a final scored %j to %j as a game with no result", (homeScore, awayScore) => {
-  expect(readRows({ ...FINAL, homeScore, awayScore })[0].state).toEqual({ status: "scheduled" });
+  expect(readRows({ ...FINAL, homeScore, awayScore })[0].state).toEqual({
+    status: "scheduled",
+    statusNote: null,
+  });
 });
 
 test("reads the length of a final", () => {
@@ -92,10 +106,41 @@ test("dates a night game in Honolulu by the venue's calendar", () => {
   });
 });
 
-test("marks a game with a bracket id as postseason", () => {
-  expect(readRows({ bracketId: 1033 })[0].postseason).toBe(true);
+test.each([
+  [{}, {}],
+  [{ network: "ESPN+" }, { network: "ESPN+" }],
+  [{ bracketId: 1033 }, { postseason: true }],
+  [
+    { bracketId: 2011, championshipGame: { round: { title: "Super Regionals" } } },
+    { postseason: true, stage: "super_regional" },
+  ],
+])("states only the labels that %j gives", (overrides, expectedLabels) => {
+  expect(readRows(overrides)[0].labels).toEqual(expectedLabels);
+});
+
+test("scores a forfeit for its winner, although that team was behind", () => {
+  const away = { ...buildScoreboardTeam("baylor", "Baylor", 0), winner: true };
+  expect(readRows({ ...FINAL, away, finalMessage: "FORFEIT" })[0].state).toEqual({
+    status: "final",
+    statusNote: "Forfeit",
+    homeRuns: 0,
+    awayRuns: 7,
+  });
+});
+
+test.skipIf(!hasSharedFiles)("reads the wording of unusual endings and interruptions", () => {
+  const games = readSharedScoreboard("cases/status-wording.json", SCOPE.date);
+  expect(games.map((game) => game.state)).toMatchObject([
+    { status: "final", statusNote: null },
+    { status: "final", inning: 5 },
+    { status: "final", statusNote: "Forfeit", homeRuns: 7, awayRuns: 0 },
+    { status: "scheduled", statusNote: "Delayed" },
+    { status: "postponed", statusNote: "Suspended", homeRuns: 3, awayRuns: 2 },
+    { status: "final", homeRuns: 4, awayRuns: 4 },
+    { status: "final", statusNote: "Forfeit", homeRuns: 7, awayRuns: 0 },
+  ]);
 });
 
 test("throws for a reply without a list of games", () => {
-  expect(() => readScoreboard({ message: "Resource not found" }, DATE)).toThrow(/games/);
+  expect(() => readScoreboard({ message: "Resource not found" }, SCOPE)).toThrow(/games/);
 });
