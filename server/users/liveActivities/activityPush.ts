@@ -13,13 +13,13 @@ import type { GameRow } from "../../ingest/games/tables";
 import type { ActivityPush } from "./pushSender";
 import type { LiveActivityRow } from "./tables";
 
-export function countRuns(game: Game): number {
+export function countRuns(game: GameRow): number {
   return (game.homeRuns ?? 0) + (game.awayRuns ?? 0);
 }
 
 export function buildActivityPush(
   activity: LiveActivityRow,
-  game: GameRow,
+  game: GameRow & Game,
   now: Date,
 ): ActivityPush {
   const props: ActivityProps = { ...activity.appearance, scorebug: buildScorebug(game) };

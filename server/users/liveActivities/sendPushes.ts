@@ -1,5 +1,7 @@
 import { chunk } from "es-toolkit";
 
+import type { Game } from "@chalkline/core/schemas/games";
+
 import type { DataContext } from "../../platform/context";
 import { runTransaction } from "../../platform/database/transaction";
 import type { GameRow } from "../../ingest/games/tables";
@@ -14,7 +16,7 @@ const MAX_CONCURRENT_PUSHES = 200;
 async function sendBatch(
   context: DataContext,
   sender: PushSender,
-  game: GameRow,
+  game: GameRow & Game,
   activities: LiveActivityRow[],
 ): Promise<unknown[]> {
   const updatedTokens: string[] = [];
