@@ -3,6 +3,7 @@ import { omit } from "es-toolkit";
 import type { GameCorrection } from "../../schemas/feed";
 import { hasStarted } from "../gameStatus";
 import { hasSameScore } from "./matchGame";
+import { isRepeatedPush } from "./staleness";
 import { LABEL_NAMES, type ResolvedUpdate, type TrackedGame } from "./trackedGame";
 
 function omitOverrides(
@@ -47,8 +48,9 @@ function isMakeUpGame(game: TrackedGame, update: ResolvedUpdate): boolean {
  * "postponed" says that the game is yet to be played, so it expires when a source reports that.
  */
 export function expireOverrides(game: TrackedGame, update: ResolvedUpdate): GameCorrection | null {
-  const { overrides } = game;
+  const { overrides, state } = game;
   if (!overrides || update.source.kind === "correction") return overrides;
+  if (isRepeatedPush(state, update)) return overrides;
   const hasExpired =
     (overrides.status === "scheduled" && hasStarted(update)) ||
     (overrides.status === "postponed" && isMakeUpGame(game, update));
