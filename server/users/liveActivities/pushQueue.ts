@@ -21,7 +21,7 @@ export const activityPushQueue: QueueDefinition<PushJob> = {
   options: { policy: "short" },
 };
 
-export function buildImmediateJob(game: Game): JobRequest<PushJob> {
+export function buildImmediateJob(game: Pick<Game, "id">): JobRequest<PushJob> {
   return { data: { gameId: game.id }, singletonKey: randomUUID() };
 }
 
