@@ -110,6 +110,10 @@ describe("team names in a feed", () => {
     );
   });
 
+  test("an unknown opponent is one team with or without a rank and a note", async () => {
+    expect(await resolveVisitor("No. 3 Lemuria (DH)")).toBe("baseball-lemuria");
+  });
+
   test("TBA is no team", async () => {
     expect(await feed.postGame({ away: "TBA" })).toMatchObject({
       outcome: "rejected",

@@ -1,4 +1,5 @@
 import type { Sport } from "@chalkline/core/games/sports";
+import { cleanTeamName } from "@chalkline/core/search/schoolKeys";
 
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
@@ -17,7 +18,8 @@ export class TeamResolver {
 
   constructor(private readonly index: TeamIndex) {}
 
-  resolveName(sport: Sport, name: string): { teamId: string } | { error: string } {
+  resolveName(sport: Sport, reportedName: string): { teamId: string } | { error: string } {
+    const name = cleanTeamName(reportedName);
     if (isPlaceholderTeamName(name)) {
       return { error: `"${name}" is no team. Send the game once both teams are known.` };
     }

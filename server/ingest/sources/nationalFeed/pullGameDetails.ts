@@ -48,7 +48,9 @@ async function applyGameDetails(context: PullContext, game: PulledGameRow): Prom
     updatedAt,
   };
   const [result] = await applyGameUpdates(context, [update], NATIONAL_SOURCE);
-  if (!result?.gameId) throw new Error(`The details are invalid: ${result?.reason}`);
+  if (result?.outcome === "rejected" && !result.gameId) {
+    throw new Error(`The details are invalid: ${result.reason}`);
+  }
   if (listErrors.length > 0) throw listErrors[0];
   return { status, isComplete: boxScore !== undefined && plays !== undefined };
 }

@@ -75,9 +75,12 @@ async function storeIncompleteRows(
     awayId: away.id ?? null,
     gameId: pulledGames.get(sourceId)?.gameId ?? null,
   }));
-  const teamRows = rows.filter(({ homeId, awayId }) => homeId ?? awayId);
+  // A row explains no record if it names no Division I team, or if its game was voided.
+  const relevantRows = rows.filter(({ missing, gameId, homeId, awayId }) =>
+    missing === "score" ? gameId : (homeId ?? awayId),
+  );
   await runTransaction(context, (transaction) =>
-    replaceIncompleteRows(transaction, { sport, date }, teamRows),
+    replaceIncompleteRows(transaction, { sport, date }, relevantRows),
   );
 }
 

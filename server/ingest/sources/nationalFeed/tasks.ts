@@ -1,4 +1,4 @@
-import { difference, sortBy } from "es-toolkit";
+import { difference, filterAsync, sortBy } from "es-toolkit";
 
 import { addDays } from "@chalkline/core/format/dates";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@chalkline/core/format/durations";
@@ -7,6 +7,7 @@ import { SPORTS, type Sport } from "@chalkline/core/games/sports";
 
 import { getScoreboardIntervalMs, RANKINGS_INTERVAL_MS } from "./cadence";
 import { countDaysApart, getScoreboardDate, listSeasonDates } from "./calendar";
+import { createImportedSeasonCheck } from "./importedSeasons";
 import { listMissingLogos, pullLogo } from "./logos";
 import { listDueGames, type DetailsPriority } from "./pulledGames";
 import { pullGameDetails } from "./pullGameDetails";
@@ -45,19 +46,33 @@ function listScoresTasks(context: PullContext): Task[] {
   return listScoreboardTasks(context, "scores", listCurrentDates(today));
 }
 
-/**
- * Lists the other scoreboards of the current season plus `seasonOffset`, nearest first. From July
- * on, the coming season is the current one.
- */
-function listScheduleTasks(context: PullContext, seasonOffset: number): Task[] {
+/** From July on, the coming season is the current one. */
+function getCurrentSeason({ clock }: PullContext): number {
+  return getGameSeason({ date: getScoreboardDate(clock.now()) });
+}
+
+/** Lists the scoreboards of `season` other than the current ones, nearest first. */
+function listScheduleTasks(context: PullContext, season: number): Task[] {
   const today = getScoreboardDate(context.clock.now());
-  const seasonDates = listSeasonDates(getGameSeason({ date: today }) + seasonOffset);
-  const days = difference(seasonDates, listCurrentDates(today)).map((date) => ({
+  const days = difference(listSeasonDates(season), listCurrentDates(today)).map((date) => ({
     date,
     distance: countDaysApart(date, today),
   }));
   const dates = sortBy(days, ["distance"]).map(({ date }) => date);
   return listScoreboardTasks(context, "schedule", dates);
+}
+
+/** An imported season is left alone, because the source's faulty rows would be added to it. */
+function createLastSeasonLister(context: PullContext): TaskLister {
+  const isImportedSeason = createImportedSeasonCheck(context.database);
+  return async () => {
+    const season = getCurrentSeason(context) - 1;
+    const sports = await filterAsync(
+      SPORTS,
+      async (sport) => !(await isImportedSeason({ sport, season })),
+    );
+    return listScheduleTasks(context, season).filter((task) => sports.includes(task.sport));
+  };
 }
 
 function listRankingsTasks(
@@ -115,10 +130,10 @@ export function createTaskListers(
     () => listRankingsTasks("poll", (sport) => pullPoll(context, sport, pollSlugs[sport])),
     (canStart) => listDetailsTasks(context, "watched", canStart),
     () => listRankingsTasks("records", (sport) => pullPublishedRecords(context, sport)),
-    () => listScheduleTasks(context, 0),
+    () => listScheduleTasks(context, getCurrentSeason(context)),
     (canStart) => listDetailsTasks(context, "recent", canStart),
     () => listLogoTasks(context),
-    () => listScheduleTasks(context, -1),
+    createLastSeasonLister(context),
     (canStart) => listDetailsTasks(context, "backfill", canStart),
   ];
 }
