@@ -2,8 +2,14 @@ import type { Game } from "../schemas/games";
 import type { TeamRecord } from "../schemas/teams";
 import type { PlayingOrderFields } from "./playingOrder";
 
-export type FinalGame = PlayingOrderFields &
-  Pick<Game, "neutral" | "conferenceGame" | "postseason"> & { homeRuns: number; awayRuns: number };
+interface FinalScore {
+  homeRuns: number;
+  awayRuns: number;
+}
+
+export type GameResult = Pick<Game, "date" | "homeId" | "awayId"> & FinalScore;
+
+export type FinalGame = GameResult & PlayingOrderFields & Pick<Game, "neutral" | "conferenceGame">;
 
 export type Outcome = "W" | "L" | "T";
 
@@ -16,23 +22,44 @@ export interface TeamResult {
 
 export const EMPTY_RECORD: TeamRecord = { wins: 0, losses: 0, ties: 0 };
 
-const RECORD_FIELDS = { W: "wins", L: "losses", T: "ties" } as const;
-
 export function getOutcome(teamRuns: number, opponentRuns: number): Outcome {
   if (teamRuns === opponentRuns) return "T";
   return teamRuns > opponentRuns ? "W" : "L";
 }
 
-export function listTeamResults({ homeId, awayId, homeRuns, awayRuns }: FinalGame): TeamResult[] {
+export function listTeamResults({ homeId, awayId, homeRuns, awayRuns }: GameResult): TeamResult[] {
   return [
     { teamId: homeId, opponentId: awayId, outcome: getOutcome(homeRuns, awayRuns) },
     { teamId: awayId, opponentId: homeId, outcome: getOutcome(awayRuns, homeRuns) },
   ];
 }
 
-export function addOutcome(record: TeamRecord, outcome: Outcome): TeamRecord {
-  const field = RECORD_FIELDS[outcome];
-  return { ...record, [field]: record[field] + 1 };
+/** Whether `game` counts in records and ratings. */
+export function isCountedFinal<Item extends Pick<Game, "status" | "stage">>(
+  game: Item,
+): game is Item & FinalScore {
+  return game.status === "final" && game.stage !== "exhibition";
+}
+
+/** Returns `null` for a tie, and for a game that is not final. */
+export function findLoserId({
+  status,
+  homeId,
+  awayId,
+  homeRuns,
+  awayRuns,
+}: Pick<Game, "status" | "homeId" | "awayId" | "homeRuns" | "awayRuns">): string | null {
+  if (status !== "final" || homeRuns === null || awayRuns === null) return null;
+  if (homeRuns === awayRuns) return null;
+  return homeRuns > awayRuns ? awayId : homeId;
+}
+
+export function addOutcome({ wins, losses, ties }: TeamRecord, outcome: Outcome): TeamRecord {
+  return {
+    wins: wins + Number(outcome === "W"),
+    losses: losses + Number(outcome === "L"),
+    ties: ties + Number(outcome === "T"),
+  };
 }
 
 /** Ties stay out of the percentage. It is 0 without a win or a loss. */

@@ -6,28 +6,24 @@ import {
   EMPTY_RECORD,
   listTeamResults,
   type FinalGame,
-  type TeamResult,
+  type Outcome,
 } from "../games/results";
 import type { HeadToHead, Standing } from "../schemas/standings";
-import type { TeamRecord } from "../schemas/teams";
-
-/** The conference id of each team in one season. Independents are null or absent. */
-type ConferenceIds = ReadonlyMap<string, string | null>;
+import type { RecordDifference, TeamRecord } from "../schemas/teams";
+import { applyOfficialRecord } from "./records";
 
 export type StandingFigures = Omit<Standing, "season" | "conferenceId">;
 
-type ClassifiedResult = TeamResult & { isConferenceGame: boolean };
-
-function areConferenceMates(game: FinalGame, conferenceIds: ConferenceIds): boolean {
-  const homeConferenceId = conferenceIds.get(game.homeId);
-  return homeConferenceId != null && homeConferenceId === conferenceIds.get(game.awayId);
+interface ClassifiedResult {
+  outcome: Outcome;
+  isConferenceGame: boolean;
 }
 
-function countRecord(results: TeamResult[]): TeamRecord {
+function countRecord(results: ClassifiedResult[]): TeamRecord {
   return results.reduce((record, { outcome }) => addOutcome(record, outcome), EMPTY_RECORD);
 }
 
-function formatStreak(results: TeamResult[]): string {
+function formatStreak(results: ClassifiedResult[]): string {
   const latestOutcome = results.at(-1)?.outcome;
   if (!latestOutcome) return "";
   let length = 1;
@@ -49,30 +45,32 @@ export function buildStanding(teamId: string, results: ClassifiedResult[]): Stan
   };
 }
 
-/** One standing for each team in a season's `finals`, which may be in any order. */
+/**
+ * One standing for each team in a season's `finals`, which may be in any order, or in
+ * `differences`. An official record corrects only the overall record.
+ */
 export function calculateStandings(
   finals: FinalGame[],
-  conferenceIds: ConferenceIds,
+  differences: ReadonlyMap<string, RecordDifference>,
 ): StandingFigures[] {
   const resultsByTeam = new Map<string, ClassifiedResult[]>();
+  for (const teamId of differences.keys()) resultsByTeam.set(teamId, []);
   for (const game of [...finals].sort(comparePlayingOrder)) {
-    const isConferenceGame =
-      game.conferenceGame ?? (!game.postseason && areConferenceMates(game, conferenceIds));
-    for (const result of listTeamResults(game)) {
-      const results = resultsByTeam.get(result.teamId) ?? [];
-      results.push({ ...result, isConferenceGame });
-      resultsByTeam.set(result.teamId, results);
+    for (const { teamId, outcome } of listTeamResults(game)) {
+      const results = resultsByTeam.get(teamId) ?? [];
+      results.push({ outcome, isConferenceGame: game.conferenceGame === true });
+      resultsByTeam.set(teamId, results);
     }
   }
-  return [...resultsByTeam].map(([teamId, results]) => buildStanding(teamId, results));
+  return [...resultsByTeam].map(([teamId, results]) => {
+    const standing = buildStanding(teamId, results);
+    return { ...standing, ...applyOfficialRecord(standing, differences.get(teamId)) };
+  });
 }
 
-/** Each team's record against each conference mate that it has met, in games of any kind. */
-export function calculateHeadToHead(
-  finals: FinalGame[],
-  conferenceIds: ConferenceIds,
-): HeadToHead[] {
-  const meetings = finals.filter((game) => areConferenceMates(game, conferenceIds));
+/** Each team's record against each opponent that it has met in a conference game. */
+export function calculateHeadToHead(finals: FinalGame[]): HeadToHead[] {
+  const meetings = finals.filter((game) => game.conferenceGame);
   const rows = new Map<string, HeadToHead>();
   for (const { teamId, opponentId, outcome } of meetings.flatMap(listTeamResults)) {
     const key = `${teamId} ${opponentId}`;

@@ -28,7 +28,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const sportQuerySchema = z.object({ sport: sportSchema });
 
-/** The query of a read whose `season` defaults to the latest season with games. */
+/** The query of a read whose `season` defaults to the latest season with a result. */
 export const seasonQuerySchema = sportQuerySchema.extend({ season: seasonSchema.optional() });
 export type SeasonQuery = z.infer<typeof seasonQuerySchema>;
 

@@ -25,9 +25,30 @@ export type Side = z.infer<typeof sideSchema>;
 export const basesSchema = z.tuple([z.boolean(), z.boolean(), z.boolean()]);
 export type Bases = z.infer<typeof basesSchema>;
 
+const seriesSchema = z.object({
+  startDate: z.string().describe("With the two teams, it identifies the series."),
+  gameNumber: z.int(),
+  gameCount: z.int().describe("The games on the schedule so far, or 3 in a best-of-three."),
+  homeWins: z.int(),
+  awayWins: z.int(),
+});
+export type Series = z.infer<typeof seriesSchema>;
+
+/** A tuple, because a scoreboard carries hundreds. */
+const recordTupleSchema = z.tuple([z.int(), z.int(), z.int()]).describe("Wins, losses and ties.");
+
+const pregameSchema = z.object({
+  homeRecord: recordTupleSchema,
+  awayRecord: recordTupleSchema,
+  homeRank: z.int().nullable(),
+  awayRank: z.int().nullable(),
+});
+export type Pregame = z.infer<typeof pregameSchema>;
+
 /**
  * `null` means that no source has reported the value. `stage`, `neutral`, `conferenceGame` and
- * `postseason` are the settled values, whether reported or inferred.
+ * `postseason` are the settled values, whether reported or inferred. A field with a default has
+ * that value from the creation of a game until its season is recalculated.
  */
 export const gameSchema = z.object({
   id: z.string(),
@@ -54,7 +75,14 @@ export const gameSchema = z.object({
   neutral: z.boolean(),
   conferenceGame: z.boolean().nullable(),
   postseason: z.boolean(),
+  hostBatsFirst: z.boolean().default(false).describe("True if `awayId` is the team at home."),
   bracketNodeId: z.string().nullable(),
+  dayOrder: z.int().default(1).describe("Rises with each game that a team plays on one date."),
+  series: seriesSchema.nullable().default(null).describe("As it stood before this game."),
+  pregame: pregameSchema
+    .nullable()
+    .default(null)
+    .describe("Records and poll ranks before this game. Null beyond both teams' next date."),
   updatedAt: z.string(),
 });
 export type Game = z.infer<typeof gameSchema>;

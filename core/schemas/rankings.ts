@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { dateSchema, seasonQuerySchema, sportSchema, textSchema } from "./common";
+import { teamRecordSchema } from "./teams";
 
 const rankingSystemSchema = z.enum(["poll", "power"]);
 export type RankingSystem = z.infer<typeof rankingSystemSchema>;
@@ -14,6 +15,7 @@ const rankingSchema = z.object({
   rank: z.int(),
   prevRank: z.int().nullable(),
   rating: z.number().nullable(),
+  record: teamRecordSchema.describe("On the date of a poll. Current in the power index."),
 });
 export type Ranking = z.infer<typeof rankingSchema>;
 

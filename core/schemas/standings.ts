@@ -24,6 +24,7 @@ export const standingsQuerySchema = seasonQuerySchema.extend({ conferenceId: idS
 export const standingListSchema = z.object({ season: z.int(), standings: z.array(standingSchema) });
 export type StandingList = z.infer<typeof standingListSchema>;
 
+/** Conference games only, so a team's rows add up to its conference record. */
 const headToHeadSchema = z.object({
   teamId: z.string(),
   opponentId: z.string(),
@@ -38,7 +39,7 @@ export const headToHeadListSchema = z.object({
   season: z.int(),
   headToHead: z.array(
     headToHeadSchema.extend({
-      games: z.array(gameSchema).describe("The season's meetings in any status, oldest first."),
+      games: z.array(gameSchema).describe("The season's meetings of any kind, oldest first."),
     }),
   ),
 });

@@ -8,8 +8,17 @@ import { standingSchema } from "./standings";
 const conferenceSchema = z.object({ id: z.string(), sport: sportSchema, name: z.string() });
 export type Conference = z.infer<typeof conferenceSchema>;
 
-const teamRecordSchema = z.object({ wins: z.int(), losses: z.int(), ties: z.int() });
+export const teamRecordSchema = z.object({ wins: z.int(), losses: z.int(), ties: z.int() });
 export type TeamRecord = z.infer<typeof teamRecordSchema>;
+
+/** The NCAA's record of a team, beside the one that the stored finals give through the same date. */
+export const recordDifferenceSchema = z.object({
+  teamId: z.string(),
+  throughDate: z.string(),
+  official: teamRecordSchema,
+  counted: teamRecordSchema,
+});
+export type RecordDifference = z.infer<typeof recordDifferenceSchema>;
 
 /** A team with its conference, record and ranks in one season. */
 export const teamSchema = z.object({
@@ -57,8 +66,9 @@ export const teamDetailSchema = z.object({
   season: z.int(),
   seasons: z.array(z.int()).describe("Every season with games in the sport, newest first."),
   standing: standingSchema,
+  recordDifference: recordDifferenceSchema.nullable(),
   schedule: z.array(gameSchema).describe("Every game of the season, oldest first."),
-  results: z.array(gameSchema).describe("The last 10 finals, newest first."),
+  results: z.array(gameSchema).describe("The last 10 finals that count, newest first."),
   roster: z.array(playerSchema).describe("By number, then name."),
   rankingHistory: z.array(rankingWeekSchema).describe("Every week with a ranking, oldest first."),
 });

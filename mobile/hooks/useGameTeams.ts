@@ -1,3 +1,4 @@
+import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useMemo } from "react";
@@ -6,10 +7,14 @@ import { useTeams } from "@/hooks/useTeams";
 
 export type GameTeams = Record<Side, Team>;
 
-export function useGameTeams({ sport, season, awayId, homeId }: Game): GameTeams {
-  const { getTeam } = useTeams(sport, season);
+/** Both teams of `game`, with the ranks and records of its date. */
+export function useGameTeams(game: Game): GameTeams {
+  const { getTeam } = useTeams(game.sport, game.season);
   return useMemo(
-    () => ({ away: getTeam(awayId), home: getTeam(homeId) }),
-    [getTeam, awayId, homeId],
+    () => ({
+      away: getTeamAtGame(game, getTeam(game.awayId)),
+      home: getTeamAtGame(game, getTeam(game.homeId)),
+    }),
+    [getTeam, game],
   );
 }

@@ -14,12 +14,14 @@ interface Teams {
   teams: Team[];
   conferences: Conference[];
   getTeam: GetTeam;
+  /** Every season with games, newest first. */
+  seasons: number[];
 }
 
 /** Seconds for which a newly mounted screen reuses the directory without a request. */
 const DIRECTORY_OPTIONS = { refetchOnMountOrArgChange: 60 };
 
-/** The teams and conferences of `season`, which defaults to the latest season with games. */
+/** The teams and conferences of `season`, which defaults to the latest season with a result. */
 export function useTeams(sport: Sport, season?: number): Teams {
   const latestQuery = useGetTeamDirectoryQuery({ sport }, DIRECTORY_OPTIONS);
   const latest = latestQuery.currentData;
@@ -33,7 +35,12 @@ export function useTeams(sport: Sport, season?: number): Teams {
 
   const lookups = useMemo(() => {
     const teams = directory?.teams ?? [];
-    return { teams, conferences: directory?.conferences ?? [], getTeam: createTeamLookup(teams) };
+    return {
+      teams,
+      conferences: directory?.conferences ?? [],
+      getTeam: createTeamLookup(teams),
+      seasons: directory?.seasons ?? [],
+    };
   }, [directory]);
 
   return { query, ...lookups };

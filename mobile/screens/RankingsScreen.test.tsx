@@ -14,11 +14,21 @@ const RANKS = [
 
 function renderRankings({ params, ranks = RANKS, hasPreviousWeek = true } = {}) {
   const fakeApi = createFakeApi();
-  fakeApi.setResponse("GET /rankings", ({ query: { sport, system } }) => {
+  fakeApi.setResponse("GET /rankings", ({ query: { sport, system, season } }) => {
     const week = { sport, system, week: 3, date: "2025-03-03" };
     const rating = system === "power" ? 1512.867 : null;
-    const rankings = ranks.map((row) => ({ ...week, ...row, rating }));
-    return { season: CURRENT_SEASON, pollName: "Media Top 25", hasPreviousWeek, rankings };
+    const rankings = ranks.map((row) => ({
+      ...week,
+      ...row,
+      rating,
+      record: { wins: 8, losses: 1, ties: 0 },
+    }));
+    return {
+      season: Number(season ?? CURRENT_SEASON),
+      pollName: "Media Top 25",
+      hasPreviousWeek,
+      rankings,
+    };
   });
   return renderScreen(RankingsScreen, { fakeApi, params });
 }
@@ -30,9 +40,9 @@ it("names the poll and its date", async () => {
 });
 
 it.each([
-  "Number 1, LSU, 10-2, up 2",
-  "Number 2, Texas, 10-2, down 1",
-  "Number 2, Duke, 10-2, newly ranked",
+  "Number 1, LSU, 8-1, up 2",
+  "Number 2, Texas, 8-1, down 1",
+  "Number 2, Duke, 8-1, newly ranked",
 ])("lists %s", async (name) => {
   renderRankings();
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
@@ -58,4 +68,12 @@ it("opens a team", async () => {
 it("says so before the first poll", async () => {
   renderRankings({ ranks: [] });
   expect(await screen.findByText("No poll yet")).toBeOnTheScreen();
+});
+
+it("returns from a past season by the season picker", async () => {
+  renderRankings({ params: { season: 2020 } });
+  await screen.findByText("2020 season · Week 3");
+  fireEvent.press(screen.getByLabelText("Season 2020"));
+  fireEvent.press(await screen.findByText(String(CURRENT_SEASON)));
+  expect(await screen.findByText(`${CURRENT_SEASON} season · Week 3`)).toBeOnTheScreen();
 });

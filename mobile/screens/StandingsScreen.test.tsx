@@ -9,16 +9,16 @@ import { buildStanding, CURRENT_SEASON } from "../../test/support/seasonFixtures
 
 const NO_CONFERENCE_GAMES = { confWins: 0, confLosses: 0, confPct: 0 };
 
-function renderStandings() {
+function renderStandings(params) {
   const fakeApi = createFakeApi();
-  fakeApi.setResponse("GET /standings", {
-    season: CURRENT_SEASON,
+  fakeApi.setResponse("GET /standings", ({ query }) => ({
+    season: Number(query.season ?? CURRENT_SEASON),
     standings: [
       buildStanding("lsu"),
       buildStanding("texas", { ...NO_CONFERENCE_GAMES, ties: 1, streak: "T1" }),
       buildStanding("duke", { ...NO_CONFERENCE_GAMES, conferenceId: null }),
     ],
-  });
+  }));
   const series = {
     teamId: "baseball-lsu",
     opponentId: "baseball-texas",
@@ -28,9 +28,17 @@ function renderStandings() {
   };
   fakeApi.setResponse("GET /teams/baseball-lsu/head-to-head", {
     season: CURRENT_SEASON,
-    headToHead: [{ ...series, games: [buildGame({ status: "final" })] }],
+    headToHead: [
+      {
+        ...series,
+        games: [
+          buildGame({ status: "final", conferenceGame: true }),
+          buildGame({ id: "game-2", status: "final", awayRuns: 7, stage: "conference_tournament" }),
+        ],
+      },
+    ],
   });
-  return renderScreen(StandingsScreen, { fakeApi });
+  return renderScreen(StandingsScreen, { fakeApi, params });
 }
 
 it.each([
@@ -53,4 +61,18 @@ it("opens a game from the head-to-head sheet", async () => {
   fireEvent.press(await screen.findByRole("button", { name: /^LSU/ }));
   fireEvent.press(await screen.findByText("L 1–2"));
   expect(getCurrentRoute()).toMatchObject({ name: "Game", params: { gameId: "game-1" } });
+});
+
+it("lists a tournament meeting apart from the conference games", async () => {
+  renderStandings();
+  fireEvent.press(await screen.findByRole("button", { name: /^LSU/ }));
+  expect(await screen.findByText("Conference tournament")).toBeOnTheScreen();
+});
+
+it("returns from a past season by the season picker", async () => {
+  renderStandings({ season: 2020 });
+  await screen.findByText(/^2020 season/);
+  fireEvent.press(screen.getByLabelText("Season 2020"));
+  fireEvent.press(await screen.findByText(String(CURRENT_SEASON)));
+  expect(await screen.findByText(new RegExp(`^${CURRENT_SEASON} season`))).toBeOnTheScreen();
 });

@@ -4,18 +4,21 @@ import {
 } from "@chalkline/core/rankings/conferenceTables";
 import type { StandingList } from "@chalkline/core/schemas/standings";
 import type { Sport } from "@chalkline/core/games/sports";
-import { useState } from "react";
-import { View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import type { TabScreenProps } from "@/app/routes";
 import { ConferencePicker } from "@/components/standings/ConferencePicker";
 import { HeadToHeadSheet } from "@/components/standings/HeadToHeadSheet";
 import { StandingsTable } from "@/components/standings/StandingsTable";
+import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { SplitLayout } from "@/components/ui/SplitLayout";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/layout";
 import { useFollowedIds } from "@/hooks/useFollowedIds";
 import { usePolling } from "@/hooks/usePolling";
 import { useSport } from "@/hooks/useSport";
@@ -24,7 +27,12 @@ import { useTeams } from "@/hooks/useTeams";
 import { standingsConferenceSelected } from "@/slices/browsing";
 import { useGetStandingsQuery } from "@/slices/standings";
 
-function ConferenceStandings({ sport, season, standings }: StandingList & { sport: Sport }) {
+interface ConferenceStandingsProps extends StandingList {
+  sport: Sport;
+  seasonPicker: ReactNode;
+}
+
+function ConferenceStandings({ sport, season, standings, seasonPicker }: ConferenceStandingsProps) {
   const dispatch = useAppDispatch();
   const { conferences, getTeam } = useTeams(sport, season);
   const followedTeamIds = useFollowedIds("team");
@@ -36,12 +44,15 @@ function ConferenceStandings({ sport, season, standings }: StandingList & { spor
   const openStanding = standings.find(({ teamId }) => teamId === openTeamId);
   if (!table) {
     return (
-      <EmptyState
-        icon="list-outline"
-        accent="amber"
-        title="No standings yet"
-        message="Standings appear once this season’s conferences are set."
-      />
+      <>
+        {seasonPicker}
+        <EmptyState
+          icon="list-outline"
+          accent="amber"
+          title="No standings yet"
+          message="Standings appear once this season’s conferences are set."
+        />
+      </>
     );
   }
 
@@ -57,13 +68,16 @@ function ConferenceStandings({ sport, season, standings }: StandingList & { spor
         />
       }
     >
-      <View>
-        <Text role="heading" variant="section">
-          {table.name}
-        </Text>
-        <Text variant="small" color="secondary">
-          {season} season · Tap a team for head-to-head
-        </Text>
+      <View style={styles.heading}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="section">
+            {table.name}
+          </Text>
+          <Text variant="small" color="secondary">
+            {season} season · Tap a team for head-to-head
+          </Text>
+        </View>
+        {seasonPicker}
       </View>
       <StandingsTable table={table} getTeam={getTeam} onSelectTeam={setOpenTeamId} />
       {openStanding && (
@@ -77,11 +91,28 @@ function ConferenceStandings({ sport, season, standings }: StandingList & { spor
   );
 }
 
-export function StandingsScreen() {
+export function StandingsScreen({ navigation, route }: TabScreenProps<"Standings">) {
   const [sport, setSport] = useSport();
-  const query = useGetStandingsQuery({ sport });
-  const teamsQuery = useTeams(sport).query;
+  const { query: teamsQuery, seasons } = useTeams(sport);
+  const defaultSeason = teamsQuery.currentData?.season;
+  const selectedSeason = route.params?.season;
+  // Selecting the default season reuses its response, which is the one that is cached for offline use.
+  const query = useGetStandingsQuery({
+    sport,
+    season: selectedSeason === defaultSeason ? undefined : selectedSeason,
+  });
   usePolling(query);
+
+  const shownSeason = selectedSeason ?? query.currentData?.season;
+  const seasonPicker = shownSeason !== undefined && (
+    <View style={styles.seasonPicker}>
+      <SeasonPicker
+        seasons={seasons}
+        value={shownSeason}
+        onSelect={(season) => navigation.setParams({ season })}
+      />
+    </View>
+  );
 
   return (
     <Screen
@@ -91,13 +122,20 @@ export function StandingsScreen() {
       query={query}
       headerRight={<SportToggle value={sport} onChange={setSport} />}
     >
+      {query.isError && !query.currentData && seasonPicker}
       <QueryContent query={query}>
         {(list) => (
           <QueryContent query={teamsQuery}>
-            {() => <ConferenceStandings {...list} sport={sport} />}
+            {() => <ConferenceStandings {...list} sport={sport} seasonPicker={seasonPicker} />}
           </QueryContent>
         )}
       </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", gap: SPACING.gap },
+  titles: { flex: 1 },
+  seasonPicker: { alignItems: "flex-end" },
+});

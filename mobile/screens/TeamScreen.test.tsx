@@ -16,6 +16,7 @@ function renderTeam(tab, overrides = {}) {
     season: CURRENT_SEASON,
     seasons: [CURRENT_SEASON],
     standing: buildStanding("lsu"),
+    recordDifference: null,
     schedule: [FINAL],
     results: [FINAL],
     roster: [buildPlayer()],
@@ -71,4 +72,28 @@ it.each([
 ])("has an empty state for %s", async (tab, title) => {
   renderTeam(tab, { schedule: [], results: [], roster: [], rankingHistory: [] });
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+it.each([
+  ["Conference", { conferenceGame: true }],
+  ["Super regional", { stage: "super_regional", postseason: true }],
+  ["vs Texas", { hostBatsFirst: true }],
+  [
+    "at #1 Texas",
+    { pregame: { homeRecord: [9, 0, 0], awayRecord: [5, 4, 0], homeRank: 1, awayRank: null } },
+  ],
+])("shows %s on a schedule row", async (text, fields) => {
+  renderTeam("schedule", { schedule: [{ ...FINAL, ...fields }] });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it("says so when the NCAA's record differs from the listed games", async () => {
+  const recordDifference = {
+    teamId: "baseball-lsu",
+    throughDate: "2025-03-09",
+    official: { wins: 10, losses: 2, ties: 0 },
+    counted: { wins: 9, losses: 2, ties: 0 },
+  };
+  renderTeam("schedule", { recordDifference });
+  expect(await screen.findByText(/NCAA’s 10-2 through Mar 9.* add up to 9-2/)).toBeOnTheScreen();
 });

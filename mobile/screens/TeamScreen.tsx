@@ -50,7 +50,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
             )}
             <ShareButton
               text={`${query.data.team.name} ${query.data.team.sport}`}
-              path={`teams/${params.teamId}`}
+              path={`teams/${query.data.team.id}`}
             />
           </>
         )

@@ -21,6 +21,7 @@ const MEDAL_COLORS = [BRAND.gold, BRAND.silver, BRAND.bronze];
 interface RankingRowProps {
   ranking: Ranking;
   team: Team;
+  season: number;
   conferenceName: string | undefined;
   hasPreviousWeek: boolean;
   isLast: boolean;
@@ -30,6 +31,7 @@ interface RankingRowProps {
 export function RankingRow({
   ranking,
   team,
+  season,
   conferenceName,
   hasPreviousWeek,
   isLast,
@@ -39,7 +41,7 @@ export function RankingRow({
   const navigation = useNavigation();
   const { rank, prevRank, rating } = ranking;
   const medalColor = MEDAL_COLORS[rank - 1];
-  const record = formatRecord(team.record);
+  const record = formatRecord(ranking.record);
   const hasRating = rating !== null;
   const summary = [
     `Number ${rank}`,
@@ -54,7 +56,7 @@ export function RankingRow({
       <Touchable
         aria-label={summary.filter(Boolean).join(", ")}
         tabIndex={isFocusable ? 0 : -1}
-        onPress={() => navigation.navigate("Team", { teamId: team.id })}
+        onPress={() => navigation.navigate("Team", { teamId: team.id, season })}
         style={styles.row}
       >
         <View style={styles.rank}>

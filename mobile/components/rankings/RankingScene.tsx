@@ -26,8 +26,6 @@ export function RankingScene({ sport, system, query, isSelected }: RankingSceneP
   const { getTeam, conferences, query: teamsQuery } = useTeams(sport, query.currentData?.season);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), teamsQuery.refetch()]));
   usePolling(query);
-  // The records come from the team directory.
-  usePolling(teamsQuery);
 
   const skeleton = (
     <View style={styles.content}>
@@ -38,7 +36,7 @@ export function RankingScene({ sport, system, query, isSelected }: RankingSceneP
     <QueryContent query={query} skeleton={skeleton}>
       {({ rankings, season, pollName, hasPreviousWeek }) => (
         <VirtualList
-          key={sport}
+          key={`${sport} ${season}`}
           {...refreshProps}
           data={rankings}
           keyExtractor={({ teamId }) => teamId}
@@ -53,6 +51,7 @@ export function RankingScene({ sport, system, query, isSelected }: RankingSceneP
               <RankingRow
                 ranking={item}
                 team={team}
+                season={season}
                 conferenceName={findConferenceName(team, conferences)}
                 hasPreviousWeek={hasPreviousWeek}
                 isLast={index === rankings.length - 1}

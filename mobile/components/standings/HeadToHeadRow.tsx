@@ -1,27 +1,18 @@
-import { formatMonthDay } from "@chalkline/core/format/dates";
-import { formatGameStatus } from "@chalkline/core/games/gameStatus";
-import type { Game } from "@chalkline/core/schemas/games";
+import { formatStage } from "@chalkline/core/games/stages";
 import type { HeadToHeadList } from "@chalkline/core/schemas/standings";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
-import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import { View } from "react-native";
 
-import { OutcomePill } from "@/components/stats/OutcomePill";
+import { MeetingList } from "@/components/standings/MeetingList";
 import { SplitBar } from "@/components/stats/SplitBar";
-import { Pill } from "@/components/ui/Pill";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
-
-function MeetingPill({ game, teamId }: { game: Game; teamId: string }) {
-  const result = formatResult(getTeamScore(game, teamId));
-  if (result) return <OutcomePill label={result} />;
-  return <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />;
-}
+import { groupInOrder } from "@/utils/groupInOrder";
 
 function getStripeColor(wins: number, losses: number): ColorName {
   if (wins === losses) return "outline";
@@ -40,7 +31,13 @@ export function HeadToHeadRow({ series, opponent, onOpenTeam, onOpenGame }: Head
   const { colors } = useTheme();
   const { teamId, wins, losses, ties, games } = series;
   const hasMet = hasPlayed(series);
-  const record = hasMet ? formatRecord(series) : "Not played";
+  const conferenceGames = games.filter((game) => game.conferenceGame);
+  const otherMeetings = groupInOrder(
+    games.filter((game) => !game.conferenceGame),
+    (game) => formatStage(game.stage) ?? "Non-conference",
+  );
+  const emptyRecord = otherMeetings.length > 0 ? "None in conference" : "Not played";
+  const record = hasMet ? formatRecord(series) : emptyRecord;
   const stripeColor = colors[hasMet ? getStripeColor(wins, losses) : "border"];
 
   return (
@@ -69,16 +66,15 @@ export function HeadToHeadRow({ series, opponent, onOpenTeam, onOpenGame }: Head
             ]}
           />
         )}
-        <View style={styles.games}>
-          {games.map((game) => (
-            <Touchable key={game.id} onPress={() => onOpenGame(game.id)} style={styles.game}>
-              <MeetingPill game={game} teamId={teamId} />
-              <Text variant="meta" color="secondary">
-                {formatMonthDay(game.date)}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        <MeetingList games={conferenceGames} teamId={teamId} onOpenGame={onOpenGame} />
+        {otherMeetings.map(([label, stageGames]) => (
+          <View key={label} style={styles.otherMeetings}>
+            <Text variant="caption" color="secondary">
+              {label}
+            </Text>
+            <MeetingList games={stageGames} teamId={teamId} onOpenGame={onOpenGame} />
+          </View>
+        ))}
       </View>
     </View>
   );
@@ -101,12 +97,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.gap,
   },
   name: { flex: 1 },
-  games: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap },
-  game: {
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: "center",
-    gap: 2,
-    paddingTop: 10,
-    paddingBottom: SPACING.tight,
+  otherMeetings: {
+    marginTop: SPACING.tight,
+    paddingTop: SPACING.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
 }));

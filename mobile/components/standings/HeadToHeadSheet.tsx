@@ -33,7 +33,7 @@ export function HeadToHeadSheet({ standing, getTeam, onClose }: HeadToHeadSheetP
 
   function openTeam(teamId: string) {
     onClose();
-    navigation.navigate("Team", { teamId });
+    navigation.navigate("Team", { teamId, season: standing.season });
   }
 
   function openGame(gameId: string) {

@@ -1,6 +1,8 @@
 import { formatShortDate } from "@chalkline/core/format/dates";
 import { formatGameStatus, getStatusNote, hasStarted } from "@chalkline/core/games/gameStatus";
+import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import { getOutcome } from "@chalkline/core/games/results";
+import { formatStage, getHostId } from "@chalkline/core/games/stages";
 import type { Game } from "@chalkline/core/schemas/games";
 import { getTeamScore } from "@chalkline/core/games/teamScore";
 import { useNavigation } from "@react-navigation/native";
@@ -36,11 +38,12 @@ export function GameRow({
   const navigation = useNavigation();
   const today = useToday();
   const isHome = game.homeId === teamId;
-  const opponent = getTeam(isHome ? game.awayId : game.homeId);
+  const opponent = getTeamAtGame(game, getTeam(isHome ? game.awayId : game.homeId));
   const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
   const hasScore = hasStarted(game) && teamRuns !== null && opponentRuns !== null;
   const hasResult = hasScore && game.status === "final";
   const status = formatGameStatus(game);
+  const gameKind = formatStage(game.stage) ?? (game.conferenceGame ? "Conference" : null);
   const details = [
     game.date === today ? "Today" : formatShortDate(game.date),
     isDoubleheader && `Game ${game.gameNumber}`,
@@ -54,7 +57,7 @@ export function GameRow({
       <View style={styles.labels}>
         <Text variant="label">
           <Text variant="small" color="secondary">
-            {isHome || game.neutral ? "vs " : "at "}
+            {getHostId(game) === opponent.id ? "at " : "vs "}
             {opponent.pollRank !== null && `#${opponent.pollRank} `}
           </Text>
           {opponent.short}
@@ -62,6 +65,11 @@ export function GameRow({
         <Text variant="meta" color="secondary">
           {joinDetails(...details)}
         </Text>
+        {gameKind && (
+          <Text variant="caption" color={game.postseason ? "primary" : "secondary"}>
+            {gameKind}
+          </Text>
+        )}
       </View>
       {game.status === "live" && <Pill label={status} accent="live" />}
       {hasResult && (

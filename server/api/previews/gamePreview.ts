@@ -20,6 +20,7 @@ async function findEarlierMeetings(database: Database, game: Game): Promise<Game
     .where("homeId", "in", teamIds)
     .where("awayId", "in", teamIds)
     .where("status", "=", "final")
+    .where("stage", "<>", "exhibition")
     .execute();
   return meetings
     .filter((meeting) => comparePlayingOrder(meeting, game) < 0)

@@ -9,6 +9,7 @@ import { getTeamSport } from "@chalkline/core/games/sports";
 
 import type { Feature } from "../../platform/feature";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
+import { redirectMappedTeams } from "../../ingest/corrections/mappedTeams";
 import { loadHeadToHead, loadTeamDetail } from "./teamDetail";
 import { loadTeamDirectory } from "./teamDirectory";
 
@@ -30,6 +31,7 @@ const TEAM_ROUTES = [
 export const teamsFeature: Feature = {
   registerRoutes(routes, context) {
     const { cache, database } = context;
+    redirectMappedTeams(routes, context);
 
     routes.get(
       "/teams",

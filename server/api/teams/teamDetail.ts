@@ -1,7 +1,8 @@
 import { pick, sortBy } from "es-toolkit";
 
 import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
-import { EMPTY_RECORD } from "@chalkline/core/games/results";
+import { EMPTY_RECORD, isCountedFinal } from "@chalkline/core/games/results";
+import { findRecordDifferences } from "@chalkline/core/rankings/records";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Player } from "@chalkline/core/schemas/players";
 import type { HeadToHeadList } from "@chalkline/core/schemas/standings";
@@ -11,6 +12,7 @@ import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
 import { selectRosterPlayers } from "../players/queries";
 import { findRankingHistory } from "../../derived/rankings/queries";
+import { listOfficialRecords } from "../../derived/seasonInputs/officialRecords";
 import { findTeamStanding } from "../../derived/standings/queries";
 import { listSeasons, type SportSeason } from "../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
@@ -39,19 +41,33 @@ export async function loadTeamDetail(
 ): Promise<TeamDetail> {
   const { sport, season } = scope;
   const team = await loadTeam(database, scope, teamId);
-  const [seasons, standing, schedule, players, rankingHistory] = await Promise.all([
-    listSeasons(database, sport),
-    findTeamStanding(database, scope, team),
-    findSchedule(database, season, teamId),
-    selectRosterPlayers(database)
-      .where((builder) => builder.and({ teamId, season }))
-      .execute(),
-    findRankingHistory(database, scope, teamId),
-  ]);
-  const finals = schedule.filter((game) => game.status === "final");
+  const [seasons, standing, schedule, players, rankingHistory, officialRecords] = await Promise.all(
+    [
+      listSeasons(database, sport),
+      findTeamStanding(database, scope, team),
+      findSchedule(database, season, teamId),
+      selectRosterPlayers(database)
+        .where((builder) => builder.and({ teamId, season }))
+        .execute(),
+      findRankingHistory(database, scope, teamId),
+      listOfficialRecords(database, scope),
+    ],
+  );
+  const finals = schedule.filter(isCountedFinal);
+  const recordDifference = findRecordDifferences(finals, officialRecords).get(teamId) ?? null;
   const results = finals.slice(-RECENT_RESULT_COUNT).reverse();
   const roster = sortBy(players, [parseUniformNumber, "name", "id"]);
-  return { team, season, seasons, standing, schedule, results, roster, rankingHistory };
+  return {
+    team,
+    season,
+    seasons,
+    standing,
+    recordDifference,
+    schedule,
+    results,
+    roster,
+    rankingHistory,
+  };
 }
 
 export async function loadHeadToHead(
@@ -61,13 +77,8 @@ export async function loadHeadToHead(
 ): Promise<HeadToHeadList> {
   const { season } = scope;
   const { conferenceId } = await loadTeam(database, scope, teamId);
-  if (!conferenceId) return { season, headToHead: [] };
-
-  const [opponents, records, schedule] = await Promise.all([
-    selectSeasonTeams(database, scope)
-      .where("conferenceId", "=", conferenceId)
-      .where("teams.id", "<>", teamId)
-      .execute(),
+  const [teams, records, schedule] = await Promise.all([
+    selectSeasonTeams(database, scope).where("teams.id", "<>", teamId).execute(),
     database
       .selectFrom("headToHead")
       .selectAll()
@@ -75,6 +86,12 @@ export async function loadHeadToHead(
       .execute(),
     findSchedule(database, season, teamId),
   ]);
+  // A source may count a game against a team outside the conference as a conference game.
+  const opponents = teams.filter(
+    (team) =>
+      (conferenceId !== null && team.conferenceId === conferenceId) ||
+      records.some((row) => row.opponentId === team.id),
+  );
   const headToHead = opponents.map(({ id: opponentId }) => {
     const record = records.find((row) => row.opponentId === opponentId) ?? EMPTY_RECORD;
     const games = schedule.filter((game) => [game.homeId, game.awayId].includes(opponentId));

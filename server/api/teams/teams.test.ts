@@ -26,7 +26,7 @@ describe("team page", () => {
     expect(results.map(({ date }) => date)).toEqual(dates.slice(2).reverse());
   });
 
-  test("the season defaults to the latest with games", async () => {
+  test("the season defaults to the latest with a result", async () => {
     await postFinals(server, { date: "2023-03-01" }, { date: "2024-03-01" });
     expect(await getTeamPage("texas")).toMatchObject({
       season: 2024,
@@ -78,7 +78,7 @@ describe("team page", () => {
     const seasons = [2022, 2023, 2024, 2025];
     await postFinals(
       server,
-      ...seasons.map((season) => ({ date: `${season}-03-01`, away: "lsu" })),
+      ...seasons.map((season) => ({ date: `${season}-03-03`, away: "lsu" })),
     );
     await importContents(
       server,

@@ -27,8 +27,24 @@ export async function listSeasons(database: Database, sport: Sport): Promise<num
   return rows.map(({ season }) => season);
 }
 
+/** The latest season with a final other than an exhibition. */
+export async function findLatestSeasonWithResult(
+  database: Database,
+  sport: Sport,
+): Promise<number | undefined> {
+  const latestFinal = await database
+    .selectFrom("games")
+    .select("season")
+    .where((builder) => builder.and({ sport, status: "final" }))
+    .where("stage", "<>", "exhibition")
+    .orderBy("season", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return latestFinal?.season;
+}
+
 /** The latest season with games. Without any, the latest with a roster or a bracket. */
-async function findLatestSeason(database: Database, sport: Sport): Promise<number | null> {
+async function findLatestStoredSeason(database: Database, sport: Sport): Promise<number | null> {
   const { rows } = await sql<{ season: number | null }>`
     select coalesce(
       (select max(season) from games where sport = ${sport}),
@@ -41,13 +57,17 @@ async function findLatestSeason(database: Database, sport: Sport): Promise<numbe
   return rows[0]?.season ?? null;
 }
 
-/** The query's season, else the latest, else the current year. */
+/** The query's season, else the latest with a result, else the latest stored, else this year's. */
 export async function resolveSeason(
   { database, clock }: DataContext,
   { sport, season }: SeasonQuery,
 ): Promise<SportSeason> {
-  const currentSeason = getSeasonOfDate(clock.now().toISOString());
-  return { sport, season: season ?? (await findLatestSeason(database, sport)) ?? currentSeason };
+  const resolvedSeason =
+    season ??
+    (await findLatestSeasonWithResult(database, sport)) ??
+    (await findLatestStoredSeason(database, sport)) ??
+    getSeasonOfDate(clock.now().toISOString());
+  return { sport, season: resolvedSeason };
 }
 
 /** The topics of a response that holds a season's teams, records or ranks. */

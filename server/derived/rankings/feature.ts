@@ -2,7 +2,8 @@ import { rankingListSchema, rankingsQuerySchema } from "@chalkline/core/schemas/
 
 import type { Feature } from "../../platform/feature";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
-import { buildRankingList, findLatestPoll, findLatestRankings } from "./queries";
+import { findLatestPoll, findLatestRankings } from "./queries";
+import { loadRankingList } from "./rankingList";
 
 export const rankingsFeature: Feature = {
   registerRoutes(routes, context) {
@@ -23,7 +24,7 @@ export const rankingsFeature: Feature = {
             query.system === "poll" && query.season === undefined
               ? await findLatestPoll(context.database, scope)
               : await findLatestRankings(context.database, scope, query.system);
-          return buildRankingList(scope.season, rows);
+          return loadRankingList(context.database, scope.season, rows);
         }),
     );
   },

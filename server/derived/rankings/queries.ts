@@ -1,12 +1,12 @@
 import { sql, type RawBuilder } from "kysely";
 
-import type { RankingList, RankingSystem } from "@chalkline/core/schemas/rankings";
+import type { RankingSystem } from "@chalkline/core/schemas/rankings";
 import type { RankingWeek } from "@chalkline/core/schemas/teams";
 import type { Sport } from "@chalkline/core/games/sports";
 import { getWeekEnd } from "@chalkline/core/rankings/weeks";
 
 import type { Database } from "../../platform/database/schema";
-import { listSeasons, type SportSeason } from "../../catalog/seasons/seasons";
+import { findLatestSeasonWithResult, type SportSeason } from "../../catalog/seasons/seasons";
 import type { RankingRow } from "./tables";
 
 /** An older poll no longer says where a team stood on the day of a game. */
@@ -53,13 +53,13 @@ export function findLatestRankings(
 
 /**
  * The sport's latest poll, even if its season has no games yet. Once a season after `season` has
- * games, it is the latest poll up to the end of `season`.
+ * a result, it is the latest poll up to the end of `season`.
  */
 export async function findLatestPoll(
   database: Database,
   { sport, season }: SportSeason,
 ): Promise<RankingRow[]> {
-  const isPastSeason = (await listSeasons(database, sport)).some((other) => other > season);
+  const isPastSeason = season < ((await findLatestSeasonWithResult(database, sport)) ?? season);
   let week = selectLatestWeek(database, sport, "poll");
   if (isPastSeason) week = week.where("season", "<=", season);
   return findWeekRankings(database, sport, "poll", week);
@@ -113,14 +113,4 @@ export async function findRankingHistory(
     weeksByDate.set(date, { ...week, ...ranks });
   }
   return [...weeksByDate.values()];
-}
-
-export function buildRankingList(season: number, rows: RankingRow[]): RankingList {
-  return {
-    season: rows[0]?.season ?? season,
-    date: rows[0]?.date ?? null,
-    pollName: rows[0]?.pollName ?? null,
-    hasPreviousWeek: rows.some((row) => row.prevRank !== null),
-    rankings: rows.map(({ season, pollName, ...ranking }) => ranking),
-  };
 }

@@ -116,19 +116,41 @@ const boxLineArbitrary = fc.record({
 
 /** Reports that share `gameIndex` are one game, so each after the first is a correction. */
 const reportArbitrary = fc.record({
-  gameIndex: fc.nat(3),
+  gameIndex: fc.nat(5),
   teams: fc.shuffledSubarray(SLUGS, { minLength: 2, maxLength: 2 }),
-  date: fc.constantFrom("2024-05-04", "2025-02-15", "2025-02-16", "2025-02-17", "2025-03-08"),
+  date: fc.constantFrom("2024-05-04", "2025-02-15", "2025-02-16", "2025-02-18", "2025-05-21"),
   homeRuns: fc.nat(6),
   awayRuns: fc.nat(6),
-  neutral: fc.boolean(),
+  neutral: fc.constantFrom(true, false, undefined),
+  postseason: fc.constantFrom(true, undefined),
   conferenceGame: fc.constantFrom(true, false, null),
   box: fc.array(boxLineArbitrary, { maxLength: 5 }),
 });
 
+const UNSETTLED_COLUMNS = {
+  stage: "regular",
+  postseason: false,
+  conferenceGame: null,
+  neutral: false,
+  hostBatsFirst: false,
+  dayOrder: 1,
+  series: null,
+  pregame: null,
+};
+
+async function dumpDerivedData() {
+  const games = await server.context.database
+    .selectFrom("games")
+    .select(Object.keys(UNSETTLED_COLUMNS))
+    .orderBy("id")
+    .execute();
+  return { ...(await dumpTables(server, DERIVED_TABLES)), games };
+}
+
 async function rebuildFromNothing() {
   await runTransaction(server.context, async (transaction) => {
     for (const table of DERIVED_TABLES) await transaction.database.deleteFrom(table).execute();
+    await transaction.database.updateTable("games").set(UNSETTLED_COLUMNS).execute();
     const teamIds = SLUGS.map((slug) => `baseball-${slug}`);
     await scheduleRecalculation(transaction, { sport: "baseball", teamIds });
   });
@@ -147,11 +169,11 @@ test("after finals and corrections in any order, derived tables equal a rebuild"
     } of reports) {
       await postFinals(server, { sourceId: String(gameIndex), home, away, ...report });
     }
-    const incrementalTables = await dumpTables(server, DERIVED_TABLES);
+    const incrementalTables = await dumpDerivedData();
     expect(incrementalTables.standings).not.toEqual([]);
 
     await rebuildFromNothing();
-    expect(await dumpTables(server, DERIVED_TABLES)).toEqual(incrementalTables);
+    expect(await dumpDerivedData()).toEqual(incrementalTables);
   });
   await fc.assert(property, { numRuns: 30 });
 }, 180_000);

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { uniq } from "es-toolkit";
 import { sql } from "kysely";
 
@@ -8,20 +10,27 @@ import type { StopFunction } from "../../platform/feature";
 import { startPeriodicTask } from "../../platform/jobs/periodicTask";
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import { createSeasonInputs } from "../seasonInputs/seasonInputs";
-import { RECALCULATION_TOPIC } from "./recalculationJobs";
+import { storeSeasonStructure } from "../structure/storeSeasonStructure";
+import { RECALCULATION_TOPIC, scheduleRetry } from "./recalculationJobs";
 import { RECALCULATION_STEPS } from "./steps";
 
 /** How soon a server retries jobs that failed or that a crashed process left. */
 const RETRY_INTERVAL_MS = 2000;
+const LOCKED_GAME_RETRY_MS = 200;
 
 const NOW = sql<string>`statement_timestamp()`;
 const ANY_TIME = sql<string>`'infinity'`;
 
 /**
  * Runs a season's jobs as one. Deleting them in the transaction that writes their results means
- * that a crash leaves them ready to run at once, which is why they are not pg-boss jobs.
+ * that a crash leaves them ready to run at once, which is why they are not pg-boss jobs. Resolves to
+ * `false` if it left a job for the games that a writer had locked.
  */
-function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof NOW): Promise<void> {
+function runSeasonJobs(
+  context: DataContext,
+  scope: SportSeason,
+  dueBy: typeof NOW,
+): Promise<boolean> {
   return runTransaction(context, async (transaction) => {
     await lockRecalculation(transaction, [scope.sport]);
     const jobs = await transaction.database
@@ -30,15 +39,18 @@ function runSeasonJobs(context: DataContext, scope: SportSeason, dueBy: typeof N
       .where("dueAt", "<=", dueBy)
       .returning("teamIds")
       .execute();
-    if (jobs.length === 0) return;
+    if (jobs.length === 0) return true;
 
     const teamIds = uniq(jobs.flatMap((job) => job.teamIds));
     const inputs = createSeasonInputs(transaction.database, scope, teamIds);
     for (const runStep of RECALCULATION_STEPS) await runStep(transaction, inputs);
+    const isComplete = await storeSeasonStructure(transaction, inputs);
+    if (!isComplete) await scheduleRetry(transaction, scope);
+    return isComplete;
   });
 }
 
-async function runJobs(context: DataContext, dueBy: typeof NOW): Promise<void> {
+async function runJobs(context: DataContext, dueBy: typeof NOW): Promise<boolean> {
   const scopes = await context.database
     .selectFrom("recalculationJobs")
     .select(["sport", "season"])
@@ -46,12 +58,16 @@ async function runJobs(context: DataContext, dueBy: typeof NOW): Promise<void> {
     .where("dueAt", "<=", dueBy)
     .orderBy("season", "desc")
     .execute();
-  for (const scope of scopes) await runSeasonJobs(context, scope, dueBy);
+  let isComplete = true;
+  for (const scope of scopes) {
+    if (!(await runSeasonJobs(context, scope, dueBy))) isComplete = false;
+  }
+  return isComplete;
 }
 
 /** Brings every derived table up to date with the writes that committed before the call. */
-export function runPendingRecalculations(context: DataContext): Promise<void> {
-  return runJobs(context, ANY_TIME);
+export async function runPendingRecalculations(context: DataContext): Promise<void> {
+  while (!(await runJobs(context, ANY_TIME))) await sleep(LOCKED_GAME_RETRY_MS);
 }
 
 export function startRecalculationWorker(context: DataContext): StopFunction {
@@ -59,6 +75,8 @@ export function startRecalculationWorker(context: DataContext): StopFunction {
     name: "recalculation",
     intervalMs: RETRY_INTERVAL_MS,
     topics: [RECALCULATION_TOPIC],
-    run: () => runJobs(context, NOW),
+    async run() {
+      await runJobs(context, NOW);
+    },
   });
 }

@@ -1,13 +1,30 @@
 import { once } from "es-toolkit";
-import type { NotNull } from "kysely";
 
-import { PLAYING_ORDER_FIELDS } from "@chalkline/core/games/playingOrder";
-import type { FinalGame } from "@chalkline/core/games/results";
+import { isCountedFinal, type FinalGame } from "@chalkline/core/games/results";
+import { findRecordDifferences } from "@chalkline/core/rankings/records";
+import type { RecordDifference } from "@chalkline/core/schemas/teams";
+import {
+  inferSeasonStructure,
+  STRUCTURE_FIELDS,
+  type SettledGame,
+} from "@chalkline/core/seasons/inferSeasonStructure";
+import { SCHEDULE_FIELDS } from "@chalkline/core/seasons/scheduleGame";
 
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
+import { listOfficialRecords } from "./officialRecords";
+
+/** With `SCHEDULE_FIELDS`, the columns of `games` from which a season's structure is inferred. */
+export const REPORTED_COLUMNS = [
+  "sourceOrder",
+  "venue",
+  "reportedStage",
+  "reportedNeutral",
+  "reportedConferenceGame",
+  "reportedPostseason",
+] as const;
 
 export interface SeasonTeam {
   id: string;
@@ -15,13 +32,19 @@ export interface SeasonTeam {
   divisionOne: boolean;
 }
 
-/** What the steps of one recalculation share. Each list is read once, when a step first loads it. */
+/** What the steps of one recalculation share. Each value is loaded once, when a step first asks. */
 export interface SeasonInputs {
   scope: SportSeason;
   /** The teams whose finals or box lines changed. */
   changedTeamIds: string[];
   loadTeams: () => Promise<SeasonTeam[]>;
-  loadFinals: () => Promise<FinalGame[]>;
+  /** The rows of `games`, whose inferred columns are still those of the previous recalculation. */
+  loadStoredGames: () => ReturnType<typeof listStoredGames>;
+  /** Every game with its current structure, in playing order. */
+  loadGames: () => Promise<SettledGame[]>;
+  /** Those of `loadGames` that count in records: the finals other than exhibitions. */
+  loadFinals: () => Promise<(SettledGame & FinalGame)[]>;
+  loadRecordDifferences: () => Promise<Map<string, RecordDifference>>;
 }
 
 /** Rebuilds one kind of a season's derived data from what is stored. */
@@ -30,13 +53,11 @@ export type RecalculationStep = (
   inputs: SeasonInputs,
 ) => Promise<void>;
 
-function listFinals(database: Database, scope: SportSeason): Promise<FinalGame[]> {
+function listStoredGames(database: Database, scope: SportSeason) {
   return database
     .selectFrom("games")
-    .select(PLAYING_ORDER_FIELDS)
-    .select(["homeRuns", "awayRuns", "neutral", "conferenceGame", "postseason"])
-    .where((builder) => builder.and({ ...scope, status: "final" }))
-    .$narrowType<{ homeRuns: NotNull; awayRuns: NotNull }>()
+    .select(["id", ...SCHEDULE_FIELDS, ...REPORTED_COLUMNS, ...STRUCTURE_FIELDS, "pregame"])
+    .where((builder) => builder.and(scope))
     .execute();
 }
 
@@ -45,10 +66,24 @@ export function createSeasonInputs(
   scope: SportSeason,
   changedTeamIds: string[],
 ): SeasonInputs {
+  const loadTeams = once(() => selectSeasonTeams(database, scope).execute());
+  const loadStoredGames = once(() => listStoredGames(database, scope));
+  const loadGames = once(async () => {
+    const members = (await loadTeams()).filter((team) => team.divisionOne);
+    const conferenceIds = new Map(members.map((team) => [team.id, team.conferenceId]));
+    return inferSeasonStructure(await loadStoredGames(), { sport: scope.sport, conferenceIds });
+  });
+  const loadFinals = once(async () => (await loadGames()).filter(isCountedFinal));
+  const loadRecordDifferences = once(async () =>
+    findRecordDifferences(await loadFinals(), await listOfficialRecords(database, scope)),
+  );
   return {
     scope,
     changedTeamIds,
-    loadTeams: once(() => selectSeasonTeams(database, scope).execute()),
-    loadFinals: once(() => listFinals(database, scope)),
+    loadTeams,
+    loadStoredGames,
+    loadGames,
+    loadFinals,
+    loadRecordDifferences,
   };
 }

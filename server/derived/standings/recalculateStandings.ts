@@ -8,11 +8,10 @@ export const recalculateStandings: RecalculationStep = async (transaction, input
   const { database } = transaction;
   const { scope } = inputs;
   const finals = await inputs.loadFinals();
-  const teams = await inputs.loadTeams();
-  const conferenceIds = new Map(teams.map((team) => [team.id, team.conferenceId]));
+  const differences = await inputs.loadRecordDifferences();
 
-  const standings = calculateStandings(finals, conferenceIds).map((row) => ({ ...scope, ...row }));
-  const records = calculateHeadToHead(finals, conferenceIds).map((row) => ({ ...scope, ...row }));
+  const standings = calculateStandings(finals, differences).map((row) => ({ ...scope, ...row }));
+  const records = calculateHeadToHead(finals).map((row) => ({ ...scope, ...row }));
   await replaceRows(database, "standings", scope, standings);
   await replaceRows(database, "headToHead", scope, records);
   // Published even if no row changed: previews show the scores of earlier meetings.

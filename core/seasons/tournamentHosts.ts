@@ -1,0 +1,74 @@
+import { maxBy, meanBy, memoize, orderBy } from "es-toolkit";
+
+import { findLoserId } from "../games/results";
+import { groupConnectedGames, groupGamesByTeam, hasTeam, listTeamIds } from "./gameGroups";
+import type { HomeParks } from "./homeParks";
+import type { NationalRound } from "./nationalTournament";
+import type { ScheduleGame } from "./scheduleGame";
+
+const REGIONAL_COUNT = 16;
+
+/** Rates a team by its own, its opponents' and their opponents' share of games not lost. */
+function createStrengthRating(games: ScheduleGame[]): (teamId: string) => number {
+  const finalsByTeam = groupGamesByTeam(games.filter((game) => game.status === "final"));
+  function averageOverFinals(teamId: string, getValue: (game: ScheduleGame) => number): number {
+    const finals = finalsByTeam.get(teamId);
+    return finals ? meanBy(finals, getValue) : 0;
+  }
+  const averageOverOpponents = (getValue: (teamId: string) => number) =>
+    memoize((teamId: string) =>
+      averageOverFinals(teamId, (game) =>
+        getValue(game.homeId === teamId ? game.awayId : game.homeId),
+      ),
+    );
+  const getOwnShare = memoize((teamId: string) =>
+    averageOverFinals(teamId, (game) => Number(findLoserId(game) !== teamId)),
+  );
+  const getOpponentShare = averageOverOpponents(getOwnShare);
+  const getSecondOpponentShare = averageOverOpponents(getOpponentShare);
+  return (teamId) =>
+    getOwnShare(teamId) + 2 * getOpponentShare(teamId) + getSecondOpponentShare(teamId);
+}
+
+/** Narrows the teams of one site by each sign of a host that any of them shows, surest first. */
+function listHostCandidates(siteGames: ScheduleGame[], homeParks: HomeParks): string[] {
+  const listGames = (teamId: string) => siteGames.filter((game) => hasTeam(game, teamId));
+  const hostSigns = [
+    (teamId: string) => !listGames(teamId).some((game) => game.reportedNeutral),
+    (teamId: string) => siteGames.some((game) => homeParks.isHomePark(teamId, game.venue)),
+    (teamId: string) => listGames(teamId)[0]?.homeId === teamId,
+  ];
+  let candidateIds = listTeamIds(siteGames);
+  for (const showsSign of hostSigns) {
+    if (candidateIds.some(showsSign)) candidateIds = candidateIds.filter(showsSign);
+  }
+  return candidateIds;
+}
+
+/**
+ * Maps each game of a regional or super regional to the id of the team that hosts its site. Until
+ * later games link a regional's two openers, the one without the host maps to `null`.
+ */
+export function findTournamentHosts(
+  rounds: NationalRound[],
+  regularGames: ScheduleGame[],
+  homeParks: HomeParks,
+): Map<ScheduleGame, string | null> {
+  const hostIds = new Map<ScheduleGame, string | null>();
+  const hostedRounds = rounds.filter((round) => round.stage !== "world_series");
+  if (hostedRounds.length === 0) return hostIds;
+
+  const getStrength = createStrengthRating(regularGames);
+  for (const round of hostedRounds) {
+    const sites = groupConnectedGames(round.games).map((games) => {
+      const hostId = maxBy(listHostCandidates(games, homeParks), getStrength) ?? games[0].homeId;
+      const isElsewhere = games.every((game) => homeParks.isElsewhere(hostId, game.venue));
+      return { games, hostId, rating: isElsewhere ? 0 : getStrength(hostId) };
+    });
+    for (const [index, { games, hostId }] of orderBy(sites, ["rating"], ["desc"]).entries()) {
+      const isUnlinkedOpener = index >= REGIONAL_COUNT && games.length === 1;
+      for (const game of games) hostIds.set(game, isUnlinkedOpener ? null : hostId);
+    }
+  }
+  return hostIds;
+}

@@ -1,0 +1,50 @@
+import { formatMonthDay } from "@chalkline/core/format/dates";
+import { formatGameStatus } from "@chalkline/core/games/gameStatus";
+import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
+import type { Game } from "@chalkline/core/schemas/games";
+import { StyleSheet, View } from "react-native";
+
+import { OutcomePill } from "@/components/stats/OutcomePill";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+
+function MeetingPill({ game, teamId }: { game: Game; teamId: string }) {
+  const result = formatResult(getTeamScore(game, teamId));
+  if (result) return <OutcomePill label={result} />;
+  return <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />;
+}
+
+interface MeetingListProps {
+  games: Game[];
+  teamId: string;
+  onOpenGame: (gameId: string) => void;
+}
+
+/** A wrapping row of `games`, each as its result for the team `teamId` above its date. */
+export function MeetingList({ games, teamId, onOpenGame }: MeetingListProps) {
+  return (
+    <View style={styles.games}>
+      {games.map((game) => (
+        <Touchable key={game.id} onPress={() => onOpenGame(game.id)} style={styles.game}>
+          <MeetingPill game={game} teamId={teamId} />
+          <Text variant="meta" color="secondary">
+            {formatMonthDay(game.date)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  games: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap },
+  game: {
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: 10,
+    paddingBottom: SPACING.tight,
+  },
+});
