@@ -1,3 +1,4 @@
+import { dataCheckFeature } from "./api/dataCheck/feature";
 import { gamesFeature } from "./api/games/feature";
 import { newsFeature } from "./api/news/feature";
 import { playersFeature } from "./api/players/feature";
@@ -55,6 +56,7 @@ export const FEATURES: Feature[] = [
   gamesFeature,
   teamsFeature,
   previewsFeature,
+  dataCheckFeature,
   playersFeature,
   searchFeature,
   newsFeature,
