@@ -32,6 +32,7 @@ export function scoreRun(game: GameState, { batter, pitcher, isEarned }: Runner)
 export function advanceRunners(
   game: GameState,
   getBaseCount: (baseIndex: number) => number,
+  cause = "",
 ): string[] {
   const clauses: string[] = [];
   for (const baseIndex of LEAD_RUNNER_FIRST) {
@@ -43,8 +44,10 @@ export function advanceRunners(
     const baseName = BASE_NAMES[baseIndex + baseCount];
     if (baseName) game.bases[baseIndex + baseCount] = runner;
     else scoreRun(game, runner);
-    const { lastName } = runner.batter.player;
-    clauses.push(baseName ? `${lastName} advanced to ${baseName}` : `${lastName} scored`);
+    const move = baseName ? `advanced to ${baseName}${cause}` : `scored${cause}`;
+    const mark = baseName || runner.isEarned ? "" : ", unearned";
+    // Scorers list the trailing runner first.
+    clauses.unshift(`${runner.batter.player.shortName} ${move}${mark}`);
   }
   return clauses;
 }
@@ -64,16 +67,18 @@ export function attemptSteal(game: GameState, runner: Runner): void {
   if (game.random() < 0.78) {
     game.bases[1] = runner;
     stats.SB += 1;
-    appendPlay(game, [`${player.name} stole second`]);
+    appendPlay(game, [`${player.shortName} stole second`]);
   } else {
     stats.CS += 1;
     recordOut(game, "SS", "C");
-    appendPlay(game, [`${player.name} was caught stealing second, catcher to shortstop`]);
+    appendPlay(game, [`${player.shortName} out at second c to ss, caught stealing`]);
   }
 }
 
 export function recordWildPitch(game: GameState): void {
-  const pitcher = getCurrentPitcher(game);
-  pitcher.stats.WP += 1;
-  appendPlay(game, [`Wild pitch by ${pitcher.player.name}`, ...advanceRunners(game, () => 1)]);
+  getCurrentPitcher(game).stats.WP += 1;
+  appendPlay(
+    game,
+    advanceRunners(game, () => 1, " on a wild pitch"),
+  );
 }

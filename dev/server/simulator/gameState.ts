@@ -30,6 +30,11 @@ export interface TeamState {
   side: Side;
   skill: number;
   lineup: Batter[];
+  /** In box score order: each substitute follows the starter. */
+  batters: Batter[];
+  bench: SimulatedPlayer[];
+  /** The pinch hitters and runners since the team last fielded. */
+  pendingSubstitutions: { starter: Batter; substitute: Batter }[];
   plateAppearanceCount: number;
   /** In order of appearance. */
   pitchers: Pitcher[];
@@ -41,6 +46,8 @@ export interface TeamState {
 export interface GameState {
   sport: Sport;
   random: Random;
+  /** Decides substitutions and mound visits, so that they do not change the pitches. */
+  coachRandom: Random;
   home: TeamState;
   away: TeamState;
   inning: number;
@@ -77,6 +84,9 @@ function createTeamState(matchup: Matchup, side: Side, random: Random): TeamStat
     side,
     skill: (side === "home" ? homeAdvantage : -homeAdvantage) / 2,
     lineup,
+    batters: [...lineup],
+    bench: roster.filter((player) => !lineup.some((batter) => batter.player === player)),
+    pendingSubstitutions: [],
     plateAppearanceCount: 0,
     pitchers: [createPitcher(starter, { pitchLimit: 80 + random() * 30, leadOnEntry: 0 })],
     bullpen: shuffleItems(random, staff.slice(ROTATION_SIZES[sport])),
@@ -90,6 +100,7 @@ export function createGameState(matchup: Matchup): GameState {
   return {
     sport: matchup.sport,
     random,
+    coachRandom: createRandom(`coach:${matchup.sourceId}`),
     home: createTeamState(matchup, "home", random),
     away: createTeamState(matchup, "away", random),
     inning: 1,

@@ -6,16 +6,6 @@ import { pickItem, pickWeighted } from "./random";
 /** Applies one result of a plate appearance, and returns the batter's clause, then the runners'. */
 export type Outcome = (game: GameState, runner: Runner) => [string, ...string[]];
 
-const POSITION_NAMES = {
-  P: "the pitcher",
-  "1B": "first base",
-  "2B": "second base",
-  "3B": "third base",
-  SS: "shortstop",
-  LF: "left field",
-  CF: "center field",
-  RF: "right field",
-};
 const GROUND_BALL_WEIGHTS = { SS: 32, "2B": 28, "3B": 22, "1B": 10, P: 8 };
 const POP_UP_WEIGHTS = { SS: 3, "2B": 3, "3B": 2, "1B": 2 };
 const FLY_BALL_WEIGHTS = { LF: 3, CF: 4, RF: 3 };
@@ -28,11 +18,7 @@ const SINGLE_DIRECTIONS = [
   "through the left side",
   "through the right side",
 ];
-const DOUBLE_DIRECTIONS = [
-  ...GAP_DIRECTIONS,
-  "down the left field line",
-  "down the right field line",
-];
+const DOUBLE_DIRECTIONS = [...GAP_DIRECTIONS, "down the lf line", "down the rf line"];
 
 function recordHit({ batter, pitcher }: Runner): void {
   batter.stats.AB += 1;
@@ -53,7 +39,7 @@ export const applyHitByPitch: Outcome = (game, runner) => {
   runner.pitcher.stats.HBP += 1;
   const clauses = advanceForcedRunners(game);
   game.bases[0] = runner;
-  return ["was hit by a pitch", ...clauses];
+  return ["hit by pitch", ...clauses];
 };
 
 export const applyStrikeout: Outcome = (game, { batter, pitcher }) => {
@@ -106,7 +92,7 @@ export const applyError: Outcome = (game, runner) => {
   getFieldingStats(game, position).E += 1;
   const clauses = advanceRunners(game, () => 1);
   game.bases[0] = { ...runner, isEarned: false };
-  return [`reached on an error at ${POSITION_NAMES[position]}`, ...clauses];
+  return [`reached on a fielding error by ${position.toLowerCase()}`, ...clauses];
 };
 
 export const applyGroundout: Outcome = (game, { batter }) => {
@@ -114,24 +100,26 @@ export const applyGroundout: Outcome = (game, { batter }) => {
   batter.stats.AB += 1;
   recordOut(game, "1B", position === "1B" ? undefined : position);
   const clauses = game.outs < 3 ? advanceRunners(game, () => 1) : [];
-  return [`grounded out to ${POSITION_NAMES[position]}`, ...clauses];
+  const fielder = position === "1B" ? "1b unassisted" : position.toLowerCase();
+  return [`grounded out to ${fielder}`, ...clauses];
 };
 
 /** Needs a runner on first base and fewer than two outs. */
 export const applyDoublePlay: Outcome = (game, { batter }) => {
   batter.stats.AB += 1;
+  const runnerClause = `${game.bases[0]?.batter.player.shortName} out on the play`;
   game.bases[0] = null;
   recordOut(game, "2B", "SS");
   recordOut(game, "1B", "2B");
   const clauses = game.outs < 3 ? advanceRunners(game, () => 1) : [];
-  return ["grounded into a double play, shortstop to second to first", ...clauses];
+  return ["grounded into double play ss to 2b to 1b", runnerClause, ...clauses];
 };
 
 /** Needs a runner and no outs. */
 export const applySacrificeBunt: Outcome = (game, { batter }) => {
   batter.stats.SH += 1;
   recordOut(game, "1B", "P");
-  return ["laid down a sacrifice bunt", ...advanceRunners(game, () => 1)];
+  return ["grounded out to p, SAC, bunt", ...advanceRunners(game, () => 1)];
 };
 
 export const applyFlyout: Outcome = (game, { batter }) => {
@@ -140,15 +128,15 @@ export const applyFlyout: Outcome = (game, { batter }) => {
   if (game.bases[2] && game.outs < 3) {
     batter.stats.SF += 1;
     const clauses = advanceRunners(game, (baseIndex) => (baseIndex === 2 ? 1 : 0));
-    return [`hit a sacrifice fly to ${POSITION_NAMES[position]}`, ...clauses];
+    return [`flied out to ${position.toLowerCase()}, SF`, ...clauses];
   }
   batter.stats.AB += 1;
-  return [`flied out to ${POSITION_NAMES[position]}`];
+  return [`flied out to ${position.toLowerCase()}`];
 };
 
 export const applyInfieldCatch: Outcome = (game, { batter }) => {
   const position = pickWeighted(game.random, POP_UP_WEIGHTS);
   batter.stats.AB += 1;
   recordOut(game, position);
-  return [`${pickItem(game.random, ["popped up", "lined out"])} to ${POSITION_NAMES[position]}`];
+  return [`${pickItem(game.random, ["popped up", "lined out"])} to ${position.toLowerCase()}`];
 };

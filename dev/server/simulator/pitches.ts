@@ -9,8 +9,9 @@ import {
 } from "./gameState";
 import { isGameOver, resetCount, startNextHalfInning } from "./innings";
 import * as outcomes from "./outcomes";
-import { changePitcherIfNeeded } from "./pitchingStaff";
+import { changePitcherIfNeeded, visitMound } from "./pitchingStaff";
 import { pickWeighted } from "./random";
+import { announceFielders, enterPinchHitter, enterPinchRunner } from "./substitutions";
 
 const WILD_PITCH_PROBABILITY = 0.025;
 const STEAL_PROBABILITY = 0.09;
@@ -60,7 +61,10 @@ function endPlateAppearance(game: GameState, applyOutcome: outcomes.Outcome): vo
   pitcher.stats.BF += 1;
   const rbiText = ["", ", RBI"][rbiCount] ?? `, ${rbiCount} RBI`;
   const countText = `${game.balls}-${game.strikes} ${game.pitchSequence}`.trim();
-  appendPlay(game, [`${batter.player.name} ${action}${rbiText} (${countText})`, ...runnerClauses]);
+  appendPlay(game, [
+    `${batter.player.shortName} ${action}${rbiText} (${countText})`,
+    ...runnerClauses,
+  ]);
 
   offense.plateAppearanceCount += 1;
   resetCount(game);
@@ -94,6 +98,13 @@ function resolvePitch(game: GameState): void {
   }
 }
 
+function prepareNextBatter(game: GameState): void {
+  enterPinchRunner(game);
+  visitMound(game);
+  changePitcherIfNeeded(game);
+  enterPinchHitter(game);
+}
+
 /** Plays one pitch, and leaves `game` final or ready for the next pitch. */
 export function throwPitch(game: GameState): void {
   getCurrentPitcher(game).stats.NP += 1;
@@ -101,6 +112,9 @@ export function throwPitch(game: GameState): void {
 
   game.isFinal = isGameOver(game);
   if (game.isFinal) return;
-  if (game.outs === 3) startNextHalfInning(game);
-  if (game.pitchSequence === "") changePitcherIfNeeded(game);
+  if (game.outs === 3) {
+    startNextHalfInning(game);
+    announceFielders(game);
+  }
+  if (game.pitchSequence === "") prepareNextBatter(game);
 }

@@ -1,12 +1,24 @@
 import type { Decision } from "@chalkline/core/schemas/stats";
-import type { Sport } from "@chalkline/core/games/sports";
+import { REGULATION_INNINGS } from "@chalkline/core/games/sports";
 
 import { appendPlay, getDefense, getLatestPitcher, getOffense, type GameState } from "./gameState";
 import { createPitcher, type Pitcher } from "./participants";
 
 const MAX_RUNS_ALLOWED = 5;
 const MAX_SAVE_LEAD = 3;
-const STARTER_OUTS_FOR_WIN: Record<Sport, number> = { baseball: 15, softball: 12 };
+const MOUND_VISIT_PROBABILITY = 0.15;
+
+function getStarterOutsForWin({ sport, inning }: GameState): number {
+  if (sport === "baseball") return 15;
+  return inning < REGULATION_INNINGS.softball ? 9 : 12;
+}
+
+export function visitMound(game: GameState): void {
+  const runnerCount = game.bases.filter(Boolean).length;
+  if (runnerCount >= 2 && game.coachRandom() < MOUND_VISIT_PROBABILITY) {
+    appendPlay(game, ["Mound visit"]);
+  }
+}
 
 export function changePitcherIfNeeded(game: GameState): void {
   const defense = getDefense(game);
@@ -21,7 +33,7 @@ export function changePitcherIfNeeded(game: GameState): void {
       leadOnEntry: defense.runs - getOffense(game).runs,
     }),
   );
-  appendPlay(game, [`${reliever.name} came in to pitch for ${player.name}`]);
+  appendPlay(game, [`${reliever.shortName} to p for ${player.shortName}`]);
 }
 
 /** Returns the win, the loss and any save of a final game. */
@@ -33,7 +45,7 @@ export function assignDecisions(game: GameState): Map<Pitcher, Decision> {
   const winningTeam = game.home.runs > game.away.runs ? game.home : game.away;
   const [starter, firstReliever = winner] = winningTeam.pitchers;
   const closer = getLatestPitcher(winningTeam);
-  const isShortStart = winner === starter && winner.stats.outs < STARTER_OUTS_FOR_WIN[game.sport];
+  const isShortStart = winner === starter && winner.stats.outs < getStarterOutsForWin(game);
 
   // The win is set last, because it replaces a save by the same pitcher.
   if (closer.leadOnEntry > 0 && closer.leadOnEntry <= MAX_SAVE_LEAD) decisions.set(closer, "S");

@@ -1,6 +1,7 @@
 import { crc32 } from "node:zlib";
 
 import { fakerEN_US as faker } from "@faker-js/faker";
+import { countBy } from "es-toolkit";
 
 import type { Sport } from "@chalkline/core/games/sports";
 
@@ -9,7 +10,8 @@ import { createRandom, getCyclicItem, shuffleItems } from "./random";
 export interface SimulatedPlayer {
   playerSourceId: string;
   name: string;
-  lastName: string;
+  /** The name in play text: "J. Doe". */
+  shortName: string;
   number: string;
   position: string;
   classYear: string;
@@ -38,7 +40,7 @@ function createRoster(sport: Sport, slug: string, season: number): SimulatedPlay
   const pitcherPositions = Array.from({ length: PITCHER_COUNTS[sport] }, () => "P");
   const positions = [...LINEUP_POSITIONS[sport], ...BACKUP_POSITIONS, ...pitcherPositions];
 
-  return positions.map((position, slotIndex) => {
+  const players = positions.map((position, slotIndex) => {
     const classIndex = (season + Math.floor(random() * CLASS_YEARS.length)) % CLASS_YEARS.length;
     const playerSourceId = `${sport}-${slug}-${season - classIndex}-${slotIndex}`;
     faker.seed(crc32(playerSourceId));
@@ -47,13 +49,17 @@ function createRoster(sport: Sport, slug: string, season: number): SimulatedPlay
     return {
       playerSourceId,
       name: `${firstName} ${lastName}`,
-      lastName,
+      shortName: `${firstName.charAt(0)}. ${lastName}`,
       number: getCyclicItem(numbers, slotIndex),
       position,
       classYear: getCyclicItem(CLASS_YEARS, classIndex),
       skill: faker.number.float({ min: -0.5, max: 0.5 }),
     };
   });
+  const nameCounts = countBy(players, ({ shortName }) => shortName);
+  return players.map((player) =>
+    nameCounts[player.shortName] === 1 ? player : { ...player, shortName: player.name },
+  );
 }
 
 /** Returns the invented players of the team `slug`: starters, then backups, then pitchers. */

@@ -16,16 +16,16 @@ import { assignDecisions } from "./pitchingStaff";
 import type { SimulatedPlayer } from "./rosters";
 
 function buildPlayerReference(side: Side, player: SimulatedPlayer): PlayerReference {
-  const { lastName, skill, ...reference } = player;
+  const { shortName, skill, ...reference } = player;
   return { side, ...reference };
 }
 
-function buildBoxLines(game: GameState, { side, lineup, pitchers }: TeamState): BoxLineUpdate[] {
+function buildBoxLines(game: GameState, { side, batters, pitchers }: TeamState): BoxLineUpdate[] {
   const decisions = assignDecisions(game);
-  const battingLines = lineup.map(({ player, stats }): BoxLineUpdate => ({
+  const battingLines = batters.map(({ player, isStarter, stats }): BoxLineUpdate => ({
     type: "bat",
     ...buildPlayerReference(side, player),
-    starter: true,
+    starter: isStarter,
     stats,
   }));
   const pitchingLines = pitchers.map((pitcher, index): BoxLineUpdate => ({
@@ -35,7 +35,7 @@ function buildBoxLines(game: GameState, { side, lineup, pitchers }: TeamState): 
     decision: decisions.get(pitcher) ?? null,
     stats: pitcher.stats,
   }));
-  const fieldingLines = [...lineup, ...pitchers]
+  const fieldingLines = [...batters, ...pitchers]
     .filter(({ fielding }) => fielding.PO + fielding.A + fielding.E > 0)
     .map(({ player, fielding }): BoxLineUpdate => ({
       type: "field",
@@ -45,12 +45,12 @@ function buildBoxLines(game: GameState, { side, lineup, pitchers }: TeamState): 
   return [...battingLines, ...pitchingLines, ...fieldingLines];
 }
 
-function buildLineScoreRow(game: GameState, { inningRuns, lineup, pitchers }: TeamState) {
+function buildLineScoreRow(game: GameState, { inningRuns, batters, pitchers }: TeamState) {
   const skippedLastHalf = game.isFinal && inningRuns.length < game.inning;
   return {
     innings: skippedLastHalf ? [...inningRuns, null] : inningRuns,
-    hits: sumBy(lineup, ({ stats }) => stats.H),
-    errors: sumBy([...lineup, ...pitchers], ({ fielding }) => fielding.E),
+    hits: sumBy(batters, ({ stats }) => stats.H),
+    errors: sumBy([...batters, ...pitchers], ({ fielding }) => fielding.E),
   };
 }
 
