@@ -1,7 +1,8 @@
-import { groupByHalfInning, SIDES } from "./halfInnings";
+import { groupByHalfInning, listItems, SIDES } from "./halfInnings";
+import { hasUncountedPlay, isAbridged, type Coverage } from "./lines/coverage";
 import { assignFielders } from "./lines/fielders";
-import { copyReportedLines, fillLines } from "./lines/fillLines";
-import { hasEveryOut } from "./lines/reconcile";
+import { fillLines } from "./lines/fillLines";
+import { hasEveryOut, omitUnplayedHalfInning } from "./lines/reconcile";
 import { buildLineScore, fillRunningScore } from "./lines/score";
 import { TeamPlayers, type GamePlayers } from "./names/teamPlayers";
 import { assignPitchers } from "./pitchers/assignPitchers";
@@ -28,7 +29,7 @@ function clearUnrecordedPitchCounts(events: PlayEvent[]): void {
 export function buildScorebook(game: ReportedGame): Scorebook {
   const players = { away: new TeamPlayers(game, "away"), home: new TeamPlayers(game, "home") };
   const { halfInnings, orders } = readGame(game, players);
-  const events = ([] as PlayEvent[]).concat(...halfInnings.map(({ items }) => items));
+  const events = listItems(halfInnings);
   clearUnrecordedPitchCounts(events);
   completeBattingOrders(orders, players);
 
@@ -39,19 +40,21 @@ export function buildScorebook(game: ReportedGame): Scorebook {
   for (const { items } of halfInnings) chargeRuns(items);
   for (const side of SIDES) assignFielders(events, side, players[side]);
 
-  const hasEveryRun = fillRunningScore(game, events);
-  const hasUnreadRun = events.some(({ kind, runsScored }) => kind === "unreadable" && runsScored);
-  const isReconciled = hasEveryRun && !hasUnreadRun && hasEveryOut(game, halfInnings);
+  const playedHalfInnings = omitUnplayedHalfInning(game, halfInnings);
+  const coverage: Coverage = {
+    hasEveryRun: fillRunningScore(game, events),
+    hasEveryOut: hasEveryOut(game, playedHalfInnings) && !hasUncountedPlay(events),
+    isAbridged: isAbridged(game.box, events),
+  };
+  const { hasEveryRun } = coverage;
   const isScoreUnknown = game.homeRuns == null || game.awayRuns == null;
   return {
     events,
     liveState:
       hasEveryRun || isScoreUnknown ? buildLiveState(game, events, orders, currentPitchers) : null,
     battingOrders: { away: orders.away.slots, home: orders.home.slots },
-    isReconciled,
-    lineScore: hasEveryRun ? buildLineScore(halfInnings, isReconciled) : null,
-    lines: isReconciled
-      ? fillLines(game, players, halfInnings, events)
-      : copyReportedLines(game.box),
+    isReconciled: hasEveryRun && coverage.hasEveryOut,
+    lineScore: hasEveryRun ? buildLineScore(playedHalfInnings, coverage) : null,
+    lines: fillLines(game, players, halfInnings, coverage),
   };
 }

@@ -41,3 +41,7 @@ export function groupByHalfInning<Play extends HalfInningKey & { seq: number }>(
   }
   return halfInnings;
 }
+
+export function listItems<Item>(halfInnings: HalfInning<Item>[]): Item[] {
+  return ([] as Item[]).concat(...halfInnings.map(({ items }) => items));
+}

@@ -151,7 +151,7 @@ export interface Scorebook {
   liveState: LiveState | null;
   /** The nine current batters of each side, in order. */
   battingOrders: Record<Side, (Player | null)[]>;
-  /** Whether the plays add up to the game's score and outs. If not, `lines` gains no figure. */
+  /** Whether the plays add up to the game's score and outs. */
   isReconciled: boolean;
   /** Counted from the plays. Null unless they add up to the game's score. */
   lineScore: LineScore | null;

@@ -6,18 +6,22 @@ import type { FieldPosition, LineupPosition } from "../playDetails";
 import { listPositions } from "../positions";
 import type { Player, PlayEvent } from "../types";
 
-/** Finds the one player whom the box puts at `position` and no play moves there. */
+/** Whether the first substitution that names `player` brings them off the bench or to `position`. */
+function isLateArrival(player: Player, position: FieldPosition, events: PlayEvent[]): boolean {
+  const first = events.find(
+    ({ substitution }) => substitution?.incoming === player || substitution?.outgoing === player,
+  )?.substitution;
+  return first?.incoming === player && [position, "ph", "pr"].includes(first.position ?? "");
+}
+
+/** Finds the one player whom the box puts at `position` from the start of the game. */
 function findStartingFielder(team: TeamPlayers, position: FieldPosition, events: PlayEvent[]) {
-  const fielders = new Set<Player | null>();
-  for (const { player, line } of team.lines) {
-    if (listPositions(line).includes(position)) fielders.add(player);
+  const lines = team.lines.filter(({ line }) => listPositions(line).includes(position));
+  let fielders = [...new Set(lines.map(({ player }) => player))];
+  if (fielders.length > 1) {
+    fielders = fielders.filter((player) => !isLateArrival(player, position, events));
   }
-  for (const { substitution } of events) {
-    if (fielders.size > 1 && substitution?.position === position) {
-      fielders.delete(substitution.incoming);
-    }
-  }
-  return fielders.size === 1 ? ([...fielders][0] ?? null) : null;
+  return (fielders.length === 1 && fielders[0]) || null;
 }
 
 /** Sets the fielder of each error by `side` whose text gives only a position. */

@@ -34,7 +34,7 @@ function reachesEndOfGame(game: ReportedGame, last: HalfInning<PlayEvent>): bool
   const homeLead = (game.homeRuns ?? 0) - (game.awayRuns ?? 0);
   if (!canBeLastInning(game, last.inning, Math.abs(homeLead))) return false;
   if (countOuts(last) === OUTS_PER_HALF_INNING) return last.half === "bottom" || homeLead > 0;
-  const lastAction = last.items.findLast(({ moves }) => moves.length > 0);
+  const lastAction = last.items.filter(({ moves }) => moves.length > 0).at(-1);
   return last.half === "bottom" && homeLead > 0 && Boolean(lastAction?.runsScored);
 }
 
@@ -50,4 +50,12 @@ export function hasEveryOut(game: ReportedGame, halfInnings: HalfInning<PlayEven
   }
   if (game.status === "final") return reachesEndOfGame(game, last);
   return hasCaughtUp(game, { ...lastEvent, outsAfter: countOuts(last) });
+}
+
+/** A final's last substitutions and notes can be filed under a half inning that was never played. */
+export function omitUnplayedHalfInning(game: ReportedGame, halfInnings: HalfInning<PlayEvent>[]) {
+  const isPlayed = halfInnings
+    .at(-1)
+    ?.items.some(({ moves, runsScored }) => moves.length > 0 || runsScored > 0);
+  return game.status === "final" && !isPlayed ? halfInnings.slice(0, -1) : halfInnings;
 }

@@ -2,6 +2,7 @@ import type { LineScore } from "../../schemas/games";
 import { getBattingSide, getFieldingSide, type HalfInning } from "../halfInnings";
 import { isHit } from "../playDetails";
 import type { PlayEvent, ReportedGame } from "../types";
+import type { Coverage } from "./coverage";
 
 /** Gives an unreadable play the runs by which the reported score rose. */
 function addReportedRuns(events: PlayEvent[]): void {
@@ -34,8 +35,10 @@ export function fillRunningScore(game: ReportedGame, events: PlayEvent[]): boole
   return true;
 }
 
-/** Hits and errors are counted only if `isComplete`, that is, if no play is missing. */
-export function buildLineScore(halfInnings: HalfInning<PlayEvent>[], isComplete: boolean) {
+export function buildLineScore(
+  halfInnings: HalfInning<PlayEvent>[],
+  coverage: Coverage,
+): LineScore {
   const createRow = () => ({ innings: [] as (number | null)[], hits: 0, errors: 0 });
   const rows = { away: createRow(), home: createRow() };
   for (const { inning, half, items } of halfInnings) {
@@ -47,9 +50,7 @@ export function buildLineScore(halfInnings: HalfInning<PlayEvent>[], isComplete:
       rows[getFieldingSide(half)].errors += errors.length;
     }
   }
-  const unknownTotals = isComplete ? {} : { hits: null, errors: null };
-  return {
-    away: { ...rows.away, ...unknownTotals },
-    home: { ...rows.home, ...unknownTotals },
-  } satisfies LineScore;
+  if (coverage.hasEveryOut && !coverage.isAbridged) return rows;
+  const unknownTotals = { hits: null, errors: null };
+  return { away: { ...rows.away, ...unknownTotals }, home: { ...rows.home, ...unknownTotals } };
 }

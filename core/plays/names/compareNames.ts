@@ -1,40 +1,7 @@
-import { buildSearchKey } from "../../search/searchKey";
+import type { NameReading } from "./nameReadings";
 
-/** One way to divide a name. Both parts are lower-case, without spaces or punctuation. */
-export interface NameReading {
-  given: string;
-  surname: string;
-}
-
-const SUFFIXES = new Set(["jr", "sr", "ii", "iii", "iv", "lll"]);
 const MIN_PARTIAL_SURNAME_LENGTH = 4;
-const MIN_MISSPELLED_SURNAME_LENGTH = 6;
-
-function splitWords(text: string): string[] {
-  const words = buildSearchKey(text).split(" ");
-  // As the first word, "JR" is a given name.
-  return words.filter((word, index) => index === 0 || !SUFFIXES.has(word));
-}
-
-/** Lists the ways to read `name`: "Doe, Jo" has one, and "Jo Van Doe" and "Doe J" have several. */
-export function listNameReadings(name: string): NameReading[] {
-  const commaIndex = name.indexOf(",");
-  const words = splitWords(commaIndex === -1 ? name : name.slice(0, commaIndex));
-  if (commaIndex !== -1) {
-    const given = splitWords(name.slice(name.lastIndexOf(",") + 1)).join("");
-    const isSuffix = SUFFIXES.has(given) && !/J\.?R/.test(name.slice(commaIndex));
-    if (!isSuffix) return [{ given, surname: words.join("") }];
-  }
-
-  const readings = [{ given: "", surname: words.join("") }];
-  for (let index = 1; index < words.length; index++) {
-    const head = words.slice(0, index).join("");
-    const tail = words.slice(index).join("");
-    if (tail.length > 1) readings.push({ given: head, surname: tail });
-    if (tail.length <= 2) readings.push({ given: tail, surname: head });
-  }
-  return readings;
-}
+const MIN_MISSPELLED_SURNAME_LENGTH = 5;
 
 /** Whether one insertion, deletion, replacement or swap turns `shorter` into `longer`. */
 function isOneEditApart(shorter: string, longer: string): boolean {
@@ -81,4 +48,12 @@ export function compareReadings(written: NameReading, player: NameReading): numb
   const score = surnameScore && surnameScore * compareGivenNames(written.given, player.given);
   // An inexact surname needs a given name that fits.
   return score >= FULL_MATCH ? score : NO_MATCH;
+}
+
+/** Accepts the last part of a double surname, and a whole given name whose surname is cut off. */
+export function isLooseMatch(written: NameReading, player: NameReading): boolean {
+  const hasWholeGivenName = written.given.length > 1 && written.given === player.given;
+  if (hasWholeGivenName && player.surname.startsWith(written.surname)) return true;
+  const isSurname = written.surname === player.surname || written.surname === player.lastWord;
+  return isSurname && player.given.startsWith(written.given);
 }

@@ -1,5 +1,6 @@
 import type { Player } from "../types";
-import { compareReadings, listNameReadings, NO_MATCH, type NameReading } from "./compareNames";
+import { compareReadings, isLooseMatch, NO_MATCH } from "./compareNames";
+import { listNameReadings, listUnusualReadings, type NameReading } from "./nameReadings";
 
 /** The readings of players' names, by the surname's initial. */
 export type NameIndex = Map<string, { player: Player; reading: NameReading }[]>;
@@ -7,8 +8,7 @@ export type NameIndex = Map<string, { player: Player; reading: NameReading }[]>;
 export function buildNameIndex(players: Iterable<Player>): NameIndex {
   const index: NameIndex = new Map();
   for (const player of players) {
-    const readings = listNameReadings(player.name);
-    for (const reading of readings) {
+    for (const reading of listNameReadings(player.name)) {
       const initial = reading.surname.charAt(0);
       const entries = index.get(initial) ?? [];
       entries.push({ player, reading });
@@ -35,4 +35,13 @@ export function findBestMatches(index: NameIndex, readings: NameReading[]): Name
     }
   }
   return best;
+}
+
+/** Finds the players whom a name can mean that fits nobody in the usual ways. */
+export function findLooseMatches(index: NameIndex, readings: NameReading[]): Player[] {
+  const allReadings = [...readings, ...listUnusualReadings(readings)];
+  const entries = [...index.values()]
+    .flat()
+    .filter(({ reading }) => allReadings.some((written) => isLooseMatch(written, reading)));
+  return [...new Set(entries.map(({ player }) => player))];
 }

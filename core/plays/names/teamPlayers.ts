@@ -1,8 +1,9 @@
 import type { Side } from "../../schemas/games";
 import { buildSearchKey } from "../../search/searchKey";
 import type { BoxLine, Player, ReportedGame, RosterEntry } from "../types";
-import { BEST_SCORE, listNameReadings } from "./compareNames";
-import { buildNameIndex, findBestMatches, type NameIndex } from "./nameIndex";
+import { BEST_SCORE } from "./compareNames";
+import { buildNameIndex, findBestMatches, findLooseMatches, type NameIndex } from "./nameIndex";
+import { listNameReadings } from "./nameReadings";
 
 /** The type of line that a name's context implies. A fielder may have any. */
 type Role = BoxLine["type"];
@@ -75,8 +76,9 @@ export class TeamPlayers {
       const rosterMatches = findBestMatches(this.rosterIndex, readings);
       if (rosterMatches.score > matches.score) matches = rosterMatches;
     }
-    this.candidatesByName.set(name, matches.players);
-    return matches.players;
+    const candidates = matches.score ? matches.players : findLooseMatches(this.boxIndex, readings);
+    this.candidatesByName.set(name, candidates);
+    return candidates;
   }
 
   private getUnmatchedPlayer(name: string): Player {

@@ -27,7 +27,10 @@ export function splitByBattersFaced(events: PlayEvent[], pitchers: ReportedPitch
   while (pitcherByBatter.length < plateAppearances.length) {
     const start = pitcherByBatter.length;
     const listBatters = ({ BF = 0 }: PitchingStats) => plateAppearances.slice(start, start + BF);
-    const next = [...unused].find(({ stats }) => agreesWithLine(listBatters(stats), stats));
+    const isLast = unused.size === 1 && pitchers.every(({ stats }) => stats.BF !== undefined);
+    const next = [...unused].find(
+      ({ stats }) => isLast || agreesWithLine(listBatters(stats), stats),
+    );
     if (!next) break;
     unused.delete(next);
     pitcherByBatter.push(...listBatters(next.stats).map(() => next.player));

@@ -28,6 +28,7 @@ function chargeEvent(event: PlayEvent, before: Responsibilities): Responsibiliti
 
 /** Charges each run of one half inning to the pitcher who is responsible for the runner. */
 export function chargeRuns(events: PlayEvent[]): void {
+  if (events.every(({ runsScored }) => runsScored === 0)) return;
   const actions = events.filter(({ moves, kind }) => moves.length > 0 || kind === "unreadable");
   const firstPitcher = actions[0]?.pitcher ?? null;
   const changeIndex = actions.findIndex(({ pitcher }) => pitcher !== firstPitcher);

@@ -1,7 +1,7 @@
 import { OUTS_PER_HALF_INNING } from "../halfInnings";
 import type { TeamPlayers } from "../names/teamPlayers";
 import { HOME_PLATE } from "../playDetails";
-import type { ParsedAction } from "../text/parsePlayText";
+import type { ParsedAction } from "../text/parseAction";
 import type { FieldingError, PlayEvent, RunnerMove } from "../types";
 import type { BaseRunner, InningState } from "./inningState";
 import { locateRunners } from "./locateRunners";

@@ -21,7 +21,6 @@ export function completeBattingOrders(orders: BattingOrders, players: GamePlayer
       .map(({ player }) => player);
   const starters = { away: listStarters("away"), home: listStarters("home") };
   const isInBoxOrder = (side: Side) =>
-    starters[side].length >= LINEUP_SIZE &&
     orders[side].slots.every(
       (player, index) => !player || [-1, index].includes(starters[side].indexOf(player)),
     );
@@ -30,6 +29,7 @@ export function completeBattingOrders(orders: BattingOrders, players: GamePlayer
   );
   if (confirmedSlots.length < MIN_CONFIRMED_SLOTS || !SIDES.every(isInBoxOrder)) return;
   for (const side of SIDES) {
+    if (starters[side].length < LINEUP_SIZE) continue;
     const { slots } = orders[side];
     orders[side].slots = slots.map((player, index) => player ?? starters[side][index] ?? null);
   }

@@ -7,7 +7,8 @@ import {
 } from "../halfInnings";
 import type { GamePlayers } from "../names/teamPlayers";
 import { VACANT_NAME, type ParsedPlacedRunner } from "../text/lineupChanges";
-import { parsePlayText, type ParsedAction, type ParsedPlay } from "../text/parsePlayText";
+import type { ParsedAction } from "../text/parseAction";
+import { parsePlayText, type ParsedPlay } from "../text/parsePlayText";
 import type { PlayEvent, ReportedPlay } from "../types";
 import { applyAction, listErrors } from "./applyAction";
 import {
@@ -113,13 +114,13 @@ function applyPlay(context: Context, event: PlayEvent, parsed: ParsedPlay, play:
 function readHalfInning(context: Context, plays: ReportedPlay[]): PlayEvent[] {
   const { state } = context;
   const batters = context.players[context.offense];
-  const isOnBase = (name: string) =>
-    state.runners?.some(({ player }) => player === batters.resolveName(name, "bat")) ?? false;
+  const findBase = (name: string) =>
+    state.runners?.find(({ player }) => player === batters.resolveName(name, "bat"))?.base ?? 0;
 
   return plays.map((play) => {
     applyReportedState(state, play, batters);
     const event = createEvent(context, play);
-    applyPlay(context, event, parsePlayText(play.text, isOnBase), play);
+    applyPlay(context, event, parsePlayText(play.text, findBase), play);
     event.outsAfter = state.outs;
     event.basesAfter = getBases(state);
     event.runnersAfter = getRunners(state);

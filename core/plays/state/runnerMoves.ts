@@ -1,6 +1,6 @@
 import type { TeamPlayers } from "../names/teamPlayers";
 import { HOME_PLATE, type Base, type MoveCause, type RunnerStep } from "../playDetails";
-import type { ParsedAction } from "../text/parsePlayText";
+import type { ParsedAction } from "../text/parseAction";
 import type { Player, RunnerMove } from "../types";
 import type { BaseRunner } from "./inningState";
 

@@ -5,7 +5,7 @@ import type { PlayEvent } from "../types";
 const EARLIEST_TIEBREAKER_INNING = 8;
 
 function hasUnexplainedRunner(events: PlayEvent[], previousEvents: PlayEvent[]): boolean {
-  const previousBatter = previousEvents.findLast((event) => event.result)?.batter;
+  const previousBatter = previousEvents.filter((event) => event.result).at(-1)?.batter;
   return events.some(
     ({ moves, runnersBefore }) =>
       runnersBefore &&

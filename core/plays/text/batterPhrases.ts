@@ -4,6 +4,7 @@ import { definePhrase, type Clause, type Phrase } from "./clause";
 const BATTED_BALLS: Record<string, BattedBall> = {
   grounded: "ground",
   grounds: "ground",
+  bunts: "ground",
   flied: "fly",
   flies: "fly",
   lined: "line",
@@ -27,6 +28,12 @@ function setBattedOut(clause: Clause, battedBall: BattedBall | undefined): void 
   setResult(clause, "out", null);
 }
 
+function applyBattedOut(clause: Clause, match: RegExpExecArray): void {
+  // In "singled, grounded out to 2b unassisted", the batter was put out after reaching base.
+  if (clause.resultBase) clause.steps.push({ base: null, isOut: true, cause: null, fielders: [] });
+  setBattedOut(clause, BATTED_BALLS[match[1] ?? ""]);
+}
+
 /** The phrases that can follow a batter's name. "Reached" is among the runner's phrases. */
 export const BATTER_VERB_PHRASES: Phrase[] = [
   definePhrase("singled singles", "\\w+", (clause) => setResult(clause, "single", 1)),
@@ -41,16 +48,14 @@ export const BATTER_VERB_PHRASES: Phrase[] = [
       clause.isIntentionalWalk = Boolean(match[1] ?? match[2]);
     },
   ),
-  definePhrase("hit was", "(?:was )?hit by (?:a )?pitch", (clause) =>
+  definePhrase("hit was is", "(?:was |is )?hit by (?:a )?pitch", (clause) =>
     setResult(clause, "hit_by_pitch", 1),
   ),
   definePhrase("struck strikes", "\\w+ out(?: (swinging|looking))?", (clause, match) => {
     setResult(clause, "strikeout", null);
     clause.strikeoutKind = (match[1] as Clause["strikeoutKind"] | undefined) ?? null;
   }),
-  definePhrase(BATTED_BALL_VERBS, "(\\w+) (?:out|up)", (clause, match) =>
-    setBattedOut(clause, BATTED_BALLS[match[1] ?? ""]),
-  ),
+  definePhrase(BATTED_BALL_VERBS, "(\\w+) (?:out|up)", applyBattedOut),
   definePhrase(
     `${BATTED_BALL_VERBS} hit`,
     "(\\w+) into (?:a )?(double|triple) play",
@@ -75,6 +80,10 @@ export const BATTER_DETAIL_PHRASES: Phrase[] = [
   definePhrase("RBI 1 2 3 4 1RBI 2RBI 3RBI 4RBI", "(?:(\\d) ?)?RBIs?", (clause, match) => {
     clause.rbi = Number(match[1] ?? 1);
   }),
+  definePhrase("(0 (1 (2 (3 (4", "\\((\\d)-(\\d) ?([A-Z]*)\\)", (clause, match) => {
+    clause.count = { balls: Number(match[1]), strikes: Number(match[2]) };
+    clause.pitchSequence = match[3] || null;
+  }),
   definePhrase("SF", "SF", (clause) => {
     clause.sacrifice = "fly";
   }),
@@ -85,7 +94,7 @@ export const BATTER_DETAIL_PHRASES: Phrase[] = [
   definePhrase("bunt", "bunt", (clause) => {
     clause.isBunt = true;
   }),
-  definePhrase("ground-rule ground", "ground.rule(?: double)?", (clause) => {
+  definePhrase("ground", "ground.rule(?: double)?", (clause) => {
     clause.isGroundRuleDouble = true;
   }),
   definePhrase("inside", "inside the park", (clause) => {

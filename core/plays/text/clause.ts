@@ -13,10 +13,7 @@ export interface ErrorMention {
 }
 
 /** What a play's text says about one batter or runner. */
-export interface Clause extends Omit<
-  PlateAppearance,
-  "result" | "rbi" | "count" | "pitchSequence" | "pitchCount"
-> {
+export interface Clause extends Omit<PlateAppearance, "result" | "rbi" | "pitchCount"> {
   name: string;
   result: PlayResult | null;
   /** The base that `result` gives the batter, or null if it is an out. */
@@ -48,6 +45,8 @@ export function createClause(name: string): Clause {
     isGroundRuleDouble: false,
     isInsideThePark: false,
     rbi: null,
+    count: null,
+    pitchSequence: null,
     statedOutCount: 0,
     steps: [],
     pendingCause: null,

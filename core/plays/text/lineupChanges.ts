@@ -22,7 +22,7 @@ const POSITION = `(${FIELD_POSITIONS.join("|")}|dh|dp|flex|ph|pr)`;
 
 /** Each pattern follows the incoming name. Its groups are the position and the outgoing name. */
 const SUBSTITUTION_FORMS: { pattern: RegExp; position?: LineupPosition }[] = [
-  { pattern: new RegExp(` to ${POSITION}(?: for (.+))?$`) },
+  { pattern: new RegExp(` to ${POSITION}(?: for(?: (.+))?)?$`) },
   { pattern: / pinch (hit|hitting)(?: for (.+))?$/, position: "ph" },
   { pattern: / (?:pinch|courtesy) (ran|running)(?: for (.+))?$/, position: "pr" },
   { pattern: / came in to (pitch)(?: for (.+))?$/, position: "p" },

@@ -23,9 +23,13 @@ const PHRASE_INDEX = indexByFirstWord([
   ...RUNNER_DETAIL_PHRASES,
 ]);
 
+function isWordSeparator(character: string | undefined): boolean {
+  return character === " " || character === "," || character === "." || character === "-";
+}
+
 function findWordEnd(text: string, offset: number): number {
   let end = offset;
-  while (end < text.length && text[end] !== " " && text[end] !== "," && text[end] !== ".") end++;
+  while (end < text.length && !isWordSeparator(text[end])) end++;
   return end;
 }
 

@@ -1,9 +1,6 @@
 import type { PlateAppearance, PlayResult } from "../playDetails";
 import type { Clause } from "./clause";
 
-/** "(1-2 KBFS)" or "(1-2)". */
-export const COUNT_PATTERN = /\((\d)-(\d) ?([A-Z]*)\)/;
-
 function getResult(clause: Clause, result: PlayResult): PlayResult {
   if (clause.statedOutCount > 0) return result;
   if (clause.sacrifice === "fly" && result === "out") return "sacrifice_fly";
@@ -26,7 +23,9 @@ function includesLastPitch(sequence: string): boolean {
   return balls >= 4 || strikes >= 3;
 }
 
-function countPitches(clause: Clause, count: PlateAppearance["count"], sequence: string) {
+function countPitches(clause: Clause): number | null {
+  const { count } = clause;
+  const sequence = clause.pitchSequence ?? "";
   // A count alone omits the fouls with two strikes.
   if (!count || sequence.length < count.balls + count.strikes) return null;
   if (clause.isIntentionalWalk || includesLastPitch(sequence)) return sequence.length;
@@ -43,12 +42,9 @@ function getImpliedRbi(clause: Clause, runnerRunCount: number): number {
 
 export function buildPlateAppearance(
   clause: Clause,
-  countMatch: RegExpExecArray | null,
   runnerRunCount: number,
 ): PlateAppearance | null {
   if (!clause.result) return null;
-  const count = countMatch && { balls: Number(countMatch[1]), strikes: Number(countMatch[2]) };
-  const sequence = countMatch?.[3] ?? "";
   return {
     result: getResult(clause, clause.result),
     battedBall: clause.battedBall,
@@ -61,8 +57,8 @@ export function buildPlateAppearance(
     isGroundRuleDouble: clause.isGroundRuleDouble,
     isInsideThePark: clause.isInsideThePark,
     rbi: clause.rbi ?? getImpliedRbi(clause, runnerRunCount),
-    count,
-    pitchSequence: sequence || null,
-    pitchCount: countPitches(clause, count, sequence),
+    count: clause.count,
+    pitchSequence: clause.pitchSequence,
+    pitchCount: countPitches(clause),
   };
 }

@@ -119,6 +119,12 @@ export const RUNNER_VERB_PHRASES: Phrase[] = [
       setCause(clause, "pickoff");
     },
   ),
+  definePhrase("unearned", "unearned", (clause, match) => {
+    // A source that loses the word "scored" leaves "Doe, unearned" or "to third,, unearned".
+    const followsName = !clause.result && clause.steps.length === 0;
+    if (followsName || match.input.endsWith(",, ", match.index)) addAdvance(clause, HOME_PLATE);
+    clause.isUnearned = true;
+  }),
   definePhrase("runner", "runner left early", (clause) => setCause(clause, "left_early")),
   definePhrase("no did failed Failed", "no advance|did not advance|[Ff]ailed pickoff attempt"),
 ];
@@ -135,9 +141,6 @@ export const RUNNER_DETAIL_PHRASES: Phrase[] = [
     `(?:on (?:an? |the )?)?(${Object.keys(CAUSES).join("|")})`,
     (clause, match) => setCause(clause, CAUSES[match[1] ?? ""] ?? "error"),
   ),
-  definePhrase("unearned", "unearned", (clause) => {
-    clause.isUnearned = true;
-  }),
   // A run that is unearned only for the team is earned against the pitcher.
   definePhrase("team on", "team unearned|on the play"),
 ];

@@ -1,0 +1,74 @@
+import type { Side } from "../../schemas/games";
+import type { BoxLine, FilledLine, Player } from "../types";
+import { listUncountableKeys, type Coverage } from "./coverage";
+
+type Stats = Partial<Record<string, number>>;
+
+/** The lines of one side and one type. */
+export interface LineGroup {
+  side: Side;
+  type: BoxLine["type"];
+  counted: Map<Player, Stats>;
+  /** The figures of a player who has no counted line, or null if one may be theirs. */
+  defaultStats: Stats | null;
+}
+
+/** Where a line reports one of these and the plays differ, they do not describe the same turns. */
+const CHECKED_KEYS = { bat: ["AB", "H"], pitch: ["outs", "H"], field: [] };
+
+/** Plays that lack a run are trusted only for a line whose own figures confirm them. */
+function agreesWithPlays(line: FilledLine, counted: Stats, { hasEveryRun }: Coverage): boolean {
+  const reported: Stats = line.stats;
+  return CHECKED_KEYS[line.type].every((key) =>
+    reported[key] === undefined ? hasEveryRun : reported[key] === counted[key],
+  );
+}
+
+function fillLine(line: FilledLine, counted: Stats, uncountableKeys: string[]): void {
+  const reported: Stats = line.stats;
+  line.countedKeys = Object.keys(counted).filter(
+    (key) => reported[key] === undefined && !uncountableKeys.includes(key),
+  );
+  if (line.countedKeys.length === 0) return;
+  const stats = { ...reported };
+  for (const key of line.countedKeys) stats[key] = counted[key];
+  line.stats = stats;
+}
+
+function isIdle({ type, stats }: FilledLine): boolean {
+  if (type === "field") return !stats.E;
+  return type === "bat" && !stats.AB && !stats.BB && !stats.R;
+}
+
+/** Fills the group's lines in `playerByLine`, and adds those that only the plays give. */
+export function fillGroup(
+  playerByLine: Map<FilledLine, Player>,
+  { side, type, counted, defaultStats }: LineGroup,
+  coverage: Coverage,
+): void {
+  const uncountableKeys = listUncountableKeys(coverage);
+  const linesByPlayer = new Map<Player, [FilledLine, ...FilledLine[]]>();
+  playerByLine.forEach((player, line) => {
+    if (line.side !== side || line.type !== type) return;
+    linesByPlayer.set(player, [line, ...(linesByPlayer.get(player) ?? [])]);
+  });
+
+  let hasUnexplainedLine = false;
+  linesByPlayer.forEach((lines, player) => {
+    const stats = counted.get(player) ?? defaultStats;
+    // A pitcher who re-entered can have a line for each turn, and the counted total fits neither.
+    if (stats && lines.length === 1 && agreesWithPlays(lines[0], stats, coverage)) {
+      fillLine(lines[0], stats, uncountableKeys);
+    }
+    hasUnexplainedLine ||= !counted.has(player) && !(defaultStats && lines.every(isIdle));
+  });
+  // A counted line could be an unexplained line's, under another name.
+  if (hasUnexplainedLine || !coverage.hasEveryRun) return;
+
+  counted.forEach((stats, player) => {
+    if (player.side !== side || linesByPlayer.has(player)) return;
+    const line: FilledLine = { ...player, type, stats: {}, boxIndex: null, countedKeys: [] };
+    fillLine(line, stats, uncountableKeys);
+    if (line.countedKeys.length > 0) playerByLine.set(line, player);
+  });
+}
