@@ -34,6 +34,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       and (decision <> 'L') = ((side = 'home') = (home_runs > away_runs))
     on conflict do nothing;
 
+    -- Each "limit" makes the planner look rows up by key instead of reading a whole table.
     create view settled_lines as
     select line.*, (
       select decision from game_decisions
@@ -45,15 +46,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         coalesce(reported.starter, counted.starter) as starter,
         coalesce((counted.stats::jsonb || reported.stats::jsonb)::json, reported.stats) as stats,
         risp_stats
-      from box_lines reported left join counted_lines counted using (game_id, player_id, type)
+      from box_lines reported
+      left join lateral (
+        select starter, stats, risp_stats from counted_lines
+        where (game_id, player_id, type) = (reported.game_id, reported.player_id, reported.type)
+        limit 1
+      ) counted on true
       union all
       select game_id, player_id, type, side, starter, stats, risp_stats
       from counted_lines counted
-      where not exists (
-        select from box_lines reported
-        where (reported.game_id, reported.player_id, reported.type)
-          = (counted.game_id, counted.player_id, counted.type)
-      )
+      where (
+        select true from box_lines
+        where (game_id, player_id, type) = (counted.game_id, counted.player_id, counted.type)
+        limit 1
+      ) is null
     ) line;
 
     -- No foreign key: deleting a game would deadlock with the worker that has taken its job.

@@ -42,3 +42,9 @@ test("a verified standout has the green check", async () => {
   renderTab(TWO_WAY_DETAIL);
   expect(await screen.findAllByLabelText("Verified")).toHaveLength(2);
 });
+
+test("an edited recap says that the score was corrected", async () => {
+  const recap = { ...TWO_WAY_DETAIL.recap, editedAt: "2025-03-01T22:00:00Z" };
+  renderTab({ recap, scoreCorrectedAt: "2025-03-02T09:00:00Z" });
+  expect(await screen.findByText(/^The score was corrected/)).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { createGameRowArchiver } from "../../ingest/games/gameArchives";
 import { runTransaction } from "../../platform/database/transaction";
 import type { Feature } from "../../platform/feature";
 import { registerRecapAdminRoutes } from "./adminRoutes";
@@ -14,6 +15,7 @@ export const recapsFeature: Feature = {
   queues: [LIVE_RECAP_QUEUE, BULK_RECAP_QUEUE],
   eventHandlers: {
     gamesChanged: queueAffectedRecaps,
+    archivingGames: createGameRowArchiver("recaps", ["editedBy"]),
     gameMerged: keepEditedRecap,
     participantsChanged: (transaction, { gameIds }) => queueRecapRewrites(transaction, gameIds),
     scorebooksChanged: (transaction, { gameIds }) => queueRecapRewrites(transaction, gameIds),

@@ -1,3 +1,4 @@
+import { createGameRowArchiver } from "../../ingest/games/gameArchives";
 import type { Feature } from "../../platform/feature";
 import { updateScorebooks } from "./gameChanges";
 import { moveCountedLines } from "./playerChanges";
@@ -6,6 +7,7 @@ import { queueScorebookJobs, runPendingScorebookJobs, startScorebookWorker } fro
 export const scorebookFeature: Feature = {
   eventHandlers: {
     gamesChanged: updateScorebooks,
+    archivingGames: createGameRowArchiver("scoreCorrections"),
     participantsChanged: ({ database }, { gameIds }) => queueScorebookJobs(database, gameIds),
     playerMerged: moveCountedLines,
   },
