@@ -13,6 +13,7 @@ import * as alerts from "./009-alerts";
 import * as nationalFeed from "./010-national-feed";
 import * as corrections from "./011-corrections";
 import * as gameLabels from "./012-game-labels";
+import * as accountSafeguards from "./013-account-safeguards";
 import * as gameTools from "./014-game-tools";
 import * as playerIdentity from "./015-player-identity";
 import * as scorebook from "./016-scorebook";
@@ -35,6 +36,7 @@ const MIGRATIONS = {
   "010-national-feed": nationalFeed,
   "011-corrections": corrections,
   "012-game-labels": gameLabels,
+  "013-account-safeguards": accountSafeguards,
   "014-game-tools": gameTools,
   "015-player-identity": playerIdentity,
   "016-scorebook": scorebook,
