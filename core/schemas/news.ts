@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { idSchema } from "./common";
 import { bodySchema, headlineSchema, pageSchema, versionedSchema } from "./editorial";
+import { idempotencyKeySchema } from "./idempotency";
 
 export const articleStatusSchema = z.enum(["draft", "published"]);
 export type ArticleStatus = z.infer<typeof articleStatusSchema>;
@@ -22,7 +23,9 @@ export const articleListSchema = pageSchema.extend({ articles: z.array(articleSu
 export type ArticleList = z.infer<typeof articleListSchema>;
 
 export const articleSchema = articleSummarySchema.extend({
-  body: z.string().describe("Markdown paragraphs, headings, emphasis and http(s) links."),
+  body: z
+    .string()
+    .describe("Markdown paragraphs, headings, lists, quotes, emphasis and http(s) links."),
 });
 export type Article = z.infer<typeof articleSchema>;
 
@@ -44,6 +47,15 @@ export const articleFormSchema = z
     error: "Write the story before publishing it.",
   });
 export type ArticleForm = z.infer<typeof articleFormSchema>;
+
+export function isSameArticleForm(a: ArticleForm, b: ArticleForm): boolean {
+  return articleFormSchema.keyof().options.every((field) => a[field] === b[field]);
+}
+
+export const newArticleSchema = articleFormSchema.safeExtend({
+  idempotencyKey: idempotencyKeySchema,
+});
+export type NewArticle = z.infer<typeof newArticleSchema>;
 
 export const articleEditSchema = articleFormSchema.safeExtend(versionedSchema.shape);
 export type ArticleEdit = z.infer<typeof articleEditSchema>;

@@ -3,6 +3,7 @@ import type {
   ArticleEdit,
   ArticleList,
   ArticleStatus,
+  NewArticle,
 } from "@chalkline/core/schemas/news";
 
 import { api } from "@/slices/api";
@@ -29,7 +30,10 @@ export const adminNewsApi = api.injectEndpoints({
       query: (id) => ({ url: buildArticleUrl(id) }),
       providesTags: ["News"],
     }),
-    saveArticle: build.mutation<{ article: AdminArticle }, ArticleEdit & { id?: string }>({
+    saveArticle: build.mutation<
+      { article: AdminArticle },
+      NewArticle & ArticleEdit & { id?: string }
+    >({
       query: ({ id, ...data }) =>
         id
           ? { url: buildArticleUrl(id), method: "PUT", data }

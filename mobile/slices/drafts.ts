@@ -9,6 +9,8 @@ export interface Draft {
   heroImageId?: string | null;
   /** The date of a poll. */
   date?: string;
+  /** Set by the first attempt to create the record, and repeated by every retry. */
+  idempotencyKey?: string;
   /** The version on the server that the text started from. */
   version: number;
 }
@@ -35,8 +37,11 @@ export const draftsSlice = createSlice({
       action: PayloadAction<{ key: DraftKey; saved: Draft; changes: Partial<Draft> }>,
     ) {
       const { key, saved, changes } = action.payload;
-      const { title, body, heroImageId, date, version } = resolveDraft(state[key], saved);
-      const draft = { title, body, heroImageId, date, version, ...changes };
+      const { title, body, heroImageId, date, idempotencyKey, version } = resolveDraft(
+        state[key],
+        saved,
+      );
+      const draft = { title, body, heroImageId, date, idempotencyKey, version, ...changes };
       if (resolveDraft(draft, saved) === saved) delete state[key];
       else state[key] = draft;
     },

@@ -3,6 +3,7 @@ import {
   type AdminArticle,
   articleFormSchema,
   type ArticleStatus,
+  isSameArticleForm,
 } from "@chalkline/core/schemas/news";
 import { useState } from "react";
 
@@ -11,6 +12,8 @@ import { ConflictCard } from "@/components/editor/ConflictCard";
 import { DraftStatus } from "@/components/editor/DraftStatus";
 import { EditorFooter } from "@/components/editor/EditorFooter";
 import { ArticleStatusPill } from "@/components/editor/StoryStatusPills";
+import { useArticleSave } from "@/components/editor/useArticleSave";
+import { useImageUpload } from "@/components/editor/useImageUpload";
 import { Button } from "@/components/ui/Button";
 import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { Notice } from "@/components/ui/Notice";
@@ -18,8 +21,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/Toast";
 import { useClock } from "@/hooks/useClock";
 import { useDraft } from "@/hooks/useDraft";
-import { useAppDispatch } from "@/hooks/useStore";
-import { adminNewsApi, useDeleteArticleMutation, useSaveArticleMutation } from "@/slices/adminNews";
+import { useDeleteArticleMutation } from "@/slices/adminNews";
 import type { QueryState } from "@/slices/api";
 import type { DraftKey } from "@/slices/drafts";
 
@@ -56,11 +58,11 @@ export function ArticleEditor({
   onSaved,
   onDeleted,
 }: ArticleEditorProps) {
-  const dispatch = useAppDispatch();
   const showToast = useToast();
   const draft = useDraft(draftKey, article ?? EMPTY_ARTICLE);
   const [pane, setPane] = useState<ArticlePane>("write");
-  const [saveArticle, saving] = useSaveArticleMutation();
+  const [saveArticle, saving] = useArticleSave(draft, article?.id);
+  const upload = useImageUpload(draftKey, (heroImageId) => draft.updateValues({ heroImageId }));
   const [deleteArticle, deletion] = useDeleteArticleMutation();
   const currentStatus = article?.status ?? "draft";
   const savedLabel = useClock((now) =>
@@ -70,17 +72,13 @@ export function ArticleEditor({
   async function saveWithStatus(status: ArticleStatus) {
     const form = draft.validateValues(articleFormSchema, { status });
     if (!form) return setPane("write");
-    const { data } = await saveArticle({ ...form, id: article?.id, version: draft.values.version });
-    if (!data) return;
-    const { id } = data.article;
-    dispatch(
-      adminNewsApi.util.upsertQueryEntries([
-        { endpointName: "getAdminArticle", arg: id, value: data },
-      ]),
-    );
-    draft.discardChanges();
-    showToast({ message: SAVE_ACTIONS[currentStatus][status].confirmation });
-    onSaved(id);
+    const savedArticle = await saveArticle(form);
+    if (!savedArticle) return;
+    const message = isSameArticleForm(savedArticle, form)
+      ? SAVE_ACTIONS[currentStatus][status].confirmation
+      : "Your earlier save went through. Check it and save again.";
+    showToast({ message });
+    onSaved(savedArticle.id);
   }
 
   async function confirmDeletion({ id, version }: AdminArticle) {
@@ -92,18 +90,23 @@ export function ArticleEditor({
   }
 
   const footer = (
-    <EditorFooter draft={draft} saveError={saving.error}>
-      {(["draft", "published"] as const).map((status) => (
-        <Button
-          key={status}
-          label={SAVE_ACTIONS[currentStatus][status].label}
-          variant={status === "published" ? "primary" : "secondary"}
-          disabled={draft.hasConflict || saving.isLoading}
-          isLoading={saving.isLoading && saving.originalArgs?.status === status}
-          onPress={() => void saveWithStatus(status)}
-        />
-      ))}
-    </EditorFooter>
+    <>
+      {upload.isUploading && (
+        <Notice message="Uploading the picture. You can save once it’s done." />
+      )}
+      <EditorFooter draft={draft} saveError={saving.error}>
+        {(["draft", "published"] as const).map((status) => (
+          <Button
+            key={status}
+            label={SAVE_ACTIONS[currentStatus][status].label}
+            variant={status === "published" ? "primary" : "secondary"}
+            disabled={draft.hasConflict || saving.isLoading || upload.isUploading}
+            isLoading={saving.isLoading && saving.originalArgs?.status === status}
+            onPress={() => void saveWithStatus(status)}
+          />
+        ))}
+      </EditorFooter>
+    </>
   );
 
   return (
@@ -123,6 +126,7 @@ export function ArticleEditor({
       <ArticlePanes
         article={article}
         draft={draft}
+        upload={upload}
         isSaving={saving.isLoading}
         pane={pane}
         onPaneChange={setPane}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { HeroImageField } from "@/components/editor/HeroImageField";
 import { StoryFields } from "@/components/editor/StoryFields";
+import type { ImageUpload } from "@/components/editor/useImageUpload";
 import { ArticleView } from "@/components/news/ArticleView";
 import { Card } from "@/components/ui/Card";
 import { Segments } from "@/components/ui/Segments";
@@ -19,13 +20,14 @@ const PANES = [
 ] as const;
 
 const BODY_HINT =
-  "A blank line starts a paragraph. Use ## Heading, *italic*, **bold** and [link](https://…).";
+  "A blank line starts a paragraph. Use ## Heading, - list, > quote, *italic*, **bold** and [link](https://…).";
 
 export type ArticlePane = (typeof PANES)[number]["value"];
 
 interface ArticlePanesProps {
   article: AdminArticle | undefined;
   draft: DraftState;
+  upload: ImageUpload;
   isSaving: boolean;
   pane: ArticlePane;
   onPaneChange: (pane: ArticlePane) => void;
@@ -33,10 +35,11 @@ interface ArticlePanesProps {
   children: ReactNode;
 }
 
-/** The fields and their preview: side by side on a desk, and one at a time on a phone. */
+/** The fields and their preview: side by side on a wide screen, and one at a time on a phone. */
 export function ArticlePanes({
   article,
   draft,
+  upload,
   isSaving,
   pane,
   onPaneChange,
@@ -58,7 +61,8 @@ export function ArticlePanes({
             articleId={article?.id}
             hasImage={Boolean(heroImageId)}
             imageUrl={heroUrl}
-            onChange={(imageId) => draft.updateValues({ heroImageId: imageId })}
+            upload={upload}
+            onRemove={() => draft.updateValues({ heroImageId: null })}
           />
           {children}
         </View>

@@ -1,5 +1,6 @@
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
+import { ConflictImage } from "@/components/editor/ConflictImage";
 import { StoryExcerpt } from "@/components/editor/StoryExcerpt";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
@@ -15,6 +16,9 @@ export function ConflictCard({ draft }: { draft: DraftState }) {
       leading={<IconTile icon="git-compare" accent="amber" />}
     >
       <StoryExcerpt {...draft.saved} />
+      {draft.saved.heroImageId !== draft.values.heroImageId && (
+        <ConflictImage imageId={draft.saved.heroImageId} />
+      )}
       <ActionRow>
         <Button label="Discard mine" variant="secondary" onPress={draft.discardChanges} />
         <Button

@@ -5,11 +5,11 @@ import { pageQuerySchema, versionedSchema } from "@chalkline/core/schemas/editor
 import {
   adminArticleSchema,
   articleEditSchema,
-  articleFormSchema,
   articleListSchema,
   articleStatusSchema,
   imageUploadSchema,
   MAX_IMAGE_BASE64_LENGTH,
+  newArticleSchema,
 } from "@chalkline/core/schemas/news";
 
 import type { ServerContext } from "../../platform/context";
@@ -29,7 +29,7 @@ const SCHEMAS = {
     querystring: pageQuerySchema.extend({ status: articleStatusSchema.optional() }),
     response: { 200: articleListSchema },
   },
-  create: { summary: "Create an article", tags, body: articleFormSchema, response },
+  create: { summary: "Create an article", tags, body: newArticleSchema, response },
   read: { summary: "Read an article for editing", tags, params, response },
   update: {
     summary: "Save, publish or unpublish an article",

@@ -1,5 +1,10 @@
-import { summarizeArticleBody } from "@chalkline/core/format/articleBody";
-import type { AdminArticle, ArticleEdit, ArticleForm } from "@chalkline/core/schemas/news";
+import {
+  type AdminArticle,
+  type ArticleEdit,
+  type ArticleForm,
+  isSameArticleForm,
+  type NewArticle,
+} from "@chalkline/core/schemas/news";
 
 import type { DataContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
@@ -11,27 +16,32 @@ import { getAdminArticle } from "./queries";
 function buildColumns(form: ArticleForm, now: Date, firstPublishedAt: string | null) {
   const updatedAt = now.toISOString();
   const publishedAt = firstPublishedAt ?? (form.status === "published" ? updatedAt : null);
-  return { ...form, summary: summarizeArticleBody(form.body), publishedAt, updatedAt };
+  return { ...form, publishedAt, updatedAt };
 }
 
-async function lockArticle(database: Database, id: string, expectedVersion: number) {
-  const row = await database
+function lockArticle(database: Database, id: string) {
+  return database
     .selectFrom("articles")
-    .select(["version", "publishedAt"])
+    .selectAll()
     .where("id", "=", id)
     .forUpdate()
     .executeTakeFirst();
-  assertVersion("article", row, expectedVersion);
-  return row;
 }
 
-export function createArticle(context: DataContext, form: ArticleForm): Promise<AdminArticle> {
+/** If an article already has `idempotencyKey`, returns that article unchanged. */
+export function createArticle(
+  context: DataContext,
+  { idempotencyKey, ...form }: NewArticle,
+): Promise<AdminArticle> {
   return runTransaction(context, async (transaction) => {
     const { database, now } = transaction;
     if (form.heroImageId) await assertImageExists(database, form.heroImageId);
     const { id } = await database
       .insertInto("articles")
-      .values(buildColumns(form, now, null))
+      .values({ ...buildColumns(form, now, null), idempotencyKey })
+      .onConflict((conflict) =>
+        conflict.column("idempotencyKey").doUpdateSet({ idempotencyKey: idempotencyKey ?? null }),
+      )
       .returning("id")
       .executeTakeFirstOrThrow();
     transaction.publish("news");
@@ -46,11 +56,15 @@ export function updateArticle(
 ): Promise<AdminArticle> {
   return runTransaction(context, async (transaction) => {
     const { database, now } = transaction;
-    const { publishedAt } = await lockArticle(database, id, version);
+    const stored = await lockArticle(database, id);
+    const isRepeatedRequest = stored?.version === version + 1 && isSameArticleForm(stored, form);
+    if (isRepeatedRequest) return getAdminArticle(database, id);
+
+    assertVersion("article", stored, version);
     if (form.heroImageId) await assertImageExists(database, form.heroImageId);
     await database
       .updateTable("articles")
-      .set({ ...buildColumns(form, now, publishedAt), version: version + 1 })
+      .set({ ...buildColumns(form, now, stored.publishedAt), version: version + 1 })
       .where("id", "=", id)
       .execute();
     transaction.publish("news");
@@ -60,7 +74,7 @@ export function updateArticle(
 
 export function deleteArticle(context: DataContext, id: string, version: number): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await lockArticle(transaction.database, id, version);
+    assertVersion("article", await lockArticle(transaction.database, id), version);
     await transaction.database.deleteFrom("articles").where("id", "=", id).execute();
     transaction.publish("news");
   });

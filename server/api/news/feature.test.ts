@@ -149,3 +149,24 @@ describe("pictures", () => {
     expect([await readImageStatus(usedId), await readImageStatus(unusedId)]).toEqual([200, 404]);
   });
 });
+
+describe("a retry after a lost response", () => {
+  test("creates no second article", async () => {
+    const idempotencyKey = "key-of-the-first-request";
+    const article = await postArticle({ idempotencyKey });
+    expect(await postArticle({ idempotencyKey, title: "Retyped" })).toEqual(article);
+    expect(await listTitles()).toEqual([article.title]);
+  });
+
+  test("does not conflict with its own edit", async () => {
+    const article = await postArticle();
+    await putArticle(article, { title: "Edited" });
+    const { body } = await putArticle(article, { title: "Edited" });
+    expect(body.article).toMatchObject({ title: "Edited", version: 2 });
+  });
+});
+
+test("deeply nested Markdown is published", async () => {
+  const { id } = await postArticle({ body: `${">".repeat(19_000)} Deep` });
+  expect([await readStatus("/news"), await readStatus(`/news/${id}`)]).toEqual([200, 200]);
+});

@@ -1,5 +1,7 @@
+import { omit } from "es-toolkit";
 import { sql } from "kysely";
 
+import { summarizeArticleBody } from "@chalkline/core/format/articleBody";
 import type {
   AdminArticle,
   Article,
@@ -11,11 +13,15 @@ import { selectPage } from "../../platform/database/pagination";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
 
-function selectSummaries(database: Database) {
+function selectArticles(database: Database) {
   return database
     .selectFrom("articles")
-    .select(["id", "title", "summary", "status", "publishedAt", "updatedAt"])
+    .select(["id", "title", "body", "status", "publishedAt", "updatedAt"])
     .select(sql<string | null>`'/news/images/' || hero_image_id`.as("heroUrl"));
+}
+
+function addSummary<Row extends { body: string }>(row: Row) {
+  return { ...row, summary: summarizeArticleBody(row.body) };
 }
 
 /** Lists published articles by publication, and any other selection by last change. */
@@ -24,25 +30,26 @@ export async function listArticles(
   status: ArticleStatus | undefined,
   offset: number,
 ): Promise<ArticleList> {
-  let query = selectSummaries(database)
+  let query = selectArticles(database)
     .orderBy(status === "published" ? "publishedAt" : "updatedAt", "desc")
     .orderBy("id", "desc");
   if (status) query = query.where("status", "=", status);
   const { rows, nextOffset } = await selectPage(query, offset);
-  return { articles: rows, nextOffset };
+  return { articles: rows.map((row) => omit(addSummary(row), ["body"])), nextOffset };
 }
 
-export function getPublishedArticle(database: Database, id: string): Promise<Article> {
-  return selectSummaries(database)
-    .select("body")
+export async function getPublishedArticle(database: Database, id: string): Promise<Article> {
+  const row = await selectArticles(database)
     .where("id", "=", id)
     .where("status", "=", "published")
     .executeTakeFirstOrThrow(() => createNotFoundError("article"));
+  return addSummary(row);
 }
 
-export function getAdminArticle(database: Database, id: string): Promise<AdminArticle> {
-  return selectSummaries(database)
-    .select(["body", "heroImageId", "version"])
+export async function getAdminArticle(database: Database, id: string): Promise<AdminArticle> {
+  const row = await selectArticles(database)
+    .select(["heroImageId", "version"])
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => createNotFoundError("article"));
+  return addSummary(row);
 }

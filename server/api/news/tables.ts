@@ -10,7 +10,7 @@ declare module "../../platform/database/schema" {
       id: Generated<string>;
       title: string;
       body: string;
-      summary: string;
+      idempotencyKey: string | null;
       heroImageId: string | null;
       status: ArticleStatus;
       /** Rises with every change. An edit must name the version that it started from. */
