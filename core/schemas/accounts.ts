@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { THEME_PREFERENCES } from "../accounts/accountRules";
+import { BACKUP_CODE_LENGTH, THEME_PREFERENCES } from "../accounts/accountRules";
 
 const EMAIL_MESSAGE = "Enter a valid email address.";
 const CODE_MESSAGE = "Enter the 6-digit code.";
@@ -17,6 +17,15 @@ export const oneTimeCodeSchema = z
   .string(CODE_MESSAGE)
   .trim()
   .regex(/^\d{6}$/, CODE_MESSAGE);
+
+/** Ignores case, spaces and hyphens. */
+export const backupCodeSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[\s-]/g, "").toUpperCase())
+  .regex(
+    new RegExp(`^[A-Z]{${BACKUP_CODE_LENGTH}}$`),
+    `Enter the ${BACKUP_CODE_LENGTH} letters of the backup code.`,
+  );
 
 export const userSchema = z.object({
   id: z.string(),
@@ -36,7 +45,12 @@ export const codeSentSchema = z.object({ expiresInSeconds: z.int(), resendAfterS
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
 /** `POST /auth/verify` */
-export const signInRequestSchema = z.object({ email: emailSchema, code: oneTimeCodeSchema });
+export const signInRequestSchema = z.object({
+  email: emailSchema,
+  code: z
+    .union([oneTimeCodeSchema, backupCodeSchema], CODE_MESSAGE)
+    .describe("The mail's six-digit code, or its backup code."),
+});
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });

@@ -31,3 +31,11 @@ export async function listFollowedIds(server, token) {
   const { follows } = await server.getJson("/follows", { token });
   return follows.map((follow) => follow.targetId);
 }
+
+/** Returns the backup code in the latest mail to `email`. */
+export function readBackupCode(server, email) {
+  return server.smtp
+    .listMails(email)
+    .at(-1)
+    .text.match(/[A-Z]{4}(-[A-Z]{4}){3}/)[0];
+}

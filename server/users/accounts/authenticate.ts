@@ -3,18 +3,26 @@ import type { FastifyRequest } from "fastify";
 import type { User } from "@chalkline/core/schemas/accounts";
 
 import type { DataContext } from "../../platform/context";
-import { readBearerToken } from "../../platform/http/bearerTokens";
+import { hashToken, readBearerToken } from "../../platform/http/bearerTokens";
 import { HttpError } from "../../platform/http/errors";
 import { findSessionUser } from "./sessions";
+import { hasTombstone } from "./sessionTombstones";
 
-export function createUnauthorizedError(): HttpError {
-  return new HttpError(401, "unauthorized", "Please sign in.");
+/** Builds the 401 for `tokenHash`, which matches no session. */
+export async function buildSessionError(
+  { database }: DataContext,
+  tokenHash: string,
+): Promise<HttpError> {
+  return (await hasTombstone(database, tokenHash))
+    ? new HttpError(401, "account_deleted", "This account has been deleted.")
+    : new HttpError(401, "unauthorized", "Please sign in.");
 }
 
 /** Returns the user whose session token `request` carries, or throws a 401. */
 export async function requireUser(context: DataContext, request: FastifyRequest): Promise<User> {
-  const user = await findSessionUser(context, readBearerToken(request));
-  if (!user) throw createUnauthorizedError();
+  const token = readBearerToken(request);
+  const user = await findSessionUser(context, token);
+  if (!user) throw await buildSessionError(context, hashToken(token));
   return user;
 }
 

@@ -1,19 +1,26 @@
-import dayjs from "dayjs";
-
 import { MINUTE_MS } from "@chalkline/core/format/durations";
 
 import type { DataContext } from "../../platform/context";
 import type { StopFunction } from "../../platform/feature";
 import { startPeriodicTask } from "../../platform/jobs/periodicTask";
+import { getBackupCodeCutoff } from "./backupCodes";
+import { getGuessCutoff } from "./guessLimits";
 import { getSessionCutoff } from "./sessions";
+import { getTombstoneCutoff } from "./sessionTombstones";
 
 const CLEAN_UP_INTERVAL_MS = 10 * MINUTE_MS;
 
-/** Deletes expired sessions, and the codes that the hourly limit no longer counts. */
+/** Deletes expired sessions, tombstones and codes, and the guesses that no limit counts. */
 export async function deleteExpiredCredentials({ database, clock }: DataContext): Promise<void> {
   const now = clock.now();
-  const codeCutoff = dayjs(now).subtract(1, "hour").toISOString();
-  await database.deleteFrom("oneTimeCodes").where("createdAt", "<=", codeCutoff).execute();
+  const cutoffs = [
+    ["oneTimeCodes", getBackupCodeCutoff(now)],
+    ["wrongGuesses", getGuessCutoff(now)],
+    ["sessionTombstones", getTombstoneCutoff(now)],
+  ] as const;
+  for (const [table, cutoff] of cutoffs) {
+    await database.deleteFrom(table).where("createdAt", "<=", cutoff).execute();
+  }
   await database.deleteFrom("sessions").where("lastUsedAt", "<=", getSessionCutoff(now)).execute();
 }
 

@@ -1,5 +1,8 @@
 import { createHmac } from "node:crypto";
 
+import { normalizeIP } from "@fastify/rate-limit";
+import validator from "validator";
+
 import type { Settings } from "../../platform/settings/settings";
 import type { CodePurpose } from "./tables";
 
@@ -22,4 +25,17 @@ export function hashAddress(settings: Settings, address: string): string {
 
 export function hashCode(settings: Settings, recipient: CodeRecipient, code: string): string {
   return computeKeyedHash(settings, [recipient.purpose, recipient.address, recipient.userId, code]);
+}
+
+/** Hashes the mailbox behind an alias such as "sam+1@example.com". Returns null for no alias. */
+export function hashAliasMailbox(settings: Settings, address: string): string | null {
+  // `normalizeEmail` knows the rules of the large providers only, such as Gmail's dots.
+  const untaggedAddress = address.replace(/\+[^@]*@/, "@");
+  const mailbox = validator.normalizeEmail(untaggedAddress) || untaggedAddress;
+  return mailbox === address ? null : computeKeyedHash(settings, ["mailbox", mailbox]);
+}
+
+/** Hashes an IPv4 address or IPv6 /64. Including `address` keeps one client's rows unlinkable. */
+export function hashClient(settings: Settings, address: string, ipAddress: string): string {
+  return computeKeyedHash(settings, ["client", address, normalizeIP(ipAddress)]);
 }

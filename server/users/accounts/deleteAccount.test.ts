@@ -122,8 +122,11 @@ test("after deletion, no table holds the user's data, the job queue's included",
   expect(await findTablesContaining(personalValues)).toEqual([]);
 });
 
-test("after deletion, the token is refused", async () => {
-  expect((await server.request("GET", "/me", { token: session.token })).status).toBe(401);
+test("after deletion, the token is rejected as a deleted account's", async () => {
+  for (const path of ["/me", "/me/sync"]) {
+    const { status, body } = await server.request("GET", path, { token: session.token });
+    expect([status, body.error.code]).toEqual([401, "account_deleted"]);
+  }
 });
 
 test("after deletion, the player loses the verified check", async () => {

@@ -1,12 +1,23 @@
 import { timingSafeEqual } from "node:crypto";
 
+import { BACKUP_CODE_LENGTH } from "@chalkline/core/accounts/accountRules";
+
 import type { ServerContext } from "../../platform/context";
 import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
 import { HttpError } from "../../platform/http/errors";
 import type { Settings } from "../../platform/settings/settings";
+import { consumeBackupCode } from "./backupCodes";
 import { hashAddress, hashCode, type CodeRecipient } from "./codeHashes";
+import { hasReachedGuessLimit, recordWrongGuess, type Guesser } from "./guessLimits";
 
 const MAX_WRONG_ATTEMPTS = 5;
+
+interface CodeAttempt {
+  recipient: CodeRecipient;
+  code: string;
+  /** If set, the weekly guess limits apply. */
+  guesser?: Guesser;
+}
 
 function createWrongCodeError(wrongAttempts: number): HttpError {
   const remainingCount = MAX_WRONG_ATTEMPTS - wrongAttempts;
@@ -18,13 +29,18 @@ function createWrongCodeError(wrongAttempts: number): HttpError {
   return new HttpError(400, "wrong_code", `That code isn't right. You have ${tries} left.`);
 }
 
-/** Marks the recipient's latest code as used, or returns why `code` is refused. */
+/** Marks the recipient's latest code as used, or returns why `code` is rejected. */
 async function consumeCode(
-  { database, now }: WriteTransaction,
+  transaction: WriteTransaction,
   settings: Settings,
-  recipient: CodeRecipient,
-  code: string,
+  { recipient, code, guesser }: CodeAttempt,
 ): Promise<HttpError | null> {
+  if (guesser && (await hasReachedGuessLimit(transaction, guesser))) {
+    const message = "Too many wrong codes were tried. Enter the backup code from the same email.";
+    return new HttpError(400, "code_locked", message);
+  }
+
+  const { database, now } = transaction;
   // The row lock makes parallel guesses take turns, so each one sees the count of the last.
   const stored = await database
     .selectFrom("oneTimeCodes")
@@ -51,23 +67,28 @@ async function consumeCode(
   }
   const wrongAttempts = stored.wrongAttempts + 1;
   await update.set({ wrongAttempts }).execute();
+  if (guesser) await recordWrongGuess(transaction, guesser);
   return createWrongCodeError(wrongAttempts);
 }
 
 /**
- * Uses up `code` and runs `write` in the same transaction. Otherwise throws a 400 whose code is
+ * Uses up `attempt.code` and runs `write` in the same transaction. Otherwise throws a 400 whose code is
  * `wrong_code`, `code_locked` or `code_expired`.
  */
 export async function redeemCode<Result>(
   context: ServerContext,
-  recipient: CodeRecipient,
-  code: string,
+  attempt: CodeAttempt,
   write: (transaction: WriteTransaction) => Promise<Result>,
 ): Promise<Result> {
-  // A refusal is thrown after the commit: a rollback would forget the wrong attempt.
+  const { settings } = context;
+  const { recipient, code } = attempt;
+  // A rejection is thrown after the commit: a rollback would forget the wrong attempt.
   const outcome = await runTransaction(context, async (transaction) => {
-    const refusal = await consumeCode(transaction, context.settings, recipient, code);
-    return refusal ?? (await write(transaction));
+    const rejection =
+      code.length === BACKUP_CODE_LENGTH
+        ? await consumeBackupCode(transaction, settings, recipient, code)
+        : await consumeCode(transaction, settings, attempt);
+    return rejection ?? (await write(transaction));
   });
   if (outcome instanceof HttpError) throw outcome;
   return outcome;

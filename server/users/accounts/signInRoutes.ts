@@ -10,7 +10,7 @@ import type { ServerContext } from "../../platform/context";
 import { readBearerToken } from "../../platform/http/bearerTokens";
 import type { Routes } from "../../platform/http/routes";
 import type { CodeMailContent } from "./codeMail";
-import type { CodeRecipient } from "./codeHashes";
+import { hashAddress, hashClient, type CodeRecipient } from "./codeHashes";
 import { redeemCode } from "./redeemCode";
 import { sendCode } from "./sendCode";
 import { createSession, deleteSession } from "./sessions";
@@ -63,8 +63,13 @@ export function registerSignInRoutes(routes: Routes, context: ServerContext): vo
         response: { 200: sessionSchema },
       },
     },
-    ({ body: { email, code } }) =>
-      redeemCode(context, buildRecipient(email), code, async (transaction) => {
+    ({ body: { email, code }, ip }) => {
+      const guesser = {
+        addressHash: hashAddress(context.settings, email),
+        clientHash: hashClient(context.settings, email, ip),
+      };
+      const attempt = { recipient: buildRecipient(email), code, guesser };
+      return redeemCode(context, attempt, async (transaction) => {
         const user = await transaction.database
           .insertInto("users")
           .values({ email, createdAt: transaction.now.toISOString() })
@@ -73,7 +78,8 @@ export function registerSignInRoutes(routes: Routes, context: ServerContext): vo
           .executeTakeFirstOrThrow();
         const token = await createSession(transaction, user.id);
         return { token, user: { ...user, pushToken: null } };
-      }),
+      });
+    },
   );
 
   routes.post(

@@ -17,6 +17,10 @@ declare module "../../platform/database/schema" {
     };
     /** One row per signed-in device. */
     sessions: { tokenHash: string; userId: string; lastUsedAt: string };
+    /** The sessions of deleted accounts. `digest` is a hash of the session's `tokenHash`. */
+    sessionTombstones: { digest: string; createdAt: string };
+    /** One row per wrong six-digit sign-in code that was compared. */
+    wrongGuesses: { addressHash: string; clientHash: string; createdAt: string };
     /** One row per mail. Rows outlive their codes, because the hourly limit counts them. */
     oneTimeCodes: {
       id: Generated<number>;
@@ -24,6 +28,10 @@ declare module "../../platform/database/schema" {
       purpose: CodePurpose;
       userId: string | null;
       codeHash: string;
+      /** Null for a claim code. */
+      backupCodeHash: string | null;
+      /** The mailbox of which the address is an alias, or null if it is no alias. */
+      mailboxHash: string | null;
       status: "sending" | "sent" | "used";
       wrongAttempts: Generated<number>;
       createdAt: string;

@@ -83,8 +83,7 @@ export async function confirmClaim(
   const { playerId, schoolEmail } = claim;
   await redeemCode(
     context,
-    { purpose: "claim", address: schoolEmail, userId },
-    code,
+    { recipient: { purpose: "claim", address: schoolEmail, userId }, code },
     async (transaction) => {
       await lockPlayerClaims(transaction.database, playerId);
       await requireUnverifiedPlayer(transaction.database, playerId);

@@ -4,6 +4,7 @@ import type { Topic } from "../../platform/database/topics";
 /** Tells one long poll when to reload. A change during a reload is kept for the next wait. */
 export class ChangeWatcher {
   isClosed = false;
+  userId: string | undefined;
   /** Whether a pending change is to the user's own topic, as opposed to a followed team's. */
   hasUserChanged = false;
 
@@ -20,6 +21,7 @@ export class ChangeWatcher {
   /** Replaces the watched topics with those of `userId` and of the teams that the user follows. */
   watchUser(userId: string, teamIds: string[]): void {
     if (this.isClosed) return;
+    this.userId = userId;
     const userTopic: Topic = `user:${userId}`;
     const teamTopics = teamIds.map((teamId): Topic => `followers:${teamId}`);
     this.unsubscribe?.();

@@ -3,12 +3,13 @@ import type { FastifyReply } from "fastify";
 import type { User } from "@chalkline/core/schemas/accounts";
 import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
-import { createUnauthorizedError } from "../accounts/authenticate";
+import { buildSessionError } from "../accounts/authenticate";
 import { findSessionUsers } from "../accounts/sessions";
 import type { DataContext } from "../../platform/context";
 import { hashToken, readBearerToken } from "../../platform/http/bearerTokens";
 import { BatchLoader } from "./batchLoader";
 import { ChangeWatcher } from "./changeWatcher";
+import { PollLimiter } from "./pollLimiter";
 import { RetainedWatchers } from "./retainedWatchers";
 import { loadSyncStates, type Poll } from "./syncState";
 
@@ -17,15 +18,16 @@ import { loadSyncStates, type Poll } from "./syncState";
  * batches are small, and they leave most of the connection pool to the feed.
  */
 const BATCH_LIMITS = { maxBatchSize: 100, maxConcurrentBatches: 2 };
-/** The topic "all" reaches every poll and rarely changes an answer, so its reloads are spread out. */
+/** The topic "all" reaches every poll and rarely changes a response, so its reloads are spread out. */
 const BULK_RELOAD_SPACING_MS = 5;
 
-/** The long polls of one server process. A held poll uses no database connection. */
+/** The long polls of one server process. A waiting poll uses no database connection. */
 export class LongPolls {
   isShuttingDown = false;
 
   private readonly watchers = new Set<ChangeWatcher>();
   private readonly retainedWatchers = new RetainedWatchers();
+  private readonly pollLimiter = new PollLimiter();
   private readonly userLoader = new BatchLoader<string, User>({
     ...BATCH_LIMITS,
     loadValues: (tokenHashes) => findSessionUsers(this.context, tokenHashes),
@@ -54,19 +56,14 @@ export class LongPolls {
     reply.raw.on("close", closeWatcher);
 
     let state: SyncState | null = null;
-    let timeout: NodeJS.Timeout | undefined;
     try {
-      if (!retainedWatcher) {
-        await this.watchSessionUser(poll);
-        state = await this.loadChangedState(poll, cursor);
-      }
-      timeout = setTimeout(closeWatcher, wait * 1000);
-      while (!state && (await watcher.waitForChange())) {
-        state = await this.loadChangedState(poll, cursor);
-      }
+      const userId = retainedWatcher?.userId ?? (await this.watchSessionUser(poll));
+      state = await this.pollLimiter.runPoll(userId, async () => {
+        const changedState = retainedWatcher ? null : await this.loadChangedState(poll, cursor);
+        return changedState ?? this.waitForChangedState(poll, { cursor, wait });
+      });
       return state;
     } finally {
-      clearTimeout(timeout);
       reply.raw.off("close", closeWatcher);
       this.watchers.delete(watcher);
       if (state && wait > 0) this.retainedWatchers.retainWatcher(tokenHash, state.cursor, watcher);
@@ -87,10 +84,28 @@ export class LongPolls {
   }
 
   /** Subscribes before the state is read, so that no change falls between the two. */
-  private async watchSessionUser({ tokenHash, watcher }: Poll): Promise<void> {
+  private async watchSessionUser({ tokenHash, watcher }: Poll): Promise<User["id"]> {
     const user = await this.userLoader.loadValue(tokenHash);
-    if (!user) throw createUnauthorizedError();
+    if (!user) throw await buildSessionError(this.context, tokenHash);
     watcher.watchUser(user.id, []);
+    return user.id;
+  }
+
+  /** Reloads after each change, until the state differs from `cursor` or `wait` seconds pass. */
+  private async waitForChangedState(
+    poll: Poll,
+    { cursor, wait }: SyncQuery,
+  ): Promise<SyncState | null> {
+    const timeout = setTimeout(() => poll.watcher.close(), wait * 1000);
+    try {
+      while (await poll.watcher.waitForChange()) {
+        const state = await this.loadChangedState(poll, cursor);
+        if (state) return state;
+      }
+      return null;
+    } finally {
+      clearTimeout(timeout);
+    }
   }
 
   /** Resolves to null if the state still has `cursor`, or if `poll` closed before its load. */
@@ -98,6 +113,6 @@ export class LongPolls {
     const state = await this.stateLoader.loadValue(poll);
     if (state) return state.cursor === cursor ? null : state;
     if (poll.watcher.isClosed) return null;
-    throw createUnauthorizedError();
+    throw await buildSessionError(this.context, poll.tokenHash);
   }
 }
