@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_FEEDBACK_LENGTH } from "../accounts/accountRules";
 import { pageQuerySchema, pageSchema } from "./editorial";
+import { idempotencyKeySchema } from "./idempotency";
 
 const EMPTY_MESSAGE = "Write a few words first.";
 
@@ -12,6 +13,7 @@ export const feedbackRequestSchema = z.object({
     .trim()
     .min(1, EMPTY_MESSAGE)
     .max(MAX_FEEDBACK_LENGTH, "Feedback can be up to 2,000 characters."),
+  idempotencyKey: idempotencyKeySchema,
 });
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_UNFOLLOW_REVISION_COUNT } from "../accounts/accountRules";
 import { idSchema } from "./common";
 import { gameSchema } from "./games";
 
@@ -9,6 +10,24 @@ export const followTargetSchema = z.object({
 });
 export type FollowTarget = z.infer<typeof followTargetSchema>;
 export type FollowTargetType = FollowTarget["targetType"];
+
+const revisionSchema = z.string().min(1).max(40);
+
+/** `PUT /follows` */
+export const followRequestSchema = followTargetSchema.extend({
+  revision: revisionSchema.optional().describe("The follow's new revision. Random by default."),
+});
+export type FollowRequest = z.infer<typeof followRequestSchema>;
+
+/** `DELETE /follows` */
+export const unfollowRequestSchema = followTargetSchema.extend({
+  revisions: z
+    .array(revisionSchema)
+    .max(MAX_UNFOLLOW_REVISION_COUNT)
+    .optional()
+    .describe("If given, a follow with any other revision is kept."),
+});
+export type UnfollowRequest = z.infer<typeof unfollowRequestSchema>;
 
 /** A followed player, as on their latest roster. */
 const followedPlayerSchema = z.object({
@@ -22,6 +41,7 @@ export type FollowedPlayer = z.infer<typeof followedPlayerSchema>;
 
 export const followSchema = followTargetSchema.extend({
   createdAt: z.string(),
+  revision: z.string().describe("Identifies the latest PUT of this follow."),
   player: followedPlayerSchema.nullable().describe("Null for a team."),
 });
 export type Follow = z.infer<typeof followSchema>;

@@ -81,12 +81,44 @@ test("the selectors read every slice of the state that version 1 stored", async 
   expect(selectEnabledKinds(state)).toEqual(["scoring"]);
 });
 
-test("every field that version 1 stored still exists", () => {
+test("every field that version 1 stored still exists after the migrations", async () => {
+  await storeFields("persist:state", STORED_STATE_V1);
+  const state = (await startApp()).store.getState();
   const initialState = createTestStore().getState();
-  const { _persist, drafts: _drafts, ...slices } = STORED_STATE_V1;
+  const { _persist, api: _api, drafts: _drafts, ...slices } = state;
   for (const [name, slice] of Object.entries(slices)) {
     expect(Object.keys(initialState[name])).toEqual(expect.arrayContaining(Object.keys(slice)));
   }
+});
+
+test.each([
+  ["a signed-in user", {}, "accountFeedback"],
+  ["an expired session", { user: null }, "accountFeedback"],
+  ["a guest", { user: null, ownerId: null }, "guestFeedback"],
+])(
+  "the feedback draft that version 1 stored for %s is kept",
+  async (_name, fields, expectedField) => {
+    const session = { ...STORED_STATE_V1.session, ...fields };
+    await storeFields("persist:state", { ...STORED_STATE_V1, session });
+    const { forms } = (await startApp()).store.getState();
+    expect(forms[expectedField].text).toBe("More softball, please");
+  },
+);
+
+test("an unfollow that version 1 stored names the revision of migrated follows", async () => {
+  const unfollow = { ...STORED_STATE_V1.followQueue.queuedChanges[0], isFollowed: false };
+  const followQueue = { ...STORED_STATE_V1.followQueue, heldUnfollows: [unfollow] };
+  await storeFields("persist:state", { ...STORED_STATE_V1, followQueue });
+  const { heldUnfollows } = (await startApp()).store.getState().followQueue;
+  expect(heldUnfollows).toEqual([{ ...unfollow, knownRevisions: ["initial"] }]);
+});
+
+test("a response is no longer stored after a 404", async () => {
+  const { store, fakeApi, restartApp } = await startApp();
+  await store.dispatch(getGame.initiate("game-1"));
+  fakeApi.setGames([]);
+  await store.dispatch(getGame.initiate("game-1", { forceRefetch: true }));
+  expect(getGame.select("game-1")(await restartApp()).isUninitialized).toBe(true);
 });
 
 test("the cache that version 1 stored is discarded", async () => {

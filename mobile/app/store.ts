@@ -6,7 +6,8 @@ import {
 } from "@reduxjs/toolkit";
 import type { AxiosInstance } from "axios";
 
-import { persistedApiReducer, persistState } from "@/app/persistence";
+import { persistedApiReducer, persistState, storedStateChanged } from "@/app/persistence";
+import { createStateStorage } from "@/services/stateStorage/stateStorage";
 import { alertsSlice } from "@/slices/alerts";
 import { api } from "@/slices/api";
 import type { ThunkServices } from "@/slices/axiosBaseQuery";
@@ -14,16 +15,19 @@ import { browsingSlice } from "@/slices/browsing";
 import { deviceSlice } from "@/slices/device";
 import { draftsSlice } from "@/slices/drafts";
 import { followQueueSlice } from "@/slices/followQueue";
+import { formsSlice } from "@/slices/forms";
+import { notFoundMiddleware } from "@/slices/notFoundMiddleware";
 import { pinsSlice } from "@/slices/pins";
 import { preferencesSlice } from "@/slices/preferences";
 import { sessionSlice } from "@/slices/session";
 
+/** Each browser tab shows the others' changes to these slices. */
+const SHARED_SLICES = [browsingSlice, followQueueSlice, draftsSlice, formsSlice] as const;
+
 const PERSISTED_SLICES = [
+  ...SHARED_SLICES,
   preferencesSlice,
-  browsingSlice,
   sessionSlice,
-  followQueueSlice,
-  draftsSlice,
   pinsSlice,
   alertsSlice,
 ] as const;
@@ -36,10 +40,12 @@ const rootReducer = combineSlices(
 
 export function createAppStore(httpClient: AxiosInstance) {
   const extraArgument: ThunkServices = { httpClient };
-  return configureStore({
+  const storage = createStateStorage();
+  const store = configureStore({
     reducer: persistState<RootState>(
       rootReducer,
       PERSISTED_SLICES.map((slice) => slice.reducerPath),
+      storage,
     ),
     middleware: (getDefaultMiddleware) =>
       // Both checks walk the whole query cache on every action, which stalls development builds.
@@ -47,8 +53,13 @@ export function createAppStore(httpClient: AxiosInstance) {
         thunk: { extraArgument },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, notFoundMiddleware),
   });
+  storage.watchSlices(
+    SHARED_SLICES.map((slice) => slice.reducerPath),
+    (change) => store.dispatch(storedStateChanged(change)),
+  );
+  return store;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -5,7 +5,7 @@ import { readSecret, watchSecret, writeSecret } from "@/services/secretStorage";
 
 const SESSION_KEY = "chalkline.session";
 
-/** "expired" after the server refused the token, and null after sign-out. */
+/** "expired" after the server rejected the token, and null after sign-out. */
 export type StoredSession = Session | "expired" | null;
 
 /** Unreadable storage counts as "expired": the user signs in again and loses no unsent change. */

@@ -4,8 +4,9 @@ import { createAppStore } from "@/app/store";
 import { accountApi, DELETION_CACHE_KEY } from "@/slices/account";
 import { searchResultOpened } from "@/slices/browsing";
 import { deviceStateChanged } from "@/slices/device";
-import { unfollowHeld } from "@/slices/followQueue";
+import { unfollowStarted } from "@/slices/followQueue";
 import { followTarget, selectIsFollowed, unfollowTarget } from "@/slices/follows";
+import { feedbackChanged } from "@/slices/forms";
 import { selectThemePreference } from "@/slices/preferences";
 import { selectCurrentUser, signedIn } from "@/slices/session";
 import { chooseTheme, signIn, signOut } from "@/slices/sessionActions";
@@ -70,6 +71,10 @@ function listFollowRequests() {
     .map(({ method, body }) => `${method} ${body.targetId}`);
 }
 
+function findRequestBody(method) {
+  return fakeApi.requests.find((request) => request.method === method).body;
+}
+
 describe("the session", () => {
   test("sends the stored token as a bearer header", async () => {
     await startServices();
@@ -130,6 +135,22 @@ describe("the session", () => {
     expect(store.getState().browsing.recentResults).toEqual([]);
   });
 
+  test("leaves no recent search after it expires", async () => {
+    await startServices();
+    fakeApi.setFailure(401);
+    await dispatchAndAdvance(searchResultOpened({ type: "team", id: DUKE.targetId }), 1000);
+    expect(store.getState().browsing.recentResults).toEqual([]);
+  });
+
+  test("leaves nothing of an account that was deleted on another device", async () => {
+    await startServices();
+    const deletedReply = buildErrorReply(401, "Deleted.", "account_deleted");
+    fakeApi.setResponse("PUT /follows", deletedReply);
+    store.dispatch(feedbackChanged("accountFeedback", "Private"));
+    await dispatchAndAdvance(followTarget(DUKE), 1000);
+    expect(JSON.stringify(store.getState())).not.toMatch(/user-1|Private|baseball-(lsu|duke)/);
+  });
+
   test("does not poll in the background", async () => {
     await startServices();
     await dispatchAndAdvance(deviceStateChanged({ isForeground: false }), 60_000);
@@ -156,9 +177,27 @@ describe("the follow queue", () => {
 
   test("sends an unfollow whose window was open when the app closed", async () => {
     store.dispatch(signedIn(FAN));
-    store.dispatch(unfollowHeld({ id: "1", target: LSU, isFollowed: false }));
+    store.dispatch(unfollowStarted({ id: "1", target: LSU, isFollowed: false }));
     await startServices();
     expect(listFollowRequests()).toEqual(["DELETE baseball-lsu"]);
+  });
+
+  test("names in an unfollow the revision that the user saw, not a later one", async () => {
+    const setRevision = (revision) =>
+      fakeApi.setResponse("GET /me/sync", { ...buildSyncState(), follows: [{ ...LSU, revision }] });
+    setRevision("first");
+    await startServices();
+    setRevision("second");
+    await dispatchAndAdvance(unfollowTarget(LSU), 4000);
+    expect(findRequestBody("DELETE").revisions).toEqual(["first"]);
+  });
+
+  test("names in an unfollow the revision of a follow whose response was lost", async () => {
+    await startServices();
+    fakeApi.setResponse("PUT /follows", buildErrorReply(504));
+    await dispatchAndAdvance(followTarget(DUKE));
+    await dispatchAndAdvance(unfollowTarget(DUKE), 4000);
+    expect(findRequestBody("DELETE").revisions).toEqual([findRequestBody("PUT").revision]);
   });
 
   test("sends only the last offline intent for each target", async () => {
@@ -185,7 +224,7 @@ describe("the follow queue", () => {
     },
   );
 
-  test("reverts a follow that the server refuses, with its reason", async () => {
+  test("reverts a follow that the server rejects, with its reason", async () => {
     await startServices();
     fakeApi.setResponse("PUT /follows", buildErrorReply(404, "No such team.", "not_found"));
     await dispatchAndAdvance(followTarget(DUKE));

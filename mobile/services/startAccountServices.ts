@@ -1,24 +1,32 @@
+import type { ErrorResponse } from "@chalkline/core/schemas/common";
 import { type AxiosError, type AxiosInstance, isAxiosError } from "axios";
 
 import type { AppStore } from "@/app/store";
 import { reportFailedCall, startCrashReports } from "@/services/crashReports";
 import { readStoredSession, watchStoredSession } from "@/services/session";
 import { runSyncLoop } from "@/services/syncLoop";
+import { startUndoTimers } from "@/services/undoTimers";
 import { accountApi, DELETION_CACHE_KEY } from "@/slices/account";
 import { selectIsOnline } from "@/slices/device";
-import { queueHeldUnfollows } from "@/slices/follows";
 import { applySession, replaceSession } from "@/slices/sessionActions";
 
 const selectDeletion = accountApi.endpoints.deleteAccount.select(DELETION_CACHE_KEY);
 
-function handleFailedCall(store: AppStore, httpClient: AxiosInstance, error: AxiosError): void {
+type ErrorBody = Partial<ErrorResponse> | null;
+
+function handleFailedCall(
+  store: AppStore,
+  httpClient: AxiosInstance,
+  error: AxiosError<ErrorBody>,
+): void {
   if (error.response?.status === 401) {
-    // A late answer to an earlier session's request says nothing about the current one.
+    // A late response to an earlier session's request says nothing about the current one.
     const currentHeader = httpClient.defaults.headers.common.Authorization;
     if (!currentHeader || currentHeader !== error.config?.headers.Authorization) return;
-    // Deleting the account fails the held poll, possibly before `DELETE /me` has answered.
+    // Deleting the account fails the open poll, possibly before `DELETE /me` has responded.
     if (selectDeletion(store.getState()).isLoading && error.config.url !== "/me") return;
-    void store.dispatch(replaceSession("expired"));
+    const isDeleted = error.response.data?.error?.code === "account_deleted";
+    void store.dispatch(replaceSession(isDeleted ? null : "expired"));
   } else if (error.code !== "ERR_CANCELED" && selectIsOnline(store.getState())) {
     reportFailedCall(error);
   }
@@ -31,12 +39,12 @@ export async function startAccountServices(
 ): Promise<void> {
   startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY, process.env.EXPO_PUBLIC_BUGSNAG_URL);
   httpClient.interceptors.response.use(undefined, (error: unknown) => {
-    if (isAxiosError(error)) handleFailedCall(store, httpClient, error);
+    if (isAxiosError<ErrorBody>(error)) handleFailedCall(store, httpClient, error);
     throw error;
   });
 
   store.dispatch(applySession(await readStoredSession()));
   watchStoredSession((session) => store.dispatch(applySession(session)));
-  store.dispatch(queueHeldUnfollows());
+  startUndoTimers(store);
   void runSyncLoop(store);
 }

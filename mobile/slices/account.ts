@@ -29,10 +29,14 @@ export const accountApi = api.injectEndpoints({
       query: () => ({ method: "DELETE", url: "/me" }),
     }),
     sendFollowChange: build.mutation<FollowList, FollowChange>({
-      query: ({ isFollowed, target: { targetType, targetId } }) => ({
+      query: ({ id, isFollowed, knownRevisions, target: { targetType, targetId } }) => ({
         method: isFollowed ? "PUT" : "DELETE",
         url: "/follows",
-        data: { targetType, targetId },
+        data: {
+          targetType,
+          targetId,
+          ...(isFollowed ? { revision: id } : { revisions: knownRevisions }),
+        },
       }),
     }),
   }),

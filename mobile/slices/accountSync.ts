@@ -1,10 +1,11 @@
 import type { ThemePreference } from "@chalkline/core/accounts/accountRules";
 import type { SyncQuery, SyncState } from "@chalkline/core/schemas/sync";
 
-import type { AppThunk } from "@/app/store";
+import type { AppThunk, RootState } from "@/app/store";
 import { accountApi } from "@/slices/account";
+import { api } from "@/slices/api";
 import { invalidateFollowedGames } from "@/slices/followedGames";
-import { changeAccepted, changeRefused, type FollowChange } from "@/slices/followQueue";
+import { changeAccepted, changeRejected, type FollowChange } from "@/slices/followQueue";
 import { selectCurrentUser, syncReceived, themeSaved } from "@/slices/session";
 import { applyAccountTheme } from "@/slices/sessionActions";
 import { isApiError } from "@/utils/apiError";
@@ -15,8 +16,8 @@ const UNTRACKED = { track: false };
 /** Seconds that a long poll may outlast its `wait` before it counts as lost. */
 const POLL_TIMEOUT_MARGIN_SECONDS = 15;
 
-/** The server's answers to a follow change that no retry would alter. */
-const REFUSAL_CODES = ["invalid_request", "not_found", "too_many_follows"];
+/** The server's responses to a follow change that no retry would alter. */
+const REJECTION_CODES = ["invalid_request", "not_found", "too_many_follows"];
 
 /** Sends one queued change. It stays queued if the request fails for a reason that may pass. */
 export function sendFollowChange(change: FollowChange): AppThunk<Promise<void>> {
@@ -27,9 +28,11 @@ export function sendFollowChange(change: FollowChange): AppThunk<Promise<void>> 
     const { error } = await request;
     if (selectCurrentUser(getState())?.id !== userId) return;
 
-    if (isApiError(error) && REFUSAL_CODES.includes(error.code)) {
+    if (isApiError(error) && REJECTION_CODES.includes(error.code)) {
       const verb = isFollowed ? "follow" : "unfollow";
-      dispatch(changeRefused({ id, message: `Couldn’t ${verb} ${target.name}. ${error.message}` }));
+      dispatch(
+        changeRejected({ id, message: `Couldn’t ${verb} ${target.name}. ${error.message}` }),
+      );
       return;
     }
     const { follows } = await request.unwrap();
@@ -45,9 +48,13 @@ export function saveTheme(theme: ThemePreference): AppThunk<Promise<void>> {
   };
 }
 
+function selectVerifiedPlayerId({ session: { claim } }: RootState): string | null {
+  return claim?.status === "approved" ? claim.playerId : null;
+}
+
 /**
  * Polls the signed-in user's state once, dispatches `syncReceived` if it differs from
- * `query.cursor`, and resolves to the next cursor. By default the server answers at once.
+ * `query.cursor`, and resolves to the next cursor. By default the server responds at once.
  */
 export function fetchAccountChanges(
   query: SyncQuery = { wait: 0 },
@@ -66,11 +73,15 @@ export function fetchAccountChanges(
     if (selectCurrentUser(getState())?.id !== userId) return undefined;
     if (status === 204) return query.cursor;
 
-    const previousFollows = getState().followQueue.confirmedFollows;
+    const previousState = getState();
     dispatch(syncReceived(state));
     dispatch(applyAccountTheme());
-    if (getState().followQueue.confirmedFollows !== previousFollows) {
+    if (getState().followQueue.confirmedFollows !== previousState.followQueue.confirmedFollows) {
       dispatch(invalidateFollowedGames());
+    }
+    if (selectVerifiedPlayerId(getState()) !== selectVerifiedPlayerId(previousState)) {
+      // Player pages, rosters and box scores show the verified check.
+      dispatch(api.util.invalidateTags(["Players", "Teams", "Games"]));
     }
     return state.cursor;
   };

@@ -2,7 +2,7 @@ import type { SearchResults } from "@chalkline/core/schemas/search";
 import type { Sport } from "@chalkline/core/games/sports";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { accountCleared } from "@/slices/session";
+import { accountCleared, sessionExpired } from "@/slices/session";
 
 const MAX_RECENT_RESULT_COUNT = 8;
 
@@ -41,7 +41,12 @@ export const browsingSlice = createSlice({
       state.recentResults = [];
     },
   },
-  extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionExpired, (state) => {
+        state.recentResults = [];
+      })
+      .addCase(accountCleared, () => initialState),
 });
 
 export const { standingsConferenceSelected, searchResultOpened, recentResultsCleared } =

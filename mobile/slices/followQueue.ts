@@ -9,9 +9,12 @@ export interface NamedFollowTarget extends FollowTarget {
 }
 
 export interface FollowChange {
+  /** For a follow, also the revision that the server stores. */
   id: string;
   target: NamedFollowTarget;
   isFollowed: boolean;
+  /** The revisions of the follow that this device has seen or made. An unfollow removes no other. */
+  knownRevisions: string[];
 }
 
 interface FollowQueueState {
@@ -23,7 +26,7 @@ interface FollowQueueState {
   heldUnfollows: FollowChange[];
   /** What a guest asked to follow before being sent to sign in. */
   guestTarget: NamedFollowTarget | null;
-  /** Why the server refused a change, until the user has been told. */
+  /** Why the server rejected a change, until the user has been told. */
   refusalMessage: string | null;
 }
 
@@ -55,14 +58,14 @@ export const followQueueSlice = createSlice({
       state.queuedChanges = state.queuedChanges.filter(({ id }) => id !== payload.id);
       state.confirmedFollows = payload.follows;
     },
-    changeRefused(state, { payload }: PayloadAction<{ id: string; message: string }>) {
+    changeRejected(state, { payload }: PayloadAction<{ id: string; message: string }>) {
       state.queuedChanges = state.queuedChanges.filter(({ id }) => id !== payload.id);
       state.refusalMessage = payload.message;
     },
-    refusalShown(state) {
+    rejectionShown(state) {
       state.refusalMessage = null;
     },
-    unfollowHeld(state, action: PayloadAction<FollowChange>) {
+    unfollowStarted(state, action: PayloadAction<FollowChange>) {
       state.heldUnfollows.push(action.payload);
     },
     unfollowUndone(state, action: PayloadAction<FollowTarget>) {
@@ -75,7 +78,7 @@ export const followQueueSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(syncReceived, (state, action) => {
-        // Most answers leave the follows alone. Keeping their identity saves a render of every star.
+        // Most responses leave the follows alone. Keeping their identity saves a render of every star.
         const previousFollows = original(state.confirmedFollows);
         state.confirmedFollows = copyWithStructuralSharing(previousFollows, action.payload.follows);
       })
@@ -88,9 +91,9 @@ export const followQueueSlice = createSlice({
 export const {
   changeQueued,
   changeAccepted,
-  changeRefused,
-  refusalShown,
-  unfollowHeld,
+  changeRejected,
+  rejectionShown,
+  unfollowStarted,
   unfollowUndone,
   guestTargetChanged,
 } = followQueueSlice.actions;

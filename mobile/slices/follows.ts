@@ -1,3 +1,4 @@
+import { MAX_UNFOLLOW_REVISION_COUNT } from "@chalkline/core/accounts/accountRules";
 import type { Follow, FollowTarget, FollowTargetType } from "@chalkline/core/schemas/follows";
 import { createSelector, nanoid } from "@reduxjs/toolkit";
 
@@ -6,13 +7,13 @@ import {
   changeQueued,
   getTargetKey,
   type NamedFollowTarget,
-  unfollowHeld,
+  unfollowStarted,
   unfollowUndone,
 } from "@/slices/followQueue";
 
 export const UNDO_WINDOW_MS = 4000;
 
-export type ListedFollow = Omit<Follow, "createdAt">;
+export type ListedFollow = Omit<Follow, "createdAt" | "revision">;
 
 function buildUnconfirmedFollow({ name, ...target }: NamedFollowTarget): ListedFollow {
   const player = { name, verified: false, teamId: null, number: null, position: null };
@@ -53,31 +54,34 @@ export function selectIsFollowed(state: RootState, target: FollowTarget): boolea
   return selectFollowedIds(state, target.targetType).has(target.targetId);
 }
 
+/** A queued follow counts, because the server may have stored it without the response arriving. */
+function selectKnownRevisions({ followQueue }: RootState, target: FollowTarget): string[] {
+  const key = getTargetKey(target);
+  const follow = followQueue.confirmedFollows.find((candidate) => getTargetKey(candidate) === key);
+  const change = followQueue.queuedChanges.find((queued) => getTargetKey(queued.target) === key);
+  const revisions = new Set([
+    ...(follow ? [follow.revision] : []),
+    ...(change?.knownRevisions ?? []),
+  ]);
+  return [...revisions].slice(0, MAX_UNFOLLOW_REVISION_COUNT);
+}
+
 /** Follows `target`. Inside an undo window it cancels the unfollow, so nothing is sent. */
 export function followTarget(target: NamedFollowTarget): AppThunk {
   return (dispatch, getState) => {
     dispatch(unfollowUndone(target));
     // An Undo toast can outlast the session.
     if (getState().session.user === null || selectIsFollowed(getState(), target)) return;
-    dispatch(changeQueued({ id: nanoid(), target, isFollowed: true }));
+    const id = nanoid();
+    const knownRevisions = [id, ...selectKnownRevisions(getState(), target)];
+    dispatch(changeQueued({ id, target, isFollowed: true, knownRevisions }));
   };
 }
 
-/** Hides `target` at once, and queues the unfollow when the undo window ends. */
+/** Hides `target` at once. `startUndoTimers` queues the unfollow when its undo window ends. */
 export function unfollowTarget(target: NamedFollowTarget): AppThunk {
   return (dispatch, getState) => {
-    const change = { id: nanoid(), target, isFollowed: false };
-    dispatch(unfollowHeld(change));
-    setTimeout(() => {
-      const isStillHeld = getState().followQueue.heldUnfollows.some(({ id }) => id === change.id);
-      if (isStillHeld) dispatch(changeQueued(change));
-    }, UNDO_WINDOW_MS);
-  };
-}
-
-/** Queues the unfollows whose undo window was open when the app closed. */
-export function queueHeldUnfollows(): AppThunk {
-  return (dispatch, getState) => {
-    for (const change of getState().followQueue.heldUnfollows) dispatch(changeQueued(change));
+    const knownRevisions = selectKnownRevisions(getState(), target);
+    dispatch(unfollowStarted({ id: nanoid(), target, isFollowed: false, knownRevisions }));
   };
 }

@@ -32,7 +32,8 @@ function listCandidates({ queries, provided }: CacheState) {
   const newestFirst = [...persistedKeys]
     .flatMap((key) => {
       const entry = queries[key];
-      return entry?.fulfilledTimeStamp ? [{ key, entry, time: entry.fulfilledTimeStamp }] : [];
+      if (entry?.data === undefined || !entry.fulfilledTimeStamp) return [];
+      return [{ key, entry, time: entry.fulfilledTimeStamp }];
     })
     .sort((a, b) => b.time - a.time);
 

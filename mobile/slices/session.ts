@@ -14,7 +14,6 @@ interface SessionState {
   unsavedTheme: ThemePreference | null;
   /** True from a 401 until the sign-in screen has been opened. */
   needsSignInPrompt: boolean;
-  feedbackDraft: string;
 }
 
 const initialState: SessionState = {
@@ -23,7 +22,6 @@ const initialState: SessionState = {
   claim: null,
   unsavedTheme: null,
   needsSignInPrompt: false,
-  feedbackDraft: "",
 };
 
 export const sessionSlice = createSlice({
@@ -37,7 +35,7 @@ export const sessionSlice = createSlice({
       state.ownerId = user.id;
       state.needsSignInPrompt = false;
     },
-    /** The server refused the token. Unsent changes stay, for the same user's next sign-in. */
+    /** The server rejected the token. Unsent changes stay, for the same user's next sign-in. */
     sessionExpired(state) {
       state.user = null;
       state.claim = null;
@@ -62,9 +60,6 @@ export const sessionSlice = createSlice({
     themeSaved(state, action: PayloadAction<ThemePreference>) {
       if (state.unsavedTheme === action.payload) state.unsavedTheme = null;
     },
-    feedbackDraftChanged(state, action: PayloadAction<string>) {
-      state.feedbackDraft = action.payload;
-    },
   },
   selectors: {
     selectCurrentUser: (state) => state.user,
@@ -82,6 +77,5 @@ export const {
   claimReceived,
   themeQueued,
   themeSaved,
-  feedbackDraftChanged,
 } = sessionSlice.actions;
 export const { selectCurrentUser, selectClaim, selectIsSessionExpired } = sessionSlice.selectors;

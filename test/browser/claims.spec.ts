@@ -96,3 +96,61 @@ test("a rejection's reason reaches the athlete's open Settings as text", async (
   await expect(page.getByText("Rejected: <b>Not</b> on the roster")).toBeVisible();
   await adminPage.close();
 });
+
+test("a double-click on Approve approves one claim", async ({ page, server }) => {
+  await createPendingClaim(server);
+  const { token } = await server.createSession("al@example.com");
+  await submitClaim(server, token, await createPlayer(server, "Al Roe"), "al@utexas.edu");
+  await storeBrowserSession(page, server, "admin@example.com", { role: "admin" });
+  await page.goto("admin/claims");
+  const approveButtons = page.getByRole("button", { name: "Approve", exact: true });
+
+  // Clicks the same point again as soon as the first card has left.
+  await approveButtons.first().evaluate(async (button) => {
+    const { x, y } = button.getBoundingClientRect();
+    button.click();
+    while (button.isConnected) await new Promise(requestAnimationFrame);
+    document.elementFromPoint(x + 20, y + 20).click();
+  });
+
+  await approveButtons.click({ trial: true, timeout: 5000 });
+  expect((await server.getJson("/me/claim", { token })).claim.status).toBe("pending");
+});
+
+test.describe("with the athlete's claim screen open", () => {
+  let decideClaim;
+
+  test.beforeEach(async ({ page, server }) => {
+    const { id, playerId } = await createPendingClaim(server);
+    const { token } = await server.createSession("admin@example.com", "admin");
+    decideClaim = (decision) =>
+      server.request("POST", `/admin/claims/${id}/${decision}`, { token, body: { reason: "No." } });
+    await storeBrowserSession(page, server, "sam@example.com");
+    await page.goto(`players/${playerId}`);
+    await page.getByRole("button", { name: "Your claim is pending admin" }).click();
+    await expect(page.getByText("Your claim is in")).toBeVisible();
+    await decideClaim("approve");
+    await expect(page.getByText("You’re verified")).toBeVisible();
+  });
+
+  test("View profile shows the check after approval", async ({ page }) => {
+    await page.getByRole("button", { name: "View profile" }).click();
+    await expect(page.getByRole("img", { name: /verified/i })).toBeVisible();
+  });
+
+  test("a revoked claim can be made again", async ({ page }) => {
+    await page.reload();
+    await expect(page.getByText("You’re verified")).toBeVisible();
+    await decideClaim("revoke");
+    await page.getByRole("button", { name: "Claim again" }).click();
+    await expect(page.getByRole("textbox", { name: "School email" })).toBeVisible();
+  });
+});
+
+test("a typed school address is kept after Back", async ({ page, server }) => {
+  await openClaimScreen(page, server);
+  await page.getByRole("textbox", { name: "School email" }).pressSequentially(SCHOOL_EMAIL);
+  await page.goBack();
+  await getClaimButton(page).click();
+  await expect(page.getByRole("textbox", { name: "School email" })).toHaveValue(SCHOOL_EMAIL);
+});

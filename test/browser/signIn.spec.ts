@@ -49,6 +49,29 @@ test("a fan is told that mail is down, and signs in once it is back", async ({ p
   await expect(page.getByRole("button", { name: "Your account" })).toBeVisible();
 });
 
+test("a typed address is kept after Back", async ({ page }) => {
+  const openSignIn = () =>
+    page
+      .getByRole("button", { name: /^Sign in/ })
+      .first()
+      .click();
+  await page.goto("settings");
+  await openSignIn();
+  await page.getByRole("textbox", { name: "Email" }).pressSequentially(EMAIL);
+  await page.goBack();
+  await openSignIn();
+  await expect(page.getByRole("textbox", { name: "Email" })).toHaveValue(EMAIL);
+});
+
+test("the code step survives a reload", async ({ page, server }) => {
+  await page.goto("sign-in");
+  await submitEmail(page, EMAIL);
+  await expect(getCodeInput(page)).toBeVisible();
+  await page.reload();
+  await getCodeInput(page).fill(server.smtp.readLatestCode(EMAIL));
+  await expect(page.getByRole("button", { name: "Your account" })).toBeVisible();
+});
+
 test("a wrong code empties the boxes for the right one", async ({ page, server }) => {
   await page.goto("sign-in");
   await submitEmail(page, EMAIL);

@@ -3,10 +3,10 @@ import { useEffect } from "react";
 import { navigationRef } from "@/app/navigationRef";
 import { useToast } from "@/components/ui/Toast";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { refusalShown } from "@/slices/followQueue";
+import { rejectionShown } from "@/slices/followQueue";
 import { signInPrompted } from "@/slices/session";
 
-/** Opens sign-in over the current screen after a 401, and tells the user of a refused follow. */
+/** Opens sign-in over the current screen after a 401, and tells the user of a rejected follow. */
 export function AccountEffects() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -26,7 +26,7 @@ export function AccountEffects() {
   useEffect(() => {
     if (refusalMessage === null) return;
     showToast({ message: refusalMessage });
-    dispatch(refusalShown());
+    dispatch(rejectionShown());
   }, [refusalMessage, showToast, dispatch]);
 
   return null;

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { signOut } from "@/slices/sessionActions";
 
 function selectUnsavedWorkMessage({ drafts, followQueue }: RootState): string | null {
-  if (Object.keys(drafts).length > 0) return "You have unsaved changes on the admin desk.";
+  if (Object.keys(drafts).length > 0) return "You have unsaved changes in Admin.";
   const unsentCount = followQueue.queuedChanges.length + followQueue.heldUnfollows.length;
   return unsentCount > 0 ? "Some follow changes haven’t synced yet." : null;
 }
@@ -35,9 +35,13 @@ export function SignOutRow() {
         onPress={unsavedWorkMessage ? () => setIsDialogOpen(true) : confirmSignOut}
       />
       <ConfirmDialog
-        isOpen={isDialogOpen && unsavedWorkMessage !== null}
+        isOpen={isDialogOpen}
         title="Sign out now?"
-        message={`${unsavedWorkMessage} Signing out discards them.`}
+        message={
+          unsavedWorkMessage
+            ? `${unsavedWorkMessage} Signing out discards them.`
+            : "Your changes are saved now, so signing out loses nothing."
+        }
         confirmLabel="Sign out anyway"
         isDestructive
         onConfirm={confirmSignOut}

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 
 import { AdminCardList } from "@/components/admin/AdminCard";
+import { ShiftGuard } from "@/components/admin/ShiftGuard";
 import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
 import { QueryContent } from "@/components/ui/QueryContent";
 import type { QueryState } from "@/slices/api";
@@ -19,7 +20,12 @@ export function PagedList<Page>({ query, renderPage, emptyState }: PagedListProp
       <QueryContent query={query}>
         {({ pages }) => {
           const cards = pages.flatMap(renderPage);
-          return cards.length === 0 ? emptyState : <AdminCardList>{cards}</AdminCardList>;
+          if (cards.length === 0) return emptyState;
+          return (
+            <ShiftGuard itemKeys={cards.map((card) => card.key)}>
+              <AdminCardList>{cards}</AdminCardList>
+            </ShiftGuard>
+          );
         }}
       </QueryContent>
       <LoadMoreButton query={query} />

@@ -9,7 +9,9 @@ import { ClaimProgress } from "@/components/claims/ClaimProgress";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { FormField } from "@/components/ui/FormField";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useStartClaimMutation } from "@/slices/claims";
+import { schoolEmailChanged } from "@/slices/forms";
 
 interface SchoolEmailStepProps {
   player: Player;
@@ -18,16 +20,20 @@ interface SchoolEmailStepProps {
 }
 
 export function SchoolEmailStep({ player, initialEmail, onCodeSent }: SchoolEmailStepProps) {
+  const dispatch = useAppDispatch();
+  const schoolEmail = useAppSelector((state) => state.forms.schoolEmail) ?? initialEmail;
   const [startClaim, { error, isLoading }] = useStartClaimMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(claimRequestSchema),
-    defaultValues: { playerId: player.id, schoolEmail: initialEmail },
+    values: { playerId: player.id, schoolEmail },
   });
 
   async function sendRequest(request: ClaimRequest) {
     if (isLoading) return;
     const result = await startClaim(request);
-    if (result.data) onCodeSent();
+    if (result.error) return;
+    dispatch(schoolEmailChanged(null));
+    onCodeSent();
   }
   const submitForm = () => void handleSubmit(sendRequest)();
 
@@ -44,6 +50,8 @@ export function SchoolEmailStep({ player, initialEmail, onCodeSent }: SchoolEmai
         placeholder="you@school.edu"
         hint="Only our admins see this address."
         {...EMAIL_INPUT_PROPS}
+        value={schoolEmail}
+        onChangeText={(text) => dispatch(schoolEmailChanged(text))}
         onSubmitEditing={submitForm}
       />
       <ErrorNotice error={error} />

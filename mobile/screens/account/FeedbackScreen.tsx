@@ -1,8 +1,7 @@
 import { MAX_FEEDBACK_LENGTH } from "@chalkline/core/accounts/accountRules";
 import { type FeedbackRequest, feedbackRequestSchema } from "@chalkline/core/schemas/feedback";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
@@ -17,7 +16,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useSendFeedbackMutation } from "@/slices/feedback";
-import { feedbackDraftChanged } from "@/slices/session";
+import { feedbackChanged } from "@/slices/forms";
 import { getErrorMessage } from "@/utils/apiError";
 
 function CharacterCount({ count }: { count: number }) {
@@ -33,20 +32,17 @@ export function FeedbackScreen({ navigation }: ScreenProps<"Feedback">) {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const isWideLayout = useIsWideLayout();
-  const draft = useAppSelector((state) => state.session.feedbackDraft);
+  const field = user ? "accountFeedback" : "guestFeedback";
+  const { text, idempotencyKey } = useAppSelector((state) => state.forms[field]);
   const [sendFeedback, { error, isLoading, isSuccess }] = useSendFeedbackMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(feedbackRequestSchema),
-    defaultValues: { text: draft },
+    values: { text },
   });
-  const text = useWatch({ control, name: "text" });
-
-  // The draft is persisted, so leaving the screen or the app loses nothing.
-  useEffect(() => void dispatch(feedbackDraftChanged(text)), [text, dispatch]);
 
   async function submitFeedback(request: FeedbackRequest) {
-    const result = await sendFeedback(request);
-    if (!result.error) dispatch(feedbackDraftChanged(""));
+    const result = await sendFeedback({ ...request, idempotencyKey });
+    if (!result.error) dispatch(feedbackChanged(field, ""));
   }
 
   if (isSuccess) {
@@ -86,6 +82,8 @@ export function FeedbackScreen({ navigation }: ScreenProps<"Feedback">) {
         label="Your feedback"
         placeholder="An idea, a bug, or a score that looks wrong"
         multiline
+        value={text}
+        onChangeText={(newText) => dispatch(feedbackChanged(field, newText))}
         style={styles.input}
       />
       <CharacterCount count={[...text].length} />

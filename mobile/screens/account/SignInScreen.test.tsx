@@ -63,3 +63,16 @@ test("an address that was just sent a code goes on to the code boxes", async () 
   await submitEmail();
   expect(await screen.findByLabelText("6-digit code")).toBeOnTheScreen();
 });
+
+test("an address over the send limit can go on with a backup code", async () => {
+  fakeApi.setResponse("POST /auth/code", buildErrorReply(429, "Too many.", "too_many_codes"));
+  await submitEmail();
+  fireEvent.press(await screen.findByText("Use a backup code"));
+  fireEvent.changeText(screen.getByLabelText("Backup code"), "bcdf-ghjk-lmnp-qrst");
+  fireEvent.press(screen.getByText("Verify"));
+  await screen.findByText("Wrong code.");
+  expect(fakeApi.requests.at(-1).body).toEqual({
+    email: "fan@example.com",
+    code: "BCDFGHJKLMNPQRST",
+  });
+});

@@ -1,18 +1,23 @@
+import { BACKUP_CODE_LIFETIME_MINUTES } from "@chalkline/core/accounts/accountRules";
+import { MINUTE_MS } from "@chalkline/core/format/durations";
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect } from "react";
 
 import type { ScreenProps } from "@/app/routes";
 import type { RootState } from "@/app/store";
+import { BackupCodeForm } from "@/components/account/BackupCodeForm";
 import { CodeForm } from "@/components/account/CodeForm";
 import { EmailForm } from "@/components/account/EmailForm";
 import { FormCard } from "@/components/account/FormCard";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useClock } from "@/hooks/useClock";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useRequestSignInCodeMutation } from "@/slices/account";
 import { guestTargetChanged } from "@/slices/followQueue";
+import { type SignInStep, signInStepOpened } from "@/slices/forms";
 import { selectIsSessionExpired } from "@/slices/session";
 import { signIn } from "@/slices/sessionActions";
 
@@ -27,8 +32,10 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const isSignedIn = useCurrentUser() !== null;
   const title = useAppSelector(selectTitle);
   const [requestCode] = useRequestSignInCodeMutation();
-  const [email, setEmail] = useState("");
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const { email, step, stepOpenedAt } = useAppSelector((state) => state.forms.signIn);
+  const isStepExpired = useClock(
+    (now) => now - stepOpenedAt > BACKUP_CODE_LIFETIME_MINUTES * MINUTE_MS,
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -42,10 +49,19 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
     [navigation, dispatch],
   );
 
-  function showCodeStep(sentTo: string) {
-    setEmail(sentTo);
-    setIsCodeSent(true);
+  async function resendCode() {
+    await requestCode({ email }).unwrap();
+    dispatch(signInStepOpened("code", email));
   }
+
+  const submitCode = (code: string) => dispatch(signIn({ email, code }));
+  const renderStepLink = (label: string, nextStep: SignInStep) => (
+    <Button
+      label={label}
+      variant="text"
+      onPress={() => dispatch(signInStepOpened(nextStep, email))}
+    />
+  );
 
   const emailStep = (
     <FormCard
@@ -60,7 +76,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         />
       }
     >
-      <EmailForm initialEmail={email} onCodeSent={showCodeStep} />
+      <EmailForm />
     </FormCard>
   );
 
@@ -73,19 +89,39 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         </>
       }
       footer={
-        <Button label="Use a different email" variant="text" onPress={() => setIsCodeSent(false)} />
+        <>
+          {renderStepLink("Use the backup code", "backupCode")}
+          {renderStepLink("Use a different email", "email")}
+        </>
       }
     >
-      <CodeForm
-        onSubmit={(code) => dispatch(signIn({ email, code }))}
-        onResend={() => requestCode({ email }).unwrap()}
-      />
+      <CodeForm onSubmit={submitCode} onResend={resendCode} />
     </FormCard>
   );
 
+  const backupCodeStep = (
+    <FormCard
+      title="Use the backup code"
+      message={
+        <>
+          It’s at the end of our latest email to <Text variant="label">{email}</Text>
+        </>
+      }
+      footer={
+        <>
+          {renderStepLink("Use the 6-digit code", "code")}
+          {renderStepLink("Use a different email", "email")}
+        </>
+      }
+    >
+      <BackupCodeForm onSubmit={submitCode} />
+    </FormCard>
+  );
+
+  const steps = { email: emailStep, code: codeStep, backupCode: backupCodeStep };
   return (
     <Screen title="Sign in" width="narrow">
-      {isCodeSent ? codeStep : emailStep}
+      {!isSignedIn && steps[isStepExpired ? "email" : step]}
     </Screen>
   );
 }

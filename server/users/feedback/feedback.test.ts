@@ -83,3 +83,11 @@ test("the inbox's pages hold every entry once, newest first", async () => {
   expect(entries.map((entry) => entry.text)).toEqual(texts.toReversed());
   expect(lastPage.nextOffset).toBeNull();
 });
+
+test("a retry with the same idempotency key stores the feedback once", async () => {
+  const body = { text: "Add fall ball.", idempotencyKey: "key-of-the-first-request" };
+  const first = await server.request("POST", "/feedback", { body });
+  const retry = await server.request("POST", "/feedback", { body });
+  expect(retry.body).toEqual(first.body);
+  expect((await readInbox()).feedback).toHaveLength(1);
+});

@@ -30,13 +30,12 @@ export function registerFeedbackRoutes(routes: Routes, context: ServerContext): 
     },
     async (request, reply) => {
       const user = readBearerToken(request) ? await requireUser(context, request) : null;
+      const { text, idempotencyKey } = request.body;
+      const createdAt = context.clock.now().toISOString();
       const feedback = await context.database
         .insertInto("feedback")
-        .values({
-          userId: user?.id,
-          text: request.body.text,
-          createdAt: context.clock.now().toISOString(),
-        })
+        .values({ userId: user?.id, text, idempotencyKey, createdAt })
+        .onConflict((conflict) => conflict.column("idempotencyKey").doUpdateSet({ text }))
         .returning(["id", "text", "createdAt"])
         .executeTakeFirstOrThrow();
       return reply.status(201).send({ feedback });

@@ -8,6 +8,7 @@ declare module "../../platform/database/schema" {
       id: Generated<number>;
       userId: string | null;
       text: string;
+      idempotencyKey: string | null;
       status: Generated<FeedbackStatus>;
       createdAt: string;
     };

@@ -1,16 +1,20 @@
-import type { FollowTarget } from "@chalkline/core/schemas/follows";
+import { randomUUID } from "node:crypto";
+
+import { sql } from "kysely";
+
+import type { FollowRequest, UnfollowRequest } from "@chalkline/core/schemas/follows";
 
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { createNotFoundError, HttpError } from "../../platform/http/errors";
 
-/** Enough for every team of both sports. It bounds the size of a sync answer. */
+/** Enough for every team of both sports. It bounds the size of a sync response. */
 const MAX_FOLLOW_COUNT = 1000;
 
-/** Follows `target`. Following it again changes nothing. */
+/** Follows `target`. Following it again changes only its `revision`. */
 export async function addFollow(
   transaction: WriteTransaction,
   userId: string,
-  target: FollowTarget,
+  { revision = randomUUID(), ...target }: FollowRequest,
 ): Promise<void> {
   const { database, now } = transaction;
   // No foreign key covers targetId, so the lock keeps a merge from deleting the target meanwhile.
@@ -22,13 +26,13 @@ export async function addFollow(
     .executeTakeFirst();
   if (!storedTarget) throw createNotFoundError(target.targetType);
 
-  const insertedFollow = await database
+  await database
     .insertInto("follows")
-    .values({ userId, ...target, createdAt: now.toISOString() })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("targetId")
-    .executeTakeFirst();
-  if (!insertedFollow) return;
+    .values({ userId, ...target, revision, createdAt: now.toISOString() })
+    .onConflict((conflict) =>
+      conflict.columns(["userId", "targetType", "targetId"]).doUpdateSet({ revision }),
+    )
+    .execute();
 
   const { followCount } = await database
     .selectFrom("follows")
@@ -42,15 +46,16 @@ export async function addFollow(
   transaction.publish(`user:${userId}`);
 }
 
-/** Unfollows `target`. Unfollowing what is not followed changes nothing. */
+/** Unfollows `target`. A follow outside `revisions` is newer than the request, and stays. */
 export async function removeFollow(
   transaction: WriteTransaction,
   userId: string,
-  target: FollowTarget,
+  { revisions, ...target }: UnfollowRequest,
 ): Promise<void> {
-  const { numDeletedRows } = await transaction.database
+  let deletion = transaction.database
     .deleteFrom("follows")
-    .where((builder) => builder.and({ userId, ...target }))
-    .executeTakeFirst();
+    .where((builder) => builder.and({ userId, ...target }));
+  if (revisions) deletion = deletion.where("revision", "=", sql<string>`any(${revisions})`);
+  const { numDeletedRows } = await deletion.executeTakeFirst();
   if (numDeletedRows > 0) transaction.publish(`user:${userId}`);
 }

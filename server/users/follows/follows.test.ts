@@ -142,3 +142,22 @@ describe("GET /follows/games", () => {
     expect(await server.getJson("/follows/games", { token })).toEqual({ games: [] });
   });
 });
+
+describe("an unfollow that names revisions", () => {
+  const LSU = { targetType: "team", targetId: "baseball-lsu" };
+  const sendUnfollow = () =>
+    server.request("DELETE", "/follows", { token, body: { ...LSU, revisions: ["first"] } });
+
+  beforeEach(async () => {
+    await server.request("PUT", "/follows", { token, body: { ...LSU, revision: "first" } });
+  });
+
+  test("removes the follow that it names", async () => {
+    expect((await sendUnfollow()).body.follows).toEqual([]);
+  });
+
+  test("keeps a follow that was made again since", async () => {
+    await followTeam(server, token, LSU.targetId);
+    expect((await sendUnfollow()).body.follows).toMatchObject([LSU]);
+  });
+});

@@ -29,15 +29,19 @@ export async function listFollowsByUser(
       (join) => join.onTrue(),
     )
     .select(["follows.userId", "targetType", "targetId", "follows.createdAt", "players.name"])
+    .select("follows.revision")
     .select(["roster.teamId", "roster.number", "roster.position", selectVerified("players.id")])
     .where("follows.userId", "=", sql<string>`any(${userIds})`)
     .orderBy("follows.createdAt")
     .orderBy("targetId")
     .execute();
-  return groupRows(rows, ({ userId, targetType, targetId, createdAt, name, ...details }) => {
-    const player = name === null ? null : { name, ...details };
-    return [userId, { targetType, targetId, createdAt, player }];
-  });
+  return groupRows(
+    rows,
+    ({ userId, targetType, targetId, createdAt, revision, name, ...details }) => {
+      const player = name === null ? null : { name, ...details };
+      return [userId, { targetType, targetId, createdAt, revision, player }];
+    },
+  );
 }
 
 export async function listFollows(database: Database, userId: string): Promise<Follow[]> {

@@ -1,7 +1,8 @@
 import {
   followedGamesSchema,
   followListSchema,
-  followTargetSchema,
+  followRequestSchema,
+  unfollowRequestSchema,
 } from "@chalkline/core/schemas/follows";
 
 import { requireUser } from "../accounts/authenticate";
@@ -15,11 +16,6 @@ import { listFollows } from "./queries";
 const tags = ["Follows"];
 const response = { 200: followListSchema };
 
-const WRITE_ROUTES = [
-  { method: "PUT", summary: "Follow a team or player", changeFollow: addFollow },
-  { method: "DELETE", summary: "Unfollow a team or player", changeFollow: removeFollow },
-];
-
 export function registerFollowRoutes(routes: Routes, context: ServerContext): void {
   const { database, clock } = context;
 
@@ -32,18 +28,27 @@ export function registerFollowRoutes(routes: Routes, context: ServerContext): vo
     },
   );
 
-  for (const { method, summary, changeFollow } of WRITE_ROUTES) {
-    routes.route({
-      method,
-      url: "/follows",
-      schema: { summary, tags, body: followTargetSchema, response },
-      async handler(request) {
-        const { id } = await requireUser(context, request);
-        await runTransaction(context, (transaction) => changeFollow(transaction, id, request.body));
-        return { follows: await listFollows(database, id) };
-      },
-    });
-  }
+  routes.put(
+    "/follows",
+    { schema: { summary: "Follow a team or player", tags, body: followRequestSchema, response } },
+    async (request) => {
+      const { id } = await requireUser(context, request);
+      await runTransaction(context, (transaction) => addFollow(transaction, id, request.body));
+      return { follows: await listFollows(database, id) };
+    },
+  );
+
+  routes.delete(
+    "/follows",
+    {
+      schema: { summary: "Unfollow a team or player", tags, body: unfollowRequestSchema, response },
+    },
+    async (request) => {
+      const { id } = await requireUser(context, request);
+      await runTransaction(context, (transaction) => removeFollow(transaction, id, request.body));
+      return { follows: await listFollows(database, id) };
+    },
+  );
 
   routes.get(
     "/follows/games",

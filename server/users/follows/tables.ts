@@ -6,6 +6,7 @@ declare module "../../platform/database/schema" {
       userId: string;
       targetType: "team" | "player";
       targetId: string;
+      revision: Generated<string>;
       createdAt: Generated<string>;
     };
   }
