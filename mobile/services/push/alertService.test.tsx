@@ -111,6 +111,19 @@ test("a message that the server repeats is shown once", async () => {
   ]);
 });
 
+test("of the messages that waited, each game's latest and the player lines are shown", async () => {
+  const { store } = await startApp();
+  const messages = [
+    { kind: "gameStart" },
+    { kind: "scoring", gameId: "game-2" },
+    { kind: "scoring" },
+    { kind: "final" },
+    { kind: "playerLine" },
+  ].map((fields, id) => ({ ...MESSAGE, ...fields, id, createdAt: `2025-03-01T20:1${id}:00.000Z` }));
+  await dispatchAndWait(store, syncReceived(buildSyncState({ messages })));
+  expect([...notificationTray.keys()]).toEqual(["alert-1", "alert-3", "alert-4"]);
+});
+
 test("the background refresh shows waiting messages", async () => {
   const { fakeApi } = await startApp();
   fakeApi.setResponse("GET /me/sync", buildSyncState({ messages: [MESSAGE] }));

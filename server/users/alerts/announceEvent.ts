@@ -1,11 +1,14 @@
-import { groupBy } from "es-toolkit";
+import { sql } from "kysely";
 
-import type { Game } from "@chalkline/core/schemas/games";
+import type { Game, Side } from "@chalkline/core/schemas/games";
 
+import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
+import { deleteEventsByPrefix, isEventRecorded, recordEvent } from "./announcedEvents";
 import { isRecentTimestamp, type GameEvent } from "./gameEvents";
 import {
+  buildCorrectionMessage,
   buildFinalMessage,
   buildPlayerLineMessage,
   buildScoringMessage,
@@ -35,25 +38,15 @@ async function findMatchup(database: Database, game: Game): Promise<Matchup | un
 
 /** Returns the text of the first play that reached the score of `game`. */
 async function findScoringPlayText(database: Database, game: Game): Promise<string | undefined> {
-  const row = await database
-    .selectFrom("gamePlays")
-    .select("plays")
-    .where("gameId", "=", game.id)
-    .executeTakeFirst();
-  return row?.plays.find(
+  const [settled] = await loadSettledGames(database, [game.id]);
+  return settled?.events.find(
     (play) => play.homeRuns === game.homeRuns && play.awayRuns === game.awayRuns,
   )?.text;
 }
 
-/** Returns false if the event had been recorded before. */
-async function recordEvent(database: Database, gameId: string, eventKey: string): Promise<boolean> {
-  const inserted = await database
-    .insertInto("announcedEvents")
-    .values({ gameId, eventKey })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("eventKey")
-    .executeTakeFirst();
-  return inserted !== undefined;
+/** The start of the keys of the runs in the current half-inning of `game`. */
+function buildScoreKeyPrefix({ inning, half }: Game): string {
+  return `score:${inning}:${half}:`;
 }
 
 async function announceToTeamFollowers(
@@ -62,33 +55,60 @@ async function announceToTeamFollowers(
   eventKey: string,
   content: MessageContent,
 ): Promise<void> {
-  if (!(await recordEvent(transaction.database, game.id, eventKey))) return;
+  if (!(await recordEvent(transaction, game.id, eventKey))) return;
   const followerIds = selectFollowerIds(transaction.database, "team", [game.homeId, game.awayId]);
   await buildMessageInsert(transaction, followerIds, content).execute();
 }
 
+async function announceRuns(
+  transaction: WriteTransaction,
+  matchup: Matchup,
+  scoringSides: Side[],
+): Promise<void> {
+  if (scoringSides.length === 0) return;
+  const { game } = matchup;
+  const playText = await findScoringPlayText(transaction.database, game);
+  const content = buildScoringMessage(matchup, scoringSides, playText);
+  const eventKey = `${buildScoreKeyPrefix(game)}${game.awayRuns}-${game.homeRuns}`;
+  await announceToTeamFollowers(transaction, game, eventKey, content);
+}
+
+/** Lets the half-inning's scores be announced again. A retried job changes nothing. */
+async function resetAnnouncedRuns(transaction: WriteTransaction, game: Game): Promise<void> {
+  if (!(await recordEvent(transaction, game.id, `overturn:${game.updatedAt}`))) return;
+  await deleteEventsByPrefix(transaction, game.id, buildScoreKeyPrefix(game));
+}
+
+/** Corrects only a result that was announced. */
+async function announceCorrection(transaction: WriteTransaction, matchup: Matchup): Promise<void> {
+  const { game } = matchup;
+  if (!(await isEventRecorded(transaction, game.id, "final"))) return;
+  const content = buildCorrectionMessage(matchup);
+  await announceToTeamFollowers(transaction, game, `correction:${game.updatedAt}`, content);
+}
+
+async function listFollowedPlayerIds(database: Database, playerIds: string[]): Promise<string[]> {
+  const rows = await database
+    .selectFrom("follows")
+    .select("targetId")
+    .distinct()
+    .where("targetType", "=", "player")
+    .where("targetId", "=", sql<string>`any(${playerIds})`)
+    .execute();
+  return rows.map((row) => row.targetId);
+}
+
 async function announcePlayerLines(transaction: WriteTransaction, matchup: Matchup): Promise<void> {
   const { database } = transaction;
-  const followedLines = await database
-    .selectFrom("boxLines")
-    .innerJoin("players", "players.id", "boxLines.playerId")
-    .select(["playerId", "players.name", "type", "stats"])
-    .where("gameId", "=", matchup.game.id)
-    .where("type", "!=", "field")
-    .where((builder) =>
-      builder.exists(
-        builder
-          .selectFrom("follows")
-          .where("targetType", "=", "player")
-          .whereRef("targetId", "=", "playerId"),
-      ),
-    )
-    .orderBy("type")
-    .execute();
+  const [settled] = await loadSettledGames(database, [matchup.game.id]);
+  if (!settled || settled.isBoxPartial) return;
 
-  for (const [playerId, lines] of Object.entries(groupBy(followedLines, (line) => line.playerId))) {
+  const playerIds = settled.lines.flatMap((line) => line.playerId ?? []);
+  for (const playerId of await listFollowedPlayerIds(database, playerIds)) {
+    const lines = settled.lines.filter((line) => line.playerId === playerId);
     const content = buildPlayerLineMessage(matchup, lines);
-    if (!content || !(await recordEvent(database, matchup.game.id, `line:${playerId}`))) continue;
+    if (!content || !(await recordEvent(transaction, matchup.game.id, `line:${playerId}`)))
+      continue;
     const followerIds = selectFollowerIds(database, "player", [playerId]);
     const recipients = await buildMessageInsert(transaction, followerIds, content)
       .returning("userId")
@@ -117,14 +137,15 @@ export async function announceEvent(
         `start:${game.date}`,
         buildStartMessage(matchup),
       );
-    case "scored": {
-      const playText = await findScoringPlayText(transaction.database, game);
-      const content = buildScoringMessage(matchup, event.scoringSides, playText);
-      const eventKey = `score:${game.awayRuns}-${game.homeRuns}`;
-      return announceToTeamFollowers(transaction, game, eventKey, content);
-    }
+    case "scored":
+      return announceRuns(transaction, matchup, event.scoringSides);
+    case "runOverturned":
+      return resetAnnouncedRuns(transaction, game);
     case "finished":
+      await announceRuns(transaction, matchup, event.scoringSides);
       return announceToTeamFollowers(transaction, game, "final", buildFinalMessage(matchup));
+    case "winnerChanged":
+      return announceCorrection(transaction, matchup);
     case "boxCompleted":
       return announcePlayerLines(transaction, matchup);
   }

@@ -1,6 +1,8 @@
+import { createGameRowArchiver } from "../../ingest/games/gameArchives";
 import type { QueueDefinition } from "../../platform/jobs/jobQueue";
 import { runTransaction } from "../../platform/database/transaction";
 import type { Feature } from "../../platform/feature";
+import { copyMergedEvents, deleteExpiredEvents } from "./announcedEvents";
 import { announceEvent } from "./announceEvent";
 import { gameEventSchema, listGameEvents, type GameEvent } from "./gameEvents";
 import { deleteExpiredMessages } from "./messages";
@@ -19,6 +21,8 @@ export const alertsFeature: Feature = {
   queues: [gameEventQueue],
 
   eventHandlers: {
+    archivingGames: createGameRowArchiver("announcedEvents"),
+    gameMerged: copyMergedEvents,
     async gamesChanged(transaction, changes) {
       const events = changes.flatMap((change) => listGameEvents(change, transaction.now));
       await transaction.enqueueJobs(
@@ -36,6 +40,9 @@ export const alertsFeature: Feature = {
       for (const event of oldestFirst) {
         await runTransaction(context, (transaction) => announceEvent(transaction, event));
       }
-      await runTransaction(context, deleteExpiredMessages);
+      await runTransaction(context, async (transaction) => {
+        await deleteExpiredMessages(transaction);
+        await deleteExpiredEvents(transaction);
+      });
     }),
 };

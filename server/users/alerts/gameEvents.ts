@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import { z } from "zod";
 
+import { getWinningSide } from "@chalkline/core/games/gameStatus";
 import { gameSchema, sideSchema, type Side } from "@chalkline/core/schemas/games";
 
 import type { GameChange } from "../../ingest/games/gameChange";
@@ -11,7 +12,7 @@ const GAME_DATE_SPAN_HOURS = 36;
 
 /** `game` is the state at the event, which may be behind the stored game when the job runs. */
 export const gameEventSchema = z.object({
-  type: z.enum(["started", "scored", "finished", "boxCompleted"]),
+  type: z.enum(["started", "scored", "runOverturned", "finished", "winnerChanged", "boxCompleted"]),
   game: gameSchema,
   scoringSides: z.array(sideSchema),
 });
@@ -22,9 +23,18 @@ export function isRecentTimestamp(timestamp: string, now: Date): boolean {
 }
 
 function listScoringSides({ previous, current }: GameChange): Side[] {
-  if (!previous) return [];
+  // The runs of a game that skips to its final are not news by themselves.
+  if (!previous || (current.status === "final" && previous.status !== "live")) return [];
   return sideSchema.options.filter(
     (side) => (current[`${side}Runs`] ?? 0) > (previous[`${side}Runs`] ?? 0),
+  );
+}
+
+/** A replayed feed also lowers the score, but it returns to an earlier inning. */
+function isRunOverturned({ previous, current }: GameChange): boolean {
+  if (!previous || (current.inning ?? 0) < (previous.inning ?? 0)) return false;
+  return sideSchema.options.some(
+    (side) => (current[`${side}Runs`] ?? 0) < (previous[`${side}Runs`] ?? 0),
   );
 }
 
@@ -32,18 +42,26 @@ function listLiveEventTypes(change: GameChange): GameEvent["type"][] {
   const { previous, current } = change;
   const types: GameEvent["type"][] = [];
   if (previous?.status !== "live" && (current.inning ?? 1) === 1) types.push("started");
+  if (isRunOverturned(change)) types.push("runOverturned");
   if (listScoringSides(change).length > 0) types.push("scored");
   return types;
 }
 
-function listFinalEventTypes(change: GameChange, now: Date): GameEvent["type"][] {
-  const { previous, current, boxChanged } = change;
+/** A backfill or a late correction has a current `updatedAt` but reports an old result. */
+function isRecentResult({ previous, current }: GameChange, now: Date): boolean {
   const wasJustLive = previous?.status === "live" && isRecentTimestamp(previous.updatedAt, now);
-  const isGameDate = dayjs(now).diff(`${current.date}T00:00:00Z`, "hour") < GAME_DATE_SPAN_HOURS;
-  // A backfill or a late correction has a current `updatedAt` but reports an old result.
-  if (!wasJustLive && !isGameDate) return [];
-  if (previous?.status !== "final") return ["finished", "boxCompleted"];
-  return boxChanged ? ["boxCompleted"] : [];
+  return wasJustLive || dayjs(now).diff(`${current.date}T00:00:00Z`, "hour") < GAME_DATE_SPAN_HOURS;
+}
+
+function listFinalEventTypes(change: GameChange, now: Date): GameEvent["type"][] {
+  const { previous, current, boxChanged, playsChanged } = change;
+  const isRecent = isRecentResult(change, now);
+  if (previous?.status !== "final") return isRecent ? ["finished", "boxCompleted"] : [];
+
+  const types: GameEvent["type"][] = [];
+  if (getWinningSide(previous) !== getWinningSide(current)) types.push("winnerChanged");
+  if (isRecent && (boxChanged || playsChanged)) types.push("boxCompleted");
+  return types;
 }
 
 function listEventTypes(change: GameChange, now: Date): GameEvent["type"][] {

@@ -60,6 +60,11 @@ export function buildFinalMessage({ game, teamNames }: Matchup): MessageContent 
   };
 }
 
+export function buildCorrectionMessage(matchup: Matchup): MessageContent {
+  const finalMessage = buildFinalMessage(matchup);
+  return { ...finalMessage, title: `Score corrected · ${finalMessage.title}` };
+}
+
 /** "2-for-4, 1 HR, 3 RBI", or "" for a player who neither batted nor ran. */
 function formatBattingLine(stats: BattingStats): string {
   const counts = BATTING_STAT_NAMES.filter((name) => stats[name]).map(
@@ -78,16 +83,17 @@ function formatPitchingLine(stats: PitchingStats): string {
   return counts.join(", ");
 }
 
-/** `lines` are one player's batting and pitching lines. Returns null if they hold no statistic. */
+/** `lines` are one player's box lines. Returns null if they hold no statistic. */
 export function buildPlayerLineMessage(
   matchup: Matchup,
   lines: PlayerLine[],
 ): MessageContent | null {
-  const summaries = lines
-    .map(({ type, stats }) =>
-      type === "bat" ? formatBattingLine(stats) : formatPitchingLine(stats),
-    )
-    .filter(Boolean);
+  const listStats = (type: PlayerLine["type"]) =>
+    lines.filter((line) => line.type === type).map((line) => line.stats);
+  const summaries = [
+    ...listStats("bat").map(formatBattingLine),
+    ...listStats("pitch").map(formatPitchingLine),
+  ].filter(Boolean);
   if (!lines[0] || summaries.length === 0) return null;
   return {
     kind: "playerLine",

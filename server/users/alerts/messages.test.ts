@@ -102,10 +102,47 @@ test("names the scoring team when the source has no plays", async () => {
   expect(await listMessages()).toMatchObject([{ body: "Baseball · Bot 5th · Texas scored." }]);
 });
 
-test("announces a game-ending run as the final alone", async () => {
-  await postStates(FIFTH_INNING, { ...FINAL, inning: 11 });
+test("announces a walk-off run that arrives with the final", async () => {
+  await postStates({ ...FINAL, status: "live", inning: 11, homeRuns: 2 }, { ...FINAL, inning: 11 });
   expect(await listMessages()).toMatchObject([
+    { kind: "scoring", body: "Baseball · Final/11 · Texas scored." },
     { kind: "final", title: "Final/11: UC Davis 2, Texas 5", body: "Baseball · Texas wins." },
+  ]);
+});
+
+test("announces no run for a game that skips from scheduled to final", async () => {
+  await postStates({ status: "scheduled" }, FINAL);
+  expect(await listKinds()).toEqual(["final"]);
+});
+
+test.each([5, 7])("announces a 1-0 in inning %i after an overturned 1-0", async (inning) => {
+  await postStates(FIFTH_INNING, { homeRuns: 1 }, { homeRuns: 0 }, { inning, homeRuns: 1 });
+  expect(await listKinds()).toEqual(["scoring", "scoring"]);
+});
+
+test("announces a correction that changes the winner", async () => {
+  await postStates(FINAL, { ...FINAL, awayRuns: 6 });
+  expect((await listMessages()).at(-1)).toMatchObject({
+    kind: "final",
+    title: "Score corrected · Final: UC Davis 6, Texas 5",
+    body: "Baseball · UC Davis wins.",
+  });
+});
+
+test("announces no correction of a result that was never announced", async () => {
+  const oldFinal = { ...FINAL, date: "2025-03-01" };
+  await postStates(oldFinal, { ...oldFinal, awayRuns: 6 });
+  expect(await listMessages()).toEqual([]);
+});
+
+test("deletes the records of events that are over a week old", async () => {
+  const { database } = server.context;
+  await postStates(FIRST_PITCH);
+  const createdAt = new Date(Date.now() - 8 * 24 * HOUR_MS).toISOString();
+  await database.updateTable("announcedEvents").set({ createdAt }).execute();
+  await postStates({ homeRuns: 1 });
+  expect(await database.selectFrom("announcedEvents").select("eventKey").execute()).toEqual([
+    { eventKey: "score:1:top:0-1" },
   ]);
 });
 
@@ -132,17 +169,18 @@ test("writes one message for a follower of both teams", async () => {
 });
 
 test("repeats nothing when a feed replays a game with new timestamps", async () => {
-  await postStates(FIRST_PITCH, { homeRuns: 1 }, FIRST_PITCH, { homeRuns: 1 }, FINAL, FINAL);
+  const lastRun = { ...FINAL, status: "live" };
+  await postStates(FIRST_PITCH, lastRun, FIRST_PITCH, lastRun, FINAL, FINAL);
   expect(await listKinds()).toEqual(["gameStart", "scoring", "final"]);
 });
 
 test("repeats nothing when a newly started server receives the replay", async ({
   onTestFinished,
 }) => {
-  await postStates(FIFTH_INNING, { homeRuns: 1 }, FIFTH_INNING);
+  await postStates(FIFTH_INNING, { homeRuns: 1 }, { ...FIFTH_INNING, inning: 4 });
   const newServer = await startTestServer({ settings: { DATABASE_URL: server.databaseUrl } });
   onTestFinished(() => newServer.stop());
-  const replay = buildSnapshot({ date: TODAY, homeRuns: 1 });
+  const replay = buildSnapshot({ date: TODAY, inning: 5, homeRuns: 1 });
   await applyGameUpdates(newServer.context, [replay], { name: "test", kind: "pushed" });
   await waitForAnnouncements();
   expect(await listKinds()).toEqual(["scoring"]);
@@ -180,6 +218,25 @@ test("sends a followed player's batting and pitching lines after the final", asy
       body: "2-for-4, 1 HR, 3 RBI · 6.2 IP, 0 ER, 9 SO · Final: UC Davis 2, Texas 5",
     },
   ]);
+});
+
+test("sends no player line from a box score that stopped before the final", async () => {
+  const parent = await createPlayerFollower();
+  await postStates(FINAL);
+  expect(await listMessages(parent)).toEqual([]);
+});
+
+test("adds to a player's line the figures counted from the plays", async () => {
+  const parent = await createPlayerFollower();
+  const buildOuts = (half, names) => names.map((name) => ({ half, text: `${name} struck out.` }));
+  const plays = [
+    ...buildOuts("top", ["Abel", "Baker", "Cole"]),
+    { half: "bottom", text: "Doe homered to left field, RBI." },
+    ...buildOuts("bottom", ["Ellis", "Ford", "Gray"]),
+  ].map((play, index) => ({ ...play, seq: index + 1, inning: 1 }));
+  const box = [{ ...BATTING_LINE, stats: { AB: 1, H: 1 } }];
+  await postStates({ ...FINAL, inning: 1, homeRuns: 1, awayRuns: 0, box, plays });
+  expect((await listMessages(parent))[0].body).toMatch(/^1-for-1, 1 HR, 1 RBI/);
 });
 
 test("sends a player's line once when the box score follows the final", async () => {

@@ -10,7 +10,7 @@ declare module "../../platform/database/schema" {
     /** One row for each toggle that is on. */
     alertSubscriptions: { userId: string; kind: AlertKind };
     /** Events whose messages have been written. A replayed feed finds its events here. */
-    announcedEvents: { gameId: string; eventKey: string };
+    announcedEvents: { gameId: string; eventKey: string; createdAt: string };
     alertMessages: Omit<AlertMessage, "id"> & {
       id: Generated<number>;
       userId: string;
