@@ -7,7 +7,8 @@ import { buildLineScore, fillRunningScore } from "./lines/score";
 import { TeamPlayers, type GamePlayers } from "./names/teamPlayers";
 import { assignPitchers } from "./pitchers/assignPitchers";
 import { chargeRuns } from "./pitchers/chargeRuns";
-import { buildLiveState, completeBattingOrders } from "./state/liveState";
+import { completeBattingOrders } from "./state/battingOrder";
+import { buildLiveState } from "./state/liveState";
 import { readEvents } from "./state/readEvents";
 import { findUnannouncedTiebreaker } from "./state/tiebreaker";
 import type { PlayEvent, ReportedGame, Scorebook } from "./types";
@@ -47,11 +48,9 @@ export function buildScorebook(game: ReportedGame): Scorebook {
     isAbridged: isAbridged(game.box, events),
   };
   const { hasEveryRun } = coverage;
-  const isScoreUnknown = game.homeRuns == null || game.awayRuns == null;
   return {
     events,
-    liveState:
-      hasEveryRun || isScoreUnknown ? buildLiveState(game, events, orders, currentPitchers) : null,
+    liveState: buildLiveState(game, events, orders, currentPitchers),
     battingOrders: { away: orders.away.slots, home: orders.home.slots },
     isReconciled: hasEveryRun && coverage.hasEveryOut,
     lineScore: hasEveryRun ? buildLineScore(playedHalfInnings, coverage) : null,

@@ -1,5 +1,6 @@
 import type { Half } from "../schemas/games";
 import type { Play } from "../schemas/plays";
+import { comparePlays } from "./halfInnings";
 
 export interface ScoredPlay extends Play {
   /** How many runs the batting side's score rose by; 0 if it did not, or if that is unknown. */
@@ -10,12 +11,6 @@ export interface HalfInning {
   inning: number;
   half: Half;
   plays: ScoredPlay[];
-}
-
-const HALF_ORDER: Record<Half, number> = { top: 0, bottom: 1 };
-
-function comparePlays(a: Play, b: Play): number {
-  return a.inning - b.inning || HALF_ORDER[a.half] - HALF_ORDER[b.half] || a.seq - b.seq;
 }
 
 function countRunsScored(plays: readonly Play[]): ScoredPlay[] {

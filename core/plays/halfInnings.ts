@@ -26,15 +26,18 @@ export function getHalfInningIndex({ inning, half }: HalfInningKey): number {
   return (inning - 1) * 2 + (half === "top" ? 0 : 1);
 }
 
+type PlayKey = HalfInningKey & { seq: number };
+
+export function comparePlays(a: PlayKey, b: PlayKey): number {
+  return getHalfInningIndex(a) - getHalfInningIndex(b) || a.seq - b.seq;
+}
+
 /** Groups `plays` by half inning. Both the groups and their items are in playing order. */
-export function groupByHalfInning<Play extends HalfInningKey & { seq: number }>(
+export function groupByHalfInning<Play extends PlayKey>(
   plays: readonly Play[],
 ): HalfInning<Play>[] {
-  const sortedPlays = [...plays].sort(
-    (a, b) => getHalfInningIndex(a) - getHalfInningIndex(b) || a.seq - b.seq,
-  );
   const halfInnings: HalfInning<Play>[] = [];
-  for (const play of sortedPlays) {
+  for (const play of [...plays].sort(comparePlays)) {
     const current = halfInnings.at(-1);
     if (current?.inning === play.inning && current.half === play.half) current.items.push(play);
     else halfInnings.push({ inning: play.inning, half: play.half, items: [play] });

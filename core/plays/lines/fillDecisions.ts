@@ -25,6 +25,6 @@ export function fillDecisions(
     );
     if (line?.type !== "pitch" || line.decision) continue;
     line.decision = decision;
-    line.countedKeys.push("decision");
+    line.countedKeys = [...line.countedKeys, "decision"];
   }
 }

@@ -15,6 +15,7 @@ export interface LineGroup {
 
 /** Where a line reports one of these and the plays differ, they do not describe the same turns. */
 const CHECKED_KEYS = { bat: ["AB", "H"], pitch: ["outs", "H"], field: [] };
+const ACTIVITY_KEYS = ["AB", "BB", "R", "outs", "E"];
 
 /** Plays that lack a run are trusted only for a line whose own figures confirm them. */
 function agreesWithPlays(line: FilledLine, counted: Stats, { hasEveryRun }: Coverage): boolean {
@@ -35,9 +36,8 @@ function fillLine(line: FilledLine, counted: Stats, uncountableKeys: string[]): 
   line.stats = stats;
 }
 
-function isIdle({ type, stats }: FilledLine): boolean {
-  if (type === "field") return !stats.E;
-  return type === "bat" && !stats.AB && !stats.BB && !stats.R;
+function exceedsPlays(reported: Stats, counted: Stats): boolean {
+  return ACTIVITY_KEYS.some((key) => (reported[key] ?? 0) > (counted[key] ?? 0));
 }
 
 /** Fills the group's lines in `playerByLine`, and adds those that only the plays give. */
@@ -60,7 +60,7 @@ export function fillGroup(
     if (stats && lines.length === 1 && agreesWithPlays(lines[0], stats, coverage)) {
       fillLine(lines[0], stats, uncountableKeys);
     }
-    hasUnexplainedLine ||= !counted.has(player) && !(defaultStats && lines.every(isIdle));
+    hasUnexplainedLine ||= !stats || lines.some((line) => exceedsPlays(line.stats, stats));
   });
   // A counted line could be an unexplained line's, under another name.
   if (hasUnexplainedLine || !coverage.hasEveryRun) return;

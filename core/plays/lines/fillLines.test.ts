@@ -74,6 +74,13 @@ test.each([
   expect(lines.map(({ stats }) => stats)).toEqual([{}]);
 });
 
+test("plays that lack a run fill no line that agrees with them, unless they are abridged", () => {
+  const { lines } = readFinal([buildLine("away", "bat", "Jo Doe", { AB: 1, H: 1 })], {
+    awayRuns: 3,
+  });
+  expect(lines.map(({ stats }) => stats)).toEqual([{ AB: 1, H: 1 }]);
+});
+
 test("plays that add up give the line score and each play's score", () => {
   const { lineScore, events } = readFinal([]);
   expect(lineScore).toEqual({
@@ -102,6 +109,11 @@ describe("a list without substitutions or steals, which lacks a run", () => {
   test("fills only plate appearance figures, on a line whose at-bats and hits confirm them", () => {
     const { HR, R, SB } = fillStats({ AB: 1, H: 1 });
     expect([HR, R, SB]).toEqual([1, undefined, undefined]);
+  });
+
+  test("fills nothing if it has a run too many instead", () => {
+    const box = [buildLine("away", "bat", "Jo Doe", { AB: 1, H: 1 }), ...pitchers];
+    expect(readFinal(box, { awayRuns: 1 }).lines[0].countedKeys).toEqual([]);
   });
 
   test("fills no line that cannot confirm them", () => {

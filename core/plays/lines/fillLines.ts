@@ -7,6 +7,7 @@ import type { Coverage } from "./coverage";
 import { countFielding } from "./fielders";
 import { fillDecisions } from "./fillDecisions";
 import { fillGroup, type LineGroup } from "./fillGroup";
+import { exceedsScore } from "./score";
 import { reassignUnmatchedBatters } from "./unmatchedBatters";
 
 /** Fills the unknown figures of the box as far as `coverage` allows. */
@@ -21,11 +22,12 @@ export function fillLines(
     countedKeys: [],
     ...line,
   }));
+  const events = listItems(halfInnings);
   // An abridged list lacks the runs that scored between pitches, yet has the plate appearances.
-  if (!coverage.hasEveryOut || !(coverage.hasEveryRun || coverage.isAbridged)) return lines;
+  const fitsScore = coverage.hasEveryRun || (coverage.isAbridged && !exceedsScore(game, events));
+  if (!coverage.hasEveryOut || !fitsScore) return lines;
 
   const playerByLine = new Map(lines.map((line) => [line, players[line.side].getPlayer(line)]));
-  const events = listItems(halfInnings);
   const batting = countBatting(events);
   const pitching = countPitching(halfInnings);
   const fielding = countFielding(events);

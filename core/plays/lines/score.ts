@@ -17,11 +17,21 @@ function addReportedRuns(events: PlayEvent[]): void {
   }
 }
 
+function countRuns(events: PlayEvent[]) {
+  const totals = { away: 0, home: 0 };
+  for (const { half, runsScored } of events) totals[getBattingSide(half)] += runsScored;
+  return totals;
+}
+
+export function exceedsScore(game: ReportedGame, events: PlayEvent[]): boolean {
+  const { away, home } = countRuns(events);
+  return away > (game.awayRuns ?? 0) || home > (game.homeRuns ?? 0);
+}
+
 /** If the runs in `events` add up to the score of `game`, gives each its score and returns true. */
 export function fillRunningScore(game: ReportedGame, events: PlayEvent[]): boolean {
   if (events[0]?.inning === 1) addReportedRuns(events);
-  const totals = { away: 0, home: 0 };
-  for (const { half, runsScored } of events) totals[getBattingSide(half)] += runsScored;
+  const totals = countRuns(events);
   if (events.length === 0 || totals.away !== game.awayRuns || totals.home !== game.homeRuns) {
     return false;
   }

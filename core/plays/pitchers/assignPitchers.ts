@@ -7,6 +7,8 @@ import { listStints, type Stint } from "./stints";
 
 interface BoxPitcher extends ReportedPitcher {
   isStarter: boolean;
+  /** Only pitching lines are in order of appearance. */
+  hasPitchingLine: boolean;
 }
 
 /** Lists the pitching lines, or without any, the players whose position is pitcher. */
@@ -15,10 +17,15 @@ function listBoxPitchers({ lines }: TeamPlayers): BoxPitcher[] {
   const hasPitchingLines = lines.some(({ line }) => line.type === "pitch");
   for (const { player, line } of lines) {
     if (line.type === "pitch") {
-      pitchers.set(player, { player, stats: line.stats, isStarter: line.starter === true });
+      pitchers.set(player, {
+        player,
+        stats: line.stats,
+        isStarter: line.starter === true,
+        hasPitchingLine: true,
+      });
     } else if (!hasPitchingLines && listPositions(line).includes("p")) {
       const isStarter = line.starter === true && listPositions(line)[0] === "p";
-      pitchers.set(player, { player, stats: {}, isStarter });
+      pitchers.set(player, { player, stats: {}, isStarter, hasPitchingLine: false });
     }
   }
   return [...pitchers.values()];
@@ -51,7 +58,7 @@ function clearSharedStints(stints: Stint[], boxPitchers: BoxPitcher[], missing: 
   const sharedStints = missing.flatMap((pitcher) => {
     const endedStints = stints.filter(({ replacedPlayer }) => replacedPlayer === pitcher.player);
     if (endedStints.length > 0) return endedStints;
-    const previous = boxPitchers[boxPitchers.indexOf(pitcher) - 1];
+    const previous = pitcher.hasPitchingLine && boxPitchers[boxPitchers.indexOf(pitcher) - 1];
     return stints.filter((stint) => !previous || stint.pitcher === previous.player);
   });
   for (const stint of sharedStints) stint.pitcher = null;

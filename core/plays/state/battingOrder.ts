@@ -1,3 +1,6 @@
+import type { Side } from "../../schemas/games";
+import { SIDES } from "../halfInnings";
+import type { GamePlayers } from "../names/teamPlayers";
 import type { Player, Substitution } from "../types";
 
 export const LINEUP_SIZE = 9;
@@ -7,6 +10,8 @@ export interface BattingOrder {
   /** The slot of the batter at the plate, or due next. Null after a play that could not be read. */
   currentIndex: number | null;
 }
+
+export type BattingOrders = Record<Side, BattingOrder>;
 
 export function createBattingOrder(): BattingOrder {
   return { slots: new Array<Player | null>(LINEUP_SIZE).fill(null), currentIndex: 0 };
@@ -35,5 +40,29 @@ export function substituteBatter(order: BattingOrder, substitution: Substitution
   if (outgoingIndex !== -1) order.slots[outgoingIndex] = incoming;
   else if (position === "ph" && order.currentIndex !== null) {
     order.slots[order.currentIndex] = incoming;
+  }
+}
+
+const MIN_CONFIRMED_SLOTS = 2;
+
+/** Fills the slots of those who have not batted yet, if the box proves to be in batting order. */
+export function completeBattingOrders(orders: BattingOrders, players: GamePlayers): void {
+  const listStarters = (side: Side) =>
+    players[side].lines
+      .filter(({ line }) => line.type === "bat" && line.starter !== false)
+      .map(({ player }) => player);
+  const starters = { away: listStarters("away"), home: listStarters("home") };
+  const isInBoxOrder = (side: Side) =>
+    orders[side].slots.every(
+      (player, index) => !player || [-1, index].includes(starters[side].indexOf(player)),
+    );
+  const confirmedSlots = orders.away.slots.filter(
+    (player, index) => player === starters.away[index],
+  );
+  if (confirmedSlots.length < MIN_CONFIRMED_SLOTS || !SIDES.every(isInBoxOrder)) return;
+  for (const side of SIDES) {
+    if (starters[side].length < LINEUP_SIZE) continue;
+    const { slots } = orders[side];
+    orders[side].slots = slots.map((player, index) => player ?? starters[side][index] ?? null);
   }
 }

@@ -4,36 +4,9 @@ import {
   getFieldingSide,
   getHalfInningIndex,
   OUTS_PER_HALF_INNING,
-  SIDES,
 } from "../halfInnings";
-import type { GamePlayers } from "../names/teamPlayers";
 import type { LiveState, Player, PlayEvent, ReportedGame } from "../types";
-import { getBatter, LINEUP_SIZE } from "./battingOrder";
-import type { BattingOrders } from "./readEvents";
-
-const MIN_CONFIRMED_SLOTS = 2;
-
-/** Fills the slots of those who have not batted yet, if the box proves to be in batting order. */
-export function completeBattingOrders(orders: BattingOrders, players: GamePlayers): void {
-  const listStarters = (side: Side) =>
-    players[side].lines
-      .filter(({ line }) => line.type === "bat" && line.starter !== false)
-      .map(({ player }) => player);
-  const starters = { away: listStarters("away"), home: listStarters("home") };
-  const isInBoxOrder = (side: Side) =>
-    orders[side].slots.every(
-      (player, index) => !player || [-1, index].includes(starters[side].indexOf(player)),
-    );
-  const confirmedSlots = orders.away.slots.filter(
-    (player, index) => player === starters.away[index],
-  );
-  if (confirmedSlots.length < MIN_CONFIRMED_SLOTS || !SIDES.every(isInBoxOrder)) return;
-  for (const side of SIDES) {
-    if (starters[side].length < LINEUP_SIZE) continue;
-    const { slots } = orders[side];
-    orders[side].slots = slots.map((player, index) => player ?? starters[side][index] ?? null);
-  }
-}
+import { getBatter, type BattingOrders } from "./battingOrder";
 
 /** Whether `lastEvent` leaves the game at the inning and outs that its source reports. */
 export function hasCaughtUp({ inning, half, outs }: ReportedGame, lastEvent: PlayEvent): boolean {
@@ -45,6 +18,14 @@ export function hasCaughtUp({ inning, half, outs }: ReportedGame, lastEvent: Pla
   return (
     lag === 0 && (outs == null || lastEvent.outsAfter === null || outs === lastEvent.outsAfter)
   );
+}
+
+/** A run that no play holds is the newest, unless earlier plays are missing or could not be read. */
+function lacksLatestRun({ homeRuns, awayRuns }: ReportedGame, events: PlayEvent[]): boolean {
+  const last = events.at(-1);
+  if (!last || homeRuns == null || awayRuns == null) return false;
+  if (last.homeRuns !== null) return last.homeRuns !== homeRuns || last.awayRuns !== awayRuns;
+  return events[0]?.inning === 1 && events.every(({ basesAfter }) => basesAfter);
 }
 
 function countRecordedPitches(events: PlayEvent[], pitcher: Player): number | null {
@@ -80,6 +61,7 @@ export function buildLiveState(
 ): LiveState | null {
   const lastEvent = events.at(-1);
   if (game.status !== "live" || !lastEvent || !hasCaughtUp(game, lastEvent)) return null;
+  if (lacksLatestRun(game, events)) return null;
   const situation = getSituationAfter(lastEvent);
   const order = orders[getBattingSide(situation.half)];
   const pitcher = currentPitchers[getFieldingSide(situation.half)];

@@ -20,6 +20,7 @@ function pickRunner(candidates: BaseRunner[], step: RunnerStep | undefined) {
  * is not on base is a pinch runner whom the source did not announce.
  */
 export function locateRunners(moves: RunnerMove[], runners: BaseRunner[]): BaseRunner[] {
+  if (moves.every(({ from }) => from !== null)) return runners;
   let remaining = runners;
   const assignRunner = (move: RunnerMove, candidates: BaseRunner[]) => {
     const runner = pickRunner(candidates, move.steps[0]);

@@ -141,6 +141,15 @@ describe("the live state", () => {
     expect(liveState).toMatchObject({ inning: 1, half: "bottom", outs: 0 });
   });
 
+  test("is null while the plays lack the latest run", () => {
+    expect(buildTestScorebook([plays], { awayRuns: 1, homeRuns: 0 }).liveState).toBeNull();
+  });
+
+  test("returns in the half inning after a run that could not be read", () => {
+    const { liveState } = buildTestScorebook([["Xyzzy."], plays], { awayRuns: 1, homeRuns: 0 });
+    expect(liveState.outs).toBe(1);
+  });
+
   test("is null while the plays lag behind the game", () => {
     expect(buildTestScorebook([plays], { inning: 2, half: "top" }).liveState).toBeNull();
   });

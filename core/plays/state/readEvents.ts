@@ -16,12 +16,10 @@ import {
   createBattingOrder,
   getBatter,
   substituteBatter,
-  type BattingOrder,
+  type BattingOrders,
 } from "./battingOrder";
 import { applyReportedState, getBases, getRunners, type InningState } from "./inningState";
 import { resolveSubstitution, substituteRunner } from "./substitutions";
-
-export type BattingOrders = Record<Side, BattingOrder>;
 
 interface Context {
   players: GamePlayers;

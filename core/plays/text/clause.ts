@@ -30,9 +30,9 @@ export interface Clause extends Omit<PlateAppearance, "result" | "rbi" | "pitchC
   unknownWords: string;
 }
 
-export function createClause(name: string): Clause {
+export function createClause(): Clause {
   return {
-    name,
+    name: "",
     result: null,
     resultBase: null,
     battedBall: null,

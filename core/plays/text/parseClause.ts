@@ -23,18 +23,18 @@ const PHRASE_INDEX = indexByFirstWord([
   ...RUNNER_DETAIL_PHRASES,
 ]);
 
-function isWordSeparator(character: string | undefined): boolean {
-  return character === " " || character === "," || character === "." || character === "-";
-}
+/** Only "Failed pickoff attempt" starts with a capital. */
+const BEFORE_VERB = / (?=[a-z]|Failed)/g;
+const WORD = /[^ ,.-]*/y;
 
-function findWordEnd(text: string, offset: number): number {
-  let end = offset;
-  while (end < text.length && !isWordSeparator(text[end])) end++;
-  return end;
+function readWord(text: string, offset: number): string {
+  WORD.lastIndex = offset;
+  WORD.test(text);
+  return text.slice(offset, WORD.lastIndex);
 }
 
 /** Applies the first of `phrases` that matches at `offset`, and returns the offset after it. */
-function applyPhrase(clause: Clause, text: string, offset: number, phrases: Phrase[]) {
+function applyPhrase(clause: Clause, text: string, offset: number, phrases: Phrase[] = []) {
   for (const { pattern, apply } of phrases) {
     pattern.lastIndex = offset;
     const match = pattern.exec(text);
@@ -45,26 +45,31 @@ function applyPhrase(clause: Clause, text: string, offset: number, phrases: Phra
   return undefined;
 }
 
+/** Applies the name and the first verb phrase, and returns the offset after them. */
+function applySubject(clause: Clause, text: string): number | undefined {
+  BEFORE_VERB.lastIndex = 0;
+  while (BEFORE_VERB.test(text)) {
+    const offset = BEFORE_VERB.lastIndex;
+    const end = applyPhrase(clause, text, offset, VERB_INDEX.get(readWord(text, offset)));
+    if (end === undefined) continue;
+    clause.name = text.slice(0, offset).trim();
+    return end;
+  }
+  return undefined;
+}
+
 /** Parses a name, a verb phrase and any further phrases. Returns null if `text` is not that. */
 export function parseClause(text: string): Clause | null {
-  const clause = createClause("");
-  let hasVerb = false;
-  let offset = 0;
-  while (offset < text.length) {
-    const wordEnd = findWordEnd(text, offset);
-    if (wordEnd === offset) {
-      offset += 1;
-      continue;
-    }
-    const word = text.slice(offset, wordEnd);
-    const phrases = (hasVerb ? PHRASE_INDEX : VERB_INDEX).get(word);
-    const phraseEnd = phrases && applyPhrase(clause, text, offset, phrases);
-    if (hasVerb && !phraseEnd) clause.unknownWords += ` ${word}`;
-    if (!hasVerb && phraseEnd) {
-      hasVerb = true;
-      clause.name = text.slice(0, offset).trim();
-    }
-    offset = phraseEnd ?? wordEnd;
+  const clause = createClause();
+  let offset = applySubject(clause, text);
+  if (offset === undefined || !isPlausibleName(clause.name)) return null;
+  // Each phrase or word is followed by a separator.
+  for (offset += 1; offset < text.length; offset += 1) {
+    const word = readWord(text, offset);
+    if (!word) continue;
+    const phraseEnd = applyPhrase(clause, text, offset, PHRASE_INDEX.get(word));
+    if (phraseEnd === undefined) clause.unknownWords += ` ${word}`;
+    offset = phraseEnd ?? offset + word.length;
   }
-  return hasVerb && isPlausibleName(clause.name) ? clause : null;
+  return clause;
 }
