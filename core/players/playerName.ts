@@ -18,6 +18,8 @@ export function normalizePlayerName(name: string): string {
 
 /** One way to divide a name. Its strings are search keys without spaces. */
 export interface NameSplit {
+  /** The index in `words` at which the surname starts. */
+  surnameIndex: number;
   /** Empty if the whole name is the surname. */
   given: string;
   /** The first letter of each word of the given name. */
@@ -28,7 +30,7 @@ export interface NameSplit {
 
 export interface PlayerName {
   text: string;
-  /** The words of `text` before the suffix, as written. */
+  /** The words of `text` before the suffix, each with the periods and spaces that follow it. */
   words: string[];
   /** "jr", "sr", "iii", "iv" or empty. */
   suffix: string;
@@ -40,8 +42,9 @@ export interface PlayerName {
   hasGivenName: boolean;
 }
 
-function buildSplit(givenParts: string[], surnameParts: string[]): NameSplit {
+function buildSplit(surnameIndex: number, givenParts: string[], surnameParts: string[]): NameSplit {
   return {
+    surnameIndex,
     given: givenParts.join(""),
     initials: givenParts.map((part) => part.charAt(0)).join(""),
     surname: surnameParts.join(""),
@@ -52,16 +55,18 @@ function buildSplit(givenParts: string[], surnameParts: string[]): NameSplit {
 function listSplits(partsByWord: string[][]): NameSplit[] {
   // The "Ann" of "Ann Doe" is not half of a double surname, unlike the "Roe" of "Roe-Doe".
   const wholeName = partsByWord.length > 1 ? [partsByWord.flat().join("")] : partsByWord.flat();
-  const splits = [buildSplit([], wholeName)];
+  const splits = [buildSplit(0, [], wholeName)];
   for (let count = 1; count < partsByWord.length && count <= MAX_GIVEN_WORD_COUNT; count++) {
-    splits.push(buildSplit(partsByWord.slice(0, count).flat(), partsByWord.slice(count).flat()));
+    splits.push(
+      buildSplit(count, partsByWord.slice(0, count).flat(), partsByWord.slice(count).flat()),
+    );
   }
   return splits;
 }
 
 /** Parses a name that has its given name first. */
 export function parsePlayerName(text: string): PlayerName {
-  const words = text.match(/[^\s.]+\.?/g) ?? [text];
+  const words = text.match(/[^\s.]+[\s.]*/g) ?? [text];
   const hasSuffix = words.length > 1 && NAME_SUFFIX.test(words.at(-1) ?? "");
   const suffix = hasSuffix ? buildSearchKey(words.pop() ?? "") : "";
   const partsByWord = words.map((word) => buildSearchKey(word).split(" "));
@@ -71,8 +76,7 @@ export function parsePlayerName(text: string): PlayerName {
     words,
     suffix: suffix === "ii" ? "jr" : suffix,
     letters,
-    // A placeholder such as "Player 12" has no shorter form.
-    splits: /\d/.test(letters) ? [] : listSplits(partsByWord),
+    splits: listSplits(partsByWord),
     hasGivenName: partsByWord.slice(0, -1).flat().join("").length > 1,
   };
 }

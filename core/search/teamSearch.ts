@@ -16,10 +16,10 @@ export const MAX_TEAM_RESULT_COUNT = 20;
 
 const termsByTeam = new WeakMap<SearchableTeam, SearchTerms>();
 
-/** "Michigan State" is also "MSU", and "Florida" is also "UF". */
+/** "Michigan State" is also "MSU", and "North Texas" is also "UNT". */
 function listInitials(name: string): string[] {
   const initials = buildExpandedKey(name).replace(/(\S)\S* ?/g, "$1");
-  return initials.length === 1 ? [`u${initials}`] : [`u${initials}`, `${initials}u`];
+  return initials.length === 1 ? [] : [`u${initials}`, `${initials}u`];
 }
 
 function buildTeamTerms(team: SearchableTeam): SearchTerms {

@@ -1,15 +1,14 @@
 import { sql } from "kysely";
 
-import { MAX_SEASON_GAP } from "@chalkline/core/players/matchPlayer";
+import type { StatedName } from "@chalkline/core/players/chooseName";
+import { MAX_SEASON_GAP } from "@chalkline/core/players/matchPlayers";
 
-import type { Database, Schema } from "../../platform/database/schema";
+import type { Database } from "../../platform/database/schema";
+import type { RosterEntry } from "./tables";
 
-export type RosterEntry = Omit<Schema["rosterEntries"], "onlyGameId">;
-
-interface KnownIdentity extends RosterEntry {
-  name: string;
+interface KnownIdentity extends RosterEntry, StatedName {
   nameKey: string;
-  /** Whether the row is the former spelling of a merged player, rather than a roster entry. */
+  /** Whether the row is a former spelling, rather than a roster entry. */
   isAlias: boolean;
   /** The sources that have an id for the player. */
   sourceKeys: string[];
@@ -23,16 +22,18 @@ export async function listKnownIdentities(
   const { rows } = await sql<KnownIdentity>`
     select
       player_id as "playerId", team_id as "teamId", season, number, position,
-      class_year as "classYear", players.name,
+      class_year as "classYear", only_game_id as "onlyGameId",
+      players.name, name_origin as "nameOrigin",
       coalesce(alias_key, players.name_key) as "nameKey",
       alias_key is not null as "isAlias",
       to_json(array(select source from player_source_ids where player_id = players.id))
         as "sourceKeys"
     from (
-      select player_id, team_id, season, number, position, class_year, null as alias_key
+      select player_id, team_id, season, number, position, class_year, only_game_id,
+        null as alias_key
       from roster_entries
       union all
-      select player_id, team_id, season, number, null, null, name_key from player_aliases
+      select player_id, team_id, season, number, null, null, null, name_key from player_aliases
     ) as identities
     join players on players.id = identities.player_id
     where team_id = any(${teamIds})
@@ -53,7 +54,7 @@ export async function listLinkedPlayers(
   return database
     .selectFrom("playerSourceIds")
     .innerJoin("players", "players.id", "playerId")
-    .select(["playerId", "name", "source", "sport", "sourceId"])
+    .select(["playerId", "name", "nameOrigin", "source", "sport", "sourceId"])
     .where("source", "=", sql<string>`any(${sourceKeys})`)
     .where("sourceId", "=", sql<string>`any(${sourceIds})`)
     .execute();

@@ -1,91 +1,84 @@
-import { isEqual, memoize, sortBy, uniq } from "es-toolkit";
+import { memoize, sortBy, uniq } from "es-toolkit";
 
-import {
-  isShortenedName,
-  matchPlayer,
-  normalizePlayerName,
-  type PlayerCandidate,
-  type PlayerIdentity,
-} from "@chalkline/core/players/matchPlayer";
-import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
-import type { GameSource } from "@chalkline/core/games/updates/trackedGame";
-import type { PlayerReference } from "@chalkline/core/schemas/feed";
+import { getTeamSport } from "@chalkline/core/games/sports";
+import { chooseName, type StatedName } from "@chalkline/core/players/chooseName";
+import { matchPlayers } from "@chalkline/core/players/matchPlayers";
+import { PlayerIndex, type PlayerIdentity } from "@chalkline/core/players/playerIndex";
+import { normalizePlayerName } from "@chalkline/core/players/playerName";
 import { buildSearchKey } from "@chalkline/core/search/searchKey";
-import { getTeamSport, type Sport } from "@chalkline/core/games/sports";
 
-import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
+import { UNASSIGNED_ID } from "../../platform/database/ids";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { assignIds, UNASSIGNED_ID } from "../../platform/database/ids";
-import { listKnownIdentities, listLinkedPlayers, type RosterEntry } from "./playerQueries";
-import { publishPlayerRenames } from "./playerRenames";
+import {
+  buildPlayerSourceKey,
+  isOpponentRoster,
+  updateDetails,
+  type EntryDraft,
+  type ListKind,
+  type PlayerDescription,
+  type PlayerDraft,
+  type Roster,
+} from "./playerDrafts";
+import { listKnownIdentities, listLinkedPlayers } from "./playerQueries";
+import { scheduleRosterChecks } from "./rosterChecks";
+import { storePlayerDrafts } from "./storePlayerDrafts";
+import type { PlayerLink } from "./tables";
 
-interface PlayerDraft {
-  id: string;
-  name: string;
-  /** The name in the database, or `null` for a new player. */
-  storedName: string | null;
-  /** The sources that have an id for the player. */
-  sourceKeys: string[];
-}
+export type { PlayerDescription, Roster };
 
-export type PlayerDescription = Omit<PlayerReference, "side">;
-
-/** A team's players in one season, as one source reports them. */
-export interface Roster {
-  teamId: string;
-  season: number;
-  sourceKey?: string;
-  source?: GameSource;
-  gameId?: string;
-}
-
-function getSourceKey({ source, sourceKey = "" }: Roster): string {
-  return source ? buildSourceKey(source) : sourceKey;
-}
-
-type RosterDetails = Pick<RosterEntry, "number" | "position" | "classYear">;
-
-interface RosterDraft extends PlayerCandidate<PlayerDraft>, RosterDetails {
-  teamId: string;
-  isAlias: boolean;
-  stored: RosterDetails | null;
-}
-
-interface PlayerLink {
-  source: string;
-  sport: Sport;
-  sourceId: string;
+/** One row of a roster or lineup. */
+interface PlayerReport extends PlayerIdentity, StatedName {
+  roster: Roster;
+  kind: ListKind;
+  description: PlayerDescription;
+  link: PlayerLink | undefined;
 }
 
 function buildLinkKey({ source, sport, sourceId }: PlayerLink): string {
-  return JSON.stringify([source, sport, sourceId]);
+  return `${source}\0${sport}\0${sourceId}`;
 }
 
-function pickDetails({ number, position, classYear }: RosterDetails): RosterDetails {
-  return { number, position, classYear };
+function findEntry(player: PlayerDraft, { teamId, season }: Roster): EntryDraft | undefined {
+  return player.entries.find((entry) => entry.teamId === teamId && entry.season === season);
+}
+
+function addEntry(player: PlayerDraft, { teamId, season, source, gameId }: Roster): EntryDraft {
+  const onlyGameId = source.kind === "import" ? null : (gameId ?? null);
+  const entry = {
+    teamId,
+    season,
+    number: null,
+    position: null,
+    classYear: null,
+    onlyGameId,
+    stored: null,
+  };
+  player.entries.push(entry);
+  return entry;
+}
+
+/** Two ids in one season are two players, but some sources issue new ids every season. */
+function hasOtherSourceId(player: PlayerDraft, { link, roster }: PlayerReport): boolean {
+  return Boolean(link && player.sourceKeys.includes(link.source) && findEntry(player, roster));
 }
 
 /** Identifies the players of one batch in memory, then writes the new and changed ones. */
 export class PlayerRegistry {
   private readonly players: PlayerDraft[] = [];
-  private readonly playersBySourceId = new Map<string, PlayerDraft>();
-  private readonly entriesByTeamId = new Map<string, RosterDraft[]>();
-  private readonly newLinks: (PlayerLink & { player: PlayerDraft })[] = [];
-
-  private readonly parseName = memoize((reportedName: string) => {
-    const name = normalizePlayerName(reportedName);
-    return { name, nameKey: buildSearchKey(name) };
-  });
+  private readonly playersByLink = new Map<string, PlayerDraft>();
+  private readonly teamIdsToCheck = new Set<string>();
+  private readonly getIndex = memoize((_teamId: string) => new PlayerIndex<PlayerDraft>());
+  private readonly normalizeName = memoize(normalizePlayerName);
+  private readonly getNameKey = memoize(buildSearchKey);
 
   /** Loads the players of `rosters` and those with `sourceIds`. The caller holds the teams' locks. */
   async loadPlayers(database: Database, rosters: Roster[], sourceIds: string[]): Promise<void> {
     if (rosters.length === 0) return;
     const playersById = new Map<string, PlayerDraft>();
-    const getPlayer = (id: string, name: string, sourceKeys: string[]) => {
-      const player =
-        playersById.get(id) ?? this.addPlayer({ id, name, storedName: name, sourceKeys });
-      playersById.set(id, player);
+    const getPlayer = (row: StatedName & { playerId: string }) => {
+      const player = playersById.get(row.playerId) ?? this.addPlayer(row.playerId, row);
+      playersById.set(row.playerId, player);
       return player;
     };
 
@@ -93,157 +86,162 @@ export class PlayerRegistry {
       teamIds: uniq(rosters.map((roster) => roster.teamId)),
       seasons: uniq(rosters.map((roster) => roster.season)),
     });
-    for (const identity of identities) {
-      const player = getPlayer(identity.playerId, identity.name, identity.sourceKeys);
-      // With the spread first, V8 would give each entry a hidden class of its own.
-      this.getEntries(identity.teamId).push({ player, stored: pickDetails(identity), ...identity });
+    for (const row of identities) {
+      const { teamId, season, nameKey, number, position, classYear, onlyGameId, isAlias } = row;
+      const player = getPlayer(row);
+      player.sourceKeys = row.sourceKeys;
+      const name = isAlias ? nameKey : row.name;
+      this.getIndex(teamId).addCandidate({ player, name, nameKey, number, season, isAlias });
+      if (isAlias) continue;
+      player.entries.push({ teamId, season, number, position, classYear, onlyGameId, stored: row });
     }
-    const sourceKeys = uniq(rosters.map(getSourceKey));
-    for (const link of await listLinkedPlayers(database, sourceKeys, uniq(sourceIds))) {
-      const player = getPlayer(link.playerId, link.name, []);
-      player.sourceKeys.push(link.source);
-      this.playersBySourceId.set(buildLinkKey(link), player);
+    const sourceKeys = uniq(rosters.map(buildPlayerSourceKey));
+    for (const row of await listLinkedPlayers(database, sourceKeys, uniq(sourceIds))) {
+      const player = getPlayer(row);
+      player.sourceKeys.push(row.source);
+      this.playersByLink.set(buildLinkKey(row), player);
     }
   }
 
-  /**
-   * Finds or creates the player, and puts them on `roster`. A roster's number, position and class
-   * replace the stored ones; a box score's describe one game, so they only fill gaps.
-   */
-  registerPlayer(
-    roster: Roster,
-    description: PlayerDescription,
-    origin: "roster" | "box",
-  ): PlayerDraft {
-    const { name, nameKey } = this.parseName(description.name);
-    const identity = { nameKey, number: description.number || null, season: roster.season };
-    const player = this.identifyPlayer(roster, identity, name, description.playerSourceId);
-
-    const entries = this.getEntries(roster.teamId);
-    let entry = entries.find(
-      (other) => other.player === player && other.season === roster.season && !other.isAlias,
-    );
-    if (!entry) {
-      entry = {
-        player,
-        teamId: roster.teamId,
-        ...identity,
-        position: null,
-        classYear: null,
-        isAlias: false,
-        stored: null,
-      };
-      entries.push(entry);
-    }
-    for (const field of ["number", "position", "classYear"] as const) {
-      const value = description[field];
-      if (value && (origin === "roster" || entry[field] === null)) entry[field] = value;
-    }
-    if (isShortenedName(this.parseName(player.name).nameKey, nameKey)) {
-      player.name = name;
-      entry.nameKey = nameKey;
-    }
-    return player;
-  }
-
+  /** Finds or creates each player, and puts them on `roster` with the described details. */
   registerRoster(roster: Roster, descriptions: PlayerDescription[]): void {
-    for (const description of descriptions) this.registerPlayer(roster, description, "roster");
+    this.registerList(roster, descriptions, "roster");
   }
 
+  /** Finds or creates the player of each of one side's batting, pitching or fielding lines. */
   registerLineup(roster: Roster, descriptions: PlayerDescription[]): { id: string }[] {
-    return descriptions.map((description) => this.registerPlayer(roster, description, "box"));
+    return this.registerList(roster, descriptions, "lineup");
   }
 
   /** Writes what changed, and gives the new players their ids. */
   async storePlayers(transaction: WriteTransaction): Promise<void> {
-    const { database } = transaction;
-    await assignIds(
-      database,
-      "player_ids",
-      this.players.filter((player) => player.storedName === null),
-    );
-    const changedPlayers = this.players.filter((player) => player.name !== player.storedName);
-    const playerRows = changedPlayers.map(({ id, name }) => ({
-      id,
-      name,
-      nameKey: buildSearchKey(name),
-    }));
-    await upsertRows(database, "players", ["id"], playerRows);
-    const renamedPlayers = changedPlayers.filter((player) => player.storedName !== null);
-    await publishPlayerRenames(
-      transaction,
-      renamedPlayers.map((player) => player.id),
-    );
-
-    const linkRows = this.newLinks.map(({ player, ...link }) => ({
-      ...link,
-      playerId: player.id,
-    }));
-    // No team lock covers a source id, so every writer inserts them in the same order.
-    await insertMissingRows(
-      database,
-      "playerSourceIds",
-      sortBy(linkRows, ["source", "sport", "sourceId"]),
-    );
-
-    const entryRows = [...this.entriesByTeamId.values()]
-      .flat()
-      .filter((entry) => !isEqual(entry.stored, pickDetails(entry)))
-      .map((entry) => ({
-        playerId: entry.player.id,
-        season: entry.season,
-        teamId: entry.teamId,
-        ...pickDetails(entry),
-      }));
-    await upsertRows(database, "rosterEntries", ["playerId", "season", "teamId"], entryRows);
-    for (const row of entryRows)
-      transaction.publish(`team:${row.teamId}`, `player:${row.playerId}`);
+    await storePlayerDrafts(transaction, this.players);
+    await scheduleRosterChecks(transaction, [...this.teamIdsToCheck]);
   }
 
-  private identifyPlayer(
+  /** Takes exact matches first and then the longest names, so that the list's order does not matter. */
+  private registerList(
     roster: Roster,
-    identity: PlayerIdentity,
-    name: string,
-    sourceId: string | undefined,
-  ): PlayerDraft {
-    const { teamId } = roster;
-    const sourceKey = getSourceKey(roster);
-    const entries = this.getEntries(teamId);
-    const findOrCreatePlayer = (candidates: RosterDraft[]) =>
-      matchPlayer(candidates, identity) ??
-      this.addPlayer({ id: UNASSIGNED_ID, name, storedName: null, sourceKeys: [] });
-    if (sourceId === undefined) return findOrCreatePlayer(entries);
+    descriptions: PlayerDescription[],
+    kind: ListKind,
+  ): PlayerDraft[] {
+    const players: PlayerDraft[] = [];
+    const listedPlayers = new Set<PlayerDraft>();
+    const assignPlayer = (index: number, report: PlayerReport, player: PlayerDraft) => {
+      players[index] = player;
+      listedPlayers.add(player);
+      this.linkPlayer(player, report);
+      this.updatePlayer(player, report);
+    };
 
-    const link = { source: sourceKey, sport: getTeamSport(teamId), sourceId };
-    const linkedPlayer = this.playersBySourceId.get(buildLinkKey(link));
-    if (linkedPlayer) return linkedPlayer;
-
-    // Two ids in one season are two players, but some sources issue new ids every season.
-    const linkedTeammates = new Set(
-      entries
-        .filter(
-          (entry) =>
-            entry.season === identity.season && entry.player.sourceKeys.includes(sourceKey),
-        )
-        .map((entry) => entry.player),
-    );
-    const player = findOrCreatePlayer(
-      entries.filter((entry) => !linkedTeammates.has(entry.player)),
-    );
-    player.sourceKeys.push(sourceKey);
-    this.playersBySourceId.set(buildLinkKey(link), player);
-    this.newLinks.push({ player, ...link });
-    return player;
+    const unmatchedRows: { index: number; report: PlayerReport }[] = [];
+    this.buildReports(roster, descriptions, kind).forEach((report, index) => {
+      const player = this.findExactMatch(report);
+      if (player) assignPlayer(index, report, player);
+      else unmatchedRows.push({ index, report });
+    });
+    for (const { index, report } of sortBy(unmatchedRows, [(row) => -row.report.nameKey.length])) {
+      const player =
+        this.findExactMatch(report) ??
+        this.findInexactMatch(report, listedPlayers) ??
+        this.addPlayer(UNASSIGNED_ID, report);
+      assignPlayer(index, report, player);
+    }
+    return players;
   }
 
-  private addPlayer(player: PlayerDraft): PlayerDraft {
+  private buildReports(
+    roster: Roster,
+    descriptions: PlayerDescription[],
+    kind: ListKind,
+  ): PlayerReport[] {
+    const source = buildPlayerSourceKey(roster);
+    const sport = getTeamSport(roster.teamId);
+    return descriptions.map((description) => {
+      const name = this.normalizeName(description.name);
+      const sourceId = description.playerSourceId;
+      return {
+        name,
+        nameKey: this.getNameKey(name),
+        nameOrigin: isOpponentRoster(roster) ? "opponent" : "source",
+        number: description.number || null,
+        season: roster.season,
+        roster,
+        kind,
+        description,
+        link: sourceId === undefined ? undefined : { source, sport, sourceId },
+      };
+    });
+  }
+
+  private findExactMatch(report: PlayerReport): PlayerDraft | undefined {
+    return (
+      (report.link && this.playersByLink.get(buildLinkKey(report.link))) ??
+      this.getIndex(report.roster.teamId)
+        .listExactMatches(report)
+        .find((player) => !hasOtherSourceId(player, report))
+    );
+  }
+
+  /** A lineup has one spelling of each player. A roster may repeat a player under a shorter name. */
+  private findInexactMatch(
+    report: PlayerReport,
+    listedPlayers: Set<PlayerDraft>,
+  ): PlayerDraft | undefined {
+    const { teamId } = report.roster;
+    const matches = matchPlayers(this.getIndex(teamId), report, (player, relation) => {
+      const mayRepeat = report.kind === "roster" && relation !== "similar";
+      return (mayRepeat || !listedPlayers.has(player)) && !hasOtherSourceId(player, report);
+    });
+    if (matches.length <= 1) return matches[0];
+    this.teamIdsToCheck.add(teamId);
+    return undefined;
+  }
+
+  private addPlayer(id: string, { name, nameOrigin }: StatedName): PlayerDraft {
+    const stored = id === UNASSIGNED_ID ? null : { name, nameOrigin };
+    const player = { id, name, nameOrigin, stored, sourceKeys: [], newLinks: [], entries: [] };
     this.players.push(player);
     return player;
   }
 
-  private getEntries(teamId: string): RosterDraft[] {
-    const entries = this.entriesByTeamId.get(teamId) ?? [];
-    this.entriesByTeamId.set(teamId, entries);
-    return entries;
+  private linkPlayer(player: PlayerDraft, { link }: PlayerReport): void {
+    if (!link || this.playersByLink.has(buildLinkKey(link))) return;
+    this.playersByLink.set(buildLinkKey(link), player);
+    player.sourceKeys.push(link.source);
+    player.newLinks.push(link);
+  }
+
+  /** Another team's feed key may add a player or a season's entry, but change neither. */
+  private updatePlayer(player: PlayerDraft, report: PlayerReport): void {
+    const { roster } = report;
+    const knownEntry = findEntry(player, roster);
+    const entry = knownEntry ?? addEntry(player, roster);
+    const [previousName, previousNumber] = [player.name, entry.number];
+    const isOpponentDraft = player.stored === null && player.nameOrigin === "opponent";
+    const mayChange = report.nameOrigin !== "opponent" || isOpponentDraft;
+
+    if (entry.onlyGameId !== roster.gameId) entry.onlyGameId = null;
+    if (mayChange || !knownEntry) updateDetails(entry, report.description, report.kind);
+    if (mayChange) {
+      const { name, nameOrigin } = chooseName(player, report);
+      player.name = name;
+      player.nameOrigin = nameOrigin;
+    }
+    if (knownEntry && player.name === previousName && entry.number === previousNumber) return;
+    this.reindexPlayer(player, roster.teamId);
+    if (knownEntry) this.teamIdsToCheck.add(roster.teamId);
+  }
+
+  private reindexPlayer(player: PlayerDraft, teamId: string): void {
+    const index = this.getIndex(teamId);
+    for (const candidate of index.listPlayerCandidates(player)) {
+      if (!candidate.isAlias) index.removeCandidate(candidate);
+    }
+    const { name } = player;
+    const nameKey = this.getNameKey(name);
+    for (const { number, season } of player.entries.filter((entry) => entry.teamId === teamId)) {
+      index.addCandidate({ player, name, nameKey, number, season, isAlias: false });
+    }
   }
 }

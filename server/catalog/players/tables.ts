@@ -1,12 +1,27 @@
-import type { Generated } from "kysely";
+import type { Generated, Selectable } from "kysely";
 
 import type { Sport } from "@chalkline/core/games/sports";
-import type { PlayerMerge } from "@chalkline/core/schemas/corrections";
+import type { NameOrigin } from "@chalkline/core/players/chooseName";
+import type { PlayerMerge } from "@chalkline/core/schemas/playerAdmin";
+
+import type { Schema } from "../../platform/database/schema";
+
+/** A source's own id for a player. `source` is a key from `buildPlayerSourceKey`. */
+export interface PlayerLink {
+  source: string;
+  sport: Sport;
+  sourceId: string;
+}
 
 declare module "../../platform/database/schema" {
   interface Schema {
     /** `nameKey` is `buildSearchKey(name)`. */
-    players: { id: Generated<string>; name: string; nameKey: string };
+    players: {
+      id: Generated<string>;
+      name: string;
+      nameKey: string;
+      nameOrigin: Generated<NameOrigin>;
+    };
     rosterEntries: {
       playerId: string;
       season: number;
@@ -17,8 +32,8 @@ declare module "../../platform/database/schema" {
       /** The game that listed the entry, as long as no other game or import has. */
       onlyGameId: Generated<string | null>;
     };
-    playerSourceIds: { source: string; sport: Sport; sourceId: string; playerId: string };
-    /** The roster entries of players who were merged into `playerId`, which sources still send. */
+    playerSourceIds: PlayerLink & { playerId: string };
+    /** The spellings that `playerId` lost in a merge or a rename, which sources still send. */
     playerAliases: {
       playerId: string;
       season: number;
@@ -28,5 +43,9 @@ declare module "../../platform/database/schema" {
     };
     /** The player that each id deleted by a merge now leads to. */
     mergedPlayers: PlayerMerge;
+    /** The queue of teams to search for players who are stored more than once. */
+    rosterChecks: { id: Generated<number>; teamId: string };
   }
 }
+
+export type RosterEntry = Selectable<Schema["rosterEntries"]>;

@@ -1,6 +1,5 @@
-import { uniq } from "es-toolkit";
+import { groupBy } from "es-toolkit";
 
-import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 import type { Sport } from "@chalkline/core/games/sports";
 
 import type { DataContext } from "../../../platform/context";
@@ -22,17 +21,18 @@ export function storeRosters(
   source: GameSource,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    const teamIds = uniq(entries.map((entry) => entry.teamId));
+    const entriesByTeamId = groupBy(entries, (entry) => entry.teamId);
+    const teamIds = Object.keys(entriesByTeamId);
     await lockTeams(transaction, teamIds);
-    const sourceKey = buildSourceKey(source);
     const registry = new PlayerRegistry();
     await registry.loadPlayers(
       transaction.database,
-      teamIds.map((teamId) => ({ teamId, season, sourceKey })),
+      teamIds.map((teamId) => ({ teamId, season, source })),
       entries.flatMap((entry) => entry.playerSourceId ?? []),
     );
-    for (const entry of entries)
-      registry.registerPlayer({ teamId: entry.teamId, season, sourceKey }, entry, "roster");
+    for (const [teamId, teamEntries] of Object.entries(entriesByTeamId)) {
+      registry.registerRoster({ teamId, season, source }, teamEntries);
+    }
     await registry.storePlayers(transaction);
     transaction.publish(`schedule:${sport}`);
   });

@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { describeRosterEntry, formatQuantity } from "@/components/corrections/labels";
+import { formatQuantity } from "@/components/corrections/labels";
+import { describeRosterEntry } from "@/components/playerAdmin/describeRosterEntry";
 import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";

@@ -2,9 +2,10 @@ import type { Sport } from "@chalkline/core/games/sports";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 
-import { describeRosterEntry } from "@/components/corrections/labels";
+import { describeRosterEntry } from "@/components/playerAdmin/describeRosterEntry";
+import { describePlayerLimit } from "@/components/search/resultLimits";
+import { SheetSearchHeader } from "@/components/search/SheetSearchHeader";
 import { OptionSheet } from "@/components/ui/OptionSheet";
-import { SearchField } from "@/components/ui/SearchField";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useTeams } from "@/hooks/useTeams";
@@ -16,7 +17,7 @@ interface PlayerSheetProps {
   title: string;
   sport: Sport;
   /** The page that is already chosen for the other side of the merge. */
-  excludedId: string | undefined;
+  excludedId?: string;
   onSelect: (playerId: string) => void;
   onClose: () => void;
 }
@@ -47,7 +48,8 @@ export function PlayerSheet({ sport, excludedId, ...sheetProps }: PlayerSheetPro
       isOpen
       isTall
       header={
-        <SearchField
+        <SheetSearchHeader
+          note={query.currentData?.hasMorePlayers ? describePlayerLimit(options.length) : undefined}
           label="Search players"
           maxLength={100}
           value={searchText}

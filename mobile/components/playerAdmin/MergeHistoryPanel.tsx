@@ -1,0 +1,104 @@
+import type { Sport } from "@chalkline/core/games/sports";
+import type { MergeRecord } from "@chalkline/core/schemas/playerAdmin";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AdminCard } from "@/components/admin/AdminCard";
+import { formatTimestamp } from "@/components/admin/formatTimestamp";
+import { PagedList } from "@/components/admin/PagedList";
+import { StatusPill } from "@/components/admin/StatusPill";
+import { Button } from "@/components/ui/Button";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconTile } from "@/components/ui/IconTile";
+import { useToast } from "@/components/ui/Toast";
+import {
+  useListPlayerMergesInfiniteQuery,
+  useUndoPlayerMergeMutation,
+} from "@/slices/adminPlayers";
+
+function UndoDialog({ merge, onClose }: { merge: MergeRecord; onClose: () => void }) {
+  const showToast = useToast();
+  const [undoMerge, { isLoading, error }] = useUndoPlayerMergeMutation();
+
+  async function restorePage() {
+    if ((await undoMerge(merge.duplicateId)).error) return;
+    onClose();
+    showToast({ message: `${merge.duplicateName} has a page again` });
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title="Undo this merge?"
+      message={`${merge.duplicateName} gets a page again, with its games, followers and claims. It then stays apart from ${merge.keptName}.`}
+      confirmLabel="Undo merge"
+      isLoading={isLoading}
+      onConfirm={() => void restorePage()}
+      onCancel={onClose}
+      error={error}
+    />
+  );
+}
+
+function MergeCard({ merge, onUndo }: { merge: MergeRecord; onUndo: () => void }) {
+  const title = `${merge.duplicateName} into ${merge.keptName}`;
+  return (
+    <AdminCard
+      title={title}
+      subtitle={formatTimestamp(merge.mergedAt)}
+      leading={<IconTile icon="git-merge" accent="blue" />}
+    >
+      <View style={styles.footer}>
+        <View>
+          {merge.isAutomatic ? (
+            <StatusPill tone="neutral" label="Automatic" />
+          ) : (
+            <StatusPill tone="edited" label="By an admin" />
+          )}
+        </View>
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          label="Undo"
+          aria-label={`Undo ${title}`}
+          onPress={onUndo}
+        />
+      </View>
+    </AdminCard>
+  );
+}
+
+export function MergeHistoryPanel({ sport }: { sport: Sport }) {
+  const query = useListPlayerMergesInfiniteQuery(sport);
+  const [mergeToUndo, setMergeToUndo] = useState<MergeRecord | null>(null);
+  return (
+    <>
+      <PagedList
+        query={query}
+        renderPage={({ merges }) =>
+          merges.map((merge) => (
+            <MergeCard key={merge.duplicateId} merge={merge} onUndo={() => setMergeToUndo(merge)} />
+          ))
+        }
+        emptyState={
+          <EmptyState
+            icon="git-merge"
+            title="No merges yet"
+            message="Merged pages are listed here, so that you can undo a mistake."
+          />
+        }
+      />
+      {mergeToUndo && <UndoDialog merge={mergeToUndo} onClose={() => setMergeToUndo(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+});
