@@ -28,6 +28,11 @@ test.each([
   ["4\tTexas A&M (61)\t20-3\t775\t1", "4 texas am"],
   ["4\u00a0Miami (FL) (3) 20-3", "4 miami fl"],
   ['"4";"Miami (FL)";"NR"', "4 miami fl"],
+  ["4. LSU (NR)", "4 lsu"],
+  ["4. LSU NR", "4 lsu"],
+  ["4. Miami (FL) (LW: 9)", "4 miami fl"],
+  ["4. Miami, FL 20-3", "4 miami fl"],
+  ["4,LSU,SEC", "4 lsu"],
   ["| 4 | LSU | 20-3 |", "4 lsu"],
 ])("reads %j", (line, expected) => {
   expect(listEntries(line)).toEqual([expected]);
@@ -86,4 +91,24 @@ test.each([
 test("dates, dividers and teams that dropped out are not taken for entries", () => {
   const text = "D1Baseball\n3/3/2025\n1 LSU\n---\n2 Tennessee\nDropped out: Duke (9-5)\n2025-03-03";
   expect(listEntries(text)).toEqual(["1 lsu", "2 tennessee"]);
+});
+
+test.each([
+  "1 LSU\nDropped Out\n22. Tennessee",
+  "1 LSU\nDropped out of the rankings:\nNo. 22 Tennessee (9-5)\nNorth Carolina",
+  "LSU\nOthers Receiving Votes\nTennessee",
+  "Dropped out\n22 Tennessee\n1 LSU",
+  "Rank\tTeam\n1\tLSU\nDropped Out\n22\tTennessee",
+  "1\nLSU\nDropped Out\n22\nTennessee",
+])("the teams under the heading in %j are not ranked", (text) => {
+  expect(listEntries(text)).toEqual(["1 lsu"]);
+});
+
+test("ranks on lines of their own keep their ties", () => {
+  const text = "Rank\nTeam\n1\nLSU\n20-3\n4\nT2\nTennessee\n19-4\nNR\n\nT2\n\nTexas A&M\n18-5\n9";
+  expect(listEntries(text)).toEqual(["1 lsu", "2 tennessee", "2 texas am"]);
+});
+
+test("a misspelled team under its rank is invalid", () => {
+  expect(listEntries("1\nTenessee\n2\nLSU")).toEqual(["Unknown: Tenessee", "2 lsu"]);
 });

@@ -1,4 +1,5 @@
-import type { PollEntry, PollPreview, PollText } from "@chalkline/core/schemas/rankings";
+import type { PollPublication } from "@chalkline/core/schemas/polls";
+import type { PollPreview, PollText } from "@chalkline/core/schemas/rankings";
 
 import { api } from "@/slices/api";
 
@@ -8,7 +9,7 @@ const adminPollsApi = api.injectEndpoints({
       query: (data) => ({ url: "/admin/polls/preview", method: "POST", data }),
       keepUnusedDataFor: 0,
     }),
-    publishPoll: build.mutation<PollPreview, PollEntry>({
+    publishPoll: build.mutation<PollPreview, PollPublication>({
       query: (data) => ({ url: "/admin/polls", method: "POST", data }),
       invalidatesTags: ["Rankings", "Teams"],
     }),

@@ -17,11 +17,25 @@ import { useGetPollPreviewQuery } from "@/slices/adminPolls";
 
 const EXPECTED_TEAM_COUNT = 25;
 
+/** Only a tie for the last rank makes a poll longer than expected. */
+function TeamCountPill({ ranks }: { ranks: number[] }) {
+  if (ranks.length <= EXPECTED_TEAM_COUNT) {
+    const tone = ranks.length === EXPECTED_TEAM_COUNT ? "success" : "warning";
+    return <StatusPill tone={tone} label={`${ranks.length} of ${EXPECTED_TEAM_COUNT} teams`} />;
+  }
+  const lastRank = Math.max(...ranks);
+  return ranks.filter((rank) => rank < lastRank).length < EXPECTED_TEAM_COUNT ? (
+    <StatusPill tone="success" label={`${ranks.length} teams, with a tie at ${lastRank}`} />
+  ) : (
+    <StatusPill tone="warning" label={`${ranks.length} teams, not ${EXPECTED_TEAM_COUNT}`} />
+  );
+}
+
 /** Lines to fix come first, where they are visible while the admin types. */
 function PollLineList({ lines, getTeam }: { lines: PollLine[]; getTeam: GetTeam }) {
   const invalidLines = lines.filter((line) => line.status === "invalid");
   const otherLines = lines.filter((line) => line.status !== "invalid");
-  const rankedCount = lines.filter((line) => line.status === "ranked").length;
+  const ranks = lines.filter((line) => line.status === "ranked").map((line) => line.rank);
   return (
     <Card isFlush>
       <View style={styles.header} aria-live="polite">
@@ -31,10 +45,7 @@ function PollLineList({ lines, getTeam }: { lines: PollLine[]; getTeam: GetTeam 
         {invalidLines.length > 0 && (
           <StatusPill tone="failure" label={`${invalidLines.length} to fix`} />
         )}
-        <StatusPill
-          tone={rankedCount >= EXPECTED_TEAM_COUNT ? "success" : "warning"}
-          label={`${rankedCount} of ${EXPECTED_TEAM_COUNT} teams`}
-        />
+        <TeamCountPill ranks={ranks} />
       </View>
       {[...invalidLines, ...otherLines].map((line) => (
         <Fragment key={line.lineNumber}>

@@ -10,6 +10,7 @@ import { withAdminGate } from "@/components/admin/withAdminGate";
 import { PollPreview } from "@/components/polls/PollPreview";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { DateSheet } from "@/components/ui/DateSheet";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Notice } from "@/components/ui/Notice";
@@ -26,6 +27,7 @@ import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
 import { usePublishPollMutation } from "@/slices/adminPolls";
 import { useGetRankingsQuery } from "@/slices/rankings";
+import { isApiError } from "@/utils/apiError";
 
 function PollEntryForm() {
   const navigation = useNavigation();
@@ -50,9 +52,9 @@ function PollEntryForm() {
     draft.updateValues({ body });
   }
 
-  async function submitPoll() {
+  async function submitPoll({ replace }: { replace: boolean }) {
     const entry = draft.validateValues(pollEntrySchema, { sport, name, date, text });
-    if (!entry || (await publishPoll(entry)).error) return;
+    if (!entry || (await publishPoll({ ...entry, replace })).error) return;
     draft.discardChanges();
     const openRankings = () =>
       navigation.navigate(
@@ -63,11 +65,16 @@ function PollEntryForm() {
     showToast({ message: "Poll published", action: { label: "View", onPress: openRankings } });
   }
 
+  const dateConflict = isApiError(error) && error.code === "poll_exists" ? error : undefined;
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      {!dateConflict && <ErrorNotice error={error} />}
       <ActionRow>
-        <Button label="Publish poll" isLoading={isLoading} onPress={() => void submitPoll()} />
+        <Button
+          label="Publish poll"
+          isLoading={isLoading}
+          onPress={() => void submitPoll({ replace: false })}
+        />
       </ActionRow>
     </>
   );
@@ -118,6 +125,17 @@ function PollEntryForm() {
           <PollPreview key={sport} sport={sport} text={text} />
         </View>
       </View>
+      {dateConflict && (
+        <ConfirmDialog
+          isOpen
+          isDestructive
+          title="Replace this date’s poll?"
+          message={`${dateConflict.message} To keep both, cancel and choose another date.`}
+          confirmLabel="Replace poll"
+          onConfirm={() => void submitPoll({ replace: true })}
+          onCancel={resetError}
+        />
+      )}
       <DateSheet
         isOpen={isDateSheetOpen}
         onClose={() => setDateSheetOpen(false)}

@@ -4,6 +4,8 @@ import { importContents } from "../../../test/support/imports";
 import { postFinals } from "../../../test/support/results";
 import { startTestServer } from "../../../test/support/testServer";
 import { selectPollRank } from "../../derived/rankings/queries";
+import { runTransaction } from "../../platform/database/transaction";
+import { storePoll } from "./storePoll";
 
 let server;
 beforeEach(async () => {
@@ -11,11 +13,11 @@ beforeEach(async () => {
   return server.stop;
 });
 
-async function postPoll(date, text, path = "/admin/polls") {
+async function postPoll(date, text, { path = "/admin/polls", ...fields } = {}) {
   const { token } = await server.createSession("admin@example.com", "admin");
   return server.request("POST", path, {
     token,
-    body: { sport: "baseball", name: "Media", date, text },
+    body: { sport: "baseball", name: "Media", date, text, ...fields },
   });
 }
 
@@ -53,6 +55,37 @@ test("entering a date again replaces its poll", async () => {
   expect((await getPoll()).rankings).toMatchObject([{ teamId: "baseball-texas" }]);
 });
 
+test.each([{ replace: false }, { name: "Coaches" }])(
+  "a poll with %j does not replace its date's poll",
+  async (fields) => {
+    await postPoll("2025-03-03", "1 LSU");
+    expect(await postPoll("2025-03-03", "1 Texas", fields)).toMatchObject({
+      status: 409,
+      body: {
+        error: { code: "poll_exists", message: "Media is already published for March 3, 2025." },
+      },
+    });
+  },
+);
+
+test("a poll of another name replaces its date's poll on request", async () => {
+  await postPoll("2025-03-03", "1 LSU");
+  await postPoll("2025-03-03", "1 Texas", { name: "Coaches", replace: true });
+  expect((await getPoll()).pollName).toBe("Coaches");
+});
+
+test.each(["feed", "import"])("the %s does not replace an admin's poll", async (origin) => {
+  await postPoll("2025-03-03", "1 LSU");
+  const poll = {
+    sport: "baseball",
+    name: "Media",
+    date: "2025-03-03",
+    ranks: [{ teamId: "baseball-rice", rank: 1 }],
+  };
+  await runTransaction(server.context, (transaction) => storePoll(transaction, poll, origin));
+  expect((await getPoll()).rankings).toMatchObject([{ teamId: "baseball-lsu" }]);
+});
+
 test("the team directory has ranks from the latest poll only", async () => {
   await postPoll("2025-03-03", "1 LSU");
   await postPoll("2025-03-10", "3 Rice");
@@ -64,13 +97,13 @@ test.each([
   ["2025-03-03", "1 LSU\n2 Tenessee", 'Line 2: No baseball team is called "Tenessee".'],
   ["2025-03-03", "Top 25", "No line names a team."],
   ["2099-03-03", "1 LSU", "A poll's date can't be in the future."],
-])("the poll of %s, %j, is refused whole", async (date, text, message) => {
+])("the poll of %s, %j, is rejected whole", async (date, text, message) => {
   expect(await postPoll(date, text)).toMatchObject({ status: 400, body: { error: { message } } });
   expect((await getPoll()).rankings).toEqual([]);
 });
 
 test("a preview reads the lines without storing them", async () => {
-  const { body } = await postPoll("2025-03-03", "1 Mississippi", "/admin/polls/preview");
+  const { body } = await postPoll("2025-03-03", "1 Mississippi", { path: "/admin/polls/preview" });
   expect(body.lines).toMatchObject([{ status: "ranked", teamId: "baseball-ole-miss" }]);
   expect((await getPoll()).rankings).toEqual([]);
 });

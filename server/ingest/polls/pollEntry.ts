@@ -1,20 +1,20 @@
-import { addDays } from "@chalkline/core/format/dates";
+import { addDays, formatLongDate } from "@chalkline/core/format/dates";
 import { parsePollText } from "@chalkline/core/rankings/pollText";
+import { pollPublicationSchema, type PollPublication } from "@chalkline/core/schemas/polls";
 import {
-  pollEntrySchema,
   pollPreviewSchema,
   pollTextSchema,
-  type PollEntry,
   type PollPreview,
   type PollText,
 } from "@chalkline/core/schemas/rankings";
+import { buildSearchKey } from "@chalkline/core/search/searchKey";
 
 import type { DataContext } from "../../platform/context";
 import { runTransaction } from "../../platform/database/transaction";
 import { HttpError } from "../../platform/http/errors";
 import type { Routes } from "../../platform/http/routes";
 import { loadTeamMatcher } from "../../catalog/teams/teamMatcher";
-import { storePoll } from "./storePoll";
+import { lockPollDate, storePoll } from "./storePoll";
 
 /** A poll dated further ahead, by a typing error, would hide every real poll until that date. */
 const MAX_DAYS_AHEAD = 1;
@@ -23,7 +23,7 @@ async function previewPoll(context: DataContext, { sport, text }: PollText): Pro
   return { lines: parsePollText(text, await loadTeamMatcher(context.database, sport)) };
 }
 
-async function publishPoll(context: DataContext, entry: PollEntry): Promise<PollPreview> {
+async function publishPoll(context: DataContext, entry: PollPublication): Promise<PollPreview> {
   const { sport, name, date } = entry;
   if (date > addDays(context.clock.now().toISOString(), MAX_DAYS_AHEAD)) {
     throw new HttpError(400, "invalid_poll", "A poll's date can't be in the future.");
@@ -40,9 +40,15 @@ async function publishPoll(context: DataContext, entry: PollEntry): Promise<Poll
   const ranks = lines.filter((line) => line.status === "ranked");
   if (ranks.length === 0) throw new HttpError(400, "invalid_poll", "No line names a team.");
 
-  await runTransaction(context, (transaction) =>
-    storePoll(transaction, { sport, name, date, ranks }),
-  );
+  await runTransaction(context, async (transaction) => {
+    const current = await lockPollDate(transaction, sport, date);
+    const isCorrection = current && buildSearchKey(current.name) === buildSearchKey(name);
+    if (current && !(entry.replace ?? isCorrection)) {
+      const message = `${current.name} is already published for ${formatLongDate(date)}.`;
+      throw new HttpError(409, "poll_exists", message);
+    }
+    await storePoll(transaction, { sport, name, date, ranks }, "admin");
+  });
   return { lines };
 }
 
@@ -55,7 +61,13 @@ export function registerPollEntryRoutes(routes: Routes, context: DataContext): v
   );
   routes.post(
     "/polls",
-    { schema: { ...schema, summary: "Publish or replace a date's poll", body: pollEntrySchema } },
+    {
+      schema: {
+        ...schema,
+        summary: "Publish or replace a date's poll",
+        body: pollPublicationSchema,
+      },
+    },
     ({ body }) => publishPoll(context, body),
   );
 }

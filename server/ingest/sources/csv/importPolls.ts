@@ -41,7 +41,9 @@ export async function importPolls(run: ImportRun, path: string): Promise<void> {
       : [];
     for (const { name, date, ranks } of polls) {
       const keptRanks = keptPolls.find((poll) => poll.date === date)?.ranks ?? [];
-      await storePoll(transaction, { sport, season, name, date, ranks: [...ranks, ...keptRanks] });
+      const poll = { sport, season, name, date, ranks: [...ranks, ...keptRanks] };
+      const isStored = await storePoll(transaction, poll, "import");
+      if (!isStored) run.reportProgress(`Polls: ${date} keeps the poll that an admin entered`);
     }
   });
   run.reportProgress(`Polls: ${polls.length}`);

@@ -24,6 +24,8 @@ export async function pullPoll(context: PullContext, sport: Sport, slug: string)
 
   const problem = `${poll.name} names teams that cannot be identified: ${unknownNames.join(", ")}.`;
   if (unknownNames.length > ranks.length) throw new Error(problem);
-  await runTransaction(context, (transaction) => storePoll(transaction, { ...poll, sport, ranks }));
+  await runTransaction(context, (transaction) =>
+    storePoll(transaction, { ...poll, sport, ranks }, "feed"),
+  );
   if (unknownNames.length > 0) await recordSourceError(context, NATIONAL_SOURCE, problem);
 }
