@@ -3,7 +3,6 @@ import { createGameRowMover } from "../games/deleteDuplicateGame";
 import { redirectMergedGames } from "../games/mergedGames";
 import { registerFeedAdminRoutes } from "./feedRoutes";
 import { registerGameAdminRoutes } from "./gameRoutes";
-import { registerPlayerAdminRoutes } from "./playerRoutes";
 import { registerTeamNameRoutes } from "./teamNameRoutes";
 import { registerVoidRoutes } from "./voidRoutes";
 
@@ -14,7 +13,6 @@ export const correctionsFeature: Feature = {
     redirectMergedGames(routes, context.database);
     registerFeedAdminRoutes(routes, context);
     registerGameAdminRoutes(routes, context);
-    registerPlayerAdminRoutes(routes, context);
     registerTeamNameRoutes(routes, context);
     registerVoidRoutes(routes, context);
   },
