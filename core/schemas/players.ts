@@ -78,6 +78,7 @@ const gameLogEntrySchema = z.object({
   status: gameStatusSchema,
   side: sideSchema,
   neutral: z.boolean(),
+  hostBatsFirst: z.boolean(),
   teamId: z.string(),
   opponentId: z.string(),
   teamRuns: z.int().nullable(),

@@ -4,12 +4,12 @@ import type { PlayResult } from "../plays/playDetails";
 import type { BattingStats } from "../schemas/stats";
 import type { SettledGame } from "./settleGame";
 
-/** A batter's line with a runner on second or third, or null unless the plays establish it. */
+/** A batter's line with a runner on second or third, or null unless a final's plays give it. */
 export function countRispStats(
-  { events, isReconciled, isBoxPartial }: SettledGame,
+  { game, events, isReconciled, isBoxPartial }: SettledGame,
   playerId: string,
 ): BattingStats | null {
-  if (!isReconciled || isBoxPartial) return null;
+  if (game.status !== "final" || !isReconciled || isBoxPartial) return null;
   const appearances = events.filter((event) => event.result && event.batter?.playerId === playerId);
   if (appearances.length === 0 || appearances.some((event) => !event.basesBefore)) return null;
 

@@ -1,6 +1,13 @@
 import { getWinningSide } from "../games/gameStatus";
 import { buildScorebook } from "../plays/buildScorebook";
-import type { LiveState, PlayEvent, ReportedPlay, RosterEntry, Scorebook } from "../plays/types";
+import type {
+  LiveState,
+  Player,
+  PlayEvent,
+  ReportedPlay,
+  RosterEntry,
+  Scorebook,
+} from "../plays/types";
 import type { GameDetail } from "../schemas/gameDetail";
 import type { GameStatus, LineScore, Side } from "../schemas/games";
 import type { BattingStats, Decision, FieldingStats, PitchingStats } from "../schemas/stats";
@@ -8,7 +15,11 @@ import { contradictsScore, isPartialBox, isPartialLineScore } from "./gameCovera
 
 type DetailedGame = GameDetail["game"];
 
-export interface ReportedLine extends RosterEntry {
+export interface GamePlayer extends RosterEntry {
+  verified: boolean;
+}
+
+export interface ReportedLine extends GamePlayer {
   type: "bat" | "pitch" | "field";
   number: string | null;
   position: string | null;
@@ -23,7 +34,7 @@ export interface GameReport {
   lines: ReportedLine[];
   /** In playing order. */
   plays: ReportedPlay[];
-  roster: RosterEntry[];
+  roster: GamePlayer[];
   /** The game's status when its box score, and its line score, were last reported. */
   boxStatus: GameStatus | null;
   lineScoreStatus: GameStatus | null;
@@ -55,13 +66,17 @@ function dropContradictedDecisions({ game, lines }: GameReport): ReportedLine[] 
   });
 }
 
-function listFilledLines(reportedLines: ReportedLine[], scorebook: Scorebook): SettledLine[] {
+function listFilledLines({ lines, roster }: GameReport, scorebook: Scorebook): SettledLine[] {
+  const verifiedIds = [...lines, ...roster]
+    .filter((player) => player.verified)
+    .map((player) => player.playerId);
   return scorebook.lines.map((line) => ({
     playerId: line.playerId,
     side: line.side,
     name: line.name,
+    verified: verifiedIds.includes(line.playerId),
     type: line.type,
-    number: line.boxIndex === null ? null : (reportedLines[line.boxIndex]?.number ?? null),
+    number: line.boxIndex === null ? null : (lines[line.boxIndex]?.number ?? null),
     position: line.position ?? null,
     starter: line.starter ?? null,
     decision: line.type === "pitch" ? (line.decision ?? null) : null,
@@ -132,10 +147,24 @@ export function settleGame(report: GameReport): SettledGame {
     // Figures for the whole game would contradict the reported ones beside them.
     lines: isBoxPartial
       ? box.map((line) => ({ ...line, countedKeys: [] }))
-      : listFilledLines(box, scorebook),
-    events: scorebook.events.map((event, index) => ({ text: plays[index]?.text ?? "", ...event })),
+      : listFilledLines(report, scorebook),
+    events: scorebook.events.map((event, index) =>
+      Object.assign(event, { text: plays[index]?.text ?? "" }),
+    ),
     isBoxPartial,
     isReconciled,
     liveState,
   };
+}
+
+/** Whether the plays name someone who is tied to no player. */
+export function hasUnmatchedName({ lines, events }: SettledGame): boolean {
+  const isUnmatched = (player?: Player | null) => player?.playerId === null;
+  return (
+    lines.some(isUnmatched) ||
+    events.some(
+      ({ batter, pitcher, substitution }) =>
+        isUnmatched(batter) || isUnmatched(pitcher) || isUnmatched(substitution?.incoming),
+    )
+  );
 }

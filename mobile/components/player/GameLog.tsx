@@ -45,7 +45,8 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
   };
 
   function renderName(entry: GameLogEntry) {
-    const prefix = entry.side === "home" || entry.neutral ? "vs" : "at";
+    const isHost = entry.side === (entry.hostBatsFirst ? "away" : "home");
+    const prefix = isHost || entry.neutral ? "vs" : "at";
     return (
       <TwoLineName
         name={`${prefix} ${getTeam(entry.opponentId).short}`}

@@ -1,5 +1,3 @@
-import { sql } from "kysely";
-
 import { formatInningsPitched } from "@chalkline/core/format/innings";
 import type {
   BattingLine,
@@ -10,7 +8,6 @@ import type {
 import type { Play } from "@chalkline/core/schemas/plays";
 import type { SettledEvent, SettledLine } from "@chalkline/core/stats/settleGame";
 
-import { selectVerified } from "../../catalog/players/verification";
 import { findRecap } from "../../derived/recaps/queries";
 import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
 import { findScoreCorrectionTime } from "../../derived/scorebook/scoreCorrections";
@@ -20,9 +17,8 @@ import { createNotFoundError } from "../../platform/http/errors";
 function convertLine(
   { type, decision, countedKeys, ...fields }: SettledLine,
   gameId: string,
-  verified: boolean,
 ): BattingLine | PitchingLine | FieldingLine {
-  const line = { gameId, verified, ...fields, ...(countedKeys.length > 0 && { countedKeys }) };
+  const line = { gameId, ...fields, ...(countedKeys.length > 0 && { countedKeys }) };
   if (type !== "pitch") return { type, ...line };
   const { outs } = line.stats;
   const IP = outs === undefined ? undefined : formatInningsPitched(outs);
@@ -47,30 +43,17 @@ function convertEvent(event: SettledEvent, gameId: string, index: number): Play 
   };
 }
 
-async function listVerifiedIds(database: Database, lines: SettledLine[]): Promise<string[]> {
-  const playerIds = lines.flatMap((line) => line.playerId ?? []);
-  const players = await database
-    .selectFrom("players")
-    .select(["id", selectVerified("players.id")])
-    .where("id", "=", sql<string>`any(${playerIds})`)
-    .execute();
-  return players.filter((player) => player.verified).map((player) => player.id);
-}
-
 export async function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
   const [settled] = await loadSettledGames(database, [gameId]);
   if (!settled) throw createNotFoundError("game");
 
   const { game, events, isBoxPartial } = settled;
   const isFinal = game.status === "final";
-  const [verifiedIds, recap, scoreCorrectedAt] = await Promise.all([
-    listVerifiedIds(database, settled.lines),
+  const [recap, scoreCorrectedAt] = await Promise.all([
     isFinal ? findRecap(database, settled) : null,
     isFinal ? findScoreCorrectionTime(database, gameId) : null,
   ]);
-  const lines = settled.lines.map((line) =>
-    convertLine(line, gameId, line.playerId !== null && verifiedIds.includes(line.playerId)),
-  );
+  const lines = settled.lines.map((line) => convertLine(line, gameId));
   return {
     game,
     box: lines.filter((line) => line.type !== "field"),

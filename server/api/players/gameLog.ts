@@ -17,7 +17,8 @@ export async function loadGameLog(database: Database, playerId: string): Promise
   const games = await database
     .selectFrom("games")
     .select(PLAYING_ORDER_FIELDS)
-    .select(["id as gameId", "season", "status", "neutral", "homeRuns", "awayRuns"])
+    .select(["id as gameId", "season", "status", "homeRuns", "awayRuns"])
+    .select(["neutral", "hostBatsFirst"])
     .where("id", "=", sql<string>`any(${Object.keys(linesByGameId)})`)
     .where("status", "in", ["live", "final"])
     .where("stage", "!=", "exhibition")
@@ -25,7 +26,7 @@ export async function loadGameLog(database: Database, playerId: string): Promise
 
   return games
     .sort((first, second) => comparePlayingOrder(second, first))
-    .map(({ gameId, season, date, gameNumber, status, neutral, ...game }) => {
+    .map(({ gameId, season, date, gameNumber, status, neutral, hostBatsFirst, ...game }) => {
       const gameLines = linesByGameId[gameId] ?? [];
       const findLine = (type: string) => gameLines.find((line) => line.type === type);
       const [side, opposingSide] =
@@ -38,6 +39,7 @@ export async function loadGameLog(database: Database, playerId: string): Promise
         status,
         side,
         neutral,
+        hostBatsFirst,
         teamId: game[`${side}Id`],
         opponentId: game[`${opposingSide}Id`],
         teamRuns: game[`${side}Runs`],

@@ -30,3 +30,8 @@ export const queueAffectedRecaps: EventHandler<"gamesChanged"> = async (transact
   const queue = isImport ? BULK_RECAP_QUEUE : LIVE_RECAP_QUEUE;
   await queueRecapRewrites(transaction, union(finalIds, precedingIds), queue);
 };
+
+/** "Up next" says who hosts, which inference can change. */
+export const queuePrecedingRecaps: EventHandler<"gamesRelabeled"> = async (transaction, games) => {
+  await queueRecapRewrites(transaction, await listPrecedingGameIds(transaction.database, games));
+};

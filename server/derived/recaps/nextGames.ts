@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import { comparePlayingOrder, PLAYING_ORDER_FIELDS } from "@chalkline/core/games/playingOrder";
+import { getHostId } from "@chalkline/core/games/stages";
 import type { Game, GameStatus } from "@chalkline/core/schemas/games";
 
 import type { Database } from "../../platform/database/schema";
@@ -21,7 +22,7 @@ export async function loadLaterSchedule(database: Database, finals: Game[]) {
   const games = await database
     .selectFrom("games")
     .select(PLAYING_ORDER_FIELDS)
-    .select(["id as gameId", "status", "neutral"])
+    .select(["id as gameId", "status", "neutral", "hostBatsFirst"])
     .select([
       sql<string>`(select name from teams where id = home_id)`.as("homeName"),
       sql<string>`(select name from teams where id = away_id)`.as("awayName"),
@@ -46,12 +47,12 @@ export function findNextGame(
       index > finalIndex || (game.date === games[finalIndex]?.date && game.status !== "final"),
   );
   if (!next) return null;
-  const side = next.homeId === teamId ? "home" : "away";
+  const site = getHostId(next) === teamId ? "home" : "away";
   return {
     gameId: next.gameId,
     date: next.date,
-    opponentName: side === "home" ? next.awayName : next.homeName,
-    site: next.neutral ? "neutral" : side,
+    opponentName: next.homeId === teamId ? next.awayName : next.homeName,
+    site: next.neutral ? "neutral" : site,
   };
 }
 
@@ -61,7 +62,7 @@ export function findNextGame(
  */
 export async function listPrecedingGameIds(
   database: Database,
-  games: GameRow[],
+  games: Pick<Game, "date" | "homeId" | "awayId">[],
 ): Promise<string[]> {
   if (games.length === 0) return [];
   const teamIds = games.flatMap(({ homeId, awayId }) => [homeId, awayId]);

@@ -2,7 +2,7 @@ import { pickBy } from "es-toolkit";
 import { sql } from "kysely";
 
 import { countRispStats } from "@chalkline/core/stats/rispStats";
-import type { SettledGame } from "@chalkline/core/stats/settleGame";
+import { hasUnmatchedName, type SettledGame } from "@chalkline/core/stats/settleGame";
 
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import { acquireLocks } from "../../platform/database/locks";
@@ -48,9 +48,7 @@ export async function storeScorebooks(
 
   const lineRows = games.flatMap(listCountedLineRows);
   const decisionRows = games.flatMap(listDecisionRows);
-  const unmatchedRows = games
-    .filter(({ lines }) => lines.some((line) => line.playerId === null))
-    .map(({ game }) => ({ gameId: game.id }));
+  const unmatchedRows = games.filter(hasUnmatchedName).map(({ game }) => ({ gameId: game.id }));
   await insertMissingRows(database, "countedLines", lineRows);
   await insertMissingRows(database, "gameDecisions", decisionRows);
   await insertMissingRows(database, "unmatchedScorebooks", unmatchedRows);
