@@ -48,6 +48,7 @@ export function buildPlayerDetail(player, lines) {
     status: "final",
     side: "home",
     neutral: false,
+    hostBatsFirst: false,
     teamId: player.teamId,
     opponentId: "baseball-texas",
     teamRuns: 5,
