@@ -11,6 +11,8 @@ function renderSearch(actions) {
   const fakeApi = createFakeApi();
   fakeApi.setResponse("GET /search", ({ query }) => ({
     teams: [],
+    hasMoreTeams: false,
+    hasMorePlayers: query.q === "perez",
     players: query.q === "perez" ? [buildPlayer({ season: 2025 })] : [],
   }));
   return renderScreen(SearchScreen, { fakeApi, actions });
@@ -25,6 +27,22 @@ it("opens a player that matches", async () => {
   typeSearchText(" perez ");
   fireEvent.press(await screen.findByText("Al Pérez"));
   expect(getCurrentRoute()).toMatchObject({ name: "Player", params: { playerId: "player-1" } });
+});
+
+it("says when the list is cut", async () => {
+  renderSearch();
+  typeSearchText("perez");
+  expect(await screen.findByText(/^Showing the first/)).toBeOnTheScreen();
+});
+
+it("opens a conference's standings", async () => {
+  const { store } = renderSearch();
+  typeSearchText("Atlantic Coast");
+  fireEvent.press(await screen.findByText("Softball standings"));
+  expect(store.getState()).toMatchObject({
+    preferences: { sport: "softball" },
+    browsing: { standingsConferenceIds: { softball: "softball-acc" } },
+  });
 });
 
 it("says when nothing matches", async () => {

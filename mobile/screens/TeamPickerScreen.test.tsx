@@ -28,3 +28,9 @@ test("a search without a match says so", async () => {
   fireEvent.changeText(screen.getByLabelText("Search teams"), "hogwarts");
   expect(await screen.findByText("No teams found")).toBeOnTheScreen();
 });
+
+test.each(["Horns", "southeastern texas"])("searching for %j finds Texas", async (text) => {
+  fireEvent.changeText(screen.getByLabelText("Search teams"), text);
+  expect(await screen.findByLabelText("Follow Texas")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Follow LSU")).toBeNull();
+});

@@ -34,6 +34,8 @@ export interface PlayerDraft extends StatedName {
   stored: StatedName | null;
   /** The sources that have an id for the player. */
   sourceKeys: string[];
+  /** The team of the latest stored roster entry, if a loaded roster has the player. */
+  latestTeamId: string | null;
   newLinks: PlayerLink[];
   /** The entries on the loaded rosters. */
   entries: EntryDraft[];
@@ -68,4 +70,32 @@ export function updateDetails(
   if (previousNumber && description.number && isSameNumber(previousNumber, description.number)) {
     entry.number = chooseNumberSpelling(previousNumber, description.number);
   }
+}
+
+/** A team's feed key may change its own players, but not an opponent's or those who have left it. */
+export function mayChangePlayer(roster: Roster, player: PlayerDraft): boolean {
+  if (isOpponentRoster(roster)) return player.stored === null && player.nameOrigin === "opponent";
+  return !roster.source.teamId || (player.latestTeamId ?? roster.teamId) === roster.teamId;
+}
+
+export function findEntry(player: PlayerDraft, { teamId, season }: Roster): EntryDraft | undefined {
+  return player.entries.find((entry) => entry.teamId === teamId && entry.season === season);
+}
+
+export function addEntry(
+  player: PlayerDraft,
+  { teamId, season, source, gameId }: Roster,
+): EntryDraft {
+  const onlyGameId = source.kind === "import" ? null : (gameId ?? null);
+  const entry = {
+    teamId,
+    season,
+    number: null,
+    position: null,
+    classYear: null,
+    onlyGameId,
+    stored: null,
+  };
+  player.entries.push(entry);
+  return entry;
 }

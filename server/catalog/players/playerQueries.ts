@@ -12,6 +12,7 @@ interface KnownIdentity extends RosterEntry, StatedName {
   isAlias: boolean;
   /** The sources that have an id for the player. */
   sourceKeys: string[];
+  latestTeamId: string;
 }
 
 /** Lists the roster entries and aliases of `teamIds` in and around `seasons`. */
@@ -27,7 +28,9 @@ export async function listKnownIdentities(
       coalesce(alias_key, players.name_key) as "nameKey",
       alias_key is not null as "isAlias",
       to_json(array(select source from player_source_ids where player_id = players.id))
-        as "sourceKeys"
+        as "sourceKeys",
+      (select team_id from roster_entries where player_id = players.id order by season desc limit 1)
+        as "latestTeamId"
     from (
       select player_id, team_id, season, number, position, class_year, only_game_id,
         null as alias_key

@@ -11,10 +11,12 @@ import { UNASSIGNED_ID } from "../../platform/database/ids";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import {
+  addEntry,
   buildPlayerSourceKey,
+  findEntry,
   isOpponentRoster,
+  mayChangePlayer,
   updateDetails,
-  type EntryDraft,
   type ListKind,
   type PlayerDescription,
   type PlayerDraft,
@@ -37,25 +39,6 @@ interface PlayerReport extends PlayerIdentity, StatedName {
 
 function buildLinkKey({ source, sport, sourceId }: PlayerLink): string {
   return `${source}\0${sport}\0${sourceId}`;
-}
-
-function findEntry(player: PlayerDraft, { teamId, season }: Roster): EntryDraft | undefined {
-  return player.entries.find((entry) => entry.teamId === teamId && entry.season === season);
-}
-
-function addEntry(player: PlayerDraft, { teamId, season, source, gameId }: Roster): EntryDraft {
-  const onlyGameId = source.kind === "import" ? null : (gameId ?? null);
-  const entry = {
-    teamId,
-    season,
-    number: null,
-    position: null,
-    classYear: null,
-    onlyGameId,
-    stored: null,
-  };
-  player.entries.push(entry);
-  return entry;
 }
 
 /** Two ids in one season are two players, but some sources issue new ids every season. */
@@ -90,6 +73,7 @@ export class PlayerRegistry {
       const { teamId, season, nameKey, number, position, classYear, onlyGameId, isAlias } = row;
       const player = getPlayer(row);
       player.sourceKeys = row.sourceKeys;
+      player.latestTeamId = row.latestTeamId;
       const name = isAlias ? nameKey : row.name;
       this.getIndex(teamId).addCandidate({ player, name, nameKey, number, season, isAlias });
       if (isAlias) continue;
@@ -200,7 +184,16 @@ export class PlayerRegistry {
 
   private addPlayer(id: string, { name, nameOrigin }: StatedName): PlayerDraft {
     const stored = id === UNASSIGNED_ID ? null : { name, nameOrigin };
-    const player = { id, name, nameOrigin, stored, sourceKeys: [], newLinks: [], entries: [] };
+    const player = {
+      id,
+      name,
+      nameOrigin,
+      stored,
+      sourceKeys: [],
+      latestTeamId: null,
+      newLinks: [],
+      entries: [],
+    };
     this.players.push(player);
     return player;
   }
@@ -212,14 +205,12 @@ export class PlayerRegistry {
     player.newLinks.push(link);
   }
 
-  /** Another team's feed key may add a player or a season's entry, but change neither. */
   private updatePlayer(player: PlayerDraft, report: PlayerReport): void {
     const { roster } = report;
     const knownEntry = findEntry(player, roster);
     const entry = knownEntry ?? addEntry(player, roster);
     const [previousName, previousNumber] = [player.name, entry.number];
-    const isOpponentDraft = player.stored === null && player.nameOrigin === "opponent";
-    const mayChange = report.nameOrigin !== "opponent" || isOpponentDraft;
+    const mayChange = mayChangePlayer(roster, player);
 
     if (entry.onlyGameId !== roster.gameId) entry.onlyGameId = null;
     if (mayChange || !knownEntry) updateDetails(entry, report.description, report.kind);

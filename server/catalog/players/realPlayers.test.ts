@@ -27,7 +27,7 @@ function listPlayers(boxScores) {
 describe.skipIf(!hasSharedFiles)("real players", () => {
   test("Kansas's box scores give the players of its roster, each under a whole name", () => {
     const players = listPlayers(readKansasBoxScores().filter(({ slug }) => slug === "kansas"));
-    expect(players.length).toBeOneOf([25, 26]);
+    expect(players).toHaveLength(26);
     expect(players.filter((player) => !/^kansas \w{3,} \w{4,}$/.test(player))).toEqual([]);
   });
 

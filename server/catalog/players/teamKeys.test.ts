@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { buildBattingLine, useFeedFixture } from "../../../test/support/feedFixture";
+import { importContents } from "../../../test/support/imports";
 import { createFeedKey } from "../../ingest/sources/feed/feedKeys";
 
 const feed = useFeedFixture();
@@ -30,6 +31,18 @@ test("a team's own key replaces the name that an opponent gave its player", asyn
   });
   const player = await postWithKey("lsu", { box: [buildBattingLine("Ike Lund", { number: "5" })] });
   expect(player).toMatchObject({ id, name: "Ike Lund" });
+});
+
+test("a key does not rename a player who has left its team", async () => {
+  for (const [season, team] of [
+    [2025, "lsu"],
+    [2026, "rice"],
+  ]) {
+    const files = { "rosters.csv": `team,player_id,name,number\n${team},p1,Kit Vance,6` };
+    await importContents(feed.server, files, { season });
+  }
+  const box = [buildBattingLine("Kit Vance-Junk", { number: "6" })];
+  expect((await postWithKey("lsu", { box })).name).toBe("Kit Vance");
 });
 
 test("two teams' keys of one name do not share player ids", async () => {
