@@ -6,8 +6,10 @@ const INITIAL_VALUES = {
   status: "live",
   awayRuns: "1",
   homeRuns: "2",
+  inning: "",
   date: "2025-03-01",
   time: "13:00",
+  stage: null,
   neutral: false,
   conferenceGame: null,
 };
@@ -18,15 +20,31 @@ function buildEditedCorrection(edits) {
 
 afterEach(() => vi.unstubAllEnvs());
 
-test("holds only the changed field", () => {
+test("overrides only the changed field", () => {
   expect(buildEditedCorrection({ neutral: true })).toEqual({ neutral: true });
 });
 
-test("holds both teams' runs when one changes", () => {
-  expect(buildEditedCorrection({ homeRuns: "0" })).toEqual({ awayRuns: 1, homeRuns: 0 });
+test("leaves the other team's runs to the feed", () => {
+  expect(buildEditedCorrection({ homeRuns: "0" })).toEqual({ homeRuns: 0 });
 });
 
-test("holds no score for a game that is called off", () => {
+test("overrides the whole score of a game that is made final", () => {
+  expect(buildEditedCorrection({ status: "final" })).toEqual({
+    status: "final",
+    awayRuns: 1,
+    homeRuns: 2,
+  });
+});
+
+test("states a final's innings", () => {
+  expect(buildEditedCorrection({ status: "final", inning: "7" }).inning).toBe(7);
+});
+
+test("sets a label back to automatic", () => {
+  expect(buildEditedCorrection({ neutral: null })).toEqual({ neutral: null });
+});
+
+test("overrides no score for a game that is called off", () => {
   expect(buildEditedCorrection({ status: "cancelled", homeRuns: "5" })).toEqual({
     status: "cancelled",
   });
@@ -51,7 +69,7 @@ test("reads a time after the admin's midnight as the night of the venue's date",
   });
 });
 
-test.each(["", "-1", "2.5", "200"])("refuses a final with the runs %j", (homeRuns) => {
+test.each(["", "-1", "2.5", "200"])("rejects a final with the runs %j", (homeRuns) => {
   const { error } = gameFormSchema.safeParse({ ...INITIAL_VALUES, status: "final", homeRuns });
   expect(error.issues).toMatchObject([{ path: ["homeRuns"] }]);
 });

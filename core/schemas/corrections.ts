@@ -58,3 +58,16 @@ export type MergeSuggestion = z.infer<typeof mergeSuggestionSchema>;
 /** `GET /admin/players/duplicates?sport` */
 export const mergeSuggestionListSchema = z.object({ suggestions: z.array(mergeSuggestionSchema) });
 export type MergeSuggestionList = z.infer<typeof mergeSuggestionListSchema>;
+
+const mappedNameSchema = z.object({
+  id: z.string().describe("The id that the name had as a team."),
+  name: z.string(),
+  teamId: z.string(),
+  movedGameCount: z.int(),
+  mappedAt: z.string(),
+});
+export type MappedName = z.infer<typeof mappedNameSchema>;
+
+/** `GET /admin/team-mappings?sport`, newest first. */
+export const mappedNameListSchema = z.object({ mappings: z.array(mappedNameSchema) });
+export type MappedNameList = z.infer<typeof mappedNameListSchema>;

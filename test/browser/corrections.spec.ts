@@ -44,7 +44,7 @@ async function uploadFile(page, text) {
 function postTwoSpellings(server) {
   return postGames(server, [
     buildFinalSnapshot({ box: [buildBattingLine("Samuel Doe", "4")] }),
-    buildFinalSnapshot({ box: [buildBattingLine("Sammy Doe", "4")], date: "2025-03-02" }),
+    buildFinalSnapshot({ box: [buildBattingLine("Sammy Doe", "14")], date: "2025-03-02" }),
   ]);
 }
 
@@ -84,6 +84,31 @@ test("a postponement outranks the feed until an admin releases it", async ({ pag
   await expect(page.getByText("Released to feeds")).toBeVisible();
   await postGames(server, [buildSnapshot()]);
   expect((await getGame()).status).toBe("live");
+});
+
+test("an admin adds a game from a prefilled address, voids it and restores it", async ({
+  page,
+  server,
+}) => {
+  const countGames = async () =>
+    (await server.getJson("/games?sport=baseball&date=2025-03-01")).games.length;
+  await page.goto("admin/new-game?sport=baseball&date=2025-03-01&homeId=baseball-texas");
+  await getButton(page, "Choose a team").click();
+  await page.getByRole("searchbox").fill("rice");
+  await page.getByRole("radio", { name: "Rice" }).click();
+  await page.getByLabel("Visitor score").fill("2");
+  await page.getByLabel("Home score").fill("5");
+  await getButton(page, "Add game").click();
+  await expect(page.getByText("Added by hand")).toBeVisible();
+
+  await getButton(page, "Void game").click();
+  await getButton(page, /^Void$/).click();
+  await expect(getButton(page, "Restore game")).toBeVisible();
+  expect(await countGames()).toBe(0);
+
+  await getButton(page, "Restore game").click();
+  await expect(page.getByLabel("Home score")).toHaveValue("5");
+  expect(await countGames()).toBe(1);
 });
 
 test("leaving an edited game asks first", async ({ page, server }) => {

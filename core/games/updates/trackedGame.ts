@@ -22,6 +22,7 @@ export interface ReportedLabels {
 
 /** The labels that an admin can override, and set back to automatic. */
 export const LABEL_NAMES = ["stage", "neutral", "conferenceGame"] as const;
+export type LabelName = (typeof LABEL_NAMES)[number];
 
 /** The fields that sources decide, and that are stored under the same names. */
 export interface SourceColumns extends Pick<

@@ -17,11 +17,17 @@ import { useToday } from "@/hooks/useClock";
 import { useTeams } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
 
+const BADGES = {
+  overridden: { tone: "edited", label: "Held" },
+  voided: { tone: "failure", label: "Voided" },
+} as const;
+
 interface AdminGameCardProps {
   game: Game;
-  isHeld?: boolean;
+  badge?: keyof typeof BADGES;
   /** Follows the sport and date in the card's first line. */
   note?: string;
+  isPressable?: boolean;
 }
 
 function TeamLine({ team, runs }: { team: Team; runs: number | null }) {
@@ -39,7 +45,7 @@ function TeamLine({ team, runs }: { team: Team; runs: number | null }) {
 }
 
 /** A compact game that opens its correction form. */
-export function AdminGameCard({ game, isHeld, note }: AdminGameCardProps) {
+export function AdminGameCard({ game, badge, note, isPressable = true }: AdminGameCardProps) {
   const navigation = useNavigation();
   const today = useToday();
   const { getTeam } = useTeams(game.sport, game.season);
@@ -52,16 +58,16 @@ export function AdminGameCard({ game, isHeld, note }: AdminGameCardProps) {
     note,
   );
   const summary = describeGame(game, away.short, home.short);
+  const buttonProps = {
+    "aria-label": joinDetails(summary, details, badge && BADGES[badge].label),
+    onPress: () => navigation.navigate("AdminGame", { gameId: game.id }),
+  };
 
   return (
-    <Card
-      aria-label={joinDetails(summary, details, isHeld && "Held")}
-      onPress={() => navigation.navigate("AdminGame", { gameId: game.id })}
-      style={styles.card}
-    >
+    <Card {...(isPressable && buttonProps)} style={styles.card}>
       <View style={styles.row}>
         <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />
-        {isHeld && <StatusPill tone="edited" label="Held" />}
+        {badge && <StatusPill {...BADGES[badge]} />}
         <Text variant="meta" color="secondary" style={styles.fill}>
           {details}
         </Text>

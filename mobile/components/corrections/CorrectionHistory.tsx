@@ -5,16 +5,23 @@ import { describeCorrection } from "@/components/corrections/labels";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 
+const ACTION_ROWS = {
+  corrected: { icon: "pencil", accent: "violet", label: "Corrected" },
+  released: { icon: "lock-open", accent: "slate", label: "Released to feeds" },
+  added: { icon: "add-circle", accent: "blue", label: "Added by hand" },
+  voided: { icon: "ban", accent: "red", label: "Voided" },
+  restored: { icon: "arrow-undo", accent: "green", label: "Restored" },
+} as const;
+
 export function CorrectionHistory({ history }: { history: CorrectionRecord[] }) {
   if (history.length === 0) return null;
   return (
     <SettingsGroup title="History">
-      {history.map(({ id, fields, adminEmail, createdAt }) => (
+      {history.map(({ id, action, fields, adminEmail, createdAt }) => (
         <SettingsRow
           key={id}
-          icon={fields ? "pencil" : "lock-open"}
-          accent={fields ? "violet" : "slate"}
-          label={fields ? describeCorrection(fields).join(" · ") : "Released to feeds"}
+          {...ACTION_ROWS[action]}
+          label={fields ? describeCorrection(fields).join(" · ") : ACTION_ROWS[action].label}
           hint={`${adminEmail ?? "A former admin"}\n${formatTimestamp(createdAt)}`}
         />
       ))}

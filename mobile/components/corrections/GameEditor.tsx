@@ -4,60 +4,63 @@ import {
   gameFormSchema,
   type GameFormValues,
 } from "@chalkline/core/games/gameCorrectionForm";
-import { hasStarted } from "@chalkline/core/games/gameStatus";
+import { describeGame } from "@chalkline/core/games/gameStatus";
 import type { AdminGame } from "@chalkline/core/schemas/adminGames";
+import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useMemo, useState } from "react";
+import { FormProvider, useForm } from "react-hook-form";
 
 import { ActionRow } from "@/components/admin/ActionRow";
 import { DiscardGuard } from "@/components/admin/DiscardGuard";
 import { CorrectionHistory } from "@/components/corrections/CorrectionHistory";
-import { HoldCard } from "@/components/corrections/HoldCard";
+import { LabelFields } from "@/components/corrections/LabelFields";
+import { OverridesCard } from "@/components/corrections/OverridesCard";
 import { ScheduleFields } from "@/components/corrections/ScheduleFields";
 import { ScoreFields } from "@/components/corrections/ScoreFields";
-import { StatusField } from "@/components/corrections/StatusField";
+import { StatusEditor } from "@/components/corrections/StatusEditor";
+import { VoidCard } from "@/components/corrections/VoidCard";
 import { Button } from "@/components/ui/Button";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconButton } from "@/components/ui/IconButton";
-import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/Toast";
+import { useGameTeams } from "@/hooks/useGameTeams";
+import { useCorrectGameMutation } from "@/slices/adminGames";
 import type { QueryState } from "@/slices/api";
-import { useCorrectGameMutation } from "@/slices/corrections";
 
 export const GAME_EDITOR_TITLE = "Correct game";
 
-export function GameEditor({
-  game,
-  heldFields,
-  history,
-  query,
-}: AdminGame & { query: QueryState }) {
+export function GameEditor({ adminGame, query }: { adminGame: AdminGame; query: QueryState }) {
+  const { game, heldFields: overrides, history } = adminGame;
   const navigation = useNavigation();
   const showToast = useToast();
+  const teams = useGameTeams(game);
   const [correctGame, { isLoading, error }] = useCorrectGameMutation();
-  // Fixed until a save, so that a feed's update during editing does not count as an edit.
-  const [initialValues, setInitialValues] = useState(() => buildGameFormValues(game));
-  const { control, handleSubmit, reset, formState } = useForm({
+  const [pendingFinal, setPendingFinal] = useState<GameCorrection | null>(null);
+  const storedValues = useMemo(() => buildGameFormValues(adminGame), [adminGame]);
+  // The fields that the admin has not edited follow the stored game.
+  const form = useForm({
     resolver: zodResolver(gameFormSchema),
-    defaultValues: initialValues,
+    values: storedValues,
+    resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty, dirtyFields } = formState;
-  const status = useWatch({ control, name: "status" });
-  const freezesGame =
-    (status === "live" || status === "scheduled") &&
-    Boolean(dirtyFields.status || dirtyFields.homeRuns || dirtyFields.awayRuns);
+  const isDirty = Object.values(form.formState.dirtyFields).some(Boolean);
 
-  async function saveCorrection(values: GameFormValues) {
-    const correction = buildCorrection(initialValues, values);
+  async function saveCorrection(correction: GameCorrection) {
+    setPendingFinal(null);
     const { data } = await correctGame({ gameId: game.id, correction });
     if (!data) return;
-    const savedValues = buildGameFormValues(data.game);
-    setInitialValues(savedValues);
-    reset(savedValues);
+    form.reset(buildGameFormValues(data), { keepDirtyValues: false });
     showToast({ message: "Correction saved" });
+  }
+
+  async function submitForm(values: GameFormValues) {
+    const correction = buildCorrection(storedValues, values);
+    if (correction.status === "final") setPendingFinal(correction);
+    else await saveCorrection(correction);
   }
 
   return (
@@ -80,23 +83,31 @@ export function GameEditor({
               label="Save correction"
               disabled={!isDirty}
               isLoading={isLoading}
-              onPress={() => void handleSubmit(saveCorrection)()}
+              onPress={() => void form.handleSubmit(submitForm)()}
             />
           </ActionRow>
         </>
       }
     >
-      <ScoreFields game={game} control={control} hasScore={hasStarted({ status })} />
-      <StatusField control={control} storedStatus={game.status} />
-      {freezesGame && (
-        <Notice
-          tone="warning"
-          message="This stops live scoring for the game until you release it."
+      <FormProvider {...form}>
+        <ScoreFields teams={teams} />
+        <StatusEditor storedStatus={game.status} />
+        {overrides && <OverridesCard gameId={game.id} overrides={overrides} />}
+        <ScheduleFields />
+        <LabelFields adminGame={adminGame} />
+      </FormProvider>
+      <VoidCard gameId={game.id} summary={describeGame(game, teams.away.short, teams.home.short)} />
+      <CorrectionHistory history={history} />
+      {pendingFinal && (
+        <ConfirmDialog
+          isOpen
+          title="Make this game final?"
+          message={`${teams.away.short} ${pendingFinal.awayRuns}, ${teams.home.short} ${pendingFinal.homeRuns}. It will count in records and ratings, and a final can’t be reopened.`}
+          confirmLabel="Make final"
+          onConfirm={() => void saveCorrection(pendingFinal)}
+          onCancel={() => setPendingFinal(null)}
         />
       )}
-      {heldFields && <HoldCard gameId={game.id} heldFields={heldFields} />}
-      <ScheduleFields control={control} />
-      <CorrectionHistory history={history} />
       <DiscardGuard hasChanges={isDirty} />
     </Screen>
   );

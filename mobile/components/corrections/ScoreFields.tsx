@@ -1,64 +1,73 @@
 import type { GameFormValues } from "@chalkline/core/games/gameCorrectionForm";
-import type { Game } from "@chalkline/core/schemas/games";
-import type { Control } from "react-hook-form";
+import { hasStarted } from "@chalkline/core/games/gameStatus";
+import type { Side } from "@chalkline/core/schemas/games";
+import type { Team } from "@chalkline/core/schemas/teams";
+import { useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
+import { SIDE_LABELS } from "@/components/corrections/labels";
 import { Card } from "@/components/ui/Card";
 import { FormField } from "@/components/ui/FormField";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
-import { useTeams } from "@/hooks/useTeams";
 
-const SIDES = [
-  { side: "away", label: "Visitor" },
-  { side: "home", label: "Home" },
-] as const;
+const SIDES = ["away", "home"] as const;
+const NUMBER_INPUT_PROPS = {
+  inputMode: "numeric",
+  returnKeyType: "done",
+  selectTextOnFocus: true,
+} as const;
 
-interface ScoreFieldsProps {
-  game: Game;
-  control: Control<GameFormValues>;
-  hasScore: boolean;
-}
-
-export function ScoreFields({ game, control, hasScore }: ScoreFieldsProps) {
-  const { getTeam } = useTeams(game.sport, game.season);
+export function ScoreFields({ teams }: { teams: Record<Side, Team> }) {
+  const { control } = useFormContext<GameFormValues>();
+  const status = useWatch({ control, name: "status" });
   return (
     <Card style={styles.card}>
-      {SIDES.map(({ side, label }) => {
-        const team = getTeam(game[`${side}Id`]);
-        return (
+      <View style={styles.columns}>
+        {SIDES.map((side) => (
           <View key={side} style={styles.column}>
-            <TeamMark team={team} size={48} />
+            <TeamMark team={teams[side]} size={48} />
             <Text variant="cardTitle" style={styles.name}>
-              {team.short}
+              {teams[side].short}
             </Text>
-            {hasScore ? (
+            {hasStarted({ status }) ? (
               <FormField
+                {...NUMBER_INPUT_PROPS}
                 control={control}
                 name={`${side}Runs`}
-                label={`${label} score`}
-                inputMode="numeric"
-                returnKeyType="done"
+                label={`${SIDE_LABELS[side]} score`}
                 maxLength={3}
-                selectTextOnFocus
                 containerStyle={styles.field}
                 style={styles.runs}
               />
             ) : (
               <Text variant="caption" color="secondary">
-                {label}
+                {SIDE_LABELS[side]}
               </Text>
             )}
           </View>
-        );
-      })}
+        ))}
+      </View>
+      {status === "final" && (
+        <FormField
+          {...NUMBER_INPUT_PROPS}
+          control={control}
+          name="inning"
+          label="Innings played"
+          hint="Leave it empty if you don’t know."
+          maxLength={2}
+          containerStyle={styles.field}
+          style={styles.innings}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", gap: SPACING.gutter },
+  card: { gap: SPACING.gutter },
+  columns: { flexDirection: "row", gap: SPACING.gutter },
   column: { flex: 1, alignItems: "center", gap: SPACING.gap },
   name: { flexGrow: 1, textAlign: "center" },
   field: { alignItems: "center" },
@@ -69,4 +78,5 @@ const styles = StyleSheet.create({
     fontWeight: "800",
     textAlign: "center",
   },
+  innings: { width: 72, fontWeight: "700", textAlign: "center" },
 });

@@ -36,7 +36,7 @@ export function TeamMappingPrompt({
   return (
     <AdminCard
       title={`Map “${unknownTeam.name}” to ${team.name}?`}
-      subtitle="Its games, players and followers move over, and so does anything a feed sends under this name later. This can’t be undone."
+      subtitle="Its games, players and followers move over, and so does anything a feed sends under this name later. You can undo this under Mapped."
       leading={<TeamMark team={team} size={36} />}
     >
       <ErrorNotice error={error} />

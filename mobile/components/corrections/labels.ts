@@ -1,10 +1,12 @@
 import { formatShortDate } from "@chalkline/core/format/dates";
 import { formatStartTime } from "@chalkline/core/games/gameStatus";
+import { LABEL_NAMES, type LabelName } from "@chalkline/core/games/updates/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
-import type { GameStatus } from "@chalkline/core/schemas/games";
-import type { Player } from "@chalkline/core/schemas/players";
+import type { GameStatus, Side } from "@chalkline/core/schemas/games";
 
-import { joinDetails } from "@/utils/joinDetails";
+import { findLabelOption, GAME_LABELS, type LabelValue } from "@/components/corrections/gameLabels";
+
+export const SIDE_LABELS: Record<Side, string> = { away: "Visitor", home: "Home" };
 
 export const STATUS_LABELS: Record<GameStatus, string> = {
   scheduled: "Scheduled",
@@ -19,28 +21,30 @@ export function formatQuantity(count: number, noun: string): string {
   return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-function describeConferenceGame(conferenceGame: boolean | null): string {
-  if (conferenceGame === null) return "Conference game: automatic";
-  return conferenceGame ? "Conference game" : "Non-conference";
+function describeScore({ awayRuns, homeRuns }: GameCorrection): string | undefined {
+  if (awayRuns !== undefined && homeRuns !== undefined) return `Score ${awayRuns}–${homeRuns}`;
+  if (awayRuns !== undefined) return `Visitor score ${awayRuns}`;
+  return homeRuns === undefined ? undefined : `Home score ${homeRuns}`;
+}
+
+function describeLabel(name: LabelName, value: LabelValue | undefined): string | undefined {
+  return value === null
+    ? `${GAME_LABELS[name].title}: automatic`
+    : findLabelOption(name, value)?.label;
 }
 
 /** One short phrase for each thing that `correction` sets. */
 export function describeCorrection(correction: GameCorrection): string[] {
-  const { status, statusNote, awayRuns, homeRuns, date, startTime, neutral, conferenceGame } =
-    correction;
+  const { status, statusNote, inning, date, startTime } = correction;
   const phrases = [
     status && STATUS_LABELS[status],
     statusNote,
-    (awayRuns ?? homeRuns) !== undefined && `Score ${awayRuns ?? "?"}–${homeRuns ?? "?"}`,
+    describeScore(correction),
+    inning !== undefined &&
+      (inning === null ? "Innings unknown" : formatQuantity(inning, "inning")),
     date && formatShortDate(date),
     startTime !== undefined && `Start ${formatStartTime(startTime)}`,
-    neutral !== undefined && (neutral ? "Neutral site" : "Home field"),
-    conferenceGame !== undefined && describeConferenceGame(conferenceGame),
+    ...LABEL_NAMES.map((name) => describeLabel(name, correction[name])),
   ];
   return phrases.filter((phrase) => typeof phrase === "string");
-}
-
-/** "Texas · #4 · SS" */
-export function describeRosterEntry({ number, position }: Player, teamName: string): string {
-  return joinDetails(teamName, number && `#${number}`, position);
 }

@@ -10,7 +10,7 @@ import { getErrorMessage, isApiError, isUnreachableError } from "@/utils/apiErro
 export interface Upload {
   uri: string;
   name: string;
-  /** Absent until the server has taken or refused the file. */
+  /** Absent until the server has accepted or rejected the file. */
   result?: UpdateResult;
 }
 

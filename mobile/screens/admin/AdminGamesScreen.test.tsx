@@ -4,11 +4,18 @@ import { renderAdminScreen } from "../../../test/native/renderAdminScreen";
 import { buildGame } from "../../../test/support/apiFixtures";
 import { AdminGamesScreen } from "./AdminGamesScreen";
 
-const HELD_GAME = buildGame({ id: "game-2", homeId: "baseball-clemson", awayId: "baseball-duke" });
+const OVERRIDDEN_GAME = buildGame({
+  id: "game-2",
+  homeId: "baseball-clemson",
+  awayId: "baseball-duke",
+});
 
 async function renderGames() {
-  const responses = { "GET /admin/corrections": { games: [HELD_GAME] } };
-  renderAdminScreen(AdminGamesScreen, responses, { games: [buildGame(), HELD_GAME] });
+  const responses = {
+    "GET /admin/corrections": { games: [OVERRIDDEN_GAME] },
+    "GET /admin/voided-games": { games: [] },
+  };
+  renderAdminScreen(AdminGamesScreen, responses, { games: [buildGame(), OVERRIDDEN_GAME] });
   await screen.findByText("LSU");
 }
 
@@ -19,7 +26,7 @@ test("filters the day's games by team", async () => {
   expect(screen.queryByText("LSU")).toBeNull();
 });
 
-test("lists the held games alone", async () => {
+test("lists the overridden games alone", async () => {
   await renderGames();
   fireEvent.press(await screen.findByText("Held (1)"));
   expect(screen.getByText("Duke")).toBeOnTheScreen();

@@ -30,7 +30,7 @@ test("maps a name to the chosen team", async () => {
   expect(listWrites()).toMatchObject([{ body: { teamId: "baseball-texas" } }]);
 });
 
-test("shows why a mapping is refused", async () => {
+test("shows why a mapping is rejected", async () => {
   await mapToTexas(buildErrorReply(409, "They are two teams."));
   expect(await screen.findByText("They are two teams.")).toBeOnTheScreen();
 });
@@ -45,4 +45,22 @@ test("takes a name out of review once it is marked as not Division I", async () 
   });
   fireEvent.press(await screen.findByText("Not Division I"));
   expect(await screen.findByText("Every name is matched")).toBeOnTheScreen();
+});
+
+test("undoes a mapping after a confirmation", async () => {
+  const mappedAt = new Date().toISOString();
+  let mappings = [
+    { id: TEAM.id, name: TEAM.name, teamId: "baseball-texas", movedGameCount: 2, mappedAt },
+  ];
+  renderAdminScreen(AdminTeamNamesScreen, {
+    "GET /admin/team-names": { teams: [] },
+    "GET /admin/team-mappings": () => ({ mappings }),
+    "DELETE /admin/team-names/baseball-horns/map": () => {
+      mappings = [];
+    },
+  });
+  fireEvent.press(await screen.findByText("Mapped"));
+  fireEvent.press(await screen.findByText("Undo mapping"));
+  fireEvent.press(screen.getByText("Undo"));
+  expect(await screen.findByText("None yet")).toBeOnTheScreen();
 });

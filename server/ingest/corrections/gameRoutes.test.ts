@@ -18,7 +18,7 @@ test.for([
   { date: "2025-03-02", startTime: "2025-03-02T19:00:00.000Z" },
   { neutral: true },
   { conferenceGame: true },
-])("holds %j against the feed", async (correction, { server, admin }) => {
+])("overrides the feed with %j", async (correction, { server, admin }) => {
   const feedFields = { status: "scheduled", neutral: false, conferenceGame: false };
   const { path, getGame } = await postGame(server, buildSnapshot(feedFields));
 
@@ -46,7 +46,7 @@ test("updates the standings after a corrected score", async ({ server, admin }) 
     .toContainEqual(expect.objectContaining({ teamId: "baseball-texas", wins: 0, losses: 1 }));
 });
 
-test("refuses to reopen a final, and holds nothing", async ({ server, admin }) => {
+test("rejects reopening a final, and overrides nothing", async ({ server, admin }) => {
   const { gameId, path } = await postGame(server, buildFinalSnapshot());
 
   const response = await admin.request("PATCH", path, { status: "postponed" });
@@ -62,14 +62,14 @@ test("refuses to reopen a final, and holds nothing", async ({ server, admin }) =
 });
 
 test.for([{}, { homeRuns: -1 }, { date: "2025-02-30" }])(
-  "answers 400 to %j",
+  "responds with 400 to %j",
   async (body, { server, admin }) => {
     const { path } = await postGame(server, buildFinalSnapshot());
     expect((await admin.request("PATCH", path, body)).status).toBe(400);
   },
 );
 
-test("answers 404 for an unknown game", async ({ admin }) => {
+test("responds with 404 for an unknown game", async ({ admin }) => {
   expect((await admin.request("PATCH", "/games/404/correction", { neutral: true })).status).toBe(
     404,
   );
@@ -102,7 +102,7 @@ test("keeps a correction but forgets its author when the account is deleted", as
   });
 });
 
-test("lists only the games that a correction holds", async ({ server, admin }) => {
+test("lists only the games with overrides", async ({ server, admin }) => {
   const { gameId, path } = await postGame(server, buildFinalSnapshot());
   await postGame(server, buildFinalSnapshot({ date: "2025-03-02" }));
   await admin.request("PATCH", path, { neutral: true });

@@ -1,34 +1,20 @@
-import { uniqBy } from "es-toolkit";
-
-import { matchPlayer } from "@chalkline/core/players/matchPlayer";
 import type { TeamMappingResult } from "@chalkline/core/schemas/corrections";
 
 import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import type { TeamMapping } from "../../catalog/teams/events";
 import { transferTeamIdentity } from "../../catalog/teams/transferTeamIdentity";
-import { insertMissingRows } from "../../platform/database/bulkWrites";
-import type { Database } from "../../platform/database/schema";
+import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import { HttpError } from "../../platform/http/errors";
-import { findMergeConflict, mergePlayers } from "./mergePlayers";
+import { mergeRosterFragments } from "../players/mergeFragments";
 import { moveTeamGames } from "./moveTeamGames";
+import { loadTeamSnapshot } from "./teamMappingSnapshot";
 import { requireUnknownTeam } from "./unknownTeams";
-
-function listRosterEntries(database: Database, teamId: string) {
-  return database
-    .selectFrom("rosterEntries")
-    .innerJoin("players", "players.id", "playerId")
-    .select(["playerId as player", "nameKey", "number", "season"])
-    .where("teamId", "=", teamId)
-    .execute();
-}
 
 /** Moves the players, and merges those whom a feed would have recognized under the right team name. */
 async function moveRoster(transaction: WriteTransaction, { fromId, toId }: TeamMapping) {
   const { database } = transaction;
-  const knownEntries = await listRosterEntries(database, toId);
-  const movedEntries = await listRosterEntries(database, fromId);
   const movedRows = await database
     .deleteFrom("rosterEntries")
     .where("teamId", "=", fromId)
@@ -39,13 +25,7 @@ async function moveRoster(transaction: WriteTransaction, { fromId, toId }: TeamM
     "rosterEntries",
     movedRows.map((row) => ({ ...row, teamId: toId })),
   );
-
-  for (const entry of uniqBy(movedEntries, ({ player }) => player)) {
-    const keptId = matchPlayer(knownEntries, entry);
-    if (!keptId) continue;
-    const merge = { keptId, duplicateId: entry.player };
-    if (!(await findMergeConflict(database, merge))) await mergePlayers(transaction, merge);
-  }
+  return mergeRosterFragments(transaction, toId);
 }
 
 /** Makes the unknown team `fromId` a name of team `toId`, which receives everything that it had. */
@@ -67,13 +47,24 @@ export async function mapTeamName(
     throw new HttpError(409, "mapping_refused", `Choose another ${sport} team.`);
   }
 
+  const teamSnapshot = await loadTeamSnapshot(database, mapping);
   await transferTeamIdentity(transaction, mapping);
-  await moveRoster(transaction, mapping);
-  const { gameIds, mergedGameCount } = await moveTeamGames(transaction, mapping);
+  // Games move first, so that the archives of merged games name their players as they were.
+  const { formerIds, currentIds, merges } = await moveTeamGames(transaction, mapping);
+  const playerMerges = await moveRoster(transaction, mapping);
   await transaction.emit("teamMerged", mapping);
   await database.deleteFrom("teams").where("id", "=", fromId).execute();
 
-  await transaction.emit("participantsChanged", { gameIds });
+  const row = {
+    ...mapping,
+    sport,
+    name: teamSnapshot.team.name,
+    movedGameCount: formerIds.length,
+    snapshot: { ...teamSnapshot, gameIds: formerIds, gameMerges: merges, playerMerges },
+    mappedAt: transaction.now.toISOString(),
+  };
+  await upsertRows(database, "teamMappings", ["fromId"], [row]);
+  await transaction.emit("participantsChanged", { gameIds: currentIds });
   transaction.publish("all");
-  return { movedGameCount: gameIds.length, mergedGameCount };
+  return { movedGameCount: formerIds.length, mergedGameCount: merges.length };
 }

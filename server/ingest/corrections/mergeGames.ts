@@ -14,7 +14,9 @@ import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { deleteDuplicateGame } from "../games/deleteDuplicateGame";
 import type { GameMerge } from "../games/events";
+import { archiveGame } from "../games/gameArchives";
 import type { GameDraft } from "../games/loadGameDrafts";
+import type { ArchivedMerge } from "./teamMappingSnapshot";
 
 interface OrientedMerge extends GameMerge {
   swapsSides: boolean;
@@ -27,20 +29,23 @@ function calculatePrecedence({ fields, overrides }: GameDraft): number {
   );
 }
 
+const SCHEDULE_FIELDS = [
+  "startTime",
+  "venue",
+  "network",
+  "stage",
+  "neutral",
+  "conferenceGame",
+  "postseason",
+] as const;
+/** The fields that a merge takes from the removed record where the kept one does not know them. */
+export const FILLED_FIELDS = [...SCHEDULE_FIELDS, "inning", "lineScore"] as const;
+
 function fillUnknownFields(kept: GameFields, removed: GameFields): GameFields {
+  const names = kept.status === removed.status ? FILLED_FIELDS : SCHEDULE_FIELDS;
   return {
     ...kept,
-    startTime: kept.startTime ?? removed.startTime,
-    venue: kept.venue ?? removed.venue,
-    conferenceGame: kept.conferenceGame ?? removed.conferenceGame,
-    network: kept.network ?? removed.network,
-    stage: kept.stage ?? removed.stage,
-    neutral: kept.neutral ?? removed.neutral,
-    postseason: kept.postseason ?? removed.postseason,
-    ...(kept.status === removed.status && {
-      inning: kept.inning ?? removed.inning,
-      lineScore: kept.lineScore ?? removed.lineScore,
-    }),
+    ...Object.fromEntries(names.map((name) => [name, kept[name] ?? removed[name]])),
   };
 }
 
@@ -83,20 +88,27 @@ export async function mergeGames(
   transaction: WriteTransaction,
   first: GameDraft,
   second: GameDraft,
-): Promise<Pick<GameDraft, "id" | "fields">> {
+): Promise<Pick<GameDraft, "id" | "fields"> & { archives: ArchivedMerge }> {
   const { database } = transaction;
   const keepsFirst = calculatePrecedence(first) >= calculatePrecedence(second);
   const [kept, removed] = keepsFirst ? [first, second] : [second, first];
   const swapsSides = hasOppositeSides(kept.fields, removed.fields);
   const merge = { keptId: kept.id, removedId: removed.id, swapsSides };
+  const archives = {
+    kept: await archiveGame(transaction, kept.id),
+    removed: await archiveGame(transaction, removed.id),
+  };
 
   await keepFullerBoxScore(database, merge);
   await keepLongerPlayList(database, merge);
   // The digests describe lists that the other record's may have replaced.
-  const state = omit({ ...removed.state, ...kept.state }, ["lineupDigest", "playsDigest"]);
+  const state = omit({ ...omit(removed.state, ["teamNames", "sourceLabels"]), ...kept.state }, [
+    "lineupDigest",
+    "playsDigest",
+  ]);
   await upsertRows(database, "gameFeedStates", ["gameId"], [{ gameId: kept.id, state }]);
   await deleteDuplicateGame(transaction, merge);
 
   const removedFields = swapsSides ? swapTeams(removed.fields) : removed.fields;
-  return { id: kept.id, fields: fillUnknownFields(kept.fields, removedFields) };
+  return { id: kept.id, fields: fillUnknownFields(kept.fields, removedFields), archives };
 }

@@ -13,15 +13,16 @@ import type { GameSource } from "../games/gameChange";
 import { loadStoredGames, type GameDraft } from "../games/loadGameDrafts";
 import { HttpError } from "../../platform/http/errors";
 import { mergeGames } from "./mergeGames";
+import type { ArchivedMerge } from "./teamMappingSnapshot";
 
 const MAPPING_SOURCE: GameSource = { name: "team-mapping", kind: "correction" };
 
-async function listTeamGames(database: Database, teamId: string): Promise<GameDraft[]> {
+export async function listTeamGames(database: Database, teamId: string): Promise<GameDraft[]> {
   const games = await loadStoredGames(database, sql`${teamId} in (home_id, away_id)`);
   return sortBy(games, [(game) => game.fields.gameNumber]);
 }
 
-function replaceTeam(game: GameDraft, { fromId, toId }: TeamMapping): GameDraft {
+export function replaceTeam(game: GameDraft, { fromId, toId }: TeamMapping): GameDraft {
   const column = game.fields.homeId === fromId ? "homeId" : "awayId";
   return { ...game, fields: { ...game.fields, [column]: toId } };
 }
@@ -45,11 +46,30 @@ function findDuplicate(game: GameDraft, candidates: GameDraft[], now: Date): Gam
   });
 }
 
+export async function applyMappingUpdates(
+  transaction: WriteTransaction,
+  updates: ResolvedUpdate[],
+): Promise<void> {
+  const batch = await openGameBatch(transaction, updates);
+  for (const update of updates) {
+    const { rejection } = batch.applyUpdate(update);
+    if (rejection) throw new HttpError(409, "mapping_refused", rejection.reason);
+  }
+  await flushGameBatch(transaction, batch, MAPPING_SOURCE.kind);
+}
+
+interface MovedGames {
+  /** The ids that the games had under `fromId`, and those that they have under `toId`. */
+  formerIds: string[];
+  currentIds: string[];
+  merges: ArchivedMerge[];
+}
+
 /** Gives the games of `fromId` to `toId`. A game that both have becomes one. */
 export async function moveTeamGames(
   transaction: WriteTransaction,
   mapping: TeamMapping,
-): Promise<{ gameIds: string[]; mergedGameCount: number }> {
+): Promise<MovedGames> {
   const { database, now } = transaction;
   const movedGames = (await listTeamGames(database, mapping.fromId)).map((game) =>
     replaceTeam(game, mapping),
@@ -63,15 +83,14 @@ export async function moveTeamGames(
   }
 
   let candidates = await listTeamGames(database, mapping.toId);
-  let mergedGameCount = 0;
+  const merges: ArchivedMerge[] = [];
   const updates: (ResolvedUpdate & { gameId: string })[] = [];
   for (const movedGame of movedGames) {
     const duplicate = findDuplicate(movedGame, candidates, now);
     candidates = candidates.filter((candidate) => candidate !== duplicate);
-    if (duplicate) mergedGameCount++;
-    const { id, fields } = duplicate
-      ? await mergeGames(transaction, duplicate, movedGame)
-      : movedGame;
+    const merge = duplicate && (await mergeGames(transaction, duplicate, movedGame));
+    if (merge) merges.push(merge.archives);
+    const { id, fields } = merge ?? movedGame;
     // Without a game number, the writer numbers the games of each date anew.
     updates.push({
       ...fields,
@@ -88,11 +107,10 @@ export async function moveTeamGames(
     });
   }
 
-  const batch = await openGameBatch(transaction, updates);
-  for (const update of updates) {
-    const { rejection } = batch.applyUpdate(update);
-    if (rejection) throw new HttpError(409, "mapping_refused", rejection.reason);
-  }
-  await flushGameBatch(transaction, batch, MAPPING_SOURCE.kind);
-  return { gameIds: updates.map((update) => update.gameId), mergedGameCount };
+  await applyMappingUpdates(transaction, updates);
+  return {
+    formerIds: movedGames.map((game) => game.id),
+    currentIds: updates.map((update) => update.gameId),
+    merges,
+  };
 }

@@ -1,5 +1,6 @@
 import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
 import {
+  mappedNameListSchema,
   teamMappingResultSchema,
   teamMappingSchema,
   unknownTeamListSchema,
@@ -9,7 +10,8 @@ import type { ServerContext } from "../../platform/context";
 import { runTransaction } from "../../platform/database/transaction";
 import type { Routes } from "../../platform/http/routes";
 import { mapTeamName } from "./mapTeamName";
-import { confirmOpponent, listUnknownTeams } from "./unknownTeams";
+import { undoTeamMapping } from "./undoTeamMapping";
+import { confirmOpponent, listMappedNames, listUnknownTeams } from "./unknownTeams";
 
 export function registerTeamNameRoutes(routes: Routes, context: ServerContext): void {
   const tags = ["Admin"];
@@ -42,6 +44,28 @@ export function registerTeamNameRoutes(routes: Routes, context: ServerContext): 
       runTransaction(context, (transaction) =>
         mapTeamName(transaction, { fromId: params.id, toId: body.teamId }),
       ),
+  );
+
+  routes.get(
+    "/team-mappings",
+    {
+      schema: {
+        summary: "The team mappings that can be undone",
+        tags,
+        querystring: sportQuerySchema,
+        response: { 200: mappedNameListSchema },
+      },
+    },
+    async ({ query }) => ({ mappings: await listMappedNames(context.database, query.sport) }),
+  );
+
+  routes.delete(
+    "/team-names/:id/map",
+    { schema: { summary: "Undo the mapping of a name", tags, params: idParamsSchema } },
+    async ({ params }, reply) => {
+      await runTransaction(context, (transaction) => undoTeamMapping(transaction, params.id));
+      return reply.status(204).send();
+    },
   );
 
   routes.post(

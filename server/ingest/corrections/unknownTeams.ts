@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 
-import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
+import type { MappedName, UnknownTeam } from "@chalkline/core/schemas/corrections";
 import type { Sport } from "@chalkline/core/games/sports";
 
 import { insertMissingRows } from "../../platform/database/bulkWrites";
@@ -27,6 +27,15 @@ export async function listUnknownTeams(database: Database, sport: Sport): Promis
     order by latest_date desc, teams.name
   `.execute(database);
   return rows;
+}
+
+export function listMappedNames(database: Database, sport: Sport): Promise<MappedName[]> {
+  return database
+    .selectFrom("teamMappings")
+    .select(["fromId as id", "name", "toId as teamId", "movedGameCount", "mappedAt"])
+    .where("sport", "=", sport)
+    .orderBy("mappedAt", "desc")
+    .execute();
 }
 
 export function requireUnknownTeam(database: Database, teamId: string) {

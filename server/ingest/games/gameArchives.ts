@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import { groupBy, omitBy } from "es-toolkit";
 import { sql, type Selectable } from "kysely";
 
@@ -62,6 +64,15 @@ export async function archiveGames(
   const archives = games.map((game): GameArchive => ({ game, rows: [] }));
   await transaction.emit("archivingGames", archives);
   return archives;
+}
+
+export async function archiveGame(
+  transaction: WriteTransaction,
+  gameId: string,
+): Promise<GameArchive> {
+  const [archive] = await archiveGames(transaction, [gameId]);
+  assert(archive, `Game ${gameId} does not exist.`);
+  return archive;
 }
 
 /** Inserts archived rows, giving those of a player who has since been merged to the kept player. */

@@ -70,7 +70,7 @@ test.each([
   ["has a word for a number", FILE.replace('ab="2"', 'ab="two"'), 400, "hitting@ab"],
   ["is not UTF-8", Buffer.from(FILE, "latin1"), 400, "UTF-8"],
   ["is too large", FILE + " ".repeat(MAX_XML_BYTES), 413, "1024 KB"],
-])("a file that %s is refused and changes nothing", async (_name, xml, status, message) => {
+])("a file that %s is rejected and changes nothing", async (_name, xml, status, message) => {
   const checksum = await feed.hashStoredData();
   expect(await postStatcrewFile(feed.server, xml)).toMatchObject({
     status,

@@ -8,13 +8,19 @@ import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill } from "@/components/ui/Pill";
 import { useToast } from "@/components/ui/Toast";
-import { useReleaseCorrectionMutation } from "@/slices/corrections";
+import { useReleaseCorrectionMutation } from "@/slices/adminGames";
 
-export function HoldCard({ gameId, heldFields }: { gameId: string; heldFields: GameCorrection }) {
+export function OverridesCard({
+  gameId,
+  overrides,
+}: {
+  gameId: string;
+  overrides: GameCorrection;
+}) {
   const showToast = useToast();
   const [releaseCorrection, { isLoading, error }] = useReleaseCorrectionMutation();
 
-  async function releaseHold() {
+  async function releaseOverrides() {
     const result = await releaseCorrection(gameId);
     if (!result.error) showToast({ message: "Released. Feeds can update this game again." });
   }
@@ -26,7 +32,7 @@ export function HoldCard({ gameId, heldFields }: { gameId: string; heldFields: G
       leading={<IconTile icon="lock-closed" accent="violet" />}
     >
       <View style={styles.pills}>
-        {describeCorrection(heldFields).map((phrase) => (
+        {describeCorrection(overrides).map((phrase) => (
           <Pill key={phrase} label={phrase} accent="violet" />
         ))}
       </View>
@@ -36,7 +42,7 @@ export function HoldCard({ gameId, heldFields }: { gameId: string; heldFields: G
         icon="lock-open-outline"
         label="Release to feeds"
         isLoading={isLoading}
-        onPress={() => void releaseHold()}
+        onPress={() => void releaseOverrides()}
       />
     </AdminCard>
   );
