@@ -89,4 +89,7 @@ export const STACK_SCREENS = {
     file: "admin/AdminGameScreen",
     path: "admin/games/:gameId",
   }),
+  AdminNewGame: defineScreen<
+    { sport?: Sport; date?: string; homeId?: string; awayId?: string } | undefined
+  >({ file: "admin/AdminNewGameScreen", path: "admin/new-game", parse: { sport: parseSport } }),
 };

@@ -58,6 +58,7 @@ const LOADED_TEXTS = {
   AdminUpload: { "admin/upload": "Choose press-box files" },
   AdminGames: { "admin/games": "Baseball ·" },
   AdminGame: { "admin/games/:liveGameId": "Save correction" },
+  AdminNewGame: { "admin/new-game": "Choose a team" },
 };
 
 const OVERLAYS = [
