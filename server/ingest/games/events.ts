@@ -13,6 +13,8 @@ declare module "../../platform/database/events" {
     gameMerged: GameMerge;
     /** These games may be deleted and restored. A handler adds the rows that it cannot derive again. */
     archivingGames: GameArchive[];
+    /** What players' game logs show of these games changed. */
+    gameLogsChanged: { gameIds: string[] };
     /** A player or team of these games was renamed or merged. */
     participantsChanged: { gameIds: string[] };
   }

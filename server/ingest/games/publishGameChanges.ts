@@ -43,6 +43,7 @@ export async function publishGameLogs(
     .where("gameId", "=", sql<string>`any(${gameIds})`)
     .execute();
   for (const { playerId } of lines) transaction.publish(`player:${playerId}`);
+  await transaction.emit("gameLogsChanged", { gameIds });
 }
 
 /** Publishes the topic of every response that shows one of the changed games. */
