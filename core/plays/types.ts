@@ -55,7 +55,7 @@ export interface ReportedGame {
   plays: readonly ReportedPlay[];
   /** Batting, pitching and fielding lines in the source's order. May be empty. */
   box: readonly BoxLine[];
-  /** The teams' other players, for names that `box` lacks. */
+  /** The teams' other players, for names that `box` lacks. A repeated id gives an alias. */
   roster?: readonly RosterEntry[];
 }
 

@@ -1,14 +1,18 @@
-import type { Player } from "../types";
+import type { Player, RosterEntry } from "../types";
 import { compareReadings, isLooseMatch, NO_MATCH } from "./compareNames";
 import { listNameReadings, listUnusualReadings, type NameReading } from "./nameReadings";
 
 /** The readings of players' names, by the surname's initial. */
 export type NameIndex = Map<string, { player: Player; reading: NameReading }[]>;
 
-export function buildNameIndex(players: Iterable<Player>): NameIndex {
+export function buildNameIndex(
+  spellings: Iterable<RosterEntry>,
+  getPlayer: (spelling: RosterEntry) => Player = (player) => player,
+): NameIndex {
   const index: NameIndex = new Map();
-  for (const player of players) {
-    for (const reading of listNameReadings(player.name)) {
+  for (const spelling of spellings) {
+    const player = getPlayer(spelling);
+    for (const reading of listNameReadings(spelling.name)) {
       const initial = reading.surname.charAt(0);
       const entries = index.get(initial) ?? [];
       entries.push({ player, reading });

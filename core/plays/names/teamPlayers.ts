@@ -72,7 +72,7 @@ export class TeamPlayers {
     const readings = listNameReadings(name);
     let matches = findBestMatches(this.boxIndex, readings);
     if (matches.score < BEST_SCORE) {
-      this.rosterIndex ??= buildNameIndex(this.roster.map((entry) => this.getPlayer(entry)));
+      this.rosterIndex ??= buildNameIndex(this.roster, (entry) => this.getPlayer(entry));
       const rosterMatches = findBestMatches(this.rosterIndex, readings);
       if (rosterMatches.score > matches.score) matches = rosterMatches;
     }
