@@ -88,7 +88,7 @@ function settleScore(stored: GameFields, merged: GameFields): GameFields {
   return willResume ? merged : { ...merged, ...NO_SCORE };
 }
 
-/** A stated season holds until the game's date or stage puts it in another. */
+/** A stated season applies until the game's date or stage puts it in another. */
 function settleSeason(stored: GameFields, merged: GameFields, statedSeason?: number): number {
   if (statedSeason !== undefined && isInSeason(merged, statedSeason)) return statedSeason;
   const season = getGameSeason(merged);

@@ -1,7 +1,6 @@
 import { isEqual } from "es-toolkit";
 
 import { HOUR_MS } from "../../format/durations";
-import type { Scoresheet } from "../../schemas/feed";
 import { hasStarted } from "../gameStatus";
 import { hasSameScore, matchGame } from "./matchGame";
 import { hasOppositeSides, swapTeams } from "./swapSides";
@@ -31,13 +30,18 @@ function continuesGame(game: TrackedGame, update: ResolvedUpdate): boolean {
   );
 }
 
-function isSameScoresheet(game: TrackedGame, stored: Scoresheet, incoming: Scoresheet): boolean {
-  const inningCount = countCompletedInnings(game.fields);
-  if (stored.fileId && incoming.fileId) {
-    // A reused id must not take an unplayed game from the date on which a schedule lists it.
-    return stored.fileId === incoming.fileId && (inningCount > 0 || game.sourceLinks.length === 0);
-  }
+function isLaterVersion(game: TrackedGame, update: ResolvedUpdate): boolean {
+  const stored = game.state.scoresheet;
+  const incoming = update.scoresheet;
+  if (!stored || !incoming) return false;
+  const hasFileIds = stored.fileId !== undefined && incoming.fileId !== undefined;
+  if (hasFileIds && stored.fileId !== incoming.fileId) return false;
   if (stored.resultDigest && stored.resultDigest === incoming.resultDigest) return true;
+  if (!continuesGame(game, update)) return false;
+
+  const inningCount = countCompletedInnings(game.fields);
+  // A reused id must not take an unplayed game from the date on which a schedule lists it.
+  if (hasFileIds) return inningCount > 0 || game.sourceLinks.length === 0;
   if (stored.openingDigest) return stored.openingDigest === incoming.openingDigest;
   const { status, homeRuns, awayRuns } = game.fields;
   const hasRuns = Boolean(homeRuns) || Boolean(awayRuns);
@@ -52,15 +56,12 @@ export function findResentGame<Game extends TrackedGame>(
   games: Game[],
   update: ResolvedUpdate,
 ): Game | undefined {
-  const { scoresheet, gameNumber, date } = update;
-  if (!scoresheet) return undefined;
+  const { gameNumber, date } = update;
   const matches = games.filter((game) => {
     const { fields, state } = game;
     const storedNumber = fields.date === date ? fields.gameNumber : state.reportedGameNumber;
-    if (!state.scoresheet || (gameNumber && storedNumber && gameNumber !== storedNumber)) {
-      return false;
-    }
-    return isSameScoresheet(game, state.scoresheet, scoresheet) && continuesGame(game, update);
+    const isOtherNumber = gameNumber && storedNumber && gameNumber !== storedNumber;
+    return !isOtherNumber && isLaterVersion(game, update);
   });
   return matches.find(({ fields }) => fields.date === date) ?? matches[0];
 }

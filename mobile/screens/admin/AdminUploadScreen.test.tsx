@@ -29,7 +29,7 @@ test("shows the game that a file became", async () => {
   expect(await screen.findByText(/LSU 1, Texas 2, Final/)).toBeOnTheScreen();
 });
 
-test("shows why a file is refused", async () => {
+test("shows why a file is rejected", async () => {
   await uploadFile({
     results: [{ gameId: "game-1", outcome: "rejected", reason: "A final game stays final." }],
   });

@@ -71,7 +71,7 @@ describe("an uploaded press-box file", () => {
     });
   });
 
-  test("is refused with a reason if it holds no game", async ({ admin }) => {
+  test("is rejected with a reason if it holds no game", async ({ admin }) => {
     const { status, body } = await uploadFile(admin, "<html></html>");
     expect(status).toBe(400);
     expect(body.error.message).toContain("bsgame");

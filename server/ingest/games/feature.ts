@@ -3,6 +3,7 @@ import { replaceId } from "../../platform/database/replaceId";
 import type { Feature } from "../../platform/feature";
 import { createGameRowMover } from "./deleteDuplicateGame";
 import { createGameRowArchiver } from "./gameArchives";
+import { moveRosterEntries } from "./gameRosterEntries";
 import { moveBoxLines, publishRenamedBoxLines } from "./playerChanges";
 
 const GAME_TABLES = [
@@ -20,6 +21,7 @@ const archiveGameRows: EventHandler<"archivingGames"> = async (transaction, arch
 export const gameWriterFeature: Feature = {
   eventHandlers: {
     archivingGames: archiveGameRows,
+    gamesChanged: moveRosterEntries,
     gameMerged: createGameRowMover("gameSourceIds"),
     playerMerged: moveBoxLines,
     playersRenamed: publishRenamedBoxLines,

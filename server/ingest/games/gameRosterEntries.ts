@@ -1,6 +1,8 @@
 import { groupBy } from "es-toolkit";
 import { sql } from "kysely";
 
+import { serializeRows } from "../../platform/database/bulkWrites";
+import type { EventHandler } from "../../platform/database/events";
 import type { Database } from "../../platform/database/schema";
 import type { GameArchive } from "./gameArchives";
 
@@ -26,3 +28,28 @@ export async function archiveRosterEntries(
     archive.rows.push({ table: "rosterEntries", values: entriesByGameId[archive.game.id] ?? [] });
   }
 }
+
+/** Puts the players of a game that changed season on the rosters of its new season. */
+export const moveRosterEntries: EventHandler<"gamesChanged"> = async ({ database }, changes) => {
+  const moves = changes.flatMap(({ previous, current: { id, season, homeId, awayId } }) =>
+    previous && previous.season !== season
+      ? { gameId: id, oldSeason: previous.season, newSeason: season, teamIds: [homeId, awayId] }
+      : [],
+  );
+  if (moves.length === 0) return;
+  await sql`
+    with moves as (
+      select * from json_to_recordset(${serializeRows(moves)})
+        as (game_id text, old_season integer, new_season integer, team_ids text[])
+    ),
+    copied as (
+      insert into roster_entries (player_id, season, team_id, number, position, class_year, only_game_id)
+      select player_id, new_season, team_id, number, position, class_year, game_id
+      from moves join roster_entries on season = old_season and team_id = any(team_ids)
+      where only_game_id = game_id
+        or player_id in (select player_id from box_lines where game_id = moves.game_id)
+      on conflict do nothing
+    )
+    delete from roster_entries using moves where only_game_id = game_id and season = old_season
+  `.execute(database);
+};

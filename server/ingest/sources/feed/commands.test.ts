@@ -28,7 +28,7 @@ test("feed-key prints a working key alone on the last line", async () => {
   expect((await feed.postGame({}, key)).outcome).toBe("applied");
 });
 
-test("feed-key refuses an unknown team", async () => {
+test("feed-key rejects an unknown team", async () => {
   await expect(runCommand("feed-key", "austin", "--team", "texas")).rejects.toThrow(
     'No team has the id "texas"',
   );

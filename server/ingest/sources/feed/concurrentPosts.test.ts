@@ -111,7 +111,7 @@ describe("two sources in one transaction", () => {
     expect(second.box[0].playerId).toBe(first.box[0].playerId);
   });
 
-  test("are each held to their own team", async () => {
+  test("are each restricted to their own team", async () => {
     const results = await storeFromTwoSources({}, {}, { teamId: "baseball-lsu" });
     expect(results.map(({ outcome }) => outcome)).toEqual(["applied", "rejected"]);
   });
@@ -141,11 +141,11 @@ test("each of many concurrent posts is on the scoreboard once it is applied", as
   expect(visibilities).toEqual(Array(20).fill(true));
 });
 
-test("a post that PostgreSQL refuses does not fail concurrent posts", async () => {
-  await sql`alter table games add check (venue <> 'Refused Field')`.execute(
+test("a post that PostgreSQL rejects does not fail concurrent posts", async () => {
+  await sql`alter table games add check (venue <> 'Rejected Field')`.execute(
     feed.server.context.database,
   );
-  const venues = ["A Field", "B Field", "Refused Field", "C Field"];
+  const venues = ["A Field", "B Field", "Rejected Field", "C Field"];
   const responses = await Promise.allSettled(
     venues.map((venue, index) => feed.postGame({ venue, away: `Opponent ${index}` })),
   );

@@ -72,7 +72,7 @@ const awkwardText = fc.oneof(
   fc.nat(50).map(String),
 );
 
-/** A post is applied and readable, or else it is refused and leaves the stored data as it was. */
+/** A post is applied and readable, or else it is rejected and leaves the stored data as it was. */
 async function expectAllOrNothing(sendPost) {
   feed.date = feed.addDays(1);
   const checksum = await feed.hashStoredData();

@@ -15,7 +15,7 @@ function postBody(body, token) {
 }
 
 describe("feed keys", () => {
-  test.each([undefined, "wrong"])("the key %s is refused", async (token) => {
+  test.each([undefined, "wrong"])("the key %s is rejected", async (token) => {
     expect((await postBody({ games: [feed.buildSnapshot()] }, token)).status).toBe(401);
     expect(await feed.listGames()).toEqual([]);
   });
@@ -69,7 +69,7 @@ describe("validation", () => {
     ["truncated JSON", '{"games": [{', 400],
     ["no list of games", { game: {} }, 400],
     ["too many games", { games: Array(1001).fill({}) }, 400],
-  ])("a body with %s is refused", async (_name, body, status) => {
+  ])("a body with %s is rejected", async (_name, body, status) => {
     expect(await postBody(body, await getFeedKey(feed.server))).toMatchObject({
       status,
       body: { error: { message: expect.any(String) } },

@@ -34,6 +34,12 @@ describe("a final that is sent again", () => {
     expect(await feed.listGames()).toMatchObject([{ id: gameId }]);
   });
 
+  test("with its year fixed leaves no player on the other season's roster", async () => {
+    await postFile({ ...FINAL, date: "3/1/2023" });
+    await postFile(FINAL);
+    expect((await feed.server.getJson("/teams/baseball-texas?season=2023")).roster).toEqual([]);
+  });
+
   test("with its start time fixed is one game", async () => {
     await postFile({ ...FINAL, venue: 'start="1:00 PM"' });
     await postFile({ ...FINAL, venue: 'start="6:00 PM"' });
