@@ -31,7 +31,8 @@ function fillLine(line: FilledLine, counted: Stats, uncountableKeys: string[]): 
     (key) => reported[key] === undefined && !uncountableKeys.includes(key),
   );
   if (line.countedKeys.length === 0) return;
-  const stats = { ...reported };
+  // V8 is slow to add properties to an object that a spread made.
+  const stats = Object.assign({}, reported);
   for (const key of line.countedKeys) stats[key] = counted[key];
   line.stats = stats;
 }
@@ -40,12 +41,21 @@ function exceedsPlays(reported: Stats, counted: Stats): boolean {
   return ACTIVITY_KEYS.some((key) => (reported[key] ?? 0) > (counted[key] ?? 0));
 }
 
+/** Whether a reported line holds more than the plays give its player. */
+function hasUnexplainedLine(linesByPlayer: Map<Player, FilledLine[]>, group: LineGroup): boolean {
+  return [...linesByPlayer].some(([player, lines]) => {
+    const stats = group.counted.get(player) ?? group.defaultStats;
+    return !stats || lines.some((line) => exceedsPlays(line.stats, stats));
+  });
+}
+
 /** Fills the group's lines in `playerByLine`, and adds those that only the plays give. */
 export function fillGroup(
   playerByLine: Map<FilledLine, Player>,
-  { side, type, counted, defaultStats }: LineGroup,
+  group: LineGroup,
   coverage: Coverage,
 ): void {
+  const { side, type, counted, defaultStats } = group;
   const uncountableKeys = listUncountableKeys(coverage);
   const linesByPlayer = new Map<Player, [FilledLine, ...FilledLine[]]>();
   playerByLine.forEach((player, line) => {
@@ -53,20 +63,19 @@ export function fillGroup(
     linesByPlayer.set(player, [line, ...(linesByPlayer.get(player) ?? [])]);
   });
 
-  let hasUnexplainedLine = false;
   linesByPlayer.forEach((lines, player) => {
     const stats = counted.get(player) ?? defaultStats;
     // A pitcher who re-entered can have a line for each turn, and the counted total fits neither.
     if (stats && lines.length === 1 && agreesWithPlays(lines[0], stats, coverage)) {
       fillLine(lines[0], stats, uncountableKeys);
     }
-    hasUnexplainedLine ||= !stats || lines.some((line) => exceedsPlays(line.stats, stats));
   });
-  // A counted line could be an unexplained line's, under another name.
-  if (hasUnexplainedLine || !coverage.hasEveryRun) return;
+  if (!coverage.hasEveryRun) return;
 
   counted.forEach((stats, player) => {
     if (player.side !== side || linesByPlayer.has(player)) return;
+    // These figures could be an unexplained line's, under another name.
+    if (hasUnexplainedLine(linesByPlayer, group)) return;
     const line: FilledLine = { ...player, type, stats: {}, boxIndex: null, countedKeys: [] };
     fillLine(line, stats, uncountableKeys);
     if (line.countedKeys.length > 0) playerByLine.set(line, player);

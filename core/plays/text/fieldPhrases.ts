@@ -10,6 +10,16 @@ const FOUL_LINES: Record<string, string> = {
   "3b": "third base",
 };
 
+const INFIELDERS: Record<string, FieldPosition> = {
+  pitcher: "p",
+  catcher: "c",
+  first: "1b",
+  second: "2b",
+  third: "3b",
+  shortstop: "ss",
+};
+const INFIELDER_PATTERN = `(?:${Object.keys(INFIELDERS).join("|")})`;
+
 const OUTFIELD_PATTERN = "(?:deep |shallow )?(?:left|right|center)(?: center)?(?: field)?";
 const INFIELD_PATTERN = "(?:first|second|third) base|shortstop|(?:the )?(?:pitcher|catcher)";
 
@@ -28,6 +38,14 @@ export const FIELD_PHRASES: Phrase[] = [
     `(to (?:${OUTFIELD_PATTERN}|${INFIELD_PATTERN})|through the (?:left|right) side|up the middle|in the infield)(?: of the infield)?`,
     (clause, match) => {
       clause.direction ??= match[1] ?? null;
+    },
+  ),
+  definePhrase(
+    Object.keys(INFIELDERS).join(" "),
+    `${INFIELDER_PATTERN}(?: to ${INFIELDER_PATTERN})+`,
+    (clause, match) => {
+      const positions = match[0].split(" to ").flatMap((word) => INFIELDERS[word] ?? []);
+      (clause.steps.at(-1) ?? clause).fielders = positions;
     },
   ),
   definePhrase("to", "to short", (clause) => {

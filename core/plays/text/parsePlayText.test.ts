@@ -37,6 +37,7 @@ test.each(["; ", ": ", "3a "])("%j separates clauses", (separator) => {
 test.each([
   ["Doe, J. to p for Roe, A..", "Doe, J.", "Roe, A.", "p"],
   ["Doe pinch ran for Roe.", "Doe", "Roe", "pr"],
+  ["Jo Doe came in to pitch for Al Roe.", "Jo Doe", "Al Roe", "p"],
   ["Doe to lf.", "Doe", undefined, "lf"],
   ["/  for Roe.", undefined, "Roe", null],
   ["ISU pitching change: Doe,Jo replaces Roe,Al.", "Doe,Jo", "Roe,Al", "p"],
@@ -85,6 +86,13 @@ test("each step of a runner has its cause and its fielders", () => {
     { base: 2, isOut: false, cause: "stolen_base", fielders: [] },
     { base: 3, isOut: false, cause: "error", fielders: ["c"] },
     { base: 4, isOut: true, cause: null, fielders: ["cf", "c"] },
+  ]);
+});
+
+test("fielders may be written in words", () => {
+  const plays = ["Doe walked.", "Doe was caught stealing second, catcher to shortstop."];
+  expect(readLastEvent(plays).moves[0].steps).toEqual([
+    { base: 2, isOut: true, cause: "caught_stealing", fielders: ["c", "ss"] },
   ]);
 });
 
