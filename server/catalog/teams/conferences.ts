@@ -19,14 +19,15 @@ export function listSeasonConferences(
 ): Promise<Conference[]> {
   return database
     .selectFrom("conferences")
-    .select(({ fn, selectFrom }) => {
-      const latestName = selectFrom("conferenceRenames")
+    .select((builder) => {
+      const latestName = builder
+        .selectFrom("conferenceRenames")
         .select("conferenceRenames.name")
         .whereRef("conferenceId", "=", "conferences.id")
         .where("fromSeason", "<=", season)
         .orderBy("fromSeason", "desc")
         .limit(1);
-      return ["id", "sport", fn.coalesce(latestName, "conferences.name").as("name")];
+      return ["id", "sport", builder.fn.coalesce(latestName, "conferences.name").as("name")];
     })
     .where("sport", "=", sport)
     .execute();

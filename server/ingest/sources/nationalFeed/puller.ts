@@ -2,8 +2,6 @@ import { randomUUID } from "node:crypto";
 import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { SECOND_MS } from "@chalkline/core/format/durations";
-
 import type { ServerContext } from "../../../platform/context";
 import type { StopFunction } from "../../../platform/feature";
 import { recordReadFailure, recordReadSuccess } from "../health/readHealth";
