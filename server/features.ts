@@ -15,6 +15,7 @@ import { bracketFeature } from "./derived/tournaments/feature";
 import { bracketOpenersFeature } from "./ingest/brackets/feature";
 import { correctionsFeature } from "./ingest/corrections/feature";
 import { gameWriterFeature } from "./ingest/games/feature";
+import { playerCorrectionsFeature } from "./ingest/players/feature";
 import { pollEntryFeature } from "./ingest/polls/feature";
 import { publishedRecordsFeature } from "./ingest/publishedRecords/feature";
 import { csvImportFeature } from "./ingest/sources/csv/feature";
@@ -40,6 +41,7 @@ export const FEATURES: Feature[] = [
   nationalFeedFeature,
   csvImportFeature,
   correctionsFeature,
+  playerCorrectionsFeature,
   scorebookFeature,
   rankingsFeature,
   standingsFeature,
