@@ -1,5 +1,5 @@
 import type { Feature } from "../../platform/feature";
-import { moveFollows } from "./moveFollows";
+import { moveFollows, restoreFollows } from "./moveFollows";
 import { registerFollowRoutes } from "./routes";
 
 export const followsFeature: Feature = {
@@ -8,5 +8,9 @@ export const followsFeature: Feature = {
     teamMerged: ({ database }, { fromId, toId }) => moveFollows(database, "team", fromId, toId),
     playerMerged: ({ database }, { duplicateId, keptId }) =>
       moveFollows(database, "player", duplicateId, keptId),
+    teamMappingUndone: ({ database }, { fromId, toId }) =>
+      restoreFollows(database, "team", fromId, toId),
+    playerUnmerged: ({ database }, { duplicateId, keptId }) =>
+      restoreFollows(database, "player", duplicateId, keptId),
   },
 };
