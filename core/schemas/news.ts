@@ -11,7 +11,7 @@ const articleSummarySchema = z.object({
   id: z.string(),
   title: z.string(),
   summary: z.string().describe("The start of the first paragraph, as plain text."),
-  heroUrl: z.string().nullable().describe("A path on this server. A draft's answers 404."),
+  heroUrl: z.string().nullable().describe("A path on this server. A draft's returns 404."),
   status: articleStatusSchema,
   publishedAt: z.string().nullable().describe("When the article was first published."),
   updatedAt: z.string(),

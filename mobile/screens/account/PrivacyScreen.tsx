@@ -15,7 +15,7 @@ export function PrivacyScreen() {
         <SettingsRow
           icon="mail"
           label="Email address and account ID"
-          hint="To send your sign-in codes and recognize you."
+          hint="To send your sign-in codes and recognize you. Wrong codes are counted for a week."
         />
         <SettingsRow
           icon="star"

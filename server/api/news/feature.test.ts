@@ -89,7 +89,7 @@ describe("the public list", () => {
 });
 
 describe("concurrent editors", () => {
-  test("of two saves of one version, one is refused", async () => {
+  test("of two saves of one version, one is rejected", async () => {
     const article = await postArticle();
     const responses = await Promise.all([
       putArticle(article, { title: "A" }),
@@ -124,7 +124,7 @@ describe("pictures", () => {
     ["an empty file", ""],
     ["text", "not a picture"],
     ["SVG", '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
-  ])("%s is refused", async (_name, content) => {
+  ])("%s is rejected", async (_name, content) => {
     const { status, body } = await uploadImage(Buffer.from(content));
     expect([status, body.error.code]).toEqual([400, "invalid_image"]);
   });

@@ -39,7 +39,7 @@ test("a user's feedback reaches the inbox with their address", async () => {
   expect((await readInbox()).feedback).toMatchObject([{ email: "fan@example.com" }]);
 });
 
-test("feedback with an ended session answers 401", async () => {
+test("feedback with an ended session returns 401", async () => {
   expect((await postFeedback("Hello", "ended")).status).toBe(401);
 });
 
@@ -51,7 +51,7 @@ test.each([
   ["2,001 characters", "a".repeat(2001), "Feedback can be up to 2,000 characters."],
   ["only white space", " \n ", "Write a few words first."],
   ["a NUL character", "a\u0000b", "The text holds a character that can't be stored."],
-])("feedback with %s is refused", async (_name, text, expectedMessage) => {
+])("feedback with %s is rejected", async (_name, text, expectedMessage) => {
   const { status, body } = await postFeedback(text);
   expect([status, body.error.message]).toEqual([400, expectedMessage]);
 });
@@ -70,7 +70,7 @@ test("archiving moves feedback out of the open list", async () => {
   expect((await readInbox("?status=archived")).feedback).toMatchObject([body.feedback]);
 });
 
-test("archiving unknown feedback answers 404", async () => {
+test("archiving unknown feedback returns 404", async () => {
   expect((await archiveFeedback(999_999)).status).toBe(404);
 });
 

@@ -56,11 +56,11 @@ describe("/follows", () => {
     [{ targetType: "player", targetId: "baseball-lsu" }, 404],
     [{ targetType: "game", targetId: "1" }, 400],
     [{ targetType: "team" }, 400],
-  ])("refuses to follow %j with a %i", async (body, expectedStatus) => {
+  ])("rejects to follow %j with a %i", async (body, expectedStatus) => {
     expect((await server.request("PUT", "/follows", { token, body })).status).toBe(expectedStatus);
   });
 
-  test("refuses a follow beyond the thousandth", async () => {
+  test("rejects a follow beyond the thousandth", async () => {
     const rows = range(1000).map((id) => ({ userId: user.id, targetType: "player", targetId: id }));
     await server.context.database.insertInto("follows").values(rows).execute();
     const { body } = await followTeam(server, token, "baseball-lsu");

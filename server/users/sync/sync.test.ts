@@ -36,7 +36,7 @@ async function holdPolls(count = 1, target = server, session = { token }) {
   return responses;
 }
 
-test("a poll without a cursor answers the user's state at once", async () => {
+test("a poll without a cursor returns the user's state at once", async () => {
   await followTeam(server, token, "baseball-lsu");
   expect(await server.getJson("/me/sync", { token })).toMatchObject({
     user: { id: user.id },
@@ -46,7 +46,7 @@ test("a poll without a cursor answers the user's state at once", async () => {
   });
 });
 
-test("a poll answers 204 when only another user's state has changed", async () => {
+test("a poll returns 204 when only another user's state has changed", async () => {
   const { cursor } = await server.getJson("/me/sync", { token });
   const other = await server.createSession("other@example.com");
   await followTeam(server, other.token, "baseball-lsu");
@@ -54,13 +54,13 @@ test("a poll answers 204 when only another user's state has changed", async () =
   expect(status).toBe(204);
 });
 
-test("a poll answers a change that was made between polls", async () => {
+test("a poll returns a change that was made between polls", async () => {
   const { cursor } = await server.getJson("/me/sync", { token });
   await server.request("PATCH", "/me", { token, body: { theme: "cream" } });
   expect((await server.getJson(`/me/sync?cursor=${cursor}`, { token })).user.theme).toBe("cream");
 });
 
-test("a poll answers news of a followed team that was published between polls", async () => {
+test("a poll returns news of a followed team that was published between polls", async () => {
   await followTeam(server, token, "baseball-texas");
   const { cursor } = await server.getJson("/me/sync", { token });
   const [{ gameId }] = await postGames(server, [buildSnapshot()]);
@@ -71,39 +71,39 @@ test("a poll answers news of a followed team that was published between polls", 
   expect(alerts.followedGames).toMatchObject([{ id: gameId }]);
 });
 
-test("a poll answers 401 after a sign-out between polls", async () => {
+test("a poll returns 401 after a sign-out between polls", async () => {
   const { cursor } = await server.getJson("/me/sync", { token });
   await server.request("POST", "/auth/sign-out", { token });
   expect((await server.request("GET", `/me/sync?cursor=${cursor}`, { token })).status).toBe(401);
 });
 
-test("a poll that repeats its cursor after a lost answer receives that answer again", async () => {
+test("a poll that repeats its cursor after a lost response receives that response again", async () => {
   const { cursor } = await server.getJson("/me/sync", { token });
   await followTeam(server, token, "baseball-lsu");
-  const lostAnswer = await server.getJson(`/me/sync?cursor=${cursor}`, { token });
-  expect(await server.getJson(`/me/sync?cursor=${cursor}`, { token })).toEqual(lostAnswer);
+  const lostResponse = await server.getJson(`/me/sync?cursor=${cursor}`, { token });
+  expect(await server.getJson(`/me/sync?cursor=${cursor}`, { token })).toEqual(lostResponse);
 });
 
-test("a poll with another user's cursor answers its own user's state", async () => {
+test("a poll with another user's cursor returns its own user's state", async () => {
   const other = await server.createSession(`${randomUUID()}@example.com`);
   const { cursor } = await server.getJson("/me/sync", { token: other.token });
   expect((await server.getJson(`/me/sync?cursor=${cursor}`, { token })).user.id).toBe(user.id);
 });
 
-test("a held poll answers 204 after its wait", async () => {
+test("a waiting poll returns 204 after its wait", async () => {
   const { cursor } = await server.getJson("/me/sync", { token });
   const { status } = await server.request("GET", `/me/sync?cursor=${cursor}&wait=0.05`, { token });
   expect(status).toBe(204);
 });
 
-test("a held poll answers a follow made on another device", async () => {
+test("a waiting poll returns a follow made on another device", async () => {
   const otherDevice = await server.createSession(user.email);
   const [response] = await holdPolls();
   await followTeam(server, otherDevice.token, "baseball-lsu");
   expect((await response).body.follows).toMatchObject([{ targetId: "baseball-lsu" }]);
 });
 
-test("a held poll answers a change made through another server process", async () => {
+test("a waiting poll returns a change made through another server process", async () => {
   const otherServer = await startTestServer({ settings: { DATABASE_URL: server.databaseUrl } });
   onTestFinished(() => otherServer.stop());
   const [response] = await holdPolls();
@@ -111,7 +111,7 @@ test("a held poll answers a change made through another server process", async (
   expect((await response).body.user.role).toBe("admin");
 });
 
-test("a held poll answers a bulk write", async () => {
+test("a waiting poll returns a bulk write", async () => {
   const [response] = await holdPolls();
   await runTransaction(server.context, async (transaction) => {
     const follow = { userId: user.id, targetType: "team", targetId: "softball-texas" };
@@ -124,7 +124,7 @@ test("a held poll answers a bulk write", async () => {
 test.each([
   ["sign-out", "POST", "/auth/sign-out"],
   ["account deletion", "DELETE", "/me"],
-])("a held poll answers 401 after %s", async (_name, method, path) => {
+])("a waiting poll returns 401 after %s", async (_name, method, path) => {
   const [response] = await holdPolls();
   await server.request(method, path, { token });
   expect((await response).status).toBe(401);
