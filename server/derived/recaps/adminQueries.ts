@@ -1,7 +1,10 @@
 import { sql } from "kysely";
 
 import type { AdminRecap, AdminRecapFilters, AdminRecapList } from "@chalkline/core/schemas/recaps";
+import { searchTeams } from "@chalkline/core/search/teamSearch";
 
+import { loadCachedTeamIndex } from "../../catalog/teams/teamIndex";
+import type { DataContext } from "../../platform/context";
 import { selectPage } from "../../platform/database/pagination";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
@@ -19,7 +22,7 @@ function selectGames(database: Database) {
 }
 
 export async function listAdminRecaps(
-  database: Database,
+  { database, changes }: DataContext,
   { state, sport, q: searchText }: AdminRecapFilters,
   offset: number,
 ): Promise<AdminRecapList> {
@@ -34,8 +37,13 @@ export async function listAdminRecaps(
   if (state === "edited") query = query.where("editedAt", "is not", null);
   if (sport) query = query.where("games.sport", "=", sport);
   if (searchText) {
-    const text = sql`lower(concat_ws(' ', title, home.name, away.name))`;
-    query = query.where(sql<boolean>`strpos(${text}, lower(${searchText})) > 0`);
+    const { teams } = await loadCachedTeamIndex(database, changes);
+    const teamIds = sql<string>`any(${searchTeams(teams, searchText).map((team) => team.id)})`;
+    query = query.where((where) =>
+      where("homeId", "=", teamIds)
+        .or("awayId", "=", teamIds)
+        .or(sql<boolean>`strpos(lower(title), lower(${searchText})) > 0`),
+    );
   }
   const { rows, nextOffset } = await selectPage(query, offset);
   return { recaps: rows, nextOffset };

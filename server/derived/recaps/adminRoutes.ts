@@ -42,7 +42,7 @@ export function registerRecapAdminRoutes(routes: Routes, context: ServerContext)
   const { database } = context;
 
   routes.get("/recaps", { schema: SCHEMAS.list }, ({ query }) =>
-    listAdminRecaps(database, query, query.offset),
+    listAdminRecaps(context, query, query.offset),
   );
 
   routes.get("/recaps/:id", { schema: SCHEMAS.read }, async (request) => ({

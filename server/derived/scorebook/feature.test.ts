@@ -9,6 +9,8 @@ import {
   ONE_RUN_ROSTER,
 } from "../../../test/support/oneRunGame";
 import { startTestServer } from "../../../test/support/testServer";
+import { mergePlayers } from "../../ingest/players/mergePlayers";
+import { runTransaction } from "../../platform/database/transaction";
 import { queueScorebookJobs } from "./scorebookJobs";
 
 let server;
@@ -136,6 +138,22 @@ test("a roster that arrives after the plays gets their lines", async () => {
   await server.context.runPendingJobs();
   const detail = await server.getJson(`/games/${game.id}`);
   expect((await loadPlayer(detail, "Jo Kemp")).seasons[0].batting.H).toBe(1);
+});
+
+test("counted lines follow a player merge", async () => {
+  const roster = [...ONE_RUN_ROSTER, { side: "home", name: "Jo Vance" }];
+  const detail = await postOneRunGame("maine", "marist", { roster });
+  const { id: keptId } = await server.context.database
+    .selectFrom("players")
+    .select("id")
+    .where("name", "=", "Jo Vance")
+    .executeTakeFirst();
+  const duplicateId = findLine(detail, "Jo Tate").playerId;
+  await runTransaction(server.context, (transaction) =>
+    mergePlayers(transaction, { keptId, duplicateId }, { isAutomatic: false }),
+  );
+  await server.context.runPendingJobs();
+  expect((await server.getJson(`/players/${keptId}`)).seasons[0].pitching.W).toBe(1);
 });
 
 describe("a live game whose source omits the situation", () => {

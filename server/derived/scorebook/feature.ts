@@ -1,7 +1,13 @@
 import { createGameRowArchiver } from "../../ingest/games/gameArchives";
 import type { Feature } from "../../platform/feature";
 import { updateScorebooks } from "./gameChanges";
-import { moveCountedLines } from "./playerChanges";
+import {
+  moveCountedLines,
+  publishCountedGameLogs,
+  queuePlayerTeamGames,
+  queueRenamedPlayerGames,
+  queueUnmatchedGames,
+} from "./playerChanges";
 import { queueScorebookJobs, runPendingScorebookJobs, startScorebookWorker } from "./scorebookJobs";
 
 export const scorebookFeature: Feature = {
@@ -10,6 +16,10 @@ export const scorebookFeature: Feature = {
     archivingGames: createGameRowArchiver("scoreCorrections"),
     participantsChanged: ({ database }, { gameIds }) => queueScorebookJobs(database, gameIds),
     playerMerged: moveCountedLines,
+    playerUnmerged: ({ database }, { duplicateId }) => queuePlayerTeamGames(database, duplicateId),
+    playersRenamed: queueRenamedPlayerGames,
+    rosterEntriesAdded: ({ database }, rosters) => queueUnmatchedGames(database, rosters),
+    gameLogsChanged: publishCountedGameLogs,
   },
   runPendingJobs: runPendingScorebookJobs,
   startWorkers: startScorebookWorker,

@@ -1,4 +1,5 @@
-import { sql } from "kysely";
+import { partition } from "es-toolkit";
+import { sql, type Expression } from "kysely";
 
 import {
   hasUnmatchedName,
@@ -26,57 +27,60 @@ const REPORTED_LINES = sql<ReportedLine[]>`(
   ) as line
 )`;
 
+/** The plays keep a spelling that a merge or a rename took from the player, so aliases follow. */
 const ROSTER = sql<GamePlayer[]>`(
   select coalesce(json_agg(entry), '[]') from (
-    select player_id as "playerId", ${PLAYER_NAME}, ${selectVerified("rosterEntries.playerId")},
+    select player_id as "playerId", name, ${selectVerified("spellings.playerId")},
       case team_id when games.home_id then 'home' else 'away' end as side
-    from roster_entries
+    from (
+      select player_id, team_id, season, ${PLAYER_NAME}, false as is_alias from roster_entries
+      union all
+      select player_id, team_id, season, name_key, true from player_aliases
+    ) as spellings
     where team_id in (games.home_id, games.away_id) and season = games.season
+    order by is_alias
   ) as entry
 )`;
 
 /** Reads the games in one statement, so that score, box score and plays come from the same update. */
-async function loadReports(database: Database, gameIds: string[]): Promise<GameReport[]> {
+async function loadReports(
+  database: Database,
+  gameIds: string[],
+  needsRoster: Expression<boolean>,
+): Promise<GameReport[]> {
   const rows = await database
     .selectFrom("games")
     .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
     .leftJoin("gameFeedStates", "gameFeedStates.gameId", "games.id")
     .select([...GAME_COLUMNS, "venue", "batter", "pitcher", "lineScore"])
     .select(["reportedOuts", "reportedBases", "plays", "state", REPORTED_LINES.as("lines")])
+    .select(sql<GamePlayer[]>`case when ${needsRoster} then ${ROSTER} else '[]' end`.as("roster"))
     .where("id", "=", sql<string>`any(${gameIds})`)
     .execute();
-  return rows.map(({ reportedOuts, reportedBases, plays, state, lines, ...game }) => ({
+  return rows.map(({ reportedOuts, reportedBases, plays, state, lines, roster, ...game }) => ({
     game: { ...game, outs: reportedOuts, bases: reportedBases },
     lines,
     plays: plays ?? [],
-    roster: [],
+    roster,
     // Release 1.0.1 recorded only `detailStatus`.
     boxStatus: state?.boxStatus ?? state?.detailStatus ?? null,
     lineScoreStatus: state?.lineScoreStatus ?? state?.detailStatus ?? null,
   }));
 }
 
-async function loadRosters(database: Database, gameIds: string[]) {
-  const rows = await database
-    .selectFrom("games")
-    .select(["id", ROSTER.as("roster")])
-    .where("id", "=", sql<string>`any(${gameIds})`)
-    .execute();
-  return new Map(rows.map(({ id, roster }) => [id, roster]));
-}
-
-/** Rosters are read only for the few games whose plays name someone that the box score does not. */
+/** A live game is read after every pitch, so it gets its rosters only if its box score lacks a name. */
 export async function loadSettledGames(
   database: Database,
   gameIds: string[],
 ): Promise<SettledGame[]> {
-  const games = (await loadReports(database, gameIds)).map(settleGame);
-  const unmatchedIds = games.filter(hasUnmatchedName).map(({ game }) => game.id);
-  if (unmatchedIds.length === 0) return games;
+  const reports = await loadReports(database, gameIds, sql`plays is not null and status <> 'live'`);
+  const [unmatchedGames, games] = partition(
+    reports.map(settleGame),
+    (settled) => settled.game.status === "live" && hasUnmatchedName(settled),
+  );
+  if (unmatchedGames.length === 0) return games;
 
-  const rostersByGameId = await loadRosters(database, unmatchedIds);
-  return games.map((settled) => {
-    const roster = rostersByGameId.get(settled.game.id);
-    return roster ? settleGame({ ...settled.report, roster }) : settled;
-  });
+  const unmatchedIds = unmatchedGames.map(({ game }) => game.id);
+  const reportsWithRosters = await loadReports(database, unmatchedIds, sql`true`);
+  return [...games, ...reportsWithRosters.map(settleGame)];
 }

@@ -35,6 +35,19 @@ export async function queuePlayerTeamGames(database: Database, playerId: string)
   `.execute(database);
 }
 
+/** `participantsChanged` covers only the games in which the players have a reported line. */
+export const queueRenamedPlayerGames: EventHandler<"playersRenamed"> = async (
+  { database },
+  { playerIds },
+) => {
+  await sql`
+    insert into scorebook_jobs (game_id)
+    select game_id from counted_lines where player_id = any(${playerIds})
+    except
+    select game_id from box_lines where player_id = any(${playerIds})
+  `.execute(database);
+};
+
 export const moveCountedLines: EventHandler<"playerMerged"> = async (
   { database },
   { keptId, duplicateId },
@@ -50,4 +63,18 @@ export const moveCountedLines: EventHandler<"playerMerged"> = async (
     on conflict do nothing
   `.execute(database);
   await queuePlayerTeamGames(database, keptId);
+};
+
+/** The game writer knows only the players who have a reported line. */
+export const publishCountedGameLogs: EventHandler<"gameLogsChanged"> = async (
+  transaction,
+  { gameIds },
+) => {
+  const lines = await transaction.database
+    .selectFrom("countedLines")
+    .select("playerId")
+    .distinct()
+    .where("gameId", "=", sql<string>`any(${gameIds})`)
+    .execute();
+  for (const { playerId } of lines) transaction.publish(`player:${playerId}`);
 };

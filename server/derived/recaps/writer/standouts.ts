@@ -1,3 +1,5 @@
+import { sumBy } from "es-toolkit";
+
 import { getWinningSide } from "@chalkline/core/games/gameStatus";
 import type { Side } from "@chalkline/core/schemas/games";
 import type { Standout } from "@chalkline/core/schemas/recaps";
@@ -27,7 +29,11 @@ export function listPitchers(lines: RecapLine[], side: Side | null): RecapLine[]
 /** The pitcher credited with the win, or else the winning side's only pitcher. */
 export function findWinningPitcher(lines: RecapLine[], winner: Side | null): RecapLine | undefined {
   const pitchers = listPitchers(lines, winner);
-  return pitchers.length === 1 ? pitchers[0] : pitchers.find(({ decision }) => decision === "W");
+  const creditedPitcher = pitchers.find(({ decision }) => decision === "W");
+  if (creditedPitcher || pitchers.length !== 1) return creditedPitcher;
+  // A winner with fewer outs than the loser had a pitcher whom the box score omits.
+  const loserOuts = sumBy(lines, ({ side, stats }) => (side === winner ? 0 : (stats.outs ?? 0)));
+  return pitchers.find(({ stats }) => (stats.outs ?? loserOuts) >= loserOuts);
 }
 
 /** Batters of both teams by hits, then RBI, then the winning side, then home runs and runs. */

@@ -168,6 +168,10 @@ describe("incomplete or contradictory data", () => {
     expect(writeStory({ box, plays: [] }).body).toContain("Al Roe went 2-for-4 for Texas.");
   });
 
+  test("a corrected score that changes the winner leaves no winning pitcher", () => {
+    expect(writeStory({ awayRuns: 4 }).body).not.toContain("the win");
+  });
+
   test("unknown statistics are not stated as zero", () => {
     const box = [buildPitcher("home", "Sam Doe", {})];
     expect(writeStory({ box }).body).toContain("\nSam Doe earned the win.\n");
