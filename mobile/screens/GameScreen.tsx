@@ -1,5 +1,4 @@
 import { describeGame, formatMatchup } from "@chalkline/core/games/gameStatus";
-import { inferScoring } from "@chalkline/core/plays/inferScoring";
 import { isAwaitingRecap } from "@chalkline/core/games/polling";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Game } from "@chalkline/core/schemas/games";
@@ -53,7 +52,7 @@ function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
   const { currentData } = query;
   // `game` comes from the scoreboard while that is newer than the cached detail.
   const detail = useMemo(
-    () => currentData && inferScoring({ ...currentData, game: { ...currentData.game, ...game } }),
+    () => currentData && { ...currentData, game: { ...currentData.game, ...game } },
     [currentData, game],
   );
   const hasPainted = useHasPainted();
