@@ -1,4 +1,5 @@
 import { describeGame } from "@chalkline/core/games/gameStatus";
+import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";
@@ -43,8 +44,8 @@ const GameCardContent = memo(function GameCardContent({
       />
       <View style={styles.body}>
         <View style={styles.teams}>
-          <GameCardTeam game={game} side="away" team={awayTeam} />
-          <GameCardTeam game={game} side="home" team={homeTeam} />
+          <GameCardTeam game={game} side="away" team={getTeamAtGame(game, awayTeam)} />
+          <GameCardTeam game={game} side="home" team={getTeamAtGame(game, homeTeam)} />
         </View>
         <View aria-hidden style={[styles.status, game.status === "live" && styles.liveStatus]}>
           <GameCardStatus game={game} />
