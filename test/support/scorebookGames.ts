@@ -27,7 +27,7 @@ export function readRowsByGame(path, includesGame) {
   const bytes = readFileSync(getSharedPath(path));
   const [header, ...lines] = String(path.endsWith(".gz") ? gunzipSync(bytes) : bytes).split("\n");
   const includedLines = lines.filter((line) => line && includesGame(parseInt(line, 10)));
-  const rows: any[] = parse([header, ...includedLines, ""].join("\n"), { columns: true });
+  const rows = parse([header, ...includedLines, ""].join("\n"), { columns: true });
   return groupBy(rows, (row) => row.game_id);
 }
 
