@@ -21,6 +21,11 @@ export function isInningBreak({
   return status === "live" && INNING_BREAK_NOTE.test(statusNote ?? "");
 }
 
+/** Whether the game's source says that play has stopped, to be resumed later. */
+export function isSuspended({ statusNote }: Pick<StatusFields, "statusNote">): boolean {
+  return /suspend|halted/i.test(statusNote ?? "");
+}
+
 /** "2:05 PM" in the viewer's time zone, or "TBA". */
 export function formatStartTime(startTime: string | null): string {
   return startTime === null ? "TBA" : formatClockTime(startTime);
@@ -33,7 +38,7 @@ function formatInning({ inning, half }: Pick<Game, "inning" | "half">): string {
   return `${half === "top" ? "Top" : "Bot"} ${formatOrdinal(inning)}`;
 }
 
-/** "2:05 PM", "TBA", "Top 5th", "Final", "Final/11", "Postponed" or "Cancelled". */
+/** "2:05 PM", "TBA", "Top 5th", "Final", "Final/11", "Postponed", "Suspended" or "Cancelled". */
 export function formatGameStatus(game: StatusFields): string {
   switch (game.status) {
     case "scheduled":
@@ -45,7 +50,7 @@ export function formatGameStatus(game: StatusFields): string {
         ? "Final"
         : `Final/${game.inning}`;
     case "postponed":
-      return "Postponed";
+      return isSuspended(game) ? "Suspended" : "Postponed";
     case "cancelled":
       return "Cancelled";
   }
@@ -53,6 +58,8 @@ export function formatGameStatus(game: StatusFields): string {
 
 /** The status note, such as "Rain delay", unless the formatted status already says the same. */
 export function getStatusNote(game: Game): string | null {
+  if (game.status === "scheduled" && hasScoreToShow(game))
+    return game.statusNote ?? "To be resumed";
   return game.statusNote === formatGameStatus(game) ? null : game.statusNote;
 }
 
@@ -77,9 +84,30 @@ export function describeBases(bases: Bases): string {
   return `${occupied.length === 1 ? "Runner" : "Runners"} on ${occupied.join(" and ")}`;
 }
 
-/** Whether the game has a score to show. */
+/** Whether the game is live or final. */
 export function hasStarted({ status }: Pick<Game, "status">): boolean {
   return status === "live" || status === "final";
+}
+
+/** Whether the game has a score to show: it is live, final, or was interrupted after play began. */
+export function hasScoreToShow(game: Game): boolean {
+  if (hasStarted(game)) return true;
+  const { status, homeRuns, awayRuns, inning } = game;
+  if (status === "cancelled" || homeRuns === null || awayRuns === null) return false;
+  // Some sources report 0-0 in the 1st for a game that was postponed before its first pitch.
+  return isSuspended(game) || homeRuns + awayRuns > 0 || (inning ?? 1) > 1;
+}
+
+/** The count, outs and bases of the half inning in progress, or null if there is none. */
+export function getSituation(game: Game) {
+  if (game.status !== "live" || isInningBreak(game)) return null;
+  return { count: formatCount(game), outs: game.outs, bases: game.bases };
+}
+
+/** "1-2, 2 outs", without the parts that are unknown. Empty unless a half inning is in progress. */
+export function formatCountAndOuts(game: Game): string {
+  const situation = getSituation(game);
+  return situation ? [situation.count, formatOuts(situation.outs)].filter(Boolean).join(", ") : "";
 }
 
 /** The side that won, or null for a tie, an unknown score or a game that is not final. */
@@ -93,7 +121,7 @@ export function getWinningSide(game: Pick<Game, "status" | "homeRuns" | "awayRun
 /** "LSU 1, Texas 2", or "LSU at Texas" if `game` has no score. */
 export function formatScoreLine(game: Game, awayName: string, homeName: string): string {
   const { awayRuns, homeRuns } = game;
-  const hasScore = hasStarted(game) && awayRuns !== null && homeRuns !== null;
+  const hasScore = hasScoreToShow(game) && awayRuns !== null && homeRuns !== null;
   return hasScore
     ? `${awayName} ${awayRuns}, ${homeName} ${homeRuns}`
     : formatMatchup(game, awayName, homeName);
@@ -101,8 +129,8 @@ export function formatScoreLine(game: Game, awayName: string, homeName: string):
 
 /** A game as a screen reader says it: "LSU 1, Texas 2, Top 5th, 2 outs, Runner on second". */
 export function describeGame(game: Game, awayName: string, homeName: string): string {
-  const situation =
-    game.status === "live" ? [formatOuts(game.outs), game.bases && describeBases(game.bases)] : [];
+  const { outs = null, bases } = getSituation(game) ?? {};
+  const situation = [formatOuts(outs), bases && describeBases(bases)];
   return [formatScoreLine(game, awayName, homeName), formatGameStatus(game), ...situation]
     .filter(Boolean)
     .join(", ");

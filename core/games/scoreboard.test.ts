@@ -80,9 +80,17 @@ test.each([
 });
 
 test.each([
-  ["live", "2025-03-02", true],
-  ["final", "2025-03-02", false],
-  ["live", "2025-03-01", false],
-])("a %s game of March 1, seen on %s, is listed on March 2: %s", (status, today, expected) => {
-  expect(isListedOnDate({ date: "2025-03-01", status }, "2025-03-02", today)).toBe(expected);
-});
+  ["live", "03-01T23:50", "03-02T00:01", true],
+  ["live", "03-01T20:00", "03-01T20:01", false],
+  ["final", "03-01T23:50", "03-02T00:01", false],
+  ["final", "03-02T00:30", "03-02T05:59", true],
+  ["final", "03-02T00:30", "03-02T06:00", false],
+  ["final", "03-02T07:30", "03-02T07:31", true],
+  ["postponed", "03-02T00:30", "03-02T00:31", true],
+])(
+  "a %s game of March 1, updated at %s and seen at %s, is listed on March 2: %s",
+  (status, updateTime, viewTime, expected) => {
+    const game = { date: "2025-03-01", status, updatedAt: `2025-${updateTime}` };
+    expect(isListedOnDate(game, "2025-03-02", Date.parse(`2025-${viewTime}`))).toBe(expected);
+  },
+);

@@ -1,4 +1,6 @@
 import { compareText } from "../format/compareText";
+import { getLocalDate } from "../format/dates";
+import { HOUR_MS } from "../format/durations";
 import type { Game, GameStatus } from "../schemas/games";
 import type { Team } from "../schemas/teams";
 
@@ -22,6 +24,9 @@ const STATUS_ORDER: Record<GameStatus, number> = {
   postponed: 3,
   cancelled: 4,
 };
+
+/** The local hour until which a game that ended after midnight stays on today's scoreboard. */
+export const MORNING_HOUR = 6;
 
 const LAST = Number.MAX_SAFE_INTEGER;
 
@@ -105,11 +110,19 @@ export function findNearestDate(dates: readonly string[], date: string): string 
   );
 }
 
-/** Whether `game` belongs on the scoreboard of `date`. Today's also keeps earlier games that are live. */
+/**
+ * Whether `game` belongs on the scoreboard of `date` at the time `now`. Today's also keeps an earlier
+ * game that is live, and one that ended today until morning or for an hour, whichever is later.
+ */
 export function isListedOnDate(
-  game: Pick<Game, "date" | "status">,
+  game: Pick<Game, "date" | "status" | "updatedAt">,
   date: string,
-  today: string,
+  now: number,
 ): boolean {
-  return game.date === date || (date === today && game.date < date && game.status === "live");
+  if (game.date === date) return true;
+  if (game.date > date || date !== getLocalDate(now) || game.status === "scheduled") return false;
+  if (game.status === "live") return true;
+  const isRecent =
+    new Date(now).getHours() < MORNING_HOUR || now - Date.parse(game.updatedAt) < HOUR_MS;
+  return getLocalDate(game.updatedAt) >= date && isRecent;
 }

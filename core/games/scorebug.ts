@@ -1,11 +1,11 @@
 import {
   describeBases,
-  formatCount,
   formatGameStatus,
   formatOuts,
+  getSituation,
   getStatusNote,
   getWinningSide,
-  hasStarted,
+  hasScoreToShow,
 } from "./gameStatus";
 import type { Bases, Game, Side } from "../schemas/games";
 
@@ -25,31 +25,28 @@ export interface Scorebug {
 const OPPOSITE_SIDES = { home: "away", away: "home" } as const;
 
 function formatRuns(game: Game, side: Side): string {
-  return hasStarted(game) ? String(game[`${side}Runs`] ?? "–") : "";
+  return hasScoreToShow(game) ? String(game[`${side}Runs`] ?? "–") : "";
 }
 
 export function buildScorebug(game: Game): Scorebug {
   const winningSide = getWinningSide(game);
+  const { count, outs, bases } = getSituation(game) ?? {};
   return {
     isLive: game.status === "live",
     status: formatGameStatus(game),
     statusNote: getStatusNote(game) ?? undefined,
     scores: { away: formatRuns(game, "away"), home: formatRuns(game, "home") },
     losingSide: winningSide ? OPPOSITE_SIDES[winningSide] : undefined,
-    bases: game.bases
-      ? { occupied: game.bases, description: describeBases(game.bases) }
-      : undefined,
-    count: formatCount(game) ?? undefined,
-    outs: game.outs ?? undefined,
+    bases: bases ? { occupied: bases, description: describeBases(bases) } : undefined,
+    count: count ?? undefined,
+    outs: outs ?? undefined,
     updatedAt: game.updatedAt,
   };
 }
 
 /** "Top 5th · 1-2 · 2 outs · Runner on second", without the parts that are unknown. */
 export function formatSituation(game: Game): string {
-  const parts = [formatGameStatus(game), getStatusNote(game)];
-  if (game.status === "live") {
-    parts.push(formatCount(game), formatOuts(game.outs), game.bases && describeBases(game.bases));
-  }
-  return parts.filter(Boolean).join(" · ");
+  const { count, outs = null, bases } = getSituation(game) ?? {};
+  const situation = [count, formatOuts(outs), bases && describeBases(bases)];
+  return [formatGameStatus(game), getStatusNote(game), ...situation].filter(Boolean).join(" · ");
 }

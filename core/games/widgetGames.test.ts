@@ -9,7 +9,7 @@ const FOLLOWED = { homeId: "baseball-duke" };
 function pickIds(...overrides) {
   const games = overrides.map((fields) => buildGame({ date: TODAY, ...fields }));
   return pickWidgetGames(games, {
-    today: TODAY,
+    now: Date.parse(`${TODAY}T01:00`),
     sport: "baseball",
     followedTeamIds: new Set(["baseball-duke", "softball-duke"]),
     getTeam: () => ({ pollRank: null }),
@@ -45,7 +45,12 @@ test("takes only followed teams from the sport that is not selected", () => {
   expect(ids).toEqual(["followed"]);
 });
 
-test("keeps a game of the previous date only while it is live", () => {
+test("keeps the previous date's games that were live after midnight", () => {
   const date = "2025-02-28";
-  expect(pickIds({ id: "live", date }, { id: "final", date, status: "final" })).toEqual(["live"]);
+  const ids = pickIds(
+    { id: "live", date },
+    { id: "late", date, status: "final", updatedAt: `${TODAY}T00:30` },
+    { id: "early", date, status: "final", updatedAt: `${date}T22:00` },
+  );
+  expect(ids).toEqual(["live", "late"]);
 });

@@ -10,11 +10,11 @@ import { useClock } from "@/hooks/useClock";
 import { useAppSelector } from "@/hooks/useStore";
 import type { QueryState } from "@/slices/api";
 import { selectIsForeground } from "@/slices/device";
-import { isUnreachableError } from "@/utils/apiError";
+import { isRefreshFailure } from "@/utils/apiError";
 
 /**
  * Refetches `query` every 20 s while one of `games` is live or due to start, `isChangeExpected` or
- * the server is unreachable, and otherwise every 5 minutes. A covered screen and a backgrounded app
+ * the last request failed, and otherwise every 5 minutes. A covered screen and a backgrounded app
  * do not poll; an overdue refetch runs as soon as the screen is visible again.
  */
 export function usePolling(
@@ -26,7 +26,7 @@ export function usePolling(
   const isForeground = useAppSelector(selectIsForeground);
   const gamesInterval = useClock((now) => getPollInterval(games, now));
   const interval =
-    isChangeExpected || isUnreachableError(error) ? LIVE_POLL_INTERVAL_MS : gamesInterval;
+    isChangeExpected || isRefreshFailure(error) ? LIVE_POLL_INTERVAL_MS : gamesInterval;
 
   useFocusEffect(
     useCallback(() => {

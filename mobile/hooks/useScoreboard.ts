@@ -1,38 +1,24 @@
 import {
   filterScoreboard,
   findDoubleheaderIds,
-  isListedOnDate,
   type ScoreboardFilter,
   sortScoreboard,
 } from "@chalkline/core/games/scoreboard";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 import { useMemo } from "react";
-import { shallowEqual } from "react-redux";
 
-import { useToday } from "@/hooks/useClock";
 import { useFollowedIds } from "@/hooks/useFollowedIds";
 import { usePolling } from "@/hooks/usePolling";
-import { useAppSelector } from "@/hooks/useStore";
+import { useScoreboardGames } from "@/hooks/useScoreboardGames";
 import { useTeams } from "@/hooks/useTeams";
-import { selectLatestGame, useGetScoreboardQuery } from "@/slices/games";
 
 export type ScoreboardState = ReturnType<typeof useScoreboard>;
 
 /** Loads and polls the games of `date`, and returns those that match `filter` in screen order. */
 export function useScoreboard(sport: Sport, date: string, filter: ScoreboardFilter) {
-  const today = useToday();
-  const query = useGetScoreboardQuery({ sport, date });
+  const { query, games: allGames, gamesDate } = useScoreboardGames(sport, date);
   const { query: teamsQuery, getTeam, conferences } = useTeams(sport, getSeasonOfDate(date));
   const followedTeamIds = useFollowedIds("team");
-  const allGames = useAppSelector(
-    (state) =>
-      (query.currentData?.games ?? [])
-        .map((game) => selectLatestGame(state, game))
-        .filter((game) => isListedOnDate(game, date, today)),
-    shallowEqual,
-  );
-
-  usePolling(query, allGames);
   usePolling(teamsQuery);
 
   const hasTeams = teamsQuery.currentData !== undefined;
@@ -49,6 +35,7 @@ export function useScoreboard(sport: Sport, date: string, filter: ScoreboardFilt
     query,
     allGames,
     games,
+    gamesDate,
     doubleheaderIds,
     getTeam,
     conferences,

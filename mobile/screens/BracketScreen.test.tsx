@@ -1,6 +1,7 @@
 import { resolveBracket } from "@chalkline/core/tournaments/resolveBracket";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { gamesApi } from "@/slices/games";
 import { signedIn } from "@/slices/session";
 
 import { renderScreen } from "../../test/native/renderScreen";
@@ -60,4 +61,13 @@ test("an incomplete field is not saved", async () => {
   fireEvent.press(await screen.findByText("Save the field"));
   expect(screen.getByText("Choose both teams of every opener.")).toBeOnTheScreen();
   expect(fakeApi.requests.filter(({ method }) => method === "PUT")).toEqual([]);
+});
+
+test("a node shows the newer score that another screen has loaded", async () => {
+  const { store, fakeApi } = await renderTree();
+  fakeApi.setGames([
+    { ...game, homeRuns: 9, updatedAt: new Date(Date.now() + 1000).toISOString() },
+  ]);
+  await act(async () => void (await store.dispatch(gamesApi.endpoints.getGame.initiate(game.id))));
+  expect(await screen.findByLabelText(/^Game 1, LSU 1, Texas 9/)).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { listBracketGames } from "@chalkline/core/tournaments/progress";
 import type { Bracket } from "@chalkline/core/schemas/bracket";
 import { useState } from "react";
 import { View } from "react-native";
@@ -15,20 +14,18 @@ import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { RADII, SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useBracket } from "@/hooks/useBracket";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { useGetBracketQuery } from "@/slices/bracket";
 
 export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
   const styles = useStyles();
   const [preferredSport] = useSport();
   const [isList, setIsList] = useState(false);
   const { sport = preferredSport, season } = route.params ?? {};
-  const query = useGetBracketQuery({ sport, season });
+  const query = useBracket({ sport, season });
   const { getTeam } = useTeams(sport);
-  usePolling(query, listBracketGames(query.currentData));
 
   const selectSeason = (selected: number) => navigation.setParams({ sport, season: selected });
   const openGame = (gameId: string) => navigation.navigate("Game", { gameId, tab: "box" });

@@ -68,7 +68,15 @@ describe("a card", () => {
       buildTeam("a", "Wichita State", { abbreviation: "WSU" }),
       buildTeam("b", "Wright State", { abbreviation: "WSU" }),
     ];
-    const games = [buildGame({ awayId: "baseball-a", homeId: "baseball-b", status: "scheduled" })];
+    const games = [
+      buildGame({
+        awayId: "baseball-a",
+        homeId: "baseball-b",
+        status: "scheduled",
+        homeRuns: null,
+        awayRuns: null,
+      }),
+    ];
     const fakeApi = createFakeApi({ games });
     fakeApi.setResponse("GET /teams", { ...buildTeamDirectory(), teams });
     await renderDashboard(games, fakeApi);
@@ -160,5 +168,51 @@ describe("polling", () => {
     await advanceSeconds(30);
     expect(screen.getByText("Offline – updated 3:00 PM")).toBeOnTheScreen();
     expect(listCardLabels()).toHaveLength(1);
+  });
+});
+
+test("a break between innings shows no count, outs or runners", async () => {
+  await renderDashboard([buildGame({ statusNote: "Mid 5th" })]);
+  expect(listCardLabels()).toEqual(["LSU 1, Texas 2, Mid 5th"]);
+  expect(getCardText(/outs|Score only/)).toBeNull();
+});
+
+test("a suspended game's card keeps its score", async () => {
+  await renderDashboard([buildGame({ status: "postponed", statusNote: "Suspended", homeRuns: 7 })]);
+  expect(listCardLabels()).toEqual(["LSU 1, Texas 7, Suspended"]);
+  expect(getCardText("7")).not.toBeNull();
+});
+
+test.each([403, 429])("a %i response shows the banner until a poll succeeds", async (status) => {
+  const { fakeApi } = await renderDashboard([buildGame()]);
+  fakeApi.setFailure(status);
+  await advanceSeconds(25);
+  expect(screen.getByText("Offline – updated 3:00 PM")).toBeOnTheScreen();
+  fakeApi.setFailure(null);
+  await advanceSeconds(25);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+describe("past midnight", () => {
+  beforeEach(() => jest.setSystemTime(new Date("2025-03-01T23:59:50")));
+
+  test("a game stays on Today at its final", async () => {
+    const game = buildGame();
+    const { fakeApi } = await renderDashboard([game]);
+    fakeApi.setResponse("GET /games", { games: [game] });
+    await advanceSeconds(30);
+    const final = buildGame({ date: game.date, status: "final", inning: 9 });
+    fakeApi.setResponse("GET /games", { games: [final] });
+    await advanceSeconds(30);
+    expect(listCardLabels()).toEqual(["LSU 1, Texas 2, Final"]);
+  });
+
+  test("the cached scores stay under the banner without a connection", async () => {
+    const { fakeApi } = await renderDashboard([buildGame({ status: "final", inning: 9 })]);
+    fakeApi.setFailure("network");
+    await advanceSeconds(60);
+    expect(listCardLabels()).toEqual(["LSU 1, Texas 2, Final"]);
+    expect(screen.getByText("Yesterday · 1 game")).toBeOnTheScreen();
+    expect(screen.getByText("Offline – updated 11:59 PM, Mar 1")).toBeOnTheScreen();
   });
 });

@@ -45,7 +45,6 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<"Scores">)
       <OfflineBanner query={scoreboard.query} style={styles.banner} />
       <GameList
         scoreboard={scoreboard}
-        date={date}
         header={
           <>
             <View style={isWideLayout ? styles.wideControls : styles.controls}>

@@ -4,7 +4,8 @@ import { gamesApi } from "@/slices/games";
 
 import { renderScreen } from "../../test/native/renderScreen";
 import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
-import { createFakeApi } from "../../test/support/fakeApi";
+import { buildErrorReply, createFakeApi } from "../../test/support/fakeApi";
+import { buildBoxLine, buildPlay } from "../../test/support/gameDetailFixtures";
 import { GameScreen } from "./GameScreen";
 
 const BOX = [
@@ -38,13 +39,13 @@ const BOX = [
     decision: null,
     stats: { outs: 2, H: 2 },
   },
-];
+].map(buildBoxLine);
 
 const PLAYS = [
   { id: "1", seq: 1, inning: 1, half: "top", text: "Pérez walked.", awayRuns: 0, homeRuns: 0 },
   { id: "2", seq: 2, inning: 2, half: "top", text: "Pérez homered.", awayRuns: 1, homeRuns: 0 },
   { id: "3", seq: 3, inning: 10, half: "top", text: "Pérez singled.", awayRuns: 1, homeRuns: 0 },
-];
+].map(buildPlay);
 
 async function renderGame(gameFields, detailFields, tab) {
   const fakeApi = createFakeApi();
@@ -148,4 +149,51 @@ test("a final without a recap reads Recap coming soon", async () => {
   await renderGame({ status: "final" });
   fireEvent.press(screen.getByText("Recap"));
   expect(await screen.findByText("Recap coming soon")).toBeOnTheScreen();
+});
+
+function renderGameResponse(response) {
+  const fakeApi = createFakeApi();
+  fakeApi.setResponse("GET /games/game-1", response);
+  const { store } = renderScreen(GameScreen, { params: { gameId: "game-1" }, fakeApi });
+  return function refetchWith(nextResponse) {
+    fakeApi.setResponse("GET /games/game-1", nextResponse);
+    const request = gamesApi.endpoints.getGame.initiate("game-1", { forceRefetch: true });
+    return act(async () => void (await store.dispatch(request)));
+  };
+}
+
+test("a merged game's address shows the game that was kept", async () => {
+  renderGameResponse(buildGameDetail(buildGame({ id: "kept" })));
+  expect(await screen.findByText("Top 5th")).toBeOnTheScreen();
+});
+
+test("an open game that is merged shows the kept game, even if that is older", async () => {
+  const refetchWith = renderGameResponse(buildGameDetail());
+  await screen.findByText("Top 5th");
+  await refetchWith(
+    buildGameDetail(buildGame({ id: "kept", inning: 6, updatedAt: new Date(0).toISOString() })),
+  );
+  expect(await screen.findByText("Top 6th")).toBeOnTheScreen();
+});
+
+test("a game that no longer exists does not show its cached score", async () => {
+  const refetchWith = renderGameResponse(buildGameDetail());
+  await screen.findByText("Top 5th");
+  await refetchWith(buildErrorReply(404));
+  await screen.findByText("Not found");
+  expect(screen.queryByText("Top 5th")).toBeNull();
+});
+
+test("a break between innings shows no outs", async () => {
+  renderGameResponse(buildGameDetail(buildGame({ statusNote: "Mid 5th" })));
+  await screen.findByText("Mid 5th");
+  expect(screen.queryByText("2 outs")).toBeNull();
+});
+
+test("a suspended game shows its score and does not contradict its note", async () => {
+  const game = buildGame({ status: "postponed", statusNote: "Suspended, resumes Sunday" });
+  renderGameResponse(buildGameDetail(game));
+  await screen.findByText("Game suspended");
+  expect(screen.getByTestId("home-score")).toHaveTextContent("2");
+  expect(screen.queryByText(/No new date/)).toBeNull();
 });

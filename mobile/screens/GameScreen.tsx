@@ -24,7 +24,9 @@ import { useHasPainted } from "@/hooks/useHasPainted";
 import { usePolling } from "@/hooks/usePolling";
 import { useAppSelector } from "@/hooks/useStore";
 import type { QueryState } from "@/slices/api";
-import { selectLatestGames, useGetGameQuery } from "@/slices/games";
+import { useGetGameQuery } from "@/slices/games";
+import { selectLatestGames } from "@/slices/latestGames";
+import { isNotFoundError } from "@/utils/apiError";
 
 const TABS: { value: GameTab; label: string }[] = [
   { value: "box", label: "Box" },
@@ -97,15 +99,18 @@ function LoadedGame({ game, query, navigation, route }: LoadedGameProps) {
 }
 
 export function GameScreen(props: ScreenProps<"Game">) {
-  const { gameId } = props.route.params;
-  const query = useGetGameQuery(gameId);
+  const requestedId = props.route.params.gameId;
+  const query = useGetGameQuery(requestedId);
+  // The server redirects a merged game's id to the game that was kept.
+  const gameId = query.currentData?.game.id ?? requestedId;
   const game = useAppSelector((state) => selectLatestGames(state).get(gameId));
   const isRecapDue = useClock(
     (now) => query.currentData !== undefined && isAwaitingRecap(query.currentData, now),
   );
   usePolling(query, game ? [game] : [], isRecapDue);
 
-  if (game) return <LoadedGame {...props} game={game} query={query} />;
+  if (game && !isNotFoundError(query.error))
+    return <LoadedGame {...props} game={game} query={query} />;
   return (
     <Screen title="Game" width="wide">
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>

@@ -4,7 +4,8 @@ import type { ActivityAppearance } from "@chalkline/core/schemas/liveActivities"
 import type { Team } from "@chalkline/core/schemas/teams";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { gamesApi, isNewerGame } from "@/slices/games";
+import { gamesApi } from "@/slices/games";
+import { isNewerGame } from "@/slices/latestGames";
 import { isApiError } from "@/utils/apiError";
 
 export interface PinActivity {
@@ -27,6 +28,21 @@ const initialState: { pins: Pin[] } = { pins: [] };
 
 function excludeGame(pins: Pin[], gameId: string): Pin[] {
   return pins.filter(({ game }) => game.id !== gameId);
+}
+
+/** Moves the pin of the game `mergedId` to `keptGame`, unless that has a pin of its own. */
+function movePin(pins: Pin[], mergedId: string, keptGame: Game): Pin[] {
+  if (pins.some(({ game }) => game.id === keptGame.id)) return excludeGame(pins, mergedId);
+  return pins.map((pin) => {
+    if (pin.game.id !== mergedId) return pin;
+    const { home, away } = pin.teams;
+    const hasOppositeSides = keptGame.homeId === away.id || keptGame.awayId === home.id;
+    return {
+      ...pin,
+      game: keptGame,
+      teams: hasOppositeSides ? { home: away, away: home } : pin.teams,
+    };
+  });
 }
 
 function updatePinnedGames(pins: Pin[], games: Game[], fetchedAt: number): void {
@@ -53,13 +69,16 @@ export const pinsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addMatcher(gamesApi.endpoints.getGame.matchFulfilled, (state, { payload, meta }) =>
-        updatePinnedGames(state.pins, [payload.game], meta.fulfilledTimeStamp),
-      )
+      .addMatcher(gamesApi.endpoints.getGame.matchFulfilled, (state, { payload, meta }) => {
+        const requestedId = meta.arg.originalArgs;
+        if (requestedId !== payload.game.id)
+          state.pins = movePin(state.pins, requestedId, payload.game);
+        updatePinnedGames(state.pins, [payload.game], meta.fulfilledTimeStamp);
+      })
       .addMatcher(gamesApi.endpoints.getScoreboard.matchFulfilled, (state, { payload, meta }) =>
         updatePinnedGames(state.pins, payload.games, meta.fulfilledTimeStamp),
       )
-      // A game that was merged into another never goes final, so its pin would poll forever.
+      // A game that was voided never goes final, so its pin would poll forever.
       .addMatcher(gamesApi.endpoints.getGame.matchRejected, (state, { payload, meta }) => {
         if (!isApiError(payload) || payload.code !== "not_found") return;
         state.pins = excludeGame(state.pins, meta.arg.originalArgs);

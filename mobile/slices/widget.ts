@@ -7,7 +7,8 @@ import { shallowEqual } from "react-redux";
 
 import type { AppThunk, RootState } from "@/app/store";
 import { selectFollowedIds } from "@/slices/follows";
-import { gamesApi, selectLatestGames } from "@/slices/games";
+import { gamesApi } from "@/slices/games";
+import { selectLatestGame } from "@/slices/latestGames";
 import { teamDirectoryApi } from "@/slices/teamDirectory";
 import { createTeamLookup } from "@/utils/teamLookup";
 import { buildWidgetContent, type WidgetContent } from "@/widgets/widgetContent";
@@ -45,10 +46,9 @@ export function selectWidgetRequestState(state: RootState) {
 
 /** The games on today's scoreboards, each in the newest state that any screen has loaded. */
 function selectCandidateGames(state: RootState): Game[] {
-  const latestGames = selectLatestGames(state);
   return selectScoreboardQueries(state)
     .flatMap((query) => query.data?.games ?? [])
-    .map((game) => latestGames.get(game.id) ?? game);
+    .map((game) => selectLatestGame(state, game));
 }
 
 function selectDirectories(state: RootState) {
@@ -68,7 +68,7 @@ export const selectWidgetContent = createSelector(
     if (fetchedAt === undefined) return null;
     const getTeam = createTeamLookup(directories.flatMap((directory) => directory?.teams ?? []));
     const games = pickWidgetGames(candidateGames, {
-      today: getLocalDate(Date.now()),
+      now: Date.now(),
       sport,
       followedTeamIds: new Set(followedIds),
       getTeam,

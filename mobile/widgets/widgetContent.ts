@@ -1,5 +1,5 @@
 import { formatClockTime, formatMonthDay, getLocalDate } from "@chalkline/core/format/dates";
-import { describeGame, formatOuts } from "@chalkline/core/games/gameStatus";
+import { describeGame, formatOuts, getSituation } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { TeamBadge } from "@chalkline/core/schemas/liveActivities";
 import { buildScorebug } from "@chalkline/core/games/scorebug";
@@ -40,7 +40,7 @@ export const UNLOADED_CONTENT: WidgetContent = {
 function buildCaption(game: Game, hasBothSports: boolean): string | undefined {
   if (hasBothSports) return SPORT_LABELS[game.sport];
   if (game.gameNumber > 1) return `Game ${game.gameNumber}`;
-  return game.status === "live" ? (formatOuts(game.outs) ?? undefined) : undefined;
+  return formatOuts(getSituation(game)?.outs ?? null) ?? undefined;
 }
 
 function buildWidgetGame(game: Game, getTeam: GetTeam, hasBothSports: boolean): WidgetGame {

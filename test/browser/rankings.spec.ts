@@ -35,6 +35,19 @@ test("Acceptance check 9: swiping left shows the Power Index with ratings", asyn
   await expect(getPowerIndexLeader(page).getByText("1512.9")).toBeInViewport({ ratio: 1 });
 });
 
+test("swiping right returns to the poll without leaving the page", async ({ page }) => {
+  await page.getByRole("tab", { name: "Power Index" }).tap();
+  await expect(getPowerIndexLeader(page).getByText("1512.9")).toBeInViewport({ ratio: 1 });
+  const row = await getPowerIndexLeader(page).boundingBox();
+  const y = row.y + row.height / 2;
+
+  await swipeTouch(page, { x: 40, y }, { x: 350, y });
+
+  await expect(page.getByRole("heading", { name: "Media Top 25" })).toBeInViewport({ ratio: 1 });
+  await page.getByRole("button", { name: "Number 1, LSU" }).tap();
+  await expect(page).toHaveURL(/\/teams\/baseball-lsu$/);
+});
+
 test("the Power Index tab opens on a tap and survives a reload", async ({ page }) => {
   await page.getByRole("tab", { name: "Power Index" }).tap();
   await expect(page).toHaveURL(/system=power/);

@@ -7,7 +7,7 @@ import { postFinal } from "../support/recaps";
 import { test as baseTest, getBrowserToday } from "./fixtures";
 
 /** Seeds dev's sample data, fills the admin lists that it leaves empty, and returns ids to open. */
-async function seedSamples(server) {
+export async function seedSamples(server) {
   await seedSampleWorld(server.context, {
     timeZone: "America/Chicago",
     conferenceNames: ["SEC", "ACC"],

@@ -1,4 +1,11 @@
-export const FAN = { id: "user-1", email: "fan@example.com", role: "fan", theme: "system" };
+export const FAN = {
+  id: "user-1",
+  email: "fan@example.com",
+  role: "fan",
+  theme: "system",
+  pushToken: null,
+  createdAt: "2025-01-01T00:00:00.000Z",
+};
 
 /** `GET /me/sync` for a fan who follows `teamIds`. */
 export function buildSyncState({ teamIds = [], ...alerts } = {}) {

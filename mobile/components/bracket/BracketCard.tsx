@@ -1,8 +1,4 @@
-import {
-  findCurrentNode,
-  isSeriesDate,
-  listBracketGames,
-} from "@chalkline/core/tournaments/progress";
+import { findCurrentNode, isSeriesDate } from "@chalkline/core/tournaments/progress";
 import type { Bracket } from "@chalkline/core/schemas/bracket";
 import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
@@ -13,10 +9,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useBracket } from "@/hooks/useBracket";
 import { type GetTeam, useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { useGetBracketQuery } from "@/slices/bracket";
 
 function describeProgress({ nodes, championId }: Bracket, getTeam: GetTeam): string {
   if (championId) return `${getTeam(championId).short} won the title`;
@@ -30,10 +25,9 @@ export function BracketCard({ sport, date }: { sport: Sport; date: string }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const season = getSeasonOfDate(date);
-  const query = useGetBracketQuery({ sport, season });
+  const query = useBracket({ sport, season });
   const { getTeam } = useTeams(sport, season);
   const bracket = query.currentData;
-  usePolling(query, listBracketGames(bracket));
 
   if (!bracket || !isSeriesDate(bracket, date)) return null;
   return (

@@ -1,4 +1,4 @@
-import { describeGame, hasStarted } from "@chalkline/core/games/gameStatus";
+import { describeGame, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import type { BracketNode } from "@chalkline/core/schemas/bracket";
 import type { Sport } from "@chalkline/core/games/sports";
 import { type StyleProp, View, type ViewStyle } from "react-native";
@@ -35,7 +35,7 @@ function getNodeNote({ necessity, path }: BracketNode): string | null {
 
 function describeMatchup({ sport, node, getTeam }: NodeCardProps): string {
   const { game, teamIds } = node;
-  if (game && hasStarted(game))
+  if (game && hasScoreToShow(game))
     return describeGame(game, getTeam(game.awayId).short, getTeam(game.homeId).short);
   const names = teamIds.map((id, index) =>
     id ? getTeam(id).short : describeTeamSource(sport, node, index),

@@ -1,4 +1,4 @@
-import { getWinningSide, hasStarted } from "@chalkline/core/games/gameStatus";
+import { getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { View } from "react-native";
@@ -34,7 +34,7 @@ export function NodeTeamRow({ team, game }: { team: Team; game: Game | null }) {
         {team.short}
       </Text>
       {hasWon && <Icon name="caret-forward" size={12} color="win" />}
-      {game && hasStarted(game) && (
+      {game && hasScoreToShow(game) && (
         <Score
           {...textProps}
           variant="section"

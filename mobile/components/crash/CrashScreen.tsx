@@ -6,7 +6,12 @@ import { createThemedStyles } from "@/hooks/useTheme";
 export function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const styles = useStyles();
   return (
-    <ScrollView role="alert" style={styles.screen} contentContainerStyle={styles.content}>
+    <ScrollView
+      testID="crash-screen"
+      role="alert"
+      style={styles.screen}
+      contentContainerStyle={styles.content}
+    >
       <EmptyState
         icon="baseball-outline"
         accent="red"

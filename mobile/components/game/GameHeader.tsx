@@ -1,5 +1,5 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { formatGameStatus, hasStarted } from "@chalkline/core/games/gameStatus";
+import { formatGameStatus, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
@@ -17,7 +17,7 @@ import { useToday } from "@/hooks/useClock";
 import { useGameNotes } from "@/hooks/useGameNotes";
 import type { GameTeams } from "@/hooks/useGameTeams";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectIsDoubleheader } from "@/slices/games";
+import { selectIsDoubleheader } from "@/slices/latestGames";
 import { addOpacity } from "@/utils/color";
 import { joinDetails } from "@/utils/joinDetails";
 
@@ -62,7 +62,7 @@ export function GameHeader({ game, teams, detail }: GameHeaderProps) {
         <View style={styles.teams}>
           <GameHeaderTeam game={game} side="away" team={teams.away} />
           <Text variant="cardTitle" allowFontScaling={false} style={styles.separator}>
-            {hasStarted(game) ? "–" : matchupWord}
+            {hasScoreToShow(game) ? "–" : matchupWord}
           </Text>
           <GameHeaderTeam game={game} side="home" team={teams.home} />
         </View>
@@ -70,7 +70,7 @@ export function GameHeader({ game, teams, detail }: GameHeaderProps) {
           {joinDetails(...dateAndVenue)}
         </Text>
       </LinearGradient>
-      {game.status === "live" && <GameSituation game={game} detail={detail} />}
+      <GameSituation game={game} detail={detail} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { getWinningSide, hasStarted } from "@chalkline/core/games/gameStatus";
+import { getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
@@ -24,7 +24,7 @@ export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; t
   const winningSide = getWinningSide(game);
   const hasLost = winningSide !== null && winningSide !== side;
   const isHome = side === "home";
-  const columnStyle = hasStarted(game) ? styles.outerColumn : styles.fullColumn;
+  const columnStyle = hasScoreToShow(game) ? styles.outerColumn : styles.fullColumn;
   return (
     <View style={styles.half}>
       <Touchable
@@ -53,7 +53,7 @@ export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; t
           </Text>
         )}
       </Touchable>
-      {hasStarted(game) && (
+      {hasScoreToShow(game) && (
         <View style={[styles.scoreFrame, isHome ? styles.homeScore : styles.awayScore]}>
           <Score
             testID={`${side}-score`}

@@ -1,5 +1,5 @@
 import { findBoxLine } from "@chalkline/core/stats/boxScore";
-import { formatCount, formatOuts } from "@chalkline/core/games/gameStatus";
+import { formatOuts, getSituation } from "@chalkline/core/games/gameStatus";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Game } from "@chalkline/core/schemas/games";
 import { View } from "react-native";
@@ -33,11 +33,12 @@ function Matchup({ detail }: { detail: GameDetail }) {
   );
 }
 
-/** Count, bases, outs, pitcher and batter. What the source has not reported is left out. */
+/** Count, bases, outs, pitcher and batter during a half inning, as far as the source reports them. */
 export function GameSituation({ game, detail }: { game: Game; detail: GameDetail | undefined }) {
   const styles = useStyles();
-  const { bases, outs } = game;
-  const count = formatCount(game);
+  const situation = getSituation(game);
+  if (!situation) return null;
+  const { count, bases, outs } = situation;
   return (
     <>
       {(count !== null || bases !== null || outs !== null) && (

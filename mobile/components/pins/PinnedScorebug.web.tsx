@@ -1,5 +1,5 @@
 import { formatClockTime } from "@chalkline/core/format/dates";
-import { describeGame, formatOuts } from "@chalkline/core/games/gameStatus";
+import { describeGame, formatCountAndOuts } from "@chalkline/core/games/gameStatus";
 import { buildScorebug } from "@chalkline/core/games/scorebug";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -29,12 +29,9 @@ function ScorebugContent({ pin }: { pin: Pin }) {
   const scorebug = buildScorebug(game);
   const isStale = useClock((now) => isPinStale(pin, now));
   const isLive = scorebug.isLive && !isStale;
-  const situation = isLive
-    ? [scorebug.count, formatOuts(game.outs)].filter(Boolean).join(", ")
-    : "";
   const caption = isStale
     ? `As of ${formatClockTime(game.updatedAt)}`
-    : (scorebug.statusNote ?? situation);
+    : (scorebug.statusNote ?? formatCountAndOuts(game));
 
   return (
     <Touchable

@@ -1,4 +1,8 @@
-import { formatCount, formatGameStatus, formatOuts } from "@chalkline/core/games/gameStatus";
+import {
+  formatCountAndOuts,
+  formatGameStatus,
+  getSituation,
+} from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
 import { StyleSheet } from "react-native";
 
@@ -18,12 +22,12 @@ export function GameCardStatus({ game }: { game: Game }) {
   }
   if (game.status !== "live") return <Pill label={status} style={styles.pill} />;
 
-  const situation = [formatCount(game), formatOuts(game.outs)].filter(Boolean).join(", ");
-  const caption = situation === "" && game.bases === null ? "Score only" : situation;
+  const situation = getSituation(game);
+  const caption = formatCountAndOuts(game) || (situation?.bases === null ? "Score only" : "");
   return (
     <>
       <Pill label={status} accent="live" style={styles.pill} />
-      {game.bases && <BasesDiamond bases={game.bases} />}
+      {situation?.bases && <BasesDiamond bases={situation.bases} />}
       {caption !== "" && (
         <Text
           variant="meta"

@@ -1,4 +1,4 @@
-import { getWinningSide, hasStarted } from "@chalkline/core/games/gameStatus";
+import { getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
@@ -42,7 +42,7 @@ export function GameCardTeam({ game, side, team }: { game: Game; side: Side; tea
       <View style={styles.star}>
         <FollowStar targetType="team" targetId={team.id} name={team.short} />
       </View>
-      {hasStarted(game) && (
+      {hasScoreToShow(game) && (
         <View aria-hidden style={styles.score}>
           <Score
             gameId={game.id}

@@ -1,10 +1,12 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
-import type { Game, GameStatus } from "@chalkline/core/schemas/games";
-import { type ReactNode, useCallback, useMemo } from "react";
+import type { GameStatus } from "@chalkline/core/schemas/games";
+import { type ReactNode, useCallback } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { GameCard } from "@/components/scores/GameCard";
+import type { GameListRow } from "@/components/scores/gameListRows";
+import { useStableRows } from "@/components/scores/useStableRows";
 import { Text } from "@/components/ui/Text";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { CONTENT_WIDTHS, SIDE_RAIL_WIDTH, SPACING } from "@/constants/layout";
@@ -24,24 +26,6 @@ const GROUP_TITLES: Record<GameStatus, string> = {
   cancelled: "Cancelled",
 };
 
-type Row = { key: string } & (
-  { type: "heading"; status: GameStatus; gameCount: number } | { type: "games"; games: Game[] }
-);
-
-/** Lays out `games`, which are sorted by status, with a heading before each status. */
-function buildRows(games: readonly Game[], columnCount: number): Row[] {
-  const rows: Row[] = [];
-  for (const status of new Set(games.map((game) => game.status))) {
-    const group = games.filter((game) => game.status === status);
-    rows.push({ type: "heading", key: status, status, gameCount: group.length });
-    for (let index = 0; index < group.length; index += columnCount) {
-      const rowGames = group.slice(index, index + columnCount);
-      rows.push({ type: "games", key: rowGames.map((game) => game.id).join(), games: rowGames });
-    }
-  }
-  return rows;
-}
-
 function useGridLayout() {
   const insets = useSafeAreaInsets();
   const railWidth = useIsWideLayout() ? SIDE_RAIL_WIDTH : 0;
@@ -55,21 +39,20 @@ function useGridLayout() {
 
 interface GameListProps {
   scoreboard: ScoreboardState;
-  date: string;
   header: ReactNode;
   footer: ReactNode;
 }
 
 /** The game cards, in as many columns as fit. */
-export function GameList({ scoreboard, date, header, footer }: GameListProps) {
-  const { games, doubleheaderIds, getTeam, refetch } = scoreboard;
+export function GameList({ scoreboard, header, footer }: GameListProps) {
+  const { games, gamesDate, doubleheaderIds, getTeam, refetch } = scoreboard;
   const refreshProps = usePullToRefresh(refetch);
-  const dateLabel = formatRelativeDate(date, useToday());
+  const dateLabel = formatRelativeDate(gamesDate, useToday());
   const { paddingHorizontal, columnCount } = useGridLayout();
-  const rows = useMemo(() => buildRows(games, columnCount), [games, columnCount]);
+  const { rows, setAnchorKeys } = useStableRows(games, columnCount);
 
   const renderRow = useCallback(
-    ({ item: row }: { item: Row }) =>
+    ({ item: row }: { item: GameListRow }) =>
       row.type === "games" ? (
         <View style={styles.row}>
           {row.games.map((game, columnIndex) => (
@@ -103,6 +86,7 @@ export function GameList({ scoreboard, date, header, footer }: GameListProps) {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      onAnchorKeysChange={setAnchorKeys}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       contentContainerStyle={{ paddingHorizontal }}

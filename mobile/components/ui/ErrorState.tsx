@@ -2,13 +2,13 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { useOpenScores } from "@/hooks/useOpenScores";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsOnline } from "@/slices/device";
-import { getErrorMessage, isApiError } from "@/utils/apiError";
+import { getErrorMessage, isNotFoundError } from "@/utils/apiError";
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const openScores = useOpenScores();
   const isOnline = useAppSelector(selectIsOnline);
 
-  if (isApiError(error) && error.status === 404) {
+  if (isNotFoundError(error)) {
     return (
       <EmptyState
         icon="help-circle-outline"

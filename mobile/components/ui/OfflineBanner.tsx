@@ -10,7 +10,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { QueryState } from "@/slices/api";
 import { selectIsOnline } from "@/slices/device";
-import { isUnreachableError } from "@/utils/apiError";
+import { isRefreshFailure } from "@/utils/apiError";
 
 const SLOW_REQUEST_MS = 4000;
 
@@ -24,7 +24,7 @@ function useIsSlow({ isFetching, startedTimeStamp }: QueryState): boolean {
   return isFetching && slowRequestStart === startedTimeStamp;
 }
 
-/** Gives the age of `query`'s cached data while the network or the server is down or slow. */
+/** Gives the age of `query`'s cached data while the device is offline, or a refresh fails or is slow. */
 export function OfflineBanner({
   query,
   style,
@@ -39,7 +39,7 @@ export function OfflineBanner({
   const updateTime = useClock((now) =>
     fulfilledTimeStamp === undefined ? null : formatUpdateTime(fulfilledTimeStamp, now),
   );
-  const isOffline = !isOnline || isSlow || isUnreachableError(query.error);
+  const isOffline = !isOnline || isSlow || isRefreshFailure(query.error);
   if (!isOffline || updateTime === null) return null;
 
   return (

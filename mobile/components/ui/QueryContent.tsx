@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import type { QueryState } from "@/slices/api";
-import { isApiError } from "@/utils/apiError";
+import { isNotFoundError } from "@/utils/apiError";
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
@@ -18,8 +18,7 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>): ReactNode {
   const { currentData, error, isFetching, refetch } = query;
-  const isDeleted = isApiError(error) && error.status === 404;
-  if (currentData !== undefined && !isDeleted) return children(currentData);
+  if (currentData !== undefined && !isNotFoundError(error)) return children(currentData);
   if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
   return skeleton;
 }

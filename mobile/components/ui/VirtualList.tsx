@@ -1,9 +1,10 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, type RefObject, useRef } from "react";
 import type { ScrollViewProps } from "react-native";
 
 import { ListLayoutGuard } from "@/components/ui/ListLayoutGuard";
+import { useScrollAnchors } from "@/components/ui/useScrollAnchors";
 import { useListDrawDistance } from "@/hooks/useListDrawDistance";
 
 interface VirtualListProps<Item> extends Pick<
@@ -20,23 +21,44 @@ interface VirtualListProps<Item> extends Pick<
   ListEmptyComponent?: ReactElement;
   refreshing?: boolean;
   onRefresh?: () => void;
+  /**
+   * Makes the list keep its visible items in position when `data` changes, while its header is
+   * scrolled away. Receives the keys of those items after each scroll.
+   */
+  onAnchorKeysChange?: (keys: string[]) => void;
+}
+
+function AnchoredList<Item>({
+  listRef,
+  onAnchorKeysChange,
+  ...props
+}: VirtualListProps<Item> & { listRef: RefObject<FlashListRef<Item> | null> }) {
+  const drawDistance = useListDrawDistance();
+  const handleScroll = useScrollAnchors(
+    listRef,
+    props.data.map(props.keyExtractor),
+    onAnchorKeysChange,
+  );
+  return (
+    <FlashList
+      {...props}
+      ref={listRef}
+      drawDistance={drawDistance}
+      keyboardShouldPersistTaps="handled"
+      onScroll={onAnchorKeysChange && handleScroll}
+      // FlashList's own anchoring follows an item that a new order moves, and loses one that moves far.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
 }
 
 /** A long list. It scrolls to the top when its tab is pressed again. */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const drawDistance = useListDrawDistance();
   useScrollToTop(listRef);
   return (
     <ListLayoutGuard listRef={listRef}>
-      <FlashList
-        {...props}
-        ref={listRef}
-        drawDistance={drawDistance}
-        keyboardShouldPersistTaps="handled"
-        // Otherwise the list follows an item that a new filter or order moves.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      <AnchoredList {...props} listRef={listRef} />
     </ListLayoutGuard>
   );
 }

@@ -24,7 +24,16 @@ test.each([
   "a source is %s after a success at %s and an error at %s",
   async (label, lastSuccessAt, lastErrorAt) => {
     renderHealth({
-      sources: [{ kind: "pushed", name: "Press box", lastSuccessAt, lastErrorAt, errorCount: 1 }],
+      sources: [
+        {
+          kind: "pushed",
+          name: "Press box",
+          lastSuccessAt,
+          lastErrorAt,
+          lastError: null,
+          errorCount: 1,
+        },
+      ],
     });
     expect(await screen.findByText(label)).toBeOnTheScreen();
   },

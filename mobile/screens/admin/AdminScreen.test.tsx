@@ -6,6 +6,7 @@ import { deviceStateChanged } from "@/slices/device";
 import { signedIn } from "@/slices/session";
 
 import { renderScreen } from "../../../test/native/renderScreen";
+import { buildGame } from "../../../test/support/apiFixtures";
 import { buildAdminRecap, buildArticle } from "../../../test/support/editorialFixtures";
 import { createFakeApi } from "../../../test/support/fakeApi";
 import { AdminArticleScreen } from "./AdminArticleScreen";
@@ -44,13 +45,28 @@ test("the desk links to every admin screen that needs no id", async () => {
 });
 
 test("the desk counts the feedback that is waiting", async () => {
-  const responses = { "GET /admin/feedback": { feedback: [{}, {}], nextOffset: null } };
+  const entry = {
+    text: "Add fall ball.",
+    createdAt: "2025-03-01T18:00:00Z",
+    email: null,
+    status: "open",
+  };
+  const feedback = [1, 2].map((id) => ({ ...entry, id }));
+  const responses = { "GET /admin/feedback": { feedback, nextOffset: null } };
   renderSignedIn(AdminScreen, { responses });
   expect(await screen.findByText("2 new")).toBeOnTheScreen();
 });
 
 test("the desk shows the offline banner", async () => {
-  const responses = { "GET /admin/feeds": { sources: [], silentGames: [{}] } };
+  const responses = {
+    "GET /admin/feeds": {
+      checkedAt: "2025-03-01T18:00:00Z",
+      isNationalFeedEnabled: true,
+      sources: [],
+      silentGames: [buildGame()],
+      overdueGames: [],
+    },
+  };
   const { store } = renderSignedIn(AdminScreen, { responses });
   await screen.findByText("1 silent");
   act(() => store.dispatch(deviceStateChanged({ isOnline: false })));

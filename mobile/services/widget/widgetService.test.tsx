@@ -12,7 +12,7 @@ import { widgetKit } from "../../../test/native/expoWidgets";
 import { createTestStore } from "../../../test/native/renderScreen";
 import { buildSyncState, FAN } from "../../../test/native/syncState";
 import { evaluateLayout, listPropValues, renderTree } from "../../../test/native/widgetTrees";
-import { buildGame, buildTeam } from "../../../test/support/apiFixtures";
+import { buildGame, buildTeam, buildTeamDirectory } from "../../../test/support/apiFixtures";
 import { createFakeApi } from "../../../test/support/fakeApi";
 
 import { linking } from "@/app/linking";
@@ -57,6 +57,7 @@ async function startWidget(fakeApi = createFakeApi({ games: [buildGame()] })) {
 function createApiWithLogo() {
   const fakeApi = createFakeApi({ games: [buildGame()] });
   fakeApi.setResponse("GET /teams", {
+    ...buildTeamDirectory(),
     teams: [buildTeam("texas", "Texas", { logoUrl: "/logos/texas" })],
   });
   return fakeApi;

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { addDays } from "@chalkline/core/format/dates";
 import { HOUR_MS } from "@chalkline/core/format/durations";
+import { MORNING_HOUR } from "@chalkline/core/games/scoreboard";
 import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
 import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
 import {
@@ -21,6 +23,11 @@ function isCurrentDate(date: string, now: Date): boolean {
   return elapsedMs >= 0 && elapsedMs < CURRENT_DATE_DURATION_MS;
 }
 
+/** Covers the games that ended between midnight and morning in any American time zone. */
+function getOvernightStart(date: string, now: Date): Date {
+  return new Date(Math.max(Date.parse(date), now.getTime() - MORNING_HOUR * HOUR_MS));
+}
+
 const tags = ["Games"];
 
 export const gamesFeature: Feature = {
@@ -35,19 +42,25 @@ export const gamesFeature: Feature = {
             overnight: z
               .stringbool()
               .optional()
-              .describe("Adds the previous date's live games. The default is true for today."),
+              .describe(
+                "Adds the previous date's live and just-ended games. The default is true for today.",
+              ),
           }),
           response: { 200: scoreboardSchema },
         },
       },
-      ({ query }, reply) =>
-        cache.sendResponse(reply, [`scoreboard:${query.sport}:${query.date}`], () =>
+      ({ query }, reply) => {
+        const { sport, date, overnight = isCurrentDate(date, clock.now()) } = query;
+        const dates = overnight ? [date, addDays(date, -1)] : [date];
+        const topics = dates.map((listedDate) => `scoreboard:${sport}:${listedDate}` as const);
+        return cache.sendResponse(reply, topics, () =>
           loadScoreboardJson(
             database,
             query,
-            query.overnight ?? isCurrentDate(query.date, clock.now()),
+            overnight ? getOvernightStart(date, clock.now()) : null,
           ),
-        ),
+        );
+      },
     );
 
     routes.get(

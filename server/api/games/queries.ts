@@ -19,21 +19,24 @@ const GAME_JSON_SELECTION = sql.raw(
 );
 
 /**
- * Returns the JSON of a `Scoreboard`, optionally with the previous date's live games. PostgreSQL
- * serializes it, because on a busy day it reloads too often to parse its rows in this process.
+ * Returns the JSON of a `Scoreboard`, which PostgreSQL serializes, because on a busy day it reloads
+ * too often to parse its rows in this process. Unless `overnightSince` is null, it includes the
+ * previous date's games that have been live since that time.
  */
 export async function loadScoreboardJson(
   database: Database,
   { sport, date }: ScoreboardQuery,
-  includesOvernightGames: boolean,
+  overnightSince: Date | null,
 ): Promise<SerializedJson<Scoreboard>> {
   const { rows } = await sql<{ games: string | null }>`
     select string_agg(row_to_json(game)::text, ',') as games
     from (
       select ${GAME_JSON_SELECTION} from games
       where sport = ${sport}
-        and date between ${date}::date - ${includesOvernightGames ? 1 : 0}::integer and ${date}
-        and (date = ${date} or status = 'live')
+        and date between ${date}::date - ${overnightSince ? 1 : 0}::integer and ${date}
+        and (date = ${date} or status = 'live' or ${overnightSince}::timestamptz <= (
+          select (state ->> 'liveEndedAt')::timestamptz from game_feed_states where game_id = games.id
+        ))
       order by updated_at, id
     ) as game
   `.execute(database);

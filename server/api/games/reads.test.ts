@@ -34,14 +34,28 @@ test("a game is listed on the venue's date, whatever the date of its start in UT
   expect(await feed.listGames()).toMatchObject([{ startTime: `${feed.addDays(1)}T00:05:00.000Z` }]);
 });
 
-test("a game that is live after midnight is on today's scoreboard until it ends", async () => {
+test("a game that is live after midnight stays on today's scoreboard at its final", async () => {
   const [yesterday, today] = [86_400_000, 0].map((offsetMs) =>
     new Date(feed.clock.now() - offsetMs).toISOString().slice(0, 10),
   );
   await feed.postGame({ date: yesterday });
   expect(await feed.listGames(today)).toMatchObject([{ date: yesterday }]);
   await feed.postGame({ date: yesterday, status: "final", homeRuns: 1, awayRuns: 0 });
-  expect(await feed.listGames(today)).toEqual([]);
+  expect(await feed.listGames(today)).toMatchObject([{ date: yesterday, status: "final" }]);
+});
+
+test("a final that was never live is not an overnight game", async () => {
+  await feed.postGame({ date: feed.addDays(-1), status: "final", homeRuns: 1, awayRuns: 0 });
+  expect((await getScoreboard("&overnight=true")).games).toEqual([]);
+});
+
+test("a correction to an overnight final reaches the next date's scoreboard", async () => {
+  const final = { date: feed.addDays(-1), status: "final", awayRuns: 0 };
+  await feed.postGame({ date: final.date });
+  await feed.postGame({ ...final, homeRuns: 1 });
+  await getScoreboard("&overnight=true");
+  await feed.postGame({ ...final, homeRuns: 2 });
+  expect((await getScoreboard("&overnight=true")).games).toMatchObject([{ homeRuns: 2 }]);
 });
 
 test("other dates list the previous date's live games only on request", async () => {
