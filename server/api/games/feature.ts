@@ -11,6 +11,7 @@ import {
   scoreboardSchema,
 } from "@chalkline/core/schemas/games";
 
+import { redirectMergedGames } from "../../ingest/games/mergedGames";
 import type { Feature } from "../../platform/feature";
 import { loadGameDetail } from "./gameDetail";
 import { listGameDates, loadScoreboardJson } from "./queries";
@@ -32,6 +33,8 @@ const tags = ["Games"];
 
 export const gamesFeature: Feature = {
   registerRoutes(routes, { cache, clock, database }) {
+    redirectMergedGames(routes, database);
+
     routes.get(
       "/games",
       {
