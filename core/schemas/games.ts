@@ -57,6 +57,7 @@ export const gameSchema = z.object({
   date: z.string(),
   startTime: z.string().nullable(),
   gameNumber: z.int(),
+  dayOrder: z.int().default(1).describe("Rises with each game that a team plays on one date."),
   homeId: z.string(),
   awayId: z.string(),
   status: gameStatusSchema,
@@ -77,7 +78,6 @@ export const gameSchema = z.object({
   postseason: z.boolean(),
   hostBatsFirst: z.boolean().default(false).describe("True if `awayId` is the team at home."),
   bracketNodeId: z.string().nullable(),
-  dayOrder: z.int().default(1).describe("Rises with each game that a team plays on one date."),
   series: seriesSchema.nullable().default(null).describe("As it stood before this game."),
   pregame: pregameSchema
     .nullable()

@@ -13,6 +13,9 @@ type RecordField = "wins" | "losses";
 /** A scoreboard row that names only one of its teams. */
 type OpponentlessRow = Pick<LikelyGame, "date" | "homeId" | "awayId">;
 
+/** A doubled row follows its original within this many games, as when a doubleheader is doubled. */
+const RECENT_GAME_COUNT = 2;
+
 /** Positive if the stored games lack results of this kind, negative if they have too many. */
 function countMissing(difference: RecordDifference | undefined, field: RecordField): number {
   return difference ? difference.official[field] - difference.counted[field] : 0;
@@ -33,7 +36,7 @@ function createReasonFinder(differences: Differences, officialTeamIds: ReadonlyS
   const mayExceed = (teamId: string, field: RecordField) =>
     !officialTeamIds.has(teamId) || countMissing(differences.get(teamId), field) < 0;
 
-  return (game: SettledGame, previousGame?: SettledGame): LikelyGame["reason"] | null => {
+  return (game: SettledGame, recentGames: SettledGame[]): LikelyGame["reason"] | null => {
     const { homeId, awayId, status, series } = game;
     const lacksMeeting =
       (mayLack(homeId, "wins") && mayLack(awayId, "losses")) ||
@@ -44,9 +47,9 @@ function createReasonFinder(differences: Differences, officialTeamIds: ReadonlyS
     if (loserId === null) return null;
     const winnerId = loserId === homeId ? awayId : homeId;
     const excesses = [mayExceed(winnerId, "wins"), mayExceed(loserId, "losses")];
+    const isRepeat = recentGames.some((recentGame) => isSameResult(game, recentGame));
     // One team's missing game can hide its half of a doubled one.
-    if (excesses.includes(true) && previousGame && isSameResult(game, previousGame))
-      return "doubled";
+    if (excesses.includes(true) && isRepeat) return "doubled";
     if (!excesses.includes(false)) return "disputed";
 
     const endsShortSeries =
@@ -79,7 +82,7 @@ export function checkRecords(
     const { teamId, throughDate } = difference;
     const teamGames = gamesByTeam.get(teamId) ?? [];
     const storedGames = teamGames.flatMap((game, index): LikelyGame[] => {
-      const reason = findReason(game, teamGames[index - 1]);
+      const reason = findReason(game, teamGames.slice(0, index).slice(-RECENT_GAME_COUNT));
       const { id, date, homeId, awayId } = game;
       return reason
         ? [{ reason, gameId: reason === "short_series" ? null : id, date, homeId, awayId }]

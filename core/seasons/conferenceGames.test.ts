@@ -34,6 +34,13 @@ test("a series does not count while the other members still play outside the con
   expect(listLabels(buildSeries("2025-02-21", "e1@e2"), otherGames)).toEqual([false]);
 });
 
+test("a month into the season, a series counts before the other members start", () => {
+  const otherGames = ["2025-02-14", "2025-03-14"].flatMap((date) =>
+    buildSeries(date, "w3@e3 w4@e4 w5@e5 w6@e6"),
+  );
+  expect(listLabels(buildSeries("2025-03-14", "e1@e2"), otherGames)).toEqual([true]);
+});
+
 test("two independents play no conference game", () => {
   expect(listLabels(buildSeries("2025-03-14", "x1@x2"))).toEqual([false]);
 });

@@ -1,26 +1,13 @@
 import { median } from "es-toolkit";
 
-import type { Sport } from "../games/sports";
 import { groupConnectedGames, groupGames, haveCommonTeam, listTeamIds } from "./gameGroups";
 import type { ScheduleGame } from "./scheduleGame";
 
-/** The NCAA fixes each sport's opening weekend this many weeks before the regionals. */
-const WEEKS_FROM_OPENING_TO_REGIONALS: Record<Sport, number> = { baseball: 15, softball: 14 };
-/** A week with a smaller share of the busiest week's games holds only early or misdated games. */
-const MIN_OPENING_WEEK_SHARE = 0.25;
 const MAX_TOURNAMENT_WEEK_COUNT = 3;
 const SEMIFINALIST_COUNT = 4;
 const MIN_OPENING_ROUND_GAME_COUNT = 3;
 /** A series lists its second game within this many days of its first. */
 const MAX_SERIES_GAP_DAYS = 2;
-
-/** The week in which the regionals are due, for a schedule that does not list them yet. */
-export function estimateRegionalWeek(schedule: ScheduleGame[], sport: Sport): number {
-  const weeks = groupGames(schedule, (game) => game.week);
-  const minGameCount = MIN_OPENING_WEEK_SHARE * Math.max(...weeks.map((games) => games.length));
-  const openingWeek = weeks.find((games) => games.length >= minGameCount)?.[0].week ?? Infinity;
-  return openingWeek + WEEKS_FROM_OPENING_TO_REGIONALS[sport];
-}
 
 /** The weekend games of each pair of teams that meet no other conference mate that weekend. */
 function listExclusiveMeetings(weekGames: ScheduleGame[]) {

@@ -1,6 +1,7 @@
 import { isExhibition } from "../games/gameSeason";
 import type { Stage } from "../schemas/games";
-import { estimateRegionalWeek, findConferenceTournament } from "./conferenceTournaments";
+import { estimateRegionalWeek } from "./calendar";
+import { findConferenceTournament } from "./conferenceTournaments";
 import { findNationalRounds, type NationalRound } from "./nationalTournament";
 import { groupByConference, type League, type ScheduleGame } from "./scheduleGame";
 

@@ -73,9 +73,9 @@ describe.skipIf(!hasSharedFiles)("unlabelled 2025 baseball", () => {
     );
   });
 
-  test("with games known three days ahead, at most 6 conference records are wrong on any day", () => {
+  test("with games known three days ahead, at most 2 conference records are wrong on any day", () => {
     const wrongCounts = replaySeason(season, 3).map(({ wrongTeamIds }) => wrongTeamIds.length);
-    expect(Math.max(...wrongCounts)).toBeLessThanOrEqual(6);
+    expect(Math.max(...wrongCounts)).toBeLessThanOrEqual(2);
   }, 120_000);
 });
 

@@ -83,7 +83,29 @@ export function buildSchedule(games: ReportedGame[], conferenceIds: ConferenceId
     const homeConferenceId = conferenceIds.get(homeId) ?? null;
     const conferenceId = homeConferenceId === conferenceIds.get(awayId) ? homeConferenceId : null;
     const pairKey = homeId < awayId ? `${homeId} ${awayId}` : `${awayId} ${homeId}`;
-    return { day, week, isMidweek, pairKey, conferenceId, ...game };
+    // Spreading a database row gives a dictionary-mode object, which halves the speed of the rules.
+    return {
+      id: game.id,
+      date: game.date,
+      startTime: game.startTime,
+      gameNumber: game.gameNumber,
+      sourceOrder: game.sourceOrder,
+      homeId,
+      awayId,
+      status: game.status,
+      homeRuns: game.homeRuns,
+      awayRuns: game.awayRuns,
+      venue: game.venue,
+      reportedStage: game.reportedStage,
+      reportedNeutral: game.reportedNeutral,
+      reportedConferenceGame: game.reportedConferenceGame,
+      reportedPostseason: game.reportedPostseason,
+      day,
+      week,
+      isMidweek,
+      pairKey,
+      conferenceId,
+    };
   });
   return schedule.sort(compareReportedOrder);
 }

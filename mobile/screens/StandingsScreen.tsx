@@ -74,7 +74,7 @@ function ConferenceStandings({ sport, season, standings, seasonPicker }: Confere
             {table.name}
           </Text>
           <Text variant="small" color="secondary">
-            {season} season · Tap a team for head-to-head
+            Tap a team for head-to-head
           </Text>
         </View>
         {seasonPicker}

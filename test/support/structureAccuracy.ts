@@ -52,7 +52,6 @@ export function replaySeason({ games, league }, lookaheadDays) {
     return {
       date,
       wrongTeamIds: listWrongTeamIds(inferredGames, expectedRecords),
-      games: inferredGames.filter((game) => game.date === date),
     };
   });
 }

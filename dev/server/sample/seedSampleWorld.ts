@@ -12,6 +12,7 @@ import { openChampionship } from "./championship";
 import { listDueSnapshots, SAMPLE_SOURCE_NAME } from "./dueSnapshots";
 import { loadLeagues, type League, type SampleOptions } from "./league";
 import { seedPolls } from "./polls";
+import { seedPublishedRecords } from "./publishedRecords";
 import { SERIES_DAY_COUNT } from "./schedule";
 
 /** Eleven games for each team, which fills its last ten results. */
@@ -67,6 +68,7 @@ async function seedLeague(context: DataContext, league: League): Promise<void> {
 
   const recentDates = listDates(league.today, -PAST_DAY_COUNT, FUTURE_DAY_COUNT);
   await seedGames(context, league, union(await listUnfinishedDates(context, league), recentDates));
+  await seedPublishedRecords(context, league);
 }
 
 /**

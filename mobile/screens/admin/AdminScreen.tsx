@@ -1,19 +1,19 @@
 import type { ScreenProps } from "@/app/routes";
-import { DESK_GROUPS } from "@/components/admin/deskGroups";
+import { MENU_GROUPS } from "@/components/admin/menuGroups";
 import { GroupGrid } from "@/components/admin/GroupGrid";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { useDeskPills } from "@/components/admin/useDeskPills";
+import { useMenuPills } from "@/components/admin/useMenuPills";
 import { withAdminGate } from "@/components/admin/withAdminGate";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 
-function Desk({ navigation }: ScreenProps<"Admin">) {
-  const { pills, query } = useDeskPills();
+function AdminMenu({ navigation }: ScreenProps<"Admin">) {
+  const { pills, query } = useMenuPills();
   return (
     <Screen title="Admin" query={query}>
       <GroupGrid>
-        {DESK_GROUPS.map(({ title, rows }) => (
+        {MENU_GROUPS.map(({ title, rows }) => (
           <SettingsGroup key={title} title={title}>
             {rows.map(({ route, ...row }) => (
               <SettingsRow
@@ -30,4 +30,4 @@ function Desk({ navigation }: ScreenProps<"Admin">) {
   );
 }
 
-export const AdminScreen = withAdminGate(Desk);
+export const AdminScreen = withAdminGate(AdminMenu);

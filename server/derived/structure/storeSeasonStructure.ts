@@ -1,4 +1,4 @@
-import { isEqual, pick } from "es-toolkit";
+import { pick } from "es-toolkit";
 import { sql } from "kysely";
 
 import type { Game } from "@chalkline/core/schemas/games";
@@ -20,6 +20,11 @@ interface StructureChange {
   isRelabeled: boolean;
 }
 
+/** Several times faster than a deep comparison. A `json` column keeps the order of its keys. */
+function isSameValue(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
 async function listChanges(database: Database, inputs: SeasonInputs): Promise<StructureChange[]> {
   const games = await inputs.loadGames();
   const polls = await findSeasonPolls(database, inputs.scope);
@@ -29,8 +34,8 @@ async function listChanges(database: Database, inputs: SeasonInputs): Promise<St
     const stored = storedGames.get(game.id);
     const pregame = pregames.get(game.id) ?? null;
     const hasChanged = (field: (typeof STRUCTURE_FIELDS)[number]) =>
-      !isEqual(game[field], stored?.[field]);
-    if (!STRUCTURE_FIELDS.some(hasChanged) && isEqual(pregame, stored?.pregame)) return [];
+      !isSameValue(game[field], stored?.[field]);
+    if (!STRUCTURE_FIELDS.some(hasChanged) && isSameValue(pregame, stored?.pregame)) return [];
     const row = { id: game.id, ...pick(game, STRUCTURE_FIELDS), pregame };
     return { row, isRelabeled: LABEL_FIELDS.some(hasChanged) };
   });

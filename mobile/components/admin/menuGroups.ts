@@ -1,5 +1,5 @@
-/** The admin desk's links, in the order shown. */
-export const DESK_GROUPS = [
+/** The admin menu's links, in the order shown. */
+export const MENU_GROUPS = [
   {
     title: "Inbox",
     rows: [
@@ -73,6 +73,13 @@ export const DESK_GROUPS = [
         accent: "green",
         label: "Feed health",
         hint: "See when each source last reported",
+      },
+      {
+        route: "AdminDataCheck",
+        icon: "git-compare",
+        accent: "violet",
+        label: "Data check",
+        hint: "Compare records with the NCAA’s",
       },
       {
         route: "AdminTeamNames",

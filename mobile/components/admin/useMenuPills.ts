@@ -10,7 +10,7 @@ import { useListFeedbackInfiniteQuery } from "@/slices/feedback";
 /** Less than a page of any list, so the first page decides the label. */
 const MAX_SHOWN_COUNT = 9;
 
-type DeskPills = Partial<Record<keyof RootStackParams, { tone: StatusTone; label: string }>>;
+type MenuPills = Partial<Record<keyof RootStackParams, { tone: StatusTone; label: string }>>;
 
 function buildPill(tone: StatusTone, suffix: string, count = 0) {
   if (count === 0) return undefined;
@@ -18,7 +18,7 @@ function buildPill(tone: StatusTone, suffix: string, count = 0) {
 }
 
 /** By route, the pill of each admin row that has work waiting. `query` reloads them all. */
-export function useDeskPills(): { pills: DeskPills; query: QueryState } {
+export function useMenuPills(): { pills: MenuPills; query: QueryState } {
   const claimsQuery = useGetClaimQueueInfiniteQuery("pending");
   const feedbackQuery = useListFeedbackInfiniteQuery("open");
   const recapsQuery = useListAdminRecapsInfiniteQuery({ state: "flagged" });
