@@ -78,6 +78,7 @@ export const STACK_SCREENS = {
   AdminPoll: defineScreen({ file: "admin/AdminPollScreen", path: "admin/poll" }),
   AdminBracket: defineScreen({ file: "admin/AdminBracketScreen", path: "admin/bracket" }),
   AdminFeeds: defineScreen({ file: "admin/AdminFeedsScreen", path: "admin/feeds" }),
+  AdminDataCheck: defineScreen({ file: "admin/AdminDataCheckScreen", path: "admin/data-check" }),
   AdminTeamNames: defineScreen({ file: "admin/AdminTeamNamesScreen", path: "admin/team-names" }),
   AdminPlayerMerge: defineScreen({
     file: "admin/AdminPlayerMergeScreen",

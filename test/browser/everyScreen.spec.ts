@@ -53,6 +53,7 @@ const LOADED_TEXTS = {
   AdminPoll: { "admin/poll": "Publish poll" },
   AdminBracket: { "admin/bracket": "Save the field" },
   AdminFeeds: { "admin/feeds": "Last success" },
+  AdminDataCheck: { "admin/data-check": "NCAA’s record" },
   AdminTeamNames: { "admin/team-names": "Horns of Austin" },
   AdminPlayerMerge: { "admin/player-merge": "Possible duplicates" },
   AdminUpload: { "admin/upload": "Choose press-box files" },
