@@ -16,6 +16,7 @@ const TRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  globalSetup: "<rootDir>/../test/native/globalSetup.mjs",
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
