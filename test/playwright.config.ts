@@ -4,7 +4,7 @@ import { chromiumLaunchOptions } from "./support/chromium";
 
 export default defineConfig({
   testDir: "browser",
-  globalSetup: "./support/templateSetup.ts",
+  globalSetup: ["./support/templateSetup.ts", "./support/responseSchemaSetup.ts"],
   outputDir: "results",
   reporter: "list",
   fullyParallel: true,

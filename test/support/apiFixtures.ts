@@ -75,6 +75,8 @@ export function buildGame(overrides = {}) {
     series: null,
     pregame: null,
     updatedAt: now.toISOString(),
+    // A scheduled game that has a score is a suspended one.
+    ...(overrides.status === "scheduled" && { homeRuns: null, awayRuns: null }),
     ...overrides,
   };
 }
