@@ -4,7 +4,7 @@ import type { Insertable } from "kysely";
 import { acquireLocks } from "../../platform/database/locks";
 import type { Database, Schema } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { loadRecapInputs, type StoredFinal } from "./loadRecapInputs";
+import { loadRecapInputs } from "./loadRecapInputs";
 import { LIVE_RECAP_QUEUE } from "./queues";
 import { buildRecapBasis, reviseEditedRecap } from "./recapBasis";
 import type { RecapRow } from "./tables";
