@@ -1,5 +1,5 @@
 import { getGameSeason, isInSeason } from "../gameSeason";
-import { formatInningBreak } from "../gameStatus";
+import { formatInningBreak, isSuspended } from "../gameStatus";
 import { REGULATION_INNINGS } from "../sports";
 import { inheritFields } from "./inheritFields";
 import { hasOppositeSides, swapTeams, swapUpdateSides } from "./swapSides";
@@ -14,7 +14,6 @@ const NO_SITUATION = {
   pitcher: null,
 };
 const NO_SCORE = { homeRuns: null, awayRuns: null, inning: null, half: null, lineScore: null };
-const SUSPENSION_NOTE = /suspend|halted/i;
 
 /** A game of which nothing is known but who plays, and on which date. */
 export function createBlankGame(update: ResolvedUpdate): TrackedGame {
@@ -76,15 +75,14 @@ function normalizeFields(fields: GameFields): GameFields {
 
 /** A scheduled game has no score, unless it is a suspended game that is yet to resume. */
 function settleScore(stored: GameFields, merged: GameFields): GameFields {
-  const isSuspended = ({ status, statusNote }: GameFields) =>
-    status === "postponed" && SUSPENSION_NOTE.test(statusNote ?? "");
-  if (isSuspended(merged) && merged.homeRuns === null) {
+  const isSuspension = (game: GameFields) => game.status === "postponed" && isSuspended(game);
+  if (isSuspension(merged) && merged.homeRuns === null) {
     const { homeRuns, awayRuns, inning, half, lineScore } = stored;
     return { ...merged, homeRuns, awayRuns, inning, half, lineScore };
   }
   if (merged.status !== "scheduled") return merged;
   const willResume =
-    isSuspended(stored) || (stored.status === "scheduled" && stored.homeRuns !== null);
+    isSuspension(stored) || (stored.status === "scheduled" && stored.homeRuns !== null);
   return willResume ? merged : { ...merged, ...NO_SCORE };
 }
 
