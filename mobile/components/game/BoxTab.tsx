@@ -1,38 +1,15 @@
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { describeCountedFigures } from "@chalkline/core/stats/countedFigures";
 
+import { EmptyBoxScore } from "@/components/game/EmptyBoxScore";
 import { GameSummary } from "@/components/game/GameSummary";
 import { ScoreCorrectionNotice } from "@/components/game/ScoreCorrectionNotice";
 import { TeamBox } from "@/components/game/TeamBox";
 import { GamePreview } from "@/components/preview/GamePreview";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
 import type { GameTeams } from "@/hooks/useGameTeams";
-
-const EMPTY_BOX_STATES = {
-  live: {
-    icon: "stats-chart-outline",
-    title: "Score only",
-    message: "The box score appears here as soon as one is reported.",
-  },
-  final: {
-    icon: "stats-chart-outline",
-    title: "Score only",
-    message: "No box score was reported.",
-  },
-  postponed: {
-    icon: "time-outline",
-    title: "Game postponed",
-    message: "No new date has been set.",
-  },
-  cancelled: {
-    icon: "close-circle-outline",
-    title: "Game cancelled",
-    message: "This game won’t be played.",
-  },
-} as const;
 
 const PARTIAL_BOX_MESSAGE =
   "Partial box score. It stops before the game ended, so these are not the final figures.";
@@ -69,7 +46,7 @@ export function BoxTab({ detail, teams }: { detail: GameDetail; teams: GameTeams
       <ScoreCorrectionNotice detail={detail} />
       {!isSplitLayout && <GameSummary detail={detail} teams={teams} />}
       {box.length === 0 ? (
-        <EmptyState accent="slate" {...EMPTY_BOX_STATES[game.status]} />
+        <EmptyBoxScore status={game.status} statusNote={game.statusNote} />
       ) : (
         <BoxScore detail={detail} teams={teams} />
       )}
