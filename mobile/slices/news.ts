@@ -20,10 +20,12 @@ export const newsApi = api.injectEndpoints({
     getArticle: build.query<{ article: Article }, string>({
       query: (id) => ({ url: `/news/${encodeURIComponent(id)}` }),
       providesTags: ["Persisted", "News"],
-      async onQueryStarted(id, { dispatch, queryFulfilled, getCacheEntry }) {
-        await Promise.allSettled([queryFulfilled]);
-        const { error } = getCacheEntry();
-        if (isApiError(error) && error.code === "not_found") dispatch(removeListedArticle(id));
+      async onQueryStarted(id, query) {
+        await Promise.allSettled([query.queryFulfilled]);
+        const { error } = query.getCacheEntry();
+        if (isApiError(error) && error.code === "not_found") {
+          query.dispatch(removeListedArticle(id));
+        }
       },
     }),
   }),
