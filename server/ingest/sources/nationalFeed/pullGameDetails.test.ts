@@ -69,17 +69,24 @@ test("does not let an unchanged scoreboard undo newer details", async ({ source,
 test("picks up a scoring change two days after the final", async ({ source, feed }) => {
   feed.setScoreboard([FINAL_ROW]);
   setDetails(source);
-  await feed.startServer();
+  const { database } = (await feed.startServer()).context;
+  const listPendingReads = () =>
+    database
+      .selectFrom("pulledGames")
+      .select("sourceId")
+      .where("detailsDueAt", ">", feed.clock.now().toISOString())
+      .execute();
   const getHomeHits = async () =>
     (await feed.getGameDetail()).box.find((line) => line.side === "home").stats.H;
-  await feed.poll(getHomeHits).toBe(1);
+  await feed.poll(listPendingReads).toHaveLength(1);
+  expect(await getHomeHits()).toBe(1);
   feed.clock.advance(48 * HOUR_MS);
-  await feed.poll(() => source.countRequests(BOX_PATH), 10 * MINUTE_MS).toBe(2);
+  await feed.poll(listPendingReads).toHaveLength(1);
 
   const homePlayers = [buildBoxPlayer({ batterStats: { hits: "0" } })];
   source.setReply(BOX_PATH, buildBoxScoreReply({ homePlayers }));
   feed.clock.advance(12 * HOUR_MS);
-  await feed.poll(getHomeHits, 10 * MINUTE_MS).toBe(0);
+  await feed.poll(getHomeHits).toBe(0);
 });
 
 test("finds the result of a game that the scoreboard still lists as unplayed", async ({

@@ -101,8 +101,8 @@ test("takes over when the pulling server shuts down", async ({ feed }) => {
   await feed.poll(feed.listGames).toHaveLength(1);
   await feed.startServer();
 
-  await feed.stopServer(firstPuller);
   feed.setScoreboard([FINAL_ROW]);
+  await feed.stopServer(firstPuller);
   await feed.poll(feed.listGames).toMatchObject([{ status: "final" }]);
 });
 

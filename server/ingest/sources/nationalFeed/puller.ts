@@ -54,9 +54,17 @@ export function startPuller(context: ServerContext, url: string): StopFunction {
   const storeWatchedGames = collectWatchedGames(context);
   const logFailure = (error: unknown) => logger.warn({ err: error }, "A puller query failed");
 
+  let leaseRenewalTime = 0;
+
+  /** A tick follows every task, so the lease is renewed at most once in `TICK_INTERVAL_MS`. */
   async function runTick(): Promise<void> {
     await storeWatchedGames();
-    if (await acquireLease(database, holderId)) await runner.startDueTasks();
+    const tickTime = performance.now();
+    if (tickTime >= leaseRenewalTime) {
+      if (!(await acquireLease(database, holderId))) return;
+      leaseRenewalTime = tickTime + TICK_INTERVAL_MS;
+    }
+    await runner.startDueTasks();
   }
 
   async function runUntilShutdown(): Promise<void> {
