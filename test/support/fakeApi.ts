@@ -1,4 +1,5 @@
 import { buildGameDetail, buildTeamDirectory } from "./apiFixtures";
+import { validateResponse } from "./validateResponse";
 
 class ErrorReply {
   constructor(status, message, code) {
@@ -12,7 +13,7 @@ export function buildErrorReply(status, message = "The request failed.", code = 
   return new ErrorReply(status, message, code);
 }
 
-/** An in-memory fake of the API's routes, which can be told to delay, fail or answer 401. */
+/** An in-memory fake of the API that can delay or fail. It throws on a response that violates its schema. */
 export function createFakeApi({ games: initialGames = [] } = {}) {
   const responses = new Map();
   const requests = [];
@@ -49,6 +50,7 @@ export function createFakeApi({ games: initialGames = [] } = {}) {
     const response = failure === null ? findResponse(request) : buildErrorReply(failure);
     const result = typeof response === "function" ? await response(request) : response;
     if (result instanceof ErrorReply) return result;
+    validateResponse(request, result);
     return { status: result == null ? 204 : 200, body: result };
   }
 

@@ -14,14 +14,22 @@ function findRoute({ method, path }) {
   );
 }
 
-/** Throws unless the server has a route for `request` whose response schema accepts `body`. */
-export function validateResponse(request, body) {
-  const name = `${request.method} ${request.path}`;
+function findViolation(request, body) {
   const route = findRoute(request);
-  if (!route)
-    throw new Error(`The fake API responded to ${name}, which the server has no route for.`);
+  if (!route) return "The server has no such route.";
   route.schema ??= route.jsonSchema ? z.fromJSONSchema(route.jsonSchema) : z.null();
   const { error } = route.schema.safeParse(JSON.parse(JSON.stringify(body ?? null)));
-  if (error)
-    throw new Error(`The fake response to ${name} violates its schema:\n${z.prettifyError(error)}`);
+  return error && z.prettifyError(error);
+}
+
+/** Throws unless the server has a route for `request` whose response schema accepts `body`. */
+export function validateResponse(request, body) {
+  const violation = findViolation(request, body);
+  if (!violation) return;
+  const error = new Error(
+    `The fake response to ${request.method} ${request.path} is invalid:\n${violation}`,
+  );
+  // The app may catch the error, but console output always fails a Jest test.
+  console.error(error);
+  throw error;
 }

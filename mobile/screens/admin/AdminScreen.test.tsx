@@ -33,18 +33,20 @@ test("a fan is refused, and requests no admin data", async () => {
   expect(fakeApi.requests).toEqual([]);
 });
 
-test("the desk links to every admin screen that needs no id", async () => {
+test("the admin home links to every admin screen that needs no id", async () => {
   const navigate = jest.fn();
   renderSignedIn(() => <AdminScreen navigation={{ navigate }} />);
   const [, ...rows] = await screen.findAllByRole("button");
   rows.forEach((row) => fireEvent.press(row));
   const expectedRoutes = Object.entries(STACK_SCREENS)
     .filter(([, { path }]) => /^admin\/[^:]+$/.test(path))
-    .map(([name]) => name);
+    .map(([name]) => name)
+    // This one opens from Games.
+    .filter((name) => name !== "AdminNewGame");
   expect(navigate.mock.calls.flat().sort()).toEqual(expectedRoutes.sort());
 });
 
-test("the desk counts the feedback that is waiting", async () => {
+test("the admin home counts the feedback that is waiting", async () => {
   const entry = {
     text: "Add fall ball.",
     createdAt: "2025-03-01T18:00:00Z",
@@ -57,7 +59,7 @@ test("the desk counts the feedback that is waiting", async () => {
   expect(await screen.findByText("2 new")).toBeOnTheScreen();
 });
 
-test("the desk shows the offline banner", async () => {
+test("the admin home shows the offline banner", async () => {
   const responses = {
     "GET /admin/feeds": {
       checkedAt: "2025-03-01T18:00:00Z",
