@@ -56,6 +56,7 @@ export const mergeSuggestionPageSchema = pageSchema.extend({
 export type MergeSuggestionPage = z.infer<typeof mergeSuggestionPageSchema>;
 
 const mergeRecordSchema = namedMergeSchema.extend({
+  teamId: z.string().nullable().describe("The duplicate's latest team."),
   isAutomatic: z.boolean(),
   mergedAt: z.string(),
 });

@@ -6,6 +6,7 @@ const MAX_SPLIT_WORD_COUNT = 6;
 
 /** What a team or a conference is found by, as keys. */
 export interface SearchTerms {
+  /** The first is the name that is shown. */
   names: string[];
   /** Abbreviations and nicknames, which several may share. */
   labels: string[];
@@ -41,9 +42,10 @@ export function buildSearchTerms(
 function createKeyScorer(key: string): (terms: SearchTerms) => number {
   const prefixes = key.split(" ").map((word) => ` ${word}`);
   return ({ names, labels, initials, words }) => {
-    if (names.includes(key)) return 5;
-    if (labels.includes(key)) return 4;
-    if (initials.includes(key)) return 3;
+    if (names.includes(key)) return 6;
+    if (labels.includes(key)) return 5;
+    if (initials.includes(key)) return 4;
+    if (names[0]?.startsWith(key)) return 3;
     if (names.some((name) => name.startsWith(key))) return 2;
     return prefixes.every((prefix) => words.includes(prefix)) ? 1 : 0;
   };

@@ -1,5 +1,6 @@
 import type { Sport } from "@chalkline/core/games/sports";
 import type { MergeRecord } from "@chalkline/core/schemas/playerAdmin";
+import type { Team } from "@chalkline/core/schemas/teams";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,12 +11,14 @@ import { StatusPill } from "@/components/admin/StatusPill";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { IconTile } from "@/components/ui/IconTile";
+import { TeamMark } from "@/components/ui/TeamMark";
 import { useToast } from "@/components/ui/Toast";
+import { useTeams } from "@/hooks/useTeams";
 import {
   useListPlayerMergesInfiniteQuery,
   useUndoPlayerMergeMutation,
 } from "@/slices/adminPlayers";
+import { joinDetails } from "@/utils/joinDetails";
 
 function UndoDialog({ merge, onClose }: { merge: MergeRecord; onClose: () => void }) {
   const showToast = useToast();
@@ -41,13 +44,19 @@ function UndoDialog({ merge, onClose }: { merge: MergeRecord; onClose: () => voi
   );
 }
 
-function MergeCard({ merge, onUndo }: { merge: MergeRecord; onUndo: () => void }) {
+interface MergeCardProps {
+  merge: MergeRecord;
+  team: Team | undefined;
+  onUndo: () => void;
+}
+
+function MergeCard({ merge, team, onUndo }: MergeCardProps) {
   const title = `${merge.duplicateName} into ${merge.keptName}`;
   return (
     <AdminCard
       title={title}
-      subtitle={formatTimestamp(merge.mergedAt)}
-      leading={<IconTile icon="git-merge" accent="blue" />}
+      subtitle={joinDetails(team?.short, formatTimestamp(merge.mergedAt))}
+      leading={team && <TeamMark team={team} size={36} />}
     >
       <View style={styles.footer}>
         <View>
@@ -71,6 +80,7 @@ function MergeCard({ merge, onUndo }: { merge: MergeRecord; onUndo: () => void }
 
 export function MergeHistoryPanel({ sport }: { sport: Sport }) {
   const query = useListPlayerMergesInfiniteQuery(sport);
+  const { getTeam } = useTeams(sport);
   const [mergeToUndo, setMergeToUndo] = useState<MergeRecord | null>(null);
   return (
     <>
@@ -78,7 +88,12 @@ export function MergeHistoryPanel({ sport }: { sport: Sport }) {
         query={query}
         renderPage={({ merges }) =>
           merges.map((merge) => (
-            <MergeCard key={merge.duplicateId} merge={merge} onUndo={() => setMergeToUndo(merge)} />
+            <MergeCard
+              key={merge.duplicateId}
+              team={merge.teamId ? getTeam(merge.teamId) : undefined}
+              merge={merge}
+              onUndo={() => setMergeToUndo(merge)}
+            />
           ))
         }
         emptyState={

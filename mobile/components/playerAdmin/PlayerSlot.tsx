@@ -22,9 +22,14 @@ interface PlayerSlotProps {
   onPress: () => void;
 }
 
-function PlayerPageCard({ player, gameLog, onPress }: PlayerDetail & { onPress: () => void }) {
+function PlayerPageCard({
+  player,
+  seasons,
+  gameLog,
+  onPress,
+}: PlayerDetail & { onPress: () => void }) {
   const team = useTeams(getTeamSport(player.teamId)).getTeam(player.teamId);
-  const seasons = [...new Set(gameLog.map((entry) => entry.season))];
+  const years = [...new Set(seasons.map((entry) => entry.season))];
   return (
     <AdminCard
       title={player.name}
@@ -34,7 +39,7 @@ function PlayerPageCard({ player, gameLog, onPress }: PlayerDetail & { onPress: 
     >
       <View style={styles.pills}>
         <StatusPill tone="neutral" label={formatQuantity(gameLog.length, "game")} />
-        {seasons.map((season) => (
+        {years.map((season) => (
           <StatusPill key={season} tone="neutral" label={String(season)} />
         ))}
         {player.verified && <StatusPill tone="success" label="Verified" />}

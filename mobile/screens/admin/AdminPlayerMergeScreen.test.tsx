@@ -70,7 +70,9 @@ test("keeps a suggested pair apart", async () => {
 test("undoes a merge from the history", async () => {
   renderTools({
     "GET /admin/players/merges": {
-      merges: [{ ...PAIR, isAutomatic: true, mergedAt: "2025-03-01T20:00:00.000Z" }],
+      merges: [
+        { ...PAIR, teamId: TEAM_ID, isAutomatic: true, mergedAt: "2025-03-01T20:00:00.000Z" },
+      ],
       nextOffset: null,
     },
     "DELETE /admin/players/merges/2": null,

@@ -87,6 +87,11 @@ export async function listMerges(
     .select([
       sql<string>`snapshot ->> 'mergedName'`.as("keptName"),
       sql<string>`snapshot -> 'duplicate' ->> 'name'`.as("duplicateName"),
+      sql<string | null>`(
+        select team_id from merged_roster_entries entry
+        where entry.duplicate_id = player_merges.duplicate_id and player_id = entry.duplicate_id
+        order by season desc limit 1
+      )`.as("teamId"),
     ])
     .where("sport", "=", sport)
     .orderBy("id", "desc");

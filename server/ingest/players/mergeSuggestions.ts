@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 
 import type {
   MergeSuggestion,
@@ -13,20 +13,38 @@ import { DISTINCT_PAIRS } from "./distinctPlayers";
 /** A transfer may sit out one season. */
 const MAX_TRANSFER_GAP = 2;
 
+/**
+ * Pairs each entry, as `kept`, with each `duplicate` that has the same `groupKey`. As a self-join,
+ * stale statistics after an import would make the planner compare every entry with every other.
+ */
+function pairEntries(groupKey: RawBuilder<unknown>) {
+  const columns = sql`(
+    id text, name text, team_id text, season integer, number text, base_name text, initial text,
+    last_name text, class_rank integer
+  )`;
+  return sql`
+    (
+      select array_agg(entries) as members from entries
+      group by ${groupKey} having min(id) <> max(id)
+    ) groups,
+    unnest(members) as kept ${columns},
+    unnest(members) as duplicate ${columns}
+  `;
+}
+
 const PAIR_QUERIES = {
   /**
-   * Teammates who never played in the same game, and who share two of initial, last name and number.
-   * The page with the longer name is the one to keep.
+   * Teammates who never played in the same game, who share a last name or a number, and whose given
+   * names start alike. The page with the longer name is the one to keep.
    */
   teammates: sql`
     select
       kept.team_id, max(kept.season) as season, null as former_team_id, kept.id as kept_id,
       kept.name as kept_name, duplicate.id as duplicate_id, duplicate.name as duplicate_name
-    from entries kept
-    join entries duplicate using (team_id, season)
-    where (kept.last_name = duplicate.last_name or kept.number = duplicate.number)
-      and (
-        kept.initial = duplicate.initial
+    from ${pairEntries(sql`team_id, season, grouping sets (last_name, coalesce(number, last_name))`)}
+    where (
+        starts_with(kept.base_name, left(split_part(duplicate.base_name, ' ', 1), 3))
+        or (kept.initial = duplicate.initial and (kept.number is null or duplicate.number is null))
         or kept.last_name = duplicate.base_name
         or (kept.last_name, kept.number) = (duplicate.last_name, duplicate.number)
       )
@@ -46,8 +64,7 @@ const PAIR_QUERIES = {
     select distinct on (kept.id, duplicate.id)
       kept.team_id, kept.season, duplicate.team_id as former_team_id, kept.id as kept_id,
       kept.name as kept_name, duplicate.id as duplicate_id, duplicate.name as duplicate_name
-    from entries kept
-    join entries duplicate on replace(kept.base_name, ' ', '') = replace(duplicate.base_name, ' ', '')
+    from ${pairEntries(sql`replace(base_name, ' ', '')`)}
     where kept.team_id <> duplicate.team_id
       and length(kept.base_name) > length(kept.last_name) + 2
       and kept.season - duplicate.season between 1 and ${MAX_TRANSFER_GAP}
@@ -64,7 +81,7 @@ export async function listMergeSuggestions(
 ): Promise<MergeSuggestionPage> {
   const pairQueries = kind ? [PAIR_QUERIES[kind]] : Object.values(PAIR_QUERIES);
   const suggestions = sql<MergeSuggestion>`(
-    with entries as materialized (
+    with entries as (
       select
         players.id, players.name, team_id, season, number, base_name,
         left(base_name, 1) as initial, regexp_replace(base_name, '^.* ', '') as last_name,
