@@ -45,20 +45,6 @@ export const teamMappingResultSchema = z.object({
 });
 export type TeamMappingResult = z.infer<typeof teamMappingResultSchema>;
 
-export const playerMergeSchema = z.object({ keptId: idSchema, duplicateId: idSchema });
-export type PlayerMerge = z.infer<typeof playerMergeSchema>;
-
-const mergeSuggestionSchema = playerMergeSchema.extend({
-  teamId: z.string(),
-  keptName: z.string(),
-  duplicateName: z.string(),
-});
-export type MergeSuggestion = z.infer<typeof mergeSuggestionSchema>;
-
-/** `GET /admin/players/duplicates?sport` */
-export const mergeSuggestionListSchema = z.object({ suggestions: z.array(mergeSuggestionSchema) });
-export type MergeSuggestionList = z.infer<typeof mergeSuggestionListSchema>;
-
 const mappedNameSchema = z.object({
   id: z.string().describe("The id that the name had as a team."),
   name: z.string(),

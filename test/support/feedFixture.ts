@@ -42,6 +42,8 @@ export function useFeedFixture() {
 
     /** Resolves to a checksum of everything that feeds write and clients can see. */
     async hashStoredData() {
+      // Derived features write to `games` too.
+      await feed.server.context.runPendingJobs();
       const checksums = VISIBLE_TABLES.map(
         (table) =>
           sql`(select md5(string_agg(row::text, '' order by row::text)) from ${sql.id(table)} as row) as ${sql.id(table)}`,

@@ -71,7 +71,7 @@ export function AdminGameCard({ game, badge, note, isPressable = true }: AdminGa
         <Text variant="meta" color="secondary" style={styles.fill}>
           {details}
         </Text>
-        <Icon name="chevron-forward" size={18} color="secondary" />
+        {isPressable && <Icon name="chevron-forward" size={18} color="secondary" />}
       </View>
       <TeamLine team={away} runs={hasStarted(game) ? game.awayRuns : null} />
       <TeamLine team={home} runs={hasStarted(game) ? game.homeRuns : null} />

@@ -54,7 +54,7 @@ export function MatchupFields({ teams }: { teams: Team[] }) {
       <TeamRow side="away" teams={teams} />
       <TeamRow side="home" teams={teams} />
       <ChoiceRow
-        title="Game of the day"
+        title="Game number"
         icon="layers"
         accent="slate"
         options={GAME_NUMBER_OPTIONS}
