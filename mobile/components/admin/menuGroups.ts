@@ -92,8 +92,8 @@ export const MENU_GROUPS = [
         route: "AdminPlayerMerge",
         icon: "git-merge",
         accent: "blue",
-        label: "Merge players",
-        hint: "Join two pages for one athlete",
+        label: "Players",
+        hint: "Merge duplicate pages or fix a name",
       },
       {
         route: "AdminUpload",
