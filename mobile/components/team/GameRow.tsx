@@ -1,5 +1,5 @@
 import { formatShortDate } from "@chalkline/core/format/dates";
-import { formatGameStatus, getStatusNote, hasStarted } from "@chalkline/core/games/gameStatus";
+import { formatGameStatus, getStatusNote, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import { getOutcome } from "@chalkline/core/games/results";
 import { formatStage, getHostId } from "@chalkline/core/games/stages";
@@ -40,14 +40,14 @@ export function GameRow({
   const isHome = game.homeId === teamId;
   const opponent = getTeamAtGame(game, getTeam(isHome ? game.awayId : game.homeId));
   const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
-  const hasScore = hasStarted(game) && teamRuns !== null && opponentRuns !== null;
+  const hasScore = hasScoreToShow(game) && teamRuns !== null && opponentRuns !== null;
   const hasResult = hasScore && game.status === "final";
   const status = formatGameStatus(game);
   const gameKind = formatStage(game.stage) ?? (game.conferenceGame ? "Conference" : null);
   const details = [
     game.date === today ? "Today" : formatShortDate(game.date),
     isDoubleheader && `Game ${game.gameNumber}`,
-    hasResult && status,
+    hasScore && game.status !== "live" && status,
     getStatusNote(game),
   ];
 
