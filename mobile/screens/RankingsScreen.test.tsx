@@ -26,6 +26,7 @@ function renderRankings({ params, ranks = RANKS, hasPreviousWeek = true } = {}) 
     return {
       season: Number(season ?? CURRENT_SEASON),
       pollName: "Media Top 25",
+      date: "2025-03-03",
       hasPreviousWeek,
       rankings,
     };
