@@ -9,6 +9,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import { useLatestGames } from "@/hooks/useLatestGame";
 
 function MeetingPill({ game, teamId }: { game: Game; teamId: string }) {
   const result = formatResult(getTeamScore(game, teamId));
@@ -24,9 +25,10 @@ interface MeetingListProps {
 
 /** A wrapping row of `games`, each as its result for the team `teamId` above its date. */
 export function MeetingList({ games, teamId, onOpenGame }: MeetingListProps) {
+  const latestGames = useLatestGames(games);
   return (
     <View style={styles.games}>
-      {games.map((game) => (
+      {latestGames.map((game) => (
         <Touchable key={game.id} onPress={() => onOpenGame(game.id)} style={styles.game}>
           <MeetingPill game={game} teamId={teamId} />
           <Text variant="meta" color="secondary">
