@@ -5,7 +5,7 @@ import { sql } from "kysely";
 
 import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import type { DataContext } from "../../platform/context";
-import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
+import { runTransaction } from "../../platform/database/transaction";
 import type { StopFunction } from "../../platform/feature";
 import { startPeriodicTask } from "../../platform/jobs/periodicTask";
 import type { SportSeason } from "../../catalog/seasons/seasons";

@@ -13,7 +13,7 @@ import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import type { SeasonInputs } from "../seasonInputs/seasonInputs";
 
-const LABEL_FIELDS = ["stage", "conferenceGame", "neutral", "hostBatsFirst"] as const;
+const LABEL_FIELDS = ["stage", "neutral", "hostBatsFirst"] as const;
 
 interface StructureChange {
   row: Pick<Game, "id" | (typeof STRUCTURE_FIELDS)[number] | "pregame">;
