@@ -51,7 +51,9 @@ export class PlayerRegistry {
   private readonly players: PlayerDraft[] = [];
   private readonly playersByLink = new Map<string, PlayerDraft>();
   private readonly teamIdsToCheck = new Set<string>();
-  private readonly getIndex = memoize((_teamId: string) => new PlayerIndex<PlayerDraft>());
+  private readonly getIndex = memoize<(teamId: string) => PlayerIndex<PlayerDraft>>(
+    () => new PlayerIndex(),
+  );
   private readonly normalizeName = memoize(normalizePlayerName);
   private readonly getNameKey = memoize(buildSearchKey);
 
