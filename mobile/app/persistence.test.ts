@@ -12,12 +12,14 @@ import { selectCurrentUser } from "@/slices/session";
 
 import { createTestStore } from "../../test/native/renderScreen";
 import { STORED_CACHE_V1, STORED_STATE_V1 } from "../../test/native/storedState";
+import { FAN } from "../../test/native/syncState";
 import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
 import { createFakeApi } from "../../test/support/fakeApi";
+import { buildPlay } from "../../test/support/gameDetailFixtures";
 
 const { getGame, getGameDates } = gamesApi.endpoints;
 const { getPrivateData } = api.injectEndpoints({
-  endpoints: (build) => ({ getPrivateData: build.query({ query: () => ({ url: "/private" }) }) }),
+  endpoints: (build) => ({ getPrivateData: build.query({ query: () => ({ url: "/me" }) }) }),
 }).endpoints;
 
 async function startApp(fakeApi = createFakeApi({ games: [buildGame()] })) {
@@ -41,7 +43,7 @@ async function browseLargeGames({ store, fakeApi }, gameCount) {
     const game = buildGame({ id: `large-${index}` });
     fakeApi.setResponse(
       `GET /games/${game.id}`,
-      buildGameDetail(game, { plays: [{ text: "x".repeat(30_000) }] }),
+      buildGameDetail(game, { plays: [buildPlay({ text: "x".repeat(30_000) })] }),
     );
     jest.advanceTimersByTime(1);
     await store.dispatch(getGame.initiate(game.id));
@@ -147,7 +149,7 @@ test("the last good response survives a failed refetch and a restart", async () 
 
 test("a response without the Persisted tag is not stored", async () => {
   const { store, fakeApi, restartApp } = await startApp();
-  fakeApi.setResponse("GET /private", { email: "fan@example.com" });
+  fakeApi.setResponse("GET /me", { user: FAN });
   await store.dispatch(getPrivateData.initiate()).unwrap();
   await restartApp();
   expect(await AsyncStorage.getItem("persist:cache")).not.toContain("fan@example.com");

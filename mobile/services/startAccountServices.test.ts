@@ -12,7 +12,7 @@ import { selectCurrentUser, signedIn } from "@/slices/session";
 import { chooseTheme, signIn, signOut } from "@/slices/sessionActions";
 
 import { createFakeHttpClient } from "../../test/native/renderScreen";
-import { buildSyncState, FAN } from "../../test/native/syncState";
+import { buildSyncState, buildTeamFollow, FAN } from "../../test/native/syncState";
 import { buildErrorReply, createFakeApi } from "../../test/support/fakeApi";
 import { startAccountServices } from "./startAccountServices";
 
@@ -37,7 +37,11 @@ beforeEach(() => {
   setAccount(FAN);
   fakeApi.setResponse("PUT /follows", { follows: [] });
   fakeApi.setResponse("DELETE /follows", { follows: [] });
-  fakeApi.setResponse("PATCH /me", ({ body }) => setAccount({ ...FAN, ...body }));
+  fakeApi.setResponse("PATCH /me", ({ body }) => {
+    const user = { ...FAN, ...body };
+    setAccount(user);
+    return { user };
+  });
 });
 afterEach(() => {
   jest.clearAllTimers();
@@ -184,7 +188,10 @@ describe("the follow queue", () => {
 
   test("names in an unfollow the revision that the user saw, not a later one", async () => {
     const setRevision = (revision) =>
-      fakeApi.setResponse("GET /me/sync", { ...buildSyncState(), follows: [{ ...LSU, revision }] });
+      fakeApi.setResponse("GET /me/sync", {
+        ...buildSyncState(),
+        follows: [buildTeamFollow(LSU.targetId, revision)],
+      });
     setRevision("first");
     await startServices();
     setRevision("second");

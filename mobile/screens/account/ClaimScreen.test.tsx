@@ -4,6 +4,7 @@ import { claimReceived, signedIn } from "@/slices/session";
 
 import { renderScreen } from "../../../test/native/renderScreen";
 import { buildErrorReply, createFakeApi } from "../../../test/support/fakeApi";
+import { buildPlayer } from "../../../test/support/seasonFixtures";
 import { AdminClaimsScreen } from "../admin/AdminClaimsScreen";
 import { ClaimScreen } from "./ClaimScreen";
 
@@ -21,7 +22,7 @@ const CLAIM = {
 function renderClaimScreen(actions) {
   const fakeApi = createFakeApi();
   fakeApi.setResponse("GET /players/7", {
-    player: { id: "7", name: "Sam Doe", verified: false },
+    player: buildPlayer({ id: "7", name: "Sam Doe" }),
     seasons: [],
     gameLog: [],
   });
@@ -57,6 +58,7 @@ test("the admins' queue warns of an address from another school", async () => {
     {
       ...CLAIM,
       teamId: "baseball-texas",
+      teamName: "Texas",
       accountEmail: USER.email,
       schoolDomain: "lsu.edu",
       matchesSchoolDomain: false,

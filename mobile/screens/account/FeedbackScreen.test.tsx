@@ -7,6 +7,8 @@ import { renderScreen } from "../../../test/native/renderScreen";
 import { FAN } from "../../../test/native/syncState";
 import { FeedbackScreen } from "./FeedbackScreen";
 
+const RECEIPT = { feedback: { id: 1, text: "Add fall ball.", createdAt: "2025-03-01T18:00:00Z" } };
+
 async function submitFeedback(text) {
   fireEvent.changeText(await screen.findByLabelText("Your feedback"), text);
   fireEvent.press(screen.getByText("Send feedback"));
@@ -27,7 +29,7 @@ test("an unsent draft returns when the screen is opened again", async () => {
 
 test("sending feedback clears the draft", async () => {
   const { store, fakeApi } = renderScreen(FeedbackScreen);
-  fakeApi.setResponse("POST /feedback", { feedback: { id: 1 } });
+  fakeApi.setResponse("POST /feedback", RECEIPT);
   await submitFeedback("Add fall ball.");
   await screen.findByText("Thanks for your feedback");
   expect(store.getState().forms.guestFeedback.text).toBe("");
@@ -35,7 +37,7 @@ test("sending feedback clears the draft", async () => {
 
 test("a retry repeats the idempotency key", async () => {
   const { fakeApi } = renderScreen(FeedbackScreen);
-  fakeApi.setResponse("POST /feedback", { feedback: { id: 1 } });
+  fakeApi.setResponse("POST /feedback", RECEIPT);
   fakeApi.setFailure("network");
   await submitFeedback("Add fall ball.");
   await screen.findByText(/Not sent/);
