@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { CompiledQuery } from "kysely";
 import type pg from "pg";
 import PgBoss from "pg-boss";
@@ -80,8 +81,9 @@ export class JobQueue {
   }
 
   /**
-   * Calls `handleJobs` with up to `batchSize` jobs at a time. If it throws, the batch is retried.
-   * pg-boss's own `work` does not await its bookkeeping, so a database outage would end the process.
+   * Calls `handleJobs` with up to `batchSize` jobs at a time. If it throws, each job is retried
+   * alone, so that one cannot use up the others' retries. pg-boss's own `work` does not await its
+   * bookkeeping, so a database outage would end the process.
    */
   startWorker<Data extends object>(
     queue: QueueDefinition<Data>,
@@ -90,18 +92,23 @@ export class JobQueue {
   ): void {
     const { boss, changes, logger } = this;
     const { name, dataSchema } = queue;
+    const runBatch = async (jobs: PgBoss.Job<unknown>[]) => {
+      const jobIds = jobs.map((job) => job.id);
+      try {
+        await handleJobs(jobs.map((job) => dataSchema.parse(job.data)));
+        await boss.complete(name, jobIds);
+      } catch (error) {
+        logger.error({ err: error, queue: name }, "A job failed");
+        await boss.fail(name, jobIds);
+      }
+    };
     const drainQueue = async () => {
       while (!this.isStopping) {
-        const jobs = await boss.fetch(name, { batchSize });
+        const jobs = await boss.fetch(name, { batchSize, includeMetadata: true });
         if (jobs.length === 0) return;
-        const jobIds = jobs.map((job) => job.id);
-        try {
-          await handleJobs(jobs.map((job) => dataSchema.parse(job.data)));
-          await boss.complete(name, jobIds);
-        } catch (error) {
-          logger.error({ err: error, queue: name }, "A job failed");
-          await boss.fail(name, jobIds);
-        }
+        const [retriedJobs, newJobs] = partition(jobs, (job) => job.retryCount > 0);
+        for (const job of retriedJobs) await runBatch([job]);
+        if (newJobs.length > 0) await runBatch(newJobs);
       }
     };
     this.workerStopFunctions.push(
