@@ -20,6 +20,7 @@ import * as scorebook from "./016-scorebook";
 import * as realignment from "./017-realignment";
 import * as publishedRecords from "./018-published-records";
 import * as seasonStructure from "./019-season-structure";
+import * as jobAttempts from "./020-job-attempts";
 import * as forecast from "./021-forecast";
 import type { Database } from "../platform/database/schema";
 
@@ -44,6 +45,7 @@ const MIGRATIONS = {
   "017-realignment": realignment,
   "018-published-records": publishedRecords,
   "019-season-structure": seasonStructure,
+  "020-job-attempts": jobAttempts,
   "021-forecast": forecast,
 };
 
