@@ -1,4 +1,6 @@
 import type { ServerContext, ServerDependencies } from "./platform/context";
+import { buildServerPoolOptions } from "./platform/database/poolOptions";
+import { startStalledSessionMonitor } from "./platform/database/stalledSessions";
 import type { StopFunction } from "./platform/feature";
 import { FEATURES } from "./features";
 import { createApp } from "./platform/http/createApp";
@@ -18,7 +20,8 @@ export interface RunningServer {
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { settings, clock } = dependencies;
   const logger = createLogger(settings.LOG_LEVEL);
-  const data = await openDataContext(settings.DATABASE_URL, clock, logger);
+  const poolOptions = buildServerPoolOptions(settings.DATABASE_TIMEOUT_SECONDS);
+  const data = await openDataContext(settings.DATABASE_URL, clock, logger, poolOptions);
   const cache = new ResponseCache(data.context.changes);
   const context: ServerContext = { ...dependencies, ...data.context, cache };
 
@@ -32,7 +35,10 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
       throw new StartupError(`Cannot listen (${error.message}). Check HOST and PORT.`);
     });
 
-  const workerStopFunctions = FEATURES.flatMap((feature) => feature.startWorkers?.(context) ?? []);
+  const workerStopFunctions = [
+    startStalledSessionMonitor(context, poolOptions),
+    ...FEATURES.flatMap((feature) => feature.startWorkers?.(context) ?? []),
+  ];
 
   async function stop() {
     await app.close();

@@ -1,9 +1,15 @@
 import { createServer } from "node:http";
 
 import fastify from "fastify";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { z } from "zod";
+
+import { STALE_SECONDS_HEADER } from "@chalkline/core/schemas/headers";
 
 import { ChangeBus } from "../database/changeBus";
+import { DatabaseUnavailableError } from "../database/createDatabase";
+import { createNotFoundError } from "../http/errors";
 import { ResponseCache } from "./responseCache";
 
 let app, origin, changes, cache, load;
@@ -19,7 +25,15 @@ beforeEach(async () => {
         cache.handleRequest(request, response, () => route(request, response)),
       ),
   });
-  app.get("/", (_request, reply) => cache.sendResponse(reply, ["news"], load));
+  app.setValidatorCompiler(validatorCompiler);
+  const handleRequest = (_request, reply) => cache.sendResponse(reply, ["news"], load);
+  const querystring = z.object({
+    page: z.coerce.number().default(1),
+    after: z.string().optional(),
+  });
+  const config = { uncachedParameters: ["after"] };
+  app.get("/", { schema: { querystring }, config }, handleRequest);
+  app.get("/items/:id", handleRequest);
   origin = await app.listen({ host: "127.0.0.1", port: 0 });
 });
 afterEach(() => app.close());
@@ -74,11 +88,11 @@ test("the oldest responses are evicted once their total size passes the limit", 
     loadCount: load.mock.calls.length,
     padding: " ".repeat(20_000_000),
   }));
-  for (const query of ["?a", "?b", "?c"]) await getLoadCount(query);
-  expect(await getLoadCount("?a")).toBe(4);
+  for (const query of ["?page=1", "?page=2", "?page=3"]) await getLoadCount(query);
+  expect(await getLoadCount("?page=1")).toBe(4);
 });
 
-test("an ETag answers 304 until the content changes", async () => {
+test("an ETag gives a 304 until the content changes", async () => {
   const headers = { "if-none-match": (await fetch(origin)).headers.get("etag") };
   expect((await fetch(origin, { headers })).status).toBe(304);
   changes.notifyLocalListeners("news");
@@ -94,4 +108,64 @@ test.each([
   const response = await fetch(origin, { headers: { "accept-encoding": accepted } });
   expect(response.headers.get("content-encoding")).toBe(encoding);
   expect(await response.json()).toEqual({ loadCount: 1 });
+});
+
+test.each([
+  ["", "?x=1"],
+  ["?page=2", "?page=2&x=1"],
+  ["?page=2", "?p%61ge=002&"],
+  ["", "?after=5"],
+  ["items/7", "items/%37?x=1"],
+])("/%s and /%s share one load", async (firstUrl, secondUrl) => {
+  await getLoadCount(firstUrl);
+  expect(await getLoadCount(secondUrl)).toBe(1);
+});
+
+test.each([
+  ["?page=2", "?page=3"],
+  ["items/7", "items/8"],
+])("/%s and /%s are cached separately", async (firstUrl, secondUrl) => {
+  await getLoadCount(firstUrl);
+  expect(await getLoadCount(secondUrl)).toBe(2);
+});
+
+describe("when a reload cannot reach the database", () => {
+  const OUTAGE_ERROR = new DatabaseUnavailableError(new Error("The connection was lost."));
+  let etag;
+  beforeEach(async () => {
+    etag = (await fetch(origin)).headers.get("etag");
+    changes.notifyLocalListeners("news");
+  });
+
+  test("each request gets the last good response, marked as stale", async () => {
+    load.mockRejectedValue(OUTAGE_ERROR);
+    await getLoadCount();
+    const response = await fetch(origin);
+    expect(await response.json()).toEqual({ loadCount: 1 });
+    expect(response.headers.get(STALE_SECONDS_HEADER)).toMatch(/^\d+$/);
+  });
+
+  test("the mark cannot enter an HTTP cache", async () => {
+    load.mockRejectedValue(OUTAGE_ERROR);
+    const { status, headers } = await fetch(origin, { headers: { "if-none-match": etag } });
+    expect([status, headers.get("cache-control")]).toEqual([200, "no-store"]);
+  });
+
+  test("the first request after the outage gets a current response", async () => {
+    load.mockRejectedValueOnce(OUTAGE_ERROR);
+    await getLoadCount();
+    expect((await fetch(origin)).headers.has(STALE_SECONDS_HEADER)).toBe(false);
+  });
+
+  test("a request does not wait for a load that never ends", async () => {
+    changes.isListening = false;
+    load.mockReturnValue(new Promise(vi.fn()));
+    expect(await getLoadCount()).toBe(1);
+  });
+
+  test("a response that a 404 has replaced does not return", async () => {
+    load.mockRejectedValueOnce(createNotFoundError("article")).mockRejectedValue(OUTAGE_ERROR);
+    await fetch(origin);
+    expect((await fetch(origin)).ok).toBe(false);
+  });
 });

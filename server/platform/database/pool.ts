@@ -2,6 +2,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import { StartupError } from "../startupError";
+import { COMMAND_POOL_OPTIONS } from "./poolOptions";
 
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -16,11 +17,20 @@ types.setTypeParser(builtins.INT8, Number);
 export async function openPool(
   databaseUrl: string,
   logger: Pick<Logger, "warn">,
+  options = COMMAND_POOL_OPTIONS,
 ): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    application_name: "chalkline",
-    connectionTimeoutMillis: 10_000,
+    application_name: options.applicationName,
+    connectionTimeoutMillis: options.connectTimeoutMs,
+    query_timeout: options.responseTimeoutMs,
+    // Connection poolers reject these two as startup parameters.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits the hook.
+    onConnect: (client) =>
+      client.query(`
+        set statement_timeout = ${options.statementTimeoutMs};
+        set idle_in_transaction_session_timeout = ${options.idleTransactionTimeoutMs};
+      `),
     keepAlive: true,
     max: 12,
     types,

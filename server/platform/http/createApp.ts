@@ -19,6 +19,11 @@ import { registerWebApp } from "./webApp";
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 
+/** Only the last X-Forwarded-For entry is the proxy's own; a client can forge the earlier ones. */
+function isNearestHop(_address: string, hopIndex: number): boolean {
+  return hopIndex === 0;
+}
+
 /** Some clients declare a JSON body on every request, even on a DELETE that has none. */
 function acceptEmptyJsonBodies(app: Routes): void {
   const parseJson = app.getDefaultJsonParser("error", "error");
@@ -37,13 +42,14 @@ export async function createApp(
   features: Feature[],
   authenticateAdmin: AdminAuthenticator,
 ): Promise<Routes> {
+  const { LOG_LEVEL, TRUST_PROXY } = context.settings;
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,
     logController: new LogController({
-      disableRequestLogging: context.settings.LOG_LEVEL !== "debug",
+      disableRequestLogging: LOG_LEVEL !== "debug",
     }),
-    trustProxy: context.settings.TRUST_PROXY,
+    trustProxy: TRUST_PROXY === true ? isNearestHop : TRUST_PROXY,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: sendError,
     serverFactory: (route) => createHttpServer(context.cache, route),

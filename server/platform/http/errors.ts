@@ -1,6 +1,10 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import pg from "pg";
 
+import { DatabaseUnavailableError } from "../database/createDatabase";
+
+const RETRY_AFTER_SECONDS = 5;
+
 /** An error response whose `message` is fit to show to the user. */
 export class HttpError extends Error {
   constructor(
@@ -16,6 +20,10 @@ export function createNotFoundError(subject: string): HttpError {
   return new HttpError(404, "not_found", `We couldn't find that ${subject}.`);
 }
 
+export function createOverloadError(): HttpError {
+  return new HttpError(503, "overloaded", "Chalkline is busy. Please try again in a few seconds.");
+}
+
 /** The SQLSTATE codes for text that PostgreSQL cannot store, such as U+0000. */
 const INVALID_TEXT_SQL_STATES = ["22021", "22P05"];
 
@@ -26,6 +34,12 @@ function isDeletedUserError(error: Error): boolean {
 
 function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
+
+  if (error instanceof DatabaseUnavailableError) {
+    request.log.warn({ err: error, req: request }, "A request failed");
+    const message = "Chalkline is unavailable for a moment. Please try again.";
+    return new HttpError(503, "database_unavailable", message);
+  }
 
   const issue = error.validation?.[0];
   if (issue) {
@@ -68,5 +82,6 @@ function convertToHttpError(error: FastifyError, request: FastifyRequest): HttpE
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = convertToHttpError(error, request);
+  if (statusCode === 503) reply.header("retry-after", RETRY_AFTER_SECONDS);
   void reply.status(statusCode).send({ error: { code, message } });
 }

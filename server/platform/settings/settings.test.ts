@@ -25,10 +25,11 @@ test.each(Object.keys(REQUIRED_SETTINGS))("a missing %s is named in one line", (
 test.each([
   ["DATABASE_URL", "mysql://localhost/chalkline"],
   ["CODE_SECRET", "short"],
+  ["DATABASE_TIMEOUT_SECONDS", "0"],
   ["PORT", "eighty"],
   ["SMTP_URL", "mail.example.com"],
   ["TRUST_PROXY", "sometimes"],
-])("%s=%s is refused by name", (name, value) => {
+])("%s=%s is rejected by name", (name, value) => {
   expect(() => parseWith({ [name]: value })).toThrow(`${name}: must`);
 });
 

@@ -30,6 +30,12 @@ const APNS_SETTINGS = [
 
 export const serverSettingsSchema = databaseSettingsSchema
   .extend({
+    DATABASE_TIMEOUT_SECONDS: z.coerce
+      .number({ error: "must be a whole number from 1 to 600" })
+      .int()
+      .min(1)
+      .max(600)
+      .default(10),
     HOST: z.string().default("127.0.0.1"),
     PORT: z.coerce.number({ error: "must be a port number" }).int().min(0).max(65535).default(3000),
     SMTP_URL: buildUrlSchema(/^smtps?:\/\//, "smtps://user:password@mail.example.com"),
