@@ -6,6 +6,7 @@ import type { Database, Schema } from "./schema";
 const PRIMARY_KEYS = {
   rankings: ["sport", "system", "season", "date", "teamId"],
   standings: ["sport", "season", "teamId"],
+  teamStrengths: ["sport", "season", "teamId"],
   headToHead: ["sport", "season", "teamId", "opponentId"],
   seasonStats: ["playerId", "season", "teamId"],
 };
