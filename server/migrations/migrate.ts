@@ -22,6 +22,7 @@ import * as publishedRecords from "./018-published-records";
 import * as seasonStructure from "./019-season-structure";
 import * as jobAttempts from "./020-job-attempts";
 import * as forecast from "./021-forecast";
+import * as tournament from "./022-tournament";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -47,6 +48,7 @@ const MIGRATIONS = {
   "019-season-structure": seasonStructure,
   "020-job-attempts": jobAttempts,
   "021-forecast": forecast,
+  "022-tournament": tournament,
 };
 
 /** Applies pending migrations in one transaction. */
