@@ -71,6 +71,7 @@ export function buildGame(overrides = {}) {
     postseason: false,
     hostBatsFirst: false,
     bracketNodeId: null,
+    stakes: null,
     dayOrder: 1,
     series: null,
     pregame: null,
