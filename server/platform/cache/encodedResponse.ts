@@ -33,7 +33,14 @@ export interface ResponseVariant {
   body: Buffer | undefined;
 }
 
-function createVariant(
+export interface CachedResponse {
+  readonly json: Buffer;
+  /** Whether this is the last good response, sent because the database is unavailable. */
+  readonly isStale: boolean;
+  selectVariant(requestHeaders: IncomingHttpHeaders): Promise<ResponseVariant>;
+}
+
+export function createVariant(
   statusCode: number,
   headers: Record<string, string>,
   body?: Buffer,
@@ -42,8 +49,9 @@ function createVariant(
 }
 
 /** A JSON response that is serialized once, and compressed at most once per encoding. */
-export class EncodedResponse {
-  private readonly json: Buffer;
+export class EncodedResponse implements CachedResponse {
+  readonly json: Buffer;
+  readonly isStale = false;
   private readonly etag: string;
   private readonly notModified: ResponseVariant;
   private readonly variants: Partial<Record<Encoding, Promise<ResponseVariant>>> = {};
@@ -59,10 +67,6 @@ export class EncodedResponse {
       vary: "accept-encoding",
       "access-control-allow-origin": "*",
     });
-  }
-
-  get byteLength(): number {
-    return this.json.length;
   }
 
   /** Returns the variant for `requestHeaders` if it needs no negotiation and no compression. */
