@@ -42,6 +42,7 @@ const pregameSchema = z.object({
   awayRecord: recordTupleSchema,
   homeRank: z.int().nullable(),
   awayRank: z.int().nullable(),
+  homeWinProbability: z.number().describe("From earlier games only. Above 0 and below 1."),
 });
 export type Pregame = z.infer<typeof pregameSchema>;
 
@@ -82,7 +83,7 @@ export const gameSchema = z.object({
   pregame: pregameSchema
     .nullable()
     .default(null)
-    .describe("Records and poll ranks before this game. Null beyond both teams' next date."),
+    .describe("Records, ranks and forecast before this game. Null beyond both teams' next date."),
   updatedAt: z.string(),
 });
 export type Game = z.infer<typeof gameSchema>;

@@ -1,3 +1,4 @@
+import { roundProbability } from "../forecast/model";
 import { compareText } from "../format/compareText";
 import { EMPTY_RECORD, isCountedFinal } from "../games/results";
 import type { Poll } from "../rankings/polls";
@@ -15,13 +16,14 @@ function findNextDate(teamGames: SettledGame[]): string | undefined {
 }
 
 /**
- * Maps the ids of `games`, which are in playing order, to both teams' records and poll ranks before
+ * Maps the ids of `games`, which are in playing order, to the records, ranks and forecast before
  * each. Games beyond both teams' next date are left out, or every final would rewrite all of them.
  */
 export function calculatePregames(
   games: SettledGame[],
   polls: Poll[],
   differences: ReadonlyMap<string, RecordDifference>,
+  homeWinProbabilities: ReadonlyMap<string, number>,
 ): Map<string, Pregame> {
   const newestPolls = [...polls].sort((first, second) => compareText(second.date, first.date));
   const nextDates = new Map(
@@ -49,6 +51,7 @@ export function calculatePregames(
           awayRecord: getRecord(awayId),
           homeRank: ranks.get(homeId) ?? null,
           awayRank: ranks.get(awayId) ?? null,
+          homeWinProbability: roundProbability(homeWinProbabilities.get(id) ?? 0.5),
         });
       }
       if (isCountedFinal(game)) addFinal(records, game);

@@ -80,7 +80,15 @@ it.each([
   ["vs Texas", { hostBatsFirst: true }],
   [
     "at #1 Texas",
-    { pregame: { homeRecord: [9, 0, 0], awayRecord: [5, 4, 0], homeRank: 1, awayRank: null } },
+    {
+      pregame: {
+        homeRecord: [9, 0, 0],
+        awayRecord: [5, 4, 0],
+        homeRank: 1,
+        awayRank: null,
+        homeWinProbability: 0.7,
+      },
+    },
   ],
 ])("shows %s on a schedule row", async (text, fields) => {
   renderTeam("schedule", { schedule: [{ ...FINAL, ...fields }] });

@@ -50,24 +50,26 @@ function runSeasonJobs(
   });
 }
 
-async function runJobs(context: DataContext, dueBy: typeof NOW): Promise<boolean> {
-  const scopes = await context.database
+function listDueSeasons({ database }: DataContext, dueBy: typeof NOW): Promise<SportSeason[]> {
+  return database
     .selectFrom("recalculationJobs")
     .select(["sport", "season"])
     .distinct()
     .where("dueAt", "<=", dueBy)
     .orderBy("season", "desc")
     .execute();
-  let isComplete = true;
-  for (const scope of scopes) {
-    if (!(await runSeasonJobs(context, scope, dueBy))) isComplete = false;
-  }
-  return isComplete;
 }
 
-/** Brings every derived table up to date with the writes that committed before the call. */
+/**
+ * Brings every derived table up to date with the writes that committed before the call. It runs
+ * until no job is left, because a season's job can schedule the next season's.
+ */
 export async function runPendingRecalculations(context: DataContext): Promise<void> {
-  while (!(await runJobs(context, ANY_TIME))) await sleep(LOCKED_GAME_RETRY_MS);
+  for (;;) {
+    const oldestScope = (await listDueSeasons(context, ANY_TIME)).at(-1);
+    if (!oldestScope) return;
+    if (!(await runSeasonJobs(context, oldestScope, ANY_TIME))) await sleep(LOCKED_GAME_RETRY_MS);
+  }
 }
 
 export function startRecalculationWorker(context: DataContext): StopFunction {
@@ -76,7 +78,9 @@ export function startRecalculationWorker(context: DataContext): StopFunction {
     intervalMs: RETRY_INTERVAL_MS,
     topics: [RECALCULATION_TOPIC],
     async run() {
-      await runJobs(context, NOW);
+      for (const scope of await listDueSeasons(context, NOW)) {
+        await runSeasonJobs(context, scope, NOW);
+      }
     },
   });
 }

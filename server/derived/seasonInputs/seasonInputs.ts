@@ -1,5 +1,7 @@
 import { once } from "es-toolkit";
 
+import { FORECAST_PARAMETERS } from "@chalkline/core/forecast/parameters";
+import { forecastSeason, type SeasonForecast } from "@chalkline/core/forecast/strength";
 import { isCountedFinal, type FinalGame } from "@chalkline/core/games/results";
 import { findRecordDifferences } from "@chalkline/core/rankings/records";
 import type { RecordDifference } from "@chalkline/core/schemas/teams";
@@ -15,6 +17,7 @@ import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { listOfficialRecords } from "./officialRecords";
+import { loadStrengths } from "./strengths";
 
 /** With `SCHEDULE_FIELDS`, the columns of `games` from which a season's structure is inferred. */
 export const REPORTED_COLUMNS = [
@@ -45,6 +48,7 @@ export interface SeasonInputs {
   /** Those of `loadGames` that count in records: the finals other than exhibitions. */
   loadFinals: () => Promise<(SettledGame & FinalGame)[]>;
   loadRecordDifferences: () => Promise<Map<string, RecordDifference>>;
+  loadForecast: () => Promise<SeasonForecast>;
 }
 
 /** Rebuilds one kind of a season's derived data from what is stored. */
@@ -77,6 +81,11 @@ export function createSeasonInputs(
   const loadRecordDifferences = once(async () =>
     findRecordDifferences(await loadFinals(), await listOfficialRecords(database, scope)),
   );
+  const loadForecast = once(async () => {
+    const { sport, season } = scope;
+    const priors = await loadStrengths(database, scope, await loadTeams(), season - 1);
+    return forecastSeason(sport, await loadGames(), priors, FORECAST_PARAMETERS[sport].strength);
+  });
   return {
     scope,
     changedTeamIds,
@@ -85,5 +94,6 @@ export function createSeasonInputs(
     loadGames,
     loadFinals,
     loadRecordDifferences,
+    loadForecast,
   };
 }

@@ -97,6 +97,7 @@ describe("as of a date", () => {
       awayRecord: [0, 1, 0],
       homeRank: null,
       awayRank: 1,
+      homeWinProbability: expect.any(Number),
     });
   });
 

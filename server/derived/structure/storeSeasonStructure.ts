@@ -28,7 +28,9 @@ function isSameValue(first: unknown, second: unknown): boolean {
 async function listChanges(database: Database, inputs: SeasonInputs): Promise<StructureChange[]> {
   const games = await inputs.loadGames();
   const polls = await findSeasonPolls(database, inputs.scope);
-  const pregames = calculatePregames(games, polls, await inputs.loadRecordDifferences());
+  const differences = await inputs.loadRecordDifferences();
+  const { homeWinProbabilities } = await inputs.loadForecast();
+  const pregames = calculatePregames(games, polls, differences, homeWinProbabilities);
   const storedGames = new Map((await inputs.loadStoredGames()).map((game) => [game.id, game]));
   return games.flatMap((game) => {
     const stored = storedGames.get(game.id);
