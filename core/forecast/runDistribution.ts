@@ -14,8 +14,11 @@ const BASE_STATES = Array.from({ length: 8 }, (_value, bits): Bases => {
 /** The probability of exactly 0, 1, 2 and more runs. */
 export type RunDistribution = number[];
 
-/** The indexes into `scoringProbabilities` of the runners, lead runner first, and then the plate. */
-export function listScoringPositions([first, second, third]: Bases): (0 | 1 | 2 | 3)[] {
+/** Third, second and first base, and the plate: an index into a row of `scoringProbabilities`. */
+export type ScoringPosition = 0 | 1 | 2 | 3;
+
+/** The runners' positions, lead runner first, and then the plate. */
+export function listScoringPositions([first, second, third]: Bases): ScoringPosition[] {
   return ([0, 1, 2, 3] as const).filter((index) => [third, second, first, true][index]);
 }
 
