@@ -6,6 +6,7 @@ import { previewsFeature } from "./api/previews/feature";
 import { searchFeature } from "./api/search/feature";
 import { teamsFeature } from "./api/teams/feature";
 import { playerIdentityFeature } from "./catalog/players/feature";
+import { forecastFeature } from "./derived/forecast/feature";
 import { rankingsFeature } from "./derived/rankings/feature";
 import { recalculationFeature } from "./derived/recalculation/feature";
 import { recapsFeature } from "./derived/recaps/feature";
@@ -44,6 +45,7 @@ export const FEATURES: Feature[] = [
   playerCorrectionsFeature,
   scorebookFeature,
   rankingsFeature,
+  forecastFeature,
   standingsFeature,
   bracketFeature,
   recalculationFeature,

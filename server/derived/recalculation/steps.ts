@@ -1,3 +1,4 @@
+import { recalculateStrengths } from "../forecast/recalculateStrengths";
 import { recalculatePowerIndex } from "../rankings/recalculatePowerIndex";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
 import { recalculateStandings } from "../standings/recalculateStandings";
@@ -10,5 +11,6 @@ import { recalculateSeasonStats } from "../stats/recalculateSeasonStats";
 export const RECALCULATION_STEPS: RecalculationStep[] = [
   recalculatePowerIndex,
   recalculateStandings,
+  recalculateStrengths,
   recalculateSeasonStats,
 ];
