@@ -23,6 +23,7 @@ import { csvImportFeature } from "./ingest/sources/csv/feature";
 import { feedFeature } from "./ingest/sources/feed/feature";
 import { nationalFeedFeature } from "./ingest/sources/nationalFeed/feature";
 import type { Feature } from "./platform/feature";
+import { jobsFeature } from "./platform/jobs/feature";
 import { accountsFeature } from "./users/accounts/feature";
 import { alertsFeature } from "./users/alerts/feature";
 import { claimsFeature } from "./users/claims/feature";
@@ -33,6 +34,7 @@ import { syncFeature } from "./users/sync/feature";
 
 /** Lowest layer first, which is the order in which event handlers and pending jobs run. */
 export const FEATURES: Feature[] = [
+  jobsFeature,
   playerIdentityFeature,
   gameWriterFeature,
   pollEntryFeature,
