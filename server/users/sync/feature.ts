@@ -20,7 +20,7 @@ export const syncFeature: Feature = {
       done();
     });
 
-    routes.get("/me/sync", { schema }, async (request, reply) => {
+    routes.get("/me/sync", { schema, config: { hasPriority: true } }, async (request, reply) => {
       const state = await longPolls.waitForState(reply, request.query);
       reply.header("cache-control", "no-store");
       // A connection that is kept alive would delay the shutdown until its timeout.
