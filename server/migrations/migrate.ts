@@ -23,6 +23,7 @@ import * as seasonStructure from "./019-season-structure";
 import * as jobAttempts from "./020-job-attempts";
 import * as forecast from "./021-forecast";
 import * as tournament from "./022-tournament";
+import * as leaders from "./023-leaders";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -49,6 +50,7 @@ const MIGRATIONS = {
   "020-job-attempts": jobAttempts,
   "021-forecast": forecast,
   "022-tournament": tournament,
+  "023-leaders": leaders,
 };
 
 /** Applies pending migrations in one transaction. */
