@@ -1,4 +1,5 @@
 import { getWinningSide } from "../games/gameStatus";
+import { findLoserId } from "../games/results";
 import type { Sport } from "../games/sports";
 import type { Game, Side } from "../schemas/games";
 import type { Prize, Sides, Stakes } from "../schemas/stakes";
@@ -59,15 +60,21 @@ export function findClinchedPrize(game: StakesGame): Prize | null {
   return game.stakes?.prize ?? null;
 }
 
+/** The team whose season a final ended. */
+export function findEliminatedId(game: StakesGame): string | null {
+  const loserId = findLoserId(game);
+  const losingSide = loserId === game.homeId ? "home" : "away";
+  return includesSide(game.stakes?.facingElimination, losingSide) ? loserId : null;
+}
+
 function describeDecided(game: StakesGame, stakes: Stakes, getTeamName: GetTeamName) {
   const winningSide = getWinningSide(game);
   if (!winningSide) return null;
-  const losingSide = winningSide === "home" ? "away" : "home";
   const winnerName = getTeamName(game[`${winningSide}Id`]);
   const prize = findClinchedPrize(game);
   if (prize) return `${winnerName} ${describePrize(prize, game.sport)}`;
-  if (includesSide(stakes.facingElimination, losingSide))
-    return `${getTeamName(game[`${losingSide}Id`])} is eliminated`;
+  const eliminatedId = findEliminatedId(game);
+  if (eliminatedId) return `${getTeamName(eliminatedId)} is eliminated`;
   if (!stakes.opponentId) return null;
   return `${winnerName} advances to face ${getTeamName(stakes.opponentId)}`;
 }
