@@ -34,13 +34,10 @@ export function acceptXmlBodies(routes: Routes): void {
     { parseAs: "buffer" },
     (_request, body: Buffer, done) => {
       const encoding = readEncoding(body);
-      if (!iconv.encodingExists(encoding)) {
-        done(createInvalidFileError(`The press-box file's encoding, "${encoding}", is unknown.`));
-      } else if (UTF8_NAME.test(encoding) && !isUtf8(body)) {
-        done(createInvalidFileError("The press-box file must be UTF-8, or declare its encoding."));
-      } else {
-        done(null, iconv.decode(body, encoding));
-      }
+      const message = `The press-box file can't be read as ${encoding.toUpperCase()}. Save it as UTF-8, or declare its encoding.`;
+      const isDecodable = UTF8_NAME.test(encoding) ? isUtf8(body) : iconv.encodingExists(encoding);
+      if (isDecodable) done(null, iconv.decode(body, encoding));
+      else done(createInvalidFileError(message));
     },
   );
 }
