@@ -24,6 +24,7 @@ import * as jobAttempts from "./020-job-attempts";
 import * as forecast from "./021-forecast";
 import * as tournament from "./022-tournament";
 import * as leaders from "./023-leaders";
+import * as pitchSequence from "./024-pitch-sequence";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -51,6 +52,7 @@ const MIGRATIONS = {
   "021-forecast": forecast,
   "022-tournament": tournament,
   "023-leaders": leaders,
+  "024-pitch-sequence": pitchSequence,
 };
 
 /** Applies pending migrations in one transaction. */
