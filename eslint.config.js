@@ -21,7 +21,13 @@ function restrictImports(workspace, otherWorkspaces) {
 }
 
 export default defineConfig(
-  globalIgnores(["**/dist", "**/.expo", "{mobile,dev}/{ios,android}", "test/results"]),
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "{mobile,dev}/{ios,android}",
+    "test/results",
+    "mobile/*.web.d.ts",
+  ]),
   javascript.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   {

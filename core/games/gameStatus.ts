@@ -95,7 +95,8 @@ export function hasScoreToShow(game: Game): boolean {
   const { status, homeRuns, awayRuns, inning } = game;
   if (status === "cancelled" || homeRuns === null || awayRuns === null) return false;
   // Some sources report 0-0 in the 1st for a game that was postponed before its first pitch.
-  return isSuspended(game) || homeRuns + awayRuns > 0 || (inning ?? 1) > 1;
+  const isPostponedMidGame = status === "postponed" && (inning ?? 1) > 1;
+  return isSuspended(game) || isPostponedMidGame || homeRuns + awayRuns > 0;
 }
 
 /** The count, outs and bases of the half inning in progress, or null if there is none. */
