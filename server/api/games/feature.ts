@@ -30,6 +30,7 @@ function getOvernightStart(date: string, now: Date): Date {
 }
 
 const tags = ["Games"];
+const config = { hasPriority: true };
 
 export const gamesFeature: Feature = {
   registerRoutes(routes, { cache, clock, database }) {
@@ -38,6 +39,7 @@ export const gamesFeature: Feature = {
     routes.get(
       "/games",
       {
+        config,
         schema: {
           summary: "List one date's games, least recently updated first",
           tags,
@@ -69,6 +71,7 @@ export const gamesFeature: Feature = {
     routes.get(
       "/games/dates",
       {
+        config,
         schema: {
           summary: "List the dates that have games",
           tags,
@@ -85,6 +88,7 @@ export const gamesFeature: Feature = {
     routes.get(
       "/games/:id",
       {
+        config,
         schema: {
           summary: "Get a game with its box score, plays and recap",
           tags,
