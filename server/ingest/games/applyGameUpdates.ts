@@ -1,7 +1,5 @@
 import { hash } from "node:crypto";
 
-import { groupBy, sortBy } from "es-toolkit";
-
 import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
 import type { GameUpdate, UpdateResult } from "@chalkline/core/schemas/feed";
 
@@ -16,6 +14,7 @@ import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
 import { loadVoidedGames } from "./loadVoidedGames";
 import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
 import { announceGameChanges, publishGame } from "./publishGameChanges";
+import { sortByStartTime } from "./sortByStartTime";
 import { storeGameBatch } from "./storeGameBatch";
 import { lockTeams } from "../../catalog/teams/teamLocks";
 
@@ -92,17 +91,8 @@ function resolveUpdate(
   };
 }
 
-/**
- * Orders games by start time, so that the first game of a doubleheader is matched first. The
- * updates of one game keep their order.
- */
-function sortByStartTime(updates: IndexedUpdate[]): IndexedUpdate[] {
-  const groups = groupBy(updates, ({ update }) =>
-    [update.source.name, update.sport, update.sourceId].join(),
-  );
-  const getStartMs = ([first]: IndexedUpdate[]) =>
-    first?.update.startTime ? Date.parse(first.update.startTime) : Infinity;
-  return sortBy(Object.values(groups), [getStartMs]).flat();
+function identifyGame({ update: { source, sport, sourceId, startTime } }: IndexedUpdate) {
+  return { gameKey: [source.name, sport, sourceId].join(), startTime };
 }
 
 /** `applyGameUpdates` for updates that are already parsed. Their sources must be of one kind. */
@@ -127,7 +117,7 @@ export async function applyParsedUpdates(
       transaction,
       validUpdates.map(({ update }) => update),
     );
-    const batchResults = sortByStartTime(validUpdates).map(({ index, update }) => ({
+    const batchResults = sortByStartTime(validUpdates, identifyGame).map(({ index, update }) => ({
       index,
       ...batch.applyUpdate(update),
     }));

@@ -5,10 +5,11 @@ import type { GameFields } from "@chalkline/core/games/updates/trackedGame";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { hasChangedField, type GameChange } from "./gameChange";
 
-const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId", "status"] as const;
+const SCHEDULE_FIELDS = ["season", "date", "homeId", "awayId"] as const;
 /** What a player's game log shows of a game, or is ordered by. */
 const GAME_LOG_FIELDS = [
   ...SCHEDULE_FIELDS,
+  "status",
   "startTime",
   "gameNumber",
   "neutral",
@@ -46,6 +47,15 @@ export async function publishGameLogs(
   await transaction.emit("gameLogsChanged", { gameIds });
 }
 
+/** A first pitch changes only the responses that list the game, which `publishGame` covers. */
+function hasChangedSchedule(change: GameChange): boolean {
+  const isFirstPitch = change.previous?.status === "scheduled" && change.current.status === "live";
+  return (
+    hasChangedField(change, SCHEDULE_FIELDS) ||
+    (hasChangedField(change, ["status"]) && !isFirstPitch)
+  );
+}
+
 /** Publishes the topic of every response that shows one of the changed games. */
 async function publishGameChanges(
   transaction: WriteTransaction,
@@ -54,8 +64,7 @@ async function publishGameChanges(
   for (const change of changes) {
     if (change.previous) publishGame(transaction, change.previous);
     publishGame(transaction, change.current);
-    if (hasChangedField(change, SCHEDULE_FIELDS))
-      transaction.publish(`schedule:${change.current.sport}`);
+    if (hasChangedSchedule(change)) transaction.publish(`schedule:${change.current.sport}`);
   }
 
   const gameIds = changes
