@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import closeWithGrace from "close-with-grace";
 
 import { systemClock } from "./platform/clock";
+import { createJsonFeedParser } from "./ingest/sources/jsonFeed/workerParser";
 import { createWorkerParser } from "./ingest/sources/pressBox/workerParser";
 import { createApnsSender } from "./users/liveActivities/apnsSender";
 import { createSmtpMailer } from "./platform/mail/smtpMailer";
@@ -13,6 +14,7 @@ import { runEntryPoint } from "./platform/startupError";
 
 // Relative to the built file, server/dist/main.js.
 const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
+const JSON_FEED_WORKER_URL = new URL("jsonFeedWorker.js", import.meta.url);
 const PRESS_BOX_WORKER_URL = new URL("pressBoxWorker.js", import.meta.url);
 
 retainTickObject();
@@ -23,6 +25,7 @@ await runEntryPoint(async () => {
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    parseJsonFeed: createJsonFeedParser(JSON_FEED_WORKER_URL),
     parsePressBoxFile: createWorkerParser(PRESS_BOX_WORKER_URL),
     pushSender: await createApnsSender(settings, systemClock),
     webAppDirectory: fileURLToPath(WEB_APP_URL),

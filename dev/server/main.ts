@@ -6,6 +6,7 @@ import { once } from "es-toolkit";
 import getPort from "get-port";
 
 import { systemClock } from "../../server/platform/clock";
+import { parseJsonFeed } from "../../server/ingest/sources/jsonFeed/parseJsonFeed";
 import { parsePressBoxFile } from "../../server/ingest/sources/pressBox/parseFile";
 import type { Mailer } from "../../server/platform/mail/mailer";
 import { parseSettings, serverSettingsSchema } from "../../server/platform/settings/settings";
@@ -51,6 +52,7 @@ async function startApi(databaseUrl: string, mailer: Mailer): Promise<RunningSer
     settings,
     clock: systemClock,
     mailer,
+    parseJsonFeed,
     parsePressBoxFile,
     pushSender: null,
     webAppDirectory: null,

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import type { z } from "zod";
 
 import { gameUpdateSchema, type GameUpdate } from "@chalkline/core/schemas/feed";
@@ -17,4 +18,16 @@ export function parseUpdate(
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map(({ path, message }) => `${path.join(".") || "game"}: ${message}.`);
   return { error: problems.join(" ") };
+}
+
+/** The cost of a game without details, in rows. */
+const GAME_COST = 20;
+const PLAY_CHARACTERS_PER_ROW = 100;
+
+/** Estimates the work of storing `parsed`, in units of one box line or roster entry. */
+export function estimateUpdateCost(parsed: ParsedUpdate): number {
+  if ("error" in parsed) return 1;
+  const { plays = [], box = [], roster = [] } = parsed.update;
+  const playCost = sumBy(plays, (play) => Math.ceil(play.text.length / PLAY_CHARACTERS_PER_ROW));
+  return GAME_COST + playCost + box.length + roster.length;
 }
