@@ -1,4 +1,5 @@
 import { systemClock } from "../../server/platform/clock";
+import { parseJsonFeed } from "../../server/ingest/sources/jsonFeed/parseJsonFeed";
 import { parsePressBoxFile } from "../../server/ingest/sources/pressBox/parseFile";
 import { createSmtpMailer } from "../../server/platform/mail/smtpMailer";
 import { parseSettings, serverSettingsSchema } from "../../server/platform/settings/settings";
@@ -32,6 +33,7 @@ export async function startTestServer({ settings: overrides, ...dependencies } =
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    parseJsonFeed,
     parsePressBoxFile,
     pushSender: null,
     webAppDirectory: null,
