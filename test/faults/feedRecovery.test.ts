@@ -7,6 +7,7 @@ import { createTestDatabase } from "../support/database";
 import { buildBattingLine, buildPitchingLine, buildPlay } from "../support/feedFixture";
 import { buildSnapshot, postGames } from "../support/games";
 import { startProductionServer } from "../support/productionServer";
+import { waitUntilBlocking } from "../support/tableLocks";
 
 const WAIT_OPTIONS = { timeout: 40_000, interval: 100 };
 
@@ -54,21 +55,11 @@ async function cutDatabaseConnections() {
   `);
 }
 
-/** Resolves once a query of the server waits for a lock of `client`. */
-async function waitUntilBlocking() {
-  await vi.waitUntil(async () => {
-    const { rowCount } = await client.query(
-      "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))",
-    );
-    return rowCount > 0;
-  }, WAIT_OPTIONS);
-}
-
 /** Causes a fault while a post has written its game and box score, but not yet its plays. */
 async function interruptPost(snapshot, causeFault) {
   await client.query("begin; lock table game_plays in share mode");
   const outcomes = Promise.allSettled(postSeparately([snapshot]));
-  await waitUntilBlocking();
+  await waitUntilBlocking(client);
   await causeFault();
   expect(await outcomes).toMatchObject([{ status: "rejected" }]);
   await client.query("rollback");
@@ -116,7 +107,7 @@ test("the server outlives a database outage that begins during a job", async () 
     postGames(server, [{ ...FINALS[index], box: [buildPitchingLine("Sam Doe")] }]);
   await client.query("begin; lock table recaps in share mode");
   await postFinal(0);
-  await waitUntilBlocking();
+  await waitUntilBlocking(client);
   await executeOnServer(`alter database ${database.name} allow_connections false`);
   await cutDatabaseConnections();
   await client.query("rollback");

@@ -12,17 +12,17 @@ import { createTestEnvironment } from "./testServer";
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, "../..");
 /** The arguments that `npm start` gives to Node. */
-const START_ARGUMENTS = createRequire(import.meta.url)("../../package.json")
+export const START_ARGUMENTS = createRequire(import.meta.url)("../../package.json")
   .scripts.start.split(" ")
   .slice(1);
 
 /** Starts the output of `npm run build` as a child process, with the helpers of `startTestServer`. */
-export async function startProductionServer({ settings } = {}) {
+export async function startProductionServer({ settings, nodeArguments = START_ARGUMENTS } = {}) {
   const { variables, smtp, dispose } = await createTestEnvironment({
     LOG_LEVEL: "info",
     ...settings,
   });
-  const child = spawn(process.execPath, START_ARGUMENTS, {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
     env: variables,
     stdio: ["ignore", "pipe", "inherit"],

@@ -12,6 +12,7 @@ import { restrictToAdmins, type AdminAuthenticator } from "./adminAccess";
 import { createNotFoundError, sendError } from "./errors";
 import { registerHealthRoute } from "./health";
 import { createHttpServer } from "./httpServer";
+import { registerLoadShedding } from "./loadShedding";
 import { registerOpenApi } from "./openApi";
 import type { Routes } from "./routes";
 import { registerSecurity } from "./security";
@@ -70,6 +71,7 @@ export async function createApp(
   });
 
   await registerSecurity(app, context);
+  registerLoadShedding(app);
   await app.register(etag, { weak: true });
   await registerOpenApi(app);
   registerHealthRoute(app, context);

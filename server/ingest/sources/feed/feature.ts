@@ -2,55 +2,76 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
 import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
-import { feedResponseSchema, gameSnapshotSchema } from "@chalkline/core/schemas/feed";
+import { feedResponseSchema } from "@chalkline/core/schemas/feed";
 
 import type { ServerContext } from "../../../platform/context";
 import { replaceId } from "../../../platform/database/replaceId";
 import type { Feature } from "../../../platform/feature";
-import type { GameSource } from "../../games/gameChange";
-import { parseUpdate, type ParsedUpdate } from "../../games/parseUpdate";
 import { readBearerToken } from "../../../platform/http/bearerTokens";
+import { createCloseSignal } from "../../../platform/http/closeSignal";
 import { HttpError } from "../../../platform/http/errors";
 import type { Routes } from "../../../platform/http/routes";
 import { registerFeedCommands } from "./commands";
 import { findFeedSource } from "./feedKeys";
-import { PostQueue } from "./postQueue";
+import { PostQueueCapacity } from "./postQueueCapacity";
+import { PostQueueIntake, type Sender } from "./postQueueIntake";
 import { recordSourceError } from "../health/sourceHealth";
-import { acceptXmlBodies, MAX_XML_BYTES, parseXmlBody } from "../pressBox/xmlBodies";
-import { storePosts } from "./storePosts";
+import { feedBodySchema } from "../jsonFeed/parseJsonFeed";
+import { acceptXmlBodies, MAX_XML_BYTES } from "../pressBox/xmlBodies";
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
-const MAX_GAME_COUNT = 1000;
-const SOURCE_DECORATOR = "feedSource";
+const SENDER_DECORATOR = "feedSender";
 
-/** Each game is validated on its own later, so that a bad one does not fail the request. */
-const feedBodySchema = z.object({
-  games: z
-    .array(
-      z.unknown().meta(z.toJSONSchema(gameSnapshotSchema, { target: "openapi-3.0", io: "input" })),
-    )
-    .max(MAX_GAME_COUNT),
-});
+/** Feeds have a rate limit of their own, which fans who share a press box's address cannot use up. */
+const config = { hasPriority: true, rateLimit: { max: 30_000, timeWindow: "1 minute" } };
 
-function getSource(request: FastifyRequest): GameSource {
-  return request.getDecorator<GameSource>(SOURCE_DECORATOR);
+function getSender(request: FastifyRequest): Sender {
+  return request.getDecorator<Sender>(SENDER_DECORATOR);
 }
 
 /** Checks the feed key before the body is read, and records unreadable bodies for Feed health. */
 function registerFeedHooks(routes: Routes, context: ServerContext): void {
-  routes.decorateRequest(SOURCE_DECORATOR, null);
-  routes.addHook("onRequest", async (request) => {
+  routes.decorateRequest(SENDER_DECORATOR, null);
+  routes.addHook("onRequest", async (request, reply) => {
     const source = await findFeedSource(context.database, readBearerToken(request));
     if (!source) {
       throw new HttpError(401, "unauthorized", "Send an active feed key as the bearer token.");
     }
-    request.setDecorator(SOURCE_DECORATOR, source);
+    request.setDecorator<Sender>(SENDER_DECORATOR, { source, signal: createCloseSignal(reply) });
   });
   routes.addHook("onError", async (request, _reply, error) => {
-    const source = request.getDecorator<GameSource | null>(SOURCE_DECORATOR);
+    const source = request.getDecorator<Sender | null>(SENDER_DECORATOR)?.source;
     const isClientError = error.statusCode !== undefined && error.statusCode < 500;
     if (source && isClientError) await recordSourceError(context, source, error.message);
   });
+}
+
+/** Rejects a post that exceeds the queue's capacity: before its body is read, unless it is chunked. */
+function limitPendingPosts(routes: Routes): void {
+  const capacity = new PostQueueCapacity();
+  function reserveBytes(request: FastifyRequest, byteCount: number): void {
+    const { source, signal } = getSender(request);
+    // A body over the limit gets its 413 later.
+    capacity.reserveBytes(source.name, Math.min(byteCount, request.routeOptions.bodyLimit), signal);
+  }
+  routes.addHook("onRequest", (request, _reply, done) => {
+    const declaredLength = request.headers["content-length"];
+    if (declaredLength) reserveBytes(request, Number(declaredLength));
+    done();
+  });
+  routes.addHook<{ Body?: string | Buffer }>("preHandler", (request, _reply, done) => {
+    const { headers, body = "" } = request;
+    if (!headers["content-length"]) reserveBytes(request, body.length);
+    done();
+  });
+}
+
+/** Makes the routes of this scope receive a JSON body as bytes, which `parseJsonFeed` reads. */
+function acceptRawJsonBodies(routes: Routes): void {
+  routes.removeContentTypeParser("application/json");
+  routes.addContentTypeParser("application/json", { parseAs: "buffer" }, (_request, body, done) =>
+    done(null, body),
+  );
 }
 
 export const feedFeature: Feature = {
@@ -61,13 +82,18 @@ export const feedFeature: Feature = {
 
   registerRoutes(routes, context) {
     registerFeedHooks(routes, context);
+    limitPendingPosts(routes);
+    acceptRawJsonBodies(routes);
     acceptXmlBodies(routes);
-    const postQueue = new PostQueue<ParsedUpdate>((posts) => storePosts(context, posts));
+    const intake = new PostQueueIntake(context);
 
     routes.post(
       "/feed/games",
       {
+        config,
         bodyLimit: MAX_JSON_BYTES,
+        // The body's schema only documents it here.
+        validatorCompiler: () => () => true,
         schema: {
           summary: "Post snapshots of games",
           tags: ["Feed"],
@@ -76,14 +102,17 @@ export const feedFeature: Feature = {
         },
       },
       async (request) => {
-        const updates = request.body.games.map((game) => parseUpdate(game, gameSnapshotSchema));
-        return { results: await postQueue.addPost(getSource(request), updates) };
+        if (!Buffer.isBuffer(request.body)) {
+          throw new HttpError(400, "invalid_request", "Send the games as application/json.");
+        }
+        return { results: await intake.storeJsonPost(getSender(request), request.body) };
       },
     );
 
     routes.post(
       "/feed/statcrew",
       {
+        config,
         bodyLimit: MAX_XML_BYTES,
         schema: {
           summary: "Post one press-box game file",
@@ -96,8 +125,7 @@ export const feedFeature: Feature = {
       },
       async (request) => {
         const file = { ...request.query, xml: request.body, receivedAt: context.clock.now() };
-        const update = await parseXmlBody(context, file);
-        return { results: await postQueue.addPost(getSource(request), [update]) };
+        return { results: await intake.storeFilePost(getSender(request), file) };
       },
     );
   },
