@@ -27,9 +27,15 @@ export const INITIAL_STATE: GameState = {
   bases: EMPTY_BASES,
 };
 
+/** A map key: three decimal digits, in which 9 stands for unknown. */
+function encodeSituation(half: Half, outs: Outs | null, bases: Bases | null): number {
+  const baseBits = bases ? Number(bases[0]) + 2 * Number(bases[1]) + 4 * Number(bases[2]) : 9;
+  return 100 * Number(half === "top") + 10 * (outs ?? 9) + baseBits;
+}
+
 /** One matchup as a Markov chain over half innings. It memoizes the states that it has evaluated. */
 export class GameModel {
-  private readonly distributions = new Map<string, RunDistribution>();
+  private readonly distributions = new Map<number, RunDistribution>();
   /** The results of `evaluateHalfInningEnd`, by inning, half and lead. */
   private readonly endProbabilities = new Map<number, number>();
 
@@ -53,7 +59,7 @@ export class GameModel {
   }
 
   private getRunDistribution(half: Half, outs: Outs | null, bases: Bases | null): RunDistribution {
-    const key = `${half} ${outs} ${bases && Number(bases[0]) + 2 * Number(bases[1]) + 4 * Number(bases[2])}`;
+    const key = encodeSituation(half, outs, bases);
     let distribution = this.distributions.get(key);
     if (!distribution) {
       const advantage = half === "top" ? -this.homeAdvantage : this.homeAdvantage;

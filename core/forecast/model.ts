@@ -15,6 +15,8 @@ export interface StrengthParameters {
   nonDivisionOneMean: number;
   /** The share of its strength that a team keeps from one season to the next. */
   carryOver: number;
+  /** The variance that a strength gains from one season to the next. */
+  offseasonVariance: number;
   /** The log-odds of a win for each run of expected margin. */
   logOddsPerRun: number;
 }

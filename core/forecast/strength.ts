@@ -47,17 +47,17 @@ interface Result {
 
 /** The strengths of `teams` before a season: those from `seasonGap` seasons ago, regressed. */
 export function calculatePriorStrengths(
-  { priorVariance, nonDivisionOneMean, carryOver }: StrengthParameters,
+  { priorVariance, nonDivisionOneMean, carryOver, offseasonVariance }: StrengthParameters,
   teams: RatedTeam[],
   previous?: { seasonGap: number; strengths: ReadonlyMap<string, Strength> },
 ): Map<string, Strength> {
-  const share = carryOver ** (previous?.seasonGap ?? 0);
+  const seasonGap = previous?.seasonGap ?? 0;
   return new Map(
     teams.map(({ id, divisionOne }) => {
       const unknown = { mean: divisionOne ? 0 : nonDivisionOneMean, variance: priorVariance };
       const known = previous?.strengths.get(id) ?? unknown;
-      const mean = unknown.mean + share * (known.mean - unknown.mean);
-      const variance = unknown.variance + share ** 2 * (known.variance - unknown.variance);
+      const mean = unknown.mean + carryOver ** seasonGap * (known.mean - unknown.mean);
+      const variance = Math.min(known.variance + seasonGap * offseasonVariance, priorVariance);
       return [id, { mean, variance }];
     }),
   );

@@ -3,8 +3,8 @@ import type { Game } from "../schemas/games";
 import { GameModel, INITIAL_STATE, type GameState } from "./gameModel";
 import { roundProbability } from "./model";
 
-const MAX_ADVANTAGE = 2;
-const BISECTION_STEP_COUNT = 12;
+const TYPICAL_LOG_ODDS_PER_ADVANTAGE = 5;
+const CALIBRATION_STEP_COUNT = 2;
 /** Two sports, at their usual lengths, need about 300. */
 const MAX_CACHED_MODEL_COUNT = 400;
 
@@ -12,13 +12,20 @@ type GameRules = Pick<Game, "sport" | "scheduledInnings">;
 
 const models = new Map<string, GameModel>();
 
-/** Finds the model that gives `pregameProbability` before the first pitch. */
+function calculateLogOdds(probability: number): number {
+  return Math.log(probability / (1 - probability));
+}
+
+/**
+ * Finds the model that gives `pregameProbability` before the first pitch. The log-odds of a win are
+ * nearly proportional to the advantage, so rescaling it converges at once.
+ */
 function calibrateModel({ sport, scheduledInnings }: GameRules, pregameProbability: number) {
-  let advantage = 0;
-  for (let step = 1; step <= BISECTION_STEP_COUNT; step++) {
+  const logOdds = calculateLogOdds(pregameProbability);
+  let advantage = logOdds / TYPICAL_LOG_ODDS_PER_ADVANTAGE;
+  for (let step = 0; step < CALIBRATION_STEP_COUNT && advantage !== 0; step++) {
     const model = new GameModel(sport, scheduledInnings, advantage);
-    const direction = Math.sign(pregameProbability - model.evaluateState(INITIAL_STATE));
-    advantage += (direction * MAX_ADVANTAGE) / 2 ** step;
+    advantage *= logOdds / calculateLogOdds(model.evaluateState(INITIAL_STATE));
   }
   return new GameModel(sport, scheduledInnings, advantage);
 }

@@ -16,8 +16,9 @@ import type { Prediction } from "./accuracy";
 const BOUNDS: Record<keyof StrengthParameters, [number, number]> = {
   homeAdvantage: [0, 3],
   priorVariance: [0.05, 3],
-  nonDivisionOneMean: [-15, 0],
-  carryOver: [0, 0.99],
+  nonDivisionOneMean: [-10, 0],
+  carryOver: [0, 1],
+  offseasonVariance: [0.01, 1],
   logOddsPerRun: [0.05, 1.5],
 };
 const PARAMETER_NAMES = Object.keys(BOUNDS) as (keyof StrengthParameters)[];
