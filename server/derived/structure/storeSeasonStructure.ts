@@ -48,7 +48,7 @@ async function listChanges(database: Database, inputs: SeasonInputs): Promise<St
  * `updated_at` rises by the least step, so that a silent live game still looks silent.
  */
 async function updateUnlockedGames(database: Database, changes: StructureChange[]) {
-  const { rows } = await sql<GameRow>`
+  const { rows } = await sql<GameRow & Game>`
     with unlocked as materialized (
       select id from games where id = any(${changes.map(({ row }) => row.id)})
       for no key update skip locked
@@ -68,6 +68,17 @@ async function updateUnlockedGames(database: Database, changes: StructureChange[
     returning games.*
   `.execute(database);
   return rows;
+}
+
+async function announceFinals(transaction: WriteTransaction, inputs: SeasonInputs, games: Game[]) {
+  const finals = new Map(
+    games.filter((game) => game.status === "final").map((game) => [game.id, game]),
+  );
+  const changes = (await inputs.loadStoredGames()).flatMap((previous) => {
+    const current = finals.get(previous.id);
+    return current ? { id: current.id, previous, current } : [];
+  });
+  await transaction.emit("finalsRestructured", changes);
 }
 
 /**
@@ -98,5 +109,6 @@ export async function storeSeasonStructure(
     );
     await transaction.emit("gamesRelabeled", relabeledGames);
   }
+  await announceFinals(transaction, inputs, updatedGames);
   return updatedGames.length === changes.length;
 }
