@@ -73,17 +73,3 @@ export const teamDetailSchema = z.object({
   rankingHistory: z.array(rankingWeekSchema).describe("Every week with a ranking, oldest first."),
 });
 export type TeamDetail = z.infer<typeof teamDetailSchema>;
-
-const previewSideSchema = z.object({
-  standing: standingSchema,
-  rating: z.number().nullable().describe("Null for a team outside Division I."),
-});
-
-/** `GET /games/:id/preview` */
-export const gamePreviewSchema = z.object({
-  home: previewSideSchema,
-  away: previewSideSchema,
-  homeWinProbability: z.number().nullable().describe("From 0 to 1; null if a side is not rated."),
-  meetings: z.array(gameSchema).describe("Up to 10 earlier finals of any season, newest first."),
-});
-export type GamePreview = z.infer<typeof gamePreviewSchema>;
