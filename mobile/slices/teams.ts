@@ -1,8 +1,8 @@
-import type { GamePreview, TeamDetail } from "@chalkline/core/schemas/teams";
+import type { TeamDetail } from "@chalkline/core/schemas/teams";
 
 import { api } from "@/slices/api";
 
-export const { useGetTeamQuery, useGetGamePreviewQuery } = api.injectEndpoints({
+export const { useGetTeamQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getTeam: build.query<TeamDetail, { teamId: string; season?: number }>({
       query: ({ teamId, season }) => ({
@@ -10,10 +10,6 @@ export const { useGetTeamQuery, useGetGamePreviewQuery } = api.injectEndpoints({
         params: { season },
       }),
       providesTags: ["Persisted", "Teams", "Games", "Players"],
-    }),
-    getGamePreview: build.query<GamePreview, string>({
-      query: (gameId) => ({ url: `/games/${encodeURIComponent(gameId)}/preview` }),
-      providesTags: ["Persisted", "Games"],
     }),
   }),
 });

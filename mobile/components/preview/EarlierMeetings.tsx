@@ -5,19 +5,11 @@ import { summarizeFinals } from "@chalkline/core/games/teamScore";
 import { Fragment } from "react";
 
 import { TeamGameList } from "@/components/team/TeamGameList";
-import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { groupInOrder } from "@/utils/groupInOrder";
 
 /** The `meetings` of two teams by season, from the side of `team`. */
 export function EarlierMeetings({ meetings, team }: { meetings: Game[]; team: Team }) {
-  if (meetings.length === 0) {
-    return (
-      <Card>
-        <Text color="secondary">This is their first meeting on record.</Text>
-      </Card>
-    );
-  }
   return groupInOrder(meetings, (game) => String(game.season)).map(([season, games]) => (
     <Fragment key={season}>
       <Text variant="smallLabel" color="secondary">

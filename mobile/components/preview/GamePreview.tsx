@@ -1,43 +1,42 @@
 import type { Game } from "@chalkline/core/schemas/games";
 
 import { EarlierMeetings } from "@/components/preview/EarlierMeetings";
+import { Outlook } from "@/components/preview/Outlook";
+import { SideLeaders } from "@/components/preview/SideLeaders";
 import { TeamComparison } from "@/components/preview/TeamComparison";
-import { WinProbability } from "@/components/preview/WinProbability";
 import { Section } from "@/components/stats/Section";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { SkeletonRows } from "@/components/ui/Skeleton";
+import { useGameTeams } from "@/hooks/useGameTeams";
 import { usePolling } from "@/hooks/usePolling";
-import { useTeams } from "@/hooks/useTeams";
-import { useGetGamePreviewQuery } from "@/slices/teams";
+import { useGetPreviewQuery } from "@/slices/previews";
 
-/** What a scheduled game shows in place of a box score. */
+/** What a game shows before its first pitch. A section with nothing to say is left out. */
 export function GamePreview({ game }: { game: Game }) {
-  const query = useGetGamePreviewQuery(game.id);
-  const { getTeam } = useTeams(game.sport, game.season);
-  const awayTeam = getTeam(game.awayId);
-  const homeTeam = getTeam(game.homeId);
+  const query = useGetPreviewQuery(game.id);
+  const teams = useGameTeams(game);
   usePolling(query);
 
   return (
     <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
-      {({ away, home, homeWinProbability, meetings }) => (
+      {(preview) => (
         <>
-          {homeWinProbability !== null && (
-            <Section title="Chance of winning">
-              <WinProbability
-                away={awayTeam}
-                home={homeTeam}
-                homeWinProbability={homeWinProbability}
-                isNeutral={game.neutral}
-              />
+          <Outlook game={game} teams={teams} preview={preview} />
+          {preview.away.recentGames.length + preview.home.recentGames.length > 0 && (
+            <Section title="How they compare">
+              <TeamComparison teams={teams} preview={preview} />
             </Section>
           )}
-          <Section title="How they compare">
-            <TeamComparison away={{ ...away, team: awayTeam }} home={{ ...home, team: homeTeam }} />
-          </Section>
-          <Section title="Earlier meetings">
-            <EarlierMeetings meetings={meetings} team={homeTeam} />
-          </Section>
+          {preview.away.leaders.length + preview.home.leaders.length > 0 && (
+            <Section title="Team leaders">
+              <SideLeaders teams={teams} preview={preview} />
+            </Section>
+          )}
+          {preview.meetings.length > 0 && (
+            <Section title="Earlier meetings">
+              <EarlierMeetings meetings={preview.meetings} team={teams.home} />
+            </Section>
+          )}
         </>
       )}
     </QueryContent>

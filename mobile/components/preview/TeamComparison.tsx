@@ -1,56 +1,42 @@
-import { getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
-import type { GamePreview, Team } from "@chalkline/core/schemas/teams";
-import { formatRank, formatRating, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import { formatDecimal, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { formatRecord } from "@chalkline/core/format/teamRecord";
-import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
+import type { PreviewSide } from "@chalkline/core/schemas/preview";
+import { StyleSheet, View } from "react-native";
 
+import { ComparisonHeader } from "@/components/preview/ComparisonHeader";
+import type { PreviewProps } from "@/components/preview/previewProps";
+import { RecentForm } from "@/components/preview/RecentForm";
 import { RowCard } from "@/components/stats/RowCard";
-import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
-import { createThemedStyles } from "@/hooks/useTheme";
 
-type ComparedTeam = GamePreview["home"] & { team: Team };
+function formatRuns(runs: number | undefined): string {
+  return runs === undefined ? MISSING_FIGURE : formatDecimal(runs, 1);
+}
 
-const ROWS: { label: string; format: (side: ComparedTeam) => string }[] = [
+const ROWS: { label: string; format: (side: PreviewSide) => string }[] = [
   { label: "Record", format: ({ standing }) => formatRecord(standing) },
   {
     label: "Conference",
     format: ({ standing }) =>
       standing.conferenceId === null ? MISSING_FIGURE : formatRecord(getConferenceRecord(standing)),
   },
+  { label: "Runs a game", format: ({ runsPerGame }) => formatRuns(runsPerGame?.scored) },
+  { label: "Allowed a game", format: ({ runsPerGame }) => formatRuns(runsPerGame?.allowed) },
   { label: "Streak", format: ({ standing }) => standing.streak || MISSING_FIGURE },
-  { label: "Power rank", format: ({ team }) => formatRank(team.powerRank) },
-  { label: "Rating", format: ({ rating }) => formatRating(rating) },
 ];
 
-export function TeamComparison({ away, home }: { away: ComparedTeam; home: ComparedTeam }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
+export function TeamComparison({ teams, preview: { away, home } }: PreviewProps) {
   return (
     <RowCard>
-      <View style={styles.header}>
-        {[away.team, home.team].map((team) => (
-          <Touchable
-            key={team.id}
-            onPress={() => navigation.navigate("Team", { teamId: team.id })}
-            style={[styles.team, team === home.team && styles.homeTeam]}
-          >
-            <TeamMark team={team} size={28} />
-            <Text variant="smallLabel" style={team === home.team ? styles.home : styles.away}>
-              {team.short}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      <ComparisonHeader teams={teams} />
       {ROWS.map(({ label, format }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${away.team.short} ${format(away)}, ${home.team.short} ${format(home)}`}
+          aria-label={`${label}: ${teams.away.short} ${format(away)}, ${teams.home.short} ${format(home)}`}
           style={styles.row}
         >
           <Text variant="cardTitle" style={styles.away}>
@@ -64,25 +50,26 @@ export function TeamComparison({ away, home }: { away: ComparedTeam; home: Compa
           </Text>
         </View>
       ))}
+      <View style={styles.row}>
+        <RecentForm team={teams.away} games={away.recentGames} />
+        <Text variant="caption" color="secondary">
+          Last 5
+        </Text>
+        <RecentForm team={teams.home} games={home.recentGames} style={styles.homeForm} />
+      </View>
     </RowCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
+    gap: SPACING.gap,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
   },
-  header: {
-    flexDirection: "row",
-    gap: SPACING.gap,
-    paddingHorizontal: SPACING.medium,
-    backgroundColor: colors.inset,
-  },
-  team: { flex: 1, minHeight: 48, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  homeTeam: { flexDirection: "row-reverse" },
   away: { flex: 1 },
   home: { flex: 1, textAlign: "right" },
-}));
+  homeForm: { justifyContent: "flex-end" },
+});

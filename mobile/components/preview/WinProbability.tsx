@@ -1,53 +1,51 @@
-import type { Team } from "@chalkline/core/schemas/teams";
 import { StyleSheet, View } from "react-native";
 
+import type { PreviewProps } from "@/components/preview/previewProps";
 import { SplitBar } from "@/components/stats/SplitBar";
 import { StatFigure } from "@/components/stats/StatFigure";
-import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 
-interface WinProbabilityProps {
-  away: Team;
-  home: Team;
-  homeWinProbability: number;
-  isNeutral: boolean;
-}
-
-export function WinProbability({ away, home, homeWinProbability, isNeutral }: WinProbabilityProps) {
-  const homePercent = Math.round(homeWinProbability * 100);
-  const awayPercent = 100 - homePercent;
+export function WinProbability({
+  teams,
+  preview,
+  isNeutral,
+}: PreviewProps & { isNeutral: boolean }) {
+  const homePercent = Math.round(preview.homeWinProbability * 100);
+  const percents = { away: 100 - homePercent, home: homePercent };
   return (
-    <Card>
+    <View style={styles.forecast}>
+      <Text role="heading" variant="cardTitle">
+        Chance of winning
+      </Text>
       <View style={styles.row}>
-        <StatFigure
-          label={away.short}
-          value={`${awayPercent}%`}
-          variant="title"
-          style={styles.away}
-        />
-        <StatFigure
-          label={home.short}
-          value={`${homePercent}%`}
-          variant="title"
-          style={styles.home}
-        />
+        {(["away", "home"] as const).map((side) => (
+          <StatFigure
+            key={side}
+            label={teams[side].short}
+            value={`${percents[side]}%`}
+            variant="title"
+            style={styles[side]}
+          />
+        ))}
       </View>
       <SplitBar
         height={10}
-        shares={[awayPercent, homePercent].map((value) => ({
+        shares={[percents.away, percents.home].map((value) => ({
           value,
           color: value >= 50 ? "primary" : "outline",
         }))}
       />
       <Text variant="meta" color="secondary">
-        From the power index, {isNeutral ? "at a neutral site" : "with home field counted"}.
+        From both teams’ earlier games,{" "}
+        {isNeutral ? "at a neutral site" : "with home field counted"}.
       </Text>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  forecast: { gap: SPACING.gap },
   row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.gap },
   away: { flex: 1, alignItems: "flex-start" },
   home: { flex: 1, alignItems: "flex-end" },

@@ -1,6 +1,6 @@
 import { SPORTS } from "@chalkline/core/games/sports";
 import { idParamsSchema } from "@chalkline/core/schemas/common";
-import { gamePreviewSchema } from "@chalkline/core/schemas/teams";
+import { gamePreviewSchema } from "@chalkline/core/schemas/preview";
 
 import { listSeasonTopics } from "../../catalog/seasons/seasons";
 import type { Feature } from "../../platform/feature";
@@ -12,7 +12,7 @@ export const previewsFeature: Feature = {
       "/games/:id/preview",
       {
         schema: {
-          summary: "Both sides' records, earlier meetings and the chance of a home win",
+          summary: "The forecast, and both sides as they stood before the first pitch",
           tags: ["Games"],
           params: idParamsSchema,
           response: { 200: gamePreviewSchema },

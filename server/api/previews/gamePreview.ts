@@ -1,32 +1,30 @@
 import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
-import { calculateHomeWinProbability, INITIAL_RATING } from "@chalkline/core/rankings/powerIndex";
 import type { Game } from "@chalkline/core/schemas/games";
-import type { GamePreview } from "@chalkline/core/schemas/teams";
+import type { GamePreview } from "@chalkline/core/schemas/preview";
+import { hasTeam } from "@chalkline/core/seasons/gameGroups";
 
+import { loadPregameProbability } from "../../derived/forecast/pregameProbability";
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
-import { findLatestRankings } from "../../derived/rankings/queries";
-import { findTeamStanding } from "../../derived/standings/queries";
-import { loadTeam } from "../teams/teamDirectory";
+import { loadPreviewSide } from "./previewSide";
 
 const MAX_MEETING_COUNT = 10;
 
-async function findEarlierMeetings(database: Database, game: Game): Promise<Game[]> {
+/** Either team's finals of the season and their meetings of any, before `game` in playing order. */
+async function listEarlierFinals(database: Database, game: Game): Promise<Game[]> {
   const teamIds = [game.homeId, game.awayId];
-  const meetings = await database
+  const finals = await database
     .selectFrom("games")
     .select(GAME_COLUMNS)
-    .where("homeId", "in", teamIds)
-    .where("awayId", "in", teamIds)
+    .where((where) => {
+      const sides = [where("homeId", "in", teamIds), where("awayId", "in", teamIds)];
+      return where.or([where.or(sides).and("season", "=", game.season), where.and(sides)]);
+    })
     .where("status", "=", "final")
     .where("stage", "<>", "exhibition")
     .execute();
-  return meetings
-    .filter((meeting) => comparePlayingOrder(meeting, game) < 0)
-    .sort(comparePlayingOrder)
-    .slice(-MAX_MEETING_COUNT)
-    .reverse();
+  return finals.filter((final) => comparePlayingOrder(final, game) < 0).sort(comparePlayingOrder);
 }
 
 export async function loadGamePreview(database: Database, gameId: string): Promise<GamePreview> {
@@ -35,23 +33,15 @@ export async function loadGamePreview(database: Database, gameId: string): Promi
     .select(GAME_COLUMNS)
     .where("id", "=", gameId)
     .executeTakeFirstOrThrow(() => createNotFoundError("game"));
-  const scope = { sport: game.sport, season: game.season };
-  const rankings = await findLatestRankings(database, scope, "power");
-
-  async function loadSide(teamId: string): Promise<GamePreview["home"]> {
-    const team = await loadTeam(database, scope, teamId);
-    const rating = rankings.find((row) => row.teamId === teamId)?.rating ?? INITIAL_RATING;
-    const standing = await findTeamStanding(database, scope, team);
-    return { standing, rating: team.divisionOne ? rating : null };
-  }
-  const [home, away, meetings] = await Promise.all([
-    loadSide(game.homeId),
-    loadSide(game.awayId),
-    findEarlierMeetings(database, game),
+  const finals = await listEarlierFinals(database, game);
+  const [home, away, homeWinProbability] = await Promise.all([
+    loadPreviewSide(database, game, "home", finals),
+    loadPreviewSide(database, game, "away", finals),
+    loadPregameProbability(database, game),
   ]);
-  const homeWinProbability =
-    home.rating === null || away.rating === null
-      ? null
-      : calculateHomeWinProbability(home.rating, away.rating, game.neutral);
-  return { home, away, homeWinProbability, meetings };
+  const meetings = finals
+    .filter((final) => hasTeam(final, game.homeId) && hasTeam(final, game.awayId))
+    .slice(-MAX_MEETING_COUNT)
+    .reverse();
+  return { home, away, homeWinProbability, series: game.series, meetings };
 }

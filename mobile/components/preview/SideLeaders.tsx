@@ -1,0 +1,71 @@
+import { formatStat, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import type { Side } from "@chalkline/core/schemas/games";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { ComparisonHeader } from "@/components/preview/ComparisonHeader";
+import type { PreviewProps } from "@/components/preview/previewProps";
+import { RowCard } from "@/components/stats/RowCard";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+
+const getAbbreviation = (stat: string) => stat.slice(stat.indexOf(".") + 1);
+
+function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: string }) {
+  const navigation = useNavigation();
+  const leader = preview[side].leaders.find((candidate) => candidate.stat === stat);
+  const alignment = side === "home" && styles.home;
+  if (!leader) {
+    return (
+      <Text color="secondary" style={[styles.leader, alignment]}>
+        {MISSING_FIGURE}
+      </Text>
+    );
+  }
+  const value = formatStat(getAbbreviation(stat), leader.value);
+  return (
+    <Touchable
+      aria-label={`${leader.name}, ${teams[side].short}, ${value} ${getAbbreviation(stat)}`}
+      onPress={() => navigation.navigate("Player", { playerId: leader.playerId })}
+      style={styles.leader}
+    >
+      <Text variant="cardTitle" style={alignment}>
+        {value}
+      </Text>
+      <Text variant="smallLabel" color="primary" style={alignment}>
+        {leader.name}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function SideLeaders(props: PreviewProps) {
+  const { away, home } = props.preview;
+  const stats = new Set([...away.leaders, ...home.leaders].map(({ stat }) => stat));
+  return (
+    <RowCard>
+      <ComparisonHeader teams={props.teams} />
+      {[...stats].map((stat) => (
+        <View key={stat} style={styles.row}>
+          <Leader {...props} side="away" stat={stat} />
+          <Text variant="caption" color="secondary">
+            {getAbbreviation(stat)}
+          </Text>
+          <Leader {...props} side="home" stat={stat} />
+        </View>
+      ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.gutter,
+  },
+  leader: { flex: 1, paddingVertical: SPACING.gap },
+  home: { textAlign: "right" },
+});
