@@ -1,7 +1,9 @@
+import type { LinkedSpan } from "@chalkline/core/recaps/linkNames";
 import type { Recap } from "@chalkline/core/schemas/recaps";
 import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
 
+import { LinkedNames } from "@/components/recap/LinkedNames";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
@@ -11,12 +13,22 @@ import { createThemedStyles } from "@/hooks/useTheme";
 
 const UP_NEXT_PREFIX = /^Up next: /i;
 
-function Paragraph({ text, isLead }: { text: string; isLead: boolean }) {
+type NameLinker = (paragraph: string) => LinkedSpan[];
+
+function Paragraph({
+  text,
+  isLead,
+  linkNames,
+}: {
+  text: string;
+  isLead: boolean;
+  linkNames: NameLinker;
+}) {
   const styles = useStyles();
   if (!UP_NEXT_PREFIX.test(text)) {
     return (
       <Text selectable style={[styles.paragraph, isLead && styles.lead]}>
-        {text}
+        <LinkedNames spans={linkNames(text)} />
       </Text>
     );
   }
@@ -27,13 +39,15 @@ function Paragraph({ text, isLead }: { text: string; isLead: boolean }) {
         <Text variant="caption" color="secondary">
           Up next
         </Text>
-        <Text selectable>{text.replace(UP_NEXT_PREFIX, "")}</Text>
+        <Text selectable>
+          <LinkedNames spans={linkNames(text.replace(UP_NEXT_PREFIX, ""))} />
+        </Text>
       </View>
     </View>
   );
 }
 
-export function RecapStory({ recap }: { recap: Recap }) {
+export function RecapStory({ recap, linkNames }: { recap: Recap; linkNames: NameLinker }) {
   const styles = useStyles();
   return (
     <Card isFlush role="article">
@@ -55,7 +69,7 @@ export function RecapStory({ recap }: { recap: Recap }) {
           </Text>
         </View>
         {recap.body.split(/\n\s*\n/).map((text, index) => (
-          <Paragraph key={index} text={text} isLead={index === 0} />
+          <Paragraph key={index} text={text} isLead={index === 0} linkNames={linkNames} />
         ))}
       </View>
     </Card>

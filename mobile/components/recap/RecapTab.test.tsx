@@ -33,9 +33,21 @@ test("a final without a recap says that it is coming", async () => {
 
 test("a two-way player's cards each show the line of their role", async () => {
   renderTab(TWO_WAY_DETAIL);
-  const [pitcherCard, hitterCard] = await screen.findAllByRole("button");
-  expect(pitcherCard).toHaveTextContent(/Winning pitcher.*IP6\.2H4ER1BB0SO9/);
-  expect(hitterCard).toHaveTextContent(/Top hitter.*AB4R1H3HR–RBI2/);
+  await screen.findByText("Standouts");
+  expect(screen.root).toHaveTextContent(
+    /Winning pitcher.*IP6\.2H4ER1BB0SO9.*Top hitter.*AB4R1H3HR–RBI2/,
+  );
+});
+
+test("names in an edited recap are links", async () => {
+  const recap = {
+    ...TWO_WAY_DETAIL.recap,
+    body: "Doe carried Texas.",
+    editedAt: "2025-03-01T22:00:00Z",
+  };
+  renderTab({ ...TWO_WAY_DETAIL, recap });
+  expect(await screen.findByRole("link", { name: "Texas" })).toBeOnTheScreen();
+  expect(screen.getByRole("link", { name: "Doe" })).toBeOnTheScreen();
 });
 
 test("a verified standout has the green check", async () => {

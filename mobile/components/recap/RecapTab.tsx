@@ -1,5 +1,7 @@
+import { createNameLinker } from "@chalkline/core/recaps/linkNames";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ScoreCorrectionNotice } from "@/components/game/ScoreCorrectionNotice";
@@ -16,7 +18,11 @@ export function RecapTab({ detail }: { detail: GameDetail }) {
   const { game, box, recap } = detail;
   const navigation = useNavigation();
   const isAdmin = useCurrentUser()?.role === "admin";
-  const { getTeam } = useTeams(game.sport, game.season);
+  const { teams, getTeam } = useTeams(game.sport, game.season);
+  const linkNames = useMemo(() => {
+    const gameTeams = [getTeam(game.homeId), getTeam(game.awayId)];
+    return createNameLinker({ players: box, gameTeams, otherTeams: teams });
+  }, [box, game.homeId, game.awayId, getTeam, teams]);
   const openEditor = () => navigation.navigate("AdminRecap", { gameId: game.id });
   if (!recap) {
     return (
@@ -41,7 +47,7 @@ export function RecapTab({ detail }: { detail: GameDetail }) {
   return (
     <View style={styles.tab}>
       <ScoreCorrectionNotice detail={detail} />
-      <RecapStory recap={recap} />
+      <RecapStory recap={recap} linkNames={linkNames} />
       {standoutCards.length > 0 && (
         <>
           <SectionHeader title="Standouts" />

@@ -11,6 +11,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { SPACING } from "@/constants/layout";
 import { joinDetails } from "@/utils/joinDetails";
@@ -44,11 +45,11 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
           value: formatStat(label, line.stats[label] ?? null),
         }));
   return (
-    <Card
-      onPress={() => navigation.navigate("Player", { playerId: standout.playerId })}
-      style={styles.card}
-    >
-      <View style={styles.header}>
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate("Player", { playerId: standout.playerId })}
+        style={styles.header}
+      >
         <TeamMark team={team} size={44} />
         <View style={styles.identity}>
           <Text variant="caption" color="primary">
@@ -62,7 +63,7 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} color="secondary" />
-      </View>
+      </Touchable>
       <StatTiles stats={stats} />
     </Card>
   );
