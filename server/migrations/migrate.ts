@@ -25,6 +25,7 @@ import * as forecast from "./021-forecast";
 import * as tournament from "./022-tournament";
 import * as leaders from "./023-leaders";
 import * as pitchSequence from "./024-pitch-sequence";
+import * as decisionSurnames from "./025-decision-surnames";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -53,6 +54,7 @@ const MIGRATIONS = {
   "022-tournament": tournament,
   "023-leaders": leaders,
   "024-pitch-sequence": pitchSequence,
+  "025-decision-surnames": decisionSurnames,
 };
 
 /** Applies pending migrations in one transaction. */
