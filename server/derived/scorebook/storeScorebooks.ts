@@ -41,6 +41,7 @@ export async function storeScorebooks(
 
   const { rows: deletedRows } = await sql<{ playerId: string | null }>`
     with unmatched as (delete from unmatched_scorebooks where game_id = any(${gameIds})),
+      partial as (delete from partial_boxes where game_id = any(${gameIds})),
       lines as (delete from counted_lines where game_id = any(${gameIds}) returning player_id),
       decisions as (delete from game_decisions where game_id = any(${gameIds}) returning player_id)
     table lines union table decisions
@@ -49,9 +50,13 @@ export async function storeScorebooks(
   const lineRows = games.flatMap(listCountedLineRows);
   const decisionRows = games.flatMap(listDecisionRows);
   const unmatchedRows = games.filter(hasUnmatchedName).map(({ game }) => ({ gameId: game.id }));
+  const partialRows = games
+    .filter((game) => game.isBoxPartial)
+    .map(({ game }) => ({ gameId: game.id }));
   await insertMissingRows(database, "countedLines", lineRows);
   await insertMissingRows(database, "gameDecisions", decisionRows);
   await insertMissingRows(database, "unmatchedScorebooks", unmatchedRows);
+  await insertMissingRows(database, "partialBoxes", partialRows);
 
   for (const { playerId } of [...deletedRows, ...lineRows, ...decisionRows]) {
     if (playerId !== null) transaction.publish(`player:${playerId}`);

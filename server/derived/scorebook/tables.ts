@@ -24,6 +24,8 @@ declare module "../../platform/database/schema" {
     scorebookJobs: { id: Generated<number>; gameId: string };
     /** The games whose plays name someone who is on neither roster. */
     unmatchedScorebooks: { gameId: string };
+    /** The finals whose box score stops before the game did. */
+    partialBoxes: { gameId: string };
     /** The finals whose score changed after they went final. */
     scoreCorrections: { gameId: string; correctedAt: string };
   }
