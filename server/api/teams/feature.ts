@@ -1,4 +1,5 @@
 import { idParamsSchema, seasonQuerySchema } from "@chalkline/core/schemas/common";
+import { resumeSchema } from "@chalkline/core/schemas/rpi";
 import { headToHeadListSchema } from "@chalkline/core/schemas/standings";
 import {
   teamDetailSchema,
@@ -10,6 +11,7 @@ import { getTeamSport } from "@chalkline/core/games/sports";
 import type { Feature } from "../../platform/feature";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
 import { redirectMappedTeams } from "../../ingest/corrections/mappedTeams";
+import { loadResume } from "./resume";
 import { loadHeadToHead, loadTeamDetail } from "./teamDetail";
 import { loadTeamDirectory } from "./teamDirectory";
 
@@ -25,6 +27,12 @@ const TEAM_ROUTES = [
     summary: "A team's results against each conference opponent",
     responseSchema: headToHeadListSchema,
     load: loadHeadToHead,
+  },
+  {
+    path: "/teams/:id/resume",
+    summary: "A team's RPI, its games by quadrant, and its rank after the next game",
+    responseSchema: resumeSchema,
+    load: loadResume,
   },
 ];
 

@@ -20,7 +20,11 @@ import { loadTeam } from "./teamDirectory";
 
 const RECENT_RESULT_COUNT = 10;
 
-async function findSchedule(database: Database, season: number, teamId: string): Promise<Game[]> {
+export async function findSchedule(
+  database: Database,
+  season: number,
+  teamId: string,
+): Promise<Game[]> {
   const games = await database
     .selectFrom("games")
     .select(GAME_COLUMNS)
