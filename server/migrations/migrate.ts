@@ -26,6 +26,7 @@ import * as tournament from "./022-tournament";
 import * as leaders from "./023-leaders";
 import * as pitchSequence from "./024-pitch-sequence";
 import * as decisionSurnames from "./025-decision-surnames";
+import * as rpi from "./026-rpi";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -55,6 +56,7 @@ const MIGRATIONS = {
   "023-leaders": leaders,
   "024-pitch-sequence": pitchSequence,
   "025-decision-surnames": decisionSurnames,
+  "026-rpi": rpi,
 };
 
 /** Applies pending migrations in one transaction. */
