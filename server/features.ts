@@ -10,6 +10,7 @@ import { forecastFeature } from "./derived/forecast/feature";
 import { rankingsFeature } from "./derived/rankings/feature";
 import { recalculationFeature } from "./derived/recalculation/feature";
 import { recapsFeature } from "./derived/recaps/feature";
+import { rpiFeature } from "./derived/rpi/feature";
 import { scorebookFeature } from "./derived/scorebook/feature";
 import { standingsFeature } from "./derived/standings/feature";
 import { bracketFeature } from "./derived/tournaments/feature";
@@ -47,6 +48,7 @@ export const FEATURES: Feature[] = [
   playerCorrectionsFeature,
   scorebookFeature,
   rankingsFeature,
+  rpiFeature,
   forecastFeature,
   standingsFeature,
   bracketFeature,

@@ -36,6 +36,16 @@ export const STACK_SCREENS = {
     parse: { season: parseSeason },
     options: EDGE_SWIPE_OPTIONS,
   }),
+  Resume: defineScreen<{ teamId: string; season?: number }>({
+    file: "ResumeScreen",
+    path: "teams/:teamId/resume",
+    parse: { season: parseSeason },
+  }),
+  Rpi: defineScreen<{ sport?: Sport; season?: number; view?: string } | undefined>({
+    file: "RpiScreen",
+    path: "rpi",
+    parse: { sport: parseSport, season: parseSeason },
+  }),
   Player: defineScreen<{ playerId: string; season?: number; tab?: string }>({
     file: "PlayerScreen",
     path: "players/:playerId",

@@ -32,6 +32,8 @@ const LOADED_TEXTS = {
     "teams/baseball-lsu?tab=rankings": "Week ending",
     "teams/baseball-lsu?tab=results": "Runs for",
   },
+  Resume: { "teams/baseball-lsu/resume": "Best wins" },
+  Rpi: { rpi: "Baseball RPI", "rpi?view=conferences": "Conference RPI" },
   Player: { "players/:verifiedPlayerId": "Game log" },
   Claim: { "players/:unverifiedPlayerId/claim": "School email" },
   Search: { search: "Top baseball teams" },

@@ -1,5 +1,6 @@
 import { recalculateStrengths } from "../forecast/recalculateStrengths";
 import { recalculatePowerIndex } from "../rankings/recalculatePowerIndex";
+import { recalculateRpi } from "../rpi/recalculateRpi";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
 import { recalculateStandings } from "../standings/recalculateStandings";
 import { recalculateSeasonStats } from "../stats/recalculateSeasonStats";
@@ -11,6 +12,7 @@ import { recalculateSeasonStats } from "../stats/recalculateSeasonStats";
 export const RECALCULATION_STEPS: RecalculationStep[] = [
   recalculatePowerIndex,
   recalculateStandings,
+  recalculateRpi,
   recalculateStrengths,
   recalculateSeasonStats,
 ];
