@@ -1,3 +1,6 @@
+import { REGULATION_INNINGS, type Sport } from "../games/sports";
+import { formatInningsPitched } from "./innings";
+
 /** Stands for a figure that is unknown, or a rate with no denominator. */
 export const MISSING_FIGURE = "–";
 
@@ -14,14 +17,21 @@ export function formatRate(rate: number): string {
 }
 
 const THREE_DECIMAL_STATS = ["AVG", "OBP", "SLG", "OPS", "FPCT"];
-const TWO_DECIMAL_STATS = ["ERA", "WHIP"];
+const TWO_DECIMAL_STATS = ["ERA", "WHIP", "SORate"];
 
 /** Formats `value` as scorers write the statistic `key`. */
 export function formatStat(key: string, value: number | string | null): string {
   if (value === null) return MISSING_FIGURE;
   if (typeof value === "string") return value;
+  if (key === "outs") return formatInningsPitched(value);
   if (THREE_DECIMAL_STATS.includes(key)) return formatRate(value);
   return formatDecimal(value, TWO_DECIMAL_STATS.includes(key) ? 2 : 0);
+}
+
+/** The abbreviation under which the statistic `key` is shown. */
+export function getStatLabel(key: string, sport: Sport): string {
+  if (key === "SORate") return `K/${REGULATION_INNINGS[sport]}`;
+  return key === "outs" ? "IP" : key;
 }
 
 /** "#4", or a dash for an unranked team. */

@@ -50,6 +50,7 @@ const seasonPitchingSchema = createSeasonLineSchema([
   "SV",
   "ERA",
   "WHIP",
+  "SORate",
 ]).extend({ IP: z.string().nullable() });
 export type SeasonPitching = z.infer<typeof seasonPitchingSchema>;
 
@@ -59,14 +60,20 @@ const seasonFieldingSchema = createSeasonLineSchema([
 ]);
 export type SeasonFielding = z.infer<typeof seasonFieldingSchema>;
 
+export const seasonLinesSchema = z.object({
+  batting: seasonBattingSchema,
+  pitching: seasonPitchingSchema,
+  fielding: seasonFieldingSchema,
+});
+export type SeasonLines = z.infer<typeof seasonLinesSchema>;
+export type SeasonLine = SeasonLines[keyof SeasonLines];
+
 /** The sums of a player's lines in one team's finals. A category without lines has `G` 0. */
 const seasonStatsSchema = z.object({
   playerId: z.string(),
   season: z.int(),
   teamId: z.string(),
-  batting: seasonBattingSchema,
-  pitching: seasonPitchingSchema,
-  fielding: seasonFieldingSchema,
+  ...seasonLinesSchema.shape,
 });
 export type SeasonStats = z.infer<typeof seasonStatsSchema>;
 

@@ -7,6 +7,30 @@ export function isPitcherPosition(position: string | null): boolean {
   return /^(P|[LR]HP|[SR]P|pitcher)\b/i.test(position ?? "");
 }
 
+type PlateAppearanceKey = "AB" | "BB" | "HBP" | "SF" | "SH";
+
+/** An unknown figure counts as 0, so the result is a lower bound. */
+export function countPlateAppearances({
+  AB,
+  BB,
+  HBP,
+  SF,
+  SH,
+}: Partial<Record<PlateAppearanceKey, number | null>>): number {
+  return (AB ?? 0) + (BB ?? 0) + (HBP ?? 0) + (SF ?? 0) + (SH ?? 0);
+}
+
+/** The line of `season`. A player who transferred has several, and this one has the most games. */
+export function findMainLine(
+  seasons: SeasonStats[],
+  season: number | undefined,
+): SeasonStats | undefined {
+  const countGames = ({ batting, pitching }: SeasonStats) => Math.max(batting.G, pitching.G);
+  return seasons
+    .filter((line) => line.season === season)
+    .sort((first, second) => countGames(second) - countGames(first))[0];
+}
+
 /** The category that a player's page opens on: what they mostly did, else their position's. */
 export function getPrimaryCategory(
   position: string | null,

@@ -12,7 +12,7 @@ import {
   type PitchingStats,
 } from "../schemas/stats";
 import { REGULATION_INNINGS, type Sport } from "../games/sports";
-import { sumGameLines, type Rate } from "./sumGameLines";
+import { sumGameLines, type GameLine, type Rate } from "./sumGameLines";
 
 export const BATTING_KEYS = battingStatsSchema.keyof().options;
 export const PITCHING_KEYS = pitchingStatsSchema.keyof().options;
@@ -28,18 +28,33 @@ export interface Appearance {
   isDecisionKnown: boolean;
 }
 
+export type PitchingGameLine = GameLine<keyof PitchingStats | "GS" | "W" | "L" | "SV">;
+
+type BattingTotals = Required<BattingStats>;
+
+const countTimesOnBase = ({ H, BB, HBP }: BattingTotals) => H + BB + HBP;
+const countOnBaseChances = ({ AB, BB, HBP, SF }: BattingTotals) => AB + BB + HBP + SF;
+const countTotalBases = ({ H, "2B": doubles, "3B": triples, HR }: BattingTotals) =>
+  H + doubles + 2 * triples + 3 * HR;
+
 const ON_BASE: Rate<keyof BattingStats> = {
   inputs: ["H", "BB", "HBP", "AB", "SF"],
-  calculate: ({ H, BB, HBP, AB, SF }) => (H + BB + HBP) / (AB + BB + HBP + SF),
+  calculate: (totals) => countTimesOnBase(totals) / countOnBaseChances(totals),
 };
 
 const SLUGGING: Rate<keyof BattingStats> = {
   inputs: ["H", "2B", "3B", "HR", "AB"],
-  calculate: ({ H, "2B": doubles, "3B": triples, HR, AB }) =>
-    (H + doubles + 2 * triples + 3 * HR) / AB,
+  calculate: (totals) => countTotalBases(totals) / totals.AB,
 };
 
-function calculateSeasonBatting(lines: BattingStats[]): SeasonBatting {
+/** One division, so that rounding cannot separate two equal sums. */
+function calculateOps(totals: BattingTotals): number {
+  const chanceCount = countOnBaseChances(totals);
+  const numerator = countTimesOnBase(totals) * totals.AB + countTotalBases(totals) * chanceCount;
+  return numerator / (chanceCount * totals.AB);
+}
+
+export function calculateSeasonBatting(lines: BattingStats[]): SeasonBatting {
   return sumGameLines(lines, {
     keys: BATTING_KEYS,
     lowerBounds: { AB: ["H", "SO"], H: ["2B", "3B", "HR"], R: ["HR"], RBI: ["HR"], BB: ["IBB"] },
@@ -49,14 +64,19 @@ function calculateSeasonBatting(lines: BattingStats[]): SeasonBatting {
       SLG: SLUGGING,
       OPS: {
         inputs: union(ON_BASE.inputs, SLUGGING.inputs),
-        calculate: (totals) => ON_BASE.calculate(totals) + SLUGGING.calculate(totals),
+        calculate: calculateOps,
       },
     },
   });
 }
 
 /** Adds the start and the decision as counts, where they are known. */
-function buildPitchingLine({ stats, starter, decision, isDecisionKnown }: Appearance) {
+function buildPitchingLine({
+  stats,
+  starter,
+  decision,
+  isDecisionKnown,
+}: Appearance): PitchingGameLine {
   const countDecision = (expected: Decision) =>
     isDecisionKnown ? Number(decision === expected) : undefined;
   return {
@@ -68,20 +88,21 @@ function buildPitchingLine({ stats, starter, decision, isDecisionKnown }: Appear
   };
 }
 
-function calculateSeasonPitching(appearances: Appearance[], sport: Sport): SeasonPitching {
+export function calculateSeasonPitching(lines: PitchingGameLine[], sport: Sport): SeasonPitching {
   const outsPerGame = 3 * REGULATION_INNINGS[sport];
-  const line = sumGameLines(appearances.map(buildPitchingLine), {
+  const line = sumGameLines(lines, {
     keys: [...PITCHING_KEYS, "GS", "W", "L", "SV"],
     lowerBounds: { outs: ["SO"], BF: ["H", "BB", "HBP", "SO"], H: ["HR"], R: ["ER"] },
     rates: {
       ERA: { inputs: ["ER", "outs"], calculate: ({ ER, outs }) => (ER * outsPerGame) / outs },
       WHIP: { inputs: ["BB", "H", "outs"], calculate: ({ BB, H, outs }) => (3 * (BB + H)) / outs },
+      SORate: { inputs: ["SO", "outs"], calculate: ({ SO, outs }) => (SO * outsPerGame) / outs },
     },
   });
   return { ...line, IP: line.outs === null ? null : formatInningsPitched(line.outs) };
 }
 
-function calculateSeasonFielding(lines: FieldingStats[]): SeasonFielding {
+export function calculateSeasonFielding(lines: FieldingStats[]): SeasonFielding {
   return sumGameLines(lines, {
     keys: FIELDING_KEYS,
     lowerBounds: {},
@@ -97,7 +118,7 @@ export function calculateSeasonLines(appearances: Appearance[], sport: Sport) {
     appearances.filter((line) => line.type === type);
   return {
     batting: calculateSeasonBatting(filterByType("bat").map(({ stats }) => stats)),
-    pitching: calculateSeasonPitching(filterByType("pitch"), sport),
+    pitching: calculateSeasonPitching(filterByType("pitch").map(buildPitchingLine), sport),
     fielding: calculateSeasonFielding(filterByType("field").map(({ stats }) => stats)),
   };
 }

@@ -1,24 +1,15 @@
 import type { ScreenProps } from "@/app/routes";
 import { PlayerProfile } from "@/components/player/PlayerProfile";
+import { usePlayerSeason } from "@/components/player/usePlayerSeason";
 import { ProfileSkeleton } from "@/components/stats/ProfileSkeleton";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { ShareButton } from "@/components/ui/ShareButton";
-import { usePolling } from "@/hooks/usePolling";
-import { useGetPlayerQuery } from "@/slices/players";
 
 export function PlayerScreen({ navigation, route: { params } }: ScreenProps<"Player">) {
-  const query = useGetPlayerQuery(params.playerId);
-  const { player, seasons: seasonStats = [], gameLog = [] } = query.currentData ?? {};
-  const seasons = [...new Set([...seasonStats, ...gameLog].map(({ season }) => season))].sort(
-    (first, second) => second - first,
-  );
-  const selectedSeason = seasons.find((season) => season === params.season) ?? seasons[0];
-  usePolling(
-    query,
-    gameLog.map(({ status }) => ({ status, startTime: null })),
-  );
+  const playerSeason = usePlayerSeason(params.playerId, params.season);
+  const { query, player, seasons, season: selectedSeason } = playerSeason;
 
   return (
     <Screen
@@ -44,8 +35,8 @@ export function PlayerScreen({ navigation, route: { params } }: ScreenProps<"Pla
         {(detail) => (
           <PlayerProfile
             key={detail.player.id}
-            {...detail}
-            season={selectedSeason}
+            detail={detail}
+            playerSeason={playerSeason}
             tab={params.tab}
             onSelectTab={(tab) => navigation.setParams({ tab })}
           />

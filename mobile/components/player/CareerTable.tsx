@@ -1,31 +1,29 @@
+import type { Sport } from "@chalkline/core/games/sports";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
 import { useNavigation } from "@react-navigation/native";
 
-import { buildStatRows } from "@/components/player/seasonLines";
+import { SEASON_LINE_KEYS } from "@/components/player/seasonLines";
 import { TwoLineName } from "@/components/player/TwoLineName";
+import { buildFigureColumns } from "@/components/stats/figureColumns";
 import { StatTable } from "@/components/ui/StatTable";
-import type { GetTeam } from "@/hooks/useTeams";
+import { useTeams } from "@/hooks/useTeams";
 
 interface CareerTableProps {
   seasons: SeasonStats[];
+  sport: Sport;
   category: StatCategory;
-  getTeam: GetTeam;
 }
 
 /** One row for each season and team. A row opens that team's season. */
-export function CareerTable({ seasons, category, getTeam }: CareerTableProps) {
+export function CareerTable({ seasons, sport, category }: CareerTableProps) {
   const navigation = useNavigation();
-  const rows = seasons.map((stats) => ({ ...stats, line: buildStatRows(stats, category).flat() }));
+  const { getTeam } = useTeams(sport);
   return (
-    <StatTable<(typeof rows)[number]>
+    <StatTable
       title="Season"
-      rows={rows}
-      columns={(rows[0]?.line ?? []).map(({ label }, index) => ({
-        label,
-        width: 48,
-        getValue: ({ line }) => line[index]?.value,
-      }))}
+      rows={seasons.map((stats) => ({ ...stats, line: stats[category] }))}
+      columns={buildFigureColumns(SEASON_LINE_KEYS[category].flat(), sport)}
       getRowKey={({ season, teamId }) => `${season} ${teamId}`}
       renderName={({ season, teamId }) => (
         <TwoLineName name={String(season)} details={getTeam(teamId).short} />

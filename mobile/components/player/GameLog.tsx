@@ -1,12 +1,11 @@
-import { formatMonthDay } from "@chalkline/core/format/dates";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
-import { formatResult } from "@chalkline/core/games/teamScore";
 import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { useState } from "react";
 
 import { GAME_LOG_COLUMNS } from "@/components/player/gameLogColumns";
+import { describeEntry, describeOpponent } from "@/components/player/gameLogText";
 import { TwoLineName } from "@/components/player/TwoLineName";
 import { Section } from "@/components/stats/Section";
 import { StatTable } from "@/components/ui/StatTable";
@@ -20,14 +19,6 @@ interface GameLogProps {
   season: number | undefined;
   category: StatCategory;
   getTeam: GetTeam;
-}
-
-function describeEntry(entry: GameLogEntry): string {
-  const date = formatMonthDay(entry.date);
-  return joinDetails(
-    entry.gameNumber > 1 ? `${date} (${entry.gameNumber})` : date,
-    formatResult(entry) ?? (entry.status === "live" ? "Live" : "Unfinished"),
-  );
 }
 
 export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
@@ -45,14 +36,7 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
   };
 
   function renderName(entry: GameLogEntry) {
-    const isHost = entry.side === (entry.hostBatsFirst ? "away" : "home");
-    const prefix = isHost || entry.neutral ? "vs" : "at";
-    return (
-      <TwoLineName
-        name={`${prefix} ${getTeam(entry.opponentId).short}`}
-        details={describeEntry(entry)}
-      />
-    );
+    return <TwoLineName name={describeOpponent(entry, getTeam)} details={describeEntry(entry)} />;
   }
 
   return (

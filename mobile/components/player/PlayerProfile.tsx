@@ -1,13 +1,18 @@
 import { getPrimaryCategory, type StatCategory } from "@chalkline/core/stats/playerRole";
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
 import { getTeamSport } from "@chalkline/core/games/sports";
+import { useNavigation } from "@react-navigation/native";
 
 import { ClaimButton } from "@/components/claims/ClaimButton";
 import { CareerTable } from "@/components/player/CareerTable";
 import { GameLog } from "@/components/player/GameLog";
-import { PlayerHeader } from "@/components/player/PlayerHeader";
+import { PlayerCard } from "@/components/player/PlayerCard";
+import { SeasonDetails } from "@/components/player/SeasonDetails";
 import { SeasonLine } from "@/components/player/SeasonLine";
-import { listHeadlineStats } from "@/components/player/seasonLines";
+import { formatSeasonStats, HEADLINE_KEYS } from "@/components/player/seasonLines";
+import { SeasonRanks } from "@/components/player/SeasonRanks";
+import type { PlayerSeason } from "@/components/player/usePlayerSeason";
+import { CATEGORY_OPTIONS, parseCategory } from "@/components/stats/categories";
 import { Section } from "@/components/stats/Section";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Segments } from "@/components/ui/Segments";
@@ -15,65 +20,73 @@ import { SplitLayout } from "@/components/ui/SplitLayout";
 import { useTeams } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
 
-const CATEGORIES = [
-  { value: "batting", label: "Batting" },
-  { value: "pitching", label: "Pitching" },
-  { value: "fielding", label: "Fielding" },
-] as const;
-
-interface PlayerProfileProps extends PlayerDetail {
-  /** Undefined for a player without games. */
-  season: number | undefined;
+interface PlayerProfileProps {
+  detail: PlayerDetail;
+  playerSeason: PlayerSeason;
   /** A `StatCategory`. Any other value selects the player's primary category. */
   tab: string | undefined;
   onSelectTab: (tab: StatCategory) => void;
 }
 
-export function PlayerProfile({
-  player,
-  seasons,
-  gameLog,
-  season,
-  tab,
-  onSelectTab,
-}: PlayerProfileProps) {
-  const { getTeam } = useTeams(getTeamSport(player.teamId));
+export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: PlayerProfileProps) {
+  const navigation = useNavigation();
+  const { player, seasons, gameLog } = detail;
+  const { season, mainLine, statsQuery } = playerSeason;
+  const sport = getTeamSport(player.teamId);
+  const { getTeam } = useTeams(sport);
 
-  const headlineStats = seasons.find((stats) => stats.season === season);
-  const primaryCategory = getPrimaryCategory(player.position, headlineStats);
-  const category = CATEGORIES.find(({ value }) => value === tab)?.value ?? primaryCategory;
+  const primaryCategory = getPrimaryCategory(player.position, mainLine);
+  const category = parseCategory(tab) ?? primaryCategory;
   const careerLines = seasons.filter((stats) => stats[category].G > 0);
   // A player who transferred during the season has a line for each team.
   const seasonLines = careerLines.filter((stats) => stats.season === season);
+  const hasSeasonLine = mainLine !== undefined && seasonLines.length > 0;
 
   const sidebar = (
     <>
-      <PlayerHeader
-        player={player}
-        stats={
-          headlineStats?.[primaryCategory].G
-            ? listHeadlineStats(headlineStats, primaryCategory)
+      <PlayerCard
+        detail={detail}
+        headlineStats={
+          mainLine?.[primaryCategory].G
+            ? formatSeasonStats(mainLine, primaryCategory, HEADLINE_KEYS[primaryCategory])
             : []
+        }
+        onCompare={() =>
+          navigation.navigate("Compare", { playerId: player.id, season, tab: category })
         }
       />
       <ClaimButton player={player} />
-      <Segments label="Statistics" options={CATEGORIES} value={category} onChange={onSelectTab} />
-      {seasonLines.map((stats) => (
-        <Section
-          key={stats.teamId}
-          title={joinDetails(
-            `${season} season`,
-            seasonLines.length > 1 && getTeam(stats.teamId).short,
-          )}
-        >
-          <SeasonLine stats={stats} category={category} />
-        </Section>
-      ))}
+      <Segments
+        label="Statistics"
+        options={CATEGORY_OPTIONS}
+        value={category}
+        onChange={onSelectTab}
+      />
+      {hasSeasonLine && <SeasonRanks query={statsQuery} lines={mainLine} category={category} />}
     </>
   );
   return (
     <SplitLayout sidebar={sidebar}>
-      {seasonLines.length === 0 && (
+      {hasSeasonLine ? (
+        <SeasonDetails
+          lines={mainLine}
+          gameLog={gameLog}
+          splits={statsQuery.currentData?.splits}
+          category={category}
+        >
+          {seasonLines.map((stats) => (
+            <Section
+              key={stats.teamId}
+              title={joinDetails(
+                `${season} season`,
+                seasonLines.length > 1 && getTeam(stats.teamId).short,
+              )}
+            >
+              <SeasonLine stats={stats} category={category} />
+            </Section>
+          ))}
+        </SeasonDetails>
+      ) : (
         <EmptyState
           icon="stats-chart-outline"
           title={`No ${category} stats`}
@@ -82,7 +95,7 @@ export function PlayerProfile({
       )}
       {careerLines.length > 1 && (
         <Section title="Career">
-          <CareerTable seasons={careerLines} category={category} getTeam={getTeam} />
+          <CareerTable seasons={careerLines} sport={sport} category={category} />
         </Section>
       )}
       <GameLog entries={gameLog} season={season} category={category} getTeam={getTeam} />

@@ -2,36 +2,45 @@ import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
 import { StyleSheet, View } from "react-native";
 
-import { buildStatRows, describePartialStats } from "@/components/player/seasonLines";
+import {
+  describePartialStats,
+  formatSeasonStats,
+  SEASON_LINE_KEYS,
+} from "@/components/player/seasonLines";
+import { Footnote } from "@/components/stats/Footnote";
 import { RowCard } from "@/components/stats/RowCard";
 import { StatFigure } from "@/components/stats/StatFigure";
-import { Text } from "@/components/ui/Text";
-import { SPACING } from "@/constants/layout";
+import { StatKey } from "@/components/stats/StatKey";
+import { StatToggle } from "@/components/stats/StatToggle";
+import { useStatKey } from "@/components/stats/useStatKey";
 
 export function SeasonLine({ stats, category }: { stats: SeasonStats; category: StatCategory }) {
-  const footnote = describePartialStats(stats, category);
+  const rows = SEASON_LINE_KEYS[category].map((keys) => formatSeasonStats(stats, category, keys));
+  const { getToggleProps, keyProps, isOpen } = useStatKey(rows.flat().map(({ label }) => label));
+  const footnote = describePartialStats(rows.flat(), stats[category].G);
   return (
     <>
       <RowCard>
-        {buildStatRows(stats, category).map((row, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {row.map((stat) => (
-              <StatFigure key={stat.label} {...stat} variant="cardTitle" style={styles.cell} />
-            ))}
+        {rows.map((row, rowIndex) => (
+          <View key={rowIndex}>
+            <View style={styles.row}>
+              {row.map((stat) => (
+                <StatToggle key={stat.label} {...getToggleProps([stat.label])} style={styles.cell}>
+                  <StatFigure {...stat} variant="cardTitle" style={styles.figure} />
+                </StatToggle>
+              ))}
+            </View>
+            {keyProps && row.some(({ label }) => isOpen(label)) && <StatKey {...keyProps} />}
           </View>
         ))}
       </RowCard>
-      {footnote !== null && (
-        <Text variant="meta" color="secondary" style={styles.footnote}>
-          {footnote}
-        </Text>
-      )}
+      {footnote !== null && <Footnote>{footnote}</Footnote>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingVertical: 9 },
-  cell: { flex: 1, gap: 0 },
-  footnote: { paddingHorizontal: SPACING.tight },
+  row: { flexDirection: "row" },
+  cell: { flex: 1, paddingVertical: 9 },
+  figure: { gap: 0 },
 });

@@ -7,7 +7,7 @@ import { ActionRow } from "@/components/admin/ActionRow";
 import { DiscardGuard } from "@/components/admin/DiscardGuard";
 import { MergeDecision } from "@/components/playerAdmin/MergeDecision";
 import { MergeSuggestions } from "@/components/playerAdmin/MergeSuggestions";
-import { PlayerSheet } from "@/components/playerAdmin/PlayerSheet";
+import { PlayerSheet } from "@/components/search/PlayerSheet";
 import { PlayerSlot } from "@/components/playerAdmin/PlayerSlot";
 import { Button } from "@/components/ui/Button";
 import { useGetPlayerQuery } from "@/slices/players";

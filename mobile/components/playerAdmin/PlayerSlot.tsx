@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
 import { formatQuantity } from "@/components/corrections/labels";
-import { describeRosterEntry } from "@/components/playerAdmin/describeRosterEntry";
+import { describeRosterEntry } from "@/components/search/describeRosterEntry";
 import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";

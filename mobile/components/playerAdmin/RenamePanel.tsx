@@ -3,7 +3,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 
 import { ActionRow } from "@/components/admin/ActionRow";
-import { PlayerSheet } from "@/components/playerAdmin/PlayerSheet";
+import { PlayerSheet } from "@/components/search/PlayerSheet";
 import { PlayerSlot } from "@/components/playerAdmin/PlayerSlot";
 import { RenameDialog } from "@/components/playerAdmin/RenameDialog";
 import { Button } from "@/components/ui/Button";

@@ -1,14 +1,19 @@
 import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import type { ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
+import { StatColumnHeading, type TableSort } from "@/components/stats/StatColumnHeading";
+import { StatDefinitionText, StatKey } from "@/components/stats/StatKey";
+import { StatToggle } from "@/components/stats/StatToggle";
+import { useStatKey } from "@/components/stats/useStatKey";
+import { HorizontalScroll } from "@/components/ui/HorizontalScroll";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-const HEADER_HEIGHT = 32;
 const DEFAULT_COLUMN_WIDTH = 34;
 
 export interface StatColumn<Row> {
@@ -35,9 +40,11 @@ interface StatTableProps<Row> {
   isRowPressable?: (row: Row) => boolean;
   totals?: { label: string; row: Row };
   nameWidth?: number;
+  /** Makes each heading a button, so columns must be at least `MIN_TOUCH_SIZE` wide. */
+  sort?: TableSort;
 }
 
-/** A bordered table whose first column stays pinned while the figures scroll. */
+/** A table whose first column stays pinned while the figures scroll. Headings explain themselves. */
 export function StatTable<Row>({
   title,
   rows,
@@ -48,16 +55,20 @@ export function StatTable<Row>({
   isRowPressable = () => true,
   totals,
   nameWidth = 148,
+  sort,
 }: StatTableProps<Row>) {
   const styles = useStyles();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), 2);
-  const headerStyle = [styles.header, { height: HEADER_HEIGHT * scale }];
+  const headerStyle = [styles.header, { height: MIN_TOUCH_SIZE * scale }];
   const rowStyle = [styles.row, { height: MIN_TOUCH_SIZE * scale }];
-  const getCellStyle = ({ width = DEFAULT_COLUMN_WIDTH }: StatColumn<Row>) => [
-    styles.cell,
-    { width: width * scale },
-  ];
+  const getCellStyle = ({ width = DEFAULT_COLUMN_WIDTH }: StatColumn<Row>) => ({
+    flexGrow: 1,
+    width: width * scale,
+  });
+  const labels = columns.map(({ label }) => label);
+  const { definitions, getToggleProps, keyProps } = useStatKey(labels);
+  const sortDefinition = definitions.find(({ label }) => label === sort?.label);
 
   function renderFigures(row: Row, key: string, isTotal = false) {
     const values = columns.map((column) => column.getValue(row) ?? MISSING_FIGURE);
@@ -73,10 +84,14 @@ export function StatTable<Row>({
         {columns.map((column, index) => (
           <Text
             key={column.label}
-            variant={isTotal || column.isEmphasized ? "smallLabel" : "small"}
+            variant={
+              isTotal || column.isEmphasized || column.label === sort?.label
+                ? "smallLabel"
+                : "small"
+            }
             color={column.getColor?.(row)}
             numberOfLines={1}
-            style={getCellStyle(column)}
+            style={[styles.cell, getCellStyle(column)]}
           >
             {values[index]}
           </Text>
@@ -87,68 +102,89 @@ export function StatTable<Row>({
 
   return (
     <View role="group" aria-label={title} style={styles.table}>
-      <View style={[styles.names, { width: windowWidth >= 600 ? nameWidth * 1.5 : nameWidth }]}>
-        <View style={[headerStyle, styles.name]}>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
-            {title}
-          </Text>
+      {keyProps && <StatKey {...keyProps} />}
+      {sortDefinition && !keyProps && (
+        <View style={styles.sortCaption}>
+          <StatDefinitionText definition={sortDefinition} />
         </View>
-        {rows.map((row) =>
-          onPressRow && isRowPressable(row) ? (
-            <Touchable
-              key={getRowKey(row)}
-              onPress={() => onPressRow(row)}
-              style={[rowStyle, styles.name]}
-            >
-              {renderName(row)}
-            </Touchable>
-          ) : (
-            <View key={getRowKey(row)} style={[rowStyle, styles.name]}>
-              {renderName(row)}
-            </View>
-          ),
-        )}
-        {totals && (
-          <View style={[rowStyle, styles.name, styles.totals]}>
-            <Text variant="smallLabel">{totals.label}</Text>
-          </View>
-        )}
-      </View>
-      <ScrollView horizontal tabIndex={0} bounces={false} contentContainerStyle={styles.grow}>
-        <View style={styles.grow}>
-          <View style={[headerStyle, styles.figures]}>
-            {columns.map((column) => (
-              <Text
-                key={column.label}
-                variant="caption"
-                color="secondary"
-                numberOfLines={1}
-                style={getCellStyle(column)}
+      )}
+      <View style={styles.body}>
+        <View style={[styles.names, { width: windowWidth >= 600 ? nameWidth * 1.5 : nameWidth }]}>
+          <StatToggle
+            {...getToggleProps()}
+            aria-label={`Explain the ${title} table`}
+            style={[headerStyle, styles.name]}
+          >
+            <Text variant="caption" color="secondary" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {definitions.length > 0 && (
+              <Icon name="information-circle-outline" size={15} color="secondary" />
+            )}
+          </StatToggle>
+          {rows.map((row) =>
+            onPressRow && isRowPressable(row) ? (
+              <Touchable
+                key={getRowKey(row)}
+                onPress={() => onPressRow(row)}
+                style={[rowStyle, styles.name]}
               >
-                {column.label}
-              </Text>
+                {renderName(row)}
+              </Touchable>
+            ) : (
+              <View key={getRowKey(row)} style={[rowStyle, styles.name]}>
+                {renderName(row)}
+              </View>
+            ),
+          )}
+          {totals && (
+            <View style={[rowStyle, styles.name, styles.totals]}>
+              <Text variant="smallLabel">{totals.label}</Text>
+            </View>
+          )}
+        </View>
+        <HorizontalScroll>
+          <StatToggle
+            {...(sort ? undefined : getToggleProps())}
+            aria-label={`Explain ${labels.join(" ")}`}
+            style={[headerStyle, styles.figures]}
+          >
+            {columns.map((column) => (
+              <StatColumnHeading
+                key={column.label}
+                label={column.label}
+                sort={sort}
+                style={getCellStyle(column)}
+              />
             ))}
-          </View>
+          </StatToggle>
           {rows.map((row) => renderFigures(row, getRowKey(row)))}
           {totals && renderFigures(totals.row, totals.label, true)}
-        </View>
-      </ScrollView>
+        </HorizontalScroll>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   table: {
-    flexDirection: "row",
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADII.control,
     backgroundColor: colors.card,
     overflow: "hidden",
   },
+  // Two lines high, so that a longer definition does not move the headings.
+  sortCaption: {
+    minHeight: 52,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.medium,
+    paddingVertical: SPACING.gap,
+  },
+  body: { flexDirection: "row" },
+  title: { flexShrink: 1 },
   names: { maxWidth: "55%", borderRightWidth: 1, borderRightColor: colors.border },
   name: { paddingLeft: SPACING.medium, paddingRight: SPACING.gap, gap: 6 },
-  grow: { flexGrow: 1 },
   header: { flexDirection: "row", alignItems: "center", backgroundColor: colors.inset },
   row: {
     flexDirection: "row",
@@ -158,5 +194,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   figures: { paddingHorizontal: 2 },
   totals: { backgroundColor: colors.inset },
-  cell: { flexGrow: 1, textAlign: "center" },
+  cell: { textAlign: "center" },
 }));

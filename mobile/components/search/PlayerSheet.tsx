@@ -2,7 +2,7 @@ import type { Sport } from "@chalkline/core/games/sports";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 
-import { describeRosterEntry } from "@/components/playerAdmin/describeRosterEntry";
+import { describeRosterEntry } from "@/components/search/describeRosterEntry";
 import { describePlayerLimit } from "@/components/search/resultLimits";
 import { SheetSearchHeader } from "@/components/search/SheetSearchHeader";
 import { OptionSheet } from "@/components/ui/OptionSheet";

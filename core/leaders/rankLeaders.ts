@@ -1,0 +1,35 @@
+import { compareText } from "../format/compareText";
+import { getSortValue, type LeaderStat, parseLeaderStat } from "./leaderStats";
+
+interface Candidate {
+  name: string;
+  teamId: string;
+  value: number;
+}
+
+/**
+ * The first `limit` of `candidates`, and how many others tie the last of them. Ties share a rank
+ * and are listed by name. A total of 0 is not ranked.
+ */
+export function rankLeaders<Item extends Candidate>(
+  candidates: Item[],
+  stat: LeaderStat,
+  limit: number,
+) {
+  const { key, isRate } = parseLeaderStat(stat);
+  const sorted = candidates
+    .filter(({ value }) => isRate || value > 0)
+    .sort(
+      (first, second) =>
+        getSortValue(key, first.value - second.value) ||
+        compareText(first.name, second.name) ||
+        compareText(first.teamId, second.teamId),
+    );
+  const values = sorted.map(({ value }) => value);
+  return {
+    leaders: sorted
+      .slice(0, limit)
+      .map((leader) => ({ rank: values.indexOf(leader.value) + 1, ...leader })),
+    moreTiedCount: values.slice(limit).filter((value) => value === values[limit - 1]).length,
+  };
+}

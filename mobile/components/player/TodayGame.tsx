@@ -1,0 +1,73 @@
+import { formatRelativeDate } from "@chalkline/core/format/dates";
+import { formatGameStatus } from "@chalkline/core/games/gameStatus";
+import { getTeamSport } from "@chalkline/core/games/sports";
+import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
+import type { GameLogEntry } from "@chalkline/core/schemas/players";
+import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { describeOpponent } from "@/components/player/gameLogText";
+import { OutcomePill } from "@/components/stats/OutcomePill";
+import { Icon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useToday } from "@/hooks/useClock";
+import { usePolling } from "@/hooks/usePolling";
+import { useTeams } from "@/hooks/useTeams";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { useGetGameQuery } from "@/slices/games";
+import { joinDetails } from "@/utils/joinDetails";
+
+/** A player's line in one of today's games. */
+export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: string }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { gameId, gameNumber, teamId } = entry;
+  const { getTeam } = useTeams(getTeamSport(teamId));
+  const query = useGetGameQuery(gameId);
+  const detail = query.currentData;
+  usePolling(query, detail && [detail.game]);
+
+  const result = formatResult(detail ? getTeamScore(detail.game, teamId) : entry);
+  const lines = detail?.box.filter((line) => line.playerId === playerId) ?? [];
+  return (
+    <View style={styles.game}>
+      <Touchable onPress={() => navigation.navigate("Game", { gameId })} style={styles.header}>
+        <View style={styles.labels}>
+          <Text variant="caption" color="secondary">
+            {joinDetails(
+              `${formatRelativeDate(entry.date, today)} ${describeOpponent(entry, getTeam)}`,
+              gameNumber > 1 && `Game ${gameNumber}`,
+            )}
+          </Text>
+          {lines.map((line) => (
+            <Text key={line.type} variant="section">
+              {summarizeBoxLine(line)}
+            </Text>
+          ))}
+        </View>
+        {result === null ? (
+          <Pill accent="live" label={detail ? formatGameStatus(detail.game) : "Live"} />
+        ) : (
+          <OutcomePill label={result} />
+        )}
+        <Icon name="chevron-forward" size={16} color="secondary" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  game: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.tight,
+    padding: SPACING.medium,
+  },
+  labels: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,26 @@
+import { findMainLine } from "@chalkline/core/stats/playerRole";
+import { skipToken } from "@reduxjs/toolkit/query";
+
+import { usePolling } from "@/hooks/usePolling";
+import { useGetPlayerQuery, useGetPlayerStatsQuery } from "@/slices/players";
+
+/** Loads and polls a player in `requestedSeason`, or if they have no such season, in their latest. */
+export function usePlayerSeason(playerId: string | undefined, requestedSeason: number | undefined) {
+  const query = useGetPlayerQuery(playerId ?? skipToken);
+  const { player, seasons: lines = [], gameLog = [] } = query.currentData ?? {};
+  const seasons = [...new Set([...lines, ...gameLog].map(({ season }) => season))].sort(
+    (first, second) => second - first,
+  );
+  const season = seasons.find((candidate) => candidate === requestedSeason) ?? seasons[0];
+  const mainLine = findMainLine(lines, season);
+  const statsQuery = useGetPlayerStatsQuery(
+    mainLine ? { playerId: mainLine.playerId, season: mainLine.season } : skipToken,
+  );
+
+  const polledGames = gameLog.map(({ status }) => ({ status, startTime: null }));
+  usePolling(query, polledGames);
+  usePolling(statsQuery, polledGames);
+  return { query, statsQuery, player, seasons, season, mainLine };
+}
+
+export type PlayerSeason = ReturnType<typeof usePlayerSeason>;

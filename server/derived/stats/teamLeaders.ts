@@ -1,0 +1,47 @@
+import { sql } from "kysely";
+
+import { getTeamSport } from "@chalkline/core/games/sports";
+import { findPlayerValue } from "@chalkline/core/leaders/eligibility";
+import type { LeaderStat } from "@chalkline/core/leaders/leaderStats";
+import { rankLeaders } from "@chalkline/core/leaders/rankLeaders";
+import { calculateCoverage, calculatePlayerLines } from "@chalkline/core/stats/teamSeason";
+
+import type { Database } from "../../platform/database/schema";
+import { loadTeamGames, type TeamFinal } from "./teamGames";
+
+export interface TeamLeader {
+  stat: LeaderStat;
+  playerId: string;
+  name: string;
+  value: number;
+}
+
+/** The team's leader in each of `stats` over `finals`. A stat in which no one ranks is left out. */
+export async function loadTeamLeaders(
+  database: Database,
+  teamId: string,
+  finals: TeamFinal[],
+  stats: readonly LeaderStat[],
+): Promise<TeamLeader[]> {
+  const games = await loadTeamGames(database, finals, { teamId });
+  const coverage = calculateCoverage(games);
+  const linesByPlayer = new Map(
+    calculatePlayerLines(games, getTeamSport(teamId)).map((lines) => [lines.playerId, lines]),
+  );
+  const players = await database
+    .selectFrom("players")
+    .select(["id as playerId", "name"])
+    .where("id", "=", sql<string>`any(${[...linesByPlayer.keys()]})`)
+    .orderBy("id")
+    .execute();
+
+  return stats.flatMap((stat) => {
+    const candidates = players.flatMap((player) => {
+      const lines = linesByPlayer.get(player.playerId);
+      const value = lines ? findPlayerValue(lines, stat, coverage) : null;
+      return value === null ? [] : { ...player, teamId, value };
+    });
+    const { leaders } = rankLeaders(candidates, stat, 1);
+    return leaders.map(({ playerId, name, value }) => ({ stat, playerId, name, value }));
+  });
+}
