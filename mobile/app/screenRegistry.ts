@@ -1,6 +1,7 @@
 import { type Sport, SPORTS } from "@chalkline/core/games/sports";
 
 import { defineScreen } from "@/app/defineScreen";
+import type { LeaderParams } from "@/components/leaders/leaderParams";
 
 /** From iOS 26 a drag to the right anywhere goes back, which would interrupt a pan or a scrub. */
 const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
@@ -50,6 +51,27 @@ export const STACK_SCREENS = {
     file: "PlayerScreen",
     path: "players/:playerId",
     parse: { season: parseSeason },
+  }),
+  Compare: defineScreen<{
+    playerId: string;
+    season?: number;
+    otherId?: string;
+    otherSeason?: number;
+    tab?: string;
+  }>({
+    file: "CompareScreen",
+    path: "players/:playerId/compare",
+    parse: { season: parseSeason, otherSeason: parseSeason },
+  }),
+  Leaders: defineScreen<(LeaderParams & { tab?: string }) | undefined>({
+    file: "LeadersScreen",
+    path: "leaders",
+    parse: { sport: parseSport, season: parseSeason },
+  }),
+  LeaderTable: defineScreen<(LeaderParams & { stat?: string }) | undefined>({
+    file: "LeaderTableScreen",
+    path: "leaders/table",
+    parse: { sport: parseSport, season: parseSeason },
   }),
   Search: defineScreen({ file: "SearchScreen", path: "search" }),
   TeamPicker: defineScreen({ file: "TeamPickerScreen", path: "following/teams" }),
