@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { dateSchema, sportSchema } from "./common";
+import { stakesSchema } from "./stakes";
 
 export const gameStatusSchema = z.enum(["scheduled", "live", "final", "postponed", "cancelled"]);
 export type GameStatus = z.infer<typeof gameStatusSchema>;
@@ -79,6 +80,7 @@ export const gameSchema = z.object({
   postseason: z.boolean(),
   hostBatsFirst: z.boolean().default(false).describe("True if `awayId` is the team at home."),
   bracketNodeId: z.string().nullable(),
+  stakes: stakesSchema.nullable().default(null).describe("Null outside a tournament."),
   series: seriesSchema.nullable().default(null).describe("As it stood before this game."),
   pregame: pregameSchema
     .nullable()
@@ -108,8 +110,17 @@ export type LineScore = z.infer<typeof lineScoreSchema>;
 export const scoreboardQuerySchema = z.object({ sport: sportSchema, date: dateSchema });
 export type ScoreboardQuery = z.infer<typeof scoreboardQuerySchema>;
 
+const scoreboardGameSchema = gameSchema.extend({
+  decisions: z
+    .array(z.string().nullable())
+    .length(3)
+    .nullish()
+    .describe("The surnames of a final's winning, losing and saving pitchers."),
+});
+export type ScoreboardGame = z.infer<typeof scoreboardGameSchema>;
+
 /** `GET /games?sport&date` */
-export const scoreboardSchema = z.object({ games: z.array(gameSchema) });
+export const scoreboardSchema = z.object({ games: z.array(scoreboardGameSchema) });
 export type Scoreboard = z.infer<typeof scoreboardSchema>;
 
 /** `GET /games/dates?sport`: every date with games, ascending. */
