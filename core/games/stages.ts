@@ -8,6 +8,14 @@ const STAGE_LABELS: Record<Exclude<Stage, "regular">, string> = {
   world_series: "World Series",
 };
 
+/** The rounds of the NCAA tournament, in order. */
+export const NATIONAL_STAGES = ["regional", "super_regional", "world_series"] as const;
+export type NationalStage = (typeof NATIONAL_STAGES)[number];
+
+export function isNationalStage(stage: Stage | null): stage is NationalStage {
+  return NATIONAL_STAGES.some((nationalStage) => nationalStage === stage);
+}
+
 export function isTournamentStage(stage: Stage): boolean {
   return stage !== "regular" && stage !== "exhibition";
 }

@@ -42,6 +42,10 @@ export function hasTeam({ homeId, awayId }: Matchup, teamId: string): boolean {
   return homeId === teamId || awayId === teamId;
 }
 
+export function isAmongTeams({ homeId, awayId }: Matchup, teamIds: string[]): boolean {
+  return teamIds.includes(homeId) && teamIds.includes(awayId);
+}
+
 export function haveCommonTeam(first: Matchup, second: Matchup): boolean {
   return hasTeam(first, second.homeId) || hasTeam(first, second.awayId);
 }

@@ -13,6 +13,7 @@ import {
 } from "./scheduleGame";
 import { findSeries } from "./series";
 import { createSiteFinder } from "./sites";
+import { applyStatedStages } from "./statedStages";
 
 /** The fields of a `Game` that `inferSeasonStructure` settles. */
 export const STRUCTURE_FIELDS = [
@@ -35,7 +36,7 @@ export type SettledGame = Pick<
  * The result depends on neither the order of `games` nor their ids.
  */
 export function inferSeasonStructure(games: ReportedGame[], league: League): SettledGame[] {
-  const schedule = buildSchedule(games, league.conferenceIds);
+  const schedule = applyStatedStages(buildSchedule(games, league.conferenceIds), league);
   const { getStage, nationalRounds } = inferStages(schedule, league);
   const dayOrders = calculateDayOrders(schedule, getStage);
   const getDayOrder = (game: ScheduleGame) => dayOrders.get(game) ?? 1;
@@ -50,7 +51,8 @@ export function inferSeasonStructure(games: ReportedGame[], league: League): Set
     invitationals.games,
     league.conferenceIds,
   );
-  const findSite = createSiteFinder({ regularGames, nationalRounds, invitationals });
+  const statedSites = league.field?.sites ?? [];
+  const findSite = createSiteFinder({ regularGames, nationalRounds, invitationals, statedSites });
   const seriesByGame = findSeries(
     schedule,
     getStage,

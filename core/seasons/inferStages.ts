@@ -1,8 +1,7 @@
 import { isExhibition } from "../games/gameSeason";
 import type { Stage } from "../schemas/games";
-import { estimateRegionalWeek } from "./calendar";
 import { findConferenceTournament } from "./conferenceTournaments";
-import { findNationalRounds, type NationalRound } from "./nationalTournament";
+import { findNationalRounds, findRegionalWeek, type NationalRound } from "./nationalTournament";
 import { groupByConference, type League, type ScheduleGame } from "./scheduleGame";
 
 export type GetStage = (game: ScheduleGame) => Stage;
@@ -24,9 +23,7 @@ export function inferStages(
     for (const game of games) stages.set(game, stage);
   }
 
-  const regionalWeek =
-    nationalRounds.find((round) => round.stage === "regional")?.games[0].week ??
-    estimateRegionalWeek(seasonGames, sport);
+  const regionalWeek = findRegionalWeek(nationalRounds, seasonGames, sport);
   for (const games of groupByConference(seasonGames.filter((game) => game.week < regionalWeek))) {
     for (const game of findConferenceTournament(games, regionalWeek)) {
       if (!game.reportedConferenceGame) stages.set(game, "conference_tournament");

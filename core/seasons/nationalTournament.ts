@@ -1,4 +1,7 @@
-import type { Stage } from "../schemas/games";
+import type { Sport } from "../games/sports";
+import { isNationalStage, type NationalStage } from "../games/stages";
+import { REGIONAL_TEAM_COUNT, WORLD_SERIES_TEAM_COUNT } from "../tournaments/formats";
+import { estimateRegionalWeek } from "./calendar";
 import { groupConnectedGames, groupGames, listTeamIds, type GameGroup } from "./gameGroups";
 import type { ConferenceIds, ScheduleGame } from "./scheduleGame";
 
@@ -8,19 +11,10 @@ const NEXT_STAGES = {
   world_series: "world_series",
 } as const;
 
-type NationalStage = keyof typeof NEXT_STAGES;
-
-const REGIONAL_TEAM_COUNT = 4;
-const WORLD_SERIES_TEAM_COUNT = 8;
-
 /** One week of the national tournament. */
 export interface NationalRound {
   stage: NationalStage;
   games: GameGroup<ScheduleGame>;
-}
-
-function isNationalStage(stage: Stage | null): stage is NationalStage {
-  return stage !== null && stage in NEXT_STAGES;
 }
 
 function isMarked({ reportedStage, reportedPostseason }: ScheduleGame): boolean {
@@ -72,4 +66,13 @@ export function findNationalRounds(
     rounds.push({ stage, games: [firstGame, ...otherGames] });
   }
   return rounds;
+}
+
+export function findRegionalWeek(
+  rounds: NationalRound[],
+  schedule: ScheduleGame[],
+  sport: Sport,
+): number {
+  const regionalRound = rounds.find((round) => round.stage === "regional");
+  return regionalRound?.games[0].week ?? estimateRegionalWeek(schedule, sport);
 }

@@ -4,6 +4,7 @@ import { compareText } from "../format/compareText";
 import { DAY_MS } from "../format/durations";
 import type { Sport } from "../games/sports";
 import type { Game, Stage } from "../schemas/games";
+import type { StatedField } from "../schemas/tournament";
 import { groupGames, type GameGroup } from "./gameGroups";
 
 /** The fields of a `Game` that inference reads. */
@@ -34,6 +35,7 @@ export type ConferenceIds = ReadonlyMap<string, string | null>;
 export interface League {
   sport: Sport;
   conferenceIds: ConferenceIds;
+  field?: StatedField;
 }
 
 /** A `ReportedGame` with the keys by which the rules group it. */

@@ -1,4 +1,5 @@
 import type { Game, Stage } from "../schemas/games";
+import type { StatedSite } from "../schemas/tournament";
 import { HomeParks } from "./homeParks";
 import type { Invitationals } from "./invitationals";
 import type { NationalRound } from "./nationalTournament";
@@ -9,14 +10,25 @@ interface SiteEvidence {
   regularGames: ScheduleGame[];
   nationalRounds: NationalRound[];
   invitationals: Invitationals;
+  statedSites: StatedSite[];
 }
 
 type Site = Pick<Game, "neutral" | "hostBatsFirst">;
 
 /** Returns a function that settles where a game is played. A reported `neutral` outranks ours. */
-export function createSiteFinder({ regularGames, nationalRounds, invitationals }: SiteEvidence) {
+export function createSiteFinder({
+  regularGames,
+  nationalRounds,
+  invitationals,
+  statedSites,
+}: SiteEvidence) {
   const homeParks = new HomeParks(regularGames);
-  const tournamentHostIds = findTournamentHosts(nationalRounds, regularGames, homeParks);
+  const tournamentHostIds = findTournamentHosts(
+    nationalRounds,
+    statedSites,
+    regularGames,
+    homeParks,
+  );
 
   function findHostId(game: ScheduleGame, stage: Stage, isConferenceGame: boolean): string | null {
     const { homeId, awayId, venue } = game;

@@ -1,12 +1,13 @@
 import { maxBy, meanBy, memoize, orderBy } from "es-toolkit";
 
 import { findLoserId } from "../games/results";
+import type { StatedSite } from "../schemas/tournament";
+import { REGIONAL_COUNT } from "../tournaments/formats";
 import { groupConnectedGames, groupGamesByTeam, hasTeam, listTeamIds } from "./gameGroups";
 import type { HomeParks } from "./homeParks";
 import type { NationalRound } from "./nationalTournament";
+import { groupRegionalGames } from "./regionalGroups";
 import type { ScheduleGame } from "./scheduleGame";
-
-const REGIONAL_COUNT = 16;
 
 /** Rates a team by its own, its opponents' and their opponents' share of games not lost. */
 function createStrengthRating(games: ScheduleGame[]): (teamId: string) => number {
@@ -31,11 +32,18 @@ function createStrengthRating(games: ScheduleGame[]): (teamId: string) => number
 }
 
 /** Narrows the teams of one site by each sign of a host that any of them shows, surest first. */
-function listHostCandidates(siteGames: ScheduleGame[], homeParks: HomeParks): string[] {
+function listHostCandidates(
+  siteGames: ScheduleGame[],
+  statedSites: StatedSite[],
+  homeParks: HomeParks,
+): string[] {
   const listGames = (teamId: string) => siteGames.filter((game) => hasTeam(game, teamId));
   const hostSigns = [
+    (teamId: string) => statedSites.some(({ hostId }) => hostId === teamId),
     (teamId: string) => !listGames(teamId).some((game) => game.reportedNeutral),
     (teamId: string) => siteGames.some((game) => homeParks.isHomePark(teamId, game.venue)),
+    (teamId: string) =>
+      statedSites.some(({ teamIds, seeds }) => seeds[teamIds.indexOf(teamId)] === 1),
     (teamId: string) => listGames(teamId)[0]?.homeId === teamId,
   ];
   let candidateIds = listTeamIds(siteGames);
@@ -45,12 +53,18 @@ function listHostCandidates(siteGames: ScheduleGame[], homeParks: HomeParks): st
   return candidateIds;
 }
 
+function groupBySite({ stage, games }: NationalRound, statedSites: StatedSite[]): ScheduleGame[][] {
+  if (stage !== "regional") return groupConnectedGames(games);
+  return groupRegionalGames(games, statedSites).map((group) => group.games);
+}
+
 /**
  * Maps each game of a regional or super regional to the id of the team that hosts its site. Until
- * later games link a regional's two openers, the one without the host maps to `null`.
+ * a regional's two openers are linked, the one without the host maps to `null`.
  */
 export function findTournamentHosts(
   rounds: NationalRound[],
+  statedSites: StatedSite[],
   regularGames: ScheduleGame[],
   homeParks: HomeParks,
 ): Map<ScheduleGame, string | null> {
@@ -60,8 +74,10 @@ export function findTournamentHosts(
 
   const getStrength = createStrengthRating(regularGames);
   for (const round of hostedRounds) {
-    const sites = groupConnectedGames(round.games).map((games) => {
-      const hostId = maxBy(listHostCandidates(games, homeParks), getStrength) ?? games[0].homeId;
+    const roundSites = statedSites.filter(({ stage }) => stage === round.stage);
+    const sites = groupBySite(round, roundSites).flatMap((games) => {
+      const hostId = maxBy(listHostCandidates(games, roundSites, homeParks), getStrength);
+      if (hostId === undefined) return [];
       const isElsewhere = games.every((game) => homeParks.isElsewhere(hostId, game.venue));
       return { games, hostId, rating: isElsewhere ? 0 : getStrength(hostId) };
     });

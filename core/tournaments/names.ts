@@ -11,3 +11,7 @@ export const WORLD_SERIES_CITIES: Record<Sport, string> = {
 };
 
 export const NECESSITY_LABELS = { if_necessary: "If necessary", not_needed: "Not needed" };
+
+export function formatConferenceTournamentName(conferenceName = "Conference"): string {
+  return `${conferenceName} Tournament`;
+}

@@ -1,106 +1,111 @@
-import { getWinningSide } from "../games/gameStatus";
-import type { Bracket, BracketField, BracketNode } from "../schemas/bracket";
-import type { Game } from "../schemas/games";
-import { findNextMatchupNumber } from "./nextMatchup";
-import { LAST_MATCHUP_NUMBER, WIRING, type Matchup } from "./formats";
+import { minBy, sumBy } from "es-toolkit";
 
-interface MatchupResult {
-  winner: string;
-  loser: string;
-  date: string;
+import { hasStarted } from "../games/gameStatus";
+import { haveSameTeams, isRepeatedResult, type SlotGame } from "./bracketGames";
+import type { Format } from "./formats";
+import {
+  playBracket,
+  type AssumedResult,
+  type BracketState,
+  type Entrant,
+  type SlotState,
+} from "./playBracket";
+
+/**
+ * How unlikely each fault is. One later game outweighs a gap in the data, but a reported winner
+ * gives way only to two games, or to the next round.
+ */
+const COSTS = {
+  duplicate: 2,
+  unreported: 3,
+  missing: 6,
+  unplacedGame: 10,
+  reversed: 15,
+  unexplainedWinner: 20,
+};
+
+export interface BracketInput {
+  format: Format;
+  entrants: (Entrant | null)[];
+  /** In playing order. */
+  games: SlotGame[];
+  /** The team that is known to have won the bracket. */
+  expectedWinnerId?: string | null;
 }
-type ResultsByNumber = Map<number, MatchupResult | undefined>;
 
-function getResult(game: Game | undefined): MatchupResult | undefined {
-  if (game?.status !== "final") return undefined;
-  const { homeId, awayId, date } = game;
-  const homeWon = getWinningSide(game) === "home";
-  return homeWon
-    ? { winner: homeId, loser: awayId, date }
-    : { winner: awayId, loser: homeId, date };
+interface Faults {
+  assumedResults: AssumedResult[];
+  duplicates: SlotGame[];
 }
 
-function canDecideMatchup(game: Game): boolean {
-  const isTie = game.status === "final" && game.homeRuns === game.awayRuns;
-  return game.status !== "cancelled" && !isTie;
+export interface ResolvedBracket extends BracketState, Faults {
+  /** 0 if the games fit the format exactly. */
+  cost: number;
 }
 
-/** Postponed games sort last, so that a replacement listed under a new id attaches instead. */
-function compareByPlayingOrder(first: Game, second: Game): number {
-  return (
-    Number(first.status === "postponed") - Number(second.status === "postponed") ||
-    first.date.localeCompare(second.date) ||
-    first.gameNumber - second.gameNumber
+/** An unplayed game needs no slot if it is postponed, or if its teams have met since. */
+function needsSlot(game: SlotGame, placedGames: SlotGame[]): boolean {
+  if (hasStarted(game)) return true;
+  const isSuperseded = placedGames.some(
+    (placed) => haveSameTeams(placed, game) && placed.date >= game.date,
   );
+  return game.status === "scheduled" && !isSuperseded;
 }
 
-function getNecessity(matchup: Matchup, results: ResultsByNumber): BracketNode["necessity"] {
-  if (!matchup.skippedIfOneTeamWins) return "required";
-  const [first, second] = matchup.skippedIfOneTeamWins.map((number) => results.get(number));
-  if (!first || !second) return "if_necessary";
-  return first.winner === second.winner ? "not_needed" : "required";
+function evaluateFaults(input: BracketInput, faults: Faults): ResolvedBracket {
+  const { assumedResults, duplicates } = faults;
+  const games = input.games.filter((game) => !duplicates.includes(game));
+  const state = playBracket(input.format, input.entrants, games, assumedResults);
+  const placedGames = state.slots.flatMap(({ game }) => game ?? []);
+  const unplacedGames = games.filter(
+    (game) => !placedGames.includes(game) && needsSlot(game, placedGames),
+  );
+  const isWinnerExplained = !input.expectedWinnerId || input.expectedWinnerId === state.winnerId;
+  const cost =
+    sumBy(assumedResults, ({ kind }) => COSTS[kind]) +
+    COSTS.duplicate * duplicates.length +
+    COSTS.unplacedGame * unplacedGames.length +
+    (isWinnerExplained ? 0 : COSTS.unexplainedWinner);
+  return { ...state, ...faults, cost };
 }
 
-/** Each team of `matchup`, with the first date on which it can play the game. */
-function listEntrants(matchup: Matchup, field: BracketField, results: ResultsByNumber) {
-  const opener = field.openers[matchup.number - 1];
-  if (opener)
-    return [opener.awayId, opener.homeId].map((teamId) => ({ teamId, fromDate: opener.date }));
-  return matchup.sources.map(({ outcome, matchupNumber }) => {
-    const result = results.get(matchupNumber);
-    return result ? { teamId: result[outcome], fromDate: result.date } : null;
+function listAlternativeResults({ slot, teamIds, game, winnerId }: SlotState): AssumedResult[] {
+  const [firstId, secondId] = teamIds;
+  if (!firstId || !secondId) return [];
+  return [firstId, secondId].flatMap((teamId) => {
+    const kinds: AssumedResult["kind"][] = ["missing"];
+    if (game && teamId !== winnerId) kinds.push(winnerId ? "reversed" : "unreported");
+    return kinds.map((kind) => ({ kind, slot, winnerId: teamId }));
   });
 }
 
-/** Derives the whole bracket from its openers and the season's games, in any order. */
-export function resolveBracket(
-  field: BracketField,
-  games: Game[],
-): Pick<Bracket, "nodes" | "championId"> {
-  const wiring = WIRING[field.sport];
-  const results: ResultsByNumber = new Map();
-  let unattachedGames = games.filter(canDecideMatchup).sort(compareByPlayingOrder);
+/** Each way to add one fault. Later games come first, so that a tie moves the fewest games. */
+function listNextFaults(games: SlotGame[], bracket: ResolvedBracket): Faults[] {
+  const { slots, assumedResults, duplicates } = bracket;
+  const keptGames = games.filter((game) => !duplicates.includes(game));
+  const withDuplicate = keptGames
+    .filter((game) => keptGames.some((other) => isRepeatedResult(game, other)))
+    .map((game) => ({ assumedResults, duplicates: [...duplicates, game] }));
+  const withResult = slots
+    .filter(({ slot }) => !assumedResults.some((assumed) => assumed.slot === slot))
+    .flatMap(listAlternativeResults)
+    .map((result) => ({ assumedResults: [...assumedResults, result], duplicates }));
+  return [...withDuplicate, ...withResult].reverse();
+}
 
-  const resolvedMatchups = wiring.map((matchup) => {
-    const necessity = getNecessity(matchup, results);
-    const entrants = listEntrants(matchup, field, results);
-    if (matchup.skippedIfOneTeamWins && necessity === "not_needed") {
-      // The result of the game before it stands.
-      results.set(matchup.number, results.get(matchup.skippedIfOneTeamWins[1]));
-      return { matchup, necessity, entrants };
-    }
-    const game = unattachedGames.find(({ homeId, awayId, date }) =>
-      entrants.every(
-        (entrant) =>
-          entrant && [homeId, awayId].includes(entrant.teamId) && date >= entrant.fromDate,
-      ),
+/**
+ * Fits `input.games` to a bracket. While games are left without a slot, it assumes the one fault
+ * in the data that explains the most, for as long as that lowers the total cost.
+ */
+export function resolveBracket(input: BracketInput): ResolvedBracket {
+  let bracket = evaluateFaults(input, { assumedResults: [], duplicates: [] });
+  while (bracket.cost > 0) {
+    const candidates = listNextFaults(input.games, bracket).map((faults) =>
+      evaluateFaults(input, faults),
     );
-    unattachedGames = unattachedGames.filter((candidate) => candidate !== game);
-    results.set(matchup.number, necessity === "required" ? getResult(game) : undefined);
-    return { matchup, necessity, entrants, game };
-  });
-
-  const skippedNumbers = resolvedMatchups
-    .filter(({ necessity }) => necessity === "not_needed")
-    .map(({ matchup }) => matchup.number);
-  const buildNodeId = (number: number) => `${field.sport}-${field.season}-g${number}`;
-
-  const nodes = resolvedMatchups.map(({ matchup, necessity, entrants, game }): BracketNode => {
-    const nextWinNumber = findNextMatchupNumber(wiring, matchup, "winner", skippedNumbers);
-    const nextLoseNumber = findNextMatchupNumber(wiring, matchup, "loser", skippedNumbers);
-    return {
-      id: buildNodeId(matchup.number),
-      round: matchup.round,
-      path: matchup.path,
-      slot: matchup.number,
-      gameId: game?.id ?? null,
-      nextWinNodeId: nextWinNumber ? buildNodeId(nextWinNumber) : null,
-      nextLoseNodeId: nextLoseNumber ? buildNodeId(nextLoseNumber) : null,
-      necessity,
-      teamIds: entrants.map((entrant) => entrant?.teamId ?? null),
-      openerDate: field.openers[matchup.number - 1]?.date ?? null,
-      game: game ?? null,
-    };
-  });
-  return { nodes, championId: results.get(LAST_MATCHUP_NUMBER)?.winner ?? null };
+    const best = minBy(candidates, ({ cost }) => cost);
+    if (!best || best.cost >= bracket.cost) break;
+    bracket = best;
+  }
+  return bracket;
 }

@@ -1,99 +1,99 @@
-import type { Bracket } from "@chalkline/core/schemas/bracket";
+import type { Tournament } from "@chalkline/core/schemas/tournament";
+import { findCurrentStage, listSites } from "@chalkline/core/tournaments/progress";
 import { useState } from "react";
-import { View } from "react-native";
+import { RefreshControl, ScrollView, View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
-import { BracketList } from "@/components/bracket/BracketList";
+import { BracketSkeleton } from "@/components/bracket/BracketSkeleton";
 import { BracketToolbar } from "@/components/bracket/BracketToolbar";
-import { BracketTree } from "@/components/bracket/BracketTree";
-import { SERIES_NAMES } from "@/components/bracket/labels";
-import { NODE_HEIGHT, NODE_WIDTH } from "@/components/bracket/layout";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { IconButton } from "@/components/ui/IconButton";
+import { STAGE_OPTIONS } from "@/components/bracket/labels";
+import { PendingRound } from "@/components/bracket/PendingRound";
+import { RoundOverview } from "@/components/bracket/RoundOverview";
+import { BracketViewButton, SiteBracket } from "@/components/bracket/SiteBracket";
+import { useOpenBoxScore } from "@/components/bracket/useOpenBoxScore";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { RADII, SPACING } from "@/constants/layout";
-import { useBracket } from "@/hooks/useBracket";
+import { Segments } from "@/components/ui/Segments";
+import { CONTENT_WIDTHS, SPACING } from "@/constants/layout";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
-import { createThemedStyles } from "@/hooks/useTheme";
+import { createThemedStyles, useTheme } from "@/hooks/useTheme";
+import { useTournament } from "@/hooks/useTournament";
 
 export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const [preferredSport] = useSport();
   const [isList, setIsList] = useState(false);
-  const { sport = preferredSport, season } = route.params ?? {};
-  const query = useBracket({ sport, season });
-  const { getTeam } = useTeams(sport);
+  const { sport = preferredSport, season, round } = route.params ?? {};
+  const query = useTournament({ sport, season });
+  const refreshProps = usePullToRefresh(query.refetch);
+  const { getTeam } = useTeams(sport, season);
+  const openBoxScore = useOpenBoxScore();
 
-  const selectSeason = (selected: number) => navigation.setParams({ sport, season: selected });
-  const openGame = (gameId: string) => navigation.navigate("Game", { gameId, tab: "box" });
+  const stage = round ?? (query.currentData && findCurrentStage(query.currentData)) ?? "regional";
+  const worldSeries = stage === "world_series" ? query.currentData?.worldSeries : null;
+  const selectSeason = (selected: number) =>
+    navigation.setParams({ sport, season: selected, round: undefined });
 
-  function renderBracket(bracket: Bracket) {
-    if (bracket.nodes.length > 0) {
-      const BracketView = isList ? BracketList : BracketTree;
+  function renderRound(tournament: Tournament) {
+    if (worldSeries)
       return (
-        <BracketView
-          key={`${sport}-${bracket.season}`}
-          sport={sport}
-          bracket={bracket}
-          getTeam={getTeam}
-          onOpenGame={openGame}
-        />
+        <SiteBracket sport={sport} season={tournament.season} site={worldSeries} isList={isList} />
       );
-    }
-    const [lastSeason] = bracket.seasons;
+
+    const onOpenSite = (siteId: string) => navigation.navigate("BracketSite", { siteId });
+    const roundProps = { tournament, getTeam, onOpenSite };
+    const isKnown = [...listSites(tournament), ...tournament.unassignedGames].some(
+      (item) => item.stage === stage,
+    );
     return (
-      <EmptyState
-        icon="trophy-outline"
-        accent="amber"
-        title="The field isn’t set yet"
-        message={`The bracket appears once eight teams reach the ${bracket.season} ${SERIES_NAMES[sport]}.`}
-        action={
-          lastSeason
-            ? { label: `See the ${lastSeason} bracket`, onPress: () => selectSeason(lastSeason) }
-            : undefined
-        }
-      />
+      <ScrollView
+        key={stage}
+        tabIndex={0}
+        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.secondary} />}
+        contentContainerStyle={styles.content}
+      >
+        {isKnown && stage !== "world_series" ? (
+          <RoundOverview {...roundProps} stage={stage} onOpenGame={openBoxScore} />
+        ) : (
+          <PendingRound {...roundProps} sport={sport} stage={stage} onSelectSeason={selectSeason} />
+        )}
+      </ScrollView>
     );
   }
 
-  const skeleton = (
-    <Skeleton>
-      <View style={styles.skeleton}>
-        {[1, 2, 3].map((key) => (
-          <SkeletonBlock key={key} width={NODE_WIDTH} height={NODE_HEIGHT} radius={RADII.card} />
-        ))}
-      </View>
-    </Skeleton>
-  );
-
   return (
     <Screen
-      title="Bracket"
+      title="Tournament"
       width="full"
       isScrollable={false}
       query={query}
-      headerRight={
-        <IconButton
-          icon={isList ? "git-network-outline" : "list"}
-          label={isList ? "Show as a tree" : "Show as a list"}
-          onPress={() => setIsList(!isList)}
-        />
-      }
+      headerRight={worldSeries && <BracketViewButton isList={isList} onChange={setIsList} />}
     >
       <View style={styles.toolbar}>
-        <BracketToolbar
-          sport={sport}
-          season={season ?? query.currentData?.season}
-          seasons={query.data?.seasons ?? []}
-          onSportChange={(selected) => navigation.setParams({ sport: selected })}
-          onSeasonChange={selectSeason}
+        <View style={styles.control}>
+          <BracketToolbar
+            sport={sport}
+            season={season ?? query.currentData?.season}
+            seasons={query.data?.seasons ?? []}
+            onSportChange={(selected) =>
+              navigation.setParams({ sport: selected, round: undefined })
+            }
+            onSeasonChange={selectSeason}
+          />
+        </View>
+        <Segments
+          label="Round"
+          options={STAGE_OPTIONS}
+          value={stage}
+          onChange={(selected) => navigation.setParams({ round: selected })}
+          style={styles.control}
         />
       </View>
-      <QueryContent query={query} skeleton={skeleton}>
-        {renderBracket}
+      <QueryContent query={query} skeleton={<BracketSkeleton />}>
+        {renderRound}
       </QueryContent>
     </Screen>
   );
@@ -101,11 +101,25 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: SPACING.section,
+    rowGap: SPACING.gap,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.gap,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.card,
   },
-  skeleton: { alignItems: "center", gap: SPACING.section, padding: SPACING.section },
+  control: { flexGrow: 1, flexBasis: 280, maxWidth: CONTENT_WIDTHS.narrow },
+  content: {
+    width: "100%",
+    maxWidth: CONTENT_WIDTHS.wide,
+    alignSelf: "center",
+    gap: SPACING.medium,
+    padding: SPACING.gutter,
+    paddingTop: SPACING.gap,
+    paddingBottom: SPACING.section,
+  },
 }));

@@ -1,5 +1,7 @@
 import { sql, type Kysely } from "kysely";
 
+import { CAMPUS_CITIES } from "./022-tournament/campusCities";
+
 /** The jobs fill `stakes`, and link the stored regional and super regional games to their nodes. */
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
@@ -22,7 +24,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (sport, season, stage, team_ids)
     );
 
+    create table campus_cities (slug text primary key, city text not null);
+
     insert into recalculation_jobs (sport, season, team_ids, due_at)
     select sport, season, '{}', now() from games group by sport, season;
+  `.execute(database);
+  await sql`
+    insert into campus_cities select * from json_each_text(${JSON.stringify(CAMPUS_CITIES)})
   `.execute(database);
 }

@@ -29,6 +29,7 @@ export async function seedSamples(server) {
     scheduledGameId: schedule.at(-1).id,
     verifiedPlayerId: roster.find(({ verified }) => verified).id,
     unverifiedPlayerId: roster.find(({ verified }) => !verified).id,
+    siteId: (await server.getJson("/tournament?sport=baseball")).worldSeries.id,
     articleId: articles[0].id,
   };
 }

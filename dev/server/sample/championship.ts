@@ -1,8 +1,8 @@
-import { resolveBracket } from "@chalkline/core/tournaments/resolveBracket";
 import { addDays } from "@chalkline/core/format/dates";
 import type { BracketField } from "@chalkline/core/schemas/bracket";
 import type { Sport } from "@chalkline/core/games/sports";
 
+import { loadBracket } from "../../../server/derived/tournaments/queries";
 import { setBracketOpeners } from "../../../server/ingest/brackets/openers";
 import type { DataContext } from "../../../server/platform/context";
 import type { Database } from "../../../server/platform/database/schema";
@@ -11,9 +11,9 @@ import { getCyclicItem } from "../simulator/random";
 import { buildStartTime, getMidnight } from "./calendar";
 import type { League } from "./league";
 import { planGame, type PlannedGame } from "./plannedGame";
+import { isFirstSlotOfDay, SLOT_DAY_OFFSETS, WORLD_SERIES_VENUES } from "./tournament";
 
-/** The day of the series on which each of its 17 games is played. */
-const GAME_DAY_OFFSETS = [0, 0, 1, 1, 2, 3, 2, 3, 4, 4, 5, 5, 6, 6, 7, 8, 9];
+const GAME_DAY_OFFSETS = SLOT_DAY_OFFSETS.world_series;
 /** A new series opens this many days ago, so that it is in progress today. */
 const ELAPSED_DAY_COUNT = 4;
 /** A series is replaced once a new one would open after its last game. */
@@ -26,8 +26,6 @@ const OPENER_TEAM_INDEXES = [
   [3, 13],
   [5, 11],
 ] as const;
-
-const VENUES: Record<Sport, string> = { baseball: "Omaha, Neb.", softball: "Oklahoma City, Okla." };
 
 export interface Championship {
   field: BracketField;
@@ -83,28 +81,21 @@ function chooseStartTime(league: League, date: string, isFirstOfDay: boolean): s
 export async function planChampionshipGames(
   database: Database,
   league: League,
-  { field, openingDate, teamIds }: Championship,
+  { field, openingDate }: Championship,
 ): Promise<PlannedGame[]> {
-  const storedGames = await database
-    .selectFrom("games")
-    .selectAll()
-    .where("homeId", "in", teamIds)
-    .where("date", ">=", openingDate)
-    .where("season", "=", field.season)
-    .execute();
-
-  return resolveBracket(field, storedGames).nodes.flatMap((node) => {
+  const { nodes } = await loadBracket(database, field);
+  return nodes.flatMap((node) => {
     const [away, home] = node.teamIds.map((id) => league.teams.find((team) => team.id === id));
     if (!home || !away || node.necessity !== "required") return [];
 
     const dayOffset = getCyclicItem(GAME_DAY_OFFSETS, node.slot - 1);
     const date = addDays(openingDate, dayOffset);
-    const isFirstOfDay = GAME_DAY_OFFSETS.indexOf(dayOffset) === node.slot - 1;
+    const isFirstOfDay = isFirstSlotOfDay("world_series", node.slot);
     const startTime = node.game?.startTime ?? chooseStartTime(league, date, isFirstOfDay);
     return {
       ...planGame(league, { home, away }, { date, gameNumber: 1, startTime }),
       season: field.season,
-      venue: VENUES[league.sport],
+      venue: WORLD_SERIES_VENUES[league.sport],
       stage: "world_series",
       neutral: true,
       postseason: true,

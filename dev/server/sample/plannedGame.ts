@@ -1,4 +1,5 @@
 import { isFallDate } from "@chalkline/core/games/gameSeason";
+import type { Sport } from "@chalkline/core/games/sports";
 import type { GameSnapshot } from "@chalkline/core/schemas/feed";
 
 import type { Matchup } from "../simulator/gameState";
@@ -30,6 +31,10 @@ export function buildSourceId(game: {
   return `${game.date}:${game.awayId}:${game.homeId}:${game.gameNumber}`;
 }
 
+export function buildParkName(sport: Sport, { nickname, name }: SampleTeam): string {
+  return `${nickname ?? name} ${sport === "baseball" ? "Ballpark" : "Field"}`;
+}
+
 export function planGame(
   { sport, season }: League,
   { home, away }: Pairing,
@@ -44,7 +49,7 @@ export function planGame(
     ...(isFallDate(slot.date) && { stage: "regular" }),
     home: home.slug,
     away: away.slug,
-    venue: `${home.nickname ?? home.name} ${sport === "baseball" ? "Ballpark" : "Field"}`,
+    venue: buildParkName(sport, home),
     homeAdvantage: home.strength - away.strength,
     isPostponed: false,
   };

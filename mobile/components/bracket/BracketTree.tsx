@@ -1,6 +1,7 @@
-import { findCurrentNode } from "@chalkline/core/tournaments/progress";
-import type { Bracket } from "@chalkline/core/schemas/bracket";
 import type { Sport } from "@chalkline/core/games/sports";
+import type { Site } from "@chalkline/core/schemas/tournament";
+import { getFormat } from "@chalkline/core/tournaments/formats";
+import { findCurrentNode } from "@chalkline/core/tournaments/progress";
 import { useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -8,27 +9,26 @@ import Animated from "react-native-reanimated";
 
 import { ChampionCard } from "@/components/bracket/ChampionCard";
 import { Connectors } from "@/components/bracket/Connectors";
-import { ROUNDS } from "@/components/bracket/labels";
+import { formatWinnerTitle, getRoundAccent } from "@/components/bracket/labels";
 import {
-  CHAMPION_ORIGIN,
-  getHeadingOrigin,
-  getNodeCenter,
-  getNodeOrigin,
+  computeLayout,
+  getCardCenter,
   NODE_WIDTH,
   type Point,
-  TREE_SIZE,
+  type Size,
 } from "@/components/bracket/layout";
 import { NodeCard } from "@/components/bracket/NodeCard";
+import { findOpeningTransform } from "@/components/bracket/openingTransform";
 import { TreeControls } from "@/components/bracket/TreeControls";
 import { usePanZoom } from "@/components/bracket/usePanZoom";
-import type { Size } from "@/components/bracket/viewTransform";
 import { WheelArea } from "@/components/bracket/WheelArea";
 import { Pill } from "@/components/ui/Pill";
 import type { GetTeam } from "@/hooks/useTeams";
 
 export interface BracketViewProps {
   sport: Sport;
-  bracket: Bracket;
+  season: number;
+  site: Site;
   getTeam: GetTeam;
   onOpenGame: (gameId: string) => void;
 }
@@ -39,14 +39,18 @@ function getCellStyle({ x, y }: Point): ViewStyle {
 
 function MeasuredTree({
   viewport,
-  bracket,
+  site,
+  season,
   onOpenGame,
   sport,
   getTeam,
 }: BracketViewProps & { viewport: Size }) {
-  const { nodes, season, championId } = bracket;
-  const currentNode = findCurrentNode(nodes);
-  const panZoom = usePanZoom(viewport, currentNode ? getNodeCenter(currentNode) : CHAMPION_ORIGIN);
+  const { nodes, winnerId } = site;
+  const layout = computeLayout(getFormat(sport, site.stage));
+  const frame = { tree: layout.size, viewport };
+  const currentNode = winnerId ? undefined : findCurrentNode(nodes);
+  const focus = currentNode ? layout.getOrigin(currentNode.slot) : layout.championOrigin;
+  const panZoom = usePanZoom(frame, () => findOpeningTransform(layout.cardOrigins, focus, frame));
 
   function openTappedGame(gameId: string) {
     if (!panZoom.wasLastInputDrag()) onOpenGame(gameId);
@@ -57,31 +61,31 @@ function MeasuredTree({
       <WheelArea onWheel={panZoom.applyWheel}>
         <GestureDetector gesture={panZoom.gesture}>
           <View collapsable={false} style={styles.fill}>
-            <Animated.View style={[styles.tree, panZoom.treeStyle]}>
-              <Connectors sport={sport} />
-              {ROUNDS.map(({ number, label, accent }) => (
+            <Animated.View style={[styles.tree, layout.size, panZoom.treeStyle]}>
+              <Connectors site={site} layout={layout} />
+              {layout.headings.map(({ round, label, origin }) => (
                 <Pill
-                  key={number}
+                  key={round}
                   label={label}
-                  accent={accent}
-                  style={[getCellStyle(getHeadingOrigin(number)), styles.heading]}
+                  accent={getRoundAccent(site, round)}
+                  style={[getCellStyle(origin), styles.heading]}
                 />
               ))}
               {nodes.map((node) => (
                 <NodeCard
                   key={node.id}
-                  sport={sport}
+                  site={site}
                   node={node}
                   getTeam={getTeam}
                   onOpenGame={openTappedGame}
-                  onFocus={() => panZoom.revealPoint(getNodeCenter(node))}
-                  style={getCellStyle(getNodeOrigin(node))}
+                  onFocus={() => panZoom.revealPoint(getCardCenter(layout.getOrigin(node.slot)))}
+                  style={getCellStyle(layout.getOrigin(node.slot))}
                 />
               ))}
               <ChampionCard
-                season={season}
-                champion={championId ? getTeam(championId) : null}
-                style={getCellStyle(CHAMPION_ORIGIN)}
+                title={formatWinnerTitle(site, sport, season)}
+                champion={winnerId ? getTeam(winnerId) : null}
+                style={getCellStyle(layout.championOrigin)}
               />
             </Animated.View>
           </View>
@@ -116,6 +120,6 @@ export function BracketTree(props: BracketViewProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tree: { position: "absolute", ...TREE_SIZE, transformOrigin: "top left" },
+  tree: { position: "absolute", transformOrigin: "top left" },
   heading: { justifyContent: "center", paddingVertical: 9 },
 });

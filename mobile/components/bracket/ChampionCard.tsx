@@ -10,17 +10,17 @@ import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 
 interface ChampionCardProps {
-  season: number;
+  title: string;
   champion: Team | null;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ChampionCard({ season, champion, style }: ChampionCardProps) {
+export function ChampionCard({ title, champion, style }: ChampionCardProps) {
   return (
     <LinearGradient colors={[BRAND.navyLight, BRAND.navy]} style={[styles.card, style]}>
       <Icon name={champion ? "trophy" : "trophy-outline"} size={36} style={styles.gold} />
       <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.gold}>
-        {season} national champion
+        {title}
       </Text>
       <View style={styles.team}>
         {champion && <TeamMark team={champion} size={32} />}

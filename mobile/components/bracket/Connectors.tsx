@@ -1,9 +1,9 @@
-import type { Sport } from "@chalkline/core/games/sports";
+import type { Site } from "@chalkline/core/schemas/tournament";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { getRoundAccent } from "@/components/bracket/labels";
-import { listConnectors, TREE_SIZE } from "@/components/bracket/layout";
+import type { TreeLayout } from "@/components/bracket/layout";
 import { useTheme } from "@/hooks/useTheme";
 
 export const LOSER_DASH_PATTERN = "2 7";
@@ -11,21 +11,25 @@ export const LOSER_DASH_PATTERN = "2 7";
 /** Android draws an SVG into one bitmap, which at full density nears its 100 MB limit. */
 const RASTER_SCALE = Math.min(1, 1.5 / PixelRatio.get());
 
-export function Connectors({ sport }: { sport: Sport }) {
+export function Connectors({ site, layout }: { site: Site; layout: TreeLayout }) {
   const { accents } = useTheme();
+  // An opener leads nowhere until its pool is known.
+  const connectors = layout.connectors.filter(
+    ({ fromSlot }) => site.nodes[fromSlot - 1]?.nextWinNodeId,
+  );
   return (
     <View aria-hidden style={styles.raster}>
       <Svg
-        width={TREE_SIZE.width * RASTER_SCALE}
-        height={TREE_SIZE.height * RASTER_SCALE}
-        viewBox={`0 0 ${TREE_SIZE.width} ${TREE_SIZE.height}`}
+        width={layout.size.width * RASTER_SCALE}
+        height={layout.size.height * RASTER_SCALE}
+        viewBox={`0 0 ${layout.size.width} ${layout.size.height}`}
       >
-        {listConnectors(sport).map(({ path, round, isLoser }) => (
+        {connectors.map(({ path, round, isLoser }) => (
           <Path
             key={path}
             d={path}
             fill="none"
-            stroke={accents[getRoundAccent(round)].color}
+            stroke={accents[getRoundAccent(site, round)].color}
             strokeOpacity={0.7}
             strokeWidth={2.5}
             strokeLinecap="round"

@@ -1,14 +1,11 @@
 import { describeGame, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import type { BracketNode } from "@chalkline/core/schemas/bracket";
-import type { Sport } from "@chalkline/core/games/sports";
+import type { Site } from "@chalkline/core/schemas/tournament";
+import { NECESSITY_LABELS } from "@chalkline/core/tournaments/names";
+import { findSeed } from "@chalkline/core/tournaments/progress";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import {
-  describeTeamSource,
-  formatNodeStatus,
-  formatNodeTitle,
-  getRoundAccent,
-} from "@/components/bracket/labels";
+import { formatNodeStatus, formatNodeTitle, getRoundAccent } from "@/components/bracket/labels";
 import { NODE_HEIGHT } from "@/components/bracket/layout";
 import { NodeTeamRow, UndecidedTeamRow } from "@/components/bracket/NodeTeamRow";
 import { Pill } from "@/components/ui/Pill";
@@ -20,8 +17,10 @@ import type { GetTeam } from "@/hooks/useTeams";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
 interface NodeCardProps {
-  sport: Sport;
+  site: Site;
   node: BracketNode;
+  /** Replaces the game's number, where the card shows outside its site. */
+  title?: string;
   getTeam: GetTeam;
   onOpenGame: (gameId: string) => void;
   onFocus?: () => void;
@@ -29,30 +28,36 @@ interface NodeCardProps {
 }
 
 function getNodeNote({ necessity, path }: BracketNode): string | null {
-  if (necessity === "if_necessary") return "If necessary";
+  if (necessity === "if_necessary") return NECESSITY_LABELS.if_necessary;
   return path === "losers" ? "Elimination game" : null;
 }
 
-function describeMatchup({ sport, node, getTeam }: NodeCardProps): string {
+function describeMatchup({ node, getTeam }: NodeCardProps): string {
   const { game, teamIds } = node;
   if (game && hasScoreToShow(game))
     return describeGame(game, getTeam(game.awayId).short, getTeam(game.homeId).short);
-  const names = teamIds.map((id, index) =>
-    id ? getTeam(id).short : describeTeamSource(sport, node, index),
-  );
+  const names = teamIds.map((id, index) => (id ? getTeam(id).short : node.placeholders[index]));
   return `${names.join(" vs ")}, ${formatNodeStatus(node)}`;
 }
 
 export function NodeCard(props: NodeCardProps) {
-  const { sport, node, getTeam, onOpenGame, onFocus, style } = props;
+  const {
+    site,
+    node,
+    title = formatNodeTitle(site, node),
+    getTeam,
+    onOpenGame,
+    onFocus,
+    style,
+  } = props;
   const styles = useStyles();
-  const { color } = useTheme().accents[getRoundAccent(node.round)];
+  const { color } = useTheme().accents[getRoundAccent(site, node.round)];
   const { game } = node;
   const isLive = game?.status === "live";
   const note = getNodeNote(node);
 
   const cardProps = {
-    "aria-label": [formatNodeTitle(node), describeMatchup(props), note].filter(Boolean).join(", "),
+    "aria-label": [title, describeMatchup(props), note].filter(Boolean).join(", "),
     onFocus,
     style: [
       styles.card,
@@ -66,8 +71,13 @@ export function NodeCard(props: NodeCardProps) {
       <View style={[styles.roundEdge, { backgroundColor: isLive ? BRAND.gold : color }]} />
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={{ color }}>
-            {formatNodeTitle(node)}
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={{ color }}
+          >
+            {title}
           </Text>
           {note && (
             <Text variant="meta" color="secondary" maxFontSizeMultiplier={1}>
@@ -83,9 +93,14 @@ export function NodeCard(props: NodeCardProps) {
       </View>
       {node.teamIds.map((teamId, index) =>
         teamId ? (
-          <NodeTeamRow key={index} team={getTeam(teamId)} game={game} />
+          <NodeTeamRow
+            key={index}
+            team={getTeam(teamId)}
+            seed={findSeed(site, teamId)}
+            game={game}
+          />
         ) : (
-          <UndecidedTeamRow key={index} label={describeTeamSource(sport, node, index)} />
+          <UndecidedTeamRow key={index} label={node.placeholders[index]} />
         ),
       )}
     </>

@@ -3,6 +3,7 @@ import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { View } from "react-native";
 
+import { SeedPrefix } from "@/components/bracket/SeedPrefix";
 import { Score } from "@/components/scores/Score";
 import { Icon } from "@/components/ui/Icon";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -12,7 +13,13 @@ import { createThemedStyles } from "@/hooks/useTheme";
 
 const MARK_SIZE = 28;
 
-export function NodeTeamRow({ team, game }: { team: Team; game: Game | null }) {
+interface NodeTeamRowProps {
+  team: Team;
+  seed: number | null;
+  game: Game | null;
+}
+
+export function NodeTeamRow({ team, seed, game }: NodeTeamRowProps) {
   const styles = useStyles();
   const side = game?.homeId === team.id ? "home" : "away";
   const winningSide = game && getWinningSide(game);
@@ -31,6 +38,7 @@ export function NodeTeamRow({ team, game }: { team: Team; game: Game | null }) {
         numberOfLines={1}
         style={[styles.name, hasWon && styles.winner]}
       >
+        <SeedPrefix seed={seed} />
         {team.short}
       </Text>
       {hasWon && <Icon name="caret-forward" size={12} color="win" />}
@@ -46,13 +54,15 @@ export function NodeTeamRow({ team, game }: { team: Team; game: Game | null }) {
   );
 }
 
-export function UndecidedTeamRow({ label }: { label: string }) {
+export function UndecidedTeamRow({ label }: { label: string | null | undefined }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <View style={styles.emptyMark} />
       <Text
+        variant="small"
         color="secondary"
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.undecided}
       >
@@ -66,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   name: { flex: 1 },
   winner: { fontWeight: "800" },
-  undecided: { fontStyle: "italic" },
+  undecided: { flex: 1, fontStyle: "italic" },
   emptyMark: {
     width: MARK_SIZE,
     height: MARK_SIZE,

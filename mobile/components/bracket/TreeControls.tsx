@@ -4,8 +4,7 @@ import Svg, { Line } from "react-native-svg";
 import { LOSER_DASH_PATTERN } from "@/components/bracket/Connectors";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/layout";
-import { SHADOWS } from "@/constants/theme";
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
 const ZOOM_STEP = 1.3;
@@ -39,7 +38,7 @@ function LegendEntry({ label, dashPattern }: { label: string; dashPattern?: stri
   );
 }
 
-/** The legend and the zoom buttons, floating over the bottom of the tree. */
+/** The legend and the zoom buttons, in a bar under the tree. */
 export function TreeControls({ onZoom, onFit }: TreeControlsProps) {
   const styles = useStyles();
   return (
@@ -57,23 +56,14 @@ export function TreeControls({ onZoom, onFit }: TreeControlsProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
-    position: "absolute",
-    bottom: SPACING.medium,
-    alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
-    paddingRight: SPACING.tight,
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-    boxShadow: SHADOWS.floating,
-  },
-  legend: {
     paddingLeft: SPACING.gutter,
-    paddingRight: SPACING.medium,
-    borderRightWidth: 1,
-    borderRightColor: colors.border,
+    paddingRight: SPACING.tight,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
   },
+  legend: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.medium },
   legendEntry: { flexDirection: "row", alignItems: "center", gap: 6 },
 }));

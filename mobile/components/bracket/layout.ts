@@ -1,9 +1,31 @@
-import { WIRING } from "@chalkline/core/tournaments/formats";
-import type { Sport } from "@chalkline/core/games/sports";
+import { type Format, getMatchup, type Matchup } from "@chalkline/core/tournaments/formats";
 
 export interface Point {
   x: number;
   y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Connector {
+  path: string;
+  fromSlot: number;
+  /** The round that it reaches. */
+  round: number;
+  isLoser: boolean;
+}
+
+export interface TreeLayout {
+  size: Size;
+  getOrigin: (slot: number) => Point;
+  championOrigin: Point;
+  /** The origin of every card, the champion's included. */
+  cardOrigins: Point[];
+  headings: { round: number; label: string; origin: Point }[];
+  connectors: Connector[];
 }
 
 export const NODE_WIDTH = 260;
@@ -11,80 +33,98 @@ export const NODE_HEIGHT = 132;
 
 const PADDING = 20;
 const HEADING_HEIGHT = 44;
-const COLUMN_PITCH = NODE_WIDTH + 60;
+const COLUMN_GAP = 60;
+const COLUMN_PITCH = NODE_WIDTH + COLUMN_GAP;
 const ROW_PITCH = NODE_HEIGHT + 20;
 
-/** The pools mirror each other, so that softball's crossover joins two neighbouring losers' paths. */
-const ROWS_BY_SLOT: Record<number, number> = {
-  1: 0,
-  2: 1,
-  7: 0.5,
-  5: 2,
-  9: 2,
-  11: 0.5,
-  13: 1.5,
-  3: 4.2,
-  4: 5.2,
-  8: 4.7,
-  6: 3.2,
-  10: 3.2,
-  12: 4.2,
-  14: 5.2,
-  15: 1.9,
-  16: 2.9,
-  17: 3.9,
-};
-const LAST_ROW = Math.max(...Object.values(ROWS_BY_SLOT));
-const FINAL_ROUND = 5;
-
-function getCellOrigin(round: number, row: number): Point {
-  return { x: PADDING + (round - 1) * COLUMN_PITCH, y: PADDING + HEADING_HEIGHT + row * ROW_PITCH };
-}
-
-export function getNodeOrigin({ round, slot }: { round: number; slot: number }): Point {
-  return getCellOrigin(round, ROWS_BY_SLOT[slot] ?? 0);
-}
-
-export function getNodeCenter(node: { round: number; slot: number }): Point {
-  const { x, y } = getNodeOrigin(node);
+export function getCardCenter({ x, y }: Point): Point {
   return { x: x + NODE_WIDTH / 2, y: y + NODE_HEIGHT / 2 };
 }
 
-export function getHeadingOrigin(round: number): Point {
-  return { x: getCellOrigin(round, 0).x, y: PADDING };
+/**
+ * Maps each slot to its row. A matchup is centred between those whose winners it takes, one that
+ * takes none gets the next free row, and a rematch goes under the game before it.
+ */
+function assignRows(format: Format, final: Matchup): Map<number, number> {
+  const rows = new Map<number, number>();
+  let nextFreeRow = 0;
+
+  function placeMatchup(matchup: Matchup, isMirrored: boolean): number {
+    const feeders = matchup.sources.flatMap((source) =>
+      source.kind === "winner" ? getMatchup(format, source.slot) : [],
+    );
+    if (isMirrored) feeders.reverse();
+    // Mirroring the second pool puts the two losers' paths side by side, for a crossover.
+    const feederRows = feeders.map((feeder, index) =>
+      placeMatchup(feeder, matchup === final && index === 1),
+    );
+    const row =
+      feeders.length > 0 ? (Math.min(...feederRows) + Math.max(...feederRows)) / 2 : nextFreeRow++;
+    matchup.slots.forEach((slot, index) => rows.set(slot, row + index));
+    return row;
+  }
+  placeMatchup(final, false);
+  return rows;
 }
-
-export const CHAMPION_ORIGIN = getCellOrigin(FINAL_ROUND, 0.5);
-
-const lastCell = getCellOrigin(FINAL_ROUND, LAST_ROW);
-export const TREE_SIZE = {
-  width: lastCell.x + NODE_WIDTH + PADDING,
-  height: lastCell.y + NODE_HEIGHT + PADDING,
-};
 
 /** Runs level from `from` to the gutter before `to`, and curves to `to` inside that gutter. */
 function buildConnectorPath(from: Point, to: Point): string {
   if (from.x === to.x) return `M${from.x} ${from.y}V${to.y}`;
   const endX = to.x - NODE_WIDTH / 2;
-  const curveStartX = endX - (COLUMN_PITCH - NODE_WIDTH);
+  const curveStartX = endX - COLUMN_GAP;
   const middleX = (curveStartX + endX) / 2;
   return `M${from.x} ${from.y}H${curveStartX}C${middleX} ${from.y} ${middleX} ${to.y} ${endX} ${to.y}`;
 }
 
-/** One connector for each team that moves on, in the colour of the `round` that it reaches. */
-export function listConnectors(sport: Sport): { path: string; round: number; isLoser: boolean }[] {
-  const wiring = WIRING[sport];
-  const getCenter = (slot: number) => getNodeCenter({ slot, round: wiring[slot - 1]?.round ?? 1 });
-  return wiring.flatMap(({ number, round, sources, rematchOf }) => {
-    const origins = rematchOf ? [{ outcome: "winner", matchupNumber: rematchOf }] : sources;
-    return origins.map(({ outcome, matchupNumber }) => {
-      // A pool's line to the finals leaves from the game that is always played.
-      const fromNumber = rematchOf ?? wiring[matchupNumber - 1]?.rematchOf ?? matchupNumber;
-      return {
-        path: buildConnectorPath(getCenter(fromNumber), getCenter(number)),
-        round,
-        isLoser: outcome === "loser",
-      };
-    });
+/** One connector for each team that moves on, and one from each game to its rematch. */
+function listConnectors({ matchups }: Format, getOrigin: TreeLayout["getOrigin"]): Connector[] {
+  return matchups.flatMap(({ slots, sources, round }) => {
+    const connect = (fromSlot: number, toSlot: number, isLoser: boolean): Connector => {
+      const path = buildConnectorPath(
+        getCardCenter(getOrigin(fromSlot)),
+        getCardCenter(getOrigin(toSlot)),
+      );
+      return { path, fromSlot, round, isLoser };
+    };
+    const [firstSlot, ...rematchSlots] = slots;
+    const lastSlot = rematchSlots.at(-1);
+    return [
+      ...sources.flatMap((source) =>
+        source.kind === "entrant" ? [] : connect(source.slot, firstSlot, source.kind === "loser"),
+      ),
+      ...(lastSlot ? [connect(firstSlot, lastSlot, false)] : []),
+    ];
   });
+}
+
+/** Lays `format` out in one column a round, with the champion's card above the deciding games. */
+export function computeLayout(format: Format): TreeLayout {
+  const final = getMatchup(format, Math.max(...format.matchups.flatMap(({ slots }) => slots)));
+  const rows = assignRows(format, final);
+  const getRow = (slot: number) => rows.get(slot) ?? 0;
+  const championRow = getRow(final.slots[0]) - 1;
+  const firstRow = Math.min(0, championRow);
+
+  const getColumnX = (round: number) => COLUMN_GAP + (round - 1) * COLUMN_PITCH;
+  const getRowY = (row: number) => PADDING + HEADING_HEIGHT + (row - firstRow) * ROW_PITCH;
+  const getOrigin = (slot: number) => ({
+    x: getColumnX(getMatchup(format, slot).round),
+    y: getRowY(getRow(slot)),
+  });
+  const championOrigin = { x: getColumnX(final.round), y: getRowY(championRow) };
+  return {
+    size: {
+      width: getColumnX(final.round) + NODE_WIDTH + COLUMN_GAP,
+      height: getRowY(Math.max(...rows.values())) + NODE_HEIGHT + PADDING,
+    },
+    getOrigin,
+    championOrigin,
+    cardOrigins: [...[...rows.keys()].map(getOrigin), championOrigin],
+    headings: format.roundNames.map((label, index) => ({
+      round: index + 1,
+      label,
+      origin: { x: getColumnX(index + 1), y: PADDING },
+    })),
+    connectors: listConnectors(format, getOrigin),
+  };
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
@@ -5,9 +6,8 @@ import type { Point } from "@/components/bracket/layout";
 import {
   centerOn,
   clampTransform,
+  type Frame,
   getFitScale,
-  getOpeningScale,
-  type Size,
   type ViewTransform,
   zoomAround,
 } from "@/components/bracket/viewTransform";
@@ -17,8 +17,9 @@ const ANIMATION = { duration: 300, easing: Easing.out(Easing.cubic) };
 const GLIDE_SECONDS = 0.1;
 
 /** Pan and zoom of the tree. The state is in shared values, so moving it renders nothing. */
-export function usePanZoom(viewport: Size, initialCenter: Point) {
-  const transform = useSharedValue(centerOn(initialCenter, getOpeningScale(viewport), viewport));
+export function usePanZoom(frame: Frame, getOpeningTransform: () => ViewTransform) {
+  const [openingTransform] = useState(getOpeningTransform);
+  const transform = useSharedValue(openingTransform);
   const isPointerDown = useSharedValue(false);
   const isDrag = useSharedValue(false);
 
@@ -30,7 +31,7 @@ export function usePanZoom(viewport: Size, initialCenter: Point) {
   function getPannedTransform(deltaX: number, deltaY: number) {
     "worklet";
     const { x, y, scale } = transform.get();
-    return clampTransform({ x: x + deltaX, y: y + deltaY, scale }, viewport);
+    return clampTransform({ x: x + deltaX, y: y + deltaY, scale }, frame);
   }
 
   const pan = Gesture.Pan()
@@ -47,7 +48,7 @@ export function usePanZoom(viewport: Size, initialCenter: Point) {
     .onFinalize(() => isPointerDown.set(false));
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    transform.set(zoomAround(transform.get(), scaleChange, { x: focalX, y: focalY }, viewport));
+    transform.set(zoomAround(transform.get(), scaleChange, { x: focalX, y: focalY }, frame));
   });
 
   const treeStyle = useAnimatedStyle(() => {
@@ -55,22 +56,22 @@ export function usePanZoom(viewport: Size, initialCenter: Point) {
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  const viewportCenter = { x: viewport.width / 2, y: viewport.height / 2 };
+  const viewportCenter = { x: frame.viewport.width / 2, y: frame.viewport.height / 2 };
   return {
     gesture: Gesture.Simultaneous(pan, pinch),
     treeStyle,
     /** A browser sends a click after a mouse drag, because the node moved with the pointer. */
     wasLastInputDrag: () => isDrag.get(),
     zoomBy: (factor: number) =>
-      animateTo(zoomAround(transform.get(), factor, viewportCenter, viewport)),
-    fitToScreen: () => animateTo(centerOn(initialCenter, getFitScale(viewport), viewport)),
+      animateTo(zoomAround(transform.get(), factor, viewportCenter, frame)),
+    fitToScreen: () => animateTo(centerOn(viewportCenter, getFitScale(frame), frame)),
     applyWheel: (deltaX: number, factor: number, focus: Point) =>
-      transform.set(zoomAround(getPannedTransform(-deltaX, 0), factor, focus, viewport)),
+      transform.set(zoomAround(getPannedTransform(-deltaX, 0), factor, focus, frame)),
     /** For keyboard focus. A press also focuses its node, and must not move it away. */
     revealPoint: (point: Point) => {
       if (isPointerDown.get()) return;
       isDrag.set(false);
-      animateTo(centerOn(point, transform.get().scale, viewport));
+      animateTo(centerOn(point, transform.get().scale, frame));
     },
   };
 }

@@ -5,6 +5,7 @@ import { forecastSeason, type SeasonForecast } from "@chalkline/core/forecast/st
 import { isCountedFinal, type FinalGame } from "@chalkline/core/games/results";
 import { findRecordDifferences } from "@chalkline/core/rankings/records";
 import type { RecordDifference } from "@chalkline/core/schemas/teams";
+import type { StatedField } from "@chalkline/core/schemas/tournament";
 import {
   inferSeasonStructure,
   STRUCTURE_FIELDS,
@@ -14,6 +15,7 @@ import { SCHEDULE_FIELDS } from "@chalkline/core/seasons/scheduleGame";
 
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
+import { loadStatedField } from "../../ingest/brackets/statedField";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { listOfficialRecords } from "./officialRecords";
@@ -29,6 +31,9 @@ export const REPORTED_COLUMNS = [
   "reportedPostseason",
 ] as const;
 
+/** The columns of `games` that a recalculation writes. */
+export const DERIVED_COLUMNS = [...STRUCTURE_FIELDS, "pregame", "bracketNodeId", "stakes"] as const;
+
 export interface SeasonTeam {
   id: string;
   conferenceId: string | null;
@@ -41,6 +46,7 @@ export interface SeasonInputs {
   /** The teams whose finals or box lines changed. */
   changedTeamIds: string[];
   loadTeams: () => Promise<SeasonTeam[]>;
+  loadField: () => Promise<StatedField>;
   /** The rows of `games`, whose inferred columns are still those of the previous recalculation. */
   loadStoredGames: () => ReturnType<typeof listStoredGames>;
   /** Every game with its current structure, in playing order. */
@@ -60,7 +66,7 @@ export type RecalculationStep = (
 function listStoredGames(database: Database, scope: SportSeason) {
   return database
     .selectFrom("games")
-    .select(["id", ...SCHEDULE_FIELDS, ...REPORTED_COLUMNS, ...STRUCTURE_FIELDS, "pregame"])
+    .select(["id", ...SCHEDULE_FIELDS, ...REPORTED_COLUMNS, ...DERIVED_COLUMNS])
     .where((builder) => builder.and(scope))
     .execute();
 }
@@ -71,11 +77,13 @@ export function createSeasonInputs(
   changedTeamIds: string[],
 ): SeasonInputs {
   const loadTeams = once(() => selectSeasonTeams(database, scope).execute());
+  const loadField = once(() => loadStatedField(database, scope));
   const loadStoredGames = once(() => listStoredGames(database, scope));
   const loadGames = once(async () => {
     const members = (await loadTeams()).filter((team) => team.divisionOne);
     const conferenceIds = new Map(members.map((team) => [team.id, team.conferenceId]));
-    return inferSeasonStructure(await loadStoredGames(), { sport: scope.sport, conferenceIds });
+    const league = { sport: scope.sport, conferenceIds, field: await loadField() };
+    return inferSeasonStructure(await loadStoredGames(), league);
   });
   const loadFinals = once(async () => (await loadGames()).filter(isCountedFinal));
   const loadRecordDifferences = once(async () =>
@@ -90,6 +98,7 @@ export function createSeasonInputs(
     scope,
     changedTeamIds,
     loadTeams,
+    loadField,
     loadStoredGames,
     loadGames,
     loadFinals,

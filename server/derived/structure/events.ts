@@ -4,7 +4,7 @@ type Pregame = Pick<Game, "series" | "pregame">;
 
 declare module "../../platform/database/events" {
   interface Events {
-    /** Inference changed these games' stage or site. Their rows are locked. */
+    /** Inference changed these games' stage, site or stakes. Their rows are locked. */
     gamesRelabeled: Pick<
       Game,
       "id" | "sport" | "season" | "date" | "homeId" | "awayId" | "status"

@@ -1,6 +1,7 @@
 import { pick } from "es-toolkit";
 import { sql } from "kysely";
 
+import { isTournamentStage } from "@chalkline/core/games/stages";
 import type { Game } from "@chalkline/core/schemas/games";
 import { STRUCTURE_FIELDS } from "@chalkline/core/seasons/inferSeasonStructure";
 import { calculatePregames } from "@chalkline/core/seasons/pregame";
@@ -11,12 +12,13 @@ import { findSeasonPolls } from "../../ingest/polls/storePoll";
 import { serializeRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import type { SeasonInputs } from "../seasonInputs/seasonInputs";
+import { DERIVED_COLUMNS, type SeasonInputs } from "../seasonInputs/seasonInputs";
+import { loadPlacements } from "../tournaments/placements";
 
-const LABEL_FIELDS = ["stage", "neutral", "hostBatsFirst"] as const;
+const LABEL_FIELDS = ["stage", "neutral", "hostBatsFirst", "stakes"] as const;
 
 interface StructureChange {
-  row: Pick<Game, "id" | (typeof STRUCTURE_FIELDS)[number] | "pregame">;
+  row: Pick<Game, "id" | (typeof DERIVED_COLUMNS)[number]>;
   isRelabeled: boolean;
 }
 
@@ -31,14 +33,21 @@ async function listChanges(database: Database, inputs: SeasonInputs): Promise<St
   const differences = await inputs.loadRecordDifferences();
   const { homeWinProbabilities } = await inputs.loadForecast();
   const pregames = calculatePregames(games, polls, differences, homeWinProbabilities);
+  const placements = await loadPlacements(database, inputs);
   const storedGames = new Map((await inputs.loadStoredGames()).map((game) => [game.id, game]));
   return games.flatMap((game) => {
     const stored = storedGames.get(game.id);
-    const pregame = pregames.get(game.id) ?? null;
-    const hasChanged = (field: (typeof STRUCTURE_FIELDS)[number]) =>
-      !isSameValue(game[field], stored?.[field]);
-    if (!STRUCTURE_FIELDS.some(hasChanged) && isSameValue(pregame, stored?.pregame)) return [];
-    const row = { id: game.id, ...pick(game, STRUCTURE_FIELDS), pregame };
+    const placement = placements.get(game.id);
+    const row = {
+      id: game.id,
+      pregame: pregames.get(game.id) ?? null,
+      bracketNodeId: placement?.bracketNodeId ?? null,
+      stakes: placement?.stakes ?? null,
+      ...pick(game, STRUCTURE_FIELDS),
+    };
+    const hasChanged = (column: (typeof DERIVED_COLUMNS)[number]) =>
+      !isSameValue(row[column], stored?.[column]);
+    if (!DERIVED_COLUMNS.some(hasChanged)) return [];
     return { row, isRelabeled: LABEL_FIELDS.some(hasChanged) };
   });
 }
@@ -62,6 +71,8 @@ async function updateUnlockedGames(database: Database, changes: StructureChange[
       day_order = settled.day_order,
       series = settled.series,
       pregame = settled.pregame,
+      bracket_node_id = settled.bracket_node_id,
+      stakes = settled.stakes,
       updated_at = games.updated_at + interval '1 millisecond'
     from json_populate_recordset(null::games, ${serializeRows(changes.map(({ row }) => row))}) settled
     where games.id = settled.id and games.id in (select id from unlocked)
@@ -95,7 +106,7 @@ export async function storeSeasonStructure(
   const updatedGames = await updateUnlockedGames(transaction.database, changes);
   for (const game of updatedGames) {
     publishGame(transaction, game);
-    if (game.bracketNodeId) transaction.publish(`bracket:${game.sport}`);
+    if (isTournamentStage(game.stage)) transaction.publish(`bracket:${game.sport}`);
   }
 
   const relabeledIds = new Set(
@@ -103,6 +114,7 @@ export async function storeSeasonStructure(
   );
   const relabeledGames = updatedGames.filter((game) => relabeledIds.has(game.id));
   if (relabeledGames.length > 0) {
+    transaction.publish(`bracket:${inputs.scope.sport}`);
     await publishGameLogs(
       transaction,
       relabeledGames.map((game) => game.id),

@@ -1,19 +1,19 @@
-import { runTransaction } from "../../platform/database/transaction";
+import { isTournamentStage } from "@chalkline/core/games/stages";
+
 import type { Feature } from "../../platform/feature";
-import { updateBrackets } from "./gameChanges";
-import { linkBracketGames } from "./linkGames";
-import { bracketLinkQueue, queueBracketLinking } from "./linkQueue";
-import { registerBracketAdminRoutes, registerBracketRoutes } from "./routes";
+import { registerTournamentAdminRoutes } from "./adminRoutes";
+import { registerTournamentRoutes } from "./routes";
 
 export const bracketFeature: Feature = {
-  registerRoutes: registerBracketRoutes,
-  registerAdminRoutes: registerBracketAdminRoutes,
-  queues: [bracketLinkQueue],
-  eventHandlers: { gamesChanged: updateBrackets, bracketOpenersChanged: queueBracketLinking },
-  startWorkers: (context) =>
-    context.jobs.startWorker(bracketLinkQueue, 1, async (keys) => {
-      for (const key of keys) {
-        await runTransaction(context, (transaction) => linkBracketGames(transaction, key));
+  registerRoutes: registerTournamentRoutes,
+  registerAdminRoutes: registerTournamentAdminRoutes,
+  eventHandlers: {
+    gamesChanged(transaction, changes) {
+      for (const { previous, current } of changes) {
+        if ([previous, current].some((game) => game && isTournamentStage(game.stage)))
+          transaction.publish(`bracket:${current.sport}`);
       }
-    }),
+      return Promise.resolve();
+    },
+  },
 };

@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { replaceId } from "../../platform/database/replaceId";
 import type { Feature } from "../../platform/feature";
 
@@ -6,6 +8,13 @@ export const bracketOpenersFeature: Feature = {
     async teamMerged({ database }, mapping) {
       await replaceId(database, "bracketOpeners", "homeId", mapping);
       await replaceId(database, "bracketOpeners", "awayId", mapping);
+      await replaceId(database, "tournamentSites", "hostId", mapping);
+      await replaceId(database, "tournamentSites", "winnerId", mapping);
+      await database
+        .updateTable("tournamentSites")
+        .set({ teamIds: sql`array_replace(team_ids, ${mapping.fromId}, ${mapping.toId})` })
+        .where(sql<boolean>`${mapping.fromId} = any(team_ids)`)
+        .execute();
     },
   },
 };

@@ -1,8 +1,11 @@
 import type { BracketOpener } from "@chalkline/core/schemas/bracket";
-import type { Sport } from "@chalkline/core/games/sports";
+import type { StatedSite } from "@chalkline/core/schemas/tournament";
+
+import type { SportSeason } from "../../catalog/seasons/seasons";
 
 declare module "../../platform/database/schema" {
   interface Schema {
-    bracketOpeners: BracketOpener & { sport: Sport; season: number; slot: number };
+    bracketOpeners: SportSeason & BracketOpener & { slot: number };
+    tournamentSites: SportSeason & StatedSite;
   }
 }

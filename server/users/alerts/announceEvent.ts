@@ -1,6 +1,8 @@
+import { compact } from "es-toolkit";
 import { sql } from "kysely";
 
 import type { Game, Side } from "@chalkline/core/schemas/games";
+import { describeStakes } from "@chalkline/core/tournaments/describeStakes";
 
 import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
 import type { Database } from "../../platform/database/schema";
@@ -25,15 +27,26 @@ function selectFollowerIds(database: Database, targetType: "team" | "player", ta
     .where("targetId", "in", targetIds);
 }
 
+/** The stakes come from the stored row, because the game writer's copy of a game has none. */
 async function findMatchup(database: Database, game: Game): Promise<Matchup | undefined> {
-  const teamNames = await database
+  const stored = await database
     .selectFrom("games")
-    .innerJoin("teams as home", "home.id", "games.homeId")
-    .innerJoin("teams as away", "away.id", "games.awayId")
-    .select(["home.short as home", "away.short as away"])
-    .where("games.id", "=", game.id)
+    .select(["homeId", "awayId", "stakes"])
+    .where("id", "=", game.id)
     .executeTakeFirst();
-  return teamNames && { game, teamNames };
+  if (!stored) return undefined;
+
+  const teams = await database
+    .selectFrom("teams")
+    .select(["id", "short"])
+    .where("id", "in", compact([stored.homeId, stored.awayId, stored.stakes?.opponentId]))
+    .execute();
+  const getTeamName = (teamId: string) => teams.find(({ id }) => id === teamId)?.short ?? "";
+  return {
+    game,
+    teamNames: { home: getTeamName(stored.homeId), away: getTeamName(stored.awayId) },
+    stakes: describeStakes({ ...game, ...stored }, getTeamName),
+  };
 }
 
 /** Returns the text of the first play that reached the score of `game`. */

@@ -8,12 +8,14 @@ import { formatInningsPitched } from "@chalkline/core/format/innings";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
 import { SPORT_LABELS } from "@chalkline/core/games/sports";
+import type { StakesDescription } from "@chalkline/core/tournaments/describeStakes";
 
 import type { MessageContent } from "./messages";
 
 export interface Matchup {
   game: Game;
   teamNames: Record<Side, string>;
+  stakes: StakesDescription | null;
 }
 
 interface PlayerLine {
@@ -25,13 +27,17 @@ interface PlayerLine {
 const BATTING_STAT_NAMES = ["HR", "RBI", "R", "BB", "SB"] as const;
 const PITCHING_STAT_NAMES = ["H", "ER", "BB", "SO"] as const;
 
-export function buildStartMessage({ game, teamNames }: Matchup): MessageContent {
+function buildBody({ sport }: Game, ...parts: (string | undefined)[]): string {
+  return [SPORT_LABELS[sport], ...parts].filter(Boolean).join(" · ");
+}
+
+export function buildStartMessage({ game, teamNames, stakes }: Matchup): MessageContent {
   const gameLabel = game.gameNumber > 1 ? `Game ${game.gameNumber}` : "The game";
   return {
     kind: "gameStart",
     gameId: game.id,
     title: formatMatchup(game, teamNames.away, teamNames.home),
-    body: `${SPORT_LABELS[game.sport]} · ${gameLabel} is underway.`,
+    body: buildBody(game, stakes?.text, `${gameLabel} is underway.`),
   };
 }
 
@@ -45,18 +51,18 @@ export function buildScoringMessage(
     kind: "scoring",
     gameId: game.id,
     title: formatScoreLine(game, teamNames.away, teamNames.home),
-    body: `${SPORT_LABELS[game.sport]} · ${formatGameStatus(game)} · ${playText ?? summary}`,
+    body: buildBody(game, formatGameStatus(game), playText ?? summary),
   };
 }
 
-export function buildFinalMessage({ game, teamNames }: Matchup): MessageContent {
+export function buildFinalMessage({ game, teamNames, stakes }: Matchup): MessageContent {
   const winningSide = getWinningSide(game);
   const result = winningSide ? `${teamNames[winningSide]} wins.` : "The game ends in a tie.";
   return {
     kind: "final",
     gameId: game.id,
     title: `${formatGameStatus(game)}: ${formatScoreLine(game, teamNames.away, teamNames.home)}`,
-    body: `${SPORT_LABELS[game.sport]} · ${result}`,
+    body: buildBody(game, stakes?.event, stakes?.detail ? `${stakes.detail}.` : result),
   };
 }
 

@@ -37,7 +37,9 @@ async function runImport(context: DataContext, paths: string[], options: Command
 
 export function registerImportCommands(program: Command, runWithDatabase: DatabaseRunner): void {
   addSeasonCommand(program, "import")
-    .description("load teams, polls, rosters, games, box lines, plays and bracket openers from CSV")
+    .description(
+      "load teams, polls, rosters, games, box lines, plays and the tournament field from CSV",
+    )
     .addOption(new Option("--date-order <order>", "how to read 3/4/2025").choices(DATE_ORDERS))
     .argument("<paths...>", "a directory, or files named as in games.csv or batting.csv.gz")
     .action((paths: string[], options: CommandOptions) =>

@@ -13,6 +13,7 @@ const FILE_KINDS = [
   "fielding",
   "plays",
   "bracket",
+  "field",
 ] as const;
 type FileKind = (typeof FILE_KINDS)[number];
 

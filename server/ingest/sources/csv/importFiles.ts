@@ -6,6 +6,7 @@ import type { DateOrder } from "./dates";
 import { findImportFiles } from "./findImportFiles";
 import { finishBulkLoad } from "./finishBulkLoad";
 import { importBracket } from "./importBracket";
+import { importField } from "./importField";
 import { importGames } from "./importGames";
 import { importPolls } from "./importPolls";
 import { importRosters } from "./importRosters";
@@ -46,6 +47,7 @@ export async function importFiles(
   if (files.rosters) await catchFileError(run, files.rosters, importRosters);
   await importGames(run, files);
   if (files.bracket) await catchFileError(run, files.bracket, importBracket);
+  if (files.field) await catchFileError(run, files.field, importField);
 
   onProgress("Calculating the power index, standings and season stats");
   await finishBulkLoad(context);

@@ -7,6 +7,7 @@ import {
   fieldingStatsSchema,
   pitchingStatsSchema,
 } from "@chalkline/core/schemas/stats";
+import { citySchema, nationalSeedSchema, seedSchema } from "@chalkline/core/schemas/tournament";
 
 import {
   colorCell,
@@ -135,4 +136,12 @@ export const bracketRowSchema = z.object({
   date: dateCell,
   home: nameCell,
   away: nameCell,
+});
+
+export const fieldRowSchema = z.object({
+  regional: citySchema.transform((name) => name.replace(/\s+regional$/i, "")),
+  team: nameCell,
+  seed: createNumberCell(seedSchema.optional()),
+  national_seed: createNumberCell(nationalSeedSchema.optional()),
+  host: flagCell,
 });

@@ -1,0 +1,79 @@
+import type { Sport } from "@chalkline/core/games/sports";
+import type { PostseasonRun } from "@chalkline/core/schemas/tournament";
+import { describeFinish } from "@chalkline/core/tournaments/describeFinish";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { SPACING } from "@/constants/layout";
+import { BRAND } from "@/constants/theme";
+import { usePolling } from "@/hooks/usePolling";
+import { useGetTeamPostseasonQuery } from "@/slices/tournament";
+import { joinDetails } from "@/utils/joinDetails";
+
+interface SeasonFinishProps {
+  sport: Sport;
+  season?: number;
+  teamId: string;
+}
+
+function RunPill({ run: { event, outcome, wins, losses } }: { run: PostseasonRun }) {
+  const hasWon = outcome === "won";
+  return (
+    <Pill
+      label={joinDetails(
+        hasWon ? `Won the ${event}` : event,
+        wins + losses > 0 && `${wins}-${losses}`,
+      )}
+      accent={hasWon ? "amber" : "slate"}
+      style={styles.pill}
+    />
+  );
+}
+
+/** How a team's season ended, with its way there. It renders nothing before the postseason. */
+export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
+  const navigation = useNavigation();
+  const query = useGetTeamPostseasonQuery({ teamId, season });
+  usePolling(query);
+  const postseason = query.currentData;
+  const finish = postseason && describeFinish(postseason, sport);
+  if (!finish) return null;
+
+  const { stage, outcome, siteId } = postseason.runs.at(-1) ?? {};
+  const hasWon = outcome === "won";
+  const openSite = siteId ? () => navigation.navigate("BracketSite", { siteId }) : undefined;
+  return (
+    <Card onPress={openSite} style={hasWon && stage === "world_series" && styles.champion}>
+      <View style={styles.header}>
+        <IconTile icon={hasWon ? "trophy" : "flag"} accent={hasWon ? "amber" : "slate"} />
+        <View style={styles.labels}>
+          <Text variant="caption" color="secondary">
+            {postseason.season} postseason
+          </Text>
+          <Text variant="cardTitle">{finish}</Text>
+        </View>
+        {openSite && <Icon name="chevron-forward" size={18} color="secondary" />}
+      </View>
+      {postseason.runs.length > 0 && (
+        <View style={styles.runs}>
+          {postseason.runs.map((run) => (
+            <RunPill key={run.stage} run={run} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  champion: { borderWidth: 2, borderColor: BRAND.gold },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.medium },
+  labels: { flex: 1 },
+  runs: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: SPACING.tight },
+  pill: { maxWidth: "100%" },
+});

@@ -1,7 +1,0 @@
-import type { SportSeason } from "../../catalog/seasons/seasons";
-
-declare module "../../platform/database/events" {
-  interface Events {
-    bracketOpenersChanged: SportSeason;
-  }
-}
