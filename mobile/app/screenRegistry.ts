@@ -1,4 +1,5 @@
 import { type Sport, SPORTS } from "@chalkline/core/games/sports";
+import { NATIONAL_STAGES, type NationalStage } from "@chalkline/core/games/stages";
 
 import { defineScreen } from "@/app/defineScreen";
 import type { LeaderParams } from "@/components/leaders/leaderParams";
@@ -8,6 +9,7 @@ const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 const parseSeason = (text: string) => Number(text) || undefined;
 const parseSport = (text: string) => SPORTS.find((sport) => sport === text);
+const parseRound = (text: string) => NATIONAL_STAGES.find((stage) => stage === text);
 
 export const TAB_SCREENS = {
   Scores: defineScreen<{ date?: string } | undefined>({ file: "DashboardScreen", path: "" }),
@@ -76,10 +78,15 @@ export const STACK_SCREENS = {
   Search: defineScreen({ file: "SearchScreen", path: "search" }),
   TeamPicker: defineScreen({ file: "TeamPickerScreen", path: "following/teams" }),
   Widget: defineScreen({ file: "WidgetScreen", path: "widget" }),
-  Bracket: defineScreen<{ sport?: Sport; season?: number } | undefined>({
+  Bracket: defineScreen<{ sport?: Sport; season?: number; round?: NationalStage } | undefined>({
     file: "BracketScreen",
     path: "bracket",
-    parse: { sport: parseSport, season: parseSeason },
+    parse: { sport: parseSport, season: parseSeason, round: parseRound },
+    options: EDGE_SWIPE_OPTIONS,
+  }),
+  BracketSite: defineScreen<{ siteId: string }>({
+    file: "BracketSiteScreen",
+    path: "bracket/:siteId",
     options: EDGE_SWIPE_OPTIONS,
   }),
   News: defineScreen({ file: "NewsScreen", path: "news" }),
@@ -109,6 +116,11 @@ export const STACK_SCREENS = {
   AdminFeedback: defineScreen({ file: "admin/AdminFeedbackScreen", path: "admin/feedback" }),
   AdminPoll: defineScreen({ file: "admin/AdminPollScreen", path: "admin/poll" }),
   AdminBracket: defineScreen({ file: "admin/AdminBracketScreen", path: "admin/bracket" }),
+  AdminBracketSite: defineScreen<{ siteId: string; round?: NationalStage }>({
+    file: "admin/AdminBracketSiteScreen",
+    path: "admin/bracket/:siteId",
+    parse: { round: parseRound },
+  }),
   AdminFeeds: defineScreen({ file: "admin/AdminFeedsScreen", path: "admin/feeds" }),
   AdminDataCheck: defineScreen({ file: "admin/AdminDataCheckScreen", path: "admin/data-check" }),
   AdminTeamNames: defineScreen({ file: "admin/AdminTeamNamesScreen", path: "admin/team-names" }),
