@@ -14,14 +14,18 @@ export function getRecordAtGame(game: Game, side: Side): TeamRecord | null {
   return addOutcome(record, outcome);
 }
 
-/**
- * `team`, which plays in `game`, with the poll rank and the record of that game's date.
- * An unfinished game shows the rank in the latest poll.
- */
+/** A final shows the rank of its date, and an unfinished game `latestRank`. */
+export function getRankAtGame(
+  { status, pregame }: Pick<Game, "status" | "pregame">,
+  side: Side,
+  latestRank: number | null,
+): number | null {
+  return status === "final" && pregame ? pregame[`${side}Rank`] : latestRank;
+}
+
+/** `team`, which plays in `game`, with the poll rank and the record of that game's date. */
 export function getTeamAtGame(game: Game, team: Team): Team {
   const side = team.id === game.homeId ? "home" : "away";
   const record = getRecordAtGame(game, side);
-  if (!game.pregame || !record) return team;
-  const pollRank = game.status === "final" ? game.pregame[`${side}Rank`] : team.pollRank;
-  return { ...team, pollRank, record };
+  return record ? { ...team, pollRank: getRankAtGame(game, side, team.pollRank), record } : team;
 }
