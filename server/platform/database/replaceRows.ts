@@ -9,6 +9,8 @@ const PRIMARY_KEYS = {
   teamStrengths: ["sport", "season", "teamId"],
   headToHead: ["sport", "season", "teamId", "opponentId"],
   seasonStats: ["playerId", "season", "teamId"],
+  leaderValues: ["playerId", "season", "teamId", "stat"],
+  teamStats: ["sport", "season", "teamId"],
 };
 
 /**
