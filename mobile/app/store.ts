@@ -20,6 +20,7 @@ import { notFoundMiddleware } from "@/slices/notFoundMiddleware";
 import { pinsSlice } from "@/slices/pins";
 import { preferencesSlice } from "@/slices/preferences";
 import { sessionSlice } from "@/slices/session";
+import { staleResponseMiddleware, staleResponsesSlice } from "@/slices/staleResponses";
 
 /** Each browser tab shows the others' changes to these slices. */
 const SHARED_SLICES = [browsingSlice, followQueueSlice, draftsSlice, formsSlice] as const;
@@ -35,6 +36,7 @@ const PERSISTED_SLICES = [
 const rootReducer = combineSlices(
   { [api.reducerPath]: persistedApiReducer },
   deviceSlice,
+  staleResponsesSlice,
   ...PERSISTED_SLICES,
 );
 
@@ -53,7 +55,7 @@ export function createAppStore(httpClient: AxiosInstance) {
         thunk: { extraArgument },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware, notFoundMiddleware),
+      }).concat(staleResponseMiddleware, api.middleware, notFoundMiddleware),
   });
   storage.watchSlices(
     SHARED_SLICES.map((slice) => slice.reducerPath),

@@ -10,6 +10,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { createThemedStyles } from "@/hooks/useTheme";
 import type { QueryState } from "@/slices/api";
 import { selectIsOnline } from "@/slices/device";
+import { selectIsStaleResponse } from "@/slices/staleResponses";
 import { isRefreshFailure } from "@/utils/apiError";
 
 const SLOW_REQUEST_MS = 4000;
@@ -24,7 +25,7 @@ function useIsSlow({ isFetching, startedTimeStamp }: QueryState): boolean {
   return isFetching && slowRequestStart === startedTimeStamp;
 }
 
-/** Gives the age of `query`'s cached data while the device is offline, or a refresh fails or is slow. */
+/** Gives the age of `query`'s cached data while offline, or when a refresh fails, is slow or is stale. */
 export function OfflineBanner({
   query,
   style,
@@ -36,10 +37,11 @@ export function OfflineBanner({
   const isOnline = useAppSelector(selectIsOnline);
   const isSlow = useIsSlow(query);
   const { fulfilledTimeStamp } = query;
+  const isStale = useAppSelector((state) => selectIsStaleResponse(state, fulfilledTimeStamp));
   const updateTime = useClock((now) =>
     fulfilledTimeStamp === undefined ? null : formatUpdateTime(fulfilledTimeStamp, now),
   );
-  const isOffline = !isOnline || isSlow || isRefreshFailure(query.error);
+  const isOffline = !isOnline || isSlow || isStale || isRefreshFailure(query.error);
   if (!isOffline || updateTime === null) return null;
 
   return (
