@@ -8,6 +8,8 @@ export interface GameSource {
   kind: SourceKind;
   /** Restricts the source to this team's games. */
   teamId?: string | null;
+  /** The id of the feed key that sent the update. */
+  keyId?: number;
   /** Whether an admin sends each update by hand. Such an update is never outdated. */
   isManual?: boolean;
 }
@@ -85,6 +87,11 @@ export interface FeedState {
   pushDigests?: Record<string, string>;
   /** The key of the last source whose update was applied, corrections aside. */
   lastSourceKey?: string;
+  /** That source's `keyId`, if it has one. */
+  lastKeyId?: number;
+  /** The feed keys that have reported the game, and whether nothing else has. */
+  keyIds?: number[];
+  hasOnlyKeys?: true;
   scoresheet?: Scoresheet;
   /** The `teamNames` of the update that created the game, by which a team mapping is undone. */
   teamNames?: string[];
