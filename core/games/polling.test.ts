@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { getPollInterval, isAwaitingRecap, isLiveGameStale } from "./polling";
 
 const NOW = Date.parse("2025-03-01T20:00:00Z");
+const TBA_GAME = { status: "scheduled", startTime: null };
 const addMinutes = (minutes) => new Date(NOW + minutes * 60_000).toISOString();
 
 test.each([
@@ -15,7 +16,9 @@ test.each([
   ["a game that is late to start", { status: "scheduled", startTime: addMinutes(-60) }, 20_000],
   ["a game that never started", { status: "scheduled", startTime: addMinutes(-600) }, 300_000],
   ["a later game", { status: "scheduled", startTime: addMinutes(60) }, 300_000],
-  ["a game without a start time", { status: "scheduled", startTime: null }, 300_000],
+  ["today's TBA game", { ...TBA_GAME, date: "2025-03-01" }, 20_000],
+  ["tomorrow's TBA game", { ...TBA_GAME, date: "2025-03-02" }, 300_000],
+  ["yesterday's TBA game", { ...TBA_GAME, date: "2025-02-28" }, 300_000],
   ["a final", { status: "final", startTime: addMinutes(-60) }, 300_000],
 ])("the poll interval for %s", (_description, game, expected) => {
   expect(getPollInterval([game], NOW)).toBe(expected);

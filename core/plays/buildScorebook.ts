@@ -9,6 +9,7 @@ import { assignPitchers } from "./pitchers/assignPitchers";
 import { chargeRuns } from "./pitchers/chargeRuns";
 import { completeBattingOrders } from "./state/battingOrder";
 import { buildLiveState } from "./state/liveState";
+import { findMatchup } from "./state/matchup";
 import { readEvents } from "./state/readEvents";
 import { findUnannouncedTiebreaker } from "./state/tiebreaker";
 import type { PlayEvent, ReportedGame, Scorebook } from "./types";
@@ -48,9 +49,11 @@ export function buildScorebook(game: ReportedGame): Scorebook {
     isAbridged: isAbridged(game.box, events),
   };
   const { hasEveryRun } = coverage;
+  const liveState = buildLiveState(game, events, orders, currentPitchers);
   return {
     events,
-    liveState: buildLiveState(game, events, orders, currentPitchers),
+    liveState,
+    matchup: findMatchup(game, liveState, players, orders),
     battingOrders: { away: orders.away.slots, home: orders.home.slots },
     isReconciled: hasEveryRun && coverage.hasEveryOut,
     lineScore: hasEveryRun ? buildLineScore(playedHalfInnings, coverage) : null,

@@ -63,6 +63,8 @@ export interface RunnerStep {
 
 export interface PlateAppearance {
   result: PlayResult;
+  /** Equals `result`, except on a sacrifice, where it is an out, an error or a fielder's choice. */
+  batterOutcome: PlayResult;
   battedBall: BattedBall | null;
   /** A phrase without abbreviations: "to left center", "down the left field line", "up the middle". */
   direction: string | null;
@@ -84,16 +86,18 @@ export interface PlateAppearance {
   pitchCount: number | null;
 }
 
-export type PlayKind =
-  | "plate_appearance"
-  /** Runners move or are put out during a plate appearance. */
-  | "baserunning"
-  | "substitution"
-  /** The tiebreaker runner. */
-  | "placed_runner"
-  | "dropped_foul"
-  | "mound_visit"
-  /** Free text that changes no state, such as a review or the weather. */
-  | "note"
-  /** Text that may have changed the state. Outs and runners are unknown until the half inning ends. */
-  | "unreadable";
+export const PLAY_KINDS = [
+  "plate_appearance",
+  // Runners move or are put out during a plate appearance.
+  "baserunning",
+  "substitution",
+  // The tiebreaker runner.
+  "placed_runner",
+  "dropped_foul",
+  "mound_visit",
+  // Free text that changes no state, such as a review or the weather.
+  "note",
+  // Text that may have changed the state. Outs and runners are unknown until the half inning ends.
+  "unreadable",
+] as const;
+export type PlayKind = (typeof PLAY_KINDS)[number];

@@ -52,6 +52,10 @@ export interface ReportedGame {
   inning?: number | null;
   half?: Half | null;
   outs?: number | null;
+  statusNote?: string | null;
+  /** The names of the current batter and pitcher, which outrank the plays. */
+  batter?: string | null;
+  pitcher?: string | null;
   plays: readonly ReportedPlay[];
   /** Batting, pitching and fielding lines in the source's order. May be empty. */
   box: readonly BoxLine[];
@@ -98,6 +102,8 @@ export interface PlayEvent {
   inning: number;
   half: Half;
   kind: PlayKind;
+  /** Whether part of the text could not be read, so that `moves` may be incomplete. */
+  isPartial: boolean;
   result: PlayResult | null;
   plateAppearance: PlateAppearance | null;
   /** The batter at the plate, also during a steal or a wild pitch. */
@@ -136,6 +142,15 @@ export interface LiveState {
   dueUp: Player[];
 }
 
+/** Who faces whom in a live game, from its source and else from its plays. */
+export interface Matchup {
+  /** Between half innings, `batter` and `pitcher` are null and `dueUp` is the next side's. */
+  isInningBreak: boolean;
+  batter: Player | null;
+  pitcher: Player | null;
+  dueUp: Player[];
+}
+
 /** A reported line with its unknown figures filled, or a line that only the plays give. */
 export type FilledLine = BoxLine & {
   /** The index of the reported line in `ReportedGame.box`, or null if there is none. */
@@ -149,6 +164,8 @@ export interface Scorebook {
   events: PlayEvent[];
   /** Null unless the game is live and the plays have caught up with it. */
   liveState: LiveState | null;
+  /** Null unless the game is live. */
+  matchup: Matchup | null;
   /** The nine current batters of each side, in order. */
   battingOrders: Record<Side, (Player | null)[]>;
   /** Whether the plays add up to the game's score and outs. */

@@ -86,6 +86,11 @@ export const gameSnapshotSchema = z.object({
   half: halfSchema.nullish(),
   balls: pitchCountSchema.nullish(),
   strikes: pitchCountSchema.nullish(),
+  pitchSequence: z
+    .string()
+    .regex(/^[BKSF]{0,40}$/, "pitchSequence must be up to 40 of the letters B, K, S and F")
+    .nullish()
+    .describe("The pitches to the current batter: B ball, K called, S swinging, F foul."),
   outs: pitchCountSchema.nullish(),
   bases: basesSchema.nullish(),
   batter: nameSchema.nullish(),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { gameSchema, lineScoreSchema, sideSchema } from "./games";
+import { liveGameSchema } from "./liveGame";
 import { playSchema } from "./plays";
 import { recapSchema } from "./recaps";
 import {
@@ -55,6 +56,8 @@ export const gameDetailSchema = z.object({
   box: z.array(z.discriminatedUnion("type", [battingLineSchema, pitchingLineSchema])),
   fielding: z.array(fieldingLineSchema),
   plays: z.array(playSchema),
+  live: liveGameSchema.nullable().describe("Null unless the game is live."),
+  pregameHomeWinProbability: z.number().nullable().describe("Null before the game starts."),
   recap: recapSchema.nullable(),
   isBoxPartial: z.boolean().describe("The game is final, and `box` stops before it did."),
   scoreCorrectedAt: z.string().nullable().describe("When the final score was last corrected."),

@@ -1,9 +1,16 @@
 import { z } from "zod";
 
-import { PLAY_RESULTS } from "../plays/playDetails";
+import { PLAY_KINDS, PLAY_RESULTS } from "../plays/playDetails";
+import { BADGE_NAMES, type PlayBadge } from "../plays/wording/playBadge";
 import { textSchema } from "./common";
 import { inningSchema, nameSchema, runsSchema } from "./feedValues";
 import { basesSchema, halfSchema } from "./games";
+
+const textSpanSchema = z.object({
+  text: z.string(),
+  target: z.object({ type: z.literal("player"), id: z.string() }).optional(),
+});
+export type TextSpan = z.infer<typeof textSpanSchema>;
 
 /** Each nullable field is null where neither the source nor the text of the plays gives it. */
 export const playSchema = z.object({
@@ -20,6 +27,17 @@ export const playSchema = z.object({
   batterId: z.string().nullable(),
   pitcherId: z.string().nullable(),
   result: z.enum(PLAY_RESULTS).nullable().describe("Set if the play ends a plate appearance."),
+  homeWinProbability: z.number().nullable().describe("After the play."),
+  kind: z.enum(PLAY_KINDS),
+  description: z.array(textSpanSchema).describe("The play in plain words. Names have a `target`."),
+  badge: z.enum(Object.keys(BADGE_NAMES) as PlayBadge[]).nullable(),
+  pitchSequence: z
+    .string()
+    .nullable()
+    .describe("B ball, K called, S swinging, U other strike, F foul, H hit batter, X in play."),
+  runsScored: z.int(),
+  outsAfter: z.int().nullable(),
+  basesAfter: basesSchema.nullable(),
 });
 export type Play = z.infer<typeof playSchema>;
 

@@ -1,7 +1,6 @@
 import type { BattingLine, GameDetail } from "../schemas/gameDetail";
 import type { Game, LineScore, Side } from "../schemas/games";
 import type { BattingStats, PitchingStats } from "../schemas/stats";
-import { buildSearchKey } from "../search/searchKey";
 
 export type BoxStats = BattingStats & PitchingStats;
 
@@ -62,17 +61,16 @@ export function formatInningRuns(
 
 type BoxLine = GameDetail["box"][number];
 
-/** The one line of `type` whose player is called `name`. Undefined if there are none or several. */
+/** The line of `type` that belongs to `player`, who is known by name if not by id. */
 export function findBoxLine(
   box: readonly BoxLine[],
   type: BoxLine["type"],
-  name: string,
+  { playerId, name }: Pick<BoxLine, "playerId" | "name">,
 ): BoxLine | undefined {
-  const searchKey = buildSearchKey(name);
-  const matches = box.filter(
-    (line) => line.type === type && buildSearchKey(line.name) === searchKey,
+  return box.find(
+    (line) =>
+      line.type === type && line.playerId === playerId && (playerId !== null || line.name === name),
   );
-  return matches.length === 1 ? matches[0] : undefined;
 }
 
 /** "2 for 3, 1 RBI" or "6.1 IP, 2 ER, 7 SO", without the figures that are unknown. */

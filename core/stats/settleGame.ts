@@ -31,6 +31,8 @@ export interface ReportedLine extends GamePlayer {
 /** Everything that sources have reported about one game. */
 export interface GameReport {
   game: DetailedGame;
+  /** The pitches to the current batter. */
+  pitchSequence: string | null;
   lines: ReportedLine[];
   /** In playing order. */
   plays: ReportedPlay[];
@@ -48,7 +50,7 @@ export interface SettledLine extends ReportedLine {
 export type SettledEvent = PlayEvent & { text: string };
 
 /** A report without what its score contradicts, and with its gaps filled from the plays. */
-export interface SettledGame extends Pick<Scorebook, "isReconciled" | "liveState"> {
+export interface SettledGame extends Pick<Scorebook, "isReconciled" | "liveState" | "matchup"> {
   report: GameReport;
   game: DetailedGame;
   lines: SettledLine[];
@@ -131,7 +133,7 @@ export function settleGame(report: GameReport): SettledGame {
   const { game, plays, roster } = report;
   const box = dropContradictedDecisions(report);
   const scorebook = buildScorebook({ ...game, plays, box, roster });
-  const { isReconciled, liveState } = scorebook;
+  const { isReconciled, liveState, matchup } = scorebook;
   const isBoxPartial = isPartialBox(game, {
     lines: report.lines,
     reportStatus: report.boxStatus,
@@ -154,6 +156,7 @@ export function settleGame(report: GameReport): SettledGame {
     isBoxPartial,
     isReconciled,
     liveState,
+    matchup,
   };
 }
 

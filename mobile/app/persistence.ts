@@ -10,7 +10,7 @@ import { api } from "@/slices/api";
 import { buildPersistedCache, CACHE_STORAGE_KEY } from "@/slices/persistedCache";
 
 /** Raise this when a public response changes shape. A cache of another version is discarded. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 const CACHE_WRITE_INTERVAL_MS = 1000;
 
 export const storedStateChanged = createAction<StoredChange>("persistence/storedStateChanged");

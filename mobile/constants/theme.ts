@@ -17,6 +17,22 @@ export const BRAND = {
   gradient: ["#FF6B6B", "#4ECDC4", "#45B7D1"],
 } as const;
 
+/** The drawn infield of a live game. White text keeps its contrast on both shades of grass. */
+export const FIELD = {
+  foulGrass: "#12452C",
+  grass: "#1A6039",
+  dirt: "#A86F45",
+  chalk: "#FFFFFFD9",
+} as const;
+
+/** The banners of special finals, which carry navy text. */
+export const OCCASION_COLORS = {
+  title: BRAND.gold,
+  no_hitter: "#6EDDD4",
+  walk_off: "#FF9D76",
+  upset: "#C7B5FD",
+} as const;
+
 export const SHADOWS = {
   card: "0 4px 12px #0000000F",
   raised: "0 1px 3px #00000024",

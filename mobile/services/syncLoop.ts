@@ -3,6 +3,7 @@ import { shallowEqual } from "react-redux";
 
 import type { AppStore, RootState } from "@/app/store";
 import { fetchAccountChanges, saveTheme, sendFollowChange } from "@/slices/accountSync";
+import { waitForAbort } from "@/utils/waitForAbort";
 
 /** Makes a burst of changes cost one poll. */
 const POLL_PAUSE_MS = 100;
@@ -18,18 +19,6 @@ function selectSyncInputs(state: RootState) {
     nextChange: state.followQueue.queuedChanges[0],
     unsavedTheme: state.session.unsavedTheme,
   };
-}
-
-/** Resolves when `signal` aborts, or after `timeoutMs` if that is given and comes first. */
-function waitForAbort(signal: AbortSignal, timeoutMs?: number): Promise<void> {
-  return new Promise((resolve) => {
-    if (signal.aborted) return resolve();
-    const timer = timeoutMs === undefined ? undefined : setTimeout(resolve, timeoutMs);
-    signal.addEventListener("abort", () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }
 
 /** Exponential backoff with jitter, so that apps do not all return to a restarted server at once. */

@@ -20,7 +20,7 @@ function mergeScoreboard(cached: Scoreboard, received: Scoreboard): Scoreboard {
   return { games };
 }
 
-function mergeGameDetail(cached: GameDetail, received: GameDetail): GameDetail {
+export function mergeGameDetail(cached: GameDetail, received: GameDetail): GameDetail {
   // The ids differ once the requested game has been merged into another.
   return cached.game.id === received.game.id && isNewerGame(cached.game, received.game)
     ? cached

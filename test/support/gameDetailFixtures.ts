@@ -12,14 +12,14 @@ export function buildBoxLine(fields) {
 }
 
 /** A play of `GET /games/:id`, in the top of the 1st, with no parsed state. */
-export function buildPlay(overrides = {}) {
+export function buildPlay({ text = "Pérez walked.", ...overrides } = {}) {
   return {
     id: "1",
     gameId: "game-1",
     seq: 1,
     inning: 1,
     half: "top",
-    text: "Pérez walked.",
+    text,
     homeRuns: null,
     awayRuns: null,
     outsBefore: null,
@@ -27,6 +27,28 @@ export function buildPlay(overrides = {}) {
     batterId: null,
     pitcherId: null,
     result: null,
+    homeWinProbability: null,
+    kind: "plate_appearance",
+    description: [{ text }],
+    badge: null,
+    pitchSequence: null,
+    runsScored: 0,
+    outsAfter: null,
+    basesAfter: null,
+    ...overrides,
+  };
+}
+
+/** The `live` field of `GET /games/:id`, in which nobody is known unless `overrides` says so. */
+export function buildLiveGame(overrides = {}) {
+  return {
+    homeWinProbability: null,
+    isInningBreak: false,
+    runners: [null, null, null],
+    batter: null,
+    pitcher: null,
+    dueUp: [],
+    pitchSequence: null,
     ...overrides,
   };
 }

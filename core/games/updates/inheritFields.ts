@@ -14,6 +14,11 @@ function isNoteOutdated(stored: GameFields, update: ResolvedUpdate): boolean {
   return endsBreak || inning !== stored.inning || half !== stored.half;
 }
 
+function changesCount(stored: GameFields, update: ResolvedUpdate): boolean {
+  const { balls = stored.balls, strikes = stored.strikes } = update;
+  return balls !== stored.balls || strikes !== stored.strikes;
+}
+
 /**
  * Whether a final that states no inning ended in the last inning that was reported live. It may
  * not have, if the live reports stopped early.
@@ -38,6 +43,7 @@ export function inheritFields(
     ...stored,
     ...state.sourceLabels,
     ...(isNoteOutdated(stored, update) && { statusNote: null }),
+    ...(changesCount(stored, update) && { pitchSequence: null }),
     ...(update.date !== stored.date && !hasStarted(stored) && { startTime: null }),
     ...(endsGame && !endsInStoredInning(stored, update, state) && { inning: null, half: null }),
   };

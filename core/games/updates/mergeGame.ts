@@ -12,6 +12,7 @@ const NO_SITUATION = {
   bases: null,
   batter: null,
   pitcher: null,
+  pitchSequence: null,
 };
 const NO_SCORE = { homeRuns: null, awayRuns: null, inning: null, half: null, lineScore: null };
 

@@ -53,6 +53,7 @@ export interface SourceColumns extends Pick<
   venue: string | null;
   batter: string | null;
   pitcher: string | null;
+  pitchSequence: string | null;
   lineScore: LineScore | null;
 }
 

@@ -23,6 +23,12 @@ export function getBatter({ slots, currentIndex }: BattingOrder, offset = 0): Pl
   return slots[(currentIndex + offset + LINEUP_SIZE) % LINEUP_SIZE] ?? null;
 }
 
+/** The two batters after the current one, as far as they are known. */
+export function listNextBatters(order: BattingOrder): Player[] {
+  const onDeck = getBatter(order, 1);
+  return [onDeck, onDeck && getBatter(order, 2)].filter((player) => player !== null);
+}
+
 /** Records a plate appearance. A batter who is in no slot is a starter or an unannounced substitute. */
 export function advanceBattingOrder(order: BattingOrder, batter: Player): void {
   const isOutOfTurn = getBatter(order) !== batter && order.slots.includes(batter);

@@ -6,7 +6,7 @@ import {
   OUTS_PER_HALF_INNING,
 } from "../halfInnings";
 import type { LiveState, Player, PlayEvent, ReportedGame } from "../types";
-import { getBatter, type BattingOrders } from "./battingOrder";
+import { getBatter, listNextBatters, type BattingOrders } from "./battingOrder";
 
 /** Whether `lastEvent` leaves the game at the inning and outs that its source reports. */
 export function hasCaughtUp({ inning, half, outs }: ReportedGame, lastEvent: PlayEvent): boolean {
@@ -65,12 +65,11 @@ export function buildLiveState(
   const situation = getSituationAfter(lastEvent);
   const order = orders[getBattingSide(situation.half)];
   const pitcher = currentPitchers[getFieldingSide(situation.half)];
-  const onDeck = getBatter(order, 1);
   return {
     ...situation,
     batter: getBatter(order),
     pitcher,
     pitchCount: pitcher && countRecordedPitches(events, pitcher),
-    dueUp: [onDeck, onDeck && getBatter(order, 2)].filter((player) => player !== null),
+    dueUp: listNextBatters(order),
   };
 }

@@ -37,6 +37,7 @@ function createEvent(context: Context, play: ReportedPlay): PlayEvent {
     inning: play.inning,
     half: play.half,
     kind: "note",
+    isPartial: false,
     result: null,
     plateAppearance: null,
     batter:
@@ -75,6 +76,7 @@ function readAction(context: Context, event: PlayEvent, action: ParsedAction, pl
   if (state.outs === OUTS_PER_HALF_INNING) event.outsBefore = state.outs = null;
   applyAction(state, event, action, players[offense]);
   event.errors = listErrors(action, players[defense]);
+  event.isPartial = action.isPartial;
   if (event.result) event.kind = "plate_appearance";
   else if (event.moves.length > 0) event.kind = "baserunning";
 }

@@ -13,7 +13,10 @@ export interface ErrorMention {
 }
 
 /** What a play's text says about one batter or runner. */
-export interface Clause extends Omit<PlateAppearance, "result" | "rbi" | "pitchCount"> {
+export interface Clause extends Omit<
+  PlateAppearance,
+  "result" | "batterOutcome" | "rbi" | "pitchCount"
+> {
   name: string;
   result: PlayResult | null;
   /** The base that `result` gives the batter, or null if it is an out. */

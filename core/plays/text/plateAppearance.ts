@@ -47,6 +47,7 @@ export function buildPlateAppearance(
   if (!clause.result) return null;
   return {
     result: getResult(clause, clause.result),
+    batterOutcome: clause.result,
     battedBall: clause.battedBall,
     direction: clause.direction,
     fielders: clause.fielders,

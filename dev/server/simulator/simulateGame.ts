@@ -62,6 +62,7 @@ function buildSituation(game: GameState): Partial<GameSnapshot> {
   return {
     balls: game.balls,
     strikes: game.strikes,
+    pitchSequence: game.pitchSequence,
     outs: game.outs,
     bases: [Boolean(first), Boolean(second), Boolean(third)],
     batter: getCurrentBatter(game).player.name,

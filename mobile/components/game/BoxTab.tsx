@@ -1,22 +1,39 @@
+import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { describeCountedFigures } from "@chalkline/core/stats/countedFigures";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
 import { EmptyBoxScore } from "@/components/game/EmptyBoxScore";
-import { GameSummary } from "@/components/game/GameSummary";
+import { LineScoreTable } from "@/components/game/LineScoreTable";
 import { ScoreCorrectionNotice } from "@/components/game/ScoreCorrectionNotice";
+import { BoxLineSheet } from "@/components/game/sheets";
 import { TeamBox } from "@/components/game/TeamBox";
-import { GamePreview } from "@/components/preview/GamePreview";
+import { useIsSplitGame } from "@/components/game/useIsSplitGame";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
 import type { GameTeams } from "@/hooks/useGameTeams";
 
 const PARTIAL_BOX_MESSAGE =
   "Partial box score. It stops before the game ended, so these are not the final figures.";
 
+interface LineKey {
+  playerId: string;
+  lineType: "bat" | "pitch";
+}
+
 function BoxScore({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
   const { game, box, isBoxPartial } = detail;
+  const navigation = useNavigation();
+  const [openedLine, setOpenedLine] = useState<LineKey | null>(null);
   const countedFigures = describeCountedFigures(box);
+
+  function openLine(playerId: string, lineType: LineKey["lineType"]) {
+    const hasPlays = listPlateAppearances(detail.plays, playerId, lineType).length > 0;
+    if (hasPlays) setOpenedLine({ playerId, lineType });
+    else navigation.navigate("Player", { playerId });
+  }
+
   return (
     <>
       {isBoxPartial && <Notice tone="warning" message={PARTIAL_BOX_MESSAGE} />}
@@ -31,20 +48,25 @@ function BoxScore({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
           team={teams[side]}
           lines={box.filter((line) => line.side === side)}
           earnedRunsAllowed={game.lineScore?.[side].earnedRunsAllowed}
+          onPressLine={openLine}
         />
       ))}
+      {openedLine && (
+        <BoxLineSheet isOpen onClose={() => setOpenedLine(null)} detail={detail} {...openedLine} />
+      )}
     </>
   );
 }
 
 export function BoxTab({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
-  const isSplitLayout = useIsSplitLayout();
   const { game, box } = detail;
-  if (game.status === "scheduled") return <GamePreview game={game} />;
+  const isSplitLayout = useIsSplitGame(game);
   return (
     <>
       <ScoreCorrectionNotice detail={detail} />
-      {!isSplitLayout && <GameSummary detail={detail} teams={teams} />}
+      {!isSplitLayout && game.lineScore && (
+        <LineScoreTable game={game} lineScore={game.lineScore} teams={teams} />
+      )}
       {box.length === 0 ? (
         <EmptyBoxScore status={game.status} statusNote={game.statusNote} />
       ) : (

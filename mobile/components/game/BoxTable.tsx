@@ -1,16 +1,18 @@
 import { type BoxStats, buildPlayerKey, sumTeamStats } from "@chalkline/core/stats/boxScore";
 import { formatInningsPitched } from "@chalkline/core/format/innings";
 import type { BattingLine, PitchingLine } from "@chalkline/core/schemas/gameDetail";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { type StatColumn, StatTable } from "@/components/ui/StatTable";
 import { Text } from "@/components/ui/Text";
+import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { RADII, SPACING } from "@/constants/layout";
 
 const MAX_NAME_WIDTH = 160;
+/** In a wide window the table has a third of the width, and `StatTable` widens its names by half. */
+const SPLIT_NAME_WIDTH = 106;
 
 /** The six figures and the gutters. Names get what is left, so that no figure needs a scroll. */
 const RESERVED_WIDTH = 200;
@@ -63,11 +65,12 @@ interface BoxTableProps {
   lines: readonly BoxLine[];
   /** The team's totals that are not the sums of `lines`. */
   teamStats?: BoxStats;
+  onPressPlayer: (playerId: string) => void;
 }
 
-export function BoxTable({ title, lines, teamStats }: BoxTableProps) {
-  const navigation = useNavigation();
-  const nameWidth = Math.min(MAX_NAME_WIDTH, useWindowDimensions().width - RESERVED_WIDTH);
+export function BoxTable({ title, lines, teamStats, onPressPlayer }: BoxTableProps) {
+  const maxNameWidth = useIsSplitLayout() ? SPLIT_NAME_WIDTH : MAX_NAME_WIDTH;
+  const nameWidth = Math.min(maxNameWidth, useWindowDimensions().width - RESERVED_WIDTH);
   const [firstLine] = lines;
   if (!firstLine) {
     return (
@@ -88,7 +91,7 @@ export function BoxTable({ title, lines, teamStats }: BoxTableProps) {
       getRowKey={buildPlayerKey}
       renderName={renderName}
       isRowPressable={({ playerId }) => playerId !== null}
-      onPressRow={({ playerId }) => playerId && navigation.navigate("Player", { playerId })}
+      onPressRow={({ playerId }) => playerId && onPressPlayer(playerId)}
       nameWidth={nameWidth}
     />
   );

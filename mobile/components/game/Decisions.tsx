@@ -1,9 +1,7 @@
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
-import { StyleSheet } from "react-native";
 
+import { HeaderSection } from "@/components/game/HeaderSection";
 import { PlayerTile } from "@/components/game/PlayerTile";
-import { Card } from "@/components/ui/Card";
-import { RADII } from "@/constants/layout";
 
 const DECISIONS = [
   { decision: "W", caption: "Win", captionColor: "win" },
@@ -17,13 +15,5 @@ export function Decisions({ box }: Pick<GameDetail, "box">) {
     if (!line) return [];
     return <PlayerTile key={decision} {...captionProps} name={line.name} line={line} />;
   });
-  return (
-    tiles.length > 0 && (
-      <Card isFlush style={styles.card}>
-        {tiles}
-      </Card>
-    )
-  );
+  return tiles.length > 0 && <HeaderSection isRow>{tiles}</HeaderSection>;
 }
-
-const styles = StyleSheet.create({ card: { flexDirection: "row", borderRadius: RADII.control } });

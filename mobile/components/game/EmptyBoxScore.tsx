@@ -5,7 +5,7 @@ import type { ComponentProps } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 
 interface EmptyBoxScoreProps {
-  status: Exclude<GameStatus, "scheduled">;
+  status: GameStatus;
   statusNote: string | null;
 }
 
@@ -14,6 +14,12 @@ function describeEmptyBox({
   statusNote,
 }: EmptyBoxScoreProps): ComponentProps<typeof EmptyState> {
   switch (status) {
+    case "scheduled":
+      return {
+        icon: "stats-chart-outline",
+        title: "No box score yet",
+        message: "It appears here after the first pitch.",
+      };
     case "live":
       return {
         icon: "stats-chart-outline",

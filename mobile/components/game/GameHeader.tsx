@@ -1,13 +1,18 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { formatGameStatus, hasScoreToShow } from "@chalkline/core/games/gameStatus";
+import { formatContextLine } from "@chalkline/core/games/contextLine";
+import { buildGameContext } from "@chalkline/core/games/gameContext";
+import { formatGameStatus, getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus";
+import { listOccasions } from "@chalkline/core/games/occasions";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, View } from "react-native";
+import { type LayoutRectangle, StyleSheet, View } from "react-native";
 
+import { FinalView } from "@/components/game/FinalView";
 import { GameHeaderTeam } from "@/components/game/GameHeaderTeam";
-import { GameSituation } from "@/components/game/GameSituation";
+import { LiveView } from "@/components/game/live/LiveView";
+import { OccasionBanner } from "@/components/game/OccasionBanner";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -17,6 +22,7 @@ import { useToday } from "@/hooks/useClock";
 import { useGameNotes } from "@/hooks/useGameNotes";
 import type { GameTeams } from "@/hooks/useGameTeams";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTeams } from "@/hooks/useTeams";
 import { selectIsDoubleheader } from "@/slices/latestGames";
 import { addOpacity } from "@/utils/color";
 import { joinDetails } from "@/utils/joinDetails";
@@ -30,35 +36,56 @@ interface GameHeaderProps {
   game: Game;
   teams: GameTeams;
   detail: GameDetail | undefined;
+  /** Receives the frame of the navy band that holds the score, within the card. */
+  onScoreboardLayout: (frame: LayoutRectangle) => void;
 }
 
-export function GameHeader({ game, teams, detail }: GameHeaderProps) {
-  const isDoubleheader = useAppSelector((state) => selectIsDoubleheader(state, game));
-  const notes = useGameNotes(game, isDoubleheader);
+function StatusLine({ game, teams }: Pick<GameHeaderProps, "game" | "teams">) {
   const status = formatGameStatus(game);
-  const dateAndVenue = [formatRelativeDate(game.date, useToday()), detail?.game.venue];
+  const winner = getWinningSide(game);
+  return (
+    <View style={styles.status}>
+      {game.status === "live" && <Pill label="LIVE" accent="live" />}
+      {winner && <Pill label={status} />}
+      {status !== "Live" && (
+        <Text variant="cardTitle" style={styles.statusLabel}>
+          {winner ? `${teams[winner].short} wins` : status}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The score with what it means, above the live view or a final's decisions and turning point. */
+export function GameHeader({ game, teams, detail, onScoreboardLayout }: GameHeaderProps) {
+  const isDoubleheader = useAppSelector((state) => selectIsDoubleheader(state, game));
+  const { event, conference, stakes, series } = buildGameContext(
+    game,
+    useTeams(game.sport, game.season),
+  );
+  const notes = useGameNotes(game, isDoubleheader);
+  const context = formatContextLine({ notes, event, conference, stakes, series });
+  const setting = joinDetails(
+    formatRelativeDate(game.date, useToday()),
+    detail?.game.venue,
+    game.status === "live" && game.network,
+  );
   const matchupWord = game.neutral ? "vs" : "at";
   return (
     <Card isFlush style={styles.card}>
+      {detail && (
+        <OccasionBanner
+          occasions={listOccasions(detail, { away: teams.away.short, home: teams.home.short })}
+        />
+      )}
       <LinearGradient
         colors={[getTint(teams.away), BRAND.navy, getTint(teams.home)]}
         start={[0, 0.5]}
         end={[1, 0.5]}
+        onLayout={({ nativeEvent }) => onScoreboardLayout(nativeEvent.layout)}
         style={styles.scoreboard}
       >
-        <View style={styles.status}>
-          {game.status === "live" && <Pill label="LIVE" accent="live" />}
-          {status !== "Live" && (
-            <Text variant="cardTitle" style={styles.statusLabel}>
-              {status}
-            </Text>
-          )}
-        </View>
-        {notes !== "" && (
-          <Text variant="smallLabel" style={styles.notes}>
-            {notes}
-          </Text>
-        )}
+        <StatusLine game={game} teams={teams} />
         <View style={styles.teams}>
           <GameHeaderTeam game={game} side="away" team={teams.away} />
           <Text variant="cardTitle" allowFontScaling={false} style={styles.separator}>
@@ -66,11 +93,19 @@ export function GameHeader({ game, teams, detail }: GameHeaderProps) {
           </Text>
           <GameHeaderTeam game={game} side="home" team={teams.home} />
         </View>
-        <Text variant="meta" style={styles.venue}>
-          {joinDetails(...dateAndVenue)}
-        </Text>
+        <View>
+          {context !== "" && (
+            <Text variant="smallLabel" style={styles.context}>
+              {context}
+            </Text>
+          )}
+          <Text variant="meta" style={styles.setting}>
+            {setting}
+          </Text>
+        </View>
       </LinearGradient>
-      <GameSituation game={game} detail={detail} />
+      {game.status === "live" && <LiveView game={game} teams={teams} detail={detail} />}
+      {game.status === "final" && detail && <FinalView detail={detail} teams={teams} />}
     </Card>
   );
 }
@@ -79,15 +114,15 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADII.sheet },
   scoreboard: {
     alignItems: "center",
-    gap: SPACING.medium,
-    paddingVertical: SPACING.gutter,
+    gap: SPACING.gap,
+    paddingVertical: SPACING.medium,
     paddingHorizontal: 14,
     backgroundColor: BRAND.navy,
   },
   status: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  statusLabel: { color: BRAND.onNavy },
-  notes: { marginTop: -SPACING.gap, color: BRAND.gold, textAlign: "center" },
+  statusLabel: { flexShrink: 1, color: BRAND.onNavy },
   teams: { width: "100%", maxWidth: 520, flexDirection: "row" },
   separator: { marginTop: 17, marginHorizontal: 3, color: BRAND.onNavySecondary },
-  venue: { color: BRAND.onNavySecondary, textAlign: "center" },
+  context: { color: BRAND.gold, textAlign: "center" },
+  setting: { color: BRAND.onNavySecondary, textAlign: "center" },
 });

@@ -3,7 +3,7 @@ import { memo } from "react";
 
 import type { GameTab } from "@/app/routes";
 import { BoxTab } from "@/components/game/BoxTab";
-import { PlaysTab } from "@/components/game/PlaysTab";
+import { PlaysTab } from "@/components/game/plays/PlaysTab";
 import { RecapTab } from "@/components/recap/RecapTab";
 import type { GameTeams } from "@/hooks/useGameTeams";
 
@@ -19,6 +19,6 @@ export const GameTabContent = memo(function GameTabContent({
   teams,
 }: GameTabContentProps) {
   if (tab === "box") return <BoxTab detail={detail} teams={teams} />;
-  if (tab === "plays") return <PlaysTab detail={detail} teams={teams} />;
+  if (tab === "plays") return <PlaysTab detail={detail} />;
   return <RecapTab detail={detail} />;
 });

@@ -1,11 +1,10 @@
 import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
-import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { PlayerTarget } from "@/components/game/PlayerTarget";
 import { BadgedName } from "@/components/ui/BadgedName";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/theme";
@@ -19,11 +18,10 @@ interface PlayerTileProps {
 
 /** A player's name under a caption. Opens the player's page if `line` is a known player's. */
 export function PlayerTile({ caption, captionColor = "secondary", name, line }: PlayerTileProps) {
-  const navigation = useNavigation();
   const playerId = line?.playerId;
   const summary = line && summarizeBoxLine(line);
-  const content = (
-    <>
+  return (
+    <PlayerTarget playerId={playerId} style={styles.tile}>
       <Text variant="caption" color={captionColor}>
         {caption}
       </Text>
@@ -40,13 +38,7 @@ export function PlayerTile({ caption, captionColor = "secondary", name, line }: 
           {summary}
         </Text>
       ) : null}
-    </>
-  );
-  if (!playerId) return <View style={styles.tile}>{content}</View>;
-  return (
-    <Touchable onPress={() => navigation.navigate("Player", { playerId })} style={styles.tile}>
-      {content}
-    </Touchable>
+    </PlayerTarget>
   );
 }
 
@@ -57,7 +49,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     paddingVertical: SPACING.medium,
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: SPACING.tight,
   },
   centered: { textAlign: "center" },
 });

@@ -52,10 +52,11 @@ interface TeamBoxProps {
   lines: GameDetail["box"];
   /** Set where the team's earned runs are fewer than the sum of its pitchers'. */
   earnedRunsAllowed: number | undefined;
+  onPressLine: (playerId: string, lineType: "bat" | "pitch") => void;
 }
 
 /** One team's batting and pitching `lines`. */
-export function TeamBox({ team, lines, earnedRunsAllowed }: TeamBoxProps) {
+export function TeamBox({ team, lines, earnedRunsAllowed, onPressLine }: TeamBoxProps) {
   const navigation = useNavigation();
   const battingLines = lines.filter((line) => line.type === "bat");
   return (
@@ -72,12 +73,17 @@ export function TeamBox({ team, lines, earnedRunsAllowed }: TeamBoxProps) {
         </Touchable>
         <FollowStar targetType="team" targetId={team.id} name={team.short} />
       </View>
-      <BoxTable title="Batting" lines={battingLines} />
+      <BoxTable
+        title="Batting"
+        lines={battingLines}
+        onPressPlayer={(playerId) => onPressLine(playerId, "bat")}
+      />
       <BattingNotes lines={battingLines} />
       <BoxTable
         title="Pitching"
         lines={lines.filter((line) => line.type === "pitch")}
         teamStats={earnedRunsAllowed === undefined ? undefined : { ER: earnedRunsAllowed }}
+        onPressPlayer={(playerId) => onPressLine(playerId, "pitch")}
       />
     </View>
   );

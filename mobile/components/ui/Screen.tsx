@@ -14,6 +14,8 @@ interface ScreenProps {
   title: string;
   /** A tab has a large title; a pushed screen has a bar with Back. */
   isTab?: boolean;
+  /** Replaces the title in the bar of a pushed screen. */
+  headerCenter?: ReactNode;
   headerRight?: ReactNode;
   /** The query that the offline banner describes and that a pull refreshes. */
   query?: QueryState;
@@ -29,6 +31,7 @@ interface ScreenProps {
 export function Screen({
   title,
   isTab,
+  headerCenter,
   headerRight,
   query,
   width = "regular",
@@ -53,7 +56,7 @@ export function Screen({
         {isTab ? (
           <TabHeader title={title} right={headerRight} width={width} />
         ) : (
-          <StackHeader title={title} right={headerRight} />
+          <StackHeader title={title} center={headerCenter} right={headerRight} />
         )}
         {query && <OfflineBanner query={query} />}
         {isScrollable ? (

@@ -20,7 +20,7 @@ interface HeaderProps {
 }
 
 /** The bar of a pushed screen. */
-export function StackHeader({ title, right }: HeaderProps) {
+export function StackHeader({ title, center, right }: HeaderProps & { center?: ReactNode }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -30,15 +30,17 @@ export function StackHeader({ title, right }: HeaderProps) {
       <View style={styles.side}>
         <IconButton icon="chevron-back" label="Back" size={26} onPress={goBack} />
       </View>
-      <Text
-        role="heading"
-        variant="cardTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.barTitle}
-      >
-        {title}
-      </Text>
+      {center ?? (
+        <Text
+          role="heading"
+          variant="cardTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.barTitle}
+        >
+          {title}
+        </Text>
+      )}
       <View style={[styles.side, styles.rightSide]}>{right}</View>
     </View>
   );

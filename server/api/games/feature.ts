@@ -3,8 +3,7 @@ import { z } from "zod";
 import { addDays } from "@chalkline/core/format/dates";
 import { HOUR_MS } from "@chalkline/core/format/durations";
 import { MORNING_HOUR } from "@chalkline/core/games/scoreboard";
-import { idParamsSchema, sportQuerySchema } from "@chalkline/core/schemas/common";
-import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
+import { sportQuerySchema } from "@chalkline/core/schemas/common";
 import {
   gameDatesSchema,
   scoreboardQuerySchema,
@@ -13,7 +12,7 @@ import {
 
 import { redirectMergedGames } from "../../ingest/games/mergedGames";
 import type { Feature } from "../../platform/feature";
-import { loadGameDetail } from "./gameDetail";
+import { registerGameDetailRoute } from "./gameDetailRoute";
 import { listGameDates, loadScoreboardJson } from "./queries";
 
 /** A date is current from its start in UTC until its end in the westernmost time zone. */
@@ -33,7 +32,8 @@ const tags = ["Games"];
 const config = { hasPriority: true };
 
 export const gamesFeature: Feature = {
-  registerRoutes(routes, { cache, clock, database }) {
+  registerRoutes(routes, context) {
+    const { cache, clock, database } = context;
     redirectMergedGames(routes, database);
 
     routes.get(
@@ -85,21 +85,6 @@ export const gamesFeature: Feature = {
         })),
     );
 
-    routes.get(
-      "/games/:id",
-      {
-        config,
-        schema: {
-          summary: "Get a game with its box score, plays and recap",
-          tags,
-          params: idParamsSchema,
-          response: { 200: gameDetailSchema },
-        },
-      },
-      ({ params }, reply) =>
-        cache.sendResponse(reply, [`game:${params.id}`, "verifications"], () =>
-          loadGameDetail(database, params.id),
-        ),
-    );
+    registerGameDetailRoute(routes, context);
   },
 };

@@ -1,18 +1,21 @@
 import { formatInningsPitched } from "@chalkline/core/format/innings";
+import { hasStarted } from "@chalkline/core/games/gameStatus";
 import type {
   BattingLine,
   FieldingLine,
   GameDetail,
   PitchingLine,
 } from "@chalkline/core/schemas/gameDetail";
-import type { Play } from "@chalkline/core/schemas/plays";
-import type { SettledEvent, SettledLine } from "@chalkline/core/stats/settleGame";
+import type { SettledLine } from "@chalkline/core/stats/settleGame";
 
+import { loadPregameProbability } from "../../derived/forecast/pregameProbability";
 import { findRecap } from "../../derived/recaps/queries";
 import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
 import { findScoreCorrectionTime } from "../../derived/scorebook/scoreCorrections";
 import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
+import { loadLiveGame } from "./gameDetailLive";
+import { listPlays } from "./gameDetailPlays";
 
 function convertLine(
   { type, decision, countedKeys, ...fields }: SettledLine,
@@ -25,31 +28,16 @@ function convertLine(
   return { type, decision, ...line, stats: { IP, ...line.stats } };
 }
 
-function convertEvent(event: SettledEvent, gameId: string, index: number): Play {
-  return {
-    id: `${gameId}-${index + 1}`,
-    gameId,
-    seq: event.seq,
-    inning: event.inning,
-    half: event.half,
-    text: event.text,
-    homeRuns: event.homeRuns,
-    awayRuns: event.awayRuns,
-    outsBefore: event.outsBefore,
-    basesBefore: event.basesBefore,
-    batterId: event.batter?.playerId ?? null,
-    pitcherId: event.pitcher?.playerId ?? null,
-    result: event.result,
-  };
-}
-
 export async function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
   const [settled] = await loadSettledGames(database, [gameId]);
   if (!settled) throw createNotFoundError("game");
 
   const { game, events, isBoxPartial } = settled;
   const isFinal = game.status === "final";
-  const [recap, scoreCorrectedAt] = await Promise.all([
+  const pregameProbability =
+    hasStarted(game) || events.length > 0 ? await loadPregameProbability(database, game) : null;
+  const [live, recap, scoreCorrectedAt] = await Promise.all([
+    pregameProbability === null ? null : loadLiveGame(database, settled, pregameProbability),
     isFinal ? findRecap(database, settled) : null,
     isFinal ? findScoreCorrectionTime(database, gameId) : null,
   ]);
@@ -58,7 +46,9 @@ export async function loadGameDetail(database: Database, gameId: string): Promis
     game,
     box: lines.filter((line) => line.type !== "field"),
     fielding: lines.filter((line) => line.type === "field"),
-    plays: events.map((event, index) => convertEvent(event, gameId, index)),
+    plays: pregameProbability === null ? [] : listPlays(settled, pregameProbability),
+    live,
+    pregameHomeWinProbability: pregameProbability,
     recap,
     isBoxPartial,
     scoreCorrectedAt,

@@ -12,9 +12,9 @@ const getScoreboard = (query = "") =>
 
 test("the list and the detail follow their schemas and agree", async () => {
   const matchup = feed.buildSnapshot({ startTime: feed.buildTime("19:00") });
-  const detail = await feed.getDetail(
-    await feed.postGame(simulateGame(matchup, { pitchCount: 90 })),
-  );
+  const result = await feed.postGame(simulateGame(matchup, { pitchCount: 90 }));
+  await feed.server.context.runPendingJobs();
+  const detail = await feed.getDetail(result);
   expect(gameDetailSchema.parse(detail)).toEqual(detail);
   expect(await feed.listGames()).toEqual([gameSchema.parse(detail.game)]);
 });

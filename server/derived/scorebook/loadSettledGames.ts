@@ -53,19 +53,23 @@ async function loadReports(
     .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
     .leftJoin("gameFeedStates", "gameFeedStates.gameId", "games.id")
     .select([...GAME_COLUMNS, "venue", "batter", "pitcher", "lineScore"])
-    .select(["reportedOuts", "reportedBases", "plays", "state", REPORTED_LINES.as("lines")])
+    .select(["reportedOuts", "reportedBases", "pitchSequence"])
+    .select(["plays", "state", REPORTED_LINES.as("lines")])
     .select(sql<GamePlayer[]>`case when ${needsRoster} then ${ROSTER} else '[]' end`.as("roster"))
     .where("id", "=", sql<string>`any(${gameIds})`)
     .execute();
-  return rows.map(({ reportedOuts, reportedBases, plays, state, lines, roster, ...game }) => ({
-    game: { ...game, outs: reportedOuts, bases: reportedBases },
-    lines,
-    plays: plays ?? [],
-    roster,
-    // Release 1.0.1 recorded only `detailStatus`.
-    boxStatus: state?.boxStatus ?? state?.detailStatus ?? null,
-    lineScoreStatus: state?.lineScoreStatus ?? state?.detailStatus ?? null,
-  }));
+  return rows.map(
+    ({ reportedOuts, reportedBases, pitchSequence, plays, state, lines, roster, ...game }) => ({
+      game: { ...game, outs: reportedOuts, bases: reportedBases },
+      pitchSequence,
+      lines,
+      plays: plays ?? [],
+      roster,
+      // Release 1.0.1 recorded only `detailStatus`.
+      boxStatus: state?.boxStatus ?? state?.detailStatus ?? null,
+      lineScoreStatus: state?.lineScoreStatus ?? state?.detailStatus ?? null,
+    }),
+  );
 }
 
 /** A live game is read after every pitch, so it gets its rosters only if its box score lacks a name. */

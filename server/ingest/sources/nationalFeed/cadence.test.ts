@@ -11,11 +11,15 @@ describe("a scoreboard", () => {
   test.each([
     ["2026-04-25", "live", 20 * SECOND_MS],
     ["2026-04-24", "live", 20 * SECOND_MS],
+    ["2026-04-25", "scheduled", 20 * SECOND_MS],
+    ["2026-04-26", "scheduled", 5 * MINUTE_MS],
     ["2026-04-25", "final", 5 * MINUTE_MS],
     ["2026-04-22", "final", HOUR_MS],
     ["2026-03-01", "live", DAY_MS],
-  ])("of %s with a %s game is read again after %i ms", (date, status, expectedMs) => {
-    expect(getScoreboardIntervalMs(date, [{ status, startTime: null }], now)).toBe(expectedMs);
+  ])("of %s with a %s TBA game is read again after %i ms", (date, status, expectedMs) => {
+    expect(getScoreboardIntervalMs(date, [{ status, date, startTime: null }], now)).toBe(
+      expectedMs,
+    );
   });
 });
 

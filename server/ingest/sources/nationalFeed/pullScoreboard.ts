@@ -109,5 +109,5 @@ export async function pullScoreboard(
   const teams = matchups.flatMap((game) => [game.home, game.away]);
   await storeLogoSlugs(context.database, teams);
   if (!isFinished) await storeConferenceChanges(context, scope, teams);
-  return updates.map(({ status, startTime = null }) => ({ status, startTime }));
+  return updates.map(({ status, startTime = null }) => ({ status, date, startTime }));
 }

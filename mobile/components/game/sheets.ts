@@ -1,0 +1,1 @@
+export { BoxLineSheet } from "@/components/game/BoxLineSheet";

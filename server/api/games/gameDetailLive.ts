@@ -1,0 +1,90 @@
+import { isEqual } from "es-toolkit";
+
+import { calculateCurrentWinProbability } from "@chalkline/core/forecast/winProbability";
+import { normalizePlayerName } from "@chalkline/core/players/playerName";
+import { listAtBatPitches } from "@chalkline/core/plays/pitches";
+import type { Player } from "@chalkline/core/plays/types";
+import type { LiveGame, LivePlayer } from "@chalkline/core/schemas/liveGame";
+import type { SeasonStats } from "@chalkline/core/schemas/players";
+import type { SettledGame } from "@chalkline/core/stats/settleGame";
+
+import type { Database } from "../../platform/database/schema";
+
+type SeasonRow = Pick<SeasonStats, "playerId" | "teamId" | "batting" | "pitching">;
+
+function convertPlayer({ playerId, name }: Player): LivePlayer {
+  return { playerId, name: playerId === null ? normalizePlayerName(name) : name };
+}
+
+/** The plays name the runners only while they agree with the bases that the source reports. */
+function listRunners({ game, liveState }: SettledGame): LiveGame["runners"] {
+  const runners = isEqual(liveState?.bases, game.bases) ? liveState?.runners : null;
+  return runners?.map((runner) => runner && convertPlayer(runner)) ?? [null, null, null];
+}
+
+/** The box score's figure, else the pitches of the finished plate appearances and of this one. */
+function countPitches({ game, report, liveState }: SettledGame, pitcher: Player): number | null {
+  const line = report.lines.find(
+    ({ type, playerId }) => type === "pitch" && playerId === pitcher.playerId,
+  );
+  // A press-box file has 0 where its scorer counts no pitches.
+  if (line?.stats.NP) return line.stats.NP;
+  if (liveState?.pitcher !== pitcher || liveState.pitchCount === null) return null;
+  return liveState.pitchCount + listAtBatPitches(game, report.pitchSequence).pitches.length || null;
+}
+
+/** Picks `keys` of a season line. A figure that lacks some games is null: there is no room to say so. */
+function pickFigures<Key extends string>(
+  line:
+    | (Record<NoInfer<Key>, number | null> & Pick<SeasonRow["batting"], "G" | "gameCounts">)
+    | undefined,
+  keys: Key[],
+) {
+  if (!line?.G) return null;
+  const entries = keys.map((key) => [key, line.gameCounts?.[key] ? null : line[key]]);
+  return Object.fromEntries(entries) as Record<Key, number | null>;
+}
+
+async function loadSeasonRows(
+  database: Database,
+  season: number,
+  players: (Player | null)[],
+): Promise<SeasonRow[]> {
+  const playerIds = players.flatMap((player) => player?.playerId ?? []);
+  if (playerIds.length === 0) return [];
+  return database
+    .selectFrom("seasonStats")
+    .select(["playerId", "teamId", "batting", "pitching"])
+    .where("playerId", "in", playerIds)
+    .where("season", "=", season)
+    .execute();
+}
+
+export async function loadLiveGame(
+  database: Database,
+  settled: SettledGame,
+  pregameProbability: number,
+): Promise<LiveGame | null> {
+  const { game, matchup, report } = settled;
+  if (!matchup) return null;
+  const { isInningBreak, batter, pitcher, dueUp } = matchup;
+  const seasonRows = await loadSeasonRows(database, game.season, [batter, pitcher]);
+  const findSeason = ({ playerId, side }: Player) =>
+    seasonRows.find((row) => row.playerId === playerId && row.teamId === game[`${side}Id`]);
+  return {
+    homeWinProbability: calculateCurrentWinProbability(game, pregameProbability),
+    isInningBreak,
+    runners: isInningBreak ? [null, null, null] : listRunners(settled),
+    batter: batter && {
+      ...convertPlayer(batter),
+      season: pickFigures(findSeason(batter)?.batting, ["AVG", "HR", "RBI"]),
+    },
+    pitcher: pitcher && {
+      ...convertPlayer(pitcher),
+      pitchCount: countPitches(settled, pitcher),
+      season: pickFigures(findSeason(pitcher)?.pitching, ["ERA", "SO"]),
+    },
+    dueUp: dueUp.map(convertPlayer),
+    pitchSequence: isInningBreak ? null : report.pitchSequence,
+  };
+}

@@ -1,0 +1,60 @@
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+
+import { idParamsSchema, timestampSchema } from "@chalkline/core/schemas/common";
+import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
+
+import { sendCachedResponse } from "../../platform/cache/responseCache";
+import type { ServerContext } from "../../platform/context";
+import type { Routes } from "../../platform/http/routes";
+import { loadGameDetail } from "./gameDetail";
+import { GamePolls } from "./gamePolls";
+
+const schema = {
+  summary: "Get a game with its box score, plays and recap",
+  tags: ["Games"],
+  params: idParamsSchema,
+  querystring: z.object({
+    after: timestampSchema
+      .optional()
+      .describe("Delays the response until the game's `updatedAt` is later, for at most 20 s."),
+  }),
+  response: { 200: gameDetailSchema },
+};
+
+export function registerGameDetailRoute(
+  routes: Routes,
+  { cache, changes, database }: ServerContext,
+): void {
+  const gamePolls = new GamePolls(changes);
+  routes.addHook("preClose", (done) => {
+    gamePolls.shutDown();
+    done();
+  });
+
+  const config = {
+    hasPriority: true,
+    uncachedParameters: ["after"],
+    // Each fan polls once a pitch, and a stadium's fans share one address and one cached response.
+    rateLimit: {
+      allowList: ({ url }: FastifyRequest) => cache.hasResponse(url.replace(/\?.*/, "")),
+    },
+  };
+
+  routes.get("/games/:id", { config, schema }, async (request, reply) => {
+    const { id: gameId } = request.params;
+    const { after } = request.query;
+    const loadResponse = () =>
+      cache.getResponse(request, {
+        topics: [`game:${gameId}`, "verifications"],
+        load: () => loadGameDetail(database, gameId),
+      });
+    if (after === undefined) return sendCachedResponse(reply, await loadResponse());
+
+    const afterMs = Date.parse(after);
+    const response = await gamePolls.waitForResponse(reply, { gameId, afterMs, loadResponse });
+    // A connection that is kept alive would delay the shutdown until its timeout.
+    if (gamePolls.isShuttingDown) reply.header("connection", "close");
+    return sendCachedResponse(reply, response);
+  });
+}

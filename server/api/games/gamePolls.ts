@@ -1,0 +1,100 @@
+import type { FastifyReply } from "fastify";
+
+import { GAME_POLL_WAIT_MS } from "@chalkline/core/games/polling";
+
+import type { CachedResponse } from "../../platform/cache/encodedResponse";
+import type { ChangeBus } from "../../platform/database/changeBus";
+import { PollQuota } from "./pollQuota";
+
+const UPDATED_AT_KEY = Buffer.from('"updatedAt":"');
+
+/** `game` is the first field of the response, and nothing before its `updatedAt` has that key. */
+function readUpdatedAtMs({ json }: CachedResponse): number {
+  const start = json.indexOf(UPDATED_AT_KEY) + UPDATED_AT_KEY.length;
+  return Date.parse(json.toString("latin1", start, json.indexOf('"', start)));
+}
+
+export interface PollRequest {
+  gameId: string;
+  /** The `updatedAt` of the client's copy of the game. */
+  afterMs: number;
+  loadResponse: () => Promise<CachedResponse>;
+}
+
+interface Poll extends PollRequest {
+  release: () => void;
+}
+
+interface WatchedGame {
+  polls: Set<Poll>;
+  unsubscribe: () => void;
+}
+
+/** The game long polls of one process. A change costs one load a game, however many polls wait. */
+export class GamePolls {
+  isShuttingDown = false;
+
+  private readonly watchedGames = new Map<string, WatchedGame>();
+  private readonly quota = new PollQuota();
+
+  constructor(private readonly changes: ChangeBus) {}
+
+  /** Resolves to the game's response once it is newer than `afterMs`, or when the wait ends. */
+  async waitForResponse(reply: FastifyReply, request: PollRequest): Promise<CachedResponse> {
+    const poll: Poll = { ...request, release: () => {} };
+    const released = new Promise<void>((resolve) => (poll.release = resolve));
+    // Subscribes before the first read, so that no change falls between the two.
+    const removePoll = this.addPoll(poll);
+    const timer = setTimeout(poll.release, GAME_POLL_WAIT_MS);
+    reply.raw.once("close", poll.release);
+    let releaseQuota: (() => void) | undefined;
+    try {
+      const response = await poll.loadResponse();
+      if (readUpdatedAtMs(response) > poll.afterMs || this.isShuttingDown) return response;
+      releaseQuota = this.quota.acquireSlot(reply.request.ip);
+      await released;
+    } finally {
+      releaseQuota?.();
+      clearTimeout(timer);
+      removePoll();
+    }
+    return poll.loadResponse();
+  }
+
+  /** Ends every poll, so that the server can close and the apps reconnect to another process. */
+  shutDown(): void {
+    this.isShuttingDown = true;
+    for (const { polls } of this.watchedGames.values()) for (const poll of polls) poll.release();
+  }
+
+  private addPoll(poll: Poll): () => void {
+    const { gameId } = poll;
+    const { polls, unsubscribe } = this.watchedGames.get(gameId) ?? this.watchGame(gameId);
+    polls.add(poll);
+    return () => {
+      polls.delete(poll);
+      if (polls.size > 0) return;
+      unsubscribe();
+      this.watchedGames.delete(gameId);
+    };
+  }
+
+  private watchGame(gameId: string): WatchedGame {
+    const polls = new Set<Poll>();
+    // The cache's listener, which invalidates the response, may be called after this one.
+    const unsubscribe = this.changes.subscribe([`game:${gameId}`], () =>
+      setImmediate(() => void releaseOutdatedPolls(polls)),
+    );
+    const watchedGame = { polls, unsubscribe };
+    this.watchedGames.set(gameId, watchedGame);
+    return watchedGame;
+  }
+}
+
+async function releaseOutdatedPolls(polls: Set<Poll>): Promise<void> {
+  const [firstPoll] = polls;
+  if (!firstPoll) return;
+  // If the game is gone, each poll gets its own 404 or redirect.
+  const updatedAtMs = await firstPoll.loadResponse().then(readUpdatedAtMs, () => Infinity);
+  for (const poll of polls) if (updatedAtMs > poll.afterMs) poll.release();
+}
