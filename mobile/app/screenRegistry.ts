@@ -32,6 +32,7 @@ export const STACK_SCREENS = {
   Game: defineScreen<{ gameId: string; tab?: "box" | "plays" | "recap" }>({
     file: "GameScreen",
     path: "games/:gameId",
+    options: EDGE_SWIPE_OPTIONS,
   }),
   Team: defineScreen<{ teamId: string; season?: number; tab?: string }>({
     file: "TeamScreen",

@@ -89,6 +89,8 @@ export function buildGameDetail(game = buildGame(), overrides = {}) {
     box: [],
     fielding: [],
     plays: [],
+    live: null,
+    pregameHomeWinProbability: null,
     recap: null,
     isBoxPartial: false,
     scoreCorrectedAt: null,
