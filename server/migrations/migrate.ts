@@ -27,6 +27,7 @@ import * as leaders from "./023-leaders";
 import * as pitchSequence from "./024-pitch-sequence";
 import * as decisionSurnames from "./025-decision-surnames";
 import * as rpi from "./026-rpi";
+import * as feedKeys from "./027-feed-keys";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -57,6 +58,7 @@ const MIGRATIONS = {
   "024-pitch-sequence": pitchSequence,
   "025-decision-surnames": decisionSurnames,
   "026-rpi": rpi,
+  "027-feed-keys": feedKeys,
 };
 
 /** Applies pending migrations in one transaction. */
