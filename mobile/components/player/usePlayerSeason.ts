@@ -17,7 +17,7 @@ export function usePlayerSeason(playerId: string | undefined, requestedSeason: n
     mainLine ? { playerId: mainLine.playerId, season: mainLine.season } : skipToken,
   );
 
-  const polledGames = gameLog.map(({ status }) => ({ status, startTime: null }));
+  const polledGames = gameLog.map(({ status, date }) => ({ status, date, startTime: null }));
   usePolling(query, polledGames);
   usePolling(statsQuery, polledGames);
   return { query, statsQuery, player, seasons, season, mainLine };
