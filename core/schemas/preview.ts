@@ -1,15 +1,15 @@
 import { z } from "zod";
 
 import { gameSchema } from "./games";
+import { leaderStatSchema } from "./leaders";
 import { standingSchema } from "./standings";
 
 const previewLeaderSchema = z.object({
-  stat: z.string().describe('As in "batting.HR".'),
+  stat: leaderStatSchema,
   playerId: z.string(),
   name: z.string(),
   value: z.number(),
 });
-export type PreviewLeader = z.infer<typeof previewLeaderSchema>;
 
 const previewSideSchema = z.object({
   standing: standingSchema,

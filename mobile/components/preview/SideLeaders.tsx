@@ -1,4 +1,10 @@
-import { formatStat, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
+import {
+  formatLeaderValue,
+  LEADER_STATS,
+  parseLeaderStat,
+  type LeaderStat,
+} from "@chalkline/core/leaders/leaderStats";
 import type { Side } from "@chalkline/core/schemas/games";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
@@ -10,9 +16,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 
-const getAbbreviation = (stat: string) => stat.slice(stat.indexOf(".") + 1);
-
-function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: string }) {
+function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: LeaderStat }) {
   const navigation = useNavigation();
   const leader = preview[side].leaders.find((candidate) => candidate.stat === stat);
   const alignment = side === "home" && styles.home;
@@ -23,10 +27,10 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
       </Text>
     );
   }
-  const value = formatStat(getAbbreviation(stat), leader.value);
+  const value = formatLeaderValue(stat, leader.value);
   return (
     <Touchable
-      aria-label={`${leader.name}, ${teams[side].short}, ${value} ${getAbbreviation(stat)}`}
+      aria-label={`${leader.name}, ${teams[side].short}, ${value} ${parseLeaderStat(stat).key}`}
       onPress={() => navigation.navigate("Player", { playerId: leader.playerId })}
       style={styles.leader}
     >
@@ -46,11 +50,11 @@ export function SideLeaders(props: PreviewProps) {
   return (
     <RowCard>
       <ComparisonHeader teams={props.teams} />
-      {[...stats].map((stat) => (
+      {LEADER_STATS.filter((stat) => stats.has(stat)).map((stat) => (
         <View key={stat} style={styles.row}>
           <Leader {...props} side="away" stat={stat} />
           <Text variant="caption" color="secondary">
-            {getAbbreviation(stat)}
+            {parseLeaderStat(stat).key}
           </Text>
           <Leader {...props} side="home" stat={stat} />
         </View>

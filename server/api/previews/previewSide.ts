@@ -1,4 +1,4 @@
-import { getOutcome } from "@chalkline/core/games/results";
+import { getOutcome, isCountedFinal } from "@chalkline/core/games/results";
 import { getTeamScore, summarizeFinals } from "@chalkline/core/games/teamScore";
 import { INITIAL_RATING } from "@chalkline/core/rankings/powerIndex";
 import { buildStanding } from "@chalkline/core/rankings/standings";
@@ -7,9 +7,17 @@ import type { PreviewSide } from "@chalkline/core/schemas/preview";
 import { hasTeam } from "@chalkline/core/seasons/gameGroups";
 
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
+import { loadTeamLeaders } from "../../derived/stats/teamLeaders";
 import type { Database } from "../../platform/database/schema";
 
 const RECENT_GAME_COUNT = 5;
+const LEADER_STATS = [
+  "batting.AVG",
+  "batting.HR",
+  "batting.RBI",
+  "pitching.ERA",
+  "pitching.SO",
+] as const;
 
 async function findRatingBefore(database: Database, { season, date }: Game, teamId: string) {
   const ranking = await database
@@ -48,7 +56,9 @@ export async function loadPreviewSide(
 ): Promise<PreviewSide> {
   const { season } = game;
   const teamId = game[`${side}Id`];
-  const finals = earlierFinals.filter((final) => final.season === season && hasTeam(final, teamId));
+  const finals = earlierFinals
+    .filter(isCountedFinal)
+    .filter((final) => final.season === season && hasTeam(final, teamId));
   const { conferenceId, divisionOne } = await selectSeasonTeams(database, game)
     .where("teams.id", "=", teamId)
     .executeTakeFirstOrThrow();
@@ -61,6 +71,6 @@ export async function loadPreviewSide(
         ? { scored: runsScored / finals.length, allowed: runsAllowed / finals.length }
         : null,
     recentGames: finals.slice(-RECENT_GAME_COUNT).reverse(),
-    leaders: [],
+    leaders: await loadTeamLeaders(database, teamId, finals, LEADER_STATS),
   };
 }
