@@ -27,6 +27,7 @@ const SOURCE_COLUMNS = [
   "venue",
   "batter",
   "pitcher",
+  "pitchSequence",
   "lineScore",
 ] as const;
 
