@@ -60,7 +60,7 @@ export const MENU_GROUPS = [
         icon: "trophy",
         accent: "amber",
         label: "Bracket",
-        hint: "Set the World Series openers",
+        hint: "Overrule sites, seeds and openers",
       },
     ],
   },
