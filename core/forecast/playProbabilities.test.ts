@@ -64,6 +64,10 @@ test("a swing across an unknown play is no turning point", () => {
   expect(findPoints(0.5, null, 0.9)).toEqual([]);
 });
 
+test("a play that seals a likely win is no turning point", () => {
+  expect(findPoints(0.8, 1)).toMatchObject([{ after: 0.8 }]);
+});
+
 test("a tiebreaker runner is no turning point", () => {
   expect(findTurningPoints(0.5, [{ homeWinProbability: 0.3, kind: "placed_runner" }])).toEqual([]);
 });

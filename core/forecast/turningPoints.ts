@@ -2,6 +2,8 @@ import type { PlayKind } from "../plays/playDetails";
 import type { Side } from "../schemas/games";
 
 const MIN_SWING = 0.1;
+/** A play for a side that was already likelier than this to win turned nothing. */
+const MAX_PROBABILITY_BEFORE = 0.75;
 
 interface RatedPlay {
   homeWinProbability: number | null;
@@ -36,7 +38,7 @@ export function findTurningPoints<Play extends RatedPlay>(
       ? { play, side: "home", before, after }
       : { play, side: "away", before: 1 - before, after: 1 - after };
   });
-  return points.sort(
-    (first, second) => second.after - second.before - (first.after - first.before),
-  );
+  return points
+    .filter(({ before }) => before <= MAX_PROBABILITY_BEFORE)
+    .sort((first, second) => second.after - second.before - (first.after - first.before));
 }

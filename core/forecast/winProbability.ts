@@ -1,5 +1,5 @@
 import { getWinningSide, isInningBreak } from "../games/gameStatus";
-import type { Game } from "../schemas/games";
+import type { Game, Half } from "../schemas/games";
 import { GameModel, INITIAL_STATE, type GameState } from "./gameModel";
 import { roundProbability } from "./model";
 
@@ -74,7 +74,7 @@ export function calculateCurrentWinProbability(
   const outs = isInningBreak(game) ? 3 : game.outs;
   const state = { inning, homeLead: homeRuns - awayRuns, outs, bases };
   const model = getModel(game, pregameProbability);
-  const halves = game.half ? [game.half] : (["top", "bottom"] as const);
+  const halves: Half[] = game.half ? [game.half] : ["top", "bottom"];
   const sum = halves.reduce((total, half) => total + model.evaluateState({ ...state, half }), 0);
   return roundProbability(sum / halves.length);
 }

@@ -12,7 +12,18 @@ const POLL_INTERVAL_MS = 10;
 export function settleSnapshot({ box = [], plays = [], ...snapshot }, reportOverrides = {}) {
   const scheduledInnings = REGULATION_INNINGS[snapshot.sport];
   return settleGame({
-    game: { gameNumber: 1, inning: null, scheduledInnings, lineScore: null, ...snapshot },
+    game: {
+      gameNumber: 1,
+      inning: null,
+      scheduledInnings,
+      lineScore: null,
+      stage: "regular",
+      series: null,
+      stakes: null,
+      homeId: snapshot.home,
+      awayId: snapshot.away,
+      ...snapshot,
+    },
     lines: box.map((line) => ({
       playerId: line.side + line.name,
       starter: null,
@@ -27,10 +38,16 @@ export function settleSnapshot({ box = [], plays = [], ...snapshot }, reportOver
   });
 }
 
-export function convertToRecapInput(snapshot) {
-  const buildTeam = (name) => ({ name, nickname: null, pollRank: null, nextGame: null });
+export function convertToRecapInput(snapshot, pregameProbability = 0.5) {
+  const buildTeam = (name) => ({
+    name,
+    nickname: null,
+    pollRank: null,
+    record: null,
+    nextGame: null,
+  });
   const teams = { home: buildTeam(snapshot.home), away: buildTeam(snapshot.away) };
-  return buildRecapInput(settleSnapshot(snapshot), teams);
+  return buildRecapInput(settleSnapshot(snapshot), teams, pregameProbability);
 }
 
 export function buildPitcher(side, name, stats, decision = null) {

@@ -183,6 +183,32 @@ describe("Up next", () => {
   });
 });
 
+describe("after the final", () => {
+  const waitForText = ({ gameId }, text) =>
+    waitForRecap(server, gameId, (recap) => recap.body.includes(text));
+
+  test("a recap learns of its series from an earlier game that arrives late", async () => {
+    const recap = await postFinalBetween("yale", "brown");
+    await postFinalBetween("yale", "brown", { date: "2025-02-28", awayRuns: 9, plays: [] });
+    expect((await waitForText(recap, "series")).body).toContain("evened the series at 1-1.");
+  });
+
+  test("a recap learns what its game clinched", async () => {
+    const stage = "super_regional";
+    const recap = await postFinalBetween("tulane", "clemson", { stage, date: "2024-06-08" });
+    await postFinalBetween("tulane", "clemson", { stage, date: "2024-06-07" });
+    expect((await waitForText(recap, "finishes the season")).title).toMatch(/to reach Omaha$/);
+  });
+
+  test("a recap learns the ranks of a poll that arrives late", async () => {
+    const recap = await postFinalBetween("elon", "auburn", { date: "2025-02-10" });
+    const ranks = [{ teamId: "baseball-auburn", rank: 1 }];
+    const poll = { sport: "baseball", name: "Top 25", date: "2025-02-03", ranks };
+    await runTransaction(server.context, (transaction) => storePoll(transaction, poll));
+    expect((await waitForText(recap, "No. 1 Auburn")).body).toContain("upset");
+  });
+});
+
 describe("imports", () => {
   test("a final imported while no server runs gets its recap once one starts", async () => {
     const database = await createTestDatabase();

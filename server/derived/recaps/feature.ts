@@ -2,7 +2,7 @@ import { createGameRowArchiver } from "../../ingest/games/gameArchives";
 import { runTransaction } from "../../platform/database/transaction";
 import type { Feature } from "../../platform/feature";
 import { registerRecapAdminRoutes } from "./adminRoutes";
-import { queueAffectedRecaps, queuePrecedingRecaps } from "./gameChanges";
+import { queueAffectedRecaps, queueRelabeledRecaps, queueRestructuredRecaps } from "./gameChanges";
 import { keepEditedRecap } from "./keepEditedRecap";
 import { BULK_RECAP_QUEUE, LIVE_RECAP_QUEUE, queueRecapRewrites } from "./queues";
 import { refreshRecaps } from "./refreshRecaps";
@@ -15,7 +15,8 @@ export const recapsFeature: Feature = {
   queues: [LIVE_RECAP_QUEUE, BULK_RECAP_QUEUE],
   eventHandlers: {
     gamesChanged: queueAffectedRecaps,
-    gamesRelabeled: queuePrecedingRecaps,
+    gamesRelabeled: queueRelabeledRecaps,
+    finalsRestructured: queueRestructuredRecaps,
     archivingGames: createGameRowArchiver("recaps", ["editedBy"]),
     gameMerged: keepEditedRecap,
     participantsChanged: (transaction, { gameIds }) => queueRecapRewrites(transaction, gameIds),

@@ -1,9 +1,11 @@
 import { sql } from "kysely";
 
+import { getRecordAtGame } from "@chalkline/core/games/gameTeam";
 import type { Side } from "@chalkline/core/schemas/games";
 import type { GameReport } from "@chalkline/core/stats/settleGame";
 
 import type { Database } from "../../platform/database/schema";
+import { loadPregameProbability } from "../forecast/pregameProbability";
 import { selectPollRank } from "../rankings/queries";
 import { loadSettledGames } from "../scorebook/loadSettledGames";
 import { findNextGame, loadLaterSchedule } from "./nextGames";
@@ -16,7 +18,7 @@ export interface StoredFinal extends RecapInput {
 }
 
 function selectTeam(side: Side) {
-  return sql<Omit<RecapTeam, "nextGame">>`json_build_object(
+  return sql<Omit<RecapTeam, "record" | "nextGame">>`json_build_object(
     'name', ${sql.ref(`${side}.name`)},
     'nickname', ${sql.ref(`${side}.nickname`)},
     'pollRank', ${selectPollRank(`${side}.id`, "games.date")}
@@ -43,14 +45,21 @@ export async function loadRecapInputs(
     .where("games.id", "in", gameIds)
     .execute();
 
-  return rows.flatMap(({ gameId, finalizedAt, ...teams }) => {
+  const inputs = [];
+  for (const { gameId, finalizedAt, ...teams } of rows) {
     const settled = finals.find(({ game }) => game.id === gameId);
-    if (!settled) return [];
+    if (!settled) continue;
     const buildTeam = (side: Side) => ({
       ...teams[side],
+      record: getRecordAtGame(settled.game, side),
       nextGame: findNextGame(schedule, gameId, settled.game[`${side}Id`]),
     });
-    const input = buildRecapInput(settled, { home: buildTeam("home"), away: buildTeam("away") });
-    return { gameId, finalizedAt, report: settled.report, ...input };
-  });
+    const input = buildRecapInput(
+      settled,
+      { home: buildTeam("home"), away: buildTeam("away") },
+      await loadPregameProbability(database, settled.game),
+    );
+    inputs.push({ gameId, finalizedAt, report: settled.report, ...input });
+  }
+  return inputs;
 }

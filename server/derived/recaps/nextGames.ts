@@ -22,7 +22,7 @@ export async function loadLaterSchedule(database: Database, finals: Game[]) {
   const games = await database
     .selectFrom("games")
     .select(PLAYING_ORDER_FIELDS)
-    .select(["id as gameId", "status", "neutral", "hostBatsFirst"])
+    .select(["id as gameId", "status", "neutral", "hostBatsFirst", "stakes"])
     .select([
       sql<string>`(select name from teams where id = home_id)`.as("homeName"),
       sql<string>`(select name from teams where id = away_id)`.as("awayName"),
@@ -31,7 +31,7 @@ export async function loadLaterSchedule(database: Database, finals: Game[]) {
     .where("date", ">=", firstDate)
     .where("status", "in", ON_SCHEDULE_STATUSES)
     .execute();
-  return games.sort(comparePlayingOrder);
+  return games.filter(({ stakes }) => stakes?.necessity !== "not_needed").sort(comparePlayingOrder);
 }
 
 /** A game on the same date that has not ended comes later, whatever the playing order says. */
@@ -53,6 +53,7 @@ export function findNextGame(
     date: next.date,
     opponentName: next.homeId === teamId ? next.awayName : next.homeName,
     site: next.neutral ? "neutral" : site,
+    event: next.stakes?.event ?? null,
   };
 }
 

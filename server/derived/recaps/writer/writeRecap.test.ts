@@ -30,7 +30,7 @@ test("an ordinary win has a headline, the deciding play, both stars' lines and w
     {
       "body": "Sam Doe pitched 6 2/3 strong innings, Al Roe homered and Texas beat UC Davis 3-1 on Saturday.
 
-    UC Davis led 1-0 in the second before Texas moved in front to stay in the fourth on Roe's three-run homer.
+    UC Davis led 1-0 in the second before Texas moved in front to stay in the fourth on Roe's three-run homer. That homer was the turning point, raising Texas' chance of winning from 42% to 77%.
 
     Doe allowed one run and four hits in 6 2/3 innings to get the win, striking out eight and walking one.
 

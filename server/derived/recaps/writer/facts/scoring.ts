@@ -18,7 +18,8 @@ export interface ScoringEvent {
   /** The score after the event. */
   score: Score;
   cause: ScoringCause | null;
-  isLastPlay: boolean;
+  /** Null for a half-inning of the line score. */
+  play: PlayEvent | null;
 }
 
 function addRunningScore(events: Omit<ScoringEvent, "score">[]): ScoringEvent[] {
@@ -38,7 +39,7 @@ function listLineScoreEvents(lineScore: LineScore | null): ScoringEvent[] {
       side,
       runs: runs ?? 0,
       cause: null,
-      isLastPlay: false,
+      play: null,
     })),
   );
   return addRunningScore(events.sort((a, b) => a.inning - b.inning));
@@ -51,7 +52,7 @@ function listPlayEvents({ plays, lines }: RecapInput, runsByPlay: number[]): Sco
       const side = BATTING_SIDES[half];
       const runs = runsByPlay[index] ?? 0;
       const cause = runs > 0 ? findScoringCause(play, runs, listBatters(lines, side)) : null;
-      return { inning, side, runs, cause, isLastPlay: index === plays.length - 1 };
+      return { inning, side, runs, cause, play };
     }),
   );
 }

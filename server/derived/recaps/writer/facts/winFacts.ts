@@ -1,13 +1,15 @@
+import { findTurningPoints, type TurningPoint } from "@chalkline/core/forecast/turningPoints";
+import { findUnderdog } from "@chalkline/core/forecast/underdog";
 import type { Side } from "@chalkline/core/schemas/games";
 
-import { OPPOSING_SIDES } from "../recapInput";
+import { OPPOSING_SIDES, type RecapPlay } from "../recapInput";
 import { listBatters, listPitchers, type RecapLine } from "../standouts";
 import { hasCompletePitching } from "./boxTotals";
 import type { GameFacts } from "./gameFacts";
 import type { ScoringEvent } from "./scoring";
 import { isHit, type ScoringAction } from "./scoringCause";
+import { findSeriesResult, type SeriesResult } from "./seriesResult";
 
-const MIN_UPSET_RANK_GAP = 10;
 const MIN_ROUT_MARGIN = 8;
 const MIN_STAR_HITTER_RATING = 6;
 const MIN_STAR_PITCHER_OUTS = 15;
@@ -36,6 +38,9 @@ export interface WinFacts extends GameFacts {
   /** The winner's players whose lines are strong enough to open the story. */
   starHitter: RecapLine | undefined;
   starPitcher: RecapLine | undefined;
+  /** The play that did most for the winner's chance. */
+  turningPoint: TurningPoint<RecapPlay> | undefined;
+  seriesResult: SeriesResult | null;
   isWalkOff: boolean;
   isComeback: boolean;
   isShutout: boolean;
@@ -67,7 +72,7 @@ function endsGame(facts: GameFacts, goAhead: ScoringEvent | undefined): boolean 
   const lastInning = facts.inningCount ?? Math.max(goAhead.inning, facts.scheduledInnings);
   if (goAhead !== facts.events.at(-1) || goAhead.inning !== lastInning) return false;
   // A shortened game can be called in mid-inning, after the home side has gone ahead.
-  return lastInning >= facts.scheduledInnings || goAhead.isLastPlay;
+  return lastInning >= facts.scheduledInnings || goAhead.play === facts.plays.at(-1);
 }
 
 function findWinningHit(
@@ -76,10 +81,6 @@ function findWinningHit(
 ): WinningHit | undefined {
   if (!cause?.batter || !isHit(cause.action) || margin > runs) return undefined;
   return { batter: cause.batter, action: cause.action, runs, inning };
-}
-
-function isUpset(winnerRank: number | null, loserRank: number | null): boolean {
-  return loserRank !== null && (winnerRank ?? Infinity) - loserRank >= MIN_UPSET_RANK_GAP;
 }
 
 export function collectWinFacts(facts: GameFacts, winner: Side): WinFacts {
@@ -93,6 +94,15 @@ export function collectWinFacts(facts: GameFacts, winner: Side): WinFacts {
   const pitchers = listPitchers(lines, winner);
   const isCompleteGame = pitchers.length === 1 && hasCompletePitching(facts, winner);
   const margin = score[winner] - score[loser];
+  const underdog = findUnderdog({
+    homeWinProbability: facts.pregameProbability,
+    homeRank: teams.home.pollRank,
+    awayRank: teams.away.pollRank,
+  });
+  // Plays that do not account for the score could show a swing that never happened.
+  const turningPoints = goAhead?.play
+    ? findTurningPoints(facts.pregameProbability, facts.plays)
+    : [];
   return {
     ...facts,
     winner,
@@ -105,11 +115,13 @@ export function collectWinFacts(facts: GameFacts, winner: Side): WinFacts {
     completeGamePitcher: isCompleteGame ? pitchers[0] : undefined,
     starHitter: findStarHitter(listBatters(lines, winner)),
     starPitcher: pitchers.find(isStarPitcher),
+    turningPoint: turningPoints.find(({ side }) => side === winner),
+    seriesResult: findSeriesResult(facts, winner),
     isWalkOff,
     isComeback: deficit >= (isDecidedLate ? 2 : 3),
     isShutout: score[loser] === 0,
     isNoHitter: facts.hits[loser] === 0,
-    isUpset: isUpset(teams[winner].pollRank, teams[loser].pollRank),
+    isUpset: underdog === winner,
     isRout: margin >= MIN_ROUT_MARGIN,
   };
 }

@@ -68,7 +68,7 @@ export function describeGoAhead(facts: WinFacts, goAhead: ScoringEvent, wording:
   if (facts.events.length === 1) return `the only scoring came ${rally}`;
   return wording.choosePhrase("firstRun", [
     `${team} opened the scoring ${rally}`,
-    `${team} ${facts.isShutout ? "went ahead" : "never trailed after scoring first"} ${rally}`,
+    `${team} ${facts.isShutout ? "went ahead" : "never trailed after going ahead"} ${rally}`,
     `${team} ${facts.isShutout ? "got on the board" : "took the lead for good"} ${rally}`,
   ]);
 }

@@ -1,12 +1,17 @@
 import type { WinFacts } from "../facts/winFacts";
 import { addPossessive, joinWords, spellNumber, spellOrdinal, spellTimes } from "./grammar";
 import { describeGameLength } from "./playPhrases";
+import { summarizeSeries } from "./series";
+import { describePrize } from "./tournament";
 import { formatScore, type Wording } from "./wording";
 
 function listHeadlineVerbs(facts: WinFacts): [string, ...string[]] {
   if (facts.isNoHitter) return ["no-hits"];
+  if (facts.isWalkOff) return ["walks off"];
+  if (facts.tournament?.isLoserEliminated && !facts.tournament.prize)
+    return ["eliminates", "knocks out"];
   if (facts.isUpset) return ["upsets", "knocks off", "takes down"];
-  if (facts.isComeback) return ["rallies past", "comes back to beat"];
+  if (facts.isComeback) return ["rallies past", "overtakes"];
   if (facts.isShutout) return ["shuts out", "blanks"];
   if (facts.hasExtraInnings) return ["outlasts", "gets past"];
   if (facts.isRout) return ["routs", "rolls past", "cruises past"];
@@ -42,6 +47,8 @@ export function writeHeadline(facts: WinFacts, wording: Wording): string {
   const score = joinWords(formatScore(facts.score), describeGameLength(facts));
   const verb = wording.choosePhrase("headline", listHeadlineVerbs(facts));
   const result = `${winner} ${verb} ${loser} ${score}`;
+  const prize = describePrize(facts);
+  if (prize) return `${result} ${prize.headlineEnd}`;
 
   if (facts.isNoHitter) {
     if (!facts.completeGamePitcher) return result;
@@ -57,13 +64,17 @@ export function writeHeadline(facts: WinFacts, wording: Wording): string {
       `${winningHit} sends ${winner} past ${ending}`,
     ]);
   }
-  if (facts.isWalkOff) return `${winner} walks off ${loser} ${score}`;
+  const consequence = facts.tournament?.isDeciderForced
+    ? "to force deciding game"
+    : summarizeSeries(facts);
+  if (facts.isWalkOff) return joinWords(result, consequence);
 
   const feat = describeFeat(facts, wording);
   if (feat) return `${feat} as ${result}`;
   if (facts.deficit >= 4) {
     return `${winner} erases ${spellNumber(facts.deficit)}-run deficit, beats ${loser} ${score}`;
   }
+  if (consequence) return `${result} ${consequence}`;
   if (!facts.starPitcher || describeGameLength(facts)) return result;
   return `${result} behind ${wording.getShortName(facts.starPitcher)}`;
 }

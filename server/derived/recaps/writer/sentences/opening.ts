@@ -1,5 +1,7 @@
 import dayjs from "dayjs";
 
+import type { Stage } from "@chalkline/core/schemas/games";
+
 import type { GameFacts } from "../facts/gameFacts";
 import type { WinFacts } from "../facts/winFacts";
 import {
@@ -12,14 +14,33 @@ import {
 } from "./grammar";
 import { describeNoHitter, describeWinningHit, listStarClauses } from "./highlights";
 import { describeCause, describeGameLength } from "./playPhrases";
+import { describeSeries } from "./series";
+import { describePrize, describeRound, describeSurvival, type PrizePhrases } from "./tournament";
 import { formatScore, type Wording } from "./wording";
 
+/** For a game whose tournament is not known by name. */
+const STAGE_SETTINGS: Record<Exclude<Stage, "regular">, string> = {
+  exhibition: "in an exhibition",
+  conference_tournament: "in the conference tournament",
+  regional: "in the NCAA regionals",
+  super_regional: "in the super regionals",
+  world_series: "in the College World Series",
+};
+
+function describeSetting(facts: GameFacts): string | false {
+  if (facts.tournament) return describeRound(facts, facts.tournament);
+  if (facts.stage !== "regular") return STAGE_SETTINGS[facts.stage];
+  if (facts.gameNumber === 2) return "in the second game of a doubleheader";
+  return facts.series?.gameNumber === 1 && "in the series opener";
+}
+
+function describeDay({ date }: GameFacts): string {
+  return `on ${dayjs(date).format("dddd")}`;
+}
+
 /** "on Saturday in the second game of a doubleheader" */
-export function describeOccasion({ date, gameNumber }: GameFacts): string {
-  return joinWords(
-    `on ${dayjs(date).format("dddd")}`,
-    gameNumber === 2 && "in the second game of a doubleheader",
-  );
+export function describeOccasion(facts: GameFacts): string {
+  return joinWords(describeDay(facts), describeSetting(facts));
 }
 
 function listResultVerbs(facts: WinFacts): [string, ...string[]] {
@@ -60,6 +81,18 @@ function describeResult(facts: WinFacts, wording: Wording, starClauses: string[]
   return wording.choosePhrase("opening", phrases);
 }
 
+/** "in the ninth inning on a wild pitch" */
+function describeWalkOff(
+  { goAhead, inningCount, scheduledInnings }: WinFacts,
+  wording: Wording,
+): string {
+  const inning = goAhead?.inning ?? inningCount ?? scheduledInnings;
+  return joinWords(
+    `in the ${spellOrdinal(inning)} inning`,
+    goAhead && describeCause(goAhead, wording),
+  );
+}
+
 function writeWalkOffOpening(facts: WinFacts, wording: Wording): string {
   const walkOffHit = facts.winningHit && describeWinningHit(facts.winningHit, "walk-off", wording);
   const winner = wording.getRankedName(facts.winner);
@@ -71,15 +104,13 @@ function writeWalkOffOpening(facts: WinFacts, wording: Wording): string {
   );
   if (walkOffHit) return `${walkOffHit} to give ${winner} ${score} ${win}`;
 
-  const inning = facts.goAhead?.inning ?? facts.inningCount ?? facts.scheduledInnings;
   return joinWords(
     `${winner} earned ${addArticle(formatScore(facts.score))} walk-off ${win},`,
-    `ending it in the ${spellOrdinal(inning)} inning`,
-    facts.goAhead && describeCause(facts.goAhead, wording),
+    `ending it ${describeWalkOff(facts, wording)}`,
   );
 }
 
-export function writeOpening(facts: WinFacts, wording: Wording): string {
+function writeResultOpening(facts: WinFacts, wording: Wording): string {
   const noHitter = facts.isNoHitter && describeNoHitter(facts, wording);
   const teamNoHitter = facts.isNoHitter && `${wording.getNickname(facts.winner)} threw a no-hitter`;
   if (facts.isWalkOff) {
@@ -89,5 +120,33 @@ export function writeOpening(facts: WinFacts, wording: Wording): string {
   return joinSentences(
     describeResult(facts, wording, listStarClauses(facts, wording)),
     teamNoHitter,
+  );
+}
+
+/** Leads with what the winner clinched, and then names who did it. */
+function writePrizeOpening(facts: WinFacts, prize: PrizePhrases, wording: Wording): string {
+  const result = joinWords(
+    `${wording.getRankedName(facts.winner)} ${prize.feat} ${describeDay(facts)},`,
+    facts.isNoHitter ? "no-hitting" : facts.isComeback ? "rallying past" : "beating",
+    `${wording.getRankedName(facts.loser)} ${formatScore(facts.score)}`,
+    describeGameLength(facts),
+    prize.openingEnd,
+  );
+  const noHitter = facts.isNoHitter && describeNoHitter(facts, wording);
+  if (!facts.isWalkOff)
+    return joinSentences(result, noHitter || joinList(listStarClauses(facts, wording)));
+  const walkOff = facts.winningHit
+    ? describeWinningHit(facts.winningHit, "walk-off", wording)
+    : `the walk-off came ${describeWalkOff(facts, wording)}`;
+  return joinSentences(result, noHitter, walkOff);
+}
+
+export function writeOpening(facts: WinFacts, wording: Wording): string {
+  const prize = describePrize(facts);
+  if (prize) return writePrizeOpening(facts, prize, wording);
+  return joinSentences(
+    writeResultOpening(facts, wording),
+    describeSeries(facts, wording),
+    describeSurvival(facts, wording),
   );
 }

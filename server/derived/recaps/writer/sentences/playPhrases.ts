@@ -18,8 +18,10 @@ function describeAction(action: ScoringAction, runs: number): string {
 }
 
 /** "Sam Doe's RBI single", "a wild pitch", or "" where the cause is unknown. */
-function describePlay({ cause, runs }: ScoringEvent, wording: Wording): string {
+export function describePlay(event: ScoringEvent, wording: Wording): string {
+  const { cause, runs } = event;
   if (!cause) return "";
+  wording.lastDescribedEvent = event;
   const action = describeAction(cause.action, runs);
   if (!cause.batter) return addArticle(action);
   return `${addPossessive(wording.mentionPlayer(cause.batter))} ${action}`;
@@ -28,6 +30,7 @@ function describePlay({ cause, runs }: ScoringEvent, wording: Wording): string {
 /** "on Sam Doe's RBI single", "on a wild pitch", or "" where the cause is unknown. */
 export function describeCause(event: ScoringEvent, wording: Wording): string {
   if (!event.cause) return "";
+  wording.lastDescribedEvent = event;
   const { action, batter } = event.cause;
   if (event.runs > 1 && !isHit(action)) {
     return `when ${spellCount(event.runs, "run")} scored on ${addArticle(action)}`;

@@ -1,8 +1,13 @@
+import { partition } from "es-toolkit";
+
+import { getHalfInningIndex } from "@chalkline/core/plays/halfInnings";
+
 import { countHalfInningRuns, type ScoringEvent } from "../facts/scoring";
 import type { WinFacts } from "../facts/winFacts";
 import { describeBuildup, describeGoAhead } from "./goAhead";
 import { joinSentences, joinWords, spellCount } from "./grammar";
 import { describeRally } from "./playPhrases";
+import { describeTurningPoint } from "./turningPoint";
 import { formatScore, type Wording } from "./wording";
 
 /** The end of the winner's highest-scoring inning after the one in which it went ahead. */
@@ -50,21 +55,34 @@ function describeTotals(facts: WinFacts, wording: Wording): string {
     : `${team} won despite being outhit ${formatScore(hits)}`;
 }
 
+function followsTurningPoint({ turningPoint }: WinFacts, { play }: ScoringEvent): boolean {
+  return (
+    !!turningPoint && !!play && getHalfInningIndex(play) > getHalfInningIndex(turningPoint.play)
+  );
+}
+
 /** How the game was decided. */
 export function writeScoringSummary(facts: WinFacts, wording: Wording): string {
   const { goAhead, events } = facts;
   if (!goAhead) return joinSentences(describeTotals(facts, wording));
   const bigInning = findBigInning(facts, goAhead);
   const lateRally = findLateRally(facts, goAhead);
-  const sentences = events.map((event) => {
-    if (event === goAhead) {
-      const isInOpening = facts.isWalkOff || (facts.winningHit && !facts.isNoHitter);
-      return isInOpening
-        ? describeBuildup(facts, event, wording)
-        : describeGoAhead(facts, event, wording);
-    }
+  const isInOpening = facts.isWalkOff || (facts.winningHit && !facts.isNoHitter);
+  function describeEvent(event: ScoringEvent): string {
+    wording.lastDescribedEvent = undefined;
     if (event === bigInning) return describeBigInning(facts, event, wording);
-    return event === lateRally && describeLateRally(facts, event, wording);
-  });
-  return joinSentences(...sentences);
+    if (event === lateRally) return describeLateRally(facts, event, wording);
+    return isInOpening
+      ? describeBuildup(facts, event, wording)
+      : describeGoAhead(facts, event, wording);
+  }
+  const [laterEvents, earlierEvents] = partition(
+    events.filter((event) => [goAhead, bigInning, lateRally].includes(event)),
+    (event) => event !== goAhead && followsTurningPoint(facts, event),
+  );
+  return joinSentences(
+    ...earlierEvents.map(describeEvent),
+    describeTurningPoint(facts, wording),
+    ...laterEvents.map(describeEvent),
+  );
 }

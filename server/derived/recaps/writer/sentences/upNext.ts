@@ -1,12 +1,25 @@
 import dayjs from "dayjs";
 
-import type { NextGame, RecapInput, RecapTeam } from "../recapInput";
-import { joinSentences } from "./grammar";
+import { formatRecord } from "@chalkline/core/format/teamRecord";
+import type { Side } from "@chalkline/core/schemas/games";
+import type { Prize } from "@chalkline/core/schemas/stakes";
+
+import type { NextGame, RecapInput } from "../recapInput";
+import { getWinner } from "../standouts";
+import { joinList, joinSentences, joinWords } from "./grammar";
 
 const SITE_VERBS: Record<NextGame["site"], string> = {
   home: "hosts",
   away: "visits",
   neutral: "faces",
+};
+
+/** What a prize leads to, until the next game is on the schedule. */
+const NEXT_ROUNDS: Record<Exclude<Prize, "national_title">, string> = {
+  conference_title: "awaits the NCAA tournament bracket",
+  super_regional: "moves on to the super regionals",
+  world_series: "moves on to the World Series",
+  finals: "plays for the national title",
 };
 
 function describeDate(nextDate: string, gameDate: string): string {
@@ -15,17 +28,77 @@ function describeDate(nextDate: string, gameDate: string): string {
   return `on ${day.format(day.isSame(gameDate, "year") ? "dddd, MMMM D" : "MMMM D, YYYY")}`;
 }
 
-function describeNextGame({ name, nextGame }: RecapTeam, gameDate: string): string {
-  if (!nextGame) return `${name} has no game scheduled`;
-  const { site, opponentName, date } = nextGame;
-  return `${name} ${SITE_VERBS[site]} ${opponentName} ${describeDate(date, gameDate)}`;
+function describeNextGame(
+  { site, opponentName, date, event }: NextGame,
+  input: RecapInput,
+): string {
+  return joinWords(
+    `${SITE_VERBS[site]} ${opponentName}`,
+    event !== null && event !== input.tournament?.event && `in the ${event}`,
+    describeDate(date, input.date),
+  );
 }
 
-export function writeUpNext({ teams: { home, away }, score, date }: RecapInput): string {
-  if (!home.nextGame && !away.nextGame) return "Neither team has another game scheduled.";
-  if (home.nextGame && home.nextGame.gameId === away.nextGame?.gameId) {
-    return `Up next: ${away.name} and ${home.name} meet again ${describeDate(home.nextGame.date, date)}.`;
-  }
-  const teams = score.home > score.away ? [home, away] : [away, home];
-  return `Up next: ${joinSentences(...teams.map((team) => describeNextGame(team, date)))}`;
+/** "finishes the season 53-15", or `null` if the team's season goes on, or may. */
+function describeSeasonEnd(
+  { tournament, stage, score, teams }: RecapInput,
+  side: Side,
+): string | null {
+  const isWinner = side === getWinner(score);
+  const isChampion = isWinner && tournament?.prize === "national_title";
+  const isEliminated =
+    !isWinner && tournament?.isLoserEliminated && stage !== "conference_tournament";
+  if (!isChampion && !isEliminated) return null;
+  const { record } = teams[side];
+  return joinWords(
+    "finishes the season",
+    record && formatRecord(record),
+    isChampion && "as national champion",
+  );
+}
+
+/** What a tournament holds for a team whose next game is not on the schedule. */
+function describeNextRound({ tournament, score, stage }: RecapInput, side: Side): string | null {
+  if (!tournament || tournament.prize === "national_title") return null;
+  if (side === getWinner(score) && tournament.prize) return NEXT_ROUNDS[tournament.prize];
+  // The formats of conference tournaments vary, so either team may be out.
+  return stage === "conference_tournament" ? null : "awaits its next opponent";
+}
+
+function describeFuture(input: RecapInput, side: Side): string | null {
+  const { nextGame } = input.teams[side];
+  const known = joinList([
+    describeSeasonEnd(input, side),
+    nextGame && describeNextGame(nextGame, input),
+  ]);
+  return known || describeNextRound(input, side);
+}
+
+function describeRematch({
+  teams: { home, away },
+  tournament,
+  series,
+  date,
+}: RecapInput): string | null {
+  if (home.nextGame && home.nextGame.gameId === away.nextGame?.gameId)
+    return describeDate(home.nextGame.date, date);
+  if (!tournament || home.nextGame || away.nextGame) return null;
+  if (tournament.isDeciderForced) return "in the deciding game";
+  return series?.gameNumber === 1 ? "in Game 2" : null;
+}
+
+export function writeUpNext(input: RecapInput): string {
+  const { teams, tournament, score } = input;
+  const rematch = describeRematch(input);
+  if (rematch) return `Up next: ${teams.away.name} and ${teams.home.name} meet again ${rematch}.`;
+
+  const sides: Side[] = getWinner(score) === "home" ? ["home", "away"] : ["away", "home"];
+  if (!sides.some((side) => describeFuture(input, side)))
+    return "Neither team has another game scheduled.";
+  const text = joinSentences(
+    ...sides.map(
+      (side) => `${teams[side].name} ${describeFuture(input, side) ?? "has no game scheduled"}`,
+    ),
+  );
+  return tournament?.prize === "national_title" ? text : `Up next: ${text}`;
 }

@@ -1,22 +1,16 @@
+import { getSurname } from "@chalkline/core/recaps/linkNames";
 import type { Side } from "@chalkline/core/schemas/games";
 import { buildPlayerKey } from "@chalkline/core/stats/boxScore";
 
+import type { ScoringEvent } from "../facts/scoring";
 import { OPPOSING_SIDES, type RecapInput } from "../recapInput";
 import type { RecapLine, Score } from "../standouts";
-
-const NAME_SUFFIX = /,? (Jr|Sr|II|III|IV)\.?$/;
 
 /** FNV-1a, without its low bits, which mix poorly. */
 function hashText(text: string): number {
   let hash = 0x811c9dc5;
   for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), 0x01000193);
   return hash >>> 8;
-}
-
-/** A name of three words stays whole: its middle word may belong to either part. */
-function getSurname(name: string): string {
-  const [, surname, ...otherWords] = name.replace(NAME_SUFFIX, "").split(" ");
-  return surname && otherWords.length === 0 ? surname : name;
 }
 
 /** The higher figure first: "9-1". */
@@ -26,6 +20,8 @@ export function formatScore({ home, away }: Score): string {
 
 /** The word choices of one story. Its paragraphs must be written in reading order. */
 export class Wording {
+  /** The scoring play that the latest sentence ended with, to which "that" can refer. */
+  lastDescribedEvent: ScoringEvent | undefined;
   private readonly mentionedPlayerKeys = new Set<string>();
 
   constructor(private readonly input: RecapInput) {}
@@ -48,14 +44,15 @@ export class Wording {
     return line.name;
   }
 
-  /** The surname, unless another player in the game shares it. */
+  /** The surname, unless another player or a team in the game shares it. */
   getShortName(line: RecapLine): string {
     const surname = getSurname(line.name);
     const isShared = this.input.lines.some(
       (other) =>
         buildPlayerKey(other) !== buildPlayerKey(line) && getSurname(other.name) === surname,
     );
-    return isShared ? line.name : surname;
+    const isTeamName = Object.values(this.input.teams).some(({ name }) => name === surname);
+    return isShared || isTeamName ? line.name : surname;
   }
 
   getRankedName(side: Side): string {
@@ -66,7 +63,9 @@ export class Wording {
   /** "the Longhorns", or the team's name where the nickname is unknown or shared. */
   getNickname(side: Side): string {
     const { name, nickname } = this.input.teams[side];
-    const isShared = nickname === this.input.teams[OPPOSING_SIDES[side]].nickname;
+    const otherNickname = this.input.teams[OPPOSING_SIDES[side]].nickname;
+    // "The Tigers" could also mean the Fighting Tigers.
+    const isShared = nickname?.split(" ").at(-1) === otherNickname?.split(" ").at(-1);
     return nickname && !isShared ? `the ${nickname}` : name;
   }
 }
