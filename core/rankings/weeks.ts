@@ -11,3 +11,8 @@ export function getWeekEnd(date: string): string {
 export function getWeekNumber(date: string, firstDate: string): number {
   return dayjs(getWeekEnd(date)).diff(getWeekEnd(firstDate), "week") + 1;
 }
+
+/** The Tuesday on or before `date`. A week of series ends on Monday, with its make-up games. */
+export function getSeriesWeekStart(date: string): string {
+  return addDays(date, -((dayjs(date).day() + 5) % 7));
+}

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { SITES } from "../rankings/sites";
 import { dateSchema, seasonQuerySchema } from "./common";
 import { gameSchema } from "./games";
 import { teamRecordSchema } from "./teams";
@@ -38,7 +39,7 @@ export type RpiList = z.infer<typeof rpiListSchema>;
 const matchupSchema = z.object({
   opponentId: z.string(),
   opponentRank: z.int().describe("The opponent's current RPI rank."),
-  site: z.enum(["home", "neutral", "away"]),
+  site: z.enum(SITES),
   quadrant: z.int().describe("From 1 to 4."),
 });
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema, seasonQuerySchema } from "./common";
+import { dateSchema, idSchema, seasonQuerySchema } from "./common";
 import { gameSchema } from "./games";
 
 export const standingSchema = z.object({
@@ -23,6 +23,29 @@ export const standingsQuerySchema = seasonQuerySchema.extend({ conferenceId: idS
 /** `GET /standings?sport&season&conferenceId`: Division I teams, best conference record first. */
 export const standingListSchema = z.object({ season: z.int(), standings: z.array(standingSchema) });
 export type StandingList = z.infer<typeof standingListSchema>;
+
+export const conferencePositionSchema = z.object({
+  rank: z.int().describe("By conference percentage."),
+  isTied: z.boolean(),
+  gamesBack: z.number().describe("Behind the team with the most conference wins over losses."),
+});
+export type ConferencePosition = z.infer<typeof conferencePositionSchema>;
+
+export const conferenceWeekQuerySchema = seasonQuerySchema.extend({
+  conferenceId: idSchema,
+  date: dateSchema,
+});
+export type ConferenceWeekQuery = z.infer<typeof conferenceWeekQuerySchema>;
+
+/**
+ * `GET /standings/series?sport&season&conferenceId&date`: the members' regular-season series and
+ * conference games in the week of `date`. If that week has none, the next that has, else the last.
+ */
+export const conferenceWeekSchema = z.object({
+  weekStart: z.string().describe("A Tuesday."),
+  games: z.array(gameSchema).describe("In playing order."),
+});
+export type ConferenceWeek = z.infer<typeof conferenceWeekSchema>;
 
 /** Conference games only, so a team's rows add up to its conference record. */
 const headToHeadSchema = z.object({

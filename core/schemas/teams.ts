@@ -3,7 +3,7 @@ import { z } from "zod";
 import { seasonQuerySchema, sportSchema } from "./common";
 import { gameSchema } from "./games";
 import { playerSchema } from "./players";
-import { standingSchema } from "./standings";
+import { conferencePositionSchema, standingSchema } from "./standings";
 
 const conferenceSchema = z.object({ id: z.string(), sport: sportSchema, name: z.string() });
 export type Conference = z.infer<typeof conferenceSchema>;
@@ -60,16 +60,22 @@ const rankingWeekSchema = z.object({
 });
 export type RankingWeek = z.infer<typeof rankingWeekSchema>;
 
+const rosterPlayerSchema = playerSchema.extend({ hasBatted: z.boolean(), hasPitched: z.boolean() });
+export type RosterPlayer = z.infer<typeof rosterPlayerSchema>;
+
 /** `GET /teams/:id?season` */
 export const teamDetailSchema = z.object({
   team: teamSchema,
   season: z.int(),
   seasons: z.array(z.int()).describe("Every season with games in the sport, newest first."),
   standing: standingSchema,
+  conferencePosition: conferencePositionSchema
+    .nullable()
+    .describe("Null before the team's first conference game."),
   recordDifference: recordDifferenceSchema.nullable(),
   schedule: z.array(gameSchema).describe("Every game of the season, oldest first."),
   results: z.array(gameSchema).describe("The last 10 finals that count, newest first."),
-  roster: z.array(playerSchema).describe("By number, then name."),
+  roster: z.array(rosterPlayerSchema).describe("By number, then name."),
   rankingHistory: z.array(rankingWeekSchema).describe("Every week with a ranking, oldest first."),
 });
 export type TeamDetail = z.infer<typeof teamDetailSchema>;

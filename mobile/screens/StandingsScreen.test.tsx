@@ -9,7 +9,7 @@ import { buildStanding, CURRENT_SEASON } from "../../test/support/seasonFixtures
 
 const NO_CONFERENCE_GAMES = { confWins: 0, confLosses: 0, confPct: 0 };
 
-function renderStandings(params) {
+function renderStandings(params, weekGames = []) {
   const fakeApi = createFakeApi();
   fakeApi.setResponse("GET /standings", ({ query }) => ({
     season: Number(query.season ?? CURRENT_SEASON),
@@ -38,12 +38,16 @@ function renderStandings(params) {
       },
     ],
   });
+  fakeApi.setResponse("GET /standings/series", ({ query }) => ({
+    weekStart: query.date,
+    games: weekGames,
+  }));
   return renderScreen(StandingsScreen, { fakeApi, params });
 }
 
 it.each([
   "LSU, conference 5-1, percentage .833, overall 10-2, streak W3",
-  "Texas, conference 0-0, percentage .000, overall 10-2-1, streak T1",
+  "Texas, conference 0-0, percentage .000, overall 10-2-1, streak T1, 2 games back",
 ])("lists %s", async (name) => {
   renderStandings();
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
@@ -75,4 +79,11 @@ it("returns from a past season by the season picker", async () => {
   fireEvent.press(screen.getByLabelText("Season 2020"));
   fireEvent.press(await screen.findByText(String(CURRENT_SEASON)));
   expect(await screen.findByRole("button", { name: /^LSU.*overall 10-2/ })).toBeOnTheScreen();
+});
+
+it("lists the week's series from the side of the higher team", async () => {
+  const series = { startDate: "2025-03-01", gameNumber: 1, gameCount: 3, homeWins: 0, awayWins: 0 };
+  renderStandings({}, [buildGame({ status: "final", series })]);
+  expect(await screen.findByText("This week’s series")).toBeOnTheScreen();
+  expect(screen.getByText("Trails 0–1")).toBeOnTheScreen();
 });

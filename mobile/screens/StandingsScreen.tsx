@@ -8,14 +8,16 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TabScreenProps } from "@/app/routes";
+import { ConferenceTournament } from "@/components/bracket/ConferenceTournament";
+import { ConferenceLeaders } from "@/components/leaders/ConferenceLeaders";
 import { ConferencePicker } from "@/components/standings/ConferencePicker";
+import { ConferenceSeries } from "@/components/standings/ConferenceSeries";
 import { HeadToHeadSheet } from "@/components/standings/HeadToHeadSheet";
 import { StandingsTable } from "@/components/standings/StandingsTable";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
-import { SplitLayout } from "@/components/ui/SplitLayout";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
@@ -57,17 +59,12 @@ function ConferenceStandings({ sport, season, standings, seasonPicker }: Confere
   }
 
   return (
-    <SplitLayout
-      sidebar={
-        <ConferencePicker
-          conferences={tables}
-          value={table}
-          onSelect={(conferenceId) =>
-            dispatch(standingsConferenceSelected({ sport, conferenceId }))
-          }
-        />
-      }
-    >
+    <>
+      <ConferencePicker
+        conferences={tables}
+        value={table}
+        onSelect={(conferenceId) => dispatch(standingsConferenceSelected({ sport, conferenceId }))}
+      />
       <View style={styles.heading}>
         <View style={styles.titles}>
           <Text role="heading" variant="section">
@@ -80,6 +77,9 @@ function ConferenceStandings({ sport, season, standings, seasonPicker }: Confere
         {seasonPicker}
       </View>
       <StandingsTable table={table} getTeam={getTeam} onSelectTeam={setOpenTeamId} />
+      <ConferenceTournament sport={sport} season={season} conferenceId={table.id} />
+      <ConferenceSeries sport={sport} season={season} table={table} getTeam={getTeam} />
+      <ConferenceLeaders sport={sport} season={season} conferenceId={table.id} />
       {openStanding && (
         <HeadToHeadSheet
           standing={openStanding}
@@ -87,7 +87,7 @@ function ConferenceStandings({ sport, season, standings, seasonPicker }: Confere
           onClose={() => setOpenTeamId(null)}
         />
       )}
-    </SplitLayout>
+    </>
   );
 }
 

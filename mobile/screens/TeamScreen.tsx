@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
 import { ProfileSkeleton } from "@/components/stats/ProfileSkeleton";
@@ -7,23 +7,25 @@ import { RankingHistoryTab } from "@/components/team/RankingHistoryTab";
 import { ResultsTab } from "@/components/team/ResultsTab";
 import { RosterTab } from "@/components/team/RosterTab";
 import { ScheduleTab } from "@/components/team/ScheduleTab";
-import { TeamSidebar } from "@/components/team/TeamSidebar";
+import { StatsTab } from "@/components/team/StatsTab";
+import { TeamOverview } from "@/components/team/TeamOverview";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { ShareButton } from "@/components/ui/ShareButton";
 import { SplitLayout } from "@/components/ui/SplitLayout";
-import { COMPACT_LAYOUT_WIDTH } from "@/constants/layout";
 import { usePolling } from "@/hooks/usePolling";
 import { useGetTeamQuery } from "@/slices/teams";
 
 const TABS = [
   { value: "schedule", label: "Schedule", Content: ScheduleTab },
   { value: "roster", label: "Roster", Content: RosterTab },
+  { value: "stats", label: "Stats", Content: StatsTab },
   { value: "rankings", label: "Ranking history", Content: RankingHistoryTab },
   { value: "results", label: "Results", Content: ResultsTab },
 ] as const;
 
+const MIN_WIDTH_WITH_FULL_LABELS = 375;
 const SHORT_TABS = TABS.map((tab) => (tab.value === "rankings" ? { ...tab, label: "Ranks" } : tab));
 
 export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team">) {
@@ -38,6 +40,8 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
       title={query.data?.team.short ?? "Team"}
       width="wide"
       query={query}
+      // The overview names the team, so the bar does not.
+      headerCenter={query.currentData && <View />}
       headerRight={
         query.data && (
           <>
@@ -58,14 +62,14 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
     >
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {(detail) => (
-          <SplitLayout sidebar={<TeamSidebar detail={detail} />}>
+          <SplitLayout sidebar={<TeamOverview detail={detail} />}>
             <Segments
               label="Team sections"
-              options={width >= COMPACT_LAYOUT_WIDTH * fontScale ? TABS : SHORT_TABS}
+              options={width >= MIN_WIDTH_WITH_FULL_LABELS * fontScale ? TABS : SHORT_TABS}
               value={selectedTab.value}
               onChange={(tab) => navigation.setParams({ tab })}
             />
-            <selectedTab.Content detail={detail} />
+            <selectedTab.Content key={`${detail.team.id} ${detail.season}`} detail={detail} />
           </SplitLayout>
         )}
       </QueryContent>

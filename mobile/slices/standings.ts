@@ -1,5 +1,10 @@
 import type { SeasonQuery } from "@chalkline/core/schemas/common";
-import type { HeadToHeadList, StandingList } from "@chalkline/core/schemas/standings";
+import type {
+  ConferenceWeek,
+  ConferenceWeekQuery,
+  HeadToHeadList,
+  StandingList,
+} from "@chalkline/core/schemas/standings";
 
 import { api } from "@/slices/api";
 
@@ -9,6 +14,10 @@ export const standingsApi = api.injectEndpoints({
     getStandings: build.query<StandingList, SeasonQuery>({
       query: (params) => ({ url: "/standings", params }),
       providesTags: ["Persisted", "Standings"],
+    }),
+    getConferenceWeek: build.query<ConferenceWeek, ConferenceWeekQuery>({
+      query: (params) => ({ url: "/standings/series", params }),
+      providesTags: ["Persisted", "Standings", "Games"],
     }),
     getHeadToHead: build.query<HeadToHeadList, { teamId: string; season: number }>({
       query: ({ teamId, season }) => ({
@@ -20,4 +29,5 @@ export const standingsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetStandingsQuery, useGetHeadToHeadQuery } = standingsApi;
+export const { useGetStandingsQuery, useGetConferenceWeekQuery, useGetHeadToHeadQuery } =
+  standingsApi;

@@ -69,9 +69,31 @@ test("a team's head-to-head sheet leads to its games", async ({ page }) => {
   await expect(page).toHaveURL(/\/games\/\d+$/);
 });
 
-test("a wide window lists every conference beside the table", async ({ page }) => {
+test("a wide window gives the table its whole width", async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.goto("standings");
-  await page.getByRole("button", { name: "Sun Belt", exact: true }).click();
-  await expect(page.getByRole("heading", { name: "Sun Belt" })).toBeVisible();
+  await pickConference(page, "SEC");
+  expect((await getTexasRow(page).boundingBox()).width).toBeGreaterThan(1100);
+});
+
+test("searching a conference opens its standings", async ({ page }) => {
+  await page.goto("search");
+  await page.getByRole("searchbox").fill("SEC");
+  await page.getByRole("button", { name: /SEC Baseball standings/ }).click();
+  await expect(getTexasRow(page)).toBeVisible();
+});
+
+test("the RPI and a résumé open again while the API is down", async ({ page }) => {
+  await page.goto("rpi");
+  await page.getByRole("button", { name: /^Number 1, Texas/ }).click();
+  await waitUntilCached(page, "opponentRank");
+  await page.route(
+    (url) => !url.pathname.startsWith("/app"),
+    (route) => route.abort(),
+  );
+
+  await page.goto("rpi");
+  await page.getByRole("button", { name: /^Number 1, Texas/ }).click();
+
+  await expect(page.getByRole("button", { name: /vs LSU/ }).first()).toBeVisible();
 });

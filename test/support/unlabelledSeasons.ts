@@ -82,17 +82,24 @@ export function readConferenceRecords() {
   return new Map(rows.map(({ team, wins, losses }) => [team, `${wins}-${losses}`]));
 }
 
-/** Maps each team's slug to the NCAA's count of its neutral-site softball games in 2026. */
-export function readNeutralCounts() {
+/** The rows of the NCAA's final 2026 softball RPI table, each with its team's `slug`. */
+export function readOfficialRpiRows() {
   const teams = ["season-2025/softball/teams.csv", "published/new-teams.csv"].flatMap(
     readSharedCsv,
   );
   const { data } = JSON.parse(readFileSync(getSharedPath("relay-2026/softball-rpi.json"), "utf8"));
+  return data.map((row) => {
+    const { slug } = teams.find((team) =>
+      [team.name, team.short_name, ...team.aliases.split("|")].includes(row.School),
+    );
+    return { ...row, slug };
+  });
+}
+
+/** Maps each team's slug to the NCAA's count of its neutral-site softball games in 2026. */
+export function readNeutralCounts() {
   return new Map(
-    data.map(({ School, Neutral }) => {
-      const { slug } = teams.find((team) =>
-        [team.name, team.short_name, ...team.aliases.split("|")].includes(School),
-      );
+    readOfficialRpiRows().map(({ slug, Neutral }) => {
       const [wins, losses] = Neutral.split("-").map(Number);
       return [slug, wins + losses];
     }),

@@ -1,5 +1,7 @@
 import { addDays } from "@chalkline/core/format/dates";
 import { countRecords } from "@chalkline/core/rankings/records";
+import { calculateRpi } from "@chalkline/core/rankings/rpi";
+import { buildRpiSeason, truncateSeason } from "@chalkline/core/rankings/rpiSeason";
 
 import { createSeasonInputs } from "../../../server/derived/seasonInputs/seasonInputs";
 import { replaceIncompleteRows } from "../../../server/ingest/publishedRecords/incompleteRows";
@@ -17,9 +19,11 @@ export async function seedPublishedRecords(context: DataContext, league: League)
   const finals = await createSeasonInputs(context.database, { sport, season }, []).loadFinals();
   const countedRecords = countRecords(finals, date);
   const differingTeamId = [...countedRecords.keys()].sort().at(-1) ?? null;
-  const records = [...countedRecords].map(([teamId, { wins, losses }], index) => ({
+  const rpiSeason = truncateSeason(buildRpiSeason(finals, [...countedRecords.keys()]), date);
+  const ratings = calculateRpi(sport, rpiSeason);
+  const records = [...countedRecords].map(([teamId, { wins, losses }]) => ({
     teamId,
-    rpiRank: index + 1,
+    rpiRank: ratings.findIndex((rating) => rating.teamId === teamId) + 1,
     divisionOne: { wins, losses },
     nonDivisionOne: { wins: teamId === differingTeamId ? 1 : 0, losses: 0 },
     road: null,

@@ -1,26 +1,25 @@
 import { compareText } from "@chalkline/core/format/compareText";
 import type { Conference } from "@chalkline/core/schemas/teams";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { ConferenceSheet } from "@/components/ui/ConferenceSheet";
-import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
-import { SPACING } from "@/constants/layout";
+import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 
 const SHORTCUT_COUNT = 5;
+const WIDE_SHORTCUT_COUNT = 8;
 
 interface ConferencePickerProps {
-  /** The first few get a chip of their own; in a wide window, all do. */
+  /** The first few get a chip of their own. */
   conferences: Conference[];
   value: Conference;
   onSelect: (conferenceId: string) => void;
 }
 
 export function ConferencePicker({ conferences, value, onSelect }: ConferencePickerProps) {
-  const isSplitLayout = useIsSplitLayout();
+  const shortcutCount = useIsWideLayout() ? WIDE_SHORTCUT_COUNT : SHORTCUT_COUNT;
   const [isOpen, setIsOpen] = useState(false);
-  const shortcuts = conferences.slice(0, SHORTCUT_COUNT);
+  const shortcuts = conferences.slice(0, shortcutCount);
   const chips = shortcuts.includes(value) ? shortcuts : [value, ...shortcuts];
   const conferencesByName = [...conferences].sort((first, second) =>
     compareText(first.name.toLowerCase(), second.name.toLowerCase()),
@@ -29,7 +28,6 @@ export function ConferencePicker({ conferences, value, onSelect }: ConferencePic
     <Chip key={id} label={name} isSelected={id === value.id} onPress={() => onSelect(id)} />
   );
 
-  if (isSplitLayout) return <View style={styles.chips}>{conferencesByName.map(renderChip)}</View>;
   return (
     <>
       <ChipRow>
@@ -46,7 +44,3 @@ export function ConferencePicker({ conferences, value, onSelect }: ConferencePic
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.gap },
-});

@@ -1,3 +1,4 @@
+import { calculateGamesBack, describeGamesBack } from "@chalkline/core/rankings/conferenceRace";
 import {
   type ConferenceTable,
   getConferenceRecord,
@@ -7,38 +8,36 @@ import { formatRate, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { formatRecord } from "@chalkline/core/format/teamRecord";
 import { useWindowDimensions, View } from "react-native";
 
+import { listStandingsColumns } from "@/components/standings/standingsColumns";
 import { FollowedMarker } from "@/components/stats/FollowedMarker";
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { RowCard } from "@/components/stats/RowCard";
+import { StatHeadings } from "@/components/stats/StatHeadings";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text, type TextProps } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { COMPACT_LAYOUT_WIDTH, MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import type { GetTeam } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-const MIN_WIDTH_WITH_WIDE_COLUMNS = 600;
-const WIDE_COLUMN_SCALE = 1.7;
+const MIN_WIDTH_WITH_WIDE_COLUMNS = 760;
+const MIN_WIDTH_WITH_MARKS = 375;
+/** The share of the window that each column of a wide table takes. */
+const WIDE_COLUMN_SHARE = 0.112;
+const MAX_WIDE_COLUMN_WIDTH = 132;
 
-const STREAK_COLUMN = { heading: "Strk", wideHeading: "Streak", width: 40 };
+const STREAK_COLUMN = { heading: "Strk", wideHeading: "Streak", width: 38 };
 
-const COLUMNS = [
-  {
-    heading: "Conf",
-    wideHeading: "Conference",
-    name: "conference",
-    width: 50,
-    format: (standing: Standing) => formatRecord(getConferenceRecord(standing)),
-  },
-  {
-    heading: "Pct",
-    wideHeading: "Pct",
-    name: "percentage",
-    width: 38,
-    format: ({ confPct }: Standing) => formatRate(confPct),
-  },
-  { heading: "Ovr", wideHeading: "Overall", name: "overall", width: 52, format: formatRecord },
-];
+function describeStanding(table: ConferenceTable, standing: Standing): string {
+  const figures = [
+    `conference ${formatRecord(getConferenceRecord(standing))}`,
+    `percentage ${formatRate(standing.confPct)}`,
+    `overall ${formatRecord(standing)}`,
+    `streak ${standing.streak || "none"}`,
+    describeGamesBack(calculateGamesBack(table.standings, standing)),
+  ];
+  return figures.filter(Boolean).join(", ");
+}
 
 function Cell({ width, ...props }: TextProps & { width: number }) {
   return (
@@ -63,17 +62,19 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const textScale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
   const isWide = windowWidth >= MIN_WIDTH_WITH_WIDE_COLUMNS;
-  const scale = isWide ? WIDE_COLUMN_SCALE : textScale;
-  const hasMarks = windowWidth >= COMPACT_LAYOUT_WIDTH * textScale;
+  const hasMarks = windowWidth >= MIN_WIDTH_WITH_MARKS * textScale;
+  const columns = listStandingsColumns(table.standings, getTeam, isWide);
+  const headings = [...columns, STREAK_COLUMN];
+  const scaleWidth = (width: number) =>
+    isWide ? Math.min(windowWidth * WIDE_COLUMN_SHARE, MAX_WIDE_COLUMN_WIDTH) : width * textScale;
 
   function renderRow(standing: Standing) {
     const { teamId, streak } = standing;
     const team = getTeam(teamId);
-    const figures = COLUMNS.map(({ name, format }) => `${name} ${format(standing)}`);
     return (
       <Touchable
         key={teamId}
-        aria-label={[team.short, ...figures, `streak ${streak || "none"}`].join(", ")}
+        aria-label={`${team.short}, ${describeStanding(table, standing)}`}
         onPress={() => onSelectTeam(teamId)}
         style={styles.row}
       >
@@ -87,12 +88,16 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
             <FollowedMarker teamId={teamId} />
           </Text>
         </View>
-        {COLUMNS.map(({ name, width, format }, index) => (
-          <Cell key={name} variant={index === 0 ? "smallLabel" : "small"} width={width * scale}>
+        {columns.map(({ heading, width, format }, index) => (
+          <Cell
+            key={heading}
+            variant={index === 0 ? "smallLabel" : "small"}
+            width={scaleWidth(width)}
+          >
             {format(standing)}
           </Cell>
         ))}
-        <View style={{ width: STREAK_COLUMN.width * scale }}>
+        <View style={{ width: scaleWidth(STREAK_COLUMN.width) }}>
           <OutcomePill label={streak || MISSING_FIGURE} style={styles.streak} />
         </View>
       </Touchable>
@@ -101,16 +106,19 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
 
   return (
     <RowCard>
-      <View aria-hidden style={[styles.row, styles.header]}>
+      <StatHeadings
+        labels={headings.map(({ heading }) => heading)}
+        style={[styles.row, styles.header]}
+      >
         <Text variant="caption" color="secondary" style={styles.team}>
           Team
         </Text>
-        {[...COLUMNS, STREAK_COLUMN].map(({ heading, wideHeading, width }) => (
-          <Cell key={heading} variant="caption" color="secondary" width={width * scale}>
+        {headings.map(({ heading, wideHeading, width }) => (
+          <Cell key={heading} variant="caption" color="secondary" width={scaleWidth(width)}>
             {isWide ? wideHeading : heading}
           </Cell>
         ))}
-      </View>
+      </StatHeadings>
       {table.standings.map(renderRow)}
     </RowCard>
   );
@@ -125,7 +133,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: 10,
     paddingRight: 6,
   },
-  header: { minHeight: 36, backgroundColor: colors.inset },
+  header: { backgroundColor: colors.inset },
   team: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   name: { flex: 1, fontSize: 14, lineHeight: 18 },
   streak: {

@@ -2,13 +2,15 @@ import { formatShortDate } from "@chalkline/core/format/dates";
 import { formatGameStatus, getStatusNote, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import { getOutcome } from "@chalkline/core/games/results";
-import { formatStage, getHostId } from "@chalkline/core/games/stages";
+import { getOpponentId, getSite } from "@chalkline/core/rankings/sites";
 import type { Game } from "@chalkline/core/schemas/games";
 import { getTeamScore } from "@chalkline/core/games/teamScore";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { OutcomePill } from "@/components/stats/OutcomePill";
+import { GameKind } from "@/components/team/GameKind";
+import { OpponentName } from "@/components/team/OpponentName";
 import { Pill } from "@/components/ui/Pill";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
@@ -37,13 +39,11 @@ export function GameRow({
   const game = useLatestGame(listedGame);
   const navigation = useNavigation();
   const today = useToday();
-  const isHome = game.homeId === teamId;
-  const opponent = getTeamAtGame(game, getTeam(isHome ? game.awayId : game.homeId));
+  const opponent = getTeamAtGame(game, getTeam(getOpponentId(game, teamId)));
   const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
   const hasScore = hasScoreToShow(game) && teamRuns !== null && opponentRuns !== null;
   const hasResult = hasScore && game.status === "final";
   const status = formatGameStatus(game);
-  const gameKind = formatStage(game.stage) ?? (game.conferenceGame ? "Conference" : null);
   const details = [
     game.date === today ? "Today" : formatShortDate(game.date),
     isDoubleheader && `Game ${game.gameNumber}`,
@@ -55,21 +55,15 @@ export function GameRow({
     <Touchable onPress={() => navigation.navigate("Game", { gameId: game.id })} style={styles.row}>
       <TeamMark team={opponent} />
       <View style={styles.labels}>
-        <Text variant="label">
-          <Text variant="small" color="secondary">
-            {getHostId(game) === opponent.id ? "at " : "vs "}
-            {opponent.pollRank !== null && `#${opponent.pollRank} `}
-          </Text>
-          {opponent.short}
-        </Text>
+        <OpponentName
+          name={opponent.short}
+          site={getSite(game, teamId)}
+          pollRank={opponent.pollRank}
+        />
         <Text variant="meta" color="secondary">
           {joinDetails(...details)}
         </Text>
-        {gameKind && (
-          <Text variant="caption" color={game.postseason ? "primary" : "secondary"}>
-            {gameKind}
-          </Text>
-        )}
+        <GameKind game={game} />
       </View>
       {game.status === "live" && <Pill label={status} accent="live" />}
       {hasResult && (

@@ -3,7 +3,6 @@ import { formatRecord } from "@chalkline/core/format/teamRecord";
 import { summarizeFinals } from "@chalkline/core/games/teamScore";
 import { StyleSheet, View } from "react-native";
 
-import { OutcomePill } from "@/components/stats/OutcomePill";
 import { StatFigure } from "@/components/stats/StatFigure";
 import { TeamGameList } from "@/components/team/TeamGameList";
 import { Card } from "@/components/ui/Card";
@@ -21,7 +20,7 @@ export function ResultsTab({ detail: { team, results } }: { detail: TeamDetail }
     );
   }
 
-  const { outcomes, record, runsScored, runsAllowed } = summarizeFinals(results, team.id);
+  const { record, runsScored, runsAllowed } = summarizeFinals(results, team.id);
   return (
     <>
       <Card>
@@ -29,11 +28,6 @@ export function ResultsTab({ detail: { team, results } }: { detail: TeamDetail }
           <StatFigure label={`Last ${results.length}`} value={formatRecord(record)} />
           <StatFigure label="Runs for" value={String(runsScored)} />
           <StatFigure label="Against" value={String(runsAllowed)} />
-        </View>
-        <View aria-hidden style={styles.outcomes}>
-          {outcomes.map((outcome, index) => (
-            <OutcomePill key={index} label={outcome} style={styles.outcome} />
-          ))}
         </View>
       </Card>
       <TeamGameList games={results} teamId={team.id} />
@@ -43,12 +37,4 @@ export function ResultsTab({ detail: { team, results } }: { detail: TeamDetail }
 
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", justifyContent: "space-around" },
-  // `outcomes` is newest first, and the strip ends with the latest game.
-  outcomes: {
-    flexDirection: "row-reverse",
-    justifyContent: "center",
-    gap: 3,
-    marginTop: SPACING.tight,
-  },
-  outcome: { flex: 1, maxWidth: 64, justifyContent: "center", paddingHorizontal: 0 },
 });

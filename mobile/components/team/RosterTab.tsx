@@ -1,6 +1,6 @@
 import { isPitcherPosition } from "@chalkline/core/stats/playerRole";
 import type { Player } from "@chalkline/core/schemas/players";
-import type { TeamDetail } from "@chalkline/core/schemas/teams";
+import type { RosterPlayer, TeamDetail } from "@chalkline/core/schemas/teams";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
@@ -13,6 +13,15 @@ import { Text } from "@/components/ui/Text";
 import { RADII } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { joinDetails } from "@/utils/joinDetails";
+
+function isPitcher({ position, hasPitched }: RosterPlayer): boolean {
+  return hasPitched || isPitcherPosition(position);
+}
+
+/** A two-way player is in both groups. */
+function isPositionPlayer(player: RosterPlayer): boolean {
+  return !isPitcher(player) || (player.hasBatted && !isPitcherPosition(player.position));
+}
 
 function JerseyNumber({ number }: Pick<Player, "number">) {
   return (
@@ -39,11 +48,8 @@ export function RosterTab({ detail: { team, season, roster } }: { detail: TeamDe
   }
 
   const groups = [
-    {
-      title: "Position players",
-      players: roster.filter(({ position }) => !isPitcherPosition(position)),
-    },
-    { title: "Pitchers", players: roster.filter(({ position }) => isPitcherPosition(position)) },
+    { title: "Position players", players: roster.filter(isPositionPlayer) },
+    { title: "Pitchers", players: roster.filter(isPitcher) },
   ];
   return groups
     .filter(({ players }) => players.length > 0)

@@ -1,18 +1,30 @@
+import { findDoubleheaderIds } from "@chalkline/core/games/scoreboard";
+import { groupBySeries, type SeriesGroup } from "@chalkline/core/games/seriesGroups";
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
+import { findOpeningIndex } from "@chalkline/core/teams/teamSchedule";
 import dayjs from "dayjs";
+import { useState } from "react";
 
+import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
-import { TeamGameList } from "@/components/team/TeamGameList";
+import { GameRow } from "@/components/team/GameRow";
+import { SeriesRow } from "@/components/team/SeriesRow";
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useToday } from "@/hooks/useClock";
+import { useLatestGames } from "@/hooks/useLatestGame";
+import { useTeams } from "@/hooks/useTeams";
 import { groupInOrder } from "@/utils/groupInOrder";
 
-/** A next game that is further down the schedule than this is repeated at the top. */
-const VISIBLE_GAME_COUNT = 3;
+/** Fewer earlier games take about as much room as the button that would show them. */
+const MIN_COLLAPSED_GAME_COUNT = 4;
 
 export function ScheduleTab({ detail: { team, season, schedule } }: { detail: TeamDetail }) {
   const today = useToday();
-  if (schedule.length === 0) {
+  const games = useLatestGames(schedule);
+  const { getTeam } = useTeams(team.sport, season);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (games.length === 0) {
     return (
       <EmptyState
         icon="calendar-outline"
@@ -22,20 +34,38 @@ export function ScheduleTab({ detail: { team, season, schedule } }: { detail: Te
     );
   }
 
-  const nextGame =
-    schedule.find(({ status }) => status === "live") ??
-    schedule.find(({ status, date }) => status === "scheduled" && date >= today);
-  const months = groupInOrder(schedule, ({ date }) => dayjs(date).format("MMMM"));
+  const groups = groupBySeries(games);
+  const openingIndex = findOpeningIndex(groups, today);
+  const earlierGameCount = groups.slice(0, openingIndex).flat().length;
+  const isCollapsed = !isExpanded && earlierGameCount >= MIN_COLLAPSED_GAME_COUNT;
+  const months = groupInOrder(isCollapsed ? groups.slice(openingIndex) : groups, ([{ date }]) =>
+    dayjs(date).format("MMMM"),
+  );
+  const doubleheaderIds = findDoubleheaderIds(games);
+
+  function renderGroup(group: SeriesGroup) {
+    const [game] = group;
+    const props = { teamId: team.id, getTeam };
+    return group.length > 1 ? (
+      <SeriesRow key={game.id} {...props} games={group} />
+    ) : (
+      <GameRow key={game.id} {...props} game={game} isDoubleheader={doubleheaderIds.has(game.id)} />
+    );
+  }
+
   return (
     <>
-      {nextGame && schedule.indexOf(nextGame) >= VISIBLE_GAME_COUNT && (
-        <Section title={nextGame.status === "live" ? "Live now" : "Up next"}>
-          <TeamGameList games={[nextGame]} teamId={team.id} />
-        </Section>
+      {isCollapsed && (
+        <Button
+          label={`Show ${earlierGameCount} earlier games`}
+          variant="secondary"
+          icon="chevron-up"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
-      {months.map(([month, games]) => (
+      {months.map(([month, monthGroups]) => (
         <Section key={month} title={month}>
-          <TeamGameList games={games} teamId={team.id} />
+          <RowCard>{monthGroups.map(renderGroup)}</RowCard>
         </Section>
       ))}
     </>

@@ -7,6 +7,9 @@ import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from "@/constants/layou
 import { SHADOWS } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
+/** This many labels fit a phone only with less padding. */
+const DENSE_OPTION_COUNT = 5;
+
 interface SegmentsProps<Value> {
   /** Names the group for screen readers. */
   label: string;
@@ -24,6 +27,7 @@ export function Segments<Value extends string | number>({
   style,
 }: SegmentsProps<Value>) {
   const styles = useStyles();
+  const isDense = options.length >= DENSE_OPTION_COUNT;
   return (
     <View {...TAB_LIST_PROPS} aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -37,7 +41,13 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isDense && styles.denseSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="smallLabel"
                 color={isSelected ? "primary" : "secondary"}
@@ -69,6 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: RADII.control - 3,
   },
+  denseSegment: { paddingHorizontal: 2 },
   selected: { backgroundColor: colors.raised, boxShadow: SHADOWS.raised },
   label: { textAlign: "center" },
 }));

@@ -1,21 +1,20 @@
-import { pick, sortBy } from "es-toolkit";
+import { pick } from "es-toolkit";
 
 import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
 import { EMPTY_RECORD, isCountedFinal } from "@chalkline/core/games/results";
 import { findRecordDifferences } from "@chalkline/core/rankings/records";
 import type { Game } from "@chalkline/core/schemas/games";
-import type { Player } from "@chalkline/core/schemas/players";
 import type { HeadToHeadList } from "@chalkline/core/schemas/standings";
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
 
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
-import { selectRosterPlayers } from "../players/queries";
 import { findRankingHistory } from "../../derived/rankings/queries";
 import { listOfficialRecords } from "../../derived/seasonInputs/officialRecords";
-import { findTeamStanding } from "../../derived/standings/queries";
+import { findConferencePosition, findTeamStanding } from "../../derived/standings/queries";
 import { listSeasons, type SportSeason } from "../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
+import { loadRoster } from "./roster";
 import { loadTeam } from "./teamDirectory";
 
 const RECENT_RESULT_COUNT = 10;
@@ -34,10 +33,6 @@ export async function findSchedule(
   return games.sort(comparePlayingOrder);
 }
 
-function parseUniformNumber({ number }: Player): number {
-  return number && /^\d+$/.test(number) ? Number(number) : Infinity;
-}
-
 export async function loadTeamDetail(
   database: Database,
   scope: SportSeason,
@@ -45,27 +40,25 @@ export async function loadTeamDetail(
 ): Promise<TeamDetail> {
   const { sport, season } = scope;
   const team = await loadTeam(database, scope, teamId);
-  const [seasons, standing, schedule, players, rankingHistory, officialRecords] = await Promise.all(
-    [
+  const [seasons, standing, conferencePosition, schedule, roster, rankingHistory, officialRecords] =
+    await Promise.all([
       listSeasons(database, sport),
       findTeamStanding(database, scope, team),
+      findConferencePosition(database, scope, team),
       findSchedule(database, season, teamId),
-      selectRosterPlayers(database)
-        .where((builder) => builder.and({ teamId, season }))
-        .execute(),
+      loadRoster(database, season, teamId),
       findRankingHistory(database, scope, teamId),
       listOfficialRecords(database, scope),
-    ],
-  );
+    ]);
   const finals = schedule.filter(isCountedFinal);
   const recordDifference = findRecordDifferences(finals, officialRecords).get(teamId) ?? null;
   const results = finals.slice(-RECENT_RESULT_COUNT).reverse();
-  const roster = sortBy(players, [parseUniformNumber, "name", "id"]);
   return {
     team,
     season,
     seasons,
     standing,
+    conferencePosition,
     recordDifference,
     schedule,
     results,

@@ -26,6 +26,20 @@ describe("team page", () => {
     expect(results.map(({ date }) => date)).toEqual(dates.slice(2).reverse());
   });
 
+  test("the roster marks a shortstop who has pitched", async () => {
+    const stats = { IP: "1.0", H: 0, ER: 0, BB: 0, SO: 2 };
+    const box = [{ side: "home", type: "pitch", name: "Sam Doe", position: "SS", stats }];
+    await postFinals(server, { box });
+    expect((await getTeamPage("texas")).roster).toMatchObject([
+      { hasPitched: true, hasBatted: false },
+    ]);
+  });
+
+  test("the conference position counts games back", async () => {
+    await postFinals(server, { away: "lsu", conferenceGame: true });
+    expect((await getTeamPage("lsu")).conferencePosition).toMatchObject({ gamesBack: 1 });
+  });
+
   test("the season defaults to the latest with a result", async () => {
     await postFinals(server, { date: "2023-03-01" }, { date: "2024-03-01" });
     expect(await getTeamPage("texas")).toMatchObject({

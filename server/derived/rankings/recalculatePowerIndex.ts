@@ -1,7 +1,7 @@
 import { calculatePowerRankings } from "@chalkline/core/rankings/powerIndex";
 
-import { replaceRows } from "../../platform/database/replaceRows";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
+import { replaceRowGroups } from "../standings/replaceRowGroups";
 
 /** Rebuilds every week of a season's power index from its finals. */
 export const recalculatePowerIndex: RecalculationStep = async (transaction, inputs) => {
@@ -10,11 +10,7 @@ export const recalculatePowerIndex: RecalculationStep = async (transaction, inpu
   const ratedTeamIds = teams.filter((team) => team.divisionOne).map((team) => team.id);
 
   const scope = { ...inputs.scope, system: "power" } as const;
-  const rankings = calculatePowerRankings(finals, ratedTeamIds).map((row) => ({
-    ...scope,
-    ...row,
-    pollName: null,
-  }));
-  await replaceRows(transaction.database, "rankings", scope, rankings);
+  const rankings = calculatePowerRankings(finals, ratedTeamIds);
+  await replaceRowGroups(transaction.database, "rankings", scope, "date", rankings);
   transaction.publish(`results:${scope.sport}`);
 };

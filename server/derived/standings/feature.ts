@@ -1,7 +1,13 @@
-import { standingListSchema, standingsQuerySchema } from "@chalkline/core/schemas/standings";
+import {
+  conferenceWeekQuerySchema,
+  conferenceWeekSchema,
+  standingListSchema,
+  standingsQuerySchema,
+} from "@chalkline/core/schemas/standings";
 
 import type { Feature } from "../../platform/feature";
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
+import { listConferenceWeekTopics, loadConferenceWeek } from "./conferenceWeek";
 import { findStandings } from "./queries";
 
 export const standingsFeature: Feature = {
@@ -22,6 +28,22 @@ export const standingsFeature: Feature = {
           const standings = await findStandings(context.database, scope, query.conferenceId);
           return { season: scope.season, standings };
         }),
+    );
+
+    routes.get(
+      "/standings/series",
+      {
+        schema: {
+          summary: "The series that a conference's teams play in one week",
+          tags: ["Standings"],
+          querystring: conferenceWeekQuerySchema,
+          response: { 200: conferenceWeekSchema },
+        },
+      },
+      ({ query }, reply) =>
+        context.cache.sendResponse(reply, listConferenceWeekTopics(query), async () =>
+          loadConferenceWeek(context.database, await resolveSeason(context, query), query),
+        ),
     );
   },
 };

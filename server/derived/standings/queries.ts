@@ -1,6 +1,7 @@
 import { keyBy } from "es-toolkit";
 
-import type { Standing } from "@chalkline/core/schemas/standings";
+import { calculateConferencePosition } from "@chalkline/core/rankings/conferenceRace";
+import type { ConferencePosition, Standing } from "@chalkline/core/schemas/standings";
 import { buildStanding, compareStandings } from "@chalkline/core/rankings/standings";
 
 import type { Database } from "../../platform/database/schema";
@@ -45,4 +46,13 @@ export async function findTeamStanding(
 ): Promise<Standing> {
   const stored = await selectStandings(database, scope).where("teamId", "=", id).executeTakeFirst();
   return { ...(stored ?? buildStanding(id, [])), season: scope.season, conferenceId };
+}
+
+export async function findConferencePosition(
+  database: Database,
+  scope: SportSeason,
+  { id, conferenceId }: { id: string; conferenceId: string | null },
+): Promise<ConferencePosition | null> {
+  if (conferenceId === null) return null;
+  return calculateConferencePosition(await findStandings(database, scope, conferenceId), id);
 }

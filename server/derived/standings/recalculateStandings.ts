@@ -2,6 +2,7 @@ import { calculateHeadToHead, calculateStandings } from "@chalkline/core/ranking
 
 import { replaceRows } from "../../platform/database/replaceRows";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
+import { replaceRowGroups } from "./replaceRowGroups";
 
 /** Rebuilds a season's standings and head-to-head records from its finals. */
 export const recalculateStandings: RecalculationStep = async (transaction, inputs) => {
@@ -11,9 +12,8 @@ export const recalculateStandings: RecalculationStep = async (transaction, input
   const differences = await inputs.loadRecordDifferences();
 
   const standings = calculateStandings(finals, differences).map((row) => ({ ...scope, ...row }));
-  const records = calculateHeadToHead(finals).map((row) => ({ ...scope, ...row }));
   await replaceRows(database, "standings", scope, standings);
-  await replaceRows(database, "headToHead", scope, records);
+  await replaceRowGroups(database, "headToHead", scope, "teamId", calculateHeadToHead(finals));
   // Published even if no row changed: previews show the scores of earlier meetings.
   transaction.publish(`results:${scope.sport}`);
 };

@@ -1,0 +1,16 @@
+import { formatStage } from "@chalkline/core/games/stages";
+import type { Game } from "@chalkline/core/schemas/games";
+
+import { Text } from "@/components/ui/Text";
+
+/** "Athens Regional", "Exhibition" or "Conference". Renders nothing for any other game. */
+export function GameKind({ game }: { game: Game }) {
+  const label =
+    game.stakes?.event ?? formatStage(game.stage) ?? (game.conferenceGame && "Conference");
+  if (!label) return null;
+  return (
+    <Text variant="caption" color={game.postseason ? "primary" : "secondary"}>
+      {label}
+    </Text>
+  );
+}

@@ -1,0 +1,83 @@
+import { formatOrdinal } from "@chalkline/core/format/innings";
+import { describeGamesBack } from "@chalkline/core/rankings/conferenceRace";
+import type { TeamDetail } from "@chalkline/core/schemas/teams";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { SPACING } from "@/constants/layout";
+import { useOpenStandings } from "@/hooks/useOpenStandings";
+import { usePolling } from "@/hooks/usePolling";
+import { useTeams } from "@/hooks/useTeams";
+import { createThemedStyles } from "@/hooks/useTheme";
+import { useGetResumeQuery } from "@/slices/rpi";
+
+interface RaceLinkProps {
+  title: string;
+  hint: string;
+  onPress: () => void;
+}
+
+function RaceLink({ title, hint, onPress }: RaceLinkProps) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <View style={styles.labels}>
+        <Text variant="label">{title}</Text>
+        <Text variant="meta" color="secondary">
+          {hint}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={16} color="secondary" />
+    </Touchable>
+  );
+}
+
+/** Where the team stands in its conference and in the RPI. Each opens its full page. */
+export function RaceLinks({ detail }: { detail: TeamDetail }) {
+  const { team, season, conferencePosition: position } = detail;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openStandings = useOpenStandings();
+  const { conferences } = useTeams(team.sport, season);
+  const resumeQuery = useGetResumeQuery({ teamId: team.id, season });
+  const { rating, projection } = resumeQuery.currentData ?? {};
+  usePolling(resumeQuery, projection ? [projection.game] : []);
+
+  const conference = conferences.find(({ id }) => id === team.conferenceId);
+  return (
+    <View style={styles.links}>
+      {conference && position && (
+        <>
+          <RaceLink
+            title={`${position.isTied ? "T-" : ""}${formatOrdinal(position.rank)} in ${conference.name}`}
+            hint={describeGamesBack(position.gamesBack) ?? "Standings"}
+            onPress={() => openStandings(conference, season)}
+          />
+          <View style={styles.divider} />
+        </>
+      )}
+      <RaceLink
+        title={rating ? `#${rating.rank} in the RPI` : "RPI"}
+        hint="Résumé"
+        onPress={() => navigation.navigate("Resume", { teamId: team.id, season })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  links: { flexDirection: "row", borderTopWidth: 1, borderTopColor: colors.border },
+  link: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: 10,
+    paddingLeft: SPACING.medium,
+    paddingRight: SPACING.gap,
+  },
+  labels: { flex: 1 },
+  divider: { width: 1, backgroundColor: colors.border },
+}));
