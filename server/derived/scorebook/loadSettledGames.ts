@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
 import { partition } from "es-toolkit";
 import { sql, type Expression } from "kysely";
 
@@ -72,6 +74,16 @@ async function loadReports(
   );
 }
 
+/** Yields between games, so that a batch of long ones does not delay requests. */
+async function settleGames(reports: GameReport[]): Promise<SettledGame[]> {
+  const games: SettledGame[] = [];
+  for (const report of reports) {
+    if (games.length > 0) await yieldToEventLoop();
+    games.push(settleGame(report));
+  }
+  return games;
+}
+
 /** A live game is read after every pitch, so it gets its rosters only if its box score lacks a name. */
 export async function loadSettledGames(
   database: Database,
@@ -79,12 +91,12 @@ export async function loadSettledGames(
 ): Promise<SettledGame[]> {
   const reports = await loadReports(database, gameIds, sql`plays is not null and status <> 'live'`);
   const [unmatchedGames, games] = partition(
-    reports.map(settleGame),
+    await settleGames(reports),
     (settled) => settled.game.status === "live" && hasUnmatchedName(settled),
   );
   if (unmatchedGames.length === 0) return games;
 
   const unmatchedIds = unmatchedGames.map(({ game }) => game.id);
   const reportsWithRosters = await loadReports(database, unmatchedIds, sql`true`);
-  return [...games, ...reportsWithRosters.map(settleGame)];
+  return [...games, ...(await settleGames(reportsWithRosters))];
 }
