@@ -4,14 +4,15 @@ import PQueue from "p-queue";
 import { KeyedQueues } from "../keyedQueues";
 import { createOverloadError } from "./errors";
 
-/** Leaves most of the connection pool and of the processors to scores and feeds. */
-const SLOT_COUNT = 4;
-const SLOTS_PER_FLOW = 2;
+/** The slots leave most of the connection pool and of the processors to scores and feeds. */
+export const DEFAULT_LIMITS = {
+  slotCount: 4,
+  slotsPerFlow: 2,
+  maxWaitingCount: 5000,
+  maxWaitingPerFlow: 500,
+};
 /** A slower request is waiting for mail, a lock or its client, so it gives up its slot. */
 const SLOT_TIMEOUT_MS = 200;
-
-export const MAX_WAITING_PER_FLOW = 500;
-const MAX_WAITING_COUNT = 5000;
 export const MAX_WAIT_MS = 10_000;
 
 type ReleaseFunction = () => void;
@@ -21,16 +22,21 @@ type ReleaseFunction = () => void;
  * take turns, so a flood delays only its own flow, whose excess is rejected with a 503.
  */
 export class AdmissionQueue {
-  private readonly flows = new KeyedQueues(SLOTS_PER_FLOW);
-  private readonly slots = new PQueue({ concurrency: SLOT_COUNT });
+  private readonly flows: KeyedQueues;
+  private readonly slots: PQueue;
   private waitingCount = 0;
+
+  constructor(private readonly limits = DEFAULT_LIMITS) {
+    this.flows = new KeyedQueues(limits.slotsPerFlow);
+    this.slots = new PQueue({ concurrency: limits.slotCount });
+  }
 
   /** Resolves when `request` may start. The caller releases the slot when its work is done. */
   acquireSlot(request: FastifyRequest): Promise<ReleaseFunction> {
     const flowKey = `${request.ip} ${request.routeOptions.url}`;
     if (
-      this.waitingCount >= MAX_WAITING_COUNT ||
-      this.flows.countWaitingTasks(flowKey) >= MAX_WAITING_PER_FLOW
+      this.waitingCount >= this.limits.maxWaitingCount ||
+      this.flows.countWaitingTasks(flowKey) >= this.limits.maxWaitingPerFlow
     ) {
       return Promise.reject(createOverloadError());
     }
@@ -40,7 +46,7 @@ export class AdmissionQueue {
     return new Promise((admit, reject) => {
       const takeTurn = async () => {
         this.waitingCount--;
-        if (performance.now() > deadline) reject(createOverloadError());
+        if (performance.now() > deadline || request.socket.destroyed) reject(createOverloadError());
         else await occupySlot(admit);
       };
       void this.flows.runTask(flowKey, () => this.slots.add(takeTurn));
@@ -54,7 +60,8 @@ function occupySlot(admit: (release: ReleaseFunction) => void): Promise<void> {
     const timer = setTimeout(resolve, SLOT_TIMEOUT_MS);
     admit(() => {
       clearTimeout(timer);
-      resolve();
+      // Other sockets are read before the next request starts, even if this one needed no I/O.
+      setImmediate(resolve);
     });
   });
 }

@@ -4,13 +4,13 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
 import { ResponseCache } from "../cache/responseCache";
 import { ChangeBus } from "../database/changeBus";
-import { MAX_WAIT_MS, MAX_WAITING_PER_FLOW } from "./admissionQueue";
+import { DEFAULT_LIMITS, MAX_WAIT_MS } from "./admissionQueue";
 import { sendError } from "./errors";
 import { registerLoadShedding } from "./loadShedding";
 
 const FLOOD_ADDRESS = "192.0.2.1";
 
-let app, changes, loadSlowly, finishLoads;
+let app, changes, floodStatuses, loadSlowly, finishLoads;
 
 beforeEach(async () => {
   const loadsFinished = new Promise((resolve) => (finishLoads = () => resolve({})));
@@ -33,8 +33,9 @@ beforeEach(async () => {
   vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "performance"] });
 });
 
-afterEach(() => {
+afterEach(async () => {
   finishLoads();
+  await Promise.all(floodStatuses);
   vi.useRealTimers();
 });
 
@@ -43,9 +44,9 @@ const getStatus = async (url, remoteAddress = FLOOD_ADDRESS) =>
 
 /** Resolves, once the server has received them, to the pending statuses of slow requests. */
 async function startFlood(path, requestCount) {
-  const statuses = range(requestCount).map((index) => getStatus(`${path}/${index}?slow`));
-  await getStatus("/feed/last");
-  return statuses;
+  floodStatuses = range(requestCount).map((index) => getStatus(`${path}/${index}?slow`));
+  await getStatus("/feed/last", "192.0.2.9");
+  return floodStatuses;
 }
 
 test.each(["/search", "/scores"])("a flood of %s runs two loads at a time", async (path) => {
@@ -68,16 +69,23 @@ test("the reload of a cached response does not wait for a flood of new URLs", as
   expect(await getStatus("/scores/today")).toBe(200);
 });
 
-test("requests with priority are never queued", async () => {
+test("requests with priority do not wait for each other to finish", async () => {
   await startFlood("/feed", 50);
+  await getStatus("/feed/next");
   expect(loadSlowly).toHaveBeenCalledTimes(50);
 });
 
+test.each(["/search", "/feed"])("a flood of %s yields to the event loop", async (path) => {
+  finishLoads();
+  await startFlood(path, 200);
+  expect(loadSlowly.mock.calls.length).toBeLessThan(100);
+});
+
 test("requests over a flow's backlog get a 503", async () => {
-  const statuses = await startFlood("/search", MAX_WAITING_PER_FLOW + 12);
+  const statuses = await startFlood("/search", DEFAULT_LIMITS.maxWaitingPerFlow + 12);
   finishLoads();
   expect(countBy(await Promise.all(statuses), String)).toEqual({
-    200: MAX_WAITING_PER_FLOW + 2,
+    200: DEFAULT_LIMITS.maxWaitingPerFlow + 2,
     503: 10,
   });
 });

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
+import { MINUTE_MS } from "@chalkline/core/format/durations";
 import { sportSchema, timestampSchema } from "@chalkline/core/schemas/common";
 import { feedResponseSchema } from "@chalkline/core/schemas/feed";
 
@@ -20,6 +21,8 @@ import { feedBodySchema } from "../jsonFeed/parseJsonFeed";
 import { acceptXmlBodies, MAX_XML_BYTES } from "../pressBox/xmlBodies";
 
 const MAX_JSON_BYTES = 8 * 1024 * 1024;
+/** The largest posts can take longer to store than the inactivity timeout of other requests. */
+const JSON_POST_TIMEOUT_MS = 5 * MINUTE_MS;
 const SENDER_DECORATOR = "feedSender";
 
 /** Feeds have a rate limit of their own, which fans who share a press box's address cannot use up. */
@@ -105,6 +108,7 @@ export const feedFeature: Feature = {
         if (!Buffer.isBuffer(request.body)) {
           throw new HttpError(400, "invalid_request", "Send the games as application/json.");
         }
+        request.socket.setTimeout(JSON_POST_TIMEOUT_MS);
         return { results: await intake.storeJsonPost(getSender(request), request.body) };
       },
     );

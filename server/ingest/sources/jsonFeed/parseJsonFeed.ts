@@ -1,3 +1,4 @@
+import { isPlainObject } from "es-toolkit";
 import { z } from "zod";
 
 import { gameSnapshotSchema } from "@chalkline/core/schemas/feed";
@@ -35,17 +36,30 @@ function hasTooManyValues(game: unknown): boolean {
   const values = [game];
   for (const value of values) {
     if (typeof value !== "object" || value === null) continue;
-    const children: unknown[] = Object.values(value);
+    const children: unknown[] = Array.isArray(value) ? value : Object.values(value);
     if (values.length + children.length > MAX_VALUES_PER_GAME) return true;
     for (const child of children) values.push(child);
   }
   return false;
 }
 
+/** Ends each list of `game` at its first invalid item, because each validation error is costly. */
+function truncateInvalidLists(game: Record<string, unknown>): void {
+  for (const name of ["plays", "box", "roster"] as const) {
+    const list = game[name];
+    if (!Array.isArray(list)) continue;
+    const itemSchema = gameSnapshotSchema.shape[name].unwrap().element;
+    const invalidIndex = list.findIndex((item) => !z.validate(itemSchema, item));
+    if (invalidIndex >= 0) list.length = invalidIndex + 1;
+  }
+}
+
 function parseGame(game: unknown): ParsedUpdate {
-  return hasTooManyValues(game)
-    ? { error: `game: Too big: expected at most ${MAX_VALUES_PER_GAME} values.` }
-    : parseUpdate(game, gameSnapshotSchema);
+  if (hasTooManyValues(game)) {
+    return { error: `game: Too big: expected at most ${MAX_VALUES_PER_GAME} values.` };
+  }
+  if (isPlainObject(game)) truncateInvalidLists(game);
+  return parseUpdate(game, gameSnapshotSchema);
 }
 
 function identifyGame({ parsed }: { parsed: ParsedUpdate }) {
