@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import { getTeamSport } from "@chalkline/core/games/sports";
 import { findPlayerValue } from "@chalkline/core/leaders/eligibility";
-import type { LeaderStat } from "@chalkline/core/leaders/leaderStats";
+import { parseLeaderStat, type LeaderStat } from "@chalkline/core/leaders/leaderStats";
 import { rankLeaders } from "@chalkline/core/leaders/rankLeaders";
 import { calculateCoverage, calculatePlayerLines } from "@chalkline/core/stats/teamSeason";
 
@@ -14,6 +14,8 @@ export interface TeamLeader {
   playerId: string;
   name: string;
   value: number;
+  /** How many finals have box scores for the stat, unless all of them do. */
+  partialGameCount: number | null;
 }
 
 /** The team's leader in each of `stats` over `finals`. A stat in which no one ranks is left out. */
@@ -42,6 +44,14 @@ export async function loadTeamLeaders(
       return value === null ? [] : { ...player, teamId, value };
     });
     const { leaders } = rankLeaders(candidates, stat, 1);
-    return leaders.map(({ playerId, name, value }) => ({ stat, playerId, name, value }));
+    const { gameCount } = coverage[parseLeaderStat(stat).category];
+    const partialGameCount = gameCount < finals.length ? gameCount : null;
+    return leaders.map(({ playerId, name, value }) => ({
+      stat,
+      playerId,
+      name,
+      value,
+      partialGameCount,
+    }));
   });
 }
