@@ -11,6 +11,7 @@ const PRIMARY_KEYS = {
   seasonStats: ["playerId", "season", "teamId"],
   leaderValues: ["playerId", "season", "teamId", "stat"],
   teamStats: ["sport", "season", "teamId"],
+  statDistributions: ["sport", "season", "stat", "teamId"],
 };
 
 /**
