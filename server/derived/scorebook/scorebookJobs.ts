@@ -6,11 +6,13 @@ import type { DataContext } from "../../platform/context";
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import { acquireLocks } from "../../platform/database/locks";
 import type { Database } from "../../platform/database/schema";
-import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
+import type { WriteTransaction } from "../../platform/database/transaction";
 import type { StopFunction } from "../../platform/feature";
+import { attemptJobs, selectSuspendedKeys } from "../../platform/jobs/jobAttempts";
 import { startPeriodicTask } from "../../platform/jobs/periodicTask";
 import { storeScorebooks } from "./storeScorebooks";
 
+const QUEUE_NAME = "scorebook";
 /** A worker runs one batch an interval, so a backlog takes a bounded share of the process. */
 const JOBS_PER_BATCH = 25;
 const BATCH_INTERVAL_MS = 500;
@@ -43,38 +45,43 @@ async function announceFinals(transaction: WriteTransaction, finals: Game[]): Pr
   await transaction.emit("scorebooksChanged", { gameIds: finals.map((game) => game.id) });
 }
 
-/** Runs the newest jobs, so that a live game never waits for a backlog. Resolves to their number. */
-function runJobBatch(context: DataContext): Promise<number> {
-  return runTransaction(context, async (transaction) => {
-    const { database } = transaction;
-    await lockScorebookJobs(database);
-    const newestIds = database
-      .selectFrom("scorebookJobs")
-      .select("id")
-      .orderBy("id", "desc")
-      .limit(JOBS_PER_BATCH);
-    const jobs = await database
-      .deleteFrom("scorebookJobs")
-      .where("id", "in", newestIds)
-      .returning("gameId")
-      .execute();
-    const games = await storeScorebooks(transaction, uniq(jobs.map((job) => job.gameId)));
-    const finals = games.map(({ game }) => game).filter((game) => game.status === "final");
-    await announceFinals(transaction, finals);
-    return jobs.length;
-  });
+/** Takes the newest jobs, so that a live game never waits for a backlog. */
+async function lockNewestJobs({ database }: WriteTransaction): Promise<string[]> {
+  await lockScorebookJobs(database);
+  const jobs = await database
+    .selectFrom("scorebookJobs")
+    .select("gameId")
+    .where("gameId", "not in", selectSuspendedKeys(database, QUEUE_NAME))
+    .orderBy("id", "desc")
+    .limit(JOBS_PER_BATCH)
+    .execute();
+  return uniq(jobs.map((job) => job.gameId));
+}
+
+async function runGameJobs(transaction: WriteTransaction, gameIds: string[]): Promise<number> {
+  await transaction.database.deleteFrom("scorebookJobs").where("gameId", "in", gameIds).execute();
+  const games = await storeScorebooks(transaction, gameIds);
+  const finals = games.map(({ game }) => game).filter((game) => game.status === "final");
+  await announceFinals(transaction, finals);
+  return gameIds.length;
+}
+
+/** Resolves to the number of games whose jobs ran. */
+async function runJobBatch(context: DataContext): Promise<number> {
+  const batch = { queue: QUEUE_NAME, lockJobs: lockNewestJobs, runJobs: runGameJobs };
+  return (await attemptJobs(context, batch)) ?? 0;
 }
 
 export async function runPendingScorebookJobs(context: DataContext): Promise<void> {
-  let jobCount;
+  let gameCount;
   do {
-    jobCount = await runJobBatch(context);
-  } while (jobCount === JOBS_PER_BATCH);
+    gameCount = await runJobBatch(context);
+  } while (gameCount > 0);
 }
 
 export function startScorebookWorker(context: DataContext): StopFunction {
   return startPeriodicTask(context, {
-    name: "scorebook",
+    name: QUEUE_NAME,
     intervalMs: BATCH_INTERVAL_MS,
     async run() {
       await runJobBatch(context);
