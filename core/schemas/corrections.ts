@@ -1,23 +1,34 @@
 import { z } from "zod";
 
-import { idSchema } from "./common";
+import { READ_KINDS } from "../feeds/readKinds";
+import { idSchema, sportSchema } from "./common";
 import { gameSchema } from "./games";
 
-const sourceHealthSchema = z.object({
-  kind: z.string(),
-  name: z.string(),
+const healthSchema = z.object({
+  state: z.enum(["active", "idle", "failing", "off"]).describe('A revoked key is "off".'),
+  failingSince: z.string().nullable().describe("The first error since the last success."),
   lastSuccessAt: z.string().nullable(),
   lastErrorAt: z.string().nullable(),
   lastError: z.string().nullable(),
+});
+export type HealthState = z.infer<typeof healthSchema>["state"];
+
+const sourceHealthSchema = healthSchema.extend({
+  kind: z.string(),
+  name: z.string(),
   errorCount: z.int(),
 });
 export type SourceHealth = z.infer<typeof sourceHealthSchema>;
+
+const readHealthSchema = healthSchema.extend({ sport: sportSchema, kind: z.enum(READ_KINDS) });
+export type ReadHealth = z.infer<typeof readHealthSchema>;
 
 /** `GET /admin/feeds` */
 export const feedHealthSchema = z.object({
   checkedAt: z.string(),
   isNationalFeedEnabled: z.boolean(),
   sources: z.array(sourceHealthSchema),
+  reads: z.array(readHealthSchema).describe("The national feed, by sport and kind of read."),
   silentGames: z.array(gameSchema).describe("Live games with no change for 10 minutes."),
   overdueGames: z.array(gameSchema).describe("The last week's games that should have begun."),
 });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "../../format/durations";
 import type { GameStatus } from "../../schemas/games";
 import { findDateError } from "./checkDate";
+import { hasOtherSource } from "./reporters";
 import { findStaleReason, isStalledPush } from "./staleness";
 import type { Matchup, ResolvedUpdate, TrackedGame } from "./trackedGame";
 
@@ -15,13 +16,17 @@ function hasTeam({ homeId, awayId }: Matchup, teamId: string): boolean {
   return homeId === teamId || awayId === teamId;
 }
 
-function findTeamError({ fields }: TrackedGame, update: ResolvedUpdate): string | null {
-  const { teamId } = update.source;
+function findTeamError({ fields, state }: TrackedGame, update: ResolvedUpdate): string | null {
+  const { teamId, name } = update.source;
   if (teamId && !(hasTeam(fields, teamId) && hasTeam(update, teamId))) {
     return `This feed key may post only games of ${teamId}.`;
   }
   if (!hasTeam(fields, update.homeId) && !hasTeam(fields, update.awayId)) {
     return `sourceId already names the game between ${fields.awayId} and ${fields.homeId}.`;
+  }
+  const changesOpponent = !hasTeam(fields, update.homeId) || !hasTeam(fields, update.awayId);
+  if (teamId && changesOpponent && hasOtherSource(state, name)) {
+    return `Another source lists this game between ${fields.awayId} and ${fields.homeId}. Send a game against another opponent under a new sourceId.`;
   }
   return null;
 }

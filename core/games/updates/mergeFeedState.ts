@@ -58,7 +58,11 @@ export function mergeFeedState(game: TrackedGame, update: ResolvedUpdate, now: D
   if (game.fields.status === "live" && update.status !== "live") {
     state.liveEndedAt = now.toISOString();
   }
-  if (kind !== "correction") state.lastSourceKey = buildSourceKey(source);
+  if (kind !== "correction") {
+    state.lastSourceKey = buildSourceKey(source);
+    if (source.keyId === undefined) delete state.lastKeyId;
+    else state.lastKeyId = source.keyId;
+  }
   if (kind === "pushed") Object.assign(state, buildPushState(state, update, now));
   if (kind === "import" && homeRuns != null && awayRuns != null) {
     state.importedRuns = [homeRuns, awayRuns];

@@ -4,8 +4,20 @@ import { useState } from "react";
 import { useUnloadPrompt } from "@/components/admin/useUnloadPrompt";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 
+const DISCARD_PROMPT = {
+  title: "Discard changes?",
+  message: "Your changes haven’t been saved.",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep editing",
+};
+
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  prompt?: typeof DISCARD_PROMPT;
+}
+
 /** Asks before the screen closes while it `hasChanges`. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
+export function DiscardGuard({ hasChanges, prompt = DISCARD_PROMPT }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -16,10 +28,7 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
     <ConfirmDialog
       isOpen
       isDestructive
-      title="Discard changes?"
-      message="Your changes haven’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      {...prompt}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

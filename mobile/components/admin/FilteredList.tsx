@@ -17,7 +17,7 @@ interface FilteredListProps<Item> {
 }
 
 /** A virtualized list of cards under its filters, for a screen that does not scroll itself. */
-export function FilteredList<Item extends { id: string }>({
+export function FilteredList<Item extends { id: string | number }>({
   query,
   items,
   renderItem,
@@ -31,7 +31,7 @@ export function FilteredList<Item extends { id: string }>({
       <VirtualList
         {...refreshProps}
         data={items}
-        keyExtractor={(item) => item.id}
+        keyExtractor={(item) => String(item.id)}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
         contentContainerStyle={styles.content}

@@ -75,6 +75,13 @@ export const MENU_GROUPS = [
         hint: "See when each source last reported",
       },
       {
+        route: "AdminFeedKeys",
+        icon: "key",
+        accent: "teal",
+        label: "Feed keys",
+        hint: "Let a school connect its press box",
+      },
+      {
         route: "AdminDataCheck",
         icon: "git-compare",
         accent: "violet",

@@ -4,6 +4,7 @@ import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { SPORT_LABELS } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { StatusPill } from "@/components/admin/StatusPill";
@@ -28,6 +29,8 @@ interface AdminGameCardProps {
   /** Follows the sport and date in the card's first line. */
   note?: string;
   isPressable?: boolean;
+  /** Shown under the teams. */
+  children?: ReactNode;
 }
 
 function TeamLine({ team, runs }: { team: Team; runs: number | null }) {
@@ -45,7 +48,13 @@ function TeamLine({ team, runs }: { team: Team; runs: number | null }) {
 }
 
 /** A compact game that opens its correction form. */
-export function AdminGameCard({ game, badge, note, isPressable = true }: AdminGameCardProps) {
+export function AdminGameCard({
+  game,
+  badge,
+  note,
+  isPressable = true,
+  children,
+}: AdminGameCardProps) {
   const navigation = useNavigation();
   const today = useToday();
   const { getTeam } = useTeams(game.sport, game.season);
@@ -75,6 +84,7 @@ export function AdminGameCard({ game, badge, note, isPressable = true }: AdminGa
       </View>
       <TeamLine team={away} runs={hasStarted(game) ? game.awayRuns : null} />
       <TeamLine team={home} runs={hasStarted(game) ? game.homeRuns : null} />
+      {children}
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { formatUpdateTime } from "@chalkline/core/format/dates";
 import type { SourceHealth } from "@chalkline/core/schemas/corrections";
+import type { ReactNode } from "react";
 
 import { AdminCard } from "@/components/admin/AdminCard";
 import { InsetBox } from "@/components/admin/InsetBox";
 import { StatusPill } from "@/components/admin/StatusPill";
 import { formatQuantity } from "@/components/corrections/labels";
-import { getSourceState } from "@/components/corrections/sourceState";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 
@@ -13,10 +13,18 @@ const STATE_PILLS = {
   active: { tone: "success", label: "Active" },
   failing: { tone: "failure", label: "Failing" },
   idle: { tone: "neutral", label: "Idle" },
+  off: { tone: "neutral", label: "Off" },
+  revoked: { tone: "neutral", label: "Revoked" },
 } as const;
 
-export function SourceCard({ source, now }: { source: SourceHealth; now: number }) {
-  const { kind, name, lastSuccessAt, lastErrorAt, lastError, errorCount } = source;
+interface SourceCardProps {
+  source: SourceHealth;
+  now: number;
+  children?: ReactNode;
+}
+
+export function SourceCard({ source, now, children }: SourceCardProps) {
+  const { kind, name, state, lastSuccessAt, lastErrorAt, lastError, errorCount } = source;
   const isNational = kind === "pulled";
   return (
     <AdminCard
@@ -27,9 +35,10 @@ export function SourceCard({ source, now }: { source: SourceHealth; now: number 
       leading={
         <IconTile icon={isNational ? "globe" : "radio"} accent={isNational ? "blue" : "teal"} />
       }
-      status={<StatusPill {...STATE_PILLS[getSourceState(source, now)]} />}
+      status={<StatusPill {...STATE_PILLS[state === "off" && !isNational ? "revoked" : state]} />}
     >
-      {lastErrorAt !== null && (
+      {children}
+      {lastErrorAt !== null && state !== "off" && (
         <InsetBox>
           <Text variant="caption" color="secondary">
             {formatQuantity(errorCount, "error")} · latest {formatUpdateTime(lastErrorAt, now)}

@@ -9,6 +9,7 @@ function renderHealth(overrides) {
     checkedAt: "2025-03-01T20:00:00Z",
     isNationalFeedEnabled: true,
     sources: [],
+    reads: [],
     silentGames: [],
     overdueGames: [],
     ...overrides,
@@ -16,28 +17,36 @@ function renderHealth(overrides) {
   return renderAdminScreen(AdminFeedsScreen, { "GET /admin/feeds": health });
 }
 
+const FAILURE = {
+  failingSince: "2025-03-01T19:50:00Z",
+  lastSuccessAt: "2025-03-01T19:49:00Z",
+  lastErrorAt: "2025-03-01T19:59:00Z",
+  lastError: "The source responded with 502.",
+};
+
 test.each([
-  ["Active", "2025-03-01T19:59:00Z", "2025-03-01T19:00:00Z"],
-  ["Failing", "2025-03-01T19:58:00Z", "2025-03-01T19:59:00Z"],
-  ["Idle", "2025-03-01T19:00:00Z", null],
-])(
-  "a source is %s after a success at %s and an error at %s",
-  async (label, lastSuccessAt, lastErrorAt) => {
-    renderHealth({
-      sources: [
-        {
-          kind: "pushed",
-          name: "Press box",
-          lastSuccessAt,
-          lastErrorAt,
-          lastError: null,
-          errorCount: 1,
-        },
-      ],
-    });
-    expect(await screen.findByText(label)).toBeOnTheScreen();
-  },
-);
+  ["active", "Active"],
+  ["failing", "Failing"],
+  ["idle", "Idle"],
+  ["off", "Revoked"],
+])("a key whose state is %s reads %s", async (state, label) => {
+  renderHealth({
+    sources: [{ kind: "pushed", name: "Press box", state, errorCount: 1, ...FAILURE }],
+  });
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+test("the national feed shows each sport and kind of read", async () => {
+  renderHealth({
+    sources: [{ kind: "pulled", name: "ncaa-api", state: "failing", errorCount: 9, ...FAILURE }],
+    reads: [
+      { sport: "baseball", kind: "scores", state: "failing", ...FAILURE },
+      { sport: "softball", kind: "scores", state: "active", ...FAILURE, failingSince: null },
+    ],
+  });
+  expect(await screen.findByLabelText("Live scores for baseball: Failing")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Live scores for softball: Working")).toBeOnTheScreen();
+});
 
 test("says when the national feed is off", async () => {
   renderHealth({ isNationalFeedEnabled: false });

@@ -1,10 +1,12 @@
 import { formatUpdateTime } from "@chalkline/core/format/dates";
 import type { FeedHealth } from "@chalkline/core/schemas/corrections";
+import { useNavigation } from "@react-navigation/native";
 
 import { AdminCardList } from "@/components/admin/AdminCard";
 import { withAdminGate } from "@/components/admin/withAdminGate";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
 import { FeedSummary } from "@/components/corrections/FeedSummary";
+import { ReadHealthTable } from "@/components/corrections/ReadHealthTable";
 import { SourceCard } from "@/components/corrections/SourceCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
@@ -14,8 +16,14 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { usePolling } from "@/hooks/usePolling";
 import { useGetFeedHealthQuery } from "@/slices/corrections";
 
+const STATE_ORDER = ["failing", "active", "idle", "off"];
+
 function HealthReport({ health }: { health: FeedHealth }) {
-  const { sources, silentGames, overdueGames } = health;
+  const navigation = useNavigation();
+  const { reads, silentGames, overdueGames } = health;
+  const sources = STATE_ORDER.flatMap((state) =>
+    health.sources.filter((source) => source.state === state),
+  );
   const now = Date.parse(health.checkedAt);
   return (
     <>
@@ -33,13 +41,20 @@ function HealthReport({ health }: { health: FeedHealth }) {
           />
         ))}
       </AdminCardList>
-      <SectionHeader title="Sources" />
+      <SectionHeader
+        title="Sources"
+        action={{ label: "Feed keys", onPress: () => navigation.navigate("AdminFeedKeys") }}
+      />
       <AdminCardList>
         {!health.isNationalFeedEnabled && (
           <Notice message="The national feed is off, so only games sent to this server appear. Its operator turns it on with NCAA_API_URL." />
         )}
         {sources.map((source) => (
-          <SourceCard key={`${source.kind} ${source.name}`} source={source} now={now} />
+          <SourceCard key={`${source.kind} ${source.name}`} source={source} now={now}>
+            {source.kind === "pulled" && source.state !== "off" && (
+              <ReadHealthTable reads={reads} now={now} />
+            )}
+          </SourceCard>
         ))}
       </AdminCardList>
       {overdueGames.length > 0 && <SectionHeader title="Should have started" />}

@@ -41,8 +41,8 @@ test("the admin home links to every admin screen that needs no id", async () => 
   const expectedRoutes = Object.entries(STACK_SCREENS)
     .filter(([, { path }]) => /^admin\/[^:]+$/.test(path))
     .map(([name]) => name)
-    // This one opens from Games.
-    .filter((name) => name !== "AdminNewGame");
+    // These open from Games and from Feed keys.
+    .filter((name) => name !== "AdminNewGame" && name !== "AdminNewFeedKey");
   expect(navigate.mock.calls.flat().sort()).toEqual(expectedRoutes.sort());
 });
 
@@ -65,6 +65,7 @@ test("the admin home shows the offline banner", async () => {
       checkedAt: "2025-03-01T18:00:00Z",
       isNationalFeedEnabled: true,
       sources: [],
+      reads: [],
       silentGames: [buildGame()],
       overdueGames: [],
     },

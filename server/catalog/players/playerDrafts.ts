@@ -19,7 +19,10 @@ export interface Roster {
 /** A roster describes a season, and a lineup is one side's batters, pitchers or fielders in a game. */
 export type ListKind = "roster" | "lineup";
 
-export type RosterDetails = Pick<RosterEntry, "number" | "position" | "classYear" | "onlyGameId">;
+export type RosterDetails = Pick<
+  RosterEntry,
+  "number" | "position" | "classYear" | "onlyGameId" | "onlyKeyId"
+>;
 
 export interface EntryDraft extends RosterDetails {
   teamId: string;
@@ -94,6 +97,7 @@ export function addEntry(
     position: null,
     classYear: null,
     onlyGameId,
+    onlyKeyId: source.keyId ?? null,
     stored: null,
   };
   player.entries.push(entry);

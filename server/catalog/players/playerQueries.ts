@@ -23,7 +23,7 @@ export async function listKnownIdentities(
   const { rows } = await sql<KnownIdentity>`
     select
       player_id as "playerId", team_id as "teamId", season, number, position,
-      class_year as "classYear", only_game_id as "onlyGameId",
+      class_year as "classYear", only_game_id as "onlyGameId", only_key_id as "onlyKeyId",
       players.name, name_origin as "nameOrigin",
       coalesce(alias_key, players.name_key) as "nameKey",
       alias_key is not null as "isAlias",
@@ -32,11 +32,11 @@ export async function listKnownIdentities(
       (select team_id from roster_entries where player_id = players.id order by season desc limit 1)
         as "latestTeamId"
     from (
-      select player_id, team_id, season, number, position, class_year, only_game_id,
+      select player_id, team_id, season, number, position, class_year, only_game_id, only_key_id,
         null as alias_key
       from roster_entries
       union all
-      select player_id, team_id, season, number, null, null, null, name_key from player_aliases
+      select player_id, team_id, season, number, null, null, null, null, name_key from player_aliases
     ) as identities
     join players on players.id = identities.player_id
     where team_id = any(${teamIds})

@@ -72,14 +72,16 @@ export class PlayerRegistry {
       seasons: uniq(rosters.map((roster) => roster.season)),
     });
     for (const row of identities) {
-      const { teamId, season, nameKey, number, position, classYear, onlyGameId, isAlias } = row;
+      const { teamId, season, nameKey, number, isAlias } = row;
       const player = getPlayer(row);
       player.sourceKeys = row.sourceKeys;
       player.latestTeamId = row.latestTeamId;
       const name = isAlias ? nameKey : row.name;
       this.getIndex(teamId).addCandidate({ player, name, nameKey, number, season, isAlias });
       if (isAlias) continue;
-      player.entries.push({ teamId, season, number, position, classYear, onlyGameId, stored: row });
+      const { position, classYear, onlyGameId, onlyKeyId } = row;
+      const details = { number, position, classYear, onlyGameId, onlyKeyId };
+      player.entries.push({ teamId, season, ...details, stored: row });
     }
     const sourceKeys = uniq(rosters.map(buildPlayerSourceKey));
     for (const row of await listLinkedPlayers(database, sourceKeys, uniq(sourceIds))) {
@@ -97,6 +99,12 @@ export class PlayerRegistry {
   /** Finds or creates the player of each of one side's batting, pitching or fielding lines. */
   registerLineup(roster: Roster, descriptions: PlayerDescription[]): { id: string }[] {
     return this.registerList(roster, descriptions, "lineup");
+  }
+
+  /** Counts the players on `roster` whom only its source's feed key has listed. */
+  countKeyPlayers(roster: Roster): number {
+    const entries = this.players.flatMap((player) => findEntry(player, roster) ?? []);
+    return entries.filter((entry) => entry.onlyKeyId === roster.source.keyId).length;
   }
 
   /** Writes what changed, and gives the new players their ids. */
@@ -215,6 +223,7 @@ export class PlayerRegistry {
     const mayChange = mayChangePlayer(roster, player);
 
     if (entry.onlyGameId !== roster.gameId) entry.onlyGameId = null;
+    if (entry.onlyKeyId !== roster.source.keyId) entry.onlyKeyId = null;
     if (mayChange || !knownEntry) updateDetails(entry, report.description, report.kind);
     if (mayChange) {
       const { name, nameOrigin } = chooseName(player, report);

@@ -48,10 +48,10 @@ function storeEntries(transaction: WriteTransaction, players: PlayerDraft[]): Pr
   const rows: RosterEntry[] = [];
   for (const { id: playerId, entries } of players) {
     for (const entry of entries) {
-      const { teamId, season, number, position, classYear, onlyGameId, stored } = entry;
+      const { teamId, season, number, position, classYear, onlyGameId, onlyKeyId, stored } = entry;
       if (hasVisibleChange(entry)) transaction.publish(`team:${teamId}`, `player:${playerId}`);
-      else if (onlyGameId === stored?.onlyGameId) continue;
-      rows.push({ playerId, teamId, season, number, position, classYear, onlyGameId });
+      else if (onlyGameId === stored?.onlyGameId && onlyKeyId === stored.onlyKeyId) continue;
+      rows.push({ playerId, teamId, season, number, position, classYear, onlyGameId, onlyKeyId });
     }
   }
   return upsertRows(transaction.database, "rosterEntries", ["playerId", "season", "teamId"], rows);

@@ -31,6 +31,8 @@ declare module "../../platform/database/schema" {
       classYear: string | null;
       /** The game that listed the entry, as long as no other game or import has. */
       onlyGameId: Generated<string | null>;
+      /** The feed key that listed the entry, as long as no other source has. */
+      onlyKeyId: Generated<number | null>;
     };
     playerSourceIds: PlayerLink & { playerId: string };
     /** The spellings that `playerId` lost in a merge or a rename, which sources still send. */

@@ -43,6 +43,10 @@ export class TeamResolver {
     return { teamId: team.id };
   }
 
+  listNewTeamIds(): string[] {
+    return [...this.newTeamsByKey.values()].map((team) => team.id);
+  }
+
   /** Stores the new opponents among `teamIds`, so that a rejected game leaves no team behind. */
   async storeNewTeams(transaction: WriteTransaction, teamIds: string[]): Promise<void> {
     const teams = [...this.newTeamsByKey.values()].filter((team) => teamIds.includes(team.id));

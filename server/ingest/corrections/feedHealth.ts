@@ -1,36 +1,34 @@
 import dayjs from "dayjs";
-import { sortBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 
 import { STALE_GAME_AGE_MS } from "@chalkline/core/games/polling";
-import type { FeedHealth, SourceHealth } from "@chalkline/core/schemas/corrections";
+import type { FeedHealth } from "@chalkline/core/schemas/corrections";
 
 import type { ServerContext } from "../../platform/context";
 import type { Database } from "../../platform/database/schema";
 import { GAME_COLUMNS } from "../games/gameColumns";
-import { NATIONAL_SOURCE } from "../sources/nationalFeed/source";
+import { listReadHealth, listSourceHealth } from "./sourceStates";
 
 const MAX_GAME_COUNT = 50;
-const NO_ACTIVITY = { lastSuccessAt: null, lastErrorAt: null, lastError: null, errorCount: 0 };
 
-/** Lists every source that has reported, and those that are set up but have not yet. */
-async function listSources(
-  database: Database,
-  isNationalFeedEnabled: boolean,
-): Promise<SourceHealth[]> {
-  const [reportedSources, feedKeys] = await Promise.all([
-    database.selectFrom("sourceHealth").selectAll().execute(),
-    database.selectFrom("feedKeys").select("name").where("revokedAt", "is", null).execute(),
-  ]);
-  const expectedSources = [
-    ...(isNationalFeedEnabled ? [NATIONAL_SOURCE] : []),
-    ...feedKeys.map(({ name }) => ({ kind: "pushed", name })),
-  ].map((source) => ({ ...source, ...NO_ACTIVITY }));
-  const sources = uniqBy<SourceHealth, string>(
-    [...reportedSources, ...expectedSources],
-    ({ kind, name }) => `${kind} ${name}`,
-  );
-  return sortBy(sources, ["kind", "name"]);
+/** Selects the live games with no change for 10 minutes, longest silence first. */
+export function selectSilentGames(database: Database, now: Date) {
+  return database
+    .selectFrom("games")
+    .where("status", "=", "live")
+    .where("updatedAt", "<", new Date(now.getTime() - STALE_GAME_AGE_MS).toISOString())
+    .orderBy("updatedAt");
+}
+
+function selectOverdueGames(database: Database, now: Date) {
+  // Without a start time, a game is due by the end of its date on the west coast.
+  const dueTime = sql<string>`coalesce(start_time, (date + 1)::timestamp at time zone 'America/Los_Angeles')`;
+  return database
+    .selectFrom("games")
+    .where("status", "=", "scheduled")
+    .where(dueTime, ">", dayjs(now).subtract(7, "day").toISOString())
+    .where(dueTime, "<", dayjs(now).subtract(1, "hour").toISOString())
+    .orderBy(dueTime, "desc");
 }
 
 export async function loadFeedHealth({
@@ -38,30 +36,19 @@ export async function loadFeedHealth({
   clock,
   settings,
 }: ServerContext): Promise<FeedHealth> {
-  const now = dayjs(clock.now());
+  const now = clock.now();
   const isNationalFeedEnabled = settings.NCAA_API_URL !== undefined;
-  const games = database.selectFrom("games").select(GAME_COLUMNS).limit(MAX_GAME_COUNT);
-  // Without a start time, a game is due by the end of its date on the west coast.
-  const dueTime = sql<string>`coalesce(start_time, (date + 1)::timestamp at time zone 'America/Los_Angeles')`;
-
+  const reads = isNationalFeedEnabled ? await listReadHealth(database) : null;
   const [sources, silentGames, overdueGames] = await Promise.all([
-    listSources(database, isNationalFeedEnabled),
-    games
-      .where("status", "=", "live")
-      .where("updatedAt", "<", now.subtract(STALE_GAME_AGE_MS, "ms").toISOString())
-      .orderBy("updatedAt")
-      .execute(),
-    games
-      .where("status", "=", "scheduled")
-      .where(dueTime, ">", now.subtract(7, "day").toISOString())
-      .where(dueTime, "<", now.subtract(1, "hour").toISOString())
-      .orderBy(dueTime, "desc")
-      .execute(),
+    listSourceHealth(database, reads, now),
+    selectSilentGames(database, now).select(GAME_COLUMNS).limit(MAX_GAME_COUNT).execute(),
+    selectOverdueGames(database, now).select(GAME_COLUMNS).limit(MAX_GAME_COUNT).execute(),
   ]);
   return {
     checkedAt: now.toISOString(),
     isNationalFeedEnabled,
     sources,
+    reads: reads ?? [],
     silentGames,
     overdueGames,
   };

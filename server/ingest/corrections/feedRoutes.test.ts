@@ -6,7 +6,7 @@ import { describe, expect } from "vitest";
 import { test } from "../../../test/support/adminTest";
 import { buildSnapshot, postGames } from "../../../test/support/games";
 import { getSharedPath, hasSharedFiles } from "../../../test/support/sharedFiles";
-import { createFeedKey } from "../sources/feed/feedKeys";
+import { createFeedKey, revokeFeedKeys } from "../sources/feed/feedKeys";
 
 const getPastTime = (minuteCount) => dayjs().subtract(minuteCount, "minute").toISOString();
 
@@ -34,6 +34,21 @@ describe("feed health", () => {
         errorCount: 1,
       },
     ]);
+  });
+
+  test("a source is failing until its next success", async ({ server, admin }) => {
+    const states = [];
+    for (const homeRuns of [1, -1, 2]) {
+      await postGames(server, [buildSnapshot({ homeRuns })]);
+      states.push((await admin.getJson("/feeds")).sources[0].state);
+    }
+    expect(states).toEqual(["active", "failing", "active"]);
+  });
+
+  test("a revoked key is no longer failing", async ({ server, admin }) => {
+    await postGames(server, [buildSnapshot({ homeRuns: -1 })]);
+    await revokeFeedKeys(server.context, "test");
+    expect((await admin.getJson("/feeds")).sources).toMatchObject([{ state: "off" }]);
   });
 
   test("lists the live games with no change for 10 minutes", async ({ server, admin }) => {

@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { omit, union } from "es-toolkit";
 
 import { countBoxValues } from "@chalkline/core/games/updates/mergeDetails";
 import {
@@ -7,7 +7,7 @@ import {
   swapSide,
   swapTeams,
 } from "@chalkline/core/games/updates/swapSides";
-import type { GameFields } from "@chalkline/core/games/updates/trackedGame";
+import type { FeedState, GameFields } from "@chalkline/core/games/updates/trackedGame";
 
 import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
@@ -80,6 +80,17 @@ async function keepLongerPlayList(
   await upsertRows(database, "gamePlays", ["gameId"], [{ gameId: keptId, plays }]);
 }
 
+function mergeFeedStates(kept: FeedState, removed: FeedState): FeedState {
+  const state = {
+    ...omit(removed, ["teamNames", "sourceLabels"]),
+    ...kept,
+    keyIds: union(kept.keyIds ?? [], removed.keyIds ?? []),
+    hasOnlyKeys: kept.hasOnlyKeys && removed.hasOnlyKeys,
+  };
+  // The digests and the last key's baseline describe lists that the other record's may have replaced.
+  return omit(state, ["lineupDigest", "playsDigest", "lastKeyId"]);
+}
+
 /**
  * Merges two records of one game, and deletes the one of lower precedence, or `second` in a tie.
  * Resolves to the remaining game's id and fields, which the caller stores.
@@ -101,11 +112,7 @@ export async function mergeGames(
 
   await keepFullerBoxScore(database, merge);
   await keepLongerPlayList(database, merge);
-  // The digests describe lists that the other record's may have replaced.
-  const state = omit({ ...omit(removed.state, ["teamNames", "sourceLabels"]), ...kept.state }, [
-    "lineupDigest",
-    "playsDigest",
-  ]);
+  const state = mergeFeedStates(kept.state, removed.state);
   await upsertRows(database, "gameFeedStates", ["gameId"], [{ gameId: kept.id, state }]);
   await deleteDuplicateGame(transaction, merge);
 

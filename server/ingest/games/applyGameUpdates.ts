@@ -10,6 +10,9 @@ import { TeamResolver } from "../../catalog/teams/teamResolver";
 import { deleteDuplicateGame } from "./deleteDuplicateGame";
 import { GameBatch } from "./gameBatch";
 import type { GameSource, SourceKind } from "./gameChange";
+import { checkGameLimits } from "./keyLimits/checkGameLimits";
+import { KeyLimitError } from "./keyLimits/keyLimitError";
+import { recordNewOpponents } from "./keyLimits/recordNewOpponents";
 import { loadGameDrafts, type GameDraft } from "./loadGameDrafts";
 import { loadVoidedGames } from "./loadVoidedGames";
 import { parseUpdate, type ParsedUpdate } from "./parseUpdate";
@@ -95,46 +98,75 @@ function identifyGame({ update: { source, sport, sourceId, startTime } }: Indexe
   return { gameKey: [source.name, sport, sourceId].join(), startTime };
 }
 
-/** `applyGameUpdates` for updates that are already parsed. Their sources must be of one kind. */
+/** Applies `updates`, whose sources are of one kind, and writes each one's result to its index of `results`. */
+async function storeUpdates(
+  transaction: WriteTransaction,
+  updates: IndexedUpdate[],
+  teams: TeamResolver,
+  results: UpdateResult[],
+): Promise<void> {
+  const sourceKind = updates[0]?.update.source.kind;
+  if (!sourceKind) return;
+  const batch = await openGameBatch(
+    transaction,
+    updates.map(({ update }) => update),
+  );
+  const batchResults = sortByStartTime(updates, identifyGame).map(({ index, update }) => ({
+    index,
+    ...batch.applyUpdate(update),
+  }));
+  const { acceptedUpdates } = batch;
+  await checkGameLimits(transaction.database, acceptedUpdates);
+  await teams.storeNewTeams(transaction, listTeamIds(acceptedUpdates.map(({ update }) => update)));
+  await recordNewOpponents(transaction, acceptedUpdates, teams.listNewTeamIds());
+  await flushGameBatch(transaction, batch, sourceKind);
+  for (const { index, game, rejection } of batchResults) {
+    results[index] = {
+      gameId: game ? getKeptId(game) : null,
+      outcome: "applied",
+      reason: null,
+      ...rejection,
+    };
+  }
+}
+
+/**
+ * `applyGameUpdates` for updates that are already parsed. Their sources must be of one kind.
+ * `beforeCommit` runs last in the transaction, if any update is valid, and rolls it back by throwing.
+ */
 export async function applyParsedUpdates(
   context: DataContext,
   updates: ReportedUpdate[],
+  beforeCommit?: (transaction: WriteTransaction, results: UpdateResult[]) => Promise<void>,
 ): Promise<UpdateResult[]> {
   const teams = new TeamResolver(await loadCachedTeamIndex(context.database, context.changes));
   const results: UpdateResult[] = [];
-  const validUpdates: IndexedUpdate[] = [];
+  const rejectUpdate = (index: number, reason: string) => {
+    results[index] = { gameId: null, outcome: "rejected", reason };
+  };
+  let pendingUpdates: IndexedUpdate[] = [];
   updates.forEach((reported, index) => {
     const update = resolveUpdate(reported, teams);
-    if ("error" in update)
-      results[index] = { gameId: null, outcome: "rejected", reason: update.error };
-    else validUpdates.push({ index, update });
+    if ("error" in update) rejectUpdate(index, update.error);
+    else pendingUpdates.push({ index, update });
   });
-  const sourceKind = validUpdates[0]?.update.source.kind;
-  if (!sourceKind) return results;
 
-  await runTransaction(context, async (transaction) => {
-    const batch = await openGameBatch(
-      transaction,
-      validUpdates.map(({ update }) => update),
-    );
-    const batchResults = sortByStartTime(validUpdates, identifyGame).map(({ index, update }) => ({
-      index,
-      ...batch.applyUpdate(update),
-    }));
-    await teams.storeNewTeams(
-      transaction,
-      listTeamIds(batch.acceptedUpdates.map(({ update }) => update)),
-    );
-    await flushGameBatch(transaction, batch, sourceKind);
-    for (const { index, game, rejection } of batchResults) {
-      results[index] = {
-        gameId: game ? getKeptId(game) : null,
-        outcome: "applied",
-        reason: null,
-        ...rejection,
-      };
+  while (pendingUpdates.length > 0) {
+    try {
+      await runTransaction(context, async (transaction) => {
+        await storeUpdates(transaction, pendingUpdates, teams, results);
+        await beforeCommit?.(transaction, results);
+      });
+      break;
+    } catch (error) {
+      if (!(error instanceof KeyLimitError)) throw error;
+      for (const { index, update } of pendingUpdates) {
+        const reason = error.reasons.get(update);
+        if (reason) rejectUpdate(index, reason);
+      }
+      pendingUpdates = pendingUpdates.filter(({ update }) => !error.reasons.has(update));
     }
-  });
+  }
   return results;
 }
 

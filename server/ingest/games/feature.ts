@@ -12,6 +12,7 @@ const GAME_TABLES = [
   "gameFeedStates",
   "gameSourceIds",
   "gameCorrections",
+  "gameBaselines",
 ] as const;
 
 const archiveGameRows: EventHandler<"archivingGames"> = async (transaction, archives) => {

@@ -21,6 +21,7 @@ import {
 } from "@chalkline/core/games/updates/mergeGame";
 import { numberGames } from "@chalkline/core/games/updates/numberGames";
 import { expireOverrides } from "@chalkline/core/games/updates/overrides";
+import { addReporter } from "@chalkline/core/games/updates/reporters";
 import {
   buildSourceKey,
   getLinkSeason,
@@ -37,6 +38,8 @@ import type { GameDraft } from "./loadGameDrafts";
 export interface AcceptedUpdate {
   game: GameDraft;
   update: ResolvedUpdate;
+  /** `update` as the batch received it, before its sides were matched to the stored game's. */
+  reportedUpdate: ResolvedUpdate;
   precedence: DetailPrecedence;
   /** Whether the update made the stored visitor the home team. */
   swapsSides: boolean;
@@ -71,7 +74,7 @@ export class GameBatch {
       return { game: undefined, rejection: { outcome, reason: "An admin has voided this game." } };
     }
     if (!game) return this.addGame(update);
-    const rejection = this.updateGame(game, orientUpdate(game, update));
+    const rejection = this.updateGame(game, update);
     if (misdatedGame && !rejection) this.replaceGame(misdatedGame, game);
     return { game, rejection };
   }
@@ -91,6 +94,9 @@ export class GameBatch {
     const rejection = validateUpdate(game, update, this.now) ?? checkUpdate(game, update, this.now);
     if (rejection) return { game: undefined, rejection };
     this.games.push(game);
+    if (update.source.keyId !== undefined) {
+      game.state = addReporter({ ...game.state, hasOnlyKeys: true }, update.source);
+    }
     this.mergeUpdate(game, update);
     return { game, rejection: null };
   }
@@ -109,14 +115,16 @@ export class GameBatch {
     }
   }
 
-  private updateGame(game: GameDraft, update: ResolvedUpdate): Rejection | null {
+  private updateGame(game: GameDraft, reportedUpdate: ResolvedUpdate): Rejection | null {
+    const update = orientUpdate(game, reportedUpdate);
     const validationFailure = validateUpdate(game, update, this.now);
     if (validationFailure) return validationFailure;
+    game.state = addReporter(game.state, update.source);
     const overrides = expireOverrides(game, update);
     const rejection = checkUpdate({ ...game, overrides }, update, this.now);
     if (!rejection) {
       game.overrides = overrides;
-      this.mergeUpdate(game, update);
+      this.mergeUpdate(game, update, reportedUpdate);
     } else if (rejection.outcome === "stale" || game.fields.status !== "final") {
       // The link keeps this source's other game of a doubleheader from matching the same game.
       // A final that rejects an update is not linked, as the update may be that other game.
@@ -125,7 +133,7 @@ export class GameBatch {
     return rejection;
   }
 
-  private mergeUpdate(game: GameDraft, update: ResolvedUpdate): void {
+  private mergeUpdate(game: GameDraft, update: ResolvedUpdate, reportedUpdate = update): void {
     this.linkSourceId(game, update);
     Object.assign(game, reviseDuplicateId(game, update));
     const { fields: previousFields, state: previousState } = game;
@@ -139,6 +147,7 @@ export class GameBatch {
     this.acceptedUpdates.push({
       game,
       update,
+      reportedUpdate,
       precedence: getDetailPrecedence(previousState, update.source.kind),
       swapsSides: hasOppositeSides(previousFields, update),
     });

@@ -29,6 +29,17 @@ export async function archiveRosterEntries(
   }
 }
 
+/** Puts the players in a restored game's box score back on the rosters that they have left since. */
+export async function addMissingRosterEntries(database: Database, gameId: string): Promise<void> {
+  await sql`
+    insert into roster_entries (player_id, season, team_id, number, only_game_id)
+    select player_id, season, case side when 'home' then home_id else away_id end, number, game_id
+    from box_lines join games on games.id = game_id
+    where game_id = ${gameId}
+    on conflict do nothing
+  `.execute(database);
+}
+
 /** Puts the players of a game that changed season on the rosters of its new season. */
 export const moveRosterEntries: EventHandler<"gamesChanged"> = async ({ database }, changes) => {
   const moves = changes.flatMap(({ previous, current: { id, season, homeId, awayId } }) =>
@@ -43,8 +54,9 @@ export const moveRosterEntries: EventHandler<"gamesChanged"> = async ({ database
         as (game_id text, old_season integer, new_season integer, team_ids text[])
     ),
     copied as (
-      insert into roster_entries (player_id, season, team_id, number, position, class_year, only_game_id)
-      select player_id, new_season, team_id, number, position, class_year, game_id
+      insert into roster_entries
+        (player_id, season, team_id, number, position, class_year, only_game_id, only_key_id)
+      select player_id, new_season, team_id, number, position, class_year, game_id, only_key_id
       from moves join roster_entries on season = old_season and team_id = any(team_ids)
       where only_game_id = game_id
         or player_id in (select player_id from box_lines where game_id = moves.game_id)

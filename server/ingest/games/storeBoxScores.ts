@@ -15,6 +15,8 @@ import {
 } from "./boxLineDrafts";
 import type { DetailUpdate } from "./detailDigests";
 import { PlayerRegistry } from "../../catalog/players/playerRegistry";
+import { throwIfLimitExceeded } from "./keyLimits/keyLimitError";
+import { PlayerLimiter } from "./keyLimits/playerLimiter";
 import type { BoxLineRow } from "./tables";
 
 async function deleteLines(database: Database, rows: BoxLineRow[]): Promise<void> {
@@ -72,13 +74,16 @@ export async function storeBoxScores(
       .flatMap(({ update }) => [...(update.box ?? []), ...(update.roster ?? [])])
       .flatMap((reference) => reference.playerSourceId ?? []),
   );
+  const limiter = new PlayerLimiter(registry);
   for (const accepted of updates) {
     const lines = linesByGameId[accepted.game.id] ?? [];
-    const findPlayer = unidentifiedUpdates.includes(accepted)
-      ? createRegistryLookup(accepted, registry)
-      : createStoredLineLookup(lines);
-    linesByGameId[accepted.game.id] = mergeLines(lines, accepted, findPlayer);
+    linesByGameId[accepted.game.id] = unidentifiedUpdates.includes(accepted)
+      ? limiter.trackUpdate(accepted, () =>
+          mergeLines(lines, accepted, createRegistryLookup(accepted, registry)),
+        )
+      : mergeLines(lines, accepted, createStoredLineLookup(lines));
   }
+  throwIfLimitExceeded(limiter.reasons);
   await registry.storePlayers(transaction);
 
   const rowsByKey = buildRows(Object.values(linesByGameId).flat());

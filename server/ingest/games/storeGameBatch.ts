@@ -10,11 +10,15 @@ import { assignIds } from "../../platform/database/ids";
 import { buildGameColumns } from "./gameRows";
 import type { GameDraft } from "./loadGameDrafts";
 import { storeBoxScores } from "./storeBoxScores";
+import { storeGameBaselines } from "./storeGameBaselines";
 import { storePlays } from "./storePlays";
 import type { GameRow } from "./tables";
 
 /** The row of a changed game. Its `updatedAt` is the source's, raised to exceed the previous one. */
-function buildChangedRow({ id, fields, stored, sourceUpdatedAt }: GameDraft, now: Date): GameRow {
+export function buildChangedRow(
+  { id, fields, stored, sourceUpdatedAt }: GameDraft,
+  now: Date,
+): GameRow {
   const updatedAtMs = Math.max(
     sourceUpdatedAt ? Date.parse(sourceUpdatedAt) : 0,
     stored ? Date.parse(stored.row.updatedAt) + 1 : 0,
@@ -75,6 +79,7 @@ export async function storeGameBatch(
     ["id"],
     newGames.map((game) => buildChangedRow(game, now)),
   );
+  await storeGameBaselines(database, games);
   const detailUpdates = acceptedUpdates.map(recordDetailDigests);
   await storeFeedStates(database, games);
   await storeOverrides(transaction, games);

@@ -6,6 +6,7 @@ import type {
   ReportedLabels,
   SourceColumns,
   SourceLink,
+  TrackedGame,
 } from "@chalkline/core/games/updates/trackedGame";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import type { Game, Side } from "@chalkline/core/schemas/games";
@@ -32,6 +33,15 @@ export interface GameRow
   reportedConferenceGame: boolean | null;
   reportedPostseason: boolean | null;
   finalizedAt: string | null;
+}
+
+/**
+ * A game as it stood before a feed key last took it over from another source. It is stored as JSON,
+ * so a migration that renames or drops one of these fields must rewrite it too.
+ */
+export interface GameBaseline extends Pick<TrackedGame, "fields" | "state"> {
+  boxLines: BoxLineRow[];
+  plays: StoredPlay[];
 }
 
 declare module "../../platform/database/schema" {
@@ -75,6 +85,9 @@ declare module "../../platform/database/schema" {
       voidedAt: string;
     };
     mergedGames: GameMerge;
+    gameBaselines: { gameId: string; keyId: number; baseline: JSONColumnType<GameBaseline> };
+    /** The opponents that teams' feed keys have created. */
+    feedKeyTeams: { teamId: string; keyId: number; createdAt: string };
   }
 }
 

@@ -10,7 +10,7 @@ import { buildAdminUpdate } from "./adminUpdates";
 import { flushGameBatch, openGameBatch } from "./applyGameUpdates";
 import { archiveGames, insertArchivedGame, type GameArchive } from "./gameArchives";
 import type { GameChange } from "./gameChange";
-import { archiveRosterEntries } from "./gameRosterEntries";
+import { addMissingRosterEntries, archiveRosterEntries } from "./gameRosterEntries";
 import { loadStoredGames } from "./loadGameDrafts";
 import { announceGameChanges } from "./publishGameChanges";
 import type { GameRow } from "./tables";
@@ -19,7 +19,10 @@ import type { GameRow } from "./tables";
 const GAMES_PER_CHUNK = 100;
 
 /** Numbers the games again that share a date and teams with one of `games`. */
-async function renumberGames(transaction: WriteTransaction, games: GameRow[]): Promise<void> {
+export async function renumberGames(
+  transaction: WriteTransaction,
+  games: GameRow[],
+): Promise<void> {
   const updates = games.map((game) => buildAdminUpdate(game, transaction.now));
   const batch = await openGameBatch(transaction, updates);
   for (const game of games) batch.renumberGames(game);
@@ -114,6 +117,7 @@ export async function restoreGame(transaction: WriteTransaction, gameId: string)
   }
   const archive = replaceTeams(voided, voided.homeId, voided.awayId);
   await insertArchivedGame(transaction, archive);
+  await addMissingRosterEntries(transaction.database, gameId);
   await renumberGames(transaction, [archive.game]);
   transaction.publish("all");
   return true;

@@ -50,14 +50,16 @@ async function moveIdentity(database: Database, { keptId, duplicateId }: PlayerM
 /** Where both pages are on one roster, the duplicate's entry only fills the gaps. */
 async function moveRosterEntries(database: Database, { keptId, duplicateId }: PlayerMerge) {
   await sql`
-    insert into roster_entries as kept (player_id, season, team_id, number, position, class_year)
-    select ${keptId}, season, team_id, number, position, class_year
+    insert into roster_entries as kept
+      (player_id, season, team_id, number, position, class_year, only_key_id)
+    select ${keptId}, season, team_id, number, position, class_year, only_key_id
     from roster_entries where player_id = ${duplicateId}
     on conflict (player_id, season, team_id) do update set
       number = coalesce(kept.number, excluded.number),
       position = coalesce(kept.position, excluded.position),
       class_year = coalesce(kept.class_year, excluded.class_year),
-      only_game_id = null
+      only_game_id = null,
+      only_key_id = case when kept.only_key_id = excluded.only_key_id then kept.only_key_id end
   `.execute(database);
 }
 

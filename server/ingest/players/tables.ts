@@ -31,7 +31,7 @@ declare module "../../platform/database/schema" {
       snapshot: JSONColumnType<MergeSnapshot>;
     };
     /** Both players' roster entries before a merge. */
-    mergedRosterEntries: Omit<RosterEntry, "onlyGameId"> & { duplicateId: string };
+    mergedRosterEntries: Omit<RosterEntry, "onlyGameId" | "onlyKeyId"> & { duplicateId: string };
     /** The duplicate's box lines before a merge. */
     mergedBoxLines: { duplicateId: string; gameId: string; type: string };
     /** Pairs that an admin has stated to be two people. */

@@ -1,15 +1,15 @@
 import type { Command } from "commander";
 
+import { feedKeyNameSchema } from "@chalkline/core/schemas/feedKeys";
+
 import type { DataContext } from "../../../platform/context";
 import type { DatabaseRunner } from "../../../platform/feature";
 import { StartupError } from "../../../platform/startupError";
 import { createFeedKey, listFeedKeys, revokeFeedKeys } from "./feedKeys";
 
 async function printNewKey(context: DataContext, name: string, teamId?: string): Promise<void> {
-  // A name of digits alone could be mistaken for another key's id when revoking.
-  if (!/\p{L}/u.test(name) || name.length > 80) {
-    throw new StartupError("The name must contain a letter and have at most 80 characters.");
-  }
+  const nameIssue = feedKeyNameSchema.safeParse(name).error?.issues[0];
+  if (nameIssue) throw new StartupError(nameIssue.message);
   if (teamId !== undefined) {
     await context.database
       .selectFrom("teams")

@@ -8,12 +8,11 @@ import { feedResponseSchema } from "@chalkline/core/schemas/feed";
 import type { ServerContext } from "../../../platform/context";
 import { replaceId } from "../../../platform/database/replaceId";
 import type { Feature } from "../../../platform/feature";
-import { readBearerToken } from "../../../platform/http/bearerTokens";
 import { createCloseSignal } from "../../../platform/http/closeSignal";
 import { HttpError } from "../../../platform/http/errors";
 import type { Routes } from "../../../platform/http/routes";
+import { authenticateSender } from "./authenticateSender";
 import { registerFeedCommands } from "./commands";
-import { findFeedSource } from "./feedKeys";
 import { PostQueueCapacity } from "./postQueueCapacity";
 import { PostQueueIntake, type Sender } from "./postQueueIntake";
 import { recordSourceError } from "../health/sourceHealth";
@@ -36,10 +35,7 @@ function getSender(request: FastifyRequest): Sender {
 function registerFeedHooks(routes: Routes, context: ServerContext): void {
   routes.decorateRequest(SENDER_DECORATOR, null);
   routes.addHook("onRequest", async (request, reply) => {
-    const source = await findFeedSource(context.database, readBearerToken(request));
-    if (!source) {
-      throw new HttpError(401, "unauthorized", "Send an active feed key as the bearer token.");
-    }
+    const source = await authenticateSender(context.database, request);
     request.setDecorator<Sender>(SENDER_DECORATOR, { source, signal: createCloseSignal(reply) });
   });
   routes.addHook("onError", async (request, _reply, error) => {

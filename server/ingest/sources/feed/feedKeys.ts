@@ -45,7 +45,7 @@ export async function revokeFeedKeys(
 export async function findFeedSource(database: Database, key: string): Promise<GameSource | null> {
   const feedKey = await database
     .selectFrom("feedKeys")
-    .select(["name", "teamId"])
+    .select(["id as keyId", "name", "teamId"])
     .where("keyHash", "=", hashToken(key))
     .where("revokedAt", "is", null)
     .executeTakeFirst();

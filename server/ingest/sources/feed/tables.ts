@@ -1,7 +1,5 @@
 import type { Generated } from "kysely";
 
-import type { SourceKind } from "../../games/gameChange";
-
 declare module "../../../platform/database/schema" {
   interface Schema {
     feedKeys: {
@@ -11,14 +9,6 @@ declare module "../../../platform/database/schema" {
       teamId: string | null;
       createdAt: string;
       revokedAt: string | null;
-    };
-    sourceHealth: {
-      kind: SourceKind;
-      name: string;
-      lastSuccessAt: string | null;
-      lastErrorAt: string | null;
-      lastError: string | null;
-      errorCount: Generated<number>;
     };
   }
 }

@@ -30,11 +30,12 @@ export async function recordSourceSuccesses(
     ) as source (kind, name)
     where not exists (
       select from source_health
-      where kind = source.kind and name = source.name
-        and last_success_at > greatest(last_error_at, ${now}::timestamptz - interval '15 seconds')
+      where kind = source.kind and name = source.name and failing_since is null
+        and last_success_at > ${now}::timestamptz - interval '15 seconds'
     )
     order by kind, name
-    on conflict (kind, name) do update set last_success_at = excluded.last_success_at
+    on conflict (kind, name) do update
+    set last_success_at = excluded.last_success_at, failing_since = null
   `.execute(database);
 }
 
@@ -46,11 +47,15 @@ export async function recordSourceError(
   const error = buildErrorColumns(clock.now(), message);
   await database
     .insertInto("sourceHealth")
-    .values({ kind, name, ...error, errorCount: 1 })
+    .values({ kind, name, ...error, failingSince: error.lastErrorAt, errorCount: 1 })
     .onConflict((conflict) =>
       conflict
         .columns(["kind", "name"])
-        .doUpdateSet({ ...error, errorCount: sql`source_health.error_count + 1` }),
+        .doUpdateSet({
+          ...error,
+          failingSince: sql`coalesce(source_health.failing_since, excluded.failing_since)`,
+          errorCount: sql`source_health.error_count + 1`,
+        }),
     )
     .execute();
 }

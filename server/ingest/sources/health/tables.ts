@@ -1,9 +1,9 @@
 import type { Generated } from "kysely";
 
+import type { ReadKind } from "@chalkline/core/feeds/readKinds";
 import type { Sport } from "@chalkline/core/games/sports";
 
-/** What the national feed reads. "scores" is today's and yesterday's scoreboard, "schedule" any other. */
-export type ReadKind = "scores" | "schedule" | "details" | "poll" | "records" | "logos";
+import type { SourceKind } from "../../games/gameChange";
 
 /** The reads that fail or succeed together. */
 export interface ReadGroup {
@@ -13,6 +13,16 @@ export interface ReadGroup {
 
 declare module "../../../platform/database/schema" {
   interface Schema {
+    sourceHealth: {
+      kind: SourceKind;
+      name: string;
+      lastSuccessAt: string | null;
+      lastErrorAt: string | null;
+      lastError: string | null;
+      /** The first error since the last success. */
+      failingSince: string | null;
+      errorCount: Generated<number>;
+    };
     readHealth: ReadGroup & {
       lastSuccessAt: string | null;
       lastErrorAt: string | null;

@@ -12,6 +12,7 @@ import {
 } from "../../../../test/support/nationalFeed";
 import { buildRpiReply, buildScoreboardTeam } from "../../../../test/support/ncaaApiReplies";
 import { SOFTBALL_RPI_PATH } from "../../../../test/support/ncaaApiServer";
+import { loadFeedHealth } from "../../corrections/feedHealth";
 import { listPublishedRecords } from "../../publishedRecords/publishedRecords";
 import { acquireLease } from "./lease";
 import { TASK_CONCURRENCY } from "./taskRunner";
@@ -71,6 +72,21 @@ test("records health for each sport and kind of read", async ({ source, feed }) 
 
   source.setReply(SOFTBALL_RPI_PATH, buildRpiReply([{ School: "Kansas" }], "Apr. 19 2026"));
   await feed.poll(listFailingGroups, MINUTE_MS).toEqual([]);
+});
+
+test("is failing in Feed health while one sport's scoreboards fail", async ({ source, feed }) => {
+  for (const date of ["2026-04-21", "2026-04-22"]) {
+    source.setReply(getScoreboardPath(date), "Error fetching data", 502);
+  }
+  const { context } = await feed.startServer();
+  const loadStates = async () => {
+    const { sources, reads } = await loadFeedHealth(context);
+    const scoreReads = reads.filter(({ kind }) => kind === "scores");
+    return [...sources, ...scoreReads].map(({ name, sport, state }) => `${name ?? sport} ${state}`);
+  };
+  await feed
+    .poll(loadStates, 5000)
+    .toEqual(["ncaa-api failing", "baseball active", "softball failing"]);
 });
 
 test("reads each scoreboard once although two servers run", async ({ source, feed }) => {

@@ -10,7 +10,7 @@ import { createClient } from "./client";
 import { acquireLease, releaseLease } from "./lease";
 import { describeReadFailure } from "./readFailures";
 import { NATIONAL_SOURCE } from "./source";
-import { TaskRunner, type Task } from "./taskRunner";
+import { isMissingGame, TaskRunner, type Task } from "./taskRunner";
 import { createTaskListers } from "./tasks";
 import { collectWatchedGames } from "./watchedGames";
 
@@ -35,7 +35,7 @@ function createTaskRunner(context: ServerContext, url: string, signal: AbortSign
       if (signal.aborted) throw error;
       logger.warn({ err: error, task: task.key }, "A pull failed");
       const message = describeReadFailure(task.key, error);
-      await recordReadFailure(context, task, message);
+      if (!isMissingGame(task, error)) await recordReadFailure(context, task, message);
       await reportProblem(message);
       throw error;
     }

@@ -25,6 +25,11 @@ export type TaskLister = (canStart: GroupFilter) => Task[] | Promise<Task[]>;
 /** Low, because an urgent task waits behind the requests of those that are running. */
 export const TASK_CONCURRENCY = 4;
 
+/** Any number of games may have no details while the other games' details are readable. */
+export function isMissingGame({ kind }: ReadGroup, error: unknown): boolean {
+  return kind === "details" && hasStatus(error, 404);
+}
+
 /** Starts due tasks in order of priority, and keeps their due times and their back-off. */
 export class TaskRunner {
   readonly runningTasks = new Map<string, Promise<void>>();
@@ -81,9 +86,7 @@ export class TaskRunner {
     const dueTime = this.getTime() + getBackoffMs(failureCount, 5 * SECOND_MS, task.maxBackoffMs);
     this.waitingTasks.set(task.key, { dueTime, failureCount });
 
-    // Any number of games may have no details while the other games' details are readable.
-    const isMissingGame = task.kind === "details" && hasStatus(error, 404);
-    if (isMissingGame) this.getBreaker(task).recordSuccess();
+    if (isMissingGame(task, error)) this.getBreaker(task).recordSuccess();
     else this.getBreaker(task).recordFailure(this.getTime());
   }
 

@@ -1,0 +1,3 @@
+import { resolveServerUrl } from "@/services/httpClient";
+
+export const PRESS_BOX_URL = resolveServerUrl("/app/press-box");
