@@ -16,6 +16,7 @@ import { standingsFeature } from "./derived/standings/feature";
 import { bracketFeature } from "./derived/tournaments/feature";
 import { bracketOpenersFeature } from "./ingest/brackets/feature";
 import { correctionsFeature } from "./ingest/corrections/feature";
+import { feedKeysFeature } from "./ingest/feedKeys/feature";
 import { gameWriterFeature } from "./ingest/games/feature";
 import { playerCorrectionsFeature } from "./ingest/players/feature";
 import { pollEntryFeature } from "./ingest/polls/feature";
@@ -29,6 +30,7 @@ import { accountsFeature } from "./users/accounts/feature";
 import { alertsFeature } from "./users/alerts/feature";
 import { claimsFeature } from "./users/claims/feature";
 import { feedbackFeature } from "./users/feedback/feature";
+import { feedNoticesFeature } from "./users/feedNotices/feature";
 import { followsFeature } from "./users/follows/feature";
 import { liveActivitiesFeature } from "./users/liveActivities/feature";
 import { syncFeature } from "./users/sync/feature";
@@ -45,6 +47,7 @@ export const FEATURES: Feature[] = [
   nationalFeedFeature,
   csvImportFeature,
   correctionsFeature,
+  feedKeysFeature,
   playerCorrectionsFeature,
   scorebookFeature,
   rankingsFeature,
@@ -59,6 +62,7 @@ export const FEATURES: Feature[] = [
   alertsFeature,
   claimsFeature,
   feedbackFeature,
+  feedNoticesFeature,
   liveActivitiesFeature,
   syncFeature,
   gamesFeature,

@@ -78,6 +78,7 @@ export const STACK_SCREENS = {
   }),
   Search: defineScreen({ file: "SearchScreen", path: "search" }),
   TeamPicker: defineScreen({ file: "TeamPickerScreen", path: "following/teams" }),
+  PressBox: defineScreen({ file: "PressBoxScreen", path: "press-box" }),
   Widget: defineScreen({ file: "WidgetScreen", path: "widget" }),
   Bracket: defineScreen<{ sport?: Sport; season?: number; round?: NationalStage } | undefined>({
     file: "BracketScreen",
@@ -123,6 +124,8 @@ export const STACK_SCREENS = {
     parse: { round: parseRound },
   }),
   AdminFeeds: defineScreen({ file: "admin/AdminFeedsScreen", path: "admin/feeds" }),
+  AdminFeedKeys: defineScreen({ file: "admin/AdminFeedKeysScreen", path: "admin/feed-keys" }),
+  AdminNewFeedKey: defineScreen({ file: "admin/AdminNewFeedKeyScreen", path: "admin/new-key" }),
   AdminDataCheck: defineScreen({ file: "admin/AdminDataCheckScreen", path: "admin/data-check" }),
   AdminTeamNames: defineScreen({ file: "admin/AdminTeamNamesScreen", path: "admin/team-names" }),
   AdminPlayerMerge: defineScreen({
