@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import { dateSchema, sportSchema, textSchema, timestampSchema } from "./common";
@@ -52,6 +53,17 @@ const boxLineUpdateSchema = z.discriminatedUnion("type", [
 ]);
 export type BoxLineUpdate = z.infer<typeof boxLineUpdateSchema>;
 
+/** Bounds the time that reading one game's plays blocks the server. */
+const MAX_PLAY_TEXT_LENGTH = 150_000;
+
+const playListSchema = z
+  .array(playUpdateSchema)
+  .max(1000)
+  .refine(
+    (plays) => sumBy(plays, (play) => play.text.length) <= MAX_PLAY_TEXT_LENGTH,
+    `Too big: expected at most ${MAX_PLAY_TEXT_LENGTH} characters of text in all`,
+  );
+
 /**
  * One game as a source reports it. An omitted field keeps its stored value, `null` makes it
  * unknown, and a list replaces the stored list.
@@ -96,7 +108,7 @@ export const gameSnapshotSchema = z.object({
   batter: nameSchema.nullish(),
   pitcher: nameSchema.nullish(),
   lineScore: lineScoreSchema.nullish(),
-  plays: z.array(playUpdateSchema).max(1000).optional(),
+  plays: playListSchema.optional(),
   box: z.array(boxLineUpdateSchema).max(400).optional(),
   roster: z
     .array(playerReferenceSchema)
