@@ -9,6 +9,10 @@ const previewLeaderSchema = z.object({
   playerId: z.string(),
   name: z.string(),
   value: z.number(),
+  partialGameCount: z
+    .int()
+    .nullable()
+    .describe("How many of the team's finals `value` covers. Null if it covers all."),
 });
 
 const previewSideSchema = z.object({

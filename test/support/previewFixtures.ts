@@ -19,7 +19,10 @@ export function buildGamePreview(overrides = {}) {
     home: buildPreviewSide("texas", {
       standing: buildStanding("texas", { wins: 8, losses: 4 }),
       recentGames: meetings,
-      leaders: [{ stat: "batting.AVG", playerId: "7", name: "Sam Doe", value: 0.4 }],
+      leaders: [
+        { stat: "batting.AVG", playerId: "7", name: "Sam Doe", value: 0.4, partialGameCount: null },
+        { stat: "pitching.SO", playerId: "8", name: "Al Roe", value: 9, partialGameCount: 2 },
+      ],
     }),
     away: buildPreviewSide("lsu", { recentGames: meetings }),
     homeWinProbability: 0.536,

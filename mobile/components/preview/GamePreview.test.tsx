@@ -48,6 +48,11 @@ it("gives each side's leaders", async () => {
   expect(await screen.findByRole("button", { name: "Sam Doe, Texas, .400 AVG" })).toBeOnTheScreen();
 });
 
+it("says when a leader's total lacks games", async () => {
+  renderPreview();
+  expect(await screen.findByText("From 2 box scores")).toBeOnTheScreen();
+});
+
 it("shows no empty section on opening day", async () => {
   renderPreview({ home: buildPreviewSide("texas"), away: buildPreviewSide("lsu"), meetings: [] });
   expect(await screen.findAllByRole("heading")).toHaveLength(1);

@@ -15,6 +15,7 @@ import { RowCard } from "@/components/stats/RowCard";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
+import { joinDetails } from "@/utils/joinDetails";
 
 function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: LeaderStat }) {
   const navigation = useNavigation();
@@ -28,9 +29,16 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
     );
   }
   const value = formatLeaderValue(stat, leader.value);
+  const { partialGameCount } = leader;
+  const coverage =
+    partialGameCount !== null &&
+    `From ${partialGameCount} box score${partialGameCount === 1 ? "" : "s"}`;
   return (
     <Touchable
-      aria-label={`${leader.name}, ${teams[side].short}, ${value} ${parseLeaderStat(stat).key}`}
+      aria-label={joinDetails(
+        `${leader.name}, ${teams[side].short}, ${value} ${parseLeaderStat(stat).key}`,
+        coverage,
+      )}
       onPress={() => navigation.navigate("Player", { playerId: leader.playerId })}
       style={styles.leader}
     >
@@ -40,6 +48,11 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
       <Text variant="smallLabel" color="primary" style={alignment}>
         {leader.name}
       </Text>
+      {coverage !== false && (
+        <Text variant="meta" color="secondary" style={alignment}>
+          {coverage}
+        </Text>
+      )}
     </Touchable>
   );
 }
