@@ -1,34 +1,26 @@
-import { maxBy, meanBy, memoize, orderBy } from "es-toolkit";
+import { maxBy, orderBy } from "es-toolkit";
 
-import { findLoserId } from "../games/results";
+import { calculateRpi } from "../rankings/rpi";
+import { buildRpiSeason } from "../rankings/rpiSeason";
 import type { StatedSite } from "../schemas/tournament";
 import { REGIONAL_COUNT } from "../tournaments/formats";
-import { groupConnectedGames, groupGamesByTeam, hasTeam, listTeamIds } from "./gameGroups";
+import { groupConnectedGames, hasTeam, listTeamIds } from "./gameGroups";
 import type { HomeParks } from "./homeParks";
 import type { NationalRound } from "./nationalTournament";
 import { groupRegionalGames } from "./regionalGroups";
 import type { ScheduleGame } from "./scheduleGame";
 
-/** Rates a team by its own, its opponents' and their opponents' share of games not lost. */
+/** Rates teams by the RPI without its weights for sites, which are not settled yet. */
 function createStrengthRating(games: ScheduleGame[]): (teamId: string) => number {
-  const finalsByTeam = groupGamesByTeam(games.filter((game) => game.status === "final"));
-  function averageOverFinals(teamId: string, getValue: (game: ScheduleGame) => number): number {
-    const finals = finalsByTeam.get(teamId);
-    return finals ? meanBy(finals, getValue) : 0;
-  }
-  const averageOverOpponents = (getValue: (teamId: string) => number) =>
-    memoize((teamId: string) =>
-      averageOverFinals(teamId, (game) =>
-        getValue(game.homeId === teamId ? game.awayId : game.homeId),
-      ),
-    );
-  const getOwnShare = memoize((teamId: string) =>
-    averageOverFinals(teamId, (game) => Number(findLoserId(game) !== teamId)),
+  const finals = games.flatMap(({ status, date, homeId, awayId, homeRuns, awayRuns }) =>
+    status === "final" && homeRuns !== null && awayRuns !== null
+      ? { date, homeId, awayId, homeRuns, awayRuns, neutral: true, hostBatsFirst: false }
+      : [],
   );
-  const getOpponentShare = averageOverOpponents(getOwnShare);
-  const getSecondOpponentShare = averageOverOpponents(getOpponentShare);
-  return (teamId) =>
-    getOwnShare(teamId) + 2 * getOpponentShare(teamId) + getSecondOpponentShare(teamId);
+  // With every game neutral, both sports' formulas are the same.
+  const ratings = calculateRpi("baseball", buildRpiSeason(finals, listTeamIds(finals)));
+  const rpiByTeamId = new Map(ratings.map(({ teamId, rpi }) => [teamId, rpi]));
+  return (teamId) => rpiByTeamId.get(teamId) ?? 0;
 }
 
 /** Narrows the teams of one site by each sign of a host that any of them shows, surest first. */
@@ -51,6 +43,11 @@ function listHostCandidates(
     if (candidateIds.some(showsSign)) candidateIds = candidateIds.filter(showsSign);
   }
   return candidateIds;
+}
+
+function findFirstOpponentId(games: ScheduleGame[], teamId: string): string {
+  const opener = games.find((game) => hasTeam(game, teamId));
+  return (opener?.homeId === teamId ? opener.awayId : opener?.homeId) ?? teamId;
 }
 
 function groupBySite({ stage, games }: NationalRound, statedSites: StatedSite[]): ScheduleGame[][] {
@@ -76,7 +73,11 @@ export function findTournamentHosts(
   for (const round of hostedRounds) {
     const roundSites = statedSites.filter(({ stage }) => stage === round.stage);
     const sites = groupBySite(round, roundSites).flatMap((games) => {
-      const hostId = maxBy(listHostCandidates(games, roundSites, homeParks), getStrength);
+      // The top seed opens against the weakest team.
+      const hostId = maxBy(
+        listHostCandidates(games, roundSites, homeParks),
+        (teamId) => getStrength(teamId) - getStrength(findFirstOpponentId(games, teamId)),
+      );
       if (hostId === undefined) return [];
       const isElsewhere = games.every((game) => homeParks.isElsewhere(hostId, game.venue));
       return { games, hostId, rating: isElsewhere ? 0 : getStrength(hostId) };

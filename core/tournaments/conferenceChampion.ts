@@ -1,14 +1,16 @@
 import { addDays } from "../format/dates";
 import { findLoserId } from "../games/results";
-import { groupGamesByTeam, listTeamIds } from "../seasons/gameGroups";
+import { groupConnectedGames, groupGamesByTeam, listTeamIds } from "../seasons/gameGroups";
 import { findWinnerId, haveSameTeams, type BracketGame } from "./bracketGames";
 
 /** Sunday and Saturday, as `getUTCDay` numbers them. */
 const TITLE_WEEKDAYS = [0, 6];
 const MIN_DAYS_BEFORE_TITLE_GAME = 2;
+/** This many teams play the same first three games in single and in double elimination. */
+const SMALLEST_TEAM_COUNT = 4;
 
 /** The finals after which the winner has not played again. */
-function listUnansweredWins(finals: BracketGame[]): BracketGame[] {
+function listClosingWins(finals: BracketGame[]): BracketGame[] {
   return [...groupGamesByTeam(finals)].flatMap(([teamId, games]) =>
     games.slice(-1).filter((game) => findWinnerId(game) === teamId),
   );
@@ -17,9 +19,11 @@ function listUnansweredWins(finals: BracketGame[]): BracketGame[] {
 /** Whether the loser of `lastFinal` is out under every format that `finals` fit. */
 function isLoserEliminated(lastFinal: BracketGame, finals: BracketGame[]): boolean {
   const gamesByTeam = [...groupGamesByTeam(finals)];
-  const isSingleElimination = gamesByTeam.every(([teamId, games]) =>
-    games.slice(0, -1).every((game) => findWinnerId(game) === teamId),
-  );
+  const isSingleElimination =
+    gamesByTeam.length > SMALLEST_TEAM_COUNT &&
+    gamesByTeam.every(([teamId, games]) =>
+      games.slice(0, -1).every((game) => findWinnerId(game) === teamId),
+    );
   const isPlayedInSeries = gamesByTeam.some(
     ([, [first, second]]) => second && haveSameTeams(first, second),
   );
@@ -35,20 +39,17 @@ function isConclusive(lastFinal: BracketGame, finals: BracketGame[]): boolean {
   return (
     TITLE_WEEKDAYS.includes(new Date(lastFinal.date).getUTCDay()) &&
     finals.some(({ date }) => date <= latestOpeningDate) &&
-    listUnansweredWins(finals).length === 1 &&
+    listClosingWins(finals).length === 1 &&
     isLoserEliminated(lastFinal, finals)
   );
 }
 
 /**
  * The final that decided a conference tournament, whose `games` are in playing order. Formats vary,
- * so a result that is not conclusive counts only once its winner is among `fieldTeamIds`, the
- * national tournament's teams.
+ * so a result that is not conclusive counts only once its winner is among `bidIds`, the
+ * conference's teams in the national field.
  */
-export function findTitleGame(
-  games: BracketGame[],
-  fieldTeamIds: string[] | null,
-): BracketGame | null {
+export function findTitleGame(games: BracketGame[], bidIds: string[]): BracketGame | null {
   const finals = games.filter(({ status }) => status === "final");
   const lastFinal = finals.at(-1);
   if (!lastFinal) return null;
@@ -58,26 +59,27 @@ export function findTitleGame(
       game.date >= lastFinal.date &&
       !haveSameTeams(game, lastFinal),
   );
-  if (hasGamesLeft) return null;
+  const hasMissingGames =
+    groupConnectedGames(finals).length > 1 || listTeamIds(finals).length < SMALLEST_TEAM_COUNT;
+  if (hasGamesLeft || hasMissingGames) return null;
 
   // Another recent winner means that the game between the two never arrived.
-  const recentWins = listUnansweredWins(finals).filter(
+  const recentWins = listClosingWins(finals).filter(
     ({ date }) => date >= addDays(lastFinal.date, -1),
   );
-  const isWinnerInField = fieldTeamIds?.some((teamId) => teamId === findWinnerId(lastFinal));
-  const isConfirmed = isWinnerInField && recentWins.length === 1;
+  const otherBidIds = bidIds.filter((teamId) => teamId !== findWinnerId(lastFinal));
+  const isConfirmed =
+    recentWins.length === 1 &&
+    otherBidIds.length < bidIds.length &&
+    otherBidIds.every((teamId) => finals.some((game) => findLoserId(game) === teamId));
   return isConfirmed || isConclusive(lastFinal, finals) ? lastFinal : null;
 }
 
 /** Without a title game, a conference's only team in the national field holds its automatic bid. */
-export function findConferenceChampionId(
-  games: BracketGame[],
-  memberIds: string[],
-  fieldTeamIds: string[] | null,
-): string | null {
-  const titleGame = findTitleGame(games, fieldTeamIds);
+export function findConferenceChampionId(games: BracketGame[], bidIds: string[]): string | null {
+  const titleGame = findTitleGame(games, bidIds);
   if (titleGame) return findWinnerId(titleGame);
-  const [bidId, otherBidId] = memberIds.filter((teamId) => fieldTeamIds?.includes(teamId));
+  const [bidId, otherBidId] = bidIds;
   return games.length > 0 && bidId && !otherBidId ? bidId : null;
 }
 
@@ -85,7 +87,7 @@ export function findConferenceChampionId(
 export function listTitleClinchingIds(
   game: BracketGame,
   games: BracketGame[],
-  fieldTeamIds: string[] | null,
+  bidIds: string[],
 ): string[] {
   return listTeamIds([game]).filter((teamId) => {
     const win: BracketGame = {
@@ -95,6 +97,6 @@ export function listTitleClinchingIds(
       awayRuns: Number(teamId === game.awayId),
     };
     const gamesAfterWin = games.map((other) => (other === game ? win : other));
-    return findTitleGame(gamesAfterWin, fieldTeamIds) === win;
+    return findTitleGame(gamesAfterWin, bidIds) === win;
   });
 }

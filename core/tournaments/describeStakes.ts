@@ -75,6 +75,7 @@ function describeDecided(game: StakesGame, stakes: Stakes, getTeamName: GetTeamN
   if (prize) return `${winnerName} ${describePrize(prize, game.sport)}`;
   const eliminatedId = findEliminatedId(game);
   if (eliminatedId) return `${getTeamName(eliminatedId)} is eliminated`;
+  if (stakes.facingElimination) return `${winnerName} forces a deciding game`;
   if (!stakes.opponentId) return null;
   return `${winnerName} advances to face ${getTeamName(stakes.opponentId)}`;
 }

@@ -70,14 +70,14 @@ function placeNationalGame(game: BracketGame, sites: ResolvedSite[]): Placement 
 }
 
 /** Only the latest final and the game after it can be for the title. */
-function findConferenceConsequences(allGames: BracketGame[], fieldTeamIds: string[] | null) {
+function findConferenceConsequences(allGames: BracketGame[], bidIds: string[]) {
   const games = listUsableGames(allGames);
   const lastFinalIndex = games.map(({ status }) => status).lastIndexOf("final");
-  const candidateCount = findTitleGame(games, fieldTeamIds) ? 1 : 2;
+  const candidateCount = findTitleGame(games, bidIds) ? 1 : 2;
   const consequences = new Map<BracketGame, Consequences>();
   if (lastFinalIndex === -1) return consequences;
   for (const game of games.slice(lastFinalIndex, lastFinalIndex + candidateCount)) {
-    const clinching = getSides(game, listTitleClinchingIds(game, games, fieldTeamIds));
+    const clinching = getSides(game, listTitleClinchingIds(game, games, bidIds));
     if (clinching) consequences.set(game, { prize: "conference_title", clinching });
   }
   return consequences;
@@ -96,8 +96,12 @@ export function placeGames(
 
   const conferenceGames = seasonGames.filter(({ stage }) => stage === "conference_tournament");
   for (const games of groupGames(conferenceGames, ({ homeId }) => getConferenceName(homeId))) {
-    const event = formatConferenceTournamentName(getConferenceName(games[0].homeId));
-    const consequences = findConferenceConsequences(games, tournament.fieldTeamIds);
+    const conferenceName = getConferenceName(games[0].homeId);
+    const event = formatConferenceTournamentName(conferenceName);
+    const bidIds = tournament.fieldTeamIds?.filter(
+      (id) => getConferenceName(id) === conferenceName,
+    );
+    const consequences = findConferenceConsequences(games, bidIds ?? []);
     for (const game of games)
       placements.set(game.id, {
         bracketNodeId: null,

@@ -4,7 +4,7 @@ import { groupRegionalGames, type RegionalGroup } from "../seasons/regionalGroup
 import { listOpeners, type BracketGame } from "./bracketGames";
 import { getFormat, REGIONAL_TEAM_COUNT, SEEDS_IN_OPENER_ORDER } from "./formats";
 import { findSeed } from "./progress";
-import { resolveBracket } from "./resolveBracket";
+import { resolveBestFit } from "./resolveBracket";
 import {
   buildSiteName,
   createEntrant,
@@ -40,11 +40,14 @@ function resolveRegional(group: RegionalGroup<BracketGame>, input: TournamentInp
   const format = getFormat(input.sport, "regional");
   const laterGames = input.games.filter(({ stage }) => stage !== "regional");
   const expectedWinnerId = stated?.winnerId ?? findAdvancedTeamId(group.teamIds, laterGames);
-  const bracket = listEntrantOrders(group)
-    .map((order) =>
-      resolveBracket({ format, entrants: order.map(createEntrant), games, expectedWinnerId }),
-    )
-    .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
+  const bracket = resolveBestFit(
+    listEntrantOrders(group).map((order) => ({
+      format,
+      entrants: order.map(createEntrant),
+      games,
+      expectedWinnerId,
+    })),
+  );
 
   const hostId = stated?.hostId ?? findSettledHostId(group.teamIds, games);
   const teams = sortBy(

@@ -1,164 +1,133 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { SPORTS } from "../games/sports";
+import { addDays } from "../format/dates";
+import { getFormat } from "./formats";
 import { resolveBracket } from "./resolveBracket";
+import { createEntrant } from "./resolvedSite";
 
-const OPENING_DATE = "2025-06-01";
-
-function buildField(sport = "baseball") {
-  const openers = ["AB", "CD", "EF", "GH"].map(([awayId, homeId]) => ({
-    date: OPENING_DATE,
-    awayId,
-    homeId,
-  }));
-  return { sport, season: 2025, openers };
+/** The formats as the NCAA states them, written without the engine's data. `play` returns [W, L]. */
+function playPoolFinal(play, [slot, rematchSlot], unbeatenId, challengerId) {
+  const [winnerId] = play(slot, unbeatenId, challengerId);
+  return winnerId === unbeatenId ? winnerId : play(rematchSlot, unbeatenId, challengerId)[0];
 }
 
-function buildFinal(winner, loser, overrides) {
-  return {
-    id: `${winner}-${loser}`,
-    date: OPENING_DATE,
-    gameNumber: 1,
-    status: "final",
-    homeId: winner,
-    awayId: loser,
-    homeRuns: 3,
-    awayRuns: 2,
-    ...overrides,
-  };
+function playBestOfThree(play, firstSlot, ...teamIds) {
+  const [[first], [second]] = [play(firstSlot, ...teamIds), play(firstSlot + 1, ...teamIds)];
+  return first === second ? first : play(firstSlot + 2, ...teamIds)[0];
 }
 
-/** Plays one required game a day until none is left. `firstTeamWins(slot)` decides each. */
-function playSeries(field, firstTeamWins) {
+function playRegional(play) {
+  const [[w1, l1], [w2, l2]] = [play(1, "A", "B"), play(2, "C", "D")];
+  const [[w3], [w4, l4]] = [play(3, l1, l2), play(4, w1, w2)];
+  return playPoolFinal(play, [6, 7], w4, play(5, w3, l4)[0]);
+}
+
+function playWorldSeries(play, hasCrossover) {
+  const [[w1, l1], [w2, l2]] = [play(1, "A", "B"), play(2, "C", "D")];
+  const [[w3, l3], [w4, l4]] = [play(3, "E", "F"), play(4, "G", "H")];
+  const [[w5], [w6]] = [play(5, l1, l2), play(6, l3, l4)];
+  const [[w7, l7], [w8, l8]] = [play(7, w1, w2), play(8, w3, w4)];
+  const [w9] = play(9, w5, hasCrossover ? l8 : l7);
+  const [w10] = play(10, w6, hasCrossover ? l7 : l8);
+  const finalistIds = [
+    playPoolFinal(play, [11, 13], w7, w9),
+    playPoolFinal(play, [12, 14], w8, w10),
+  ];
+  return playBestOfThree(play, 15, ...finalistIds);
+}
+
+/** Plays one game a day, each with its own score. A game's id is its slot. */
+function simulateBracket(playFormat, outcomes) {
   const games = [];
-  for (;;) {
-    const bracket = resolveBracket(field, games);
-    const node = bracket.nodes.find(({ necessity, game }) => necessity === "required" && !game);
-    if (!node) return { ...bracket, games };
-    const [winner, loser] = firstTeamWins(node.slot) ? node.teamIds : node.teamIds.toReversed();
-    games.push(
-      buildFinal(winner, loser, { id: `game-${node.slot}`, date: `2025-06-${10 + node.slot}` }),
+  const winnerId = playFormat((slot, ...teamIds) => {
+    const [homeId, awayId] = outcomes[slot - 1] ? teamIds : teamIds.toReversed();
+    const date = addDays("2025-06-01", games.length);
+    games.push({ id: slot, date, status: "final", homeId, awayId, homeRuns: slot, awayRuns: 0 });
+    return [homeId, awayId];
+  });
+  return { games, winnerId };
+}
+
+const listPairings = (teamIdLists) => teamIdLists.map((teamIds) => teamIds.toSorted().join("-"));
+
+describe.each([
+  ["baseball", "regional", playRegional],
+  ["baseball", "super_regional", (play) => playBestOfThree(play, 1, "A", "B")],
+  ["baseball", "world_series", (play) => playWorldSeries(play, false)],
+  ["softball", "world_series", (play) => playWorldSeries(play, true)],
+])("random results in a %s %s", (sport, stage, playFormat) => {
+  const format = getFormat(sport, stage);
+  const entrants = [..."ABCDEFGH"].map(createEntrant);
+  const resolveGames = (games, expectedWinnerId) =>
+    resolveBracket({ format, entrants, games, expectedWinnerId });
+
+  /** `check` gets a simulated bracket and one of its games. */
+  function assertProperty(check) {
+    const outcomesArbitrary = fc.array(fc.boolean(), { minLength: 17, maxLength: 17 });
+    const property = fc.property(outcomesArbitrary, fc.noBias(fc.nat()), (outcomes, index) => {
+      const { games, winnerId } = simulateBracket(playFormat, outcomes);
+      check({ games, winnerId, game: games[index % games.length] });
+    });
+    fc.assert(property);
+  }
+
+  function expectPairings({ slots }, games) {
+    expect(listPairings(games.map(({ id }) => slots[id - 1].teamIds))).toEqual(
+      listPairings(games.map(({ homeId, awayId }) => [homeId, awayId])),
     );
   }
-}
 
-const getNode = (bracket, slot) => bracket.nodes.find((node) => node.slot === slot);
-
-describe.each(SPORTS)("random results in %s", (sport) => {
-  const seriesArbitrary = fc
-    .array(fc.boolean(), { minLength: 17, maxLength: 17 })
-    .map((outcomes) => playSeries(buildField(sport), (slot) => outcomes[slot - 1]));
-  const assertProperty = (check) =>
-    fc.assert(fc.property(seriesArbitrary, check), { numRuns: 300 });
-
-  test("take 14 to 17 games", () => {
+  test("put each game in its own slot", () => {
     assertProperty(({ games }) => {
-      expect(games.length).toBeGreaterThanOrEqual(14);
-      expect(games.length).toBeLessThanOrEqual(17);
+      const { slots } = resolveGames(games);
+      expect(games.map(({ id }) => slots[id - 1].game)).toEqual(games);
     });
   });
 
-  test("crown the one team that wins two games of the finals", () => {
-    assertProperty(({ nodes, championId }) => {
-      const wins = nodes.filter(
-        ({ path, game }) => path === "final" && game?.homeId === championId,
+  test("give the right winner", () => {
+    assertProperty(({ games, winnerId }) => expect(resolveGames(games).winnerId).toBe(winnerId));
+  });
+
+  test("mark every unplayed slot as not needed", () => {
+    assertProperty(({ games }) => {
+      for (const { game, necessity } of resolveGames(games).slots)
+        expect(necessity).toBe(game ? "required" : "not_needed");
+    });
+  });
+
+  test("show only true pairings after any number of games", () => {
+    assertProperty(({ games, game }) => {
+      const { slots } = resolveGames(games.slice(0, games.indexOf(game)));
+      for (const { id, homeId, awayId } of games)
+        expect([homeId, awayId, null]).toEqual(expect.arrayContaining(slots[id - 1].teamIds));
+    });
+  });
+
+  test("keep their pairings with one game missing", () => {
+    assertProperty(({ games, game, winnerId }) => {
+      const bracket = resolveGames(
+        games.filter((other) => other !== game),
+        winnerId,
       );
-      expect(wins).toHaveLength(2);
+      expectPairings(bracket, games);
+      expect(bracket.winnerId).toBe(winnerId);
     });
   });
 
-  test("let no team play on after its second pool loss", () => {
-    assertProperty(({ nodes }) => {
-      const poolLosers = [];
-      for (const { game, path, teamIds } of nodes.filter((node) => node.game)) {
-        for (const teamId of teamIds) {
-          expect(poolLosers.filter((loser) => loser === teamId).length).toBeLessThan(2);
-        }
-        if (path !== "final") poolLosers.push(game.awayId);
-      }
+  test("keep their pairings with one row doubled", () => {
+    assertProperty(({ games, game, winnerId }) => {
+      const bracket = resolveGames(games.toSpliced(games.indexOf(game), 0, { ...game }));
+      expectPairings(bracket, games);
+      expect(bracket.winnerId).toBe(winnerId);
     });
   });
 
-  test("resolve the same whatever order the games arrive in", () => {
-    assertProperty(({ nodes, games }) => {
-      expect(resolveBracket(buildField(sport), games.toReversed()).nodes).toEqual(nodes);
+  test.each(["postponed", "scheduled"])("keep their slots with a rainout left %s", (status) => {
+    assertProperty(({ games, game }) => {
+      const rainout = { ...game, id: "rainout", status, date: addDays(game.date, -1) };
+      const { slots } = resolveGames(games.toSpliced(games.indexOf(game), 0, rainout));
+      expect(games.map(({ id }) => slots[id - 1].game)).toEqual(games);
     });
   });
-});
-
-test.each([
-  ["baseball", ["C", "B"]],
-  ["softball", ["G", "B"]],
-])("Game 9 in %s pairs %j", (sport, expectedTeamIds) => {
-  expect(
-    getNode(
-      playSeries(buildField(sport), () => true),
-      9,
-    ).teamIds,
-  ).toEqual(expectedTeamIds);
-});
-
-test("Game 3 of the finals is not needed after a 2-0 sweep", () => {
-  expect(
-    getNode(
-      playSeries(buildField(), () => true),
-      17,
-    ).necessity,
-  ).toBe("not_needed");
-});
-
-test("a pool final is replayed when the unbeaten team loses it", () => {
-  const bracket = playSeries(buildField(), (slot) => slot !== 11);
-  expect(getNode(bracket, 13)).toMatchObject({ necessity: "required", gameId: "game-13" });
-});
-
-test("undecided rematches are marked as if necessary", () => {
-  const { nodes } = resolveBracket(buildField(), []);
-  const slots = nodes
-    .filter(({ necessity }) => necessity === "if_necessary")
-    .map(({ slot }) => slot);
-  expect(slots).toEqual([13, 14, 17]);
-});
-
-test("an opener names the next games of its winner and its loser", () => {
-  expect(getNode(resolveBracket(buildField(), []), 1)).toMatchObject({
-    nextWinNodeId: "baseball-2025-g7",
-    nextLoseNodeId: "baseball-2025-g5",
-  });
-});
-
-test("a pool winner advances past a rematch that is not needed", () => {
-  expect(
-    getNode(
-      playSeries(buildField(), () => true),
-      11,
-    ),
-  ).toMatchObject({
-    nextWinNodeId: "baseball-2025-g15",
-    nextLoseNodeId: null,
-  });
-});
-
-test.each([
-  ["an earlier meeting", { date: "2025-05-31" }],
-  ["a cancelled game", { status: "cancelled" }],
-  ["a tie", { awayRuns: 3 }],
-])("%s does not attach", (_name, overrides) => {
-  expect(
-    getNode(resolveBracket(buildField(), [buildFinal("A", "B", overrides)]), 1).gameId,
-  ).toBeNull();
-});
-
-test("a replacement game attaches instead of the postponed one", () => {
-  const games = [
-    buildFinal("A", "B", { id: "postponed", status: "postponed" }),
-    buildFinal("A", "B", { id: "replacement", date: "2025-06-02" }),
-  ];
-  expect(getNode(resolveBracket(buildField(), games), 1).gameId).toBe("replacement");
-});
-
-test("the leader of a live game does not advance", () => {
-  const bracket = resolveBracket(buildField(), [buildFinal("A", "B", { status: "live" })]);
-  expect(getNode(bracket, 7).teamIds).toEqual([null, null]);
 });

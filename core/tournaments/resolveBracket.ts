@@ -109,3 +109,14 @@ export function resolveBracket(input: BracketInput): ResolvedBracket {
   }
   return bracket;
 }
+
+/** Resolves the first of `candidates` with the lowest cost. */
+export function resolveBestFit(candidates: BracketInput[]): ResolvedBracket {
+  const brackets: ResolvedBracket[] = [];
+  for (const candidate of candidates) {
+    const bracket = resolveBracket(candidate);
+    if (bracket.cost === 0) return bracket;
+    brackets.push(bracket);
+  }
+  return brackets.reduce((best, bracket) => (bracket.cost < best.cost ? bracket : best));
+}

@@ -13,8 +13,8 @@ export interface TournamentInput {
   season: number;
   games: BracketGame[];
   field: StatedField;
-  /** The city of a team's campus, or failing that its name. */
-  getLocationName: (teamId: string) => string;
+  /** What a site is named after when this team hosts it: its campus's city, or else the team. */
+  getLocationName: (teamId: string) => string | undefined;
 }
 
 /** A regional, a super regional or the World Series. */

@@ -1,7 +1,7 @@
 import { keyBy, range } from "es-toolkit";
 
 import { addDays } from "@chalkline/core/format/dates";
-import { isTournamentStage } from "@chalkline/core/games/stages";
+import { isNationalStage, isTournamentStage } from "@chalkline/core/games/stages";
 import { statedSiteSchema } from "@chalkline/core/schemas/tournament";
 import { listTeamIds } from "@chalkline/core/seasons/gameGroups";
 import { inferSeasonStructure } from "@chalkline/core/seasons/inferSeasonStructure";
@@ -10,6 +10,7 @@ import { presentTournament } from "@chalkline/core/tournaments/presentTournament
 import { resolveTournament } from "@chalkline/core/tournaments/resolveTournament";
 
 import { buildReportedGame } from "./reportedGames";
+import { readSharedCsv } from "./unlabelledSeasons";
 
 /** A Friday. */
 const OPENING_DATE = "2025-05-30";
@@ -64,4 +65,16 @@ export function inferTournament(
     fieldTeamIds: resolved.fieldTeamIds,
     games: placedGames,
   };
+}
+
+const RESULT_COLUMNS = ["game_id", "date", "home", "away", "home_runs", "away_runs", "game_number"];
+
+/** A games.csv of the 2025 baseball results, with no label but a postseason mark. */
+export function buildPublishedGamesFile() {
+  const lines = readSharedCsv("published/baseball-2025-results.csv.gz").map((row) => [
+    ...RESULT_COLUMNS.map((name) => row[name]),
+    "final",
+    isNationalStage(row.stage) ? 1 : "",
+  ]);
+  return [[...RESULT_COLUMNS, "status", "postseason"], ...lines].join("\n");
 }

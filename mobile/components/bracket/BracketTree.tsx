@@ -19,7 +19,7 @@ import {
 } from "@/components/bracket/layout";
 import { NodeCard } from "@/components/bracket/NodeCard";
 import { findOpeningTransform } from "@/components/bracket/openingTransform";
-import { TreeControls } from "@/components/bracket/TreeControls";
+import { CONTROLS_HEIGHT, TreeControls } from "@/components/bracket/TreeControls";
 import { usePanZoom } from "@/components/bracket/usePanZoom";
 import { WheelArea } from "@/components/bracket/WheelArea";
 import { Pill } from "@/components/ui/Pill";
@@ -58,39 +58,41 @@ function MeasuredTree({
 
   return (
     <>
-      <WheelArea onWheel={panZoom.applyWheel}>
-        <GestureDetector gesture={panZoom.gesture}>
-          <View collapsable={false} style={styles.fill}>
-            <Animated.View style={[styles.tree, layout.size, panZoom.treeStyle]}>
-              <Connectors site={site} layout={layout} />
-              {layout.headings.map(({ round, label, origin }) => (
-                <Pill
-                  key={round}
-                  label={label}
-                  accent={getRoundAccent(site, round)}
-                  style={[getCellStyle(origin), styles.heading]}
+      <View style={styles.fill}>
+        <WheelArea onWheel={panZoom.applyWheel}>
+          <GestureDetector gesture={panZoom.gesture}>
+            <View collapsable={false} style={styles.fill}>
+              <Animated.View style={[styles.tree, layout.size, panZoom.treeStyle]}>
+                <Connectors site={site} layout={layout} />
+                {layout.headings.map(({ round, label, origin }) => (
+                  <Pill
+                    key={round}
+                    label={label}
+                    accent={getRoundAccent(site, round)}
+                    style={[getCellStyle(origin), styles.heading]}
+                  />
+                ))}
+                {nodes.map((node) => (
+                  <NodeCard
+                    key={node.id}
+                    site={site}
+                    node={node}
+                    getTeam={getTeam}
+                    onOpenGame={openTappedGame}
+                    onFocus={() => panZoom.revealPoint(getCardCenter(layout.getOrigin(node.slot)))}
+                    style={getCellStyle(layout.getOrigin(node.slot))}
+                  />
+                ))}
+                <ChampionCard
+                  title={formatWinnerTitle(site, sport, season)}
+                  champion={winnerId ? getTeam(winnerId) : null}
+                  style={getCellStyle(layout.championOrigin)}
                 />
-              ))}
-              {nodes.map((node) => (
-                <NodeCard
-                  key={node.id}
-                  site={site}
-                  node={node}
-                  getTeam={getTeam}
-                  onOpenGame={openTappedGame}
-                  onFocus={() => panZoom.revealPoint(getCardCenter(layout.getOrigin(node.slot)))}
-                  style={getCellStyle(layout.getOrigin(node.slot))}
-                />
-              ))}
-              <ChampionCard
-                title={formatWinnerTitle(site, sport, season)}
-                champion={winnerId ? getTeam(winnerId) : null}
-                style={getCellStyle(layout.championOrigin)}
-              />
-            </Animated.View>
-          </View>
-        </GestureDetector>
-      </WheelArea>
+              </Animated.View>
+            </View>
+          </GestureDetector>
+        </WheelArea>
+      </View>
       <TreeControls onZoom={panZoom.zoomBy} onFit={panZoom.fitToScreen} />
     </>
   );
@@ -111,7 +113,7 @@ export function BracketTree(props: BracketViewProps) {
         <MeasuredTree
           key={viewport.width}
           {...props}
-          viewport={{ width: viewport.width, height: viewport.height }}
+          viewport={{ width: viewport.width, height: viewport.height - CONTROLS_HEIGHT }}
         />
       )}
     </View>

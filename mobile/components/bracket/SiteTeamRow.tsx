@@ -7,6 +7,7 @@ import { SeedPrefix } from "@/components/bracket/SeedPrefix";
 import { FollowedMarker } from "@/components/stats/FollowedMarker";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
+import { useTheme } from "@/hooks/useTheme";
 
 export function describeSiteTeam(site: Site, team: Team): string {
   const { wins, losses } = countSiteRecord(site, team.id);
@@ -18,11 +19,11 @@ export function SiteTeamRow({ site, team }: { site: Site; team: Team }) {
   const isEliminated = site.eliminatedIds.includes(team.id);
   const activeColor = site.winnerId === team.id ? "win" : "text";
   const color = isEliminated ? "secondary" : activeColor;
+  const { colors } = useTheme();
+  const dimmedLook = { logoUrl: null, primaryColor: colors.inset, secondaryColor: colors.border };
   return (
     <View style={styles.row}>
-      <View style={isEliminated && styles.dimmed}>
-        <TeamMark team={team} size={22} />
-      </View>
+      <TeamMark team={isEliminated ? { ...team, ...dimmedLook } : team} size={22} />
       <Text variant={isEliminated ? "small" : "smallLabel"} color={color} style={styles.name}>
         <SeedPrefix seed={findSeed(site, team.id)} />
         {team.short}
@@ -36,5 +37,4 @@ export function SiteTeamRow({ site, team }: { site: Site; team: Team }) {
 const styles = StyleSheet.create({
   row: { minHeight: 36, flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flex: 1 },
-  dimmed: { opacity: 0.35 },
 });

@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
+export const CONTROLS_HEIGHT = 46;
 const ZOOM_STEP = 1.3;
 
 interface TreeControlsProps {
@@ -56,6 +57,7 @@ export function TreeControls({ onZoom, onFit }: TreeControlsProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    height: CONTROLS_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: SPACING.gutter,

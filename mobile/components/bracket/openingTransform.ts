@@ -22,21 +22,23 @@ interface Axis {
   viewportLength: number;
 }
 
-/** The offset nearest to centring the focused card that shows it whole and cuts no other. */
+/**
+ * An offset that shows the focused card whole and cuts no other: the tree's start, where its
+ * headings are, or else the one nearest to centring the card.
+ */
 function findUncutOffset(axis: Axis): number | undefined {
   const { cardStarts, focusStart, cardLength, treeLength, viewportLength } = axis;
   const isCut = (start: number) =>
     [0, viewportLength].some((edge) => start < edge && edge < start + cardLength);
   const maxShift = (viewportLength - cardLength) / 2;
-  for (let shift = 0; shift <= maxShift; shift += OFFSET_STEP) {
-    const offset = [shift, -shift]
-      .map((signedShift) =>
-        clampOffset(maxShift - focusStart + signedShift, treeLength, viewportLength),
-      )
-      .find((candidate) => !cardStarts.some((start) => isCut(start + candidate)));
-    if (offset !== undefined) return offset;
-  }
-  return undefined;
+  if (maxShift < 0) return undefined;
+
+  const offsets = focusStart + cardLength <= viewportLength ? [0] : [];
+  for (let shift = 0; shift <= maxShift; shift += OFFSET_STEP)
+    offsets.push(maxShift - focusStart + shift, maxShift - focusStart - shift);
+  return offsets
+    .map((offset) => clampOffset(offset, treeLength, viewportLength))
+    .find((offset) => !cardStarts.some((start) => isCut(start + offset)));
 }
 
 function findUncutTransform(

@@ -25,7 +25,7 @@ export async function loadPlacements(
   if (games.length === 0) return new Map();
 
   const field = await inputs.loadField();
-  const getLocationName = await loadLocationNames(database, games, field);
+  const getLocationName = await loadLocationNames(database, inputs.scope, games, field);
   const tournament = resolveTournament({ ...inputs.scope, games, field, getLocationName });
   const conferences = await listSeasonConferences(database, inputs.scope);
   const conferenceIds = new Map(

@@ -33,12 +33,13 @@ async function resolveConferenceTournament(
     .where("stage", "=", "conference_tournament")
     .where("homeId", "=", (builder) => builder.fn.any(builder.val(memberIds)))
     .execute();
+  const bidIds = memberIds.filter((teamId) => fieldTeamIds?.includes(teamId));
   const usableGames = listUsableGames(games);
   return {
     name: formatConferenceTournamentName(conferences.find(({ id }) => id === conferenceId)?.name),
     games: games.sort(comparePlayingOrder),
-    championId: findConferenceChampionId(usableGames, memberIds, fieldTeamIds),
-    titleGameId: findTitleGame(usableGames, fieldTeamIds)?.id ?? null,
+    championId: findConferenceChampionId(usableGames, bidIds),
+    titleGameId: findTitleGame(usableGames, bidIds)?.id ?? null,
   };
 }
 

@@ -53,7 +53,7 @@ export async function loadNationalTournament(
 ): Promise<NationalTournament> {
   const field = await loadStatedField(database, scope);
   const games = await listNationalGames(database, scope, field);
-  const getLocationName = await loadLocationNames(database, games, field);
+  const getLocationName = await loadLocationNames(database, scope, games, field);
   const tournament = resolveTournament({ ...scope, games, field, getLocationName });
   const publicGames = games.map((game) => pick(game, GAME_COLUMNS));
   return {

@@ -11,7 +11,7 @@ import {
 } from "@chalkline/core/schemas/tournament";
 import { summarizeTournament } from "@chalkline/core/tournaments/progress";
 
-import { resolveSeason } from "../../catalog/seasons/seasons";
+import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
 import type { ServerContext } from "../../platform/context";
 import type { Topic } from "../../platform/database/topics";
 import type { Routes } from "../../platform/http/routes";
@@ -55,7 +55,7 @@ const SCHEMAS = {
 };
 
 function listTopics(sport: Sport): Topic[] {
-  return [`bracket:${sport}`, `schedule:${sport}`, `directory:${sport}`];
+  return [`bracket:${sport}`, ...listSeasonTopics(sport)];
 }
 
 export function registerTournamentRoutes(routes: Routes, context: ServerContext): void {

@@ -62,7 +62,7 @@ export function buildFinalMessage({ game, teamNames, stakes }: Matchup): Message
     kind: "final",
     gameId: game.id,
     title: `${formatGameStatus(game)}: ${formatScoreLine(game, teamNames.away, teamNames.home)}`,
-    body: buildBody(game, stakes?.event, stakes?.detail ? `${stakes.detail}.` : result),
+    body: buildBody(game, stakes?.event, stakes?.detail ?? result),
   };
 }
 
