@@ -1,11 +1,7 @@
 import { formatStat, getStatLabel } from "../format/statFormat";
 import type { Sport } from "../games/sports";
 
-export const LEADER_CATEGORIES = ["batting", "pitching"] as const;
-export type LeaderCategory = (typeof LEADER_CATEGORIES)[number];
-
-export const LEADER_SUBJECTS = ["players", "teams"] as const;
-export type LeaderSubject = (typeof LEADER_SUBJECTS)[number];
+export type LeaderCategory = "batting" | "pitching";
 
 /** Each stat, in display order, with the figures that its table shows beside it. */
 const SUPPORTING_KEYS = {
@@ -37,17 +33,18 @@ export function parseLeaderStat(stat: LeaderStat) {
   return { category, key, isRate: RATE_KEYS.includes(key), supportingKeys: SUPPORTING_KEYS[stat] };
 }
 
-export function listLeaderStats(category: LeaderCategory): LeaderStat[] {
-  return LEADER_STATS.filter((stat) => parseLeaderStat(stat).category === category);
+/** A total of 0 has no rank, but a rate of 0 has. */
+export function isRankedValue(stat: LeaderStat, value: number): boolean {
+  return value !== 0 || parseLeaderStat(stat).isRate;
 }
 
 export function isLowestFirst(key: string): boolean {
   return LOWEST_FIRST_KEYS.includes(key);
 }
 
-/** Ascending order of the result puts the leader in the figure `key` first. */
+/** Converts the figure `key` so that higher is always better. */
 export function getSortValue(key: string, value: number): number {
-  return isLowestFirst(key) ? value : -value;
+  return isLowestFirst(key) ? -value : value;
 }
 
 export function getLeaderLabel(stat: LeaderStat, sport: Sport): string {

@@ -1,5 +1,5 @@
 import { compareText } from "../format/compareText";
-import { getSortValue, type LeaderStat, parseLeaderStat } from "./leaderStats";
+import { getSortValue, isRankedValue, type LeaderStat, parseLeaderStat } from "./leaderStats";
 
 interface Candidate {
   name: string;
@@ -9,19 +9,19 @@ interface Candidate {
 
 /**
  * The first `limit` of `candidates`, and how many others tie the last of them. Ties share a rank
- * and are listed by name. A total of 0 is not ranked.
+ * and are listed by name.
  */
 export function rankLeaders<Item extends Candidate>(
   candidates: Item[],
   stat: LeaderStat,
   limit: number,
 ) {
-  const { key, isRate } = parseLeaderStat(stat);
+  const { key } = parseLeaderStat(stat);
   const sorted = candidates
-    .filter(({ value }) => isRate || value > 0)
+    .filter(({ value }) => isRankedValue(stat, value))
     .sort(
       (first, second) =>
-        getSortValue(key, first.value - second.value) ||
+        getSortValue(key, second.value) - getSortValue(key, first.value) ||
         compareText(first.name, second.name) ||
         compareText(first.teamId, second.teamId),
     );

@@ -1,13 +1,13 @@
 import { z } from "zod";
 
-import { LEADER_STATS, LEADER_SUBJECTS } from "../leaders/leaderStats";
+import { LEADER_STATS } from "../leaders/leaderStats";
 import { idSchema, seasonQuerySchema } from "./common";
 import { leaderCoverageSchema } from "./coverage";
 
 export const leaderStatSchema = z.enum(LEADER_STATS);
 
 export const leaderSummaryQuerySchema = seasonQuerySchema.extend({
-  subject: z.enum(LEADER_SUBJECTS).optional().describe("The default is `players`."),
+  subject: z.enum(["players", "teams"]).optional().describe("The default is `players`."),
   conferenceId: idSchema.optional(),
   teamId: idSchema.optional(),
 });

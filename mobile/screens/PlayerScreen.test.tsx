@@ -4,6 +4,7 @@ import { PlayerScreen } from "@/screens/PlayerScreen";
 
 import { renderScreen } from "../../test/native/renderScreen";
 import { createFakeApi } from "../../test/support/fakeApi";
+import { buildPlayerStats } from "../../test/support/leaderFixtures";
 import { buildPlayer, buildPlayerDetail } from "../../test/support/seasonFixtures";
 
 const TWO_SEASONS = [
@@ -11,9 +12,12 @@ const TWO_SEASONS = [
   { season: 2024, batting: { AB: 4, H: 3 } },
 ];
 
+const RANKS = [{ stat: "batting.AVG", nationalRank: 12, conferenceRank: 3, percentile: 99 }];
+
 function renderPlayer({ player = buildPlayer(), lines = TWO_SEASONS } = {}) {
   const fakeApi = createFakeApi();
   fakeApi.setResponse("GET /players/player-1", buildPlayerDetail(player, lines));
+  fakeApi.setResponse("GET /players/player-1/stats", buildPlayerStats({ ranks: RANKS }));
   return renderScreen(PlayerScreen, { fakeApi, params: { playerId: "player-1" } });
 }
 
@@ -47,6 +51,30 @@ it("opens a game from the game log", async () => {
   const { getCurrentRoute } = renderPlayer();
   fireEvent.press(await screen.findByText("vs Texas"));
   expect(getCurrentRoute()).toMatchObject({ name: "Game", params: { gameId: "game-2025" } });
+});
+
+it("opens a stat's leaders from the player's ranks", async () => {
+  const { getCurrentRoute } = renderPlayer();
+  fireEvent.press(await screen.findByText("12th nationally · 3rd in the SEC"));
+  expect(getCurrentRoute()).toMatchObject({ name: "LeaderTable", params: { stat: "batting.AVG" } });
+});
+
+it("sums up recent form", async () => {
+  renderPlayer();
+  expect(await screen.findByText("Hitting .333 in one game")).toBeOnTheScreen();
+});
+
+it("explains an abbreviation of the season line on a tap", async () => {
+  renderPlayer();
+  fireEvent.press(await screen.findByText("IBB"));
+  expect(screen.getByText("IBB Intentional walks")).toBeOnTheScreen();
+});
+
+it("opens no table on Pitching for a hitter who never pitched", async () => {
+  renderPlayer();
+  fireEvent.press(await screen.findByRole("tab", { name: "Pitching" }));
+  expect(await screen.findByText("No pitching stats")).toBeOnTheScreen();
+  expect(screen.queryByText("IP")).toBeNull();
 });
 
 it("marks a verified player", async () => {

@@ -10,11 +10,21 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       player_id text collate "C" not null references players on delete cascade,
       stat text collate "C" not null,
       sort_value double precision not null,
-      is_qualified boolean not null,
       primary key (player_id, season, team_id, stat)
     );
     create index on leader_values (team_id, season);
-    create index on leader_values (sport, season, stat, sort_value) include (team_id, is_qualified);
+    create index on leader_values (sport, season, stat, sort_value);
+
+    create table stat_distributions (
+      sport text collate "C" not null,
+      season integer not null,
+      stat text collate "C" not null,
+      team_id text collate "C" not null references teams on delete cascade,
+      ranked_values double precision[] not null,
+      qualified_values double precision[] not null,
+      primary key (sport, season, stat, team_id)
+    );
+    create index on stat_distributions (team_id, season);
 
     create table team_stats (
       sport text not null,

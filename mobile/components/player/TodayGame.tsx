@@ -2,11 +2,13 @@ import { formatRelativeDate } from "@chalkline/core/format/dates";
 import { formatGameStatus } from "@chalkline/core/games/gameStatus";
 import { getTeamSport } from "@chalkline/core/games/sports";
 import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
+import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
 import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { PlateAppearances } from "@/components/game/plays/PlateAppearances";
 import { describeOpponent } from "@/components/player/gameLogText";
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { Icon } from "@/components/ui/Icon";
@@ -21,7 +23,7 @@ import { createThemedStyles } from "@/hooks/useTheme";
 import { useGetGameQuery } from "@/slices/games";
 import { joinDetails } from "@/utils/joinDetails";
 
-/** A player's line in one of today's games. */
+/** A player's line and plate appearances in one of today's games. */
 export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: string }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -57,6 +59,11 @@ export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: 
         )}
         <Icon name="chevron-forward" size={16} color="secondary" />
       </Touchable>
+      {detail && listPlateAppearances(detail.plays, playerId, "bat").length > 0 && (
+        <View style={styles.appearances}>
+          <PlateAppearances detail={detail} playerId={playerId} />
+        </View>
+      )}
     </View>
   );
 }
@@ -69,5 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.tight,
     padding: SPACING.medium,
   },
+  appearances: { borderTopWidth: 1, borderTopColor: colors.border },
   labels: { flex: 1, gap: 2 },
 }));

@@ -17,7 +17,7 @@ export function selectRosterPlayers(database: Database) {
 }
 
 /** One entry for each roster that the player has been on, with or without games. */
-async function findSeasons(database: Database, playerId: string): Promise<SeasonStats[]> {
+export async function findSeasons(database: Database, playerId: string): Promise<SeasonStats[]> {
   const rows = await database
     .selectFrom("rosterEntries as entry")
     .leftJoin("seasonStats as stats", (join) =>

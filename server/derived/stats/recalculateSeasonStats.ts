@@ -1,65 +1,72 @@
-import { groupBy } from "es-toolkit";
-import { sql } from "kysely";
-
-import type { Side } from "@chalkline/core/schemas/games";
-import { calculateSeasonLines } from "@chalkline/core/stats/seasonStats";
+import { LEADER_STATS } from "@chalkline/core/leaders/leaderStats";
+import { listSortValues } from "@chalkline/core/leaders/sortValues";
+import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
+import type { SeasonStats } from "@chalkline/core/schemas/players";
+import { groupGamesByTeam } from "@chalkline/core/seasons/gameGroups";
+import {
+  calculateCoverage,
+  calculatePlayerLines,
+  calculateTeamTotals,
+} from "@chalkline/core/stats/teamSeason";
 
 import { replaceRows } from "../../platform/database/replaceRows";
+import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
+import { loadTeamGames, type TeamFinal } from "./teamGames";
 
-/** Rebuilds the season stats of one team's players from the settled lines of its finals. */
-async function recalculateTeamPlayers(
+type TeamSeason = SportSeason & { teamId: string };
+
+async function storeSortValues(
+  database: Database,
+  scope: TeamSeason,
+  players: SeasonStats[],
+  coverage: TeamCoverage,
+): Promise<void> {
+  const { season, teamId } = scope;
+  const lists = LEADER_STATS.map((stat) => ({ stat, ...listSortValues(players, stat, coverage) }));
+  const leaderValues = lists.flatMap(({ stat, ranked }) =>
+    ranked.map((entry) => ({ ...scope, stat, ...entry })),
+  );
+  const distributions = lists.map(({ stat, ranked, qualified }) => ({
+    ...scope,
+    stat,
+    rankedValues: ranked.map((entry) => entry.sortValue),
+    qualifiedValues: qualified.map((entry) => entry.sortValue),
+  }));
+  await replaceRows(database, "leaderValues", { season, teamId }, leaderValues);
+  await replaceRows(
+    database,
+    "statDistributions",
+    { season, teamId },
+    players.length > 0 ? distributions : [],
+  );
+}
+
+/** Rebuilds one team's totals, and its players' season lines and leader values. */
+async function recalculateTeam(
   transaction: WriteTransaction,
-  { sport, season }: SportSeason,
-  teamId: string,
+  scope: TeamSeason,
+  finals: TeamFinal[],
 ): Promise<void> {
   const { database } = transaction;
-  const games = await database
-    .selectFrom("games")
-    .select(["id", "homeId", "awayId", "homeRuns", "awayRuns"])
-    .where("season", "=", season)
-    .where("status", "=", "final")
-    .where("stage", "!=", "exhibition")
-    .where((where) => where("homeId", "=", teamId).or("awayId", "=", teamId))
-    .execute();
-  const selectLines = (side: Side) => {
-    const gameIds = games.filter((game) => game[`${side}Id`] === teamId).map((game) => game.id);
-    return database
-      .selectFrom("settledLines")
-      .select(["gameId", "playerId", "type", "starter", "decision", "stats"])
-      .where("gameId", "=", sql<string>`any(${gameIds})`)
-      .where("side", "=", side);
-  };
-  const lines = await selectLines("home").unionAll(selectLines("away")).execute();
+  const { sport, season, teamId } = scope;
+  const games = await loadTeamGames(database, finals, { teamId });
+  const coverage = calculateCoverage(games);
+  const players = calculatePlayerLines(games, sport).map((lines) => ({ season, teamId, ...lines }));
+  const totals = { ...scope, ...calculateTeamTotals(games, sport), coverage };
 
-  const decidedGameIds = new Set([
-    ...lines
-      .filter((line) => line.decision === "W" || line.decision === "L")
-      .map((line) => line.gameId),
-    ...games.filter((game) => game.homeRuns === game.awayRuns).map((game) => game.id),
-  ]);
-  const linesByPlayer = groupBy(
-    lines.map((line) => ({
-      isDecisionKnown: line.decision !== null || decidedGameIds.has(line.gameId),
-      ...line,
-    })),
-    (line) => line.playerId,
-  );
-  const rows = Object.entries(linesByPlayer).map(([playerId, playerLines]) => ({
-    playerId,
-    season,
-    teamId,
-    ...calculateSeasonLines(playerLines, sport),
-  }));
-  for (const { playerId } of await replaceRows(database, "seasonStats", { season, teamId }, rows)) {
-    transaction.publish(`player:${playerId}`);
-  }
+  await replaceRows(database, "teamStats", scope, games.length > 0 ? [totals] : []);
+  await storeSortValues(database, scope, players, coverage);
+  const changedLines = await replaceRows(database, "seasonStats", { season, teamId }, players);
+  for (const { playerId } of changedLines) transaction.publish(`player:${playerId}`);
+  transaction.publish(`stats:${sport}`);
 }
 
 export const recalculateSeasonStats: RecalculationStep = async (transaction, inputs) => {
+  const finalsByTeam = groupGamesByTeam(await inputs.loadFinals());
   for (const teamId of inputs.changedTeamIds) {
-    await recalculateTeamPlayers(transaction, inputs.scope, teamId);
+    await recalculateTeam(transaction, { ...inputs.scope, teamId }, finalsByTeam.get(teamId) ?? []);
   }
 };

@@ -1,0 +1,77 @@
+import { findTeamValue } from "@chalkline/core/leaders/eligibility";
+import { type LeaderStat, parseLeaderStat } from "@chalkline/core/leaders/leaderStats";
+import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
+import type { Leader, LeaderSummaryQuery } from "@chalkline/core/schemas/leaders";
+import type { SeasonLine } from "@chalkline/core/schemas/players";
+import { getFigure } from "@chalkline/core/stats/seasonFigures";
+
+import type { SportSeason } from "../../catalog/seasons/seasons";
+import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
+import { listTopPlayers } from "../../derived/stats/queries";
+import type { Database } from "../../platform/database/schema";
+
+interface BoardQuery extends LeaderSummaryQuery {
+  stats: LeaderStat[];
+  limit: number;
+}
+
+interface Candidate extends Pick<Leader, "playerId" | "name" | "teamId" | "value"> {
+  stat: LeaderStat;
+  line: SeasonLine;
+}
+
+export interface CandidatePool {
+  teams: { id: string; coverage: TeamCoverage }[];
+  candidates: Candidate[];
+}
+
+/** Selects the teams with a final: the one with `teamId`, else those in Division I. */
+function selectTeams(database: Database, scope: SportSeason, { teamId, conferenceId }: BoardQuery) {
+  return database
+    .selectFrom(selectSeasonTeams(database, scope).select("name").clearOrderBy().as("team"))
+    .innerJoin("teamStats", "teamStats.teamId", "team.id")
+    .select(["id", "coverage"])
+    .where((builder) =>
+      builder.and({ ...scope, conferenceId, ...(teamId ? { teamId } : { divisionOne: true }) }),
+    );
+}
+
+async function loadPlayerCandidates(
+  database: Database,
+  scope: SportSeason,
+  query: BoardQuery,
+): Promise<CandidatePool> {
+  const teams = await selectTeams(database, scope, query).execute();
+  const teamIds = teams.map((team) => team.id);
+  const players = await listTopPlayers(database, scope, { ...query, teamIds });
+  const candidates = players.flatMap((player) => {
+    const value = getFigure(player.line, parseLeaderStat(player.stat).key);
+    return value === null ? [] : { ...player, value };
+  });
+  return { teams, candidates };
+}
+
+async function loadTeamCandidates(
+  database: Database,
+  scope: SportSeason,
+  query: BoardQuery,
+): Promise<CandidatePool> {
+  const teams = await selectTeams(database, scope, query)
+    .select(["name", "batting", "pitching"])
+    .execute();
+  const candidates = query.stats.flatMap((stat) =>
+    teams.flatMap((team) => {
+      const value = findTeamValue(team, stat, team.coverage);
+      if (value === null) return [];
+      const line = team[parseLeaderStat(stat).category];
+      return { stat, playerId: null, name: team.name, teamId: team.id, value, line };
+    }),
+  );
+  return { teams, candidates };
+}
+
+/** The teams in `query`, and at least its first `limit` players or teams in each of `stats`. */
+export function loadCandidatePool(database: Database, scope: SportSeason, query: BoardQuery) {
+  const load = query.subject === "teams" ? loadTeamCandidates : loadPlayerCandidates;
+  return load(database, scope, query);
+}

@@ -1,0 +1,79 @@
+import { hasMissingGames, summarizeCoverage } from "@chalkline/core/leaders/coverage";
+import {
+  LEADER_STATS,
+  type LeaderStat,
+  parseLeaderStat,
+} from "@chalkline/core/leaders/leaderStats";
+import { rankLeaders } from "@chalkline/core/leaders/rankLeaders";
+import type {
+  LeaderBoard,
+  LeaderList,
+  LeadersQuery,
+  LeaderSummary,
+  LeaderSummaryQuery,
+} from "@chalkline/core/schemas/leaders";
+import { getFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigures";
+
+import { resolveSeason } from "../../catalog/seasons/seasons";
+import type { DataContext } from "../../platform/context";
+import { type CandidatePool, loadCandidatePool } from "./candidates";
+
+const LIST_LENGTH = 100;
+const SUMMARY_LENGTH = 5;
+
+function buildBoard(
+  { teams, candidates }: CandidatePool,
+  stat: LeaderStat,
+  limit: number,
+): LeaderBoard {
+  const { category, key, supportingKeys } = parseLeaderStat(stat);
+  const incompleteTeamIds = new Set(
+    teams.filter((team) => hasMissingGames(team.coverage, category)).map((team) => team.id),
+  );
+  const statCandidates = candidates.filter((candidate) => candidate.stat === stat);
+  const { leaders, moreTiedCount } = rankLeaders(statCandidates, stat, limit);
+  return {
+    stat,
+    moreTiedCount,
+    leaders: leaders.map(({ rank, playerId, name, teamId, value, line }) => ({
+      rank,
+      playerId,
+      name,
+      teamId,
+      value,
+      isPartial: incompleteTeamIds.has(teamId) || getPartialGameCount(line, key) !== undefined,
+      figures: Object.fromEntries(supportingKeys.map((other) => [other, getFigure(line, other)])),
+      partialKeys: supportingKeys.filter((other) => getPartialGameCount(line, other) !== undefined),
+    })),
+  };
+}
+
+function buildCoverage({ teams }: CandidatePool): LeaderSummary["coverage"] {
+  const coverages = teams.map((team) => team.coverage);
+  return {
+    batting: summarizeCoverage(coverages, "batting"),
+    pitching: summarizeCoverage(coverages, "pitching"),
+  };
+}
+
+export async function loadLeaderList(
+  context: DataContext,
+  query: LeadersQuery,
+): Promise<LeaderList> {
+  const scope = await resolveSeason(context, query);
+  const boardQuery = { ...query, stats: [query.stat], limit: LIST_LENGTH };
+  const pool = await loadCandidatePool(context.database, scope, boardQuery);
+  const board = buildBoard(pool, query.stat, LIST_LENGTH);
+  return { season: scope.season, coverage: buildCoverage(pool), ...board };
+}
+
+export async function loadLeaderSummary(
+  context: DataContext,
+  query: LeaderSummaryQuery,
+): Promise<LeaderSummary> {
+  const scope = await resolveSeason(context, query);
+  const boardQuery = { ...query, stats: LEADER_STATS, limit: SUMMARY_LENGTH };
+  const pool = await loadCandidatePool(context.database, scope, boardQuery);
+  const boards = LEADER_STATS.map((stat) => buildBoard(pool, stat, SUMMARY_LENGTH));
+  return { season: scope.season, coverage: buildCoverage(pool), boards };
+}
