@@ -1,10 +1,12 @@
 import { dataCheckFeature } from "./api/dataCheck/feature";
 import { gamesFeature } from "./api/games/feature";
+import { leadersFeature } from "./api/leaders/feature";
 import { newsFeature } from "./api/news/feature";
 import { playersFeature } from "./api/players/feature";
 import { previewsFeature } from "./api/previews/feature";
 import { searchFeature } from "./api/search/feature";
 import { teamsFeature } from "./api/teams/feature";
+import { teamStatsFeature } from "./api/teamStats/feature";
 import { playerIdentityFeature } from "./catalog/players/feature";
 import { forecastFeature } from "./derived/forecast/feature";
 import { rankingsFeature } from "./derived/rankings/feature";
@@ -70,6 +72,8 @@ export const FEATURES: Feature[] = [
   previewsFeature,
   dataCheckFeature,
   playersFeature,
+  leadersFeature,
+  teamStatsFeature,
   searchFeature,
   newsFeature,
 ];
