@@ -1,4 +1,5 @@
-import type { Game, ScoreboardGame, Side } from "../schemas/games";
+import type { DecisionNames } from "../schemas/decisions";
+import type { Game, Side } from "../schemas/games";
 import type { Conference, Team } from "../schemas/teams";
 import { describeStakes } from "../tournaments/describeStakes";
 import { getWinningSide } from "./gameStatus";
@@ -60,11 +61,14 @@ function describeSeries(game: Game, names: Record<Side, string>): string | null 
   return describeSeriesLead({ homeWins, awayWins }, names);
 }
 
-export function buildGameContext(game: ScoreboardGame, directory: ContextDirectory): GameContext {
+export function buildGameContext(
+  game: Game,
+  directory: ContextDirectory,
+  [win, loss, save]: DecisionNames = [],
+): GameContext {
   const getTeamName = (teamId: string) => directory.getTeam(teamId).short;
   const stakes = describeStakes(game, getTeamName);
   const event = stakes?.event ?? formatStage(game.stage);
-  const [win, loss, save] = game.decisions ?? [];
   const isBroadcast = game.status === "scheduled" || game.status === "live";
   return {
     event,

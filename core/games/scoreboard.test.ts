@@ -45,6 +45,19 @@ test("games sort by status, follows, rank and start time from any order", () => 
   );
 });
 
+test("finals sort by the ranks of their date", () => {
+  const games = [
+    buildGame({
+      id: "1",
+      status: "final",
+      homeId: "first",
+      pregame: { homeRank: 20, awayRank: null },
+    }),
+    buildGame({ id: "2", status: "final", pregame: { homeRank: null, awayRank: 4 } }),
+  ];
+  expect(listIds(sortScoreboard(games, context))).toEqual(["2", "1"]);
+});
+
 test("a doubleheader without start times stays together", () => {
   const games = [
     buildGame({ id: "1", awayId: "a", homeId: "b", startTime: null }),

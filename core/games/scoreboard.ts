@@ -1,21 +1,22 @@
 import { compareText } from "../format/compareText";
 import { getLocalDate } from "../format/dates";
 import { HOUR_MS } from "../format/durations";
-import type { Game, GameStatus } from "../schemas/games";
+import type { Game, GameStatus, Side } from "../schemas/games";
 import type { Team } from "../schemas/teams";
+import { isCloseAndLate } from "./gameFlags";
+import { getRankAtGame } from "./gameTeam";
 
 export type ScoreboardFilter =
   | { type: "all" }
   | { type: "following" }
   | { type: "top25" }
+  | { type: "close" }
   | { type: "conference"; conferenceId: string };
 
 interface ScoreboardContext<TeamField extends keyof Team> {
   followedTeamIds: ReadonlySet<string>;
   getTeam: (teamId: string) => Pick<Team, TeamField>;
 }
-
-type SortedGame = Pick<Game, "id" | "status" | "homeId" | "awayId" | "startTime" | "gameNumber">;
 
 const STATUS_ORDER: Record<GameStatus, number> = {
   live: 0,
@@ -34,8 +35,8 @@ function getTeamPairKey({ awayId, homeId }: Pick<Game, "awayId" | "homeId">): st
   return [awayId, homeId].sort().join();
 }
 
-/** Live, upcoming, final; within each, followed teams, then best rank, then start time. */
-export function sortScoreboard<Item extends SortedGame>(
+/** Live, upcoming, final; within each, followed teams, then the best rank shown, then start time. */
+export function sortScoreboard<Item extends Game>(
   games: readonly Item[],
   { followedTeamIds, getTeam }: ScoreboardContext<"pollRank">,
 ): Item[] {
@@ -47,10 +48,12 @@ export function sortScoreboard<Item extends SortedGame>(
   }
   const entries = games.map((game) => {
     const teamIds = [game.awayId, game.homeId];
+    const getRank = (side: Side) =>
+      getRankAtGame(game, side, getTeam(game[`${side}Id`]).pollRank) ?? LAST;
     return {
       game,
       followOrder: teamIds.some((teamId) => followedTeamIds.has(teamId)) ? 0 : 1,
-      bestRank: Math.min(...teamIds.map((teamId) => getTeam(teamId).pollRank ?? LAST)),
+      bestRank: Math.min(getRank("away"), getRank("home")),
       startTime: game.startTime === null ? LAST : Date.parse(game.startTime),
       groupId: lowestIds.get(getTeamPairKey(game)) ?? game.id,
     };
@@ -69,25 +72,27 @@ export function sortScoreboard<Item extends SortedGame>(
   return entries.map(({ game }) => game);
 }
 
-/** The games in which either team matches `filter`. */
+/** The games that match `filter`. A filter on teams needs only one of the two. */
 export function filterScoreboard(
   games: readonly Game[],
   filter: ScoreboardFilter,
   { followedTeamIds, getTeam }: ScoreboardContext<"pollRank" | "conferenceId">,
 ): Game[] {
-  function matchesFilter(teamId: string): boolean {
+  return games.filter((game) => {
+    const teamIds = [game.awayId, game.homeId];
     switch (filter.type) {
       case "all":
         return true;
+      case "close":
+        return isCloseAndLate(game);
       case "following":
-        return followedTeamIds.has(teamId);
+        return teamIds.some((teamId) => followedTeamIds.has(teamId));
       case "top25":
-        return getTeam(teamId).pollRank !== null;
+        return teamIds.some((teamId) => getTeam(teamId).pollRank !== null);
       case "conference":
-        return getTeam(teamId).conferenceId === filter.conferenceId;
+        return teamIds.some((teamId) => getTeam(teamId).conferenceId === filter.conferenceId);
     }
-  }
-  return games.filter((game) => matchesFilter(game.awayId) || matchesFilter(game.homeId));
+  });
 }
 
 /** The ids of the games whose teams meet more than once on their date. */

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_UNFOLLOW_REVISION_COUNT } from "../accounts/accountRules";
 import { idSchema } from "./common";
 import { gameSchema } from "./games";
+import { battingStatsSchema, decisionSchema, pitchingStatsSchema } from "./stats";
 
 export const followTargetSchema = z.object({
   targetType: z.enum(["team", "player"]),
@@ -50,8 +51,23 @@ export type Follow = z.infer<typeof followSchema>;
 export const followListSchema = z.object({ follows: z.array(followSchema) });
 export type FollowList = z.infer<typeof followListSchema>;
 
-/** `GET /follows/games`: each followed team's live game, else its next, else its latest final. */
+const playerGameSchema = z.object({
+  playerId: z.string(),
+  teamId: z.string(),
+  game: gameSchema,
+  batting: battingStatsSchema.nullable(),
+  pitching: pitchingStatsSchema.nullable(),
+  decision: decisionSchema.nullable(),
+});
+export type PlayerGame = z.infer<typeof playerGameSchema>;
+
+/** `GET /follows/games` */
 export const followedGamesSchema = z.object({
-  games: z.array(z.object({ teamId: z.string(), game: gameSchema })),
+  games: z
+    .array(z.object({ teamId: z.string(), game: gameSchema }))
+    .describe("Each followed team's live game, else its next, else its latest final."),
+  playerGames: z
+    .array(playerGameSchema)
+    .describe("Today's games of each followed player's team, with the player's line."),
 });
 export type FollowedGames = z.infer<typeof followedGamesSchema>;

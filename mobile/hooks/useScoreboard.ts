@@ -1,3 +1,4 @@
+import { isCloseAndLate } from "@chalkline/core/games/gameFlags";
 import {
   filterScoreboard,
   findDoubleheaderIds,
@@ -9,8 +10,11 @@ import { useMemo } from "react";
 
 import { useFollowedIds } from "@/hooks/useFollowedIds";
 import { usePolling } from "@/hooks/usePolling";
+import { useRetainedGames } from "@/hooks/useRetainedGames";
 import { useScoreboardGames } from "@/hooks/useScoreboardGames";
+import { useAppSelector } from "@/hooks/useStore";
 import { useTeams } from "@/hooks/useTeams";
+import { selectTeamIdsOfFollows } from "@/slices/follows";
 
 export type ScoreboardState = ReturnType<typeof useScoreboard>;
 
@@ -19,17 +23,23 @@ export function useScoreboard(sport: Sport, date: string, filter: ScoreboardFilt
   const { query, games: allGames, gamesDate } = useScoreboardGames(sport, date);
   const { query: teamsQuery, getTeam, conferences } = useTeams(sport, getSeasonOfDate(date));
   const followedTeamIds = useFollowedIds("team");
+  const teamIdsOfFollows = useAppSelector(selectTeamIdsOfFollows);
   usePolling(teamsQuery);
 
   const hasTeams = teamsQuery.currentData !== undefined;
   // Cards wait for the first directory, whose names and ranks would otherwise change them.
   const isAwaitingTeams = !hasTeams && !teamsQuery.error;
   const doubleheaderIds = useMemo(() => findDoubleheaderIds(allGames), [allGames]);
-  const games = useMemo(() => {
-    if (isAwaitingTeams) return [];
-    const context = { followedTeamIds, getTeam };
-    return sortScoreboard(filterScoreboard(allGames, filter, context), context);
-  }, [allGames, filter, followedTeamIds, getTeam, isAwaitingTeams]);
+  const directory = useMemo(() => ({ getTeam, conferences }), [getTeam, conferences]);
+  const sortedGames = useMemo(
+    () => (isAwaitingTeams ? [] : sortScoreboard(allGames, { followedTeamIds, getTeam })),
+    [allGames, followedTeamIds, getTeam, isAwaitingTeams],
+  );
+  const matchingGames = useMemo(
+    () => filterScoreboard(sortedGames, filter, { followedTeamIds: teamIdsOfFollows, getTeam }),
+    [sortedGames, filter, teamIdsOfFollows, getTeam],
+  );
+  const games = useRetainedGames(matchingGames, sortedGames, filter.type === "close");
 
   return {
     query,
@@ -37,8 +47,11 @@ export function useScoreboard(sport: Sport, date: string, filter: ScoreboardFilt
     games,
     gamesDate,
     doubleheaderIds,
-    getTeam,
-    conferences,
+    directory,
+    filter,
+    /** Changes when the user asks for other games, and not when the games are updated. */
+    contentKey: JSON.stringify([sport, date, filter]),
+    hasCloseGames: sortedGames.some(isCloseAndLate),
     isLoading: isAwaitingTeams || (query.currentData === undefined && query.isFetching),
     /** The failure, if any, that makes an empty `games` unreliable. */
     loadError: allGames.length === 0 ? query.error : !hasTeams && teamsQuery.error,

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { deviceStateChanged } from "@/slices/device";
+import { teamPromptStarted } from "@/slices/preferences";
+import { signedIn, syncReceived } from "@/slices/session";
 
 import { renderScreen } from "../../test/native/renderScreen";
+import { buildSyncState, FAN } from "../../test/native/syncState";
 import { buildGame, buildTeam, buildTeamDirectory } from "../../test/support/apiFixtures";
 import { buildErrorReply, createFakeApi } from "../../test/support/fakeApi";
 import { DashboardScreen } from "./DashboardScreen";
@@ -16,13 +19,20 @@ async function advanceSeconds(seconds) {
   for (let elapsed = 0; elapsed < seconds; elapsed += 5) await advanceTime(5000);
 }
 
-async function renderDashboard(games, fakeApi = createFakeApi({ games })) {
-  const result = renderScreen(DashboardScreen, { fakeApi });
+async function renderDashboard(games, fakeApi = createFakeApi({ games }), actions = []) {
+  const result = renderScreen(DashboardScreen, { fakeApi, actions });
   await advanceTime(100);
   await advanceTime(100);
   const countPolls = () => fakeApi.requests.filter(({ path }) => path === "/games").length - 1;
   return { ...result, countPolls };
 }
+
+function renderSignedIn(games, syncState, actions = []) {
+  return renderDashboard(games, undefined, [signedIn(FAN), syncReceived(syncState), ...actions]);
+}
+
+const buildAccGame = (overrides) =>
+  buildGame({ id: "game-2", awayId: "baseball-duke", homeId: "baseball-clemson", ...overrides });
 
 const getCardText = (text) =>
   within(screen.getByTestId("game-card")).queryByText(text, { includeHiddenElements: true });
@@ -215,4 +225,80 @@ describe("past midnight", () => {
     expect(screen.getByText("Yesterday · 1 game")).toBeOnTheScreen();
     expect(screen.getByText("Offline – updated 11:59 PM, Mar 1")).toBeOnTheScreen();
   });
+});
+
+test("a card gains its decisions when they arrive after the final", async () => {
+  const { fakeApi } = await renderDashboard([buildGame({ status: "final" })]);
+  fakeApi.setResponse("GET /games/decisions", { decisions: {} });
+  await advanceSeconds(200);
+  fakeApi.setResponse("GET /games/decisions", { decisions: { "game-1": ["Doe", "Roe", null] } });
+  fakeApi.setGames([buildGame({ status: "final" })]);
+  await advanceSeconds(110);
+  expect(getCardText("W: Doe · L: Roe")).not.toBeNull();
+});
+
+describe("the Close chip", () => {
+  test("is absent without a close, late game", async () => {
+    await renderDashboard([buildGame()]);
+    expect(screen.queryByLabelText("Close games")).toBeNull();
+  });
+
+  test("lists only the flagged game", async () => {
+    await renderDashboard([buildGame(), buildAccGame({ inning: 9 })]);
+    fireEvent.press(screen.getByLabelText("Close games"));
+    expect(getCardText("Close & late")).not.toBeNull();
+  });
+
+  test("keeps a game that stops being close above one that becomes close", async () => {
+    const { fakeApi } = await renderDashboard([buildGame(), buildAccGame({ inning: 9 })]);
+    fireEvent.press(screen.getByLabelText("Close games"));
+    fakeApi.setGames([buildGame({ inning: 7 }), buildAccGame({ inning: 9, awayRuns: 9 })]);
+    await advanceSeconds(25);
+    expect(listCardLabels()).toEqual([
+      expect.stringMatching(/^Duke 9/),
+      expect.stringMatching(/^LSU/),
+    ]);
+  });
+});
+
+test("the Following filter lists the game of a followed player's team", async () => {
+  const player = { name: "Sam Doe", teamId: "baseball-duke" };
+  const follows = [{ targetType: "player", targetId: "7", player }];
+  await renderSignedIn([buildGame(), buildAccGame()], { ...buildSyncState(), follows });
+  fireEvent.press(screen.getByText("Following"));
+  expect(listCardLabels()).toEqual([expect.stringMatching(/^Duke/)]);
+});
+
+describe("the card to pick teams", () => {
+  test("opens the team picker", async () => {
+    const { getCurrentRoute } = await renderDashboard([buildGame()]);
+    fireEvent.press(screen.getByText("Pick teams"));
+    expect(getCurrentRoute().name).toBe("TeamPicker");
+  });
+
+  test("can be dismissed", async () => {
+    await renderDashboard([buildGame()]);
+    fireEvent.press(screen.getByText("Dismiss"));
+    expect(screen.queryByText("Pick teams")).toBeNull();
+  });
+
+  test("offers the other sport of a picked school", async () => {
+    const syncState = buildSyncState({ teamIds: ["baseball-lsu"] });
+    await renderSignedIn([buildGame()], syncState, [teamPromptStarted()]);
+    expect(await screen.findByText("Add LSU softball too")).toBeOnTheScreen();
+  });
+
+  test("is hidden from a user who already follows a team", async () => {
+    await renderSignedIn([buildGame()], buildSyncState({ teamIds: ["baseball-lsu"] }));
+    expect(screen.queryByText(/Pick teams|All set/)).toBeNull();
+  });
+});
+
+test("out of season, the countdown opens the first day", async () => {
+  jest.setSystemTime(new Date("2025-01-10T15:00"));
+  const { getCurrentRoute } = await renderDashboard([
+    buildGame({ date: "2025-02-14", status: "scheduled" }),
+  ]);
+  fireEvent.press(await screen.findByText("35 days to the first game"));
+  expect(getCurrentRoute().params).toEqual({ date: "2025-02-14" });
 });

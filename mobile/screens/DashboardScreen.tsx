@@ -1,5 +1,4 @@
-import { isCalendarDate } from "@chalkline/core/format/dates";
-import { useCallback } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 
 import type { TabScreenProps } from "@/app/routes";
@@ -9,80 +8,100 @@ import { DateSelector } from "@/components/scores/DateSelector";
 import { EmptyScoreboard } from "@/components/scores/EmptyScoreboard";
 import { FilterChips } from "@/components/scores/FilterChips";
 import { GameList } from "@/components/scores/GameList";
-import { ScoresHero } from "@/components/scores/ScoresHero";
+import { HERO_HEIGHT, ScoresHero, StatusBarBackground } from "@/components/scores/ScoresHero";
+import { useScoreboardDate } from "@/components/scores/useScoreboardDate";
+import { useScoreboardFilter } from "@/components/scores/useScoreboardFilter";
+import { FoldingHeader, useHeaderFold } from "@/components/ui/FoldingHeader";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { SportToggle } from "@/components/ui/SportToggle";
-import { RADII, SPACING } from "@/constants/layout";
-import { useToday } from "@/hooks/useClock";
+import { CONTENT_WIDTHS, SPACING } from "@/constants/layout";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { usePreloadScreens } from "@/hooks/usePreloadScreens";
 import { useScoreboard } from "@/hooks/useScoreboard";
 import { useSport } from "@/hooks/useSport";
-import { useAppSelector } from "@/hooks/useStore";
 import { createThemedStyles } from "@/hooks/useTheme";
-import { selectScoreboardFilter } from "@/slices/preferences";
 
-export function DashboardScreen({ navigation, route }: TabScreenProps<"Scores">) {
+const TOGGLE_ROW_HEIGHT = 58;
+
+/** One element for every render, so that React skips the articles when the games change. */
+const newsSection = <NewsSection />;
+
+export function DashboardScreen(screenProps: TabScreenProps<"Scores">) {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const [sport, selectSport] = useSport();
-  const filter = useAppSelector(selectScoreboardFilter);
-  const today = useToday();
-  const requestedDate = route.params?.date;
-  const date = requestedDate && isCalendarDate(requestedDate) ? requestedDate : today;
+  const { date, today, selectDate } = useScoreboardDate(screenProps);
+  const [filter, selectFilter] = useScoreboardFilter(sport, date);
   const scoreboard = useScoreboard(sport, date, filter);
+  const headerFold = useHeaderFold(HERO_HEIGHT + (isWideLayout ? 0 : TOGGLE_ROW_HEIGHT));
+  const bracketCard = useMemo(() => <BracketCard sport={sport} date={date} />, [sport, date]);
   usePreloadScreens(!scoreboard.isLoading);
 
-  // Today is stored as no date, so that the screen moves on at midnight.
-  const selectDate = useCallback(
-    (nextDate: string) => navigation.setParams({ date: nextDate === today ? undefined : nextDate }),
-    [navigation, today],
+  const sportToggle = (
+    <SportToggle
+      value={sport}
+      onChange={selectSport}
+      style={isWideLayout ? styles.wideToggle : styles.toggle}
+    />
   );
 
   return (
     <View style={styles.screen}>
-      <ScoresHero />
-      <OfflineBanner query={scoreboard.query} style={styles.banner} />
+      <StatusBarBackground />
+      <FoldingHeader
+        fold={headerFold}
+        foldingContent={
+          <>
+            <ScoresHero />
+            {!isWideLayout && sportToggle}
+          </>
+        }
+      >
+        <View style={styles.controls}>
+          <View style={styles.dateRow}>
+            {isWideLayout && sportToggle}
+            <DateSelector sport={sport} date={date} today={today} onSelect={selectDate} />
+          </View>
+          <FilterChips
+            filter={filter}
+            conferences={scoreboard.directory.conferences}
+            hasCloseGames={scoreboard.hasCloseGames}
+            onSelect={selectFilter}
+          />
+        </View>
+        <OfflineBanner query={scoreboard.query} />
+      </FoldingHeader>
       <GameList
         scoreboard={scoreboard}
-        header={
-          <>
-            <View style={isWideLayout ? styles.wideControls : styles.controls}>
-              <SportToggle
-                value={sport}
-                onChange={selectSport}
-                style={isWideLayout && styles.wideToggle}
-              />
-              <DateSelector sport={sport} date={date} today={today} onSelect={selectDate} />
-            </View>
-            <FilterChips filter={filter} conferences={scoreboard.conferences} />
-            <BracketCard sport={sport} date={date} />
-          </>
+        headerFold={headerFold}
+        header={bracketCard}
+        emptyState={
+          <EmptyScoreboard
+            scoreboard={scoreboard}
+            sport={sport}
+            date={date}
+            onSelectDate={selectDate}
+            onSelectFilter={selectFilter}
+          />
         }
-        footer={
-          <>
-            {scoreboard.games.length === 0 && (
-              <EmptyScoreboard
-                scoreboard={scoreboard}
-                filter={filter}
-                sport={sport}
-                date={date}
-                onSelectDate={selectDate}
-              />
-            )}
-            <NewsSection />
-          </>
-        }
+        footer={newsSection}
       />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.page },
-  // Reaches up behind the hero's rounded corners.
-  banner: { marginTop: -RADII.sheet, paddingTop: RADII.sheet + 6 },
-  controls: { gap: SPACING.gap },
-  wideControls: { flexDirection: "row", alignItems: "center", gap: SPACING.section },
+  screen: { flex: 1, overflow: "hidden", backgroundColor: colors.page },
+  controls: {
+    width: "100%",
+    maxWidth: CONTENT_WIDTHS.wide,
+    alignSelf: "center",
+    gap: 2,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gap,
+    paddingBottom: 2,
+  },
+  dateRow: { flexDirection: "row", alignItems: "center", gap: SPACING.section },
+  toggle: { marginTop: SPACING.medium, marginHorizontal: SPACING.gutter },
   wideToggle: { width: 260 },
 }));

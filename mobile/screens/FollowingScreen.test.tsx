@@ -12,7 +12,9 @@ import { FollowingScreen } from "./FollowingScreen";
 function renderFollowing(syncState, failure = null) {
   const fakeApi = createFakeApi();
   const games = [{ teamId: "baseball-lsu", game: buildGame() }];
-  fakeApi.setResponse("GET /follows/games", { games });
+  const line = { batting: { AB: 3, H: 2, HR: 1 }, pitching: null, decision: null };
+  const playerGames = [{ playerId: "8", ...games[0], ...line }];
+  fakeApi.setResponse("GET /follows/games", { games, playerGames });
   fakeApi.setFailure(failure);
   renderScreen(FollowingScreen, { fakeApi, actions: [signedIn(FAN), syncReceived(syncState)] });
 }
@@ -42,6 +44,15 @@ test("a verified player is listed with the check", async () => {
   renderFollowing({ ...buildSyncState(), follows });
   await screen.findByText("LSU softball · #4");
   expect(screen.getByLabelText("Verified")).toBeOnTheScreen();
+});
+
+test("a player's row shows today's line", async () => {
+  const player = { name: "Sam Doe", teamId: "baseball-lsu" };
+  renderFollowing({
+    ...buildSyncState(),
+    follows: [{ targetType: "player", targetId: "8", player }],
+  });
+  expect(await screen.findByText("2-for-3, 1 HR")).toBeOnTheScreen();
 });
 
 test("follows are listed when their games cannot be loaded", async () => {

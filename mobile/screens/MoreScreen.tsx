@@ -2,34 +2,32 @@ import Constants from "expo-constants";
 import { StyleSheet, View } from "react-native";
 
 import type { TabScreenProps } from "@/app/routes";
+import { HeadlineTiles } from "@/components/more/HeadlineTiles";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
+import { SportToggle } from "@/components/ui/SportToggle";
 import { Text } from "@/components/ui/Text";
 import { Wordmark } from "@/components/ui/Wordmark";
 import { SPACING } from "@/constants/layout";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useSport } from "@/hooks/useSport";
 import { useTheme } from "@/hooks/useTheme";
 
 export function MoreScreen({ navigation }: TabScreenProps<"More">) {
   const { colors } = useTheme();
   const user = useCurrentUser();
+  const [sport, selectSport] = useSport();
   return (
-    <Screen title="More" isTab>
+    <Screen title="More" isTab headerRight={<SportToggle value={sport} onChange={selectSport} />}>
+      <HeadlineTiles sport={sport} />
       <SettingsGroup title="Explore">
         <SettingsRow
-          icon="trophy"
+          icon="git-network"
           accent="amber"
           label="Bracket"
-          hint="The road to the national title"
-          onPress={() => navigation.navigate("Bracket")}
-        />
-        <SettingsRow
-          icon="newspaper"
-          accent="blue"
-          label="News"
-          hint="Breakdowns from our editors"
-          onPress={() => navigation.navigate("News")}
+          hint="The College World Series"
+          onPress={() => navigation.navigate("Bracket", { round: "world_series" })}
         />
         <SettingsRow
           icon="search"

@@ -34,3 +34,9 @@ test.each(["Horns", "southeastern texas"])("searching for %j finds Texas", async
   expect(await screen.findByLabelText("Follow Texas")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Follow LSU")).toBeNull();
 });
+
+test("following a team offers the school's other sport", async () => {
+  fireEvent.press(screen.getByLabelText("Follow Duke"));
+  fireEvent.press(await screen.findByText("Add Duke softball too"));
+  expect(screen.getByText("Following 2 teams")).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
+import { OtherSportOffers } from "@/components/follows/OtherSportOffers";
 import { TeamPickerList } from "@/components/follows/TeamPickerList";
 import { Button } from "@/components/ui/Button";
 import { QueryContent } from "@/components/ui/QueryContent";
@@ -27,12 +28,15 @@ export function TeamPickerScreen({ navigation }: ScreenProps<"TeamPicker">) {
   const followedTeamIds = useFollowedIds("team");
 
   const footer = (
-    <View style={styles.footer}>
-      <Text variant="label" aria-live="polite" style={styles.count}>
-        {describeFollowCount(followedTeamIds.size)}
-      </Text>
-      <Button label="Done" onPress={() => navigation.goBack()} style={styles.done} />
-    </View>
+    <>
+      {followedTeamIds.size > 0 && <OtherSportOffers maxCount={1} />}
+      <View style={styles.footer}>
+        <Text variant="label" aria-live="polite" style={styles.count}>
+          {describeFollowCount(followedTeamIds.size)}
+        </Text>
+        <Button label="Done" onPress={() => navigation.goBack()} style={styles.done} />
+      </View>
+    </>
   );
   const skeleton = (
     <View style={styles.controls}>

@@ -50,6 +50,21 @@ export const selectFollowedIds = createSelector(
     ),
 );
 
+/** The followed teams, and the teams of the followed players. */
+export const selectTeamIdsOfFollows = createSelector(
+  [selectFollows],
+  (follows): ReadonlySet<string> =>
+    new Set(
+      follows.flatMap(({ targetType, targetId, player }) =>
+        targetType === "team" ? targetId : (player?.teamId ?? []),
+      ),
+    ),
+);
+
+export function selectHasFollows(state: RootState): boolean {
+  return selectFollows(state).length > 0;
+}
+
 export function selectIsFollowed(state: RootState, target: FollowTarget): boolean {
   return selectFollowedIds(state, target.targetType).has(target.targetId);
 }

@@ -7,12 +7,15 @@ interface Preferences {
   theme: ThemePreference;
   sport: Sport;
   scoreboardFilters: Record<Sport, ScoreboardFilter>;
+  /** The card on Scores that asks a new user to pick teams. */
+  teamPrompt: "new" | "started" | "dismissed";
 }
 
 const initialState: Preferences = {
   theme: "system",
   sport: "baseball",
   scoreboardFilters: { baseball: { type: "all" }, softball: { type: "all" } },
+  teamPrompt: "new",
 };
 
 export const preferencesSlice = createSlice({
@@ -28,6 +31,12 @@ export const preferencesSlice = createSlice({
     scoreboardFilterSelected(state, action: PayloadAction<ScoreboardFilter>) {
       state.scoreboardFilters[state.sport] = action.payload;
     },
+    teamPromptStarted(state) {
+      state.teamPrompt = "started";
+    },
+    teamPromptDismissed(state) {
+      state.teamPrompt = "dismissed";
+    },
   },
   selectors: {
     selectThemePreference: (state) => state.theme,
@@ -35,5 +44,11 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { themeSelected, sportSelected, scoreboardFilterSelected } = preferencesSlice.actions;
+export const {
+  themeSelected,
+  sportSelected,
+  scoreboardFilterSelected,
+  teamPromptStarted,
+  teamPromptDismissed,
+} = preferencesSlice.actions;
 export const { selectThemePreference, selectScoreboardFilter } = preferencesSlice.selectors;

@@ -55,6 +55,29 @@ test("a phone shows three whole cards without scrolling", async ({ page, server 
   await expect(page.getByTestId("game-card").nth(2)).toBeInViewport({ ratio: 1 });
 });
 
+test.describe("after scrolling down a full day", () => {
+  test.beforeEach(async ({ page, server }) => {
+    await postFullDay(server, 40);
+    await page.goto("");
+    await page.getByTestId("game-card").first().hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByRole("tab", { name: "Softball" })).not.toBeInViewport();
+  });
+
+  test("the dates stay on screen", async ({ page }) => {
+    await expect(page.getByRole("button", { name: "Pick a date" })).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a filter starts its list at the top without moving the chips", async ({ page }) => {
+    const chip = page.getByRole("button", { name: "All", exact: true });
+    const position = await chip.boundingBox();
+    await page.getByRole("button", { name: "Top 25" }).click();
+    await chip.click();
+    await expect(page.getByText("Today · 40 games")).toBeInViewport();
+    expect(await chip.boundingBox()).toEqual(position);
+  });
+});
+
 test("news is one tap away on a full day", async ({ page, server }) => {
   await postFullDay(server, 150);
   await page.goto("");
@@ -81,6 +104,7 @@ test("Tab reaches every card of a long list", async ({ page, server }) => {
   await postFullDay(server, 30);
   await postGames(server, [buildTodayGame("tulane", "texas", { status: "final", inning: 9 })]);
   await page.goto("");
+  await page.getByRole("button", { name: "Dismiss" }).click();
   await getGameCard(page, /Top 5th/)
     .first()
     .focus();
@@ -110,6 +134,25 @@ test.describe("dates", () => {
     await page.getByRole("button", { name: "March 1, 2025, has games" }).click();
     await expect(page).toHaveURL(/date=2025-03-01/);
     await page.reload();
+    await expect(getGameCard(page, "UC Davis 1, Texas 9")).toBeVisible();
+  });
+
+  test("Back from a reloaded game keeps the date", async ({ page }) => {
+    await page.goto("?date=2025-03-01");
+    await getGameCard(page, "UC Davis 1, Texas 9").click();
+    await expect(page).toHaveURL(/\/games\//);
+    await page.reload();
+    await page.getByRole("button", { name: "Back", exact: true }).click();
+    await expect(page).toHaveURL(/date=2025-03-01/);
+  });
+
+  test("the browser's Back from a reloaded game keeps the date", async ({ page }) => {
+    await page.goto("?date=2025-03-01");
+    await getGameCard(page, "UC Davis 1, Texas 9").click();
+    await expect(page).toHaveURL(/\/games\//);
+    await page.reload();
+    await page.getByTestId("home-score").waitFor();
+    await page.goBack();
     await expect(getGameCard(page, "UC Davis 1, Texas 9")).toBeVisible();
   });
 

@@ -29,8 +29,9 @@ export function FollowList({ follows, gamesQuery }: FollowListProps) {
   const gamesByTeamId = new Map(
     gamesQuery.currentData?.games.map(({ teamId, game }) => [teamId, game]),
   );
+  const playerGames = gamesQuery.currentData?.playerGames ?? [];
   useScrollToTop(listRef);
-  usePolling(gamesQuery, [...gamesByTeamId.values()]);
+  usePolling(gamesQuery, [...gamesByTeamId.values(), ...playerGames.map(({ game }) => game)]);
 
   const isLive = (follow: ListedFollow) => gamesByTeamId.get(follow.targetId)?.status === "live";
   const teams = follows
@@ -58,7 +59,11 @@ export function FollowList({ follows, gamesQuery }: FollowListProps) {
       renderItem={({ item: { targetId, player } }) => (
         <View style={styles.item}>
           {player ? (
-            <FollowedPlayerCard playerId={targetId} player={player} />
+            <FollowedPlayerCard
+              playerId={targetId}
+              player={player}
+              todayGames={playerGames.filter(({ playerId }) => playerId === targetId)}
+            />
           ) : (
             <FollowedTeamCard teamId={targetId} game={gamesByTeamId.get(targetId)} />
           )}

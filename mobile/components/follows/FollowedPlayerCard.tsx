@@ -1,20 +1,32 @@
-import type { FollowedPlayer } from "@chalkline/core/schemas/follows";
+import type { FollowedPlayer, PlayerGame } from "@chalkline/core/schemas/follows";
 import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
+import { formatBattingLine, formatPitchingLine } from "@chalkline/core/stats/lineText";
 import { useNavigation } from "@react-navigation/native";
 
 import { FOLLOW_MARK_SIZE, FollowCard } from "@/components/follows/FollowCard";
+import { FollowedGame } from "@/components/follows/FollowedGame";
 import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { useTeams } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
 
+const DECISION_LABELS = { W: "Win", L: "Loss", S: "Save" };
+
+function listPlayerLines({ batting, pitching, decision }: PlayerGame): string[] {
+  return [
+    joinDetails(decision && DECISION_LABELS[decision], pitching && formatPitchingLine(pitching)),
+    batting ? formatBattingLine(batting) : "",
+  ].filter((line) => line !== "");
+}
+
 interface FollowedPlayerCardProps {
   playerId: string;
   player: FollowedPlayer;
+  todayGames: PlayerGame[];
 }
 
-export function FollowedPlayerCard({ playerId, player }: FollowedPlayerCardProps) {
+export function FollowedPlayerCard({ playerId, player, todayGames }: FollowedPlayerCardProps) {
   const navigation = useNavigation();
   const { getTeam } = useTeams(getTeamSport(player.teamId ?? ""));
   const team = player.teamId === null ? null : getTeam(player.teamId);
@@ -35,6 +47,16 @@ export function FollowedPlayerCard({ playerId, player }: FollowedPlayerCardProps
         player.position,
       )}
       onPress={() => navigation.navigate("Player", { playerId })}
-    />
+    >
+      {todayGames.map((playerGame) => (
+        <FollowedGame
+          key={playerGame.game.id}
+          game={playerGame.game}
+          teamId={playerGame.teamId}
+          getTeam={getTeam}
+          playerLines={listPlayerLines(playerGame)}
+        />
+      ))}
+    </FollowCard>
   );
 }

@@ -1,63 +1,33 @@
-import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { findNearestDate, type ScoreboardFilter } from "@chalkline/core/games/scoreboard";
-import type { Sport } from "@chalkline/core/games/sports";
+import type { ScoreboardFilter } from "@chalkline/core/games/scoreboard";
 import { useNavigation } from "@react-navigation/native";
 
+import { EmptyDay, type EmptyDayProps } from "@/components/scores/EmptyDay";
 import { ScoreboardSkeleton } from "@/components/scores/ScoreboardSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
-import { useToday } from "@/hooks/useClock";
-import { useFollowedIds } from "@/hooks/useFollowedIds";
 import type { ScoreboardState } from "@/hooks/useScoreboard";
-import { useAppDispatch } from "@/hooks/useStore";
-import { useGetGameDatesQuery } from "@/slices/games";
-import { scoreboardFilterSelected } from "@/slices/preferences";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectHasFollows } from "@/slices/follows";
 
 const FILTER_TITLES = {
+  close: "No close games right now",
   following: "No games for your teams",
   top25: "No Top 25 games",
   conference: "No games in this conference",
 };
 
-interface EmptyDayProps {
-  sport: Sport;
-  date: string;
-  onSelectDate: (date: string) => void;
-}
-
-function EmptyDay({ sport, date, onSelectDate }: EmptyDayProps) {
-  const today = useToday();
-  const nearestDate = findNearestDate(useGetGameDatesQuery(sport).currentData?.dates ?? [], date);
-  return (
-    <EmptyState
-      icon="baseball-outline"
-      title="No games scheduled"
-      message={`There’s no Division I ${sport} ${date === today ? "today" : "that day"}.`}
-      action={
-        nearestDate === null
-          ? undefined
-          : {
-              label: `Nearest games: ${formatRelativeDate(nearestDate, today)}`,
-              onPress: () => onSelectDate(nearestDate),
-            }
-      }
-    />
-  );
-}
-
 interface EmptyScoreboardProps extends EmptyDayProps {
   scoreboard: ScoreboardState;
-  filter: ScoreboardFilter;
+  onSelectFilter: (filter: ScoreboardFilter) => void;
 }
 
 /** Explains why the list has no cards: loading, a failed load, an empty day, or the filter. */
-export function EmptyScoreboard({ scoreboard, filter, ...dayProps }: EmptyScoreboardProps) {
+export function EmptyScoreboard({ scoreboard, onSelectFilter, ...dayProps }: EmptyScoreboardProps) {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const followedTeamIds = useFollowedIds("team");
-  const { isLoading, loadError, allGames, refetch } = scoreboard;
+  const hasFollows = useAppSelector(selectHasFollows);
+  const { isLoading, loadError, allGames, filter, refetch } = scoreboard;
 
-  if (filter.type === "following" && followedTeamIds.size === 0) {
+  if (filter.type === "following" && !hasFollows) {
     return (
       <EmptyState
         icon="star-outline"
@@ -82,7 +52,7 @@ export function EmptyScoreboard({ scoreboard, filter, ...dayProps }: EmptyScoreb
       }
       action={{
         label: "Show all games",
-        onPress: () => dispatch(scoreboardFilterSelected({ type: "all" })),
+        onPress: () => onSelectFilter({ type: "all" }),
       }}
     />
   );

@@ -16,6 +16,7 @@ export function GameCardTeam({ game, side, team }: { game: Game; side: Side; tea
   const color = hasLost ? "secondary" : "text";
   return (
     <View style={styles.row}>
+      <FollowStar targetType="team" targetId={team.id} name={team.short} />
       <View aria-hidden style={styles.team}>
         <TeamMark team={team} size={30} />
         <View style={styles.labels}>
@@ -39,9 +40,6 @@ export function GameCardTeam({ game, side, team }: { game: Game; side: Side; tea
           )}
         </View>
       </View>
-      <View style={styles.star}>
-        <FollowStar targetType="team" targetId={team.id} name={team.short} />
-      </View>
       {hasScoreToShow(game) && (
         <View aria-hidden style={styles.score}>
           <Score
@@ -61,6 +59,7 @@ export function GameCardTeam({ game, side, team }: { game: Game; side: Side; tea
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
+    marginLeft: -2,
     flexDirection: "row",
     alignItems: "center",
     pointerEvents: "box-none",
@@ -70,6 +69,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.gap,
+    // Overlaps the empty edge of the star's touch target.
+    marginLeft: -6,
     pointerEvents: "none",
   },
   labels: { flex: 1, paddingVertical: 2 },
@@ -77,6 +78,5 @@ const styles = StyleSheet.create({
   record: { fontSize: 11, lineHeight: 14 },
   winner: { fontWeight: "800" },
   loser: { fontWeight: "500" },
-  star: { marginHorizontal: -SPACING.gap },
   score: { minWidth: 28, alignItems: "flex-end", pointerEvents: "none" },
 });

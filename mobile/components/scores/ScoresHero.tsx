@@ -12,10 +12,24 @@ import { Wordmark } from "@/components/ui/Wordmark";
 import { CONTENT_WIDTHS, MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
 
-/** The hero is navy in every theme, so the status bar is light while it shows. */
-function HeroStatusBar() {
-  return useIsFocused() && <StatusBar style="light" />;
-}
+export const HERO_HEIGHT = 64;
+
+const GRADIENT_PROPS = {
+  colors: [BRAND.navy, BRAND.navyLight],
+  start: { x: 0.2, y: 0 },
+  end: { x: 1, y: 0 },
+} as const;
+
+/** Stays behind the status bar while the hero slides under it. It is navy in every theme. */
+export const StatusBarBackground = memo(function StatusBarBackground() {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <LinearGradient {...GRADIENT_PROPS} style={[styles.statusBar, { height: insets.top }]}>
+      {isFocused && <StatusBar style="light" />}
+    </LinearGradient>
+  );
+});
 
 function HeroButton({ icon, screen }: { icon: IconName; screen: "News" | "Search" }) {
   const navigation = useNavigation();
@@ -31,15 +45,8 @@ function HeroButton({ icon, screen }: { icon: IconName; screen: "News" | "Search
 }
 
 export const ScoresHero = memo(function ScoresHero() {
-  const insets = useSafeAreaInsets();
   return (
-    <LinearGradient
-      colors={[BRAND.navy, BRAND.navyLight]}
-      start={[0.2, 0]}
-      end={[1, 1]}
-      style={[styles.hero, { paddingTop: insets.top }]}
-    >
-      <HeroStatusBar />
+    <LinearGradient {...GRADIENT_PROPS} style={styles.hero}>
       <View style={styles.row}>
         <View role="heading" style={styles.wordmark}>
           <Wordmark />
@@ -53,8 +60,8 @@ export const ScoresHero = memo(function ScoresHero() {
 });
 
 const styles = StyleSheet.create({
+  statusBar: { zIndex: 2 },
   hero: {
-    zIndex: 1,
     backgroundColor: BRAND.navy,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
@@ -62,7 +69,7 @@ const styles = StyleSheet.create({
   row: {
     width: "100%",
     maxWidth: CONTENT_WIDTHS.wide,
-    minHeight: 64,
+    minHeight: HERO_HEIGHT,
     alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",

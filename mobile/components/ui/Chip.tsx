@@ -15,12 +15,25 @@ interface ChipProps {
   icon?: IconName;
   /** Adds a chevron, for a chip that opens a sheet. */
   hasMenu?: boolean;
+  /** Narrows the chip, for a row that would otherwise not fit. */
+  isCompact?: boolean;
+  /** Tints the chip while it is not selected. */
+  isHighlighted?: boolean;
   "aria-label"?: string;
 }
 
-export function Chip({ label, isSelected = false, icon, hasMenu, ...props }: ChipProps) {
+export function Chip({
+  label,
+  isSelected = false,
+  icon,
+  hasMenu,
+  isCompact,
+  isHighlighted,
+  ...props
+}: ChipProps) {
   const styles = useStyles();
-  const color = isSelected ? "card" : "text";
+  const unselectedColor = isHighlighted ? "warning" : "text";
+  const color = isSelected ? "card" : unselectedColor;
   return (
     <Touchable
       {...props}
@@ -29,7 +42,14 @@ export function Chip({ label, isSelected = false, icon, hasMenu, ...props }: Chi
       hasHaptic
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          isHighlighted && styles.highlighted,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="smallLabel" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -41,7 +61,7 @@ export function Chip({ label, isSelected = false, icon, hasMenu, ...props }: Chi
 }
 
 /** A row of chips that scrolls to the screen's edges. Its parent has the usual gutter. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ isCompact, children }: { isCompact?: boolean; children: ReactNode }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -49,14 +69,14 @@ export function ChipRow({ children }: { children: ReactNode }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, isCompact && styles.compactRowContent]}
     >
       {children}
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, accents }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, maxWidth: "100%", justifyContent: "center" },
   chip: {
     flexDirection: "row",
@@ -69,9 +89,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  compact: { minWidth: MIN_TOUCH_SIZE, justifyContent: "center", gap: 2, paddingHorizontal: 9 },
+  highlighted: { backgroundColor: accents.amber.tint, borderColor: colors.warning },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   label: { flexShrink: 1 },
   chevron: { marginRight: -SPACING.tight },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
   rowContent: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter },
+  compactRowContent: { gap: 5 },
 }));

@@ -1,10 +1,13 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { AnimatedFlashList, FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type RefObject, useRef } from "react";
-import type { ScrollViewProps } from "react-native";
+import { Animated, type ScrollViewProps } from "react-native";
 
+import type { HeaderFold } from "@/components/ui/FoldingHeader";
 import { ListLayoutGuard } from "@/components/ui/ListLayoutGuard";
 import { useScrollAnchors } from "@/components/ui/useScrollAnchors";
+import { useScrollReset } from "@/components/ui/useScrollReset";
+import { NATIVE_DRIVER } from "@/constants/animation";
 import { useListDrawDistance } from "@/hooks/useListDrawDistance";
 
 interface VirtualListProps<Item> extends Pick<
@@ -26,26 +29,44 @@ interface VirtualListProps<Item> extends Pick<
    * scrolled away. Receives the keys of those items after each scroll.
    */
   onAnchorKeysChange?: (keys: string[]) => void;
+  /** Identifies what `data` lists. When it changes, the list returns to its first item. */
+  contentKey?: string;
+  /** The state of the `FoldingHeader` that this list's scrolling folds. */
+  headerFold?: HeaderFold;
 }
 
 function AnchoredList<Item>({
   listRef,
   onAnchorKeysChange,
+  contentKey,
+  headerFold,
   ...props
 }: VirtualListProps<Item> & { listRef: RefObject<FlashListRef<Item> | null> }) {
   const drawDistance = useListDrawDistance();
   const handleScroll = useScrollAnchors(
     listRef,
     props.data.map(props.keyExtractor),
+    contentKey,
     onAnchorKeysChange,
   );
+  useScrollReset(listRef, contentKey, headerFold?.height ?? 0);
+
+  const listener = onAnchorKeysChange && handleScroll;
+  const onScroll = headerFold
+    ? Animated.event([{ nativeEvent: { contentOffset: { y: headerFold.scrollOffset } } }], {
+        ...NATIVE_DRIVER,
+        listener,
+      })
+    : listener;
+  const List = headerFold ? (AnimatedFlashList as typeof FlashList) : FlashList;
   return (
-    <FlashList
+    <List
       {...props}
       ref={listRef}
       drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
-      onScroll={onAnchorKeysChange && handleScroll}
+      onScroll={onScroll}
+      progressViewOffset={headerFold?.height}
       // FlashList's own anchoring follows an item that a new order moves, and loses one that moves far.
       maintainVisibleContentPosition={{ disabled: true }}
     />

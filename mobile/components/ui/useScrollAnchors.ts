@@ -40,17 +40,19 @@ function findMedianAnchor<Item>(list: FlashListRef<Item>, keys: string[], anchor
 
 /**
  * Scrolls a list whose items have `keys` so that the visible ones keep their position on screen when
- * those above them change. Returns the list's `onScroll` handler.
+ * those above them change, unless `contentKey` changes too. Returns the list's `onScroll` handler.
  */
 export function useScrollAnchors<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   keys: string[],
+  contentKey: string | undefined,
   onScrollEnd?: (anchorKeys: string[]) => void,
 ) {
-  const lastScroll = useRef<{ offset: number; anchors: Anchor[] }>({ offset: 0, anchors: [] });
+  const lastScroll = useRef({ offset: 0, anchors: [] as Anchor[], contentKey });
   const scrollEndTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useLayoutEffect(() => {
+    if (lastScroll.current.contentKey !== contentKey) return;
     const list = listRef.current;
     const { offset, anchors } = lastScroll.current;
     const anchor = list && findMedianAnchor(list, keys, anchors);
@@ -60,7 +62,7 @@ export function useScrollAnchors<Item>(
       viewOffset: offset - anchor.top,
       animated: false,
     });
-  }, [listRef, keys]);
+  }, [listRef, keys, contentKey]);
 
   useEffect(() => () => clearTimeout(scrollEndTimer.current), []);
 
@@ -68,7 +70,7 @@ export function useScrollAnchors<Item>(
     if (!listRef.current) return;
     const offset = nativeEvent.contentOffset.y;
     const anchors = findAnchors(listRef.current, keys, offset);
-    lastScroll.current = { offset, anchors };
+    lastScroll.current = { offset, anchors, contentKey };
     clearTimeout(scrollEndTimer.current);
     scrollEndTimer.current = setTimeout(
       () => onScrollEnd?.(anchors.map(({ key }) => key)),

@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import { partition, sortBy, uniqBy } from "es-toolkit";
 import { sql } from "kysely";
 
@@ -7,11 +6,7 @@ import type { FollowedGames } from "@chalkline/core/schemas/follows";
 
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
-
-/** Hawaii's offset from UTC: a date is over once it has ended at the westernmost venue. */
-const WESTERNMOST_OFFSET_HOURS = 10;
-/** A game left live for longer than this without an update is suspended or abandoned. */
-const MAX_LIVE_SILENCE_HOURS = 12;
+import { getGameCutoffs } from "./gameCutoffs";
 
 /** Finds each followed team's live game, else its next game, else its latest final. */
 export async function listFollowedGames(
@@ -19,8 +14,7 @@ export async function listFollowedGames(
   userId: string,
   now: Date,
 ): Promise<FollowedGames["games"]> {
-  const today = dayjs(now).subtract(WESTERNMOST_OFFSET_HOURS, "hour").toISOString().slice(0, 10);
-  const liveCutoff = dayjs(now).subtract(MAX_LIVE_SILENCE_HOURS, "hour").toISOString();
+  const { today, liveCutoff } = getGameCutoffs(now);
 
   const rows = await database
     .selectFrom("follows")

@@ -137,9 +137,27 @@ describe("GET /follows/games", () => {
     expect((await findListedGame("oregon", games)).date).toBe("2025-03-01");
   });
 
+  test("gives a followed player's line of today, and no other date's", async () => {
+    const buildBox = (H) => [{ side: "home", type: "bat", name: "Sam Doe", stats: { AB: 4, H } }];
+    const [{ gameId }] = await storeGames([
+      { home: "tulane", box: buildBox(2) },
+      { home: "tulane", box: buildBox(0), ...final, date: "2025-02-28" },
+      { home: "tulane", ...scheduled, date: "2025-03-02" },
+    ]);
+    const [{ playerId }] = (await server.getJson(`/games/${gameId}`)).box;
+    const body = { targetType: "player", targetId: playerId };
+    await server.request("PUT", "/follows", { token, body });
+    expect((await server.getJson("/follows/games", { token })).playerGames).toMatchObject([
+      { playerId, game: { id: gameId }, batting: { AB: 4, H: 2 }, pitching: null },
+    ]);
+  });
+
   test("leaves out a team without games", async () => {
     await followTeam(server, token, "baseball-rice");
-    expect(await server.getJson("/follows/games", { token })).toEqual({ games: [] });
+    expect(await server.getJson("/follows/games", { token })).toEqual({
+      games: [],
+      playerGames: [],
+    });
   });
 });
 

@@ -11,6 +11,7 @@ import { runTransaction } from "../../platform/database/transaction";
 import type { Routes } from "../../platform/http/routes";
 import { addFollow, removeFollow } from "./changeFollows";
 import { listFollowedGames } from "./followedGames";
+import { listPlayerGames } from "./playerGames";
 import { listFollows } from "./queries";
 
 const tags = ["Follows"];
@@ -54,14 +55,17 @@ export function registerFollowRoutes(routes: Routes, context: ServerContext): vo
     "/follows/games",
     {
       schema: {
-        summary: "List each followed team's live, next or latest game",
+        summary: "List the current games of the followed teams and players",
         tags,
         response: { 200: followedGamesSchema },
       },
     },
     async (request) => {
       const user = await requireUser(context, request);
-      return { games: await listFollowedGames(database, user.id, clock.now()) };
+      return {
+        games: await listFollowedGames(database, user.id, clock.now()),
+        playerGames: await listPlayerGames(database, user.id, clock.now()),
+      };
     },
   );
 }
