@@ -1,4 +1,5 @@
 import { dataCheckFeature } from "./api/dataCheck/feature";
+import { decisionsFeature } from "./api/decisions/feature";
 import { gamesFeature } from "./api/games/feature";
 import { leadersFeature } from "./api/leaders/feature";
 import { newsFeature } from "./api/news/feature";
@@ -68,6 +69,7 @@ export const FEATURES: Feature[] = [
   liveActivitiesFeature,
   syncFeature,
   gamesFeature,
+  decisionsFeature,
   teamsFeature,
   previewsFeature,
   dataCheckFeature,
