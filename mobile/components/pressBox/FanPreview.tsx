@@ -25,6 +25,10 @@ export function FanPreview({ summary, isTest }: { summary: PressBoxSummary; isTe
   const unlistedTeams = Object.values(teams).filter((team) => hasDirectory && !team.divisionOne);
   const bases = getSituation(game)?.bases;
   const situation = joinDetails(formatCountAndOuts(game), bases && describeBases(bases));
+  // Once the game is stored, a file with another team name would make a second game.
+  const nameAdvice = isTest
+    ? "spell out the school’s name in your scoring program"
+    : "keep scoring, and ask a Chalkline admin to map the name";
   const openGame = () => navigation.navigate("Game", { gameId: game.id });
 
   return (
@@ -37,7 +41,7 @@ export function FanPreview({ summary, isTest }: { summary: PressBoxSummary; isTe
         <Notice
           key={id}
           tone="warning"
-          message={`“${name}” matches no Division I team. If it is one, spell out the school’s name in your scoring program.`}
+          message={`“${name}” matches no Division I team. If it is one, ${nameAdvice}.`}
         />
       ))}
       {game.status === "live" && game.date !== today && (

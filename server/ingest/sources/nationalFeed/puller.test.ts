@@ -75,7 +75,7 @@ test("records health for each sport and kind of read", async ({ source, feed }) 
 });
 
 test("is failing in Feed health while one sport's scoreboards fail", async ({ source, feed }) => {
-  for (const date of ["2026-04-21", "2026-04-22"]) {
+  for (const date of ["2026-04-23", "2026-04-24"]) {
     source.setReply(getScoreboardPath(date), "Error fetching data", 502);
   }
   const { context } = await feed.startServer();
