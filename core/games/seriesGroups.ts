@@ -23,20 +23,21 @@ export function groupBySeries(games: readonly Game[]): SeriesGroup[] {
   return [...groups.values()];
 }
 
-/** The series from the side of `teamId`, or `null` before its first final. */
+/** The series from the side of `teamId`, or `null` before its first final or for a single game. */
 export function getSeriesScore(
   games: SeriesGroup,
   teamId: string,
   today: string,
 ): SeriesScore | null {
+  const [{ series, postseason }] = games;
   const finals = games.filter((game) => game.status === "final");
-  if (finals.length === 0) return null;
+  if (!series || finals.length === 0) return null;
   const { record } = summarizeFinals(finals, teamId);
-  const remainingCount = (games[0].series?.gameCount ?? 1) - finals.length;
+  const remainingCount = series.gameCount - finals.length;
   const isClinched = Math.abs(record.wins - record.losses) > remainingCount;
   // A regular-season series is played out after it is clinched. A postseason one is not.
   const hasGameLeft =
-    !games[0].postseason &&
+    !postseason &&
     games.some(
       ({ status, date }) => status === "live" || (status === "scheduled" && date >= today),
     );

@@ -67,6 +67,22 @@ function compareRatedTeams(first: RatedTeam, second: RatedTeam): number {
   );
 }
 
+/** Both the weeks and their games are in playing order. */
+function groupByWeekEnd(finals: FinalGame[]): Map<string, FinalGame[]> {
+  const weeks = new Map<string, FinalGame[]>();
+  let weekEnd = "";
+  let weekGames: FinalGame[] = [];
+  for (const game of [...finals].sort(comparePlayingOrder)) {
+    if (game.date > weekEnd) {
+      weekEnd = getWeekEnd(game.date);
+      weekGames = [];
+      weeks.set(weekEnd, weekGames);
+    }
+    weekGames.push(game);
+  }
+  return weeks;
+}
+
 /**
  * Replays a season's `finals`, given in any order, and ranks `ratedTeamIds` at the end of each
  * week with finals. A game against any other team counts only in the record that breaks ties.
@@ -75,22 +91,15 @@ export function calculatePowerRankings(
   finals: FinalGame[],
   ratedTeamIds: string[],
 ): PowerRanking[] {
-  const games = [...finals].sort(comparePlayingOrder);
-  const dates = [...new Set(games.map((game) => game.date))];
-  const weekEnds = [...new Set(dates.map(getWeekEnd))];
-
   const teams = new Map<string, RatedTeam>();
   for (const id of ratedTeamIds) {
     teams.set(id, { id, rating: INITIAL_RATING, record: EMPTY_RECORD, rank: null });
   }
 
   const rankings: PowerRanking[] = [];
-  for (const [weekIndex, date] of weekEnds.entries()) {
-    const week = getWeekNumber(date, dates[0] ?? date);
-    const previousWeekEnd = weekEnds[weekIndex - 1] ?? "";
-    for (const game of games) {
-      if (game.date > previousWeekEnd && game.date <= date) applyFinal(teams, game);
-    }
+  for (const [date, games] of groupByWeekEnd(finals)) {
+    const week = getWeekNumber(date, rankings[0]?.date ?? date);
+    for (const game of games) applyFinal(teams, game);
     for (const [index, team] of [...teams.values()].sort(compareRatedTeams).entries()) {
       const { id: teamId, rating, rank: prevRank } = team;
       team.rank = index + 1;

@@ -49,7 +49,7 @@ function rateTeam(sport, finals, teamId) {
 }
 
 function buildTable(finals) {
-  return buildRpiTable("softball", buildRpiSeason(finals, TEAM_IDS), new Map());
+  return buildRpiTable("softball", buildRpiSeason(finals, TEAM_IDS));
 }
 
 describe("the small league", () => {

@@ -6,6 +6,8 @@ import { calculateRpi, rankTeams, visitResults, type RpiRating } from "./rpi";
 import { truncateSeason, type RpiSeason } from "./rpiSeason";
 import { getWeekEnd } from "./weeks";
 
+export type RpiRow = Omit<RpiTeam, "officialRank">;
+
 const RECORD_FIELDS = { W: "wins", L: "losses", T: "ties" } as const;
 const RECORD_INDEXES = { W: 0, L: 1, T: 2 } as const;
 
@@ -21,16 +23,12 @@ function calculatePreviousRanks(sport: Sport, season: RpiSeason): Map<string, nu
   return indexRanks(calculateRpi(sport, previousSeason).filter(({ gameCount }) => gameCount > 0));
 }
 
-/** One row for each team of `season`, best first. `officialRanks` is keyed by team id. */
-export function buildRpiTable(
-  sport: Sport,
-  season: RpiSeason,
-  officialRanks: ReadonlyMap<string, number>,
-): RpiTeam[] {
+/** One row for each team of `season`, best first. */
+export function buildRpiTable(sport: Sport, season: RpiSeason): RpiRow[] {
   const ratings = calculateRpi(sport, season);
   const previousRanks = calculatePreviousRanks(sport, season);
   const scheduleRanks = indexRanks(rankTeams(ratings, (rating) => rating.scheduleStrength));
-  const table = ratings.map(({ teamId, rank, rpi }): RpiTeam => ({
+  const table = ratings.map(({ teamId, rank, rpi }): RpiRow => ({
     teamId,
     rank,
     rpi,
@@ -38,7 +36,6 @@ export function buildRpiTable(
     record: { wins: 0, losses: 0, ties: 0 },
     scheduleRank: scheduleRanks.get(teamId) ?? ratings.length,
     quadrantRecords: QUADRANTS.map(() => [0, 0, 0]),
-    officialRank: officialRanks.get(teamId) ?? null,
   }));
 
   const rowsByTeamId = new Map(table.map((row) => [row.teamId, row]));

@@ -70,13 +70,17 @@ export function calculateStandings(
 
 /** Each team's record against each opponent that it has met in a conference game. */
 export function calculateHeadToHead(finals: FinalGame[]): HeadToHead[] {
-  const meetings = finals.filter((game) => game.conferenceGame);
-  const rows = new Map<string, HeadToHead>();
-  for (const { teamId, opponentId, outcome } of meetings.flatMap(listTeamResults)) {
-    const key = `${teamId} ${opponentId}`;
-    rows.set(key, { ...addOutcome(rows.get(key) ?? EMPTY_RECORD, outcome), teamId, opponentId });
+  const recordsByTeam = new Map<string, Map<string, TeamRecord>>();
+  for (const game of finals.filter(({ conferenceGame }) => conferenceGame)) {
+    for (const { teamId, opponentId, outcome } of listTeamResults(game)) {
+      const records = recordsByTeam.get(teamId) ?? new Map<string, TeamRecord>();
+      records.set(opponentId, addOutcome(records.get(opponentId) ?? EMPTY_RECORD, outcome));
+      recordsByTeam.set(teamId, records);
+    }
   }
-  return [...rows.values()];
+  return [...recordsByTeam].flatMap(([teamId, records]) =>
+    [...records].map(([opponentId, record]) => ({ teamId, opponentId, ...record })),
+  );
 }
 
 /** Orders by conference percentage, conference wins minus losses, then overall percentage. */

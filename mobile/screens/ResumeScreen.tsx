@@ -64,7 +64,12 @@ export function ResumeScreen({ navigation, route: { params } }: ScreenProps<"Res
   }
 
   return (
-    <Screen title="Résumé" width="wide" query={query} headerRight={<RpiHelpButton sport={sport} />}>
+    <Screen
+      title={`${team.short} résumé`}
+      width="wide"
+      query={query}
+      headerRight={<RpiHelpButton sport={sport} />}
+    >
       <QueryContent query={query} skeleton={<ProfileSkeleton />}>
         {renderResume}
       </QueryContent>

@@ -39,7 +39,9 @@ export function ConferenceSeries({ sport, season, table, getTeam }: ConferenceSe
   const findTableIndex = ([{ homeId, awayId }]: SeriesGroup) =>
     table.standings.findIndex(({ teamId }) => teamId === homeId || teamId === awayId);
   const groups = groupBySeries(games).sort(
-    (first, second) => findTableIndex(first) - findTableIndex(second),
+    (first, second) =>
+      Number(!first[0].series) - Number(!second[0].series) ||
+      findTableIndex(first) - findTableIndex(second),
   );
 
   return (

@@ -80,7 +80,11 @@ export function StandingsTable({ table, getTeam, onSelectTeam }: StandingsTableP
       >
         <View style={styles.team}>
           {hasMarks && <TeamMark team={team} size={28} />}
-          <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.name}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={[styles.name, !hasMarks && styles.compactName]}
+          >
             {team.pollRank !== null && (
               <Text variant="meta" color="secondary">{`#${team.pollRank} `}</Text>
             )}
@@ -131,11 +135,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     paddingVertical: SPACING.tight,
     paddingLeft: 10,
-    paddingRight: 6,
+    paddingRight: SPACING.tight,
   },
   header: { backgroundColor: colors.inset },
   team: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.gap },
   name: { flex: 1, fontSize: 14, lineHeight: 18 },
+  compactName: { fontSize: 13, letterSpacing: -0.2 },
   streak: {
     minWidth: 34,
     alignSelf: "center",

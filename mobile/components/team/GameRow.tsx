@@ -56,7 +56,7 @@ export function GameRow({
       <TeamMark team={opponent} />
       <View style={styles.labels}>
         <OpponentName
-          name={opponent.short}
+          name={opponent.name}
           site={getSite(game, teamId)}
           pollRank={opponent.pollRank}
         />

@@ -43,8 +43,8 @@ export function RaceLinks({ detail }: { detail: TeamDetail }) {
   const openStandings = useOpenStandings();
   const { conferences } = useTeams(team.sport, season);
   const resumeQuery = useGetResumeQuery({ teamId: team.id, season });
-  const { rating, projection } = resumeQuery.currentData ?? {};
-  usePolling(resumeQuery, projection ? [projection.game] : []);
+  const rating = resumeQuery.currentData?.rating;
+  usePolling(resumeQuery);
 
   const conference = conferences.find(({ id }) => id === team.conferenceId);
   return (

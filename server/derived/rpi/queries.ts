@@ -1,28 +1,14 @@
-import { buildRpiSeason, truncateSeason, type RpiSeason } from "@chalkline/core/rankings/rpiSeason";
-import { buildRpiTable } from "@chalkline/core/rankings/rpiTable";
+import type { RpiSeason } from "@chalkline/core/rankings/rpiSeason";
 import type { RpiDates, RpiTeam } from "@chalkline/core/schemas/rpi";
 
 import type { SportSeason } from "../../catalog/seasons/seasons";
-import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
 import type { Database } from "../../platform/database/schema";
+import { loadRatedSeason } from "./ratedSeasons";
 
 interface Rpi {
   dates: RpiDates;
   results: RpiSeason;
   table: RpiTeam[];
-}
-
-async function loadResults(database: Database, scope: SportSeason): Promise<RpiSeason> {
-  const stored = await database
-    .selectFrom("rpiSeasons")
-    .select("results")
-    .where((builder) => builder.and(scope))
-    .executeTakeFirst();
-  if (stored) return stored.results;
-
-  const teams = await selectSeasonTeams(database, scope).execute();
-  const teamIds = teams.filter((team) => team.divisionOne).map((team) => team.id);
-  return buildRpiSeason([], teamIds);
 }
 
 function listOfficialRanks(database: Database, scope: SportSeason, date: string | undefined) {
@@ -33,18 +19,21 @@ function listOfficialRanks(database: Database, scope: SportSeason, date: string 
   return (date ? query.where("throughDate", "<=", date) : query).execute();
 }
 
-/** Rates a season's finals: all of them, or those through `date`. */
+/** Our RPI beside the NCAA's ranks, for a whole season or through `date`. */
 export async function loadRpi(database: Database, scope: SportSeason, date?: string): Promise<Rpi> {
-  const [seasonResults, officialRows] = await Promise.all([
-    loadResults(database, scope),
+  const [{ results, rows }, officialRows] = await Promise.all([
+    loadRatedSeason(database, scope, date),
     listOfficialRanks(database, scope, date),
   ]);
-  const results = date ? truncateSeason(seasonResults, date) : seasonResults;
   const officialRanks = new Map(officialRows.map(({ teamId, rpiRank }) => [teamId, rpiRank]));
+  const table = rows.map((row) => ({
+    ...row,
+    officialRank: officialRanks.get(row.teamId) ?? null,
+  }));
   const dates = {
     season: scope.season,
     throughDate: results.days.at(-1)?.date ?? null,
     officialDate: officialRows[0]?.throughDate ?? null,
   };
-  return { dates, results, table: buildRpiTable(scope.sport, results, officialRanks) };
+  return { dates, results, table };
 }
