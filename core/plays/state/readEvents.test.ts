@@ -154,3 +154,12 @@ describe("the live state", () => {
     expect(buildTestScorebook([plays], { inning: 2, half: "top" }).liveState).toBeNull();
   });
 });
+
+test("a substitution that states no runners leaves them on base", () => {
+  const substitution = { text: "Poe pinch ran for Roe.", runnersBefore: [null, null, null] };
+  expect(listNames(readLastEvent(["Roe walked.", substitution]).runnersAfter)).toEqual([
+    "Poe",
+    null,
+    null,
+  ]);
+});

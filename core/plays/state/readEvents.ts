@@ -118,9 +118,13 @@ function readHalfInning(context: Context, plays: ReportedPlay[]): PlayEvent[] {
     state.runners?.find(({ player }) => player === batters.resolveName(name, "bat"))?.base ?? 0;
 
   return plays.map((play) => {
+    const trackedRunners = state.runners;
     applyReportedState(state, play, batters);
+    const parsed = parsePlayText(play.text, findBase);
+    // One scoring program states the outs of a substitution, but leaves out the runners.
+    if (parsed.kind !== "action" && state.runners?.length === 0) state.runners = trackedRunners;
     const event = createEvent(context, play);
-    applyPlay(context, event, parsePlayText(play.text, findBase), play);
+    applyPlay(context, event, parsed, play);
     event.outsAfter = state.outs;
     event.basesAfter = getBases(state);
     event.runnersAfter = getRunners(state);

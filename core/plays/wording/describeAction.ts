@@ -2,6 +2,7 @@ import { HOME_PLATE } from "../playDetails";
 import type { PlayEvent, RunnerMove } from "../types";
 import { describeBatter } from "./describeBatter";
 import { StepWording } from "./describeSteps";
+import type { RunnerNames } from "./runnerNames";
 import { insertListSeparators, type Sentence } from "./sentence";
 
 function joinPredicates(predicates: string[]): string {
@@ -15,11 +16,15 @@ function rankMove({ to }: RunnerMove): number {
 }
 
 /** Runners who did the same share a clause: "Doe and Roe scored". */
-function listRunnerClauses(moves: RunnerMove[], wording: StepWording): Sentence[] {
+function listRunnerClauses(
+  moves: RunnerMove[],
+  wording: StepWording,
+  runnerNames: RunnerNames,
+): Sentence[] {
   const clauses: { subjects: Sentence; predicate: string }[] = [];
   for (const move of [...moves].sort((first, second) => rankMove(first) - rankMove(second))) {
     const predicate = joinPredicates(wording.listPredicates(move));
-    const subject = move.runner ?? "a runner";
+    const subject = move.runner ? (runnerNames.get(move.runner) ?? move.runner) : "a runner";
     const lastClause = clauses.at(-1);
     if (lastClause?.predicate === predicate) lastClause.subjects.push(subject);
     else clauses.push({ subjects: [subject], predicate });
@@ -46,7 +51,7 @@ function buildBatterClause(event: PlayEvent, wording: StepWording): Sentence | n
 }
 
 /** Words a plate appearance or a baserunning play. Null if its events do not tell all of it. */
-export function describeAction(event: PlayEvent): Sentence | null {
+export function describeAction(event: PlayEvent, runnerNames: RunnerNames): Sentence | null {
   if (event.isPartial) return null;
   const wording = new StepWording(event);
   const clauses: Sentence[] = [];
@@ -55,11 +60,7 @@ export function describeAction(event: PlayEvent): Sentence | null {
     if (!batterClause) return null;
     clauses.push(batterClause);
   }
-  clauses.push(
-    ...listRunnerClauses(
-      event.moves.filter(({ from }) => from !== 0),
-      wording,
-    ),
-  );
+  const runnerMoves = event.moves.filter(({ from }) => from !== 0);
+  clauses.push(...listRunnerClauses(runnerMoves, wording, runnerNames));
   return clauses.flatMap((clause, index) => [...clause, index < clauses.length - 1 ? "; " : "."]);
 }

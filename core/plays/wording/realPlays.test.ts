@@ -9,7 +9,7 @@ import { readRealGames } from "../../../test/support/scorebookGames";
 import { getSharedPath, hasSharedFiles } from "../../../test/support/sharedFiles";
 import { buildScorebook } from "../buildScorebook";
 import { comparePlays } from "../halfInnings";
-import { describePlay } from "./describePlay";
+import { describePlays } from "./describePlays";
 
 const SCORER_CODE =
   /\(\d-\d|\b(?:to|by|the) (?:p|c|[123]b|ss|[lcr]f)\b|\b(?:SAC|SF|null|undefined)\b|RBI|3a /;
@@ -30,13 +30,14 @@ function readRelayGames() {
 
 function describeGame(game) {
   const plays = game.plays.toSorted(comparePlays);
-  return buildScorebook(game).events.map((event, index) => {
-    const { text } = plays[index];
-    const description = describePlay(event, text)
-      .map((span) => span.text)
-      .join("");
-    return { event, text, description };
-  });
+  const events = buildScorebook(game).events.map((event, index) => ({
+    ...event,
+    text: plays[index].text,
+  }));
+  return describePlays(events).map((spans, index) => ({
+    event: events[index],
+    description: spans.map(({ text }) => text).join(""),
+  }));
 }
 
 describe.skipIf(!hasSharedFiles).each([
@@ -52,7 +53,7 @@ describe.skipIf(!hasSharedFiles).each([
       .filter(({ event }) => !event.isPartial && (event.moves.length > 0 || event.substitution));
   });
   const listFaults = (isFaulty) =>
-    plays.filter(isFaulty).map(({ text, description }) => [text, description]);
+    plays.filter(isFaulty).map(({ event, description }) => [event.text, description]);
 
   test("have no scorer's code", () => {
     expect(plays.length).toBeGreaterThan(50);

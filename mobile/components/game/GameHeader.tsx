@@ -1,6 +1,3 @@
-import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { formatContextLine } from "@chalkline/core/games/contextLine";
-import { buildGameContext } from "@chalkline/core/games/gameContext";
 import { formatGameStatus, getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import { listOccasions } from "@chalkline/core/games/occasions";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
@@ -11,6 +8,7 @@ import { type LayoutRectangle, StyleSheet, View } from "react-native";
 
 import { FinalView } from "@/components/game/FinalView";
 import { GameHeaderTeam } from "@/components/game/GameHeaderTeam";
+import { GameSetting } from "@/components/game/GameSetting";
 import { LiveView } from "@/components/game/live/LiveView";
 import { OccasionBanner } from "@/components/game/OccasionBanner";
 import { Card } from "@/components/ui/Card";
@@ -18,14 +16,8 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
-import { useToday } from "@/hooks/useClock";
-import { useGameNotes } from "@/hooks/useGameNotes";
 import type { GameTeams } from "@/hooks/useGameTeams";
-import { useAppSelector } from "@/hooks/useStore";
-import { useTeams } from "@/hooks/useTeams";
-import { selectIsDoubleheader } from "@/slices/latestGames";
 import { addOpacity } from "@/utils/color";
-import { joinDetails } from "@/utils/joinDetails";
 
 /** The most of a team's colour that leaves light text readable over navy. */
 const TINT_OPACITY = 0.38;
@@ -58,26 +50,12 @@ function StatusLine({ game, teams }: Pick<GameHeaderProps, "game" | "teams">) {
 
 /** The score with what it means, above the live view or a final's decisions and turning point. */
 export function GameHeader({ game, teams, detail, onScoreboardLayout }: GameHeaderProps) {
-  const isDoubleheader = useAppSelector((state) => selectIsDoubleheader(state, game));
-  const { event, conference, stakes, series } = buildGameContext(
-    game,
-    useTeams(game.sport, game.season),
-  );
-  const notes = useGameNotes(game, isDoubleheader);
-  const context = formatContextLine({ notes, event, conference, stakes, series });
-  const setting = joinDetails(
-    formatRelativeDate(game.date, useToday()),
-    detail?.game.venue,
-    game.status === "live" && game.network,
-  );
+  const names = { away: teams.away.short, home: teams.home.short };
+  const occasions = detail ? listOccasions(detail, names) : [];
   const matchupWord = game.neutral ? "vs" : "at";
   return (
     <Card isFlush style={styles.card}>
-      {detail && (
-        <OccasionBanner
-          occasions={listOccasions(detail, { away: teams.away.short, home: teams.home.short })}
-        />
-      )}
+      <OccasionBanner occasions={occasions} />
       <LinearGradient
         colors={[getTint(teams.away), BRAND.navy, getTint(teams.home)]}
         start={[0, 0.5]}
@@ -93,16 +71,11 @@ export function GameHeader({ game, teams, detail, onScoreboardLayout }: GameHead
           </Text>
           <GameHeaderTeam game={game} side="home" team={teams.home} />
         </View>
-        <View>
-          {context !== "" && (
-            <Text variant="smallLabel" style={styles.context}>
-              {context}
-            </Text>
-          )}
-          <Text variant="meta" style={styles.setting}>
-            {setting}
-          </Text>
-        </View>
+        <GameSetting
+          game={game}
+          venue={detail?.game.venue}
+          hasTitleBanner={occasions[0]?.kind === "title"}
+        />
       </LinearGradient>
       {game.status === "live" && <LiveView game={game} teams={teams} detail={detail} />}
       {game.status === "final" && detail && <FinalView detail={detail} teams={teams} />}
@@ -123,6 +96,4 @@ const styles = StyleSheet.create({
   statusLabel: { flexShrink: 1, color: BRAND.onNavy },
   teams: { width: "100%", maxWidth: 520, flexDirection: "row" },
   separator: { marginTop: 17, marginHorizontal: 3, color: BRAND.onNavySecondary },
-  context: { color: BRAND.gold, textAlign: "center" },
-  setting: { color: BRAND.onNavySecondary, textAlign: "center" },
 });

@@ -14,10 +14,10 @@ const ICONS: Record<Occasion["kind"], IconName> = {
   upset: "flash",
 };
 
-/** Scattered by multiples of numbers that share no factor with the ranges. */
-const CONFETTI_STYLES = Array.from({ length: 28 }, (_, index) => ({
-  left: `${(index * 37) % 100}%` as const,
-  top: `${(index * index * 13 + index * 29) % 97}%` as const,
+/** Along the top and bottom edges, clear of the text. The multipliers only scatter the pieces. */
+const CONFETTI_STYLES = Array.from({ length: 25 }, (_, index) => ({
+  left: `${index * 4}%` as const,
+  [index % 2 === 0 ? "top" : "bottom"]: (index * index * 5 + index) % 11,
   transform: [{ rotate: `${(index * 67) % 180}deg` }],
 }));
 
@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.medium,
-    padding: SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: 18,
     overflow: "hidden",
   },
   confetti: {
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
     width: 9,
     height: 4,
     borderRadius: 1,
-    opacity: 0.5,
+    opacity: 0.65,
     backgroundColor: BRAND.white,
   },
   medal: {

@@ -1,7 +1,7 @@
 import { listPlayWinProbabilities } from "@chalkline/core/forecast/playProbabilities";
 import { completePitchSequence } from "@chalkline/core/plays/pitches";
 import { listPlayRuns } from "@chalkline/core/plays/playRuns";
-import { describePlay } from "@chalkline/core/plays/wording/describePlay";
+import { describePlays } from "@chalkline/core/plays/wording/describePlays";
 import { findPlayBadge } from "@chalkline/core/plays/wording/playBadge";
 import type { Play } from "@chalkline/core/schemas/plays";
 import type { SettledGame } from "@chalkline/core/stats/settleGame";
@@ -9,6 +9,7 @@ import type { SettledGame } from "@chalkline/core/stats/settleGame";
 export function listPlays({ game, events }: SettledGame, pregameProbability: number): Play[] {
   const probabilities = listPlayWinProbabilities(game, pregameProbability, events);
   const runCounts = listPlayRuns(events);
+  const descriptions = describePlays(events);
   return events.map((event, index) => ({
     id: `${game.id}-${index + 1}`,
     gameId: game.id,
@@ -25,7 +26,7 @@ export function listPlays({ game, events }: SettledGame, pregameProbability: num
     result: event.result,
     homeWinProbability: probabilities[index] ?? null,
     kind: event.kind,
-    description: describePlay(event, event.text),
+    description: descriptions[index] ?? [],
     badge: findPlayBadge(event),
     pitchSequence: event.plateAppearance && completePitchSequence(event.plateAppearance),
     runsScored: runCounts[index] ?? 0,

@@ -10,10 +10,10 @@ import { HeaderSection } from "@/components/game/HeaderSection";
 import { PlayerTarget } from "@/components/game/PlayerTarget";
 import { ResultBadge } from "@/components/game/plays/ResultBadge";
 import { BadgedName } from "@/components/ui/BadgedName";
+import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { SPACING } from "@/constants/layout";
-import { joinDetails } from "@/utils/joinDetails";
 
 interface MatchupPlayerProps {
   caption: string;
@@ -23,10 +23,15 @@ interface MatchupPlayerProps {
   children?: ReactNode;
 }
 
+/** A batting average needs no label. */
+function formatSeasonFigure(key: string, value: number): string {
+  return key === "AVG" ? formatStat(key, value) : `${formatStat(key, value)}\u00A0${key}`;
+}
+
 function MatchupPlayer({ caption, player, line, children }: MatchupPlayerProps) {
   const todayLine = line ? summarizeBoxLine(line) : "";
   const seasonLine = Object.entries(player.season ?? {})
-    .flatMap(([key, value]) => (value === null ? [] : `${formatStat(key, value)}\u00A0${key}`))
+    .flatMap(([key, value]) => (value === null ? [] : formatSeasonFigure(key, value)))
     .join(", ");
   return (
     <PlayerTarget playerId={player.playerId} style={styles.player}>
@@ -40,13 +45,11 @@ function MatchupPlayer({ caption, player, line, children }: MatchupPlayerProps) 
       >
         {player.name}
       </BadgedName>
-      <View style={styles.today}>
-        {todayLine !== "" && <Text variant="smallLabel">{todayLine}</Text>}
-        {children}
-      </View>
+      {todayLine !== "" && <Text variant="smallLabel">{todayLine}</Text>}
+      <View style={styles.badges}>{children}</View>
       {seasonLine !== "" && (
         <Text variant="meta" color="secondary">
-          {seasonLine}
+          Season: {seasonLine}
         </Text>
       )}
     </PlayerTarget>
@@ -73,22 +76,25 @@ export function Matchup({
       )}
       {pitcher && (
         <MatchupPlayer
-          caption={joinDetails("Pitching", formatPitchCount(pitcher.pitchCount))}
+          caption="Pitching"
           player={pitcher}
           line={findBoxLine(box, "pitch", pitcher)}
-        />
+        >
+          {pitcher.pitchCount !== null && (
+            <Pill
+              label={pitcher.pitchCount === 1 ? "1 pitch" : `${pitcher.pitchCount} pitches`}
+              style={styles.pitchCount}
+            />
+          )}
+        </MatchupPlayer>
       )}
     </HeaderSection>
   );
 }
 
-function formatPitchCount(pitchCount: number | null): string | null {
-  if (pitchCount === null) return null;
-  return pitchCount === 1 ? "1\u00A0pitch" : `${pitchCount}\u00A0pitches`;
-}
-
 const styles = StyleSheet.create({
   matchup: { gap: SPACING.gap },
   player: { flex: 1, gap: 2, paddingVertical: 10 },
-  today: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.tight },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.tight },
+  pitchCount: { paddingHorizontal: 6, paddingVertical: 3.5, borderRadius: 6 },
 });

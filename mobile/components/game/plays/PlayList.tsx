@@ -4,6 +4,7 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { HalfInningCard } from "@/components/game/plays/HalfInningCard";
+import { PitchKey } from "@/components/game/plays/PitchKey";
 import { formatSwing } from "@/components/game/plays/playLabels";
 import { listTopTurningPoints } from "@/components/game/plays/topTurningPoints";
 import { Chip, ChipRow } from "@/components/ui/Chip";
@@ -41,12 +42,13 @@ export const PlayList = memo(function PlayList({
   );
 
   return (
-    <View style={styles.list}>
+    <View testID="play-list" style={styles.list}>
       <ChipRow>
-        {renderChip("all", "All")}
+        {renderChip("all", "All plays")}
         {renderChip("scoring", "Scoring plays")}
         {swingLabels.size > 0 && renderChip("turning", "Turning points")}
       </ChipRow>
+      {plays.some(({ pitchSequence }) => pitchSequence) && <PitchKey />}
       {halfInnings.length === 0 && filter === "scoring" && (
         <Notice message="No scoring plays have been reported." />
       )}

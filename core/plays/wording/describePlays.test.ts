@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { buildLine, readLastEvent } from "../../../test/support/scorebook";
-import { describePlay } from "./describePlay";
+import { describePlays } from "./describePlays";
 import { findPlayBadge } from "./playBadge";
 
 const ON_FIRST = ["Roe walked."];
@@ -61,7 +61,7 @@ test.each([
   [[], "Doe blooped one to ss (1-0 B).", null, "Doe blooped one to shortstop."],
 ])("after %j, %s", (earlierPlays, text, expectedBadge, expectedText) => {
   const event = readLastEvent([...earlierPlays, text]);
-  expect([findPlayBadge(event), joinSpans(describePlay(event, text))]).toEqual([
+  expect([findPlayBadge(event), joinSpans(describePlays([{ ...event, text }])[0])]).toEqual([
     expectedBadge,
     expectedText,
   ]);
@@ -72,8 +72,21 @@ test("a known player gets her full name and a link", () => {
   const event = readLastEvent([text], {
     box: [buildLine("away", "bat", "Jo Doe", {}, { playerId: "7" })],
   });
-  expect(describePlay(event, text)).toEqual([
+  expect(describePlays([{ ...event, text }])[0]).toEqual([
     { text: "Jo Doe", target: { type: "player", id: "7" } },
     { text: " walked." },
   ]);
 });
+
+test.each([
+  ["Ty Poe", "Ty Poe doubled; Roe scored."],
+  ["Ty Roe", "Ty Roe doubled; Al Roe scored."],
+])(
+  "with %s at bat, a runner goes by surname only if it is his alone",
+  (batterName, expectedText) => {
+    const text = `${batterName} doubled; Al Roe scored.`;
+    const box = ["Al Roe", batterName].map((name) => buildLine("away", "bat", name));
+    const event = readLastEvent(["Al Roe walked.", text], { box });
+    expect(joinSpans(describePlays([{ ...event, text }])[0])).toBe(expectedText);
+  },
+);

@@ -4,6 +4,7 @@ import type { PlayEvent, Substitution } from "../types";
 import { describeAction } from "./describeAction";
 import { expandScorerText } from "./expandScorerText";
 import { BASE_NAMES, LINEUP_ROLES, POSITION_NAMES } from "./positionNames";
+import { buildRunnerNames, type RunnerNames } from "./runnerNames";
 import { convertToSpans, type Sentence } from "./sentence";
 
 const ENTRY_VERBS = { p: " came in to pitch", ph: " pinch-hit", pr: " pinch-ran" };
@@ -24,11 +25,11 @@ function describePlacedRunner({ runnersBefore, runnersAfter }: PlayEvent): Sente
   return [runner, ` was placed on ${BASE_NAMES[(runnersAfter.indexOf(runner) + 1) as Base]}.`];
 }
 
-function buildSentence(event: PlayEvent): Sentence | null {
+function buildSentence(event: PlayEvent, runnerNames: RunnerNames): Sentence | null {
   switch (event.kind) {
     case "plate_appearance":
     case "baserunning":
-      return describeAction(event);
+      return describeAction(event, runnerNames);
     case "substitution":
       return event.substitution && describeSubstitution(event.substitution);
     case "placed_runner":
@@ -46,7 +47,10 @@ function buildSentence(event: PlayEvent): Sentence | null {
   }
 }
 
-/** Words `event` without scorer's codes. It falls back on `text`, and is empty if that says nothing. */
-export function describePlay(event: PlayEvent, text: string): TextSpan[] {
-  return convertToSpans(buildSentence(event) ?? [expandScorerText(text)]);
+/** Words each event of a game without scorer's codes. One whose `text` says nothing gets no spans. */
+export function describePlays(events: readonly (PlayEvent & { text: string })[]): TextSpan[][] {
+  const runnerNames = buildRunnerNames(events);
+  return events.map((event) =>
+    convertToSpans(buildSentence(event, runnerNames) ?? [expandScorerText(event.text)]),
+  );
 }
