@@ -1,4 +1,4 @@
-import type { BattingLine, GameDetail } from "../schemas/gameDetail";
+import type { BattingLine, GameDetail, PitchingLine } from "../schemas/gameDetail";
 import type { Game, LineScore, Side } from "../schemas/games";
 import type { BattingStats, PitchingStats } from "../schemas/stats";
 
@@ -73,8 +73,10 @@ export function findBoxLine(
   );
 }
 
+type LineFigures = Pick<BattingLine, "type" | "stats"> | Pick<PitchingLine, "type" | "stats">;
+
 /** "2 for 3, 1 RBI" or "6.1 IP, 2 ER, 7 SO", without the figures that are unknown. */
-export function summarizeBoxLine({ type, stats }: BoxLine): string {
+export function summarizeBoxLine({ type, stats }: LineFigures): string {
   const parts =
     type === "bat"
       ? [
