@@ -5,6 +5,7 @@ import { capitalize, range } from "es-toolkit";
 import { addDays } from "@chalkline/core/format/dates";
 
 import { simulateGame } from "../../dev/server/simulator/simulateGame";
+import { MAX_XML_BYTES } from "../../server/ingest/sources/pressBox/xmlBodies";
 import { buildMatchups, BUSIEST_DATE } from "../bench/busiestDay";
 import { buildSnapshot } from "./games";
 import { buildHalfInning, buildStatcrewFile } from "./statcrewFiles";
@@ -88,10 +89,11 @@ function buildFilePost() {
       ),
     ),
   });
+  const padding = "<a/>".repeat((MAX_XML_BYTES - Buffer.byteLength(xml)) / "<a/>".length);
   return {
     path: "/feed/statcrew?sport=baseball",
     contentType: "application/xml",
-    body: Buffer.from(xml),
+    body: Buffer.from(xml.replace("<plays>", `${padding}<plays>`)),
   };
 }
 
@@ -112,7 +114,7 @@ export const LARGE_POSTS = {
   "1,000 finals without details": () => buildJsonPost((index) => buildFinal(index, 2)),
   "8 MB of whole simulated games": () =>
     buildJsonPost((index) => simulateGame(buildMatchup(index, 3))),
-  "A press-box file of 1,000 long plays": buildFilePost,
+  "A 1 MB press-box file with 1,000 plays": buildFilePost,
   "8 MB of the largest games": () => buildJsonPost(buildLargestGame),
   "1,000 games with 200 new names each": () =>
     buildJsonPost((index) =>

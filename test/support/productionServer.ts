@@ -36,6 +36,9 @@ export async function startProductionServer({ settings, nodeArguments = START_AR
       if (address) resolveUrl(address);
     });
     child.on("exit", (code) => reject(new Error(`The server exited with status ${code}.`)));
+  }).catch(async (error) => {
+    await dispose();
+    throw error;
   });
   const { context, close } = await openDataContext(
     variables.DATABASE_URL,

@@ -22,12 +22,15 @@ export function parseUpdate(
 
 /** The cost of a game without details, in rows. */
 const GAME_COST = 20;
+const TYPICAL_ROSTER_LENGTH = 80;
 const PLAY_CHARACTERS_PER_ROW = 100;
 
-/** Estimates the work of storing `parsed`, in units of one box line or roster entry. */
+/** Estimates the work of storing `parsed`, in units of one box line. */
 export function estimateUpdateCost(parsed: ParsedUpdate): number {
   if ("error" in parsed) return 1;
   const { plays = [], box = [], roster = [] } = parsed.update;
   const playCost = sumBy(plays, (play) => Math.ceil(play.text.length / PLAY_CHARACTERS_PER_ROW));
-  return GAME_COST + playCost + box.length + roster.length;
+  // Long rosters also lengthen the stored ones, which each later batch must load.
+  const rosterCost = roster.length * (1 + roster.length / TYPICAL_ROSTER_LENGTH);
+  return GAME_COST + playCost + box.length + rosterCost;
 }

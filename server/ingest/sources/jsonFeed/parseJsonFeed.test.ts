@@ -18,10 +18,21 @@ test("the largest valid game is accepted", () => {
   expect(parseGame(buildLargestGame(0))).toHaveProperty("update");
 });
 
+test("a game with too much play text is rejected", () => {
+  const game = buildLargestGame(0);
+  const plays = game.plays.map((play) => ({ ...play, text: play.text.repeat(2) }));
+  expect(parseGame({ ...game, plays }).error).toMatch(/^plays: .*150000 characters/);
+});
+
 test("a game with a huge list is rejected without validating each item", () => {
   expect(parseGame(buildSnapshot({ plays: Array(100_000).fill({}) })).error).toMatch(
     "50000 values",
   );
+});
+
+test("validation of a list stops at its first invalid item", () => {
+  const roster = [{ side: "home", name: "Al Roe" }, { side: "home" }, { side: "home" }];
+  expect(parseGame(buildSnapshot({ roster })).error.match(/roster\.\d/g)).toEqual(["roster.1"]);
 });
 
 test("a byte-order mark is ignored", () => {
