@@ -32,9 +32,7 @@ export function lockScorebookJobs(database: Database): Promise<void> {
 
 async function announceFinals(transaction: WriteTransaction, finals: Game[]): Promise<void> {
   if (finals.length === 0) return;
-  for (const { id, sport, date } of finals) {
-    transaction.publish(`game:${id}`, `scoreboard:${sport}:${date}`);
-  }
+  for (const { id } of finals) transaction.publish(`game:${id}`);
   const finalsBySeason = groupBy(finals, ({ sport, season }) => `${sport} ${season}`);
   for (const games of Object.values(finalsBySeason)) {
     if (!games[0]) continue;
