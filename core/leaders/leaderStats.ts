@@ -28,9 +28,19 @@ export const LEADER_STATS = Object.keys(SUPPORTING_KEYS) as LeaderStat[];
 const RATE_KEYS = ["AVG", "OBP", "SLG", "OPS", "ERA", "WHIP", "SORate"];
 const LOWEST_FIRST_KEYS = ["ERA", "WHIP"];
 
-export function parseLeaderStat(stat: LeaderStat) {
+function buildStatParts(stat: LeaderStat) {
   const [category, key] = stat.split(".") as [LeaderCategory, string];
   return { category, key, isRate: RATE_KEYS.includes(key), supportingKeys: SUPPORTING_KEYS[stat] };
+}
+
+type StatParts = ReturnType<typeof buildStatParts>;
+
+const STAT_PARTS = Object.fromEntries(
+  LEADER_STATS.map((stat) => [stat, buildStatParts(stat)]),
+) as Record<LeaderStat, StatParts>;
+
+export function parseLeaderStat(stat: LeaderStat): StatParts {
+  return STAT_PARTS[stat];
 }
 
 /** A total of 0 has no rank, but a rate of 0 has. */

@@ -1,5 +1,5 @@
 import { compareText } from "../format/compareText";
-import { getSortValue, isRankedValue, type LeaderStat, parseLeaderStat } from "./leaderStats";
+import { isLowestFirst, isRankedValue, type LeaderStat, parseLeaderStat } from "./leaderStats";
 
 interface Candidate {
   name: string;
@@ -16,12 +16,12 @@ export function rankLeaders<Item extends Candidate>(
   stat: LeaderStat,
   limit: number,
 ) {
-  const { key } = parseLeaderStat(stat);
+  const direction = isLowestFirst(parseLeaderStat(stat).key) ? 1 : -1;
   const sorted = candidates
     .filter(({ value }) => isRankedValue(stat, value))
     .sort(
       (first, second) =>
-        getSortValue(key, second.value) - getSortValue(key, first.value) ||
+        direction * (first.value - second.value) ||
         compareText(first.name, second.name) ||
         compareText(first.teamId, second.teamId),
     );

@@ -45,6 +45,7 @@ const GLOSSARY: Glossary = {
   ER: ["Earned runs", "Runs that scored without the help of an error or a passed ball."],
   BF: ["Batters faced"],
   NP: ["Pitches thrown"],
+  BK: ["Balks"],
   WP: ["Wild pitches"],
   ERA: [
     "Earned run average",

@@ -1,4 +1,4 @@
-import type { SeasonStats } from "../schemas/players";
+import type { SeasonLines, SeasonStats } from "../schemas/players";
 
 export type StatCategory = "batting" | "pitching" | "fielding";
 
@@ -18,6 +18,13 @@ export function countPlateAppearances({
   SH,
 }: Partial<Record<PlateAppearanceKey, number | null>>): number {
   return (AB ?? 0) + (BB ?? 0) + (HBP ?? 0) + (SF ?? 0) + (SH ?? 0);
+}
+
+/** Box scores list pitchers and defensive substitutes among the batters, with nothing but zeros. */
+export function hasPlayed(lines: SeasonLines, category: StatCategory): boolean {
+  const { batting } = lines;
+  if (category !== "batting" || batting.AB === null) return lines[category].G > 0;
+  return [countPlateAppearances(batting), batting.R, batting.SB, batting.CS].some(Boolean);
 }
 
 /** The line of `season`. A player who transferred has several, and this one has the most games. */

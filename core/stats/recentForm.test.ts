@@ -1,6 +1,11 @@
 import { expect, test } from "vitest";
 
-import { countHittingStreak, findSeasonHighs, listLoggedFinals } from "./recentForm";
+import {
+  countHittingStreak,
+  findSeasonHighs,
+  listCurrentEntries,
+  listLoggedFinals,
+} from "./recentForm";
 
 const buildFinals = (...statsList) =>
   statsList.map((stats, index) => ({ gameId: `${index}`, stats }));
@@ -8,6 +13,15 @@ const buildFinals = (...statsList) =>
 test("a live game is not among the finals", () => {
   const gameLog = ["live", "final"].map((status) => ({ status, batting: { H: 1 } }));
   expect(listLoggedFinals(gameLog, "batting")).toMatchObject([{ status: "final" }]);
+});
+
+test.each([
+  ["2025-03-02", ["2025-03-02"]],
+  ["2025-03-03", ["2025-03-02"]],
+  ["2025-03-04", []],
+])("on %s, the current games of March 1 and 2 are %j", (today, expected) => {
+  const gameLog = ["2025-03-02", "2025-03-01"].map((date) => ({ date, status: "final" }));
+  expect(listCurrentEntries(gameLog, today).map(({ date }) => date)).toEqual(expected);
 });
 
 test("a season high names its latest game and counts the games that reached it", () => {

@@ -1,3 +1,4 @@
+import { addDays } from "../format/dates";
 import type { LeaderCategory } from "../leaders/leaderStats";
 import type { GameLogEntry } from "../schemas/players";
 import type { BoxStats } from "./boxScore";
@@ -18,6 +19,12 @@ export function listLoggedFinals(gameLog: GameLogEntry[], category: LeaderCatego
     const stats = entry[category];
     return stats && entry.status === "final" ? { ...entry, stats } : [];
   });
+}
+
+/** The live games of `gameLog` and today's, or until there is one today, yesterday's. */
+export function listCurrentEntries(gameLog: GameLogEntry[], today: string): GameLogEntry[] {
+  const firstDate = gameLog.some(({ date }) => date >= today) ? today : addDays(today, -1);
+  return gameLog.filter(({ status, date }) => status === "live" || date >= firstDate);
 }
 
 /** The most in one game of each figure, with the games that reached it. A high of 0 is left out. */

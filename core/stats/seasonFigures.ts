@@ -21,8 +21,9 @@ function formatDecisions(line: SeasonLine): string {
   return decisions.includes(null) ? MISSING_FIGURE : decisions.join("-");
 }
 
-/** Formats a figure of `line`, or "W-L", with a star if it covers only some games. */
-export function formatFigure(line: SeasonLine, key: string): string {
+/** Formats a figure of `line`, or "W-L", with a star if a game lacks it or `isBoxMissing`. */
+export function formatFigure(line: SeasonLine, key: string, isBoxMissing = false): string {
   const text = key === "W-L" ? formatDecisions(line) : formatStat(key, getFigure(line, key));
-  return markPartial(text, getPartialGameCount(line, key) !== undefined);
+  const isPartial = isBoxMissing || getPartialGameCount(line, key) !== undefined;
+  return markPartial(text, isPartial && text !== MISSING_FIGURE);
 }

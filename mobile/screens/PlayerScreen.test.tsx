@@ -1,9 +1,12 @@
+import { getLocalDate } from "@chalkline/core/format/dates";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { PlayerScreen } from "@/screens/PlayerScreen";
 
 import { renderScreen } from "../../test/native/renderScreen";
+import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
 import { createFakeApi } from "../../test/support/fakeApi";
+import { buildBoxLine, buildPlay } from "../../test/support/gameDetailFixtures";
 import { buildPlayerStats } from "../../test/support/leaderFixtures";
 import { buildPlayer, buildPlayerDetail } from "../../test/support/seasonFixtures";
 
@@ -57,6 +60,39 @@ it("opens a stat's leaders from the player's ranks", async () => {
   const { getCurrentRoute } = renderPlayer();
   fireEvent.press(await screen.findByText("12th nationally · 3rd in the SEC"));
   expect(getCurrentRoute()).toMatchObject({ name: "LeaderTable", params: { stat: "batting.AVG" } });
+});
+
+it("shows today's line with each plate appearance", async () => {
+  const lines = [{ date: getLocalDate(Date.now()), gameId: "game-1", batting: { AB: 1, H: 1 } }];
+  const box = [
+    buildBoxLine({
+      playerId: "player-1",
+      name: "Al Pérez",
+      type: "bat",
+      side: "home",
+      stats: lines[0].batting,
+    }),
+  ];
+  const plays = [buildPlay({ text: "Pérez homered.", batterId: "player-1", result: "home_run" })];
+  const { fakeApi } = renderPlayer({ lines });
+  fakeApi.setResponse(
+    "GET /games/game-1",
+    buildGameDetail(buildGame({ status: "final" }), { box, plays }),
+  );
+  expect(await screen.findByText(/homered/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1 for 1/)).toBeOnTheScreen();
+});
+
+it("stars the headline figures and says why where the team lacks box scores", async () => {
+  const { coverage } = buildPlayerStats();
+  const finals = { gameCount: 3, lastDate: "2099-05-01" };
+  const { fakeApi } = renderPlayer();
+  fakeApi.setResponse(
+    "GET /players/player-1/stats",
+    buildPlayerStats({ coverage: { ...coverage, finals } }),
+  );
+  expect(await screen.findByText(/cover 1 of the team’s 3 games/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("AVG .333*")).toBeOnTheScreen();
 });
 
 it("sums up recent form", async () => {

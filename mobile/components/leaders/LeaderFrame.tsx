@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { LeaderParams } from "@/components/leaders/leaderParams";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { Chip } from "@/components/ui/Chip";
 import { ConferenceSheet } from "@/components/ui/ConferenceSheet";
 import { Screen } from "@/components/ui/Screen";
 import { type ContentWidth, SPACING } from "@/constants/layout";
@@ -54,29 +54,33 @@ export function LeaderFrame({
     >
       <View style={styles.filters}>
         {controls}
-        <ChipRow>
-          <Chip
-            label="Players"
-            isSelected={subject !== "teams"}
-            onPress={() => onChange({ subject: undefined })}
-          />
-          <Chip
-            label="Teams"
-            isSelected={subject === "teams"}
-            onPress={() => onChange({ subject: "teams" })}
-          />
-          <Chip
-            label="Nation"
-            isSelected={!conferenceId}
-            onPress={() => onChange({ conferenceId: undefined })}
-          />
-          <Chip
-            label={conferences.find(({ id }) => id === conferenceId)?.name ?? "Conference"}
-            hasMenu
-            isSelected={conferenceId !== undefined}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </ChipRow>
+        <View style={styles.chips}>
+          <View style={styles.chips}>
+            <Chip
+              label="Players"
+              isSelected={subject !== "teams"}
+              onPress={() => onChange({ subject: undefined })}
+            />
+            <Chip
+              label="Teams"
+              isSelected={subject === "teams"}
+              onPress={() => onChange({ subject: "teams" })}
+            />
+          </View>
+          <View style={styles.chips}>
+            <Chip
+              label="Nation"
+              isSelected={!conferenceId}
+              onPress={() => onChange({ conferenceId: undefined })}
+            />
+            <Chip
+              label={conferences.find(({ id }) => id === conferenceId)?.name ?? "Conference"}
+              hasMenu
+              isSelected={conferenceId !== undefined}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          </View>
+        </View>
       </View>
       {children}
       <ConferenceSheet
@@ -90,4 +94,7 @@ export function LeaderFrame({
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: SPACING.tight, marginBottom: -SPACING.gap } });
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.tight, marginBottom: -SPACING.gap },
+  chips: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.tight },
+});

@@ -48,7 +48,7 @@ export function LeaderStatPicker({ sport, value, onSelect }: LeaderStatPickerPro
         <Icon name="chevron-down" color="primary" />
       </Touchable>
       {definition?.description !== undefined && (
-        <Text variant="small" color="secondary">
+        <Text variant="small" color="secondary" style={styles.description}>
           {definition.description}
         </Text>
       )}
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.tight,
   },
+  description: { marginTop: -SPACING.tight, marginBottom: SPACING.tight },
   name: { flexShrink: 1 },
 });

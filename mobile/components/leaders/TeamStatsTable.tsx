@@ -3,8 +3,8 @@ import type { Sport } from "@chalkline/core/games/sports";
 import { describeTeamCoverage } from "@chalkline/core/leaders/coverage";
 import { isLowestFirst } from "@chalkline/core/leaders/leaderStats";
 import type { TeamStats } from "@chalkline/core/schemas/teamStats";
-import type { StatCategory } from "@chalkline/core/stats/playerRole";
-import { hasPlayed, sortByFigure } from "@chalkline/core/stats/teamTable";
+import { hasPlayed, type StatCategory } from "@chalkline/core/stats/playerRole";
+import { sortByFigure } from "@chalkline/core/stats/sortByFigure";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 

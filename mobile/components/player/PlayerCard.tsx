@@ -1,4 +1,5 @@
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
+import { listCurrentEntries } from "@chalkline/core/stats/recentForm";
 import { StyleSheet, View } from "react-native";
 
 import { PlayerBanner } from "@/components/player/PlayerBanner";
@@ -21,12 +22,11 @@ export function PlayerCard({
   headlineStats,
   onCompare,
 }: PlayerCardProps) {
-  const today = useToday();
-  const todayEntries = gameLog.filter(({ status, date }) => status === "live" || date >= today);
+  const currentEntries = listCurrentEntries(gameLog, useToday());
   return (
     <Card isFlush style={styles.card}>
       <PlayerBanner player={player} onCompare={onCompare} />
-      {todayEntries.map((entry) => (
+      {currentEntries.map((entry) => (
         <TodayGame key={entry.gameId} entry={entry} playerId={player.id} />
       ))}
       {headlineStats.length > 0 && (

@@ -1,4 +1,4 @@
-import { getPrimaryCategory, type StatCategory } from "@chalkline/core/stats/playerRole";
+import { getPrimaryCategory, hasPlayed, type StatCategory } from "@chalkline/core/stats/playerRole";
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
 import { getTeamSport } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
@@ -9,7 +9,7 @@ import { GameLog } from "@/components/player/GameLog";
 import { PlayerCard } from "@/components/player/PlayerCard";
 import { SeasonDetails } from "@/components/player/SeasonDetails";
 import { SeasonLine } from "@/components/player/SeasonLine";
-import { formatSeasonStats, HEADLINE_KEYS } from "@/components/player/seasonLines";
+import { listHeadlineStats } from "@/components/player/seasonLines";
 import { SeasonRanks } from "@/components/player/SeasonRanks";
 import type { PlayerSeason } from "@/components/player/usePlayerSeason";
 import { CATEGORY_OPTIONS, parseCategory } from "@/components/stats/categories";
@@ -37,7 +37,8 @@ export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: Player
 
   const primaryCategory = getPrimaryCategory(player.position, mainLine);
   const category = parseCategory(tab) ?? primaryCategory;
-  const careerLines = seasons.filter((stats) => stats[category].G > 0);
+  const careerLines = seasons.filter((stats) => hasPlayed(stats, category));
+  const hasOnlyZeros = careerLines.length === 0 && seasons.some((stats) => stats[category].G > 0);
   // A player who transferred during the season has a line for each team.
   const seasonLines = careerLines.filter((stats) => stats.season === season);
   const hasSeasonLine = mainLine !== undefined && seasonLines.length > 0;
@@ -46,11 +47,11 @@ export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: Player
     <>
       <PlayerCard
         detail={detail}
-        headlineStats={
-          mainLine?.[primaryCategory].G
-            ? formatSeasonStats(mainLine, primaryCategory, HEADLINE_KEYS[primaryCategory])
-            : []
-        }
+        headlineStats={listHeadlineStats(
+          mainLine,
+          primaryCategory,
+          statsQuery.currentData?.coverage,
+        )}
         onCompare={() =>
           navigation.navigate("Compare", { playerId: player.id, season, tab: category })
         }
@@ -90,7 +91,7 @@ export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: Player
         <EmptyState
           icon="stats-chart-outline"
           title={`No ${category} stats`}
-          message={`No final box score ${season ? `of ${season}` : "so far"} has a ${category} line for ${player.name}.`}
+          message={`No final box score ${season ? `of ${season}` : "so far"} shows ${player.name} ${category}.`}
         />
       )}
       {careerLines.length > 1 && (
@@ -98,7 +99,9 @@ export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: Player
           <CareerTable seasons={careerLines} sport={sport} category={category} />
         </Section>
       )}
-      <GameLog entries={gameLog} season={season} category={category} getTeam={getTeam} />
+      {!hasOnlyZeros && (
+        <GameLog entries={gameLog} season={season} category={category} getTeam={getTeam} />
+      )}
     </SplitLayout>
   );
 }

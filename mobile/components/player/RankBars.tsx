@@ -1,5 +1,6 @@
 import { formatOrdinal } from "@chalkline/core/format/innings";
 import { getTeamSport } from "@chalkline/core/games/sports";
+import { hasMissingGames } from "@chalkline/core/leaders/coverage";
 import { isQualified, QUALIFYING_RULES } from "@chalkline/core/leaders/eligibility";
 import { type LeaderCategory, parseLeaderStat } from "@chalkline/core/leaders/leaderStats";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
@@ -21,7 +22,7 @@ import { SPACING } from "@/constants/layout";
 import { useTeams } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
 
-const COLLAPSED_COUNT = 4;
+const COLLAPSED_COUNT = 5;
 
 /** "12th nationally · 3rd in the SEC" */
 function describeRank({ nationalRank, conferenceRank }: PlayerRank, conferenceName?: string) {
@@ -66,7 +67,13 @@ export function RankBars({ stats, lines, category }: RankBarsProps) {
               {describeRank(rank, conference?.name)}
             </Text>
           </View>
-          <Text variant="figure">{formatFigure(lines[category], parseLeaderStat(stat).key)}</Text>
+          <Text variant="figure">
+            {formatFigure(
+              lines[category],
+              parseLeaderStat(stat).key,
+              hasMissingGames(coverage, category),
+            )}
+          </Text>
           <Icon name="chevron-forward" size={16} color="secondary" />
         </View>
         {percentile !== null && (

@@ -41,7 +41,7 @@ export function SeasonHighs({ finals, sport, category }: SeasonHighsProps) {
             <View style={styles.labels}>
               <Text variant="label">{getStatName(getStatLabel(key, sport), category)}</Text>
               <Text variant="meta" color="secondary">
-                {gameCount > 1 && `${gameCount} times, last `}
+                {gameCount > 1 && `In ${gameCount} games, last `}
                 {describeOpponent(game, getTeam)} on {formatMonthDay(game.date)}
               </Text>
             </View>

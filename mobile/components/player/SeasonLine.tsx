@@ -41,6 +41,6 @@ export function SeasonLine({ stats, category }: { stats: SeasonStats; category: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  cell: { flex: 1, paddingVertical: 9 },
+  cell: { width: "25%", paddingVertical: 9 },
   figure: { gap: 0 },
 });

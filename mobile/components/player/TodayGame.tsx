@@ -1,10 +1,12 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
+import { formatInningsPitched } from "@chalkline/core/format/innings";
 import { formatGameStatus } from "@chalkline/core/games/gameStatus";
 import { getTeamSport } from "@chalkline/core/games/sports";
 import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
 import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
+import { countPlateAppearances } from "@chalkline/core/stats/playerRole";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
@@ -17,11 +19,20 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import { useToday } from "@/hooks/useClock";
+import { useGameLongPoll } from "@/hooks/useGameLongPoll";
 import { usePolling } from "@/hooks/usePolling";
 import { useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { useGetGameQuery } from "@/slices/games";
 import { joinDetails } from "@/utils/joinDetails";
+
+function listLoggedLines({ batting, pitching }: GameLogEntry) {
+  const IP = pitching?.outs === undefined ? undefined : formatInningsPitched(pitching.outs);
+  return [
+    batting && ({ type: "bat", stats: batting } as const),
+    pitching && ({ type: "pitch", stats: { ...pitching, IP } } as const),
+  ].filter((line) => line !== null);
+}
 
 /** A player's line and plate appearances in one of today's games. */
 export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: string }) {
@@ -33,9 +44,14 @@ export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: 
   const query = useGetGameQuery(gameId);
   const detail = query.currentData;
   usePolling(query, detail && [detail.game]);
+  useGameLongPoll(gameId, detail?.game);
 
   const result = formatResult(detail ? getTeamScore(detail.game, teamId) : entry);
-  const lines = detail?.box.filter((line) => line.playerId === playerId) ?? [];
+  const lines = detail?.box.filter((line) => line.playerId === playerId) ?? listLoggedLines(entry);
+  // Box scores list a pitcher who did not bat among the batters too.
+  const shownLines = lines.filter(
+    (line) => lines.length === 1 || line.type === "pitch" || countPlateAppearances(line.stats) > 0,
+  );
   return (
     <View style={styles.game}>
       <Touchable onPress={() => navigation.navigate("Game", { gameId })} style={styles.header}>
@@ -46,7 +62,7 @@ export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: 
               gameNumber > 1 && `Game ${gameNumber}`,
             )}
           </Text>
-          {lines.map((line) => (
+          {shownLines.map((line) => (
             <Text key={line.type} variant="section">
               {summarizeBoxLine(line)}
             </Text>
@@ -76,6 +92,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.tight,
     padding: SPACING.medium,
   },
-  appearances: { borderTopWidth: 1, borderTopColor: colors.border },
+  appearances: {
+    paddingHorizontal: SPACING.medium,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   labels: { flex: 1, gap: 2 },
 }));

@@ -1,5 +1,7 @@
 import { getStatLabel } from "@chalkline/core/format/statFormat";
 import { getTeamSport } from "@chalkline/core/games/sports";
+import { hasMissingGames } from "@chalkline/core/leaders/coverage";
+import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import { formatFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigures";
@@ -17,10 +19,11 @@ export const SEASON_LINE_KEYS: Record<StatCategory, string[][]> = {
     ["SB", "CS", "SF", "SH"],
   ],
   pitching: [
-    ["W-L", "SV", "ERA", "WHIP", "SORate"],
-    ["G", "GS", "outs", "BF"],
+    ["W-L", "ERA", "WHIP", "SORate"],
+    ["G", "GS", "SV", "outs"],
     ["H", "R", "ER", "HR"],
     ["SO", "BB", "HBP", "WP"],
+    ["BF", "NP", "BK"],
   ],
   fielding: [
     ["PO", "A", "E", "FPCT"],
@@ -28,7 +31,7 @@ export const SEASON_LINE_KEYS: Record<StatCategory, string[][]> = {
   ],
 };
 
-export const HEADLINE_KEYS: Record<StatCategory, string[]> = {
+const HEADLINE_KEYS: Record<StatCategory, string[]> = {
   batting: ["AVG", "HR", "RBI", "OPS"],
   pitching: ["ERA", "outs", "SO", "WHIP"],
   fielding: ["PO", "A", "E", "FPCT"],
@@ -43,12 +46,24 @@ export function formatSeasonStats(
   stats: SeasonStats,
   category: StatCategory,
   keys: string[],
+  isBoxMissing = false,
 ): SeasonStat[] {
   return keys.map((key) => ({
     label: getStatLabel(key, getTeamSport(stats.teamId)),
-    value: formatFigure(stats[category], key),
+    value: formatFigure(stats[category], key, isBoxMissing),
     gameCount: getPartialGameCount(stats[category], key),
   }));
+}
+
+/** The figures on a player's card, starred if the team lacks a box score. */
+export function listHeadlineStats(
+  stats: SeasonStats | undefined,
+  category: StatCategory,
+  coverage: TeamCoverage | undefined,
+): Stat[] {
+  if (!stats?.[category].G) return [];
+  const isBoxMissing = coverage && hasMissingGames(coverage, category);
+  return formatSeasonStats(stats, category, HEADLINE_KEYS[category], isBoxMissing);
 }
 
 /** The footnote to the starred figures: "ERA, WHIP: 3 of 20 games." Null if there are none. */

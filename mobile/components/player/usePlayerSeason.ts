@@ -1,7 +1,11 @@
+import { getTeamSport } from "@chalkline/core/games/sports";
+import { hasTeam } from "@chalkline/core/seasons/gameGroups";
 import { findMainLine } from "@chalkline/core/stats/playerRole";
 import { skipToken } from "@reduxjs/toolkit/query";
 
+import { useToday } from "@/hooks/useClock";
 import { usePolling } from "@/hooks/usePolling";
+import { useGetScoreboardQuery } from "@/slices/games";
 import { useGetPlayerQuery, useGetPlayerStatsQuery } from "@/slices/players";
 
 /** Loads and polls a player in `requestedSeason`, or if they have no such season, in their latest. */
@@ -17,7 +21,19 @@ export function usePlayerSeason(playerId: string | undefined, requestedSeason: n
     mainLine ? { playerId: mainLine.playerId, season: mainLine.season } : skipToken,
   );
 
-  const polledGames = gameLog.map(({ status, date }) => ({ status, date, startTime: null }));
+  // The log lacks today's game until the player enters it.
+  const today = useToday();
+  const scoreboard = useGetScoreboardQuery(
+    player ? { sport: getTeamSport(player.teamId), date: today } : skipToken,
+  );
+  const teamGames = scoreboard.currentData?.games.filter(
+    (game) => player && hasTeam(game, player.teamId),
+  );
+  const polledGames = [
+    ...(teamGames ?? []),
+    ...gameLog.map(({ status, date }) => ({ status, date, startTime: null })),
+  ];
+  usePolling(scoreboard);
   usePolling(query, polledGames);
   usePolling(statsQuery, polledGames);
   return { query, statsQuery, player, seasons, season, mainLine };

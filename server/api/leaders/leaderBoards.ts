@@ -16,17 +16,33 @@ import { getFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigu
 
 import { resolveSeason } from "../../catalog/seasons/seasons";
 import type { DataContext } from "../../platform/context";
-import { type CandidatePool, loadCandidatePool } from "./candidates";
+import { type Candidate, type CandidatePool, loadCandidatePool } from "./candidates";
 
 const LIST_LENGTH = 100;
 const SUMMARY_LENGTH = 5;
+
+function buildLeader(
+  { stat, line, ...leader }: Candidate & { rank: number },
+  isBoxMissing: boolean,
+): Leader {
+  const { key, supportingKeys } = parseLeaderStat(stat);
+  const isPartialKey = (figureKey: string) => getPartialGameCount(line, figureKey) !== undefined;
+  // A team's wins come from its scores.
+  const needsBoxScores = leader.playerId !== null || key !== "W";
+  return {
+    ...leader,
+    isPartial: isPartialKey(key) || (needsBoxScores && isBoxMissing),
+    figures: Object.fromEntries(supportingKeys.map((other) => [other, getFigure(line, other)])),
+    partialKeys: supportingKeys.filter(isPartialKey),
+  };
+}
 
 function buildBoard(
   { teams, candidates }: CandidatePool,
   stat: LeaderStat,
   limit: number,
 ): LeaderBoard {
-  const { category, key, supportingKeys } = parseLeaderStat(stat);
+  const { category } = parseLeaderStat(stat);
   const incompleteTeamIds = new Set(
     teams.filter((team) => hasMissingGames(team.coverage, category)).map((team) => team.id),
   );
@@ -34,17 +50,8 @@ function buildBoard(
   const { leaders, moreTiedCount } = rankLeaders(statCandidates, stat, limit);
   return {
     stat,
+    leaders: leaders.map((leader) => buildLeader(leader, incompleteTeamIds.has(leader.teamId))),
     moreTiedCount,
-    leaders: leaders.map(({ rank, playerId, name, teamId, value, line }) => ({
-      rank,
-      playerId,
-      name,
-      teamId,
-      value,
-      isPartial: incompleteTeamIds.has(teamId) || getPartialGameCount(line, key) !== undefined,
-      figures: Object.fromEntries(supportingKeys.map((other) => [other, getFigure(line, other)])),
-      partialKeys: supportingKeys.filter((other) => getPartialGameCount(line, other) !== undefined),
-    })),
   };
 }
 
