@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { View } from "react-native";
 
 import type { TabScreenProps } from "@/app/routes";
@@ -26,24 +26,23 @@ const TOGGLE_ROW_HEIGHT = 58;
 /** One element for every render, so that React skips the articles when the games change. */
 const newsSection = <NewsSection />;
 
+const ScoresSportToggle = memo(function ScoresSportToggle() {
+  const styles = useStyles();
+  const style = useIsWideLayout() ? styles.wideToggle : styles.toggle;
+  const [sport, selectSport] = useSport();
+  return <SportToggle value={sport} onChange={selectSport} style={style} />;
+});
+
 export function DashboardScreen(screenProps: TabScreenProps<"Scores">) {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  const [sport, selectSport] = useSport();
+  const [sport] = useSport();
   const { date, today, selectDate } = useScoreboardDate(screenProps);
   const [filter, selectFilter] = useScoreboardFilter(sport, date);
   const scoreboard = useScoreboard(sport, date, filter);
   const headerFold = useHeaderFold(HERO_HEIGHT + (isWideLayout ? 0 : TOGGLE_ROW_HEIGHT));
   const bracketCard = useMemo(() => <BracketCard sport={sport} date={date} />, [sport, date]);
   usePreloadScreens(!scoreboard.isLoading);
-
-  const sportToggle = (
-    <SportToggle
-      value={sport}
-      onChange={selectSport}
-      style={isWideLayout ? styles.wideToggle : styles.toggle}
-    />
-  );
 
   return (
     <View style={styles.screen}>
@@ -53,13 +52,13 @@ export function DashboardScreen(screenProps: TabScreenProps<"Scores">) {
         foldingContent={
           <>
             <ScoresHero />
-            {!isWideLayout && sportToggle}
+            {!isWideLayout && <ScoresSportToggle />}
           </>
         }
       >
         <View style={styles.controls}>
           <View style={styles.dateRow}>
-            {isWideLayout && sportToggle}
+            {isWideLayout && <ScoresSportToggle />}
             <DateSelector sport={sport} date={date} today={today} onSelect={selectDate} />
           </View>
           <FilterChips

@@ -22,7 +22,7 @@ export function FollowedGame({ playerLines = [], ...rowProps }: FollowedGameProp
       {playerLines.length > 0 && (
         <View style={styles.lines}>
           {playerLines.map((line) => (
-            <Text key={line} variant="cardTitle">
+            <Text key={line} variant="label" style={styles.line}>
               {line}
             </Text>
           ))}
@@ -46,4 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  line: { fontWeight: "800" },
 }));

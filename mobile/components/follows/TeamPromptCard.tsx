@@ -46,7 +46,7 @@ export const TeamPromptCard = memo(function TeamPromptCard({
         <Text variant="small" color="secondary">
           {hasFollows
             ? "Tap a star on any game to add another."
-            : "Your teams’ games go to the top, in baseball and softball."}
+            : "Put their baseball and softball games first."}
         </Text>
       </View>
       <View style={styles.actions}>

@@ -20,13 +20,12 @@ export function GameCardStatus({ game }: { game: Game }) {
       </Text>
     );
   }
-  if (game.status !== "live") return <Pill label={status} style={styles.pill} />;
 
   const situation = getSituation(game);
   const caption = formatCountAndOuts(game) || (situation?.bases === null ? "Score only" : "");
   return (
     <>
-      <Pill label={status} accent="live" style={styles.pill} />
+      <Pill label={status} accent={game.status === "live" ? "live" : "slate"} style={styles.pill} />
       {situation?.bases && <BasesDiamond bases={situation.bases} />}
       {caption !== "" && (
         <Text

@@ -59,7 +59,6 @@ export function GameCardTeam({ game, side, team }: { game: Game; side: Side; tea
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
-    marginLeft: -2,
     flexDirection: "row",
     alignItems: "center",
     pointerEvents: "box-none",

@@ -89,7 +89,12 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  compact: { minWidth: MIN_TOUCH_SIZE, justifyContent: "center", gap: 2, paddingHorizontal: 9 },
+  compact: {
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    gap: 2,
+    paddingHorizontal: SPACING.gap,
+  },
   highlighted: { backgroundColor: accents.amber.tint, borderColor: colors.warning },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   label: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import type { ColorName } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { createThemedStyles } from "@/hooks/useTheme";
 
 export type TextVariant = keyof typeof variants;
 
@@ -11,15 +11,20 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = "body", color = "text", style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[styles.text, variants[variant], { color: colors[color] }, style]}
+      style={[styles.text, variants[variant], colorStyles[color], style]}
     />
   );
 }
+
+/** On the web, an inline color would be compiled and compared on every render. */
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({ text: { fontVariant: ["tabular-nums"] } });
 
