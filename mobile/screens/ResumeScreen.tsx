@@ -44,10 +44,6 @@ export function ResumeScreen({ navigation, route: { params } }: ScreenProps<"Res
       <>
         <ResumeHeader team={team} rating={rating} dates={dates} />
         {projection && <ProjectionCard rating={rating} projection={projection} getTeam={getTeam} />}
-      </>
-    );
-    return (
-      <SplitLayout sidebar={sidebar}>
         <Section title="Best wins">
           <ResumeGameList games={listBestWins(games)} getTeam={getTeam} emptyMessage="No wins." />
         </Section>
@@ -58,6 +54,10 @@ export function ResumeScreen({ navigation, route: { params } }: ScreenProps<"Res
             emptyMessage="Unbeaten."
           />
         </Section>
+      </>
+    );
+    return (
+      <SplitLayout sidebar={sidebar}>
         <QuadrantGames sport={sport} rating={rating} games={games} getTeam={getTeam} />
       </SplitLayout>
     );

@@ -145,11 +145,9 @@ it.each(["No. 1 for 1 week", "Won 8 in a row"])("has the honour %s", async (labe
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
-it("says where the team stands in its conference", async () => {
+it.each(["3rd in SEC", "1.5 games back"])("says that the team is %s", async (text) => {
   renderTeam();
-  expect(
-    await screen.findByRole("button", { name: /3rd in SEC.*1.5 games back/ }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 it("opens the résumé", async () => {

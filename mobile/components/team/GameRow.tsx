@@ -21,6 +21,8 @@ import { useLatestGame } from "@/hooks/useLatestGame";
 import type { GetTeam } from "@/hooks/useTeams";
 import { joinDetails } from "@/utils/joinDetails";
 
+const MARK_SIZE = 32;
+
 interface GameRowProps {
   game: Game;
   /** The team from whose side the game is told. */
@@ -52,46 +54,54 @@ export function GameRow({
   ];
 
   return (
-    <Touchable onPress={() => navigation.navigate("Game", { gameId: game.id })} style={styles.row}>
-      <TeamMark team={opponent} />
-      <View style={styles.labels}>
-        <OpponentName
-          name={opponent.name}
-          site={getSite(game, teamId)}
-          pollRank={opponent.pollRank}
-        />
-        <Text variant="meta" color="secondary">
-          {joinDetails(...details)}
-        </Text>
-        <GameKind game={game} />
+    <Touchable
+      onPress={() => navigation.navigate("Game", { gameId: game.id })}
+      style={styles.target}
+    >
+      <View style={styles.row}>
+        <TeamMark team={opponent} size={MARK_SIZE} />
+        <View style={styles.labels}>
+          <OpponentName
+            name={opponent.name}
+            site={getSite(game, teamId)}
+            pollRank={opponent.pollRank}
+          />
+          <Text variant="meta" color="secondary">
+            {joinDetails(...details)}
+          </Text>
+        </View>
+        <View style={game.status === "live" ? styles.liveResult : styles.row}>
+          {game.status === "live" && <Pill label={status} accent="live" />}
+          {hasResult && (
+            <OutcomePill label={getOutcome(teamRuns, opponentRuns)} style={styles.outcome} />
+          )}
+          {hasScore && (
+            <Text variant="label" style={styles.score}>
+              {`${teamRuns}–${opponentRuns}`}
+            </Text>
+          )}
+          {!hasScore && game.status !== "live" && (
+            <Text variant="smallLabel" color="secondary">
+              {status}
+            </Text>
+          )}
+        </View>
       </View>
-      {game.status === "live" && <Pill label={status} accent="live" />}
-      {hasResult && (
-        <OutcomePill label={getOutcome(teamRuns, opponentRuns)} style={styles.outcome} />
-      )}
-      {hasScore && (
-        <Text variant="label" style={styles.score}>
-          {`${teamRuns}–${opponentRuns}`}
-        </Text>
-      )}
-      {!hasScore && game.status !== "live" && (
-        <Text variant="smallLabel" color="secondary">
-          {status}
-        </Text>
-      )}
+      <GameKind game={game} style={styles.kind} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  target: {
     minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.gap,
+    justifyContent: "center",
     paddingHorizontal: SPACING.medium,
     paddingVertical: SPACING.gap,
   },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  liveResult: { flexDirection: "column-reverse", alignItems: "flex-end", gap: 2 },
+  kind: { marginLeft: MARK_SIZE + SPACING.gap + 2 },
   labels: { flex: 1, marginLeft: 2 },
   outcome: { minWidth: 30, justifyContent: "center" },
   score: { minWidth: 46, textAlign: "right", fontWeight: "800" },
