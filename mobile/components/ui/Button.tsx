@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
@@ -14,9 +14,8 @@ const LABEL_COLORS = {
   danger: "loss",
 } as const;
 
-interface ButtonProps {
+interface ButtonProps extends PressProps {
   label: string;
-  onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   isLoading?: boolean;

@@ -1,20 +1,20 @@
 import { View, type ViewProps } from "react-native";
 
-import { Touchable } from "@/components/ui/Touchable";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/layout";
 import { SHADOWS } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-interface CardProps extends ViewProps {
-  onPress?: () => void;
+interface CardProps extends ViewProps, PressProps {
   /** Removes the padding, for rows that reach the card's edges. */
   isFlush?: boolean;
 }
 
-export function Card({ onPress, isFlush, style, ...props }: CardProps) {
+export function Card({ link, onPress, isFlush, style, ...props }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, isFlush ? styles.flush : styles.padded, style];
-  if (onPress) return <Touchable {...props} onPress={onPress} style={cardStyle} />;
+  if (link || onPress)
+    return <Touchable {...props} link={link} onPress={onPress} style={cardStyle} />;
   return <View {...props} style={cardStyle} />;
 }
 

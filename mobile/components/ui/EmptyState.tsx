@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import type { PressProps } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import type { AccentName } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
@@ -12,7 +13,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   accent?: AccentName;
-  action?: { label: string; onPress: () => void };
+  action?: PressProps & { label: string };
 }
 
 export function EmptyState({ icon, title, message, accent = "primary", action }: EmptyStateProps) {

@@ -2,11 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import type { PressProps } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 
 interface SectionHeaderProps {
   title: string;
-  action?: { label: string; onPress: () => void };
+  action?: PressProps & { label: string };
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {

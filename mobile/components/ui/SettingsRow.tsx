@@ -4,22 +4,29 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 import type { AccentName } from "@/constants/theme";
 
-interface SettingsRowProps {
+interface SettingsRowProps extends PressProps {
   icon: IconName;
   label: string;
   hint?: string;
   accent?: AccentName;
   /** A `Toggle`, a `Pill` or a value, at the end of the row. */
   control?: ReactNode;
-  /** Makes the row a button with a chevron. */
-  onPress?: () => void;
 }
 
-export function SettingsRow({ icon, label, hint, accent, control, onPress }: SettingsRowProps) {
+/** A row with `link` or `onPress` ends in a chevron. */
+export function SettingsRow({
+  icon,
+  label,
+  hint,
+  accent,
+  control,
+  link,
+  onPress,
+}: SettingsRowProps) {
   const content = (
     <>
       <IconTile icon={icon} accent={accent} />
@@ -34,9 +41,9 @@ export function SettingsRow({ icon, label, hint, accent, control, onPress }: Set
       {control}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!link && !onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable link={link} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" size={18} color="secondary" />
     </Touchable>

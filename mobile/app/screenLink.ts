@@ -1,0 +1,22 @@
+import { CommonActions, type LinkProps } from "@react-navigation/native";
+
+import type { RootStackParams } from "@/app/routes";
+
+/** A destination in the app. `screen` and `params` give its address, and `action` opens it. */
+export type ScreenLink = LinkProps<RootStackParams>;
+
+interface LinkOptions {
+  /** Goes back to the screen if it is already in the stack. */
+  pop?: boolean;
+}
+
+type LinkArguments = {
+  [Name in keyof RootStackParams]: undefined extends RootStackParams[Name]
+    ? [screen: Name, params?: RootStackParams[Name], options?: LinkOptions]
+    : [screen: Name, params: RootStackParams[Name], options?: LinkOptions];
+}[keyof RootStackParams];
+
+/** Builds a control's `link` prop from the arguments that `navigation.navigate` takes. */
+export function buildLink(...[screen, params, options]: LinkArguments): ScreenLink {
+  return { screen, params, action: CommonActions.navigate(screen, params, options) } as ScreenLink;
+}
