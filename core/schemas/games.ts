@@ -110,17 +110,8 @@ export type LineScore = z.infer<typeof lineScoreSchema>;
 export const scoreboardQuerySchema = z.object({ sport: sportSchema, date: dateSchema });
 export type ScoreboardQuery = z.infer<typeof scoreboardQuerySchema>;
 
-const scoreboardGameSchema = gameSchema.extend({
-  decisions: z
-    .array(z.string().nullable())
-    .length(3)
-    .nullish()
-    .describe("The surnames of a final's winning, losing and saving pitchers."),
-});
-export type ScoreboardGame = z.infer<typeof scoreboardGameSchema>;
-
 /** `GET /games?sport&date` */
-export const scoreboardSchema = z.object({ games: z.array(scoreboardGameSchema) });
+export const scoreboardSchema = z.object({ games: z.array(gameSchema) });
 export type Scoreboard = z.infer<typeof scoreboardSchema>;
 
 /** `GET /games/dates?sport`: every date with games, ascending. */

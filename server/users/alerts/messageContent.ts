@@ -4,10 +4,10 @@ import {
   formatScoreLine,
   getWinningSide,
 } from "@chalkline/core/games/gameStatus";
-import { formatInningsPitched } from "@chalkline/core/format/innings";
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { BattingStats, PitchingStats } from "@chalkline/core/schemas/stats";
 import { SPORT_LABELS } from "@chalkline/core/games/sports";
+import { formatBattingLine, formatPitchingLine } from "@chalkline/core/stats/lineText";
 import type { StakesDescription } from "@chalkline/core/tournaments/describeStakes";
 
 import type { MessageContent } from "./messages";
@@ -23,9 +23,6 @@ interface PlayerLine {
   type: "bat" | "pitch" | "field";
   stats: BattingStats & PitchingStats;
 }
-
-const BATTING_STAT_NAMES = ["HR", "RBI", "R", "BB", "SB"] as const;
-const PITCHING_STAT_NAMES = ["H", "ER", "BB", "SO"] as const;
 
 function buildBody({ sport }: Game, ...parts: (string | undefined)[]): string {
   return [SPORT_LABELS[sport], ...parts].filter(Boolean).join(" · ");
@@ -69,24 +66,6 @@ export function buildFinalMessage({ game, teamNames, stakes }: Matchup): Message
 export function buildCorrectionMessage(matchup: Matchup): MessageContent {
   const finalMessage = buildFinalMessage(matchup);
   return { ...finalMessage, title: `Score corrected · ${finalMessage.title}` };
-}
-
-/** "2-for-4, 1 HR, 3 RBI", or "" for a player who neither batted nor ran. */
-function formatBattingLine(stats: BattingStats): string {
-  const counts = BATTING_STAT_NAMES.filter((name) => stats[name]).map(
-    (name) => `${stats[name]} ${name}`,
-  );
-  const hasAtBats = Boolean(stats.AB) && stats.H !== undefined;
-  return (hasAtBats ? [`${stats.H}-for-${stats.AB}`, ...counts] : counts).join(", ");
-}
-
-/** "6.2 IP, 3 H, 1 ER, 2 BB, 9 SO", without the statistics that are unknown. */
-function formatPitchingLine(stats: PitchingStats): string {
-  const counts = PITCHING_STAT_NAMES.filter((name) => stats[name] !== undefined).map(
-    (name) => `${stats[name]} ${name}`,
-  );
-  if (stats.outs !== undefined) counts.unshift(`${formatInningsPitched(stats.outs)} IP`);
-  return counts.join(", ");
 }
 
 /** `lines` are one player's box lines. Returns null if they hold no statistic. */
