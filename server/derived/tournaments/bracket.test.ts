@@ -69,7 +69,7 @@ describe("with the field set", () => {
 test.each([
   ["baseball-lsu", "A team can play in only one opener."],
   ["softball-texas", "softball-texas is not a Division I baseball team."],
-])("a field whose first home team is %s is refused", async (homeId, expectedMessage) => {
+])("a field whose first home team is %s is rejected", async (homeId, expectedMessage) => {
   const field = buildField(DATE);
   field.openers[0].homeId = homeId;
   expect((await putField(server, field)).body.error.message).toBe(expectedMessage);
