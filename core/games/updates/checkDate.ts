@@ -25,5 +25,9 @@ export function findDateError(
   if (hasStarted(update) && Date.parse(newDate) > now.getTime() + MAX_RESULT_LEAD_MS) {
     return `The date ${newDate} is more than two days ahead, so the game cannot be ${update.status}.`;
   }
+  // A team's key has limits per season, so the number of its seasons needs a bound too.
+  if (source.teamId && dayjs(date).subtract(1, "year").isAfter(now)) {
+    return `The date ${date} is more than a year ahead.`;
+  }
   return null;
 }
