@@ -69,6 +69,7 @@ const GLOSSARY: Glossary = {
   PCT: ["Winning percentage", "Wins divided by wins and losses. Ties are left out."],
   GB: ["Games back", "How many wins over the leader it would take to draw level."],
   STRK: ["Streak", "Wins (W) or losses (L) in a row."],
+  POWER: ["Power index", "Chalkline’s own ranking, from every result and its margin."],
   RPI: [
     "Rating percentage index",
     "A team’s winning percentage, weighed with its opponents’ and their opponents’.",

@@ -101,7 +101,7 @@ it("sums up recent form", async () => {
 });
 
 it("explains an abbreviation of the season line on a tap", async () => {
-  renderPlayer();
+  renderPlayer({ lines: [{ batting: { AB: 3 } }] });
   fireEvent.press(await screen.findByText("IBB"));
   expect(screen.getByText("IBB Intentional walks")).toBeOnTheScreen();
 });

@@ -1,7 +1,15 @@
 import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "./games";
 
-export const DERIVED_TABLES = ["rankings", "standings", "head_to_head", "season_stats"];
+export const DERIVED_TABLES = [
+  "rankings",
+  "standings",
+  "head_to_head",
+  "season_stats",
+  "team_stats",
+  "leader_values",
+  "stat_distributions",
+];
 
 /** A 5–2 home win of Texas over UC Davis, unless `overrides` say otherwise. */
 export function buildFinalSnapshot(overrides = {}) {

@@ -14,10 +14,13 @@ interface LeaderNotesProps {
 
 /** Says who is left out of the leaders, and why. */
 export function LeaderNotes({ category, coverage, hasQualifyingRule }: LeaderNotesProps) {
+  const { teamCount, unrankedTeamCount } = coverage[category];
   const warning = describeLeaderCoverage(coverage[category], category);
   return (
     <>
-      {warning !== null && <Notice tone="warning" message={warning} />}
+      {warning !== null && (
+        <Notice tone={unrankedTeamCount === teamCount ? "warning" : "info"} message={warning} />
+      )}
       {hasQualifyingRule && <Footnote>{QUALIFYING_RULES[category]}</Footnote>}
     </>
   );

@@ -72,6 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { letterSpacing: 0 },
   bar: {
     width: "72%",
+    maxWidth: 32,
     minHeight: 2,
     justifyContent: "flex-end",
     borderRadius: 5,

@@ -10,7 +10,7 @@ test("a figure that covers only some games is starred, with their number", async
     starter: true,
     stats,
   }));
-  const stats = calculateSeasonLines(appearances, "softball");
+  const stats = { teamId: "softball-texas", ...calculateSeasonLines(appearances, "softball") };
   renderScreen(() => <SeasonLine stats={stats} category="pitching" />);
   expect(await screen.findByLabelText("ERA 2.00*")).toBeOnTheScreen();
   expect(screen.getByText(/ERA, IP, ER: 1 of 2 games/)).toBeOnTheScreen();

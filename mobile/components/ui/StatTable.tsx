@@ -106,6 +106,11 @@ export function StatTable<Row>({
       {sortDefinition && !keyProps && (
         <View style={styles.sortCaption}>
           <StatDefinitionText definition={sortDefinition} />
+          {sortDefinition.description === undefined && (
+            <Text variant="small" color="secondary">
+              Tap a heading to sort.
+            </Text>
+          )}
         </View>
       )}
       <View style={styles.body}>
