@@ -5,6 +5,7 @@ import type { Routes } from "./routes";
 
 /** Expo names the files under these paths by a hash of their content. */
 const HASHED_ASSET_PATH = /^\/app\/(_expo|assets)\//;
+const SERVICE_WORKER_PATH = "/app/service-worker.js";
 
 /** Serves the exported web app under /app/, with index.html for every screen's address. */
 export async function registerWebApp(app: Routes, directory: string): Promise<void> {
@@ -26,6 +27,7 @@ export async function registerWebApp(app: Routes, directory: string): Promise<vo
           "cache-control",
           isImmutable ? "public, max-age=31536000, immutable" : "no-cache",
         );
+        if (request.url === SERVICE_WORKER_PATH) reply.header("service-worker-allowed", "/");
       });
       routes.setNotFoundHandler((request, reply) => {
         if (HASHED_ASSET_PATH.test(request.url)) throw createNotFoundError("file");
