@@ -1,11 +1,14 @@
+import { calendarFeature } from "./api/calendar/feature";
 import { dataCheckFeature } from "./api/dataCheck/feature";
 import { decisionsFeature } from "./api/decisions/feature";
 import { gamesFeature } from "./api/games/feature";
 import { leadersFeature } from "./api/leaders/feature";
+import { linkPreviewsFeature } from "./api/linkPreviews/feature";
 import { newsFeature } from "./api/news/feature";
 import { playersFeature } from "./api/players/feature";
 import { previewsFeature } from "./api/previews/feature";
 import { searchFeature } from "./api/search/feature";
+import { sitemapFeature } from "./api/sitemap/feature";
 import { teamsFeature } from "./api/teams/feature";
 import { teamStatsFeature } from "./api/teamStats/feature";
 import { playerIdentityFeature } from "./catalog/players/feature";
@@ -78,4 +81,7 @@ export const FEATURES: Feature[] = [
   teamStatsFeature,
   searchFeature,
   newsFeature,
+  calendarFeature,
+  linkPreviewsFeature,
+  sitemapFeature,
 ];

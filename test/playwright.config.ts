@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: "America/Chicago",
     locale: "en-US",
+    // A service worker would hide requests from `page.route`, and precache in every test.
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },

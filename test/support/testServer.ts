@@ -1,3 +1,4 @@
+import { renderPicture } from "../../server/api/linkPreviews/renderPicture";
 import { systemClock } from "../../server/platform/clock";
 import { parseJsonFeed } from "../../server/ingest/sources/jsonFeed/parseJsonFeed";
 import { parsePressBoxFile } from "../../server/ingest/sources/pressBox/parseFile";
@@ -36,6 +37,7 @@ export async function startTestServer({ settings: overrides, ...dependencies } =
     parseJsonFeed,
     parsePressBoxFile,
     pushSender: null,
+    renderPicture,
     webAppDirectory: null,
     ...dependencies,
   });
