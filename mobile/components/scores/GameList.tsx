@@ -13,6 +13,7 @@ import { useStableRows } from "@/components/scores/useStableRows";
 import type { HeaderFold } from "@/components/ui/FoldingHeader";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { SPACING } from "@/constants/layout";
+import { NO_SCROLL_ANCHORING_STYLE } from "@/constants/scrollAnchoring";
 import { useToday } from "@/hooks/useClock";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { ScoreboardState } from "@/hooks/useScoreboard";
@@ -94,6 +95,7 @@ export function GameList({ scoreboard, headerFold, header, emptyState, footer }:
       }
       // With the minimum height, a short list can stay scrolled far enough to keep the header folded.
       contentContainerStyle={{
+        ...NO_SCROLL_ANCHORING_STYLE,
         minHeight: windowHeight,
         paddingTop: headerFold.height,
         paddingHorizontal,

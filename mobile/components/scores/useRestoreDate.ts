@@ -1,4 +1,4 @@
 import type { TabScreenProps } from "@/app/routes";
 
 /** A phone has no reload, so its navigation state keeps the date. */
-export function useRestoreDate(_screenProps: TabScreenProps<"Scores">): void {}
+export const useRestoreDate: (screenProps: TabScreenProps<"Scores">) => void = () => undefined;
