@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 
 import closeWithGrace from "close-with-grace";
 
+import { createWorkerRenderer } from "./api/linkPreviews/workerRenderer";
 import { systemClock } from "./platform/clock";
 import { createJsonFeedParser } from "./ingest/sources/jsonFeed/workerParser";
 import { createWorkerParser } from "./ingest/sources/pressBox/workerParser";
@@ -15,6 +16,7 @@ import { runEntryPoint } from "./platform/startupError";
 // Relative to the built file, server/dist/main.js.
 const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
 const JSON_FEED_WORKER_URL = new URL("jsonFeedWorker.js", import.meta.url);
+const PICTURE_WORKER_URL = new URL("pictureWorker.js", import.meta.url);
 const PRESS_BOX_WORKER_URL = new URL("pressBoxWorker.js", import.meta.url);
 
 retainTickObject();
@@ -28,6 +30,7 @@ await runEntryPoint(async () => {
     parseJsonFeed: createJsonFeedParser(JSON_FEED_WORKER_URL),
     parsePressBoxFile: createWorkerParser(PRESS_BOX_WORKER_URL),
     pushSender: await createApnsSender(settings, systemClock),
+    renderPicture: createWorkerRenderer(PICTURE_WORKER_URL),
     webAppDirectory: fileURLToPath(WEB_APP_URL),
   });
 

@@ -5,6 +5,7 @@ import { Command } from "commander";
 import { once } from "es-toolkit";
 import getPort from "get-port";
 
+import { renderPicture } from "../../server/api/linkPreviews/renderPicture";
 import { systemClock } from "../../server/platform/clock";
 import { parseJsonFeed } from "../../server/ingest/sources/jsonFeed/parseJsonFeed";
 import { parsePressBoxFile } from "../../server/ingest/sources/pressBox/parseFile";
@@ -55,6 +56,7 @@ async function startApi(databaseUrl: string, mailer: Mailer): Promise<RunningSer
     parseJsonFeed,
     parsePressBoxFile,
     pushSender: null,
+    renderPicture,
     webAppDirectory: null,
   });
 }
