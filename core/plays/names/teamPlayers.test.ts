@@ -1,3 +1,4 @@
+import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { buildLine, readLastEvent } from "../../../test/support/scorebook";
@@ -44,4 +45,15 @@ test("a batter is not confused with a namesake who only pitches", () => {
 test("the roster identifies a player whom the box lacks", () => {
   const roster = [{ playerId: "7", side: "away", name: "Jo Doe" }];
   expect(findBatterId("Doe", ["Al Roe"], roster)).toBe("7");
+});
+
+test("loose matching stops after a game's budget of comparisons", () => {
+  const buildName = (prefix, index) =>
+    `Al ${prefix}${String(index).replace(/\d/g, (digit) => "bcdfghklmn"[digit].repeat(3))}`;
+  const boxNames = ["Moe-Smith, Jo", ...range(199).map((index) => buildName("Roe", index))];
+  const unknownBatters = range(30).map((index) => `${buildName("Vanpoe", index)} walked.`);
+  const box = boxNames.map((name) => buildLine("away", "bat", name));
+  const findLastBatterId = (plays) => readLastEvent(plays, { box }).batter.playerId;
+  expect(findLastBatterId(["Smith walked."])).toBe("Moe-Smith, Jo");
+  expect(findLastBatterId([...unknownBatters, "Smith walked."])).toBeNull();
 });

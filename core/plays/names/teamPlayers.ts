@@ -3,10 +3,13 @@ import { buildSearchKey } from "../../search/searchKey";
 import type { BoxLine, Player, ReportedGame, RosterEntry } from "../types";
 import { BEST_SCORE } from "./compareNames";
 import { buildNameIndex, findBestMatches, findLooseMatches, type NameIndex } from "./nameIndex";
-import { listNameReadings } from "./nameReadings";
+import { listNameReadings, type NameReading } from "./nameReadings";
 
 /** The type of line that a name's context implies. A fielder may have any. */
 type Role = BoxLine["type"];
+
+/** A loose match compares a name with every player of the box score. Real games need far fewer. */
+const MAX_LOOSE_COMPARISON_COUNT = 4000;
 
 export interface PlayerLine {
   player: Player;
@@ -24,6 +27,7 @@ export class TeamPlayers {
   private readonly roster: RosterEntry[];
   private readonly side: Side;
   private rosterIndex?: NameIndex;
+  private remainingLooseLookups: number;
 
   constructor({ box, roster = [] }: ReportedGame, side: Side) {
     this.side = side;
@@ -32,6 +36,7 @@ export class TeamPlayers {
       .filter((line) => line.side === side)
       .map((line) => ({ player: this.getPlayer(line), line }));
     this.boxIndex = buildNameIndex(this.playersByKey.values());
+    this.remainingLooseLookups = MAX_LOOSE_COMPARISON_COUNT / this.playersByKey.size;
   }
 
   /** Returns the player of a box line or a roster entry. */
@@ -76,9 +81,14 @@ export class TeamPlayers {
       const rosterMatches = findBestMatches(this.rosterIndex, readings);
       if (rosterMatches.score > matches.score) matches = rosterMatches;
     }
-    const candidates = matches.score ? matches.players : findLooseMatches(this.boxIndex, readings);
+    const candidates = matches.score ? matches.players : this.listLooseCandidates(readings);
     this.candidatesByName.set(name, candidates);
     return candidates;
+  }
+
+  private listLooseCandidates(readings: NameReading[]): Player[] {
+    this.remainingLooseLookups--;
+    return this.remainingLooseLookups >= 0 ? findLooseMatches(this.boxIndex, readings) : [];
   }
 
   private getUnmatchedPlayer(name: string): Player {
