@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
 import { gamesApi } from "@/slices/games";
 
 import { renderScreen } from "../../test/native/renderScreen";
 import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
 import { buildErrorReply, createFakeApi } from "../../test/support/fakeApi";
-import { buildBoxLine, buildPlay } from "../../test/support/gameDetailFixtures";
+import { buildBoxLine, buildLiveGame, buildPlay } from "../../test/support/gameDetailFixtures";
 import { GameScreen } from "./GameScreen";
 
 const BOX = [
@@ -43,7 +43,7 @@ const BOX = [
 
 const PLAYS = [
   { id: "1", seq: 1, inning: 1, half: "top", text: "Pérez walked.", awayRuns: 0, homeRuns: 0 },
-  { id: "2", seq: 2, inning: 2, half: "top", text: "Pérez homered.", awayRuns: 1, homeRuns: 0 },
+  { id: "2", seq: 2, inning: 2, half: "top", text: "Pérez homered.", runsScored: 1 },
   { id: "3", seq: 3, inning: 10, half: "top", text: "Pérez singled.", awayRuns: 1, homeRuns: 0 },
 ].map(buildPlay);
 
@@ -61,7 +61,11 @@ async function renderGame(gameFields, detailFields, tab) {
   return { ...result, setDetail, refetchGame };
 }
 
-const listPlayTexts = () => screen.getAllByText(/^Pérez/).map((element) => element.props.children);
+function expectPlays(expectedTexts) {
+  const sentences = within(screen.getByTestId("play-list")).getAllByText(/^Pérez/);
+  expect(sentences).toHaveLength(expectedTexts.length);
+  expectedTexts.forEach((text, index) => expect(sentences[index]).toHaveTextContent(text));
+}
 
 test("a live game shows its count, bases and outs", async () => {
   await renderGame();
@@ -93,7 +97,10 @@ test("the second of two namesakes opens his own page", async () => {
 });
 
 test("the current pitcher opens his page", async () => {
-  const { getCurrentRoute } = await renderGame({ pitcher: "Lee Roe" }, { box: BOX }, "plays");
+  const live = buildLiveGame({
+    pitcher: { playerId: "4", name: "Lee Roe", pitchCount: 9, season: null },
+  });
+  const { getCurrentRoute } = await renderGame({}, { live });
   fireEvent.press(screen.getByText("Lee Roe"));
   expect(getCurrentRoute()).toMatchObject({ name: "Player", params: { playerId: "4" } });
 });
@@ -107,21 +114,21 @@ test("a team in the header opens its page", async () => {
 test("plays are listed newest first", async () => {
   await renderGame({}, { plays: PLAYS }, "plays");
   await screen.findByText("Top of the 10th");
-  expect(listPlayTexts()).toEqual(["Pérez singled.", "Pérez homered.", "Pérez walked."]);
+  expectPlays(["Pérez singled.", "Pérez homered.", "Pérez walked."]);
 });
 
 test("Scoring plays hides the other plays", async () => {
   await renderGame({}, { plays: PLAYS }, "plays");
   fireEvent.press(await screen.findByText("Scoring plays"));
-  expect(listPlayTexts()).toEqual(["Pérez homered."]);
+  expectPlays(["Pérez homered."]);
 });
 
 test("a hit that is rescored as an error replaces its play", async () => {
   const { setDetail, refetchGame } = await renderGame({}, { plays: [PLAYS[2]] }, "plays");
-  setDetail({}, { plays: [{ ...PLAYS[2], text: "Pérez reached on an error." }] });
+  setDetail({}, { plays: [buildPlay({ id: "3", text: "Pérez reached on an error." })] });
   await refetchGame();
-  await screen.findByText(/an error/);
-  expect(listPlayTexts()).toEqual(["Pérez reached on an error."]);
+  await within(await screen.findByTestId("play-list")).findByText(/an error/);
+  expectPlays(["Pérez reached on an error."]);
 });
 
 test("an older detail is dropped", async () => {

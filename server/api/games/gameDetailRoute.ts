@@ -41,7 +41,8 @@ export function registerGameDetailRoute(
     },
   };
 
-  routes.get("/games/:id", { config, schema }, async (request, reply) => {
+  // Helmet builds its headers anew for each request. Cached JSON carries the one that it needs.
+  routes.get("/games/:id", { config, schema, helmet: false }, async (request, reply) => {
     const { id: gameId } = request.params;
     const { after } = request.query;
     const loadResponse = () =>

@@ -22,7 +22,8 @@ export interface PollRequest {
 }
 
 interface Poll extends PollRequest {
-  release: () => void;
+  /** Ends the wait. Without `response`, the poll loads its own. */
+  release: (response?: CachedResponse) => void;
 }
 
 interface WatchedGame {
@@ -42,7 +43,7 @@ export class GamePolls {
   /** Resolves to the game's response once it is newer than `afterMs`, or when the wait ends. */
   async waitForResponse(reply: FastifyReply, request: PollRequest): Promise<CachedResponse> {
     const poll: Poll = { ...request, release: () => {} };
-    const released = new Promise<void>((resolve) => (poll.release = resolve));
+    const released = new Promise<CachedResponse | undefined>((resolve) => (poll.release = resolve));
     // Subscribes before the first read, so that no change falls between the two.
     const removePoll = this.addPoll(poll);
     const timer = setTimeout(poll.release, GAME_POLL_WAIT_MS);
@@ -52,13 +53,12 @@ export class GamePolls {
       const response = await poll.loadResponse();
       if (readUpdatedAtMs(response) > poll.afterMs || this.isShuttingDown) return response;
       releaseQuota = this.quota.acquireSlot(reply.request.ip);
-      await released;
+      return (await released) ?? (await poll.loadResponse());
     } finally {
       releaseQuota?.();
       clearTimeout(timer);
       removePoll();
     }
-    return poll.loadResponse();
   }
 
   /** Ends every poll, so that the server can close and the apps reconnect to another process. */
@@ -95,6 +95,7 @@ async function releaseOutdatedPolls(polls: Set<Poll>): Promise<void> {
   const [firstPoll] = polls;
   if (!firstPoll) return;
   // If the game is gone, each poll gets its own 404 or redirect.
-  const updatedAtMs = await firstPoll.loadResponse().then(readUpdatedAtMs, () => Infinity);
-  for (const poll of polls) if (updatedAtMs > poll.afterMs) poll.release();
+  const response = await firstPoll.loadResponse().catch(() => undefined);
+  const updatedAtMs = response ? readUpdatedAtMs(response) : Infinity;
+  for (const poll of polls) if (updatedAtMs > poll.afterMs) poll.release(response);
 }
