@@ -10,13 +10,15 @@ export function buildRunnerNames(events: readonly PlayEvent[]): RunnerNames {
   const players = new Set(
     events.flatMap(({ moves }) => moves.flatMap(({ runner }) => runner ?? [])),
   );
-  const entries = [...players].map((player): [Player, Player] => [
-    player,
-    { ...player, name: getSurname(normalizePlayerName(player.name)) },
-  ]);
-  const isShared = (player: Player) =>
-    entries.some(
-      ([, other]) => other !== player && other.side === player.side && other.name === player.name,
-    );
-  return new Map(entries.filter(([, player]) => player.playerId !== null && !isShared(player)));
+  const runnerNames = new Map<Player, Player>();
+  const playersBySurname = new Map<string, Player>();
+  for (const player of players) {
+    const name = getSurname(normalizePlayerName(player.name));
+    const surnameKey = `${player.side} ${name}`;
+    const namesake = playersBySurname.get(surnameKey);
+    playersBySurname.set(surnameKey, player);
+    if (namesake) runnerNames.delete(namesake);
+    else if (player.playerId !== null) runnerNames.set(player, { ...player, name });
+  }
+  return runnerNames;
 }
