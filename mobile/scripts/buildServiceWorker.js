@@ -2,7 +2,7 @@
 const path = require("node:path");
 const { generateSW } = require("workbox-build");
 
-const BUILD_DIRECTORY = path.join(__dirname, "../dist/web");
+const BUILD_DIRECTORY = process.argv[2] ?? path.join(__dirname, "../dist/web");
 
 async function buildServiceWorker() {
   const { warnings } = await generateSW({
