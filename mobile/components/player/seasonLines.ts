@@ -3,6 +3,7 @@ import { getTeamSport } from "@chalkline/core/games/sports";
 import { hasMissingGames } from "@chalkline/core/leaders/coverage";
 import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
+import { HEADLINE_KEYS } from "@chalkline/core/stats/headlineKeys";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import { formatFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigures";
 
@@ -29,12 +30,6 @@ export const SEASON_LINE_KEYS: Record<StatCategory, string[][]> = {
     ["PO", "A", "E", "FPCT"],
     ["G", "DP", "PB", "CSB"],
   ],
-};
-
-const HEADLINE_KEYS: Record<StatCategory, string[]> = {
-  batting: ["AVG", "HR", "RBI", "OPS"],
-  pitching: ["ERA", "outs", "SO", "WHIP"],
-  fielding: ["PO", "A", "E", "FPCT"],
 };
 
 interface SeasonStat extends Stat {
