@@ -28,6 +28,7 @@ import * as pitchSequence from "./024-pitch-sequence";
 import * as decisionSurnames from "./025-decision-surnames";
 import * as rpi from "./026-rpi";
 import * as feedKeys from "./027-feed-keys";
+import * as voidedActivities from "./029-voided-activities";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -59,6 +60,7 @@ const MIGRATIONS = {
   "025-decision-surnames": decisionSurnames,
   "026-rpi": rpi,
   "027-feed-keys": feedKeys,
+  "029-voided-activities": voidedActivities,
 };
 
 /** Applies pending migrations in one transaction. */
