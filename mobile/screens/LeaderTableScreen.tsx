@@ -25,7 +25,7 @@ export function LeaderTableScreen({ navigation, route: { params } }: ScreenProps
           onSelect={(value) => navigation.setParams({ stat: value })}
         />
       }
-      onChange={navigation.setParams}
+      onChange={(filters) => navigation.setParams(filters)}
     >
       <QueryContent query={query}>
         {(list) => <LeaderTable list={list} scope={scope} />}

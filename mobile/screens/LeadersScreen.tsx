@@ -45,7 +45,7 @@ export function LeadersScreen({ navigation, route: { params } }: ScreenProps<"Le
       scope={scope}
       query={query}
       controls={controls}
-      onChange={navigation.setParams}
+      onChange={(filters) => navigation.setParams(filters)}
     >
       <QueryContent query={query}>
         {(summary) => (

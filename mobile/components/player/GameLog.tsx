@@ -11,7 +11,6 @@ import { Section } from "@/components/stats/Section";
 import { StatTable } from "@/components/ui/StatTable";
 import type { GetTeam } from "@/hooks/useTeams";
 import { groupInOrder } from "@/utils/groupInOrder";
-import { joinDetails } from "@/utils/joinDetails";
 
 interface GameLogProps {
   /** The whole career, newest first. */

@@ -15,7 +15,7 @@ interface BoardQuery extends LeaderSummaryQuery {
   limit: number;
 }
 
-interface Candidate extends Pick<Leader, "playerId" | "name" | "teamId" | "value"> {
+export interface Candidate extends Pick<Leader, "playerId" | "name" | "teamId" | "value"> {
   stat: LeaderStat;
   line: SeasonLine;
 }

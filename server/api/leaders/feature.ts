@@ -12,8 +12,9 @@ import { loadLeaderList, loadLeaderSummary } from "./leaderBoards";
 
 export const leadersFeature: Feature = {
   eventHandlers: {
-    async playersRenamed(transaction) {
+    playersRenamed(transaction) {
       for (const sport of SPORTS) transaction.publish(`stats:${sport}`);
+      return Promise.resolve();
     },
   },
 

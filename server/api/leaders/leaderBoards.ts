@@ -6,6 +6,7 @@ import {
 } from "@chalkline/core/leaders/leaderStats";
 import { rankLeaders } from "@chalkline/core/leaders/rankLeaders";
 import type {
+  Leader,
   LeaderBoard,
   LeaderList,
   LeadersQuery,

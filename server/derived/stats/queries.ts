@@ -66,7 +66,7 @@ interface RankedPlayer {
   conferenceTeamIds: string[];
 }
 
-/** A player's ranks among `nationalTeamIds` and `conferenceTeamIds`, where those include `teamId`. */
+/** Empty unless `nationalTeamIds` has `teamId`. Without `conferenceTeamIds`, conference ranks are null. */
 export async function listPlayerRanks(
   database: Database,
   { sport, season }: SportSeason,
@@ -86,7 +86,7 @@ export async function listPlayerRanks(
       from stat_distributions, lateral (
         select cardinality(ranked_values) - width_bucket(sort_value, ranked_values) as ahead_count
       ) team
-      where (sport, season, stat) = (own.sport, own.season, own.stat)
+      where (sport, season, stat) = (${sport}, ${season}, own.stat)
         and team_id = any(${nationalTeamIds})
     ) ranks
     where (player_id, season, team_id) = (${playerId}, ${season}, ${teamId})
