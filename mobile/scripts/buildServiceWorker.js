@@ -9,8 +9,8 @@ async function buildServiceWorker() {
     swDest: path.join(BUILD_DIRECTORY, "service-worker.js"),
     globDirectory: BUILD_DIRECTORY,
     globPatterns: ["**/*.{html,js,css,ttf,png,ico,webmanifest}"],
-    // The default ignores node_modules, a path under which Expo exports the icon font.
-    globIgnores: [],
+    // Paper's default icon font is exported but never loaded, because the app supplies its own.
+    globIgnores: ["**/MaterialCommunityIcons.*"],
     modifyURLPrefix: { "": "/app/" },
     // These names hold a content hash, so the files come from the HTTP cache.
     dontCacheBustURLsMatching: /^\/app\/(_expo|assets)\//,
