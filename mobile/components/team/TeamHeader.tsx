@@ -4,6 +4,7 @@ import { SPORT_LABELS } from "@chalkline/core/games/sports";
 import { formatRank, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { formatRecord } from "@chalkline/core/format/teamRecord";
 
+import { CalendarButton } from "@/components/calendar/CalendarButton";
 import { FollowButton } from "@/components/follows/FollowButton";
 import { ProfileHeader } from "@/components/stats/ProfileHeader";
 import type { Stat } from "@/components/stats/StatFigure";
@@ -40,6 +41,7 @@ export function TeamHeader({ detail }: { detail: TeamDetail }) {
       stats={listStats(detail)}
     >
       <FollowButton targetType="team" targetId={team.id} name={team.short} />
+      <CalendarButton team={team} />
     </ProfileHeader>
   );
 }
