@@ -4,6 +4,7 @@ import { DeleteAccountRow } from "@/components/account/DeleteAccountRow";
 import { SignOutRow } from "@/components/account/SignOutRow";
 import { ThemePicker } from "@/components/account/ThemePicker";
 import { AlertSettings } from "@/components/alerts/AlertSettings";
+import { UpdateSchedule } from "@/components/alerts/UpdateSchedule";
 import { ClaimStatusRow } from "@/components/claims/ClaimStatusRow";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
       </SettingsGroup>
       <AlertSettings />
       <WidgetSettings />
+      <UpdateSchedule />
 
       <SettingsGroup title="Support">
         <SettingsRow
