@@ -29,8 +29,17 @@ test.each([
   ["PORT", "eighty"],
   ["SMTP_URL", "mail.example.com"],
   ["TRUST_PROXY", "sometimes"],
+  ["IOS_APP_ID", "app.chalkline"],
+  ["ANDROID_PACKAGE", "chalkline"],
+  ["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
 ])("%s=%s is rejected by name", (name, value) => {
   expect(() => parseWith({ [name]: value })).toThrow(`${name}: must`);
+});
+
+test("ANDROID_PACKAGE needs its fingerprints", () => {
+  expect(() => parseWith({ ANDROID_PACKAGE: "app.chalkline" })).toThrow(
+    "ANDROID_CERT_FINGERPRINTS",
+  );
 });
 
 test("a partial APNs configuration names a missing setting", () => {

@@ -20,13 +20,18 @@ export const nationalFeedSettingsSchema = z.object({
 });
 export type NationalFeedSettings = z.infer<typeof nationalFeedSettingsSchema>;
 
-const APNS_SETTINGS = [
-  "APNS_KEY",
-  "APNS_KEY_ID",
-  "APNS_TEAM_ID",
-  "APNS_BUNDLE_ID",
-  "APNS_URL",
-] as const;
+/** The settings of each group are set together, or not at all. */
+const SETTING_GROUPS = {
+  APNS_: ["APNS_KEY", "APNS_KEY_ID", "APNS_TEAM_ID", "APNS_BUNDLE_ID", "APNS_URL"],
+  ANDROID_: ["ANDROID_PACKAGE", "ANDROID_CERT_FINGERPRINTS"],
+} as const;
+
+const listSchema = z.string().transform((list) => list.split(/\s*,\s*/));
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, "must list SHA-256 fingerprints, as keytool prints them");
 
 export const serverSettingsSchema = databaseSettingsSchema
   .extend({
@@ -45,10 +50,7 @@ export const serverSettingsSchema = databaseSettingsSchema
       .union(
         [
           z.stringbool(),
-          z
-            .string()
-            .transform((list) => list.split(/\s*,\s*/))
-            .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+          listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
         ],
         { error: "must be true, false or a list of proxy addresses" },
       )
@@ -62,12 +64,26 @@ export const serverSettingsSchema = databaseSettingsSchema
     APNS_TEAM_ID: z.string().optional(),
     APNS_BUNDLE_ID: z.string().optional(),
     APNS_URL: buildUrlSchema(/^https?:\/\//, "https://api.sandbox.push.apple.com").optional(),
+    IOS_APP_ID: z
+      .string()
+      .regex(
+        /^[\dA-Z]{10}\.[\w.-]+$/,
+        "must be a team id and a bundle id, such as ABCDE12345.app.chalkline",
+      )
+      .optional(),
+    ANDROID_PACKAGE: z
+      .string()
+      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must be an application id such as app.chalkline")
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).optional(),
   })
   .superRefine((settings, context) => {
-    const missingName = APNS_SETTINGS.find((name) => !settings[name]);
-    if (missingName && APNS_SETTINGS.some((name) => settings[name])) {
-      const message = "must be set together with the other APNS_ settings";
-      context.addIssue({ code: "custom", path: [missingName], message });
+    for (const [prefix, names] of Object.entries(SETTING_GROUPS)) {
+      const missingName = names.find((name) => !settings[name]);
+      if (missingName && names.some((name) => settings[name])) {
+        const message = `must be set together with the other ${prefix} settings`;
+        context.addIssue({ code: "custom", path: [missingName], message });
+      }
     }
   });
 export type Settings = z.infer<typeof serverSettingsSchema>;
