@@ -1,5 +1,5 @@
 import { formatOrdinal } from "../format/innings";
-import { isAside } from "../plays/groupPlays";
+import { findLastPlay } from "../plays/groupPlays";
 import type { GameDetail } from "../schemas/gameDetail";
 import type { Game, Side } from "../schemas/games";
 import { sumTeamStats } from "../stats/boxScore";
@@ -64,7 +64,7 @@ const getHomeLead = ({ homeRuns, awayRuns }: Game) => (homeRuns ?? 0) - (awayRun
 
 /** The inning in which the home side went ahead to end the game, by its last play or its line score. */
 function findWalkOffInning({ game, plays }: Win): number | null {
-  const lastPlay = plays.findLast((play) => !isAside(play));
+  const lastPlay = findLastPlay(plays);
   const isWinningPlay =
     lastPlay?.half === "bottom" &&
     lastPlay.inning >= (game.inning ?? game.scheduledInnings) &&

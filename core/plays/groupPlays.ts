@@ -14,6 +14,10 @@ export function isAside({ kind, runsScored }: Play): boolean {
   return !isAction && runsScored === 0;
 }
 
+export function findLastPlay(plays: readonly Play[]): Play | undefined {
+  return plays.filter((play) => !isAside(play)).at(-1);
+}
+
 /** The plate appearances in which `playerId` batted or pitched, in playing order. */
 export function listPlateAppearances(
   plays: readonly Play[],

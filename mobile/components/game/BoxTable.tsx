@@ -11,8 +11,8 @@ import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { RADII, SPACING } from "@/constants/layout";
 
 const MAX_NAME_WIDTH = 160;
-/** In a wide window the table has a third of the width, and `StatTable` widens its names by half. */
-const SPLIT_NAME_WIDTH = 106;
+/** Of a wide window, in which the table has under a third and `StatTable` widens names by half. */
+const SPLIT_NAME_SHARE = 0.087;
 
 /** The six figures and the gutters. Names get what is left, so that no figure needs a scroll. */
 const RESERVED_WIDTH = 200;
@@ -69,8 +69,9 @@ interface BoxTableProps {
 }
 
 export function BoxTable({ title, lines, teamStats, onPressPlayer }: BoxTableProps) {
-  const maxNameWidth = useIsSplitLayout() ? SPLIT_NAME_WIDTH : MAX_NAME_WIDTH;
-  const nameWidth = Math.min(maxNameWidth, useWindowDimensions().width - RESERVED_WIDTH);
+  const { width } = useWindowDimensions();
+  const availableWidth = useIsSplitLayout() ? width * SPLIT_NAME_SHARE : width - RESERVED_WIDTH;
+  const nameWidth = Math.min(MAX_NAME_WIDTH, availableWidth);
   const [firstLine] = lines;
   if (!firstLine) {
     return (

@@ -1,5 +1,5 @@
 import { isInningBreak } from "@chalkline/core/games/gameStatus";
-import { isAside } from "@chalkline/core/plays/groupPlays";
+import { findLastPlay } from "@chalkline/core/plays/groupPlays";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Game } from "@chalkline/core/schemas/games";
 
@@ -22,7 +22,7 @@ interface LiveViewProps {
 /** The half inning in progress. Each part is left out where no source reports it. */
 export function LiveView({ game, teams, detail }: LiveViewProps) {
   const live = detail?.live;
-  const lastPlay = detail?.plays.findLast((play) => !isAside(play));
+  const lastPlay = detail && findLastPlay(detail.plays);
   const isFromEarlierHalf = lastPlay?.inning !== game.inning || lastPlay.half !== game.half;
   return (
     <>
