@@ -1,3 +1,4 @@
+import { appLinksFeature } from "./api/appLinks/feature";
 import { calendarFeature } from "./api/calendar/feature";
 import { dataCheckFeature } from "./api/dataCheck/feature";
 import { decisionsFeature } from "./api/decisions/feature";
@@ -84,4 +85,5 @@ export const FEATURES: Feature[] = [
   calendarFeature,
   linkPreviewsFeature,
   sitemapFeature,
+  appLinksFeature,
 ];
