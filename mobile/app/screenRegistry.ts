@@ -18,7 +18,7 @@ export const TAB_SCREENS = {
     path: "rankings",
     parse: { season: parseSeason },
   }),
-  Standings: defineScreen<{ season?: number } | undefined>({
+  Standings: defineScreen<{ conferenceId?: string; season?: number } | undefined>({
     file: "StandingsScreen",
     path: "standings",
     parse: { season: parseSeason },
