@@ -11,6 +11,7 @@ import { SkeletonRows } from "@/components/ui/Skeleton";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { SPACING } from "@/constants/layout";
 import { usePolling } from "@/hooks/usePolling";
+import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
 import { useGetRpiQuery } from "@/slices/rpi";
@@ -20,8 +21,7 @@ export function RpiScreen({ navigation, route }: ScreenProps<"Rpi">) {
   const { sport = preferredSport, season, view } = route.params ?? {};
   const defaultSeason = useTeams(sport).query.currentData?.season;
   const { conferences, seasons } = useTeams(sport, season);
-  // Selecting the default season reuses its response, which is the one that is cached for offline use.
-  const query = useGetRpiQuery({ sport, season: season === defaultSeason ? undefined : season });
+  const query = useGetRpiQuery({ sport, season: useSeasonArgument(sport, season) });
   usePolling(query);
 
   const shownSeason = season ?? defaultSeason;

@@ -23,6 +23,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 import { useFollowedIds } from "@/hooks/useFollowedIds";
 import { usePolling } from "@/hooks/usePolling";
+import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useSport } from "@/hooks/useSport";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useTeams } from "@/hooks/useTeams";
@@ -94,13 +95,8 @@ function ConferenceStandings({ sport, season, standings, seasonPicker }: Confere
 export function StandingsScreen({ navigation, route }: TabScreenProps<"Standings">) {
   const [sport, setSport] = useSport();
   const { query: teamsQuery, seasons } = useTeams(sport);
-  const defaultSeason = teamsQuery.currentData?.season;
   const selectedSeason = route.params?.season;
-  // Selecting the default season reuses its response, which is the one that is cached for offline use.
-  const query = useGetStandingsQuery({
-    sport,
-    season: selectedSeason === defaultSeason ? undefined : selectedSeason,
-  });
+  const query = useGetStandingsQuery({ sport, season: useSeasonArgument(sport, selectedSeason) });
   usePolling(query);
 
   const shownSeason = selectedSeason ?? query.currentData?.season;

@@ -1,3 +1,4 @@
+import { getTeamSport } from "@chalkline/core/games/sports";
 import { useWindowDimensions, View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
@@ -15,6 +16,7 @@ import { Segments } from "@/components/ui/Segments";
 import { ShareButton } from "@/components/ui/ShareButton";
 import { SplitLayout } from "@/components/ui/SplitLayout";
 import { usePolling } from "@/hooks/usePolling";
+import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useGetTeamQuery } from "@/slices/teams";
 
 const TABS = [
@@ -29,7 +31,8 @@ const MIN_WIDTH_WITH_FULL_LABELS = 375;
 const SHORT_TABS = TABS.map((tab) => (tab.value === "rankings" ? { ...tab, label: "Ranks" } : tab));
 
 export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team">) {
-  const query = useGetTeamQuery({ teamId: params.teamId, season: params.season });
+  const seasonArgument = useSeasonArgument(getTeamSport(params.teamId), params.season);
+  const query = useGetTeamQuery({ teamId: params.teamId, season: seasonArgument });
   const selectedTab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
   const { width, fontScale } = useWindowDimensions();
   usePolling(query, query.currentData?.schedule);

@@ -45,7 +45,7 @@ test("swiping right returns to the poll without leaving the page", async ({ page
 
   await expect(page.getByRole("heading", { name: "Media Top 25" })).toBeInViewport({ ratio: 1 });
   await page.getByRole("button", { name: "Number 1, LSU" }).tap();
-  await expect(page).toHaveURL(/\/teams\/baseball-lsu$/);
+  await expect(page).toHaveURL(/\/teams\/baseball-lsu\?season=2025$/);
 });
 
 test("the Power Index tab opens on a tap and survives a reload", async ({ page }) => {
@@ -57,7 +57,7 @@ test("the Power Index tab opens on a tap and survives a reload", async ({ page }
 
 test("a row opens its team", async ({ page }) => {
   await page.getByRole("button", { name: "Number 1, LSU" }).tap();
-  await expect(page).toHaveURL(/\/teams\/baseball-lsu$/);
+  await expect(page).toHaveURL(/\/teams\/baseball-lsu\?season=2025$/);
 });
 
 test("each sport has its own poll", async ({ page }) => {

@@ -7,7 +7,6 @@ import { StatFigure } from "@/components/stats/StatFigure";
 import { TeamGameList } from "@/components/team/TeamGameList";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { SPACING } from "@/constants/layout";
 
 export function ResultsTab({ detail: { team, results } }: { detail: TeamDetail }) {
   if (results.length === 0) {
