@@ -5,6 +5,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
+import { StatKey } from "@/components/stats/StatKey";
+import { useStatKey } from "@/components/stats/useStatKey";
 import { Text, type TextProps } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
@@ -28,6 +30,7 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
   const styles = useStyles();
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
+  const { getToggleProps, keyProps } = useStatKey(["R", "H", "E"]);
   const innings = Array.from(
     { length: countLineScoreInnings(game, lineScore) },
     (_, index) => index + 1,
@@ -73,50 +76,53 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
 
   return (
     <View role="group" aria-label="Line score" style={styles.table}>
-      <View style={styles.teams}>
-        <View style={styles.heading} />
-        {SIDES.map((side) => (
-          <Touchable
-            key={side}
-            onPress={() => navigation.navigate("Team", { teamId: teams[side].id })}
-            style={[styles.cell, styles.team]}
-          >
-            <Figure variant="smallLabel">{teams[side].abbreviation}</Figure>
-          </Touchable>
-        ))}
+      <View style={styles.columns}>
+        <View style={styles.teams}>
+          <View style={styles.heading} />
+          {SIDES.map((side) => (
+            <Touchable
+              key={side}
+              onPress={() => navigation.navigate("Team", { teamId: teams[side].id })}
+              style={[styles.cell, styles.team]}
+            >
+              <Figure variant="smallLabel">{teams[side].abbreviation}</Figure>
+            </Touchable>
+          ))}
+        </View>
+        <ScrollView
+          ref={scrollRef}
+          onContentSizeChange={revealExtraInnings}
+          horizontal
+          tabIndex={0}
+          bounces={false}
+          contentContainerStyle={styles.innings}
+        >
+          {innings.map((inning) =>
+            renderColumn(String(inning), `Inning ${inning}`, (side) =>
+              formatInningRuns(game, lineScore, side, inning),
+            ),
+          )}
+        </ScrollView>
+        <Touchable {...getToggleProps()} style={styles.totals}>
+          {renderColumn("R", "Runs", (side) => (side === "home" ? game.homeRuns : game.awayRuns))}
+          {renderColumn("H", "Hits", (side) => lineScore[side].hits)}
+          {renderColumn("E", "Errors", (side) => lineScore[side].errors)}
+        </Touchable>
       </View>
-      <ScrollView
-        ref={scrollRef}
-        onContentSizeChange={revealExtraInnings}
-        horizontal
-        tabIndex={0}
-        bounces={false}
-        contentContainerStyle={styles.innings}
-      >
-        {innings.map((inning) =>
-          renderColumn(String(inning), `Inning ${inning}`, (side) =>
-            formatInningRuns(game, lineScore, side, inning),
-          ),
-        )}
-      </ScrollView>
-      <View style={styles.totals}>
-        {renderColumn("R", "Runs", (side) => (side === "home" ? game.homeRuns : game.awayRuns))}
-        {renderColumn("H", "Hits", (side) => lineScore[side].hits)}
-        {renderColumn("E", "Errors", (side) => lineScore[side].errors)}
-      </View>
+      {keyProps && <StatKey {...keyProps} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, accents }) => ({
   table: {
-    flexDirection: "row",
     overflow: "hidden",
     backgroundColor: colors.card,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
   },
+  columns: { flexDirection: "row" },
   teams: { borderRightWidth: 1, borderRightColor: colors.border },
   innings: { flexGrow: 1 },
   totals: {
