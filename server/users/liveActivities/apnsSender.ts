@@ -11,18 +11,20 @@ import type { Settings } from "../../platform/settings/settings";
 import { StartupError } from "../../platform/startupError";
 import type { ActivityPush, PushOutcome, PushSender } from "./pushSender";
 
-/** APNs refuses a provider token older than 60 minutes, or renewed within 20. */
+/** APNs rejects a provider token older than 60 minutes, or renewed within 20. */
 const PROVIDER_TOKEN_TTL_MS = 40 * MINUTE_MS;
 const REQUEST_TIMEOUT_MS = 10_000;
 /** How long APNs stores a push for a device that is offline. */
 const PUSH_TTL_SECONDS = 60 * 60;
 const APNS_PRIORITIES = { high: 10, low: 5 };
-const INVALID_TOKEN_REASONS = [
-  "BadDeviceToken",
-  "DeviceTokenNotForTopic",
-  "ExpiredToken",
-  "Unregistered",
-];
+const OUTCOMES_BY_REASON = new Map<string, PushOutcome>([
+  ["BadDeviceToken", "invalidToken"],
+  ["DeviceTokenNotForTopic", "invalidToken"],
+  ["ExpiredToken", "invalidToken"],
+  ["Unregistered", "invalidToken"],
+  ["Forbidden", "forbidden"],
+  ["PayloadTooLarge", "payloadTooLarge"],
+]);
 
 const errorBodySchema = z.object({ reason: z.string() });
 
@@ -55,7 +57,8 @@ class ApnsSender implements PushSender {
     const { status, body } = await this.sendRequest(push);
     if (status === 200) return "accepted";
     const { reason } = errorBodySchema.parse(JSON.parse(body));
-    if (INVALID_TOKEN_REASONS.includes(reason)) return "invalidToken";
+    const outcome = OUTCOMES_BY_REASON.get(reason);
+    if (outcome) return outcome;
     if (reason === "ExpiredProviderToken") this.providerToken = undefined;
     throw new Error(`APNs responded with status ${status} and reason ${reason}`);
   }
@@ -75,13 +78,13 @@ class ApnsSender implements PushSender {
       "apns-expiration": payload.aps.timestamp + PUSH_TTL_SECONDS,
     };
     const session = this.getSession();
+    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     try {
-      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
       const stream = session.request(headers, { signal }).end(JSON.stringify(payload));
       return { status: await waitForStatus(stream), body: await text(stream) };
     } catch (error) {
       // A half-open connection would time out every later request too.
-      session.destroy();
+      if (signal.aborted) session.destroy();
       throw error;
     }
   }
@@ -89,7 +92,9 @@ class ApnsSender implements PushSender {
   /** Reuses one connection, since APNs treats frequent reconnection as an attack. */
   private getSession(): ClientHttp2Session {
     if (!this.session || this.session.closed || this.session.destroyed) {
-      const session = connect(this.options.url);
+      // APNs allows one stream until a request has authenticated, and then raises the limit. Node
+      // queues the other streams, but would assume a limit of 100 before APNs's first SETTINGS frame.
+      const session = connect(this.options.url, { peerMaxConcurrentStreams: 1 });
       // The session's open streams report the error to their callers.
       this.session = session.on("error", () => session.destroy());
     }

@@ -3,31 +3,17 @@ import { randomBytes } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
 import { countUnfinishedJobs, FIFTH_INNING } from "../../../test/support/alerts";
-import { startApnsServer } from "../../../test/support/apnsServer";
+import { ACTIVITY_APPEARANCE, startApnsServer } from "../../../test/support/apnsServer";
 import { buildSnapshot, postGames } from "../../../test/support/games";
 import { startTestServer } from "../../../test/support/testServer";
 import { systemClock } from "../../platform/clock";
 import { createApnsSender } from "./apnsSender";
 import { activityPushQueue } from "./pushQueue";
 
-const WHITE = "#FFFFFF";
-const BADGE = {
-  name: "Texas",
-  initials: "TEX",
-  backgroundColor: WHITE,
-  borderColor: WHITE,
-  textColor: WHITE,
-};
-const APPEARANCE = {
-  away: { ...BADGE, name: "UC Davis", logoUri: "file:///group/ExpoWidgets/uc-davis.png" },
-  home: BADGE,
-  colors: { background: WHITE, text: WHITE, secondaryText: WHITE, live: WHITE, accent: WHITE },
-};
-
 let apns, server, gameId, token;
 
 beforeAll(async () => {
-  apns = await startApnsServer();
+  apns = await startApnsServer({ responseDelayMs: 50 });
   const pushSender = await createApnsSender(apns.settings, systemClock);
   server = await startTestServer({ pushSender, settings: { LOG_LEVEL: "silent" } });
 });
@@ -39,14 +25,17 @@ afterAll(async () => {
 
 beforeEach(async () => {
   await server.context.database.deleteFrom("games").execute();
+  await server.context.database.deleteFrom("voidedGames").execute();
   [{ gameId }] = await postGames(server, [buildSnapshot(FIFTH_INNING)]);
+  // The recalculation advances a new game's `updatedAt`.
+  await server.context.runPendingJobs();
   token = randomBytes(80).toString("hex");
   await registerActivity();
   await waitForPushes();
 });
 
 function registerActivity(overrides = {}, target = server) {
-  const body = { token, gameId, appearance: APPEARANCE, ...overrides };
+  const body = { token, gameId, appearance: ACTIVITY_APPEARANCE, ...overrides };
   return target.request("PUT", "/live-activities", { body });
 }
 
@@ -84,7 +73,7 @@ test("pushes the current state in expo-widgets' format when a guest registers", 
     "stale-date": expect.any(Number),
   });
   expect(JSON.parse(aps["content-state"].props)).toEqual({
-    ...APPEARANCE,
+    ...ACTIVITY_APPEARANCE,
     scorebug: {
       isLive: true,
       status: "Top 5th",
@@ -169,26 +158,72 @@ test("retries a failed push without repeating the accepted ones", async () => {
   expect(apns.listRequests(otherToken)).toHaveLength(2);
 });
 
+test.each([
+  [403, "Forbidden"],
+  [413, "PayloadTooLarge"],
+])("does not retry %i %s, even beside a push that is retried", async (status, reason) => {
+  const otherToken = randomBytes(80).toString("hex");
+  await registerActivity({ token: otherToken });
+  await waitForPushes();
+  apns.failNextRequest(token, { status, reason });
+  apns.failNextRequest(otherToken, { status: 503, reason: "ServiceUnavailable" });
+  expect(await capturePushes({ homeRuns: 3 })).toHaveLength(1);
+});
+
+test("pushes the next run after a forbidden push", async () => {
+  apns.failNextRequest(token, { status: 403, reason: "Forbidden" });
+  await capturePushes({ homeRuns: 3 });
+  expect(await capturePushes({ homeRuns: 4 })).toHaveLength(1);
+});
+
+test("pushes two games' runs concurrently", async () => {
+  const otherGame = { ...FIFTH_INNING, home: "lsu", away: "rice" };
+  const [{ gameId: otherGameId }] = await postGames(server, [buildSnapshot(otherGame)]);
+  await registerActivity({ token: randomBytes(80).toString("hex"), gameId: otherGameId });
+  await waitForPushes();
+  await capturePushes({ homeRuns: 3 }, { ...otherGame, homeRuns: 3 });
+  expect(apns.requests.at(-1).concurrentCount).toBe(2);
+});
+
+async function voidGame() {
+  const admin = await server.createSession("admin@chalkline.test", "admin");
+  await server.request("POST", `/admin/games/${gameId}/void`, { token: admin.token });
+  await waitForPushes();
+}
+
+test("ends the activity of a voided game and removes it at once", async () => {
+  await voidGame();
+  const { aps } = apns.listRequests(token).at(-1);
+  expect(aps.event).toBe("end");
+  expect(aps["dismissal-date"]).toBeLessThan(aps.timestamp);
+});
+
+test("retries the end of a voided game's activity", async () => {
+  apns.failNextRequest(token, { status: 503, reason: "ServiceUnavailable" });
+  await voidGame();
+  expect(apns.listRequests(token).map(({ aps }) => aps.event)).toEqual(["update", "end", "end"]);
+});
+
 test("keeps the largest valid content under 4 KB", async () => {
   // JSON escapes a control character twice here, to 7 bytes.
   const buildText = (length) => "\u0001".repeat(length);
   const badge = {
-    ...BADGE,
+    ...ACTIVITY_APPEARANCE.home,
     name: buildText(120),
     initials: buildText(8),
     logoUri: "a".repeat(300),
   };
-  await registerActivity({ appearance: { ...APPEARANCE, home: badge, away: badge } });
+  await registerActivity({ appearance: { ...ACTIVITY_APPEARANCE, home: badge, away: badge } });
   const [{ body }] = await capturePushes({ homeRuns: 199, statusNote: buildText(80) });
   expect(Buffer.byteLength(body)).toBeGreaterThan(3000);
   expect(Buffer.byteLength(body)).toBeLessThan(4096);
 });
 
-test("refuses a token that is not hexadecimal", async () => {
+test("rejects a token that is not hexadecimal", async () => {
   expect((await registerActivity({ token: "not-a-token" })).status).toBe(400);
 });
 
-test("refuses an unknown game", async () => {
+test("rejects an unknown game", async () => {
   expect((await registerActivity({ gameId: "0" })).status).toBe(404);
 });
 

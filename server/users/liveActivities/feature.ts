@@ -4,7 +4,8 @@ import { activityPushQueue, queueActivityPushes } from "./pushQueue";
 import { registerLiveActivityRoutes } from "./routes";
 import { sendPushes } from "./sendPushes";
 
-const BATCH_SIZE = 50;
+/** More than the games of the busiest day, so that no game waits for another's response. */
+const BATCH_SIZE = 1000;
 
 export const liveActivitiesFeature: Feature = {
   registerRoutes: registerLiveActivityRoutes,
@@ -17,9 +18,8 @@ export const liveActivitiesFeature: Feature = {
   startWorkers(context) {
     const { pushSender } = context;
     if (!pushSender) return;
-    context.jobs.startWorker(activityPushQueue, BATCH_SIZE, (jobs) => {
-      const gameIds = jobs.map((job) => job.gameId);
-      return sendPushes(context, pushSender, gameIds);
-    });
+    context.jobs.startWorker(activityPushQueue, BATCH_SIZE, (jobs) =>
+      sendPushes(context, pushSender, jobs),
+    );
   },
 };

@@ -10,9 +10,11 @@ import type { GameChange } from "../../ingest/games/gameChange";
 import { countRuns } from "./activityPush";
 
 const COALESCING_INTERVAL = "5 seconds";
+const MAX_RETRY_COUNT = 30;
+const MAX_RETRY_DELAY_SECONDS = 60;
 
-const pushJobSchema = z.object({ gameId: z.string() });
-type PushJob = z.infer<typeof pushJobSchema>;
+const pushJobSchema = z.object({ gameId: z.string(), retryCount: z.number().optional() });
+export type PushJob = z.infer<typeof pushJobSchema>;
 
 /** The "short" policy keeps one waiting job for each `singletonKey`. A job sends the latest state. */
 export const activityPushQueue: QueueDefinition<PushJob> = {
@@ -23,6 +25,18 @@ export const activityPushQueue: QueueDefinition<PushJob> = {
 
 export function buildImmediateJob(game: Pick<Game, "id">): JobRequest<PushJob> {
   return { data: { gameId: game.id }, singletonKey: randomUUID() };
+}
+
+/** Repeats each of `failedJobs` that has retries left, with exponential backoff. */
+export function buildRetryJobs(failedJobs: PushJob[]): JobRequest<PushJob>[] {
+  return failedJobs
+    .map(({ gameId, retryCount = 0 }) => ({ gameId, retryCount: retryCount + 1 }))
+    .filter(({ retryCount }) => retryCount <= MAX_RETRY_COUNT)
+    .map((data) => ({
+      data,
+      singletonKey: `retry:${data.gameId}`,
+      startAfter: `${Math.min(2 ** data.retryCount, MAX_RETRY_DELAY_SECONDS)} seconds`,
+    }));
 }
 
 function buildJob({ previous, current }: GameChange): JobRequest<PushJob> {

@@ -17,11 +17,12 @@ export interface ActivityPush {
   payload: ActivityPayload;
 }
 
-export type PushOutcome = "accepted" | "invalidToken";
+/** Apple forbids sending a push again after any of these. */
+export type PushOutcome = "accepted" | "invalidToken" | "forbidden" | "payloadTooLarge";
 
 /** Delivers live activity updates to iPhones. */
 export interface PushSender {
-  /** Rejects if the push was not accepted and `push.token` may still be valid. */
+  /** Rejects if the push was not accepted and may be retried. */
   sendActivityPush(push: ActivityPush): Promise<PushOutcome>;
   close(): void;
 }

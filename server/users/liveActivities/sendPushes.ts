@@ -1,73 +1,85 @@
-import { chunk } from "es-toolkit";
-
-import type { Game } from "@chalkline/core/schemas/games";
+import { chunk, countBy, uniqBy } from "es-toolkit";
+import { sql } from "kysely";
 
 import type { DataContext } from "../../platform/context";
-import { runTransaction } from "../../platform/database/transaction";
-import type { GameRow } from "../../ingest/games/tables";
+import { serializeRows } from "../../platform/database/bulkWrites";
+import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
 import { buildActivityPush, countRuns } from "./activityPush";
-import type { PushSender } from "./pushSender";
+import { listPendingPushes, type PendingPush } from "./pendingPushes";
+import { activityPushQueue, buildRetryJobs, type PushJob } from "./pushQueue";
+import type { PushOutcome, PushSender } from "./pushSender";
 import { deleteActivities } from "./registrations";
-import type { LiveActivityRow } from "./tables";
 
-const MAX_CONCURRENT_PUSHES = 200;
+const MAX_CONCURRENT_PUSHES = 1000;
 
-/** Sends `game` to `activities` and records each outcome. Resolves to the errors of failed pushes. */
-async function sendBatch(
-  context: DataContext,
-  sender: PushSender,
-  game: GameRow & Game,
-  activities: LiveActivityRow[],
-): Promise<unknown[]> {
-  const updatedTokens: string[] = [];
-  const obsoleteTokens: string[] = [];
-  const errors: unknown[] = [];
-  await Promise.all(
-    activities.map(async (activity) => {
-      try {
-        const push = buildActivityPush(activity, game, context.clock.now());
-        const outcome = await sender.sendActivityPush(push);
-        const isActive = outcome === "accepted" && push.payload.aps.event === "update";
-        (isActive ? updatedTokens : obsoleteTokens).push(activity.token);
-      } catch (error) {
-        errors.push(error);
-      }
-    }),
-  );
-
-  await runTransaction(context, async (transaction) => {
-    if (obsoleteTokens.length > 0) await deleteActivities(transaction, obsoleteTokens);
-    if (updatedTokens.length === 0) return;
-    await transaction.database
-      .updateTable("liveActivities")
-      .set({ sentUpdatedAt: game.updatedAt, sentRunCount: countRuns(game) })
-      .where("token", "in", updatedTokens)
-      .execute();
-  });
-  return errors;
+interface PushResult extends PendingPush {
+  /** Only a "failed" push is retried. */
+  outcome: PushOutcome | "failed";
+  error?: unknown;
 }
 
-/** Updates every activity that is behind one of `gameIds`. Rejects afterwards if any push failed. */
+async function sendPush(sender: PushSender, push: PendingPush, now: Date): Promise<PushResult> {
+  try {
+    const outcome = await sender.sendActivityPush(buildActivityPush(push.activity, push.game, now));
+    return { ...push, outcome };
+  } catch (error) {
+    return { ...push, outcome: "failed", error };
+  }
+}
+
+async function storeResults(transaction: WriteTransaction, results: PushResult[]): Promise<void> {
+  const completedResults = results.filter(({ outcome }) => outcome !== "failed");
+  const obsoleteTokens = completedResults
+    .filter(({ outcome, game }) => outcome === "invalidToken" || game.status !== "live")
+    .map(({ activity }) => activity.token);
+  if (obsoleteTokens.length > 0) await deleteActivities(transaction, obsoleteTokens);
+
+  const rows = completedResults.map(({ activity, game }) => ({
+    token: activity.token,
+    sentUpdatedAt: game.updatedAt,
+    sentRunCount: countRuns(game),
+  }));
+  await sql`
+    update live_activities
+    set sent_updated_at = sent.sent_updated_at, sent_run_count = sent.sent_run_count
+    from json_populate_recordset(null::live_activities, ${serializeRows(rows)}) as sent
+    where live_activities.token = sent.token
+  `.execute(transaction.database);
+}
+
+function logFailures({ logger }: DataContext, results: PushResult[]): void {
+  const failures = results.filter(
+    ({ outcome }) => outcome !== "accepted" && outcome !== "invalidToken",
+  );
+  if (failures.length === 0) return;
+  const counts = countBy(failures, ({ outcome }) => outcome);
+  const firstError = failures.find(({ error }) => error)?.error;
+  logger.error({ err: firstError, counts }, "APNs did not accept some live activity pushes");
+}
+
+/**
+ * Sends the pending pushes of all `jobs` concurrently. It queues the retries itself, because the
+ * job queue would retry a failed batch one game at a time, and delay newer runs.
+ */
 export async function sendPushes(
   context: DataContext,
   sender: PushSender,
-  gameIds: string[],
+  jobs: PushJob[],
 ): Promise<void> {
-  const { database } = context;
-  const games = await database.selectFrom("games").selectAll().where("id", "in", gameIds).execute();
-  const errors: unknown[] = [];
-  for (const game of games) {
-    const activities = await database
-      .selectFrom("liveActivities")
-      .selectAll()
-      .where("gameId", "=", game.id)
-      .where("sentUpdatedAt", "is distinct from", game.updatedAt)
-      .execute();
-    for (const batch of chunk(activities, MAX_CONCURRENT_PUSHES)) {
-      errors.push(...(await sendBatch(context, sender, game, batch)));
-    }
-  }
-  if (errors.length > 0) {
-    throw new Error(`${errors.length} live activity pushes failed. First: ${String(errors[0])}`);
+  const uniqueJobs = uniqBy(jobs, (job) => job.gameId);
+  const gameIds = uniqueJobs.map((job) => job.gameId);
+  const pushes = await listPendingPushes(context.database, gameIds);
+  for (const batch of chunk(pushes, MAX_CONCURRENT_PUSHES)) {
+    const now = context.clock.now();
+    const results = await Promise.all(batch.map((push) => sendPush(sender, push, now)));
+    logFailures(context, results);
+    const failedGameIds = new Set(
+      results.filter(({ outcome }) => outcome === "failed").map(({ game }) => game.id),
+    );
+    const failedJobs = uniqueJobs.filter((job) => failedGameIds.has(job.gameId));
+    await runTransaction(context, async (transaction) => {
+      await storeResults(transaction, results);
+      await transaction.enqueueJobs(activityPushQueue, buildRetryJobs(failedJobs));
+    });
   }
 }
