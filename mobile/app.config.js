@@ -1,25 +1,48 @@
 const path = require("node:path");
 
+const { getBuildNumber, getLinkHost } = require("./config/buildSettings");
+const privacyManifest = require("./config/privacyManifest");
+const { version } = require("./package.json");
+
 const APPLICATION_ID = "app.chalkline";
 const NAVY = "#0A1834";
+
+function buildIntentFilter(host) {
+  return {
+    action: "VIEW",
+    autoVerify: true,
+    category: ["BROWSABLE", "DEFAULT"],
+    data: [{ scheme: "https", host, pathPrefix: "/app/" }],
+  };
+}
 
 /** @type {(context: import("expo/config").ConfigContext) => import("expo/config").ExpoConfig} */
 module.exports = function buildAppConfig({ projectRoot }) {
   // Expo resolves paths from `projectRoot`, which differs for a project that extends this config.
   const resolveAppPath = (filePath) =>
     `./${path.relative(projectRoot, path.join(__dirname, filePath))}`;
+  const buildNumber = getBuildNumber();
+  const linkHost = getLinkHost();
 
   return {
     name: "Chalkline",
     slug: "chalkline",
     scheme: "chalkline",
-    version: "1.0.1",
+    version,
     description: "Live scores, rankings and stats for every Division I baseball and softball team.",
     icon: resolveAppPath("assets/icon.png"),
     userInterfaceStyle: "automatic",
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(buildNumber),
+      supportsTablet: true,
+      associatedDomains: linkHost && [`applinks:${linkHost}`],
+      privacyManifests: privacyManifest,
+    },
     android: {
       package: APPLICATION_ID,
+      versionCode: buildNumber,
+      intentFilters: linkHost && [buildIntentFilter(linkHost)],
       // Expo's template requests these. The system's photo and file pickers need none of them.
       blockedPermissions: [
         "android.permission.SYSTEM_ALERT_WINDOW",
@@ -48,6 +71,7 @@ module.exports = function buildAppConfig({ projectRoot }) {
         },
       ],
       resolveAppPath("config/withDeviceFeatures"),
+      resolveAppPath("config/withIosSourceMap"),
     ],
     experiments: { baseUrl: "/app" },
   };

@@ -9,6 +9,7 @@ const {
 } = require("expo/config-plugins");
 
 const widget = require("./widget.json");
+const withWidgetPrivacyManifest = require("./withWidgetPrivacyManifest");
 
 const NOTIFEE_SERVICE_NAME = "app.notifee.core.ForegroundService";
 
@@ -82,14 +83,21 @@ const NOTIFEE_MAVEN_REPOSITORY = path.join(
   "android/libs",
 );
 
+const BUILD_PROPERTIES = {
+  android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] },
+  // An app built with Xcode 27 does not launch without the scene life cycle.
+  ios: { enableSceneSupport: true },
+};
+
 /** Configures the native projects for the widget, pinned games and alerts. */
 module.exports = function withDeviceFeatures(config) {
   const { withBlockedPermissions, withPermissions } = AndroidConfig.Permissions;
   return withPlugins(config, [
     "expo-background-task",
+    withWidgetPrivacyManifest,
     ["expo-widgets", buildIosWidgetOptions(config.ios.bundleIdentifier)],
     ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
-    ["expo-build-properties", { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
+    ["expo-build-properties", BUILD_PROPERTIES],
     withNotificationIcon,
     withDataSyncService,
     [withPermissions, ["android.permission.FOREGROUND_SERVICE_DATA_SYNC"]],

@@ -12,7 +12,7 @@ import { fetchAccountChanges } from "@/slices/accountSync";
 import { loadWidgetContent } from "@/slices/widget";
 
 const REFRESH_TASK_NAME = "refresh";
-/** The shortest interval that Android allows. iOS chooses its own times. */
+/** The shortest interval that Android allows. iOS waits until the phone is idle. */
 const REFRESH_INTERVAL_MINUTES = 15;
 
 async function refreshInBackground(store: AppStore): Promise<BackgroundTaskResult> {
@@ -28,7 +28,10 @@ async function refreshInBackground(store: AppStore): Promise<BackgroundTaskResul
   }
 }
 
-/** Call this while the bundle loads: the system starts these tasks right afterwards. */
+/**
+ * Call this while the bundle loads: Android starts these tasks right afterwards. iOS loads the
+ * bundle only when a scene connects, so there the refresh runs only while the app is in memory.
+ */
 export function registerBackgroundTasks(storeReady: Promise<AppStore>): void {
   registerNotificationEvents(storeReady);
   pinDisplay.registerTasks?.();
