@@ -2,7 +2,12 @@ import { basename } from "node:path/posix";
 
 import type { Database } from "../../platform/database/schema";
 import { getPublishedImage } from "../news/images";
-import type { Card, PictureRequest } from "./types";
+import type { Card, PictureRequest, StoryCard, TeamLook } from "./types";
+
+function listTeams(card: Exclude<Card, StoryCard>): TeamLook[] {
+  if (card.kind === "matchup") return card.teams;
+  return card.kind === "game" ? [card.away.team, card.home.team] : [card.team];
+}
 
 /** Reads the stored files that `card` refers to. Rendering never makes a request. */
 export async function loadCardImages(
@@ -16,8 +21,7 @@ export async function loadCardImages(
     return images.set(card.heroUrl, data);
   }
 
-  const teams = card.kind === "game" ? [card.away.team, card.home.team] : [card.team];
-  for (const { logoUrl } of teams) {
+  for (const { logoUrl } of listTeams(card)) {
     if (!logoUrl) continue;
     const logo = await database
       .selectFrom("logos")

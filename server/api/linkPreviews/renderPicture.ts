@@ -7,9 +7,10 @@ import sharp from "sharp";
 
 import type { ImageSources } from "./pictures/elements";
 import { drawGame } from "./pictures/drawGame";
+import { drawMatchup } from "./pictures/drawMatchup";
 import { drawProfile } from "./pictures/drawProfile";
 import { drawStory } from "./pictures/drawStory";
-import { PICTURE_SIZE, type Card, type PictureRequest } from "./types";
+import { ICON_SIZE, PICTURE_SIZE, type Card, type PictureRequest } from "./types";
 
 async function loadFont(styleName: string, weight: FontWeight): Promise<Font> {
   const filePath = createRequire(import.meta.url).resolve(
@@ -35,6 +36,7 @@ function encodeLogos(images: PictureRequest["images"]): ImageSources {
 function drawCard(card: Card, images: PictureRequest["images"]) {
   if (card.kind === "story") return drawStory(card);
   const logos = encodeLogos(images);
+  if (card.kind === "matchup") return drawMatchup(card, logos);
   return card.kind === "game" ? drawGame(card, logos) : drawProfile(card, logos);
 }
 
@@ -42,9 +44,11 @@ function drawCard(card: Card, images: PictureRequest["images"]) {
 export async function renderPicture({ card, images }: PictureRequest): Promise<Uint8Array> {
   // Most processes that import this module never draw, and Satori is slow to load.
   const { default: satori } = await import("satori");
+  const size = card.kind === "matchup" ? ICON_SIZE : PICTURE_SIZE;
   const svg = Buffer.from(
-    await satori(drawCard(card, images), { ...PICTURE_SIZE, fonts: await loadFonts() }),
+    await satori(drawCard(card, images), { ...size, fonts: await loadFonts() }),
   );
+  if (card.kind === "matchup") return sharp(svg).png().toBuffer();
   const photo = card.kind === "story" && card.heroUrl && images.get(card.heroUrl);
   const picture = photo
     ? sharp(photo)

@@ -42,8 +42,13 @@ export interface StoryCard {
   heroUrl: string | null;
 }
 
-/** Everything that a preview picture shows. */
-export type Card = GameCard | ProfileCard | StoryCard;
+export interface MatchupCard {
+  kind: "matchup";
+  teams: [away: TeamLook, home: TeamLook];
+}
+
+/** Everything that a picture shows. */
+export type Card = GameCard | ProfileCard | StoryCard | MatchupCard;
 
 export interface LinkPreview {
   title: string;
@@ -57,10 +62,11 @@ export interface PictureRequest {
   images: Map<string, Uint8Array>;
 }
 
-/** Resolves to a JPEG of `PICTURE_SIZE`. */
+/** Resolves to a JPEG of `PICTURE_SIZE`, or for a `MatchupCard` to a PNG of `ICON_SIZE`. */
 export type PictureRenderer = (request: PictureRequest) => Promise<Uint8Array>;
 
 export const PICTURE_SIZE = { width: 1200, height: 630 };
+export const ICON_SIZE = { width: 192, height: 192 };
 
 declare module "../../platform/context" {
   interface ServerDependencies {
