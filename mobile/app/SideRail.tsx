@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { buildLink } from "@/app/screenLink";
 import { TabButton } from "@/app/TabButton";
 import { TABS } from "@/app/tabs";
 import { Logo } from "@/components/ui/Logo";
@@ -14,7 +14,6 @@ import { createThemedStyles } from "@/hooks/useTheme";
 /** The tabs of a wide window. Unlike the tab bar, the rail stays beside pushed screens. */
 export function SideRail({ selectedTabName }: { selectedTabName: string }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.rail, { paddingTop: insets.top + SPACING.medium }]}>
@@ -27,7 +26,7 @@ export function SideRail({ selectedTabName }: { selectedTabName: string }) {
             key={tab.name}
             tab={tab}
             isSelected={tab.name === selectedTabName}
-            onPress={() => navigation.navigate("Tabs", { screen: tab.name }, { pop: true })}
+            link={buildLink("Tabs", { screen: tab.name }, { pop: true })}
           />
         ))}
       </View>

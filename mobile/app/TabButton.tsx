@@ -4,19 +4,18 @@ import { Animated, StyleSheet } from "react-native";
 import type { Tab } from "@/app/tabs";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { NATIVE_DRIVER } from "@/constants/animation";
 import { RADII } from "@/constants/layout";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useTheme } from "@/hooks/useTheme";
 
-interface TabButtonProps {
+interface TabButtonProps extends PressProps {
   tab: Tab;
   isSelected: boolean;
-  onPress: () => void;
 }
 
-export function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
+export function TabButton({ tab, isSelected, ...pressProps }: TabButtonProps) {
   const { colors, accents } = useTheme();
   const prefersReducedMotion = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(1));
@@ -35,7 +34,7 @@ export function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
       aria-label={tab.name}
       aria-selected={isSelected}
       hasHaptic
-      onPress={onPress}
+      {...pressProps}
       style={styles.button}
     >
       <Animated.View

@@ -20,3 +20,27 @@ type LinkArguments = {
 export function buildLink(...[screen, params, options]: LinkArguments): ScreenLink {
   return { screen, params, action: CommonActions.navigate(screen, params, options) } as ScreenLink;
 }
+
+export function buildProfileLink({
+  type,
+  id,
+}: {
+  type: "team" | "player";
+  id: string;
+}): ScreenLink {
+  return type === "team"
+    ? buildLink("Team", { teamId: id })
+    : buildLink("Player", { playerId: id });
+}
+
+/** Links to a conference's table, for `season` or else the default one. */
+export function buildStandingsLink(conferenceId: string, season?: number): ScreenLink {
+  return buildLink(
+    "Tabs",
+    { screen: "Standings", params: { conferenceId, season } },
+    { pop: true },
+  );
+}
+
+/** Closes any pushed screens and selects the Scores tab. */
+export const SCORES_LINK = buildLink("Tabs", { screen: "Scores" }, { pop: true });

@@ -10,7 +10,6 @@ import { STAGE_OPTIONS } from "@/components/bracket/labels";
 import { PendingRound } from "@/components/bracket/PendingRound";
 import { RoundOverview } from "@/components/bracket/RoundOverview";
 import { BracketViewButton, SiteBracket } from "@/components/bracket/SiteBracket";
-import { useOpenBoxScore } from "@/components/bracket/useOpenBoxScore";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
@@ -30,7 +29,6 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
   const query = useTournament({ sport, season });
   const refreshProps = usePullToRefresh(query.refetch);
   const { getTeam } = useTeams(sport, season);
-  const openBoxScore = useOpenBoxScore();
 
   const stage = round ?? (query.currentData && findCurrentStage(query.currentData)) ?? "regional";
   const worldSeries = stage === "world_series" ? query.currentData?.worldSeries : null;
@@ -43,8 +41,7 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
         <SiteBracket sport={sport} season={tournament.season} site={worldSeries} isList={isList} />
       );
 
-    const onOpenSite = (siteId: string) => navigation.navigate("BracketSite", { siteId });
-    const roundProps = { tournament, getTeam, onOpenSite };
+    const roundProps = { tournament, getTeam };
     const isKnown = [...listSites(tournament), ...tournament.unassignedGames].some(
       (item) => item.stage === stage,
     );
@@ -56,7 +53,7 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
         contentContainerStyle={styles.content}
       >
         {isKnown && stage !== "world_series" ? (
-          <RoundOverview {...roundProps} stage={stage} onOpenGame={openBoxScore} />
+          <RoundOverview {...roundProps} stage={stage} />
         ) : (
           <PendingRound {...roundProps} sport={sport} stage={stage} onSelectSeason={selectSeason} />
         )}

@@ -3,6 +3,7 @@ import { parseSiteId } from "@chalkline/core/tournaments/siteIds";
 import { useState } from "react";
 
 import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { BracketSkeleton } from "@/components/bracket/BracketSkeleton";
 import { BracketViewButton, SiteBracket } from "@/components/bracket/SiteBracket";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -11,7 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useTournament } from "@/hooks/useTournament";
 
 /** The tree of one regional, one super regional or the World Series. */
-export function BracketSiteScreen({ navigation, route }: ScreenProps<"BracketSite">) {
+export function BracketSiteScreen({ route }: ScreenProps<"BracketSite">) {
   const { siteId } = route.params;
   const { sport, season } = parseSiteId(siteId);
   const [isList, setIsList] = useState(false);
@@ -38,7 +39,7 @@ export function BracketSiteScreen({ navigation, route }: ScreenProps<"BracketSit
               message="Its teams have changed since the link was made."
               action={{
                 label: "See the tournament",
-                onPress: () => navigation.popTo("Bracket", { sport, season }),
+                link: buildLink("Bracket", { sport, season }, { pop: true }),
               }}
             />
           )

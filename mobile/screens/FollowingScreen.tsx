@@ -1,4 +1,4 @@
-import type { TabScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { FollowList } from "@/components/follows/FollowList";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -9,11 +9,11 @@ import { useAppSelector } from "@/hooks/useStore";
 import { useGetFollowedGamesQuery } from "@/slices/followedGames";
 import { selectFollows } from "@/slices/follows";
 
-export function FollowingScreen({ navigation }: TabScreenProps<"Following">) {
+export function FollowingScreen() {
   const isGuest = useCurrentUser() === null;
   const follows = useAppSelector(selectFollows);
   const gamesQuery = useGetFollowedGamesQuery(undefined, { skip: isGuest });
-  const openTeamPicker = () => navigation.navigate("TeamPicker");
+  const teamPickerLink = buildLink("TeamPicker");
 
   if (isGuest) {
     return (
@@ -23,7 +23,7 @@ export function FollowingScreen({ navigation }: TabScreenProps<"Following">) {
           accent="green"
           title="Build your scoreboard"
           message="Sign in to follow teams and players, on your phone and on the web."
-          action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
+          action={{ label: "Sign in", link: buildLink("SignIn") }}
         />
       </Screen>
     );
@@ -40,7 +40,7 @@ export function FollowingScreen({ navigation }: TabScreenProps<"Following">) {
               accent="green"
               title="You’re not following anyone"
               message="Star a team to put its games first. Players have a Follow button on their page."
-              action={{ label: "Follow teams", onPress: openTeamPicker }}
+              action={{ label: "Follow teams", link: teamPickerLink }}
             />
           )}
         </QueryContent>
@@ -54,7 +54,7 @@ export function FollowingScreen({ navigation }: TabScreenProps<"Following">) {
       isTab
       isScrollable={false}
       query={gamesQuery}
-      headerRight={<Button label="Add teams" icon="add" variant="text" onPress={openTeamPicker} />}
+      headerRight={<Button label="Add teams" icon="add" variant="text" link={teamPickerLink} />}
     >
       <FollowList follows={follows} gamesQuery={gamesQuery} />
     </Screen>

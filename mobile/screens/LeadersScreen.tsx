@@ -2,6 +2,7 @@ import type { Sport } from "@chalkline/core/games/sports";
 import { StyleSheet, View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { LeaderFrame } from "@/components/leaders/LeaderFrame";
 import { LeaderGrid } from "@/components/leaders/LeaderGrid";
 import { useLeaderScope } from "@/components/leaders/useLeaderScope";
@@ -53,7 +54,7 @@ export function LeadersScreen({ navigation, route: { params } }: ScreenProps<"Le
             summary={summary}
             scope={scope}
             category={category}
-            onOpenTable={(stat) => navigation.navigate("LeaderTable", { ...scope, stat })}
+            getTableLink={(stat) => buildLink("LeaderTable", { ...scope, stat })}
           />
         )}
       </QueryContent>

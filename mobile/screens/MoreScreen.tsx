@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { StyleSheet, View } from "react-native";
 
-import type { TabScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { HeadlineTiles } from "@/components/more/HeadlineTiles";
 import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
@@ -14,7 +14,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useSport } from "@/hooks/useSport";
 import { useTheme } from "@/hooks/useTheme";
 
-export function MoreScreen({ navigation }: TabScreenProps<"More">) {
+export function MoreScreen() {
   const { colors } = useTheme();
   const user = useCurrentUser();
   const [sport, selectSport] = useSport();
@@ -27,14 +27,14 @@ export function MoreScreen({ navigation }: TabScreenProps<"More">) {
           accent="amber"
           label="Bracket"
           hint="The College World Series"
-          onPress={() => navigation.navigate("Bracket", { round: "world_series" })}
+          link={buildLink("Bracket", { round: "world_series" })}
         />
         <SettingsRow
           icon="search"
           accent="violet"
           label="Search"
           hint="Any team or player"
-          onPress={() => navigation.navigate("Search")}
+          link={buildLink("Search")}
         />
       </SettingsGroup>
       <SettingsGroup title="Your Chalkline">
@@ -43,14 +43,14 @@ export function MoreScreen({ navigation }: TabScreenProps<"More">) {
           accent="slate"
           label="Settings"
           hint="Account, theme and alerts"
-          onPress={() => navigation.navigate("Settings")}
+          link={buildLink("Settings")}
         />
         <SettingsRow
           icon="apps"
           accent="teal"
           label="Widget"
           hint="Scores on your home screen"
-          onPress={() => navigation.navigate("Widget")}
+          link={buildLink("Widget")}
         />
         {user?.role === "admin" && (
           <SettingsRow
@@ -58,7 +58,7 @@ export function MoreScreen({ navigation }: TabScreenProps<"More">) {
             accent="red"
             label="Admin"
             hint="Claims, articles, recaps and feeds"
-            onPress={() => navigation.navigate("Admin")}
+            link={buildLink("Admin")}
           />
         )}
       </SettingsGroup>

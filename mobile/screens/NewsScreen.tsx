@@ -1,3 +1,4 @@
+import { SCORES_LINK } from "@/app/screenLink";
 import { ArticleCard, ArticleCardSkeleton } from "@/components/news/ArticleCard";
 import { ArticleGrid } from "@/components/news/ArticleGrid";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -5,7 +6,6 @@ import { LoadMoreButton } from "@/components/ui/LoadMoreButton";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { useOpenScores } from "@/hooks/useOpenScores";
 import { useListArticlesInfiniteQuery } from "@/slices/news";
 
 const SKELETON = (
@@ -21,7 +21,6 @@ const SKELETON = (
 export function NewsScreen() {
   const query = useListArticlesInfiniteQuery();
   const articles = query.currentData?.pages.flatMap((page) => page.articles) ?? [];
-  const openScores = useOpenScores();
   return (
     <Screen title="News" width="wide" query={query}>
       <QueryContent query={query} skeleton={SKELETON}>
@@ -31,7 +30,7 @@ export function NewsScreen() {
               icon="newspaper-outline"
               title="No news yet"
               message="Breakdowns and updates from our editors will appear here."
-              action={{ label: "See today’s scores", onPress: openScores }}
+              action={{ label: "See today’s scores", link: SCORES_LINK }}
             />
           ) : (
             <ArticleGrid>

@@ -3,6 +3,7 @@ import { listBestWins, listWorstLosses } from "@chalkline/core/rankings/notableG
 import type { Resume } from "@chalkline/core/schemas/rpi";
 
 import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { ProjectionCard } from "@/components/rpi/ProjectionCard";
 import { QuadrantGames } from "@/components/rpi/QuadrantGames";
 import { ResumeGameList } from "@/components/rpi/ResumeGameList";
@@ -18,7 +19,7 @@ import { usePolling } from "@/hooks/usePolling";
 import { useTeams } from "@/hooks/useTeams";
 import { useGetResumeQuery } from "@/slices/rpi";
 
-export function ResumeScreen({ navigation, route: { params } }: ScreenProps<"Resume">) {
+export function ResumeScreen({ route: { params } }: ScreenProps<"Resume">) {
   const sport = getTeamSport(params.teamId);
   const query = useGetResumeQuery({ teamId: params.teamId, season: params.season });
   const { getTeam } = useTeams(sport, params.season);
@@ -28,14 +29,14 @@ export function ResumeScreen({ navigation, route: { params } }: ScreenProps<"Res
 
   function renderResume({ rating, games, projection, ...dates }: Resume) {
     if (!rating) {
-      const openRpi = () => navigation.navigate("Rpi", { sport, season: dates.season });
+      const rpiLink = buildLink("Rpi", { sport, season: dates.season });
       return (
         <EmptyState
           icon="analytics-outline"
           accent="violet"
           title="No résumé yet"
           message={`The RPI counts games between Division I teams, and ${team.short} has none in ${dates.season}.`}
-          action={{ label: "See the RPI", onPress: openRpi }}
+          action={{ label: "See the RPI", link: rpiLink }}
         />
       );
     }

@@ -14,6 +14,7 @@ import { ConferencePicker } from "@/components/standings/ConferencePicker";
 import { ConferenceSeries } from "@/components/standings/ConferenceSeries";
 import { HeadToHeadSheet } from "@/components/standings/HeadToHeadSheet";
 import { StandingsTable } from "@/components/standings/StandingsTable";
+import { useLinkedConference } from "@/components/standings/useLinkedConference";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
@@ -93,6 +94,7 @@ function ConferenceStandings({ sport, season, standings, seasonPicker }: Confere
 }
 
 export function StandingsScreen({ navigation, route }: TabScreenProps<"Standings">) {
+  useLinkedConference({ navigation, route });
   const [sport, setSport] = useSport();
   const { query: teamsQuery, seasons } = useTeams(sport);
   const selectedSeason = route.params?.season;

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
@@ -25,7 +25,7 @@ const PREVIEW_SKELETON = (
   </Skeleton>
 );
 
-export function WidgetScreen({ navigation }: ScreenProps<"Widget">) {
+export function WidgetScreen() {
   const [size, setSize] = useState<WidgetSize>("medium");
   const query = useWidgetContent();
   return (
@@ -41,7 +41,7 @@ export function WidgetScreen({ navigation }: ScreenProps<"Widget">) {
           accent="amber"
           label="Choose your teams"
           hint="Up to four of today’s games: yours first, then whatever is live."
-          onPress={() => navigation.navigate("TeamPicker")}
+          link={buildLink("TeamPicker")}
         />
       </SettingsGroup>
     </Screen>

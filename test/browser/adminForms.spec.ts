@@ -7,6 +7,7 @@ import { expect, test } from "./fixtures";
 const ADMIN_EMAIL = "admin@example.com";
 
 const getButton = (page, name) => page.getByRole("button", { name });
+const getLink = (page, name) => page.getByRole("link", { name });
 
 /** Each function opens and changes a form, and resolves to an assertion that the change shows. */
 const FORMS = {
@@ -76,7 +77,7 @@ test("a bracket field outlasts a look at the other sport", async ({ page }) => {
 test("the browser's Back asks before discarding a game correction", async ({ page, server }) => {
   await postGames(server, [buildFinalSnapshot()]);
   await page.goto("admin/games");
-  await getButton(page, "Texas 9").click();
+  await getLink(page, "Texas 9").click();
   await page.getByLabel("Home score").fill("10");
   await page.goBack();
   await getButton(page, "Keep editing").click();
@@ -96,13 +97,13 @@ test("closing the tab asks before discarding a bracket field", async ({ page }) 
 
 test("a poll keeps its date after Back", async ({ page }) => {
   await page.goto("admin");
-  await getButton(page, "top 25").click();
+  await getLink(page, "top 25").click();
   await getButton(page, "Poll date").click();
   await getButton(page, "Previous month").click();
   await page.getByRole("dialog").getByText("15", { exact: true }).click();
   const expectedText = await getButton(page, "Poll date").textContent();
   await getButton(page, "Back").click();
-  await getButton(page, "top 25").click();
+  await getLink(page, "top 25").click();
   await expect(getButton(page, "Poll date")).toHaveText(expectedText);
 });
 

@@ -4,7 +4,7 @@ import { storeBrowserSession } from "./accounts";
 import { expect, getBrowserToday, swipeTouch, test } from "./fixtures";
 
 const BOX = [{ side: "away", type: "bat", name: "Al Roe", stats: { AB: 3, H: 1 } }];
-const getLiveNode = (page) => page.getByRole("button", { name: /^Game 3,/ });
+const getLiveNode = (page) => page.getByRole("link", { name: /^Game 3,/ });
 
 async function postLiveOpener(server, overrides) {
   const live = { status: "live", inning: 5, half: "top", box: BOX, ...overrides };
@@ -134,7 +134,7 @@ test("a live node's score refreshes by itself", async ({ page, server }) => {
 test("the scoreboard links to the bracket during the series", async ({ page, server }) => {
   await openBracket(page, server);
   await page.goto("");
-  await page.getByRole("button", { name: /College World Series/ }).click();
+  await page.getByRole("link", { name: /College World Series/ }).click();
   await expect(getLiveNode(page)).toBeVisible();
 });
 

@@ -3,7 +3,7 @@ import { getCodeInput, storeBrowserSession, submitEmail } from "./accounts";
 import { expect, test } from "./fixtures";
 
 const SCHOOL_EMAIL = "sam@utexas.edu";
-const getClaimButton = (page) => page.getByRole("button", { name: "Claim this profile" });
+const getClaimButton = (page) => page.getByRole("link", { name: "Claim this profile" });
 
 async function openClaimScreen(page, server) {
   const playerId = await createPlayer(server, "Sam Doe");
@@ -127,14 +127,14 @@ test.describe("with the athlete's claim screen open", () => {
       server.request("POST", `/admin/claims/${id}/${decision}`, { token, body: { reason: "No." } });
     await storeBrowserSession(page, server, "sam@example.com");
     await page.goto(`players/${playerId}`);
-    await page.getByRole("button", { name: "Your claim is pending admin" }).click();
+    await page.getByRole("link", { name: "Your claim is pending admin" }).click();
     await expect(page.getByText("Your claim is in")).toBeVisible();
     await decideClaim("approve");
     await expect(page.getByText("You’re verified")).toBeVisible();
   });
 
   test("View profile shows the check after approval", async ({ page }) => {
-    await page.getByRole("button", { name: "View profile" }).click();
+    await page.getByRole("link", { name: "View profile" }).click();
     await expect(page.getByRole("img", { name: /verified/i })).toBeVisible();
   });
 

@@ -20,6 +20,10 @@ function getButton(page, name) {
   return page.getByRole("button", { name });
 }
 
+function getLink(page, name) {
+  return page.getByRole("link", { name });
+}
+
 async function openGameForm(page, server, snapshot) {
   const [{ gameId }] = await postGames(server, [snapshot]);
   await page.goto(`admin/games/${gameId}`);
@@ -54,10 +58,10 @@ test("an admin finds a game by team and corrects its score", async ({ page, serv
     buildFinalSnapshot({ home: "lsu", away: "duke" }),
   ]);
   await page.goto("admin/games");
-  await expect(getButton(page, "LSU 9")).toBeVisible();
+  await expect(getLink(page, "LSU 9")).toBeVisible();
   await page.getByRole("searchbox").fill("tex");
-  await expect(getButton(page, "LSU 9")).toBeHidden();
-  await getButton(page, "Texas 9").click();
+  await expect(getLink(page, "LSU 9")).toBeHidden();
+  await getLink(page, "Texas 9").click();
 
   await page.getByLabel("Home score").fill("10");
   await saveCorrection(page);
@@ -114,7 +118,7 @@ test("an admin adds a game from a prefilled address, voids it and restores it", 
 test("leaving an edited game asks first", async ({ page, server }) => {
   await postGames(server, [buildFinalSnapshot()]);
   await page.goto("admin/games");
-  await getButton(page, "Texas 9").click();
+  await getLink(page, "Texas 9").click();
   await page.getByLabel("Home score").fill("10");
 
   await getButton(page, "Back").click();
@@ -123,7 +127,7 @@ test("leaving an edited game asks first", async ({ page, server }) => {
 
   await getButton(page, "Back").click();
   await getButton(page, "Discard").click();
-  await expect(getButton(page, "Texas 9")).toBeVisible();
+  await expect(getLink(page, "Texas 9")).toBeVisible();
 });
 
 test("feed health shows a source's error and a silent game", async ({ page, server }) => {
@@ -131,7 +135,7 @@ test("feed health shows a source's error and a silent game", async ({ page, serv
   await postGames(server, [buildSnapshot({ home: "lsu", status: "final" })]);
   await page.goto("admin/feeds");
   await expect(page.getByText("A final game needs both teams' runs.")).toBeVisible();
-  await expect(getButton(page, /UC Davis at Texas.*Last news/)).toBeVisible();
+  await expect(getLink(page, /UC Davis at Texas.*Last news/)).toBeVisible();
 });
 
 test("an admin maps an unknown team name", async ({ page, server }) => {

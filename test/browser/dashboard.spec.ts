@@ -81,7 +81,7 @@ test.describe("after scrolling down a full day", () => {
 test("news is one tap away on a full day", async ({ page, server }) => {
   await postFullDay(server, 150);
   await page.goto("");
-  await page.getByRole("button", { name: "News", exact: true }).click();
+  await page.getByRole("link", { name: "News", exact: true }).click();
   await expect(page).toHaveURL(/\/app\/news$/);
 });
 
@@ -208,7 +208,7 @@ test.describe("filters", () => {
 
   test("Following with nothing followed leads to the team picker", async ({ page }) => {
     await page.getByRole("button", { name: "Following" }).click();
-    await page.getByRole("button", { name: "Choose teams" }).click();
+    await page.getByRole("link", { name: "Choose teams" }).click();
     await expect(page).toHaveURL(/following\/teams$/);
   });
 

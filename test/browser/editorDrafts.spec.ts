@@ -34,7 +34,7 @@ for (const { name, listPath, saveLabel, confirmation, createStory } of EDITORS) 
       const { title } = await createStory(server);
       await storeBrowserSession(page, server, ADMIN_EMAIL, { role: "admin" });
       await page.goto(listPath);
-      await page.getByRole("button", { name: title }).click();
+      await page.getByRole("link", { name: title }).click();
       await getStoryField(page).fill(TYPED_TEXT);
     });
 

@@ -30,12 +30,16 @@ test.beforeEach(async ({ server }) => {
 
 async function signInOnScreen(page, server, path) {
   await page.goto(path);
-  await getButton(page, "Sign in").click();
+  await getLink(page, "Sign in").click();
   await completeSignIn(page, server, EMAIL);
 }
 
 function getButton(page, name) {
   return page.getByRole("button", { name, exact: true });
+}
+
+function getLink(page, name) {
+  return page.getByRole("link", { name, exact: true });
 }
 
 async function swipeLeft(page, teamName, distance = 220) {
@@ -108,7 +112,7 @@ test("two swipes in a row each keep their undo window", async ({ page, server })
   await followTeam(server, token, "baseball-duke");
   await page.clock.install();
   await page.goto("following");
-  await expect(page.getByRole("button", { name: /Clemson/ })).toBeVisible();
+  await expect(page.getByRole("link", { name: /Clemson/ })).toBeVisible();
   await expect(getButton(page, "Unfollow LSU")).toBeVisible();
   const followRequests = recordFollowRequests(page);
   await pauseClock(page);
@@ -146,7 +150,7 @@ test("a follow appears in a second browser within 5 s", async ({ page, webPage, 
 test("Following shows a newly followed team's live game", async ({ webPage, server, token }) => {
   await expect(webPage.getByText("You’re not following anyone")).toBeVisible();
   await followTeam(server, token, "baseball-lsu");
-  await expect(webPage.getByRole("button", { name: /Texas/ })).toContainText("3–1");
+  await expect(webPage.getByRole("link", { name: /Texas/ })).toContainText("3–1");
 });
 
 test("a guest who taps a star signs in and lands back with the follow made", async ({
@@ -170,7 +174,7 @@ test("a guest who backs out of sign-in does not follow the team later", async ({
   await getButton(page, "Follow LSU").click();
   await expect(page.getByText("Sign in to follow LSU")).toBeVisible();
   await page.goBack();
-  await getButton(page, "Sign in").click();
+  await getLink(page, "Sign in").click();
   await completeSignIn(page, server, EMAIL);
   await expect(getButton(page, "Follow LSU")).toBeVisible();
 });
@@ -210,7 +214,7 @@ test("a follow made offline survives a reload", async ({ page, server }) => {
 test("the team picker finds and follows a softball team", async ({ page, server }) => {
   const { token } = await storeBrowserSession(page, server, EMAIL);
   await page.goto("following");
-  await getButton(page, "Follow teams").click();
+  await getLink(page, "Follow teams").click();
   await page.getByRole("tab", { name: "Softball" }).click();
   await page.getByRole("searchbox", { name: "Search teams" }).fill("sooners");
   await getButton(page, "Follow Oklahoma").click();

@@ -90,7 +90,7 @@ test.describe("real press-box files", () => {
       "Hits: UC Davis 2, Texas 11",
       "Errors: UC Davis 1, Texas 3",
     ]);
-    await expect(page.getByRole("button", { name: /^Win .*Volantis/i })).toBeVisible();
+    await expect(page.getByRole("link", { name: /^Win .*Volantis/i })).toBeVisible();
   });
 
   test("Indiana at North Carolina is an 11-inning game 2", async ({ page, server }) => {
@@ -104,7 +104,7 @@ test.describe("real press-box files", () => {
       /^Hits: Indiana 5, .+ 8$/,
       /^Errors: Indiana 2, .+ 1$/,
     ]);
-    await expect(page.getByRole("button", { name: /^Win .*Chmielewski/i })).toBeVisible();
+    await expect(page.getByRole("link", { name: /^Win .*Chmielewski/i })).toBeVisible();
   });
 
   test("the Presto game goes from live to final on an open screen", async ({ page, server }) => {

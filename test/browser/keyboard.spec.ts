@@ -5,6 +5,7 @@ import { test } from "./sampleWorld";
 const MAX_TAB_PRESSES = 150;
 
 const getButton = (page, name) => page.getByRole("button", { name }).first();
+const getLink = (page, name) => page.getByRole("link", { name }).first();
 const isFocused = (locator) => locator.evaluate((element) => element === document.activeElement);
 
 /** Presses Tab until `control` has the focus, checks that the focus shows, and presses Enter. */
@@ -20,17 +21,17 @@ async function activateByKeyboard(page, control) {
 test("a guest signs in by keyboard alone", async ({ page, server }) => {
   const email = "keyboard@example.com";
   await page.goto("");
-  await activateByKeyboard(page, getButton(page, "Sign in"));
+  await activateByKeyboard(page, getLink(page, "Sign in"));
   await expect(page.getByRole("textbox", { name: "Email" })).toBeFocused();
   await page.keyboard.type(`${email}\n`);
   await expect(getCodeInput(page)).toBeFocused();
   await page.keyboard.type(server.smtp.readLatestCode(email));
-  await expect(getButton(page, "Your account")).toBeVisible();
+  await expect(getLink(page, "Your account")).toBeVisible();
 });
 
 test("a fan opens a game's plays and goes back by keyboard alone", async ({ page }) => {
   await page.goto("");
-  await activateByKeyboard(page, getButton(page.getByTestId("game-card")));
+  await activateByKeyboard(page, getLink(page.getByTestId("game-card")));
   await activateByKeyboard(page, page.getByRole("tab", { name: "Plays" }));
   await expect(page.getByRole("tab", { name: "Plays", selected: true })).toBeVisible();
   await activateByKeyboard(page, getButton(page, "Back"));
@@ -39,8 +40,8 @@ test("a fan opens a game's plays and goes back by keyboard alone", async ({ page
 
 test("Tab never reaches a covered screen", async ({ page }) => {
   await page.goto("more");
-  await activateByKeyboard(page, getButton(page, "Settings"));
-  await activateByKeyboard(page, getButton(page, "Your data"));
+  await activateByKeyboard(page, getLink(page, "Settings"));
+  await activateByKeyboard(page, getLink(page, "Your data"));
   await expect(page.getByText("Crash reports")).toBeVisible();
 
   const focusedButtonLabels = new Set();

@@ -12,11 +12,11 @@ test.beforeEach(({ server }) =>
 test("a leader's rank opens the full table, whose filters survive a reload", async ({ page }) => {
   await page.goto("leaders");
   await page.getByRole("group", { name: "Home runs" }).getByText("Sam Doe").click();
-  await page.getByRole("button", { name: /^Home runs 2nd nationally · 1st in the SEC/ }).click();
+  await page.getByRole("link", { name: /^Home runs 2nd nationally · 1st in the SEC/ }).click();
   await page.getByRole("button", { name: "Teams" }).click();
   await expect(page).toHaveURL(/subject=teams/);
   await page.reload();
-  await expect(page.getByRole("button", { name: /^1 UC Davis/ })).toBeVisible();
+  await expect(page.getByRole("link", { name: /^1 UC Davis/ })).toBeVisible();
 });
 
 test("a table that is wider than the screen shows that it scrolls", async ({ page }) => {

@@ -55,7 +55,7 @@ function readCardPositions(page) {
     cards
       .map((card) => {
         const { x, y } = card.getBoundingClientRect();
-        const [visitor] = card.querySelector("button").ariaLabel.split(/ \d+,/);
+        const [visitor] = card.querySelector("a").ariaLabel.split(/ \d+,/);
         return { visitor, x: Math.round(x), y: Math.round(y) };
       })
       .filter(({ y }) => y > 100 && y < innerHeight - 200)

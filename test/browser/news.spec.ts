@@ -22,7 +22,7 @@ async function addPicture(page) {
 test("a news card on Scores opens its article", async ({ page, server }) => {
   const { title } = await createArticle(server.context, buildArticleForm());
   await page.goto("./");
-  await page.getByRole("button", { name: title }).click();
+  await page.getByRole("link", { name: title }).click();
   await expect(page.getByRole("article")).toContainText("The bullpens decided it.");
 });
 

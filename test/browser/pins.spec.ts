@@ -64,7 +64,7 @@ test.describe("a pinned game", () => {
 test("Settings leads to a preview of the widget with today's games", async ({ page, server }) => {
   await postGame(server, { ...FIFTH_INNING, date: getBrowserToday() });
   await page.goto("settings");
-  await page.getByRole("button", { name: /widget/i }).click();
+  await page.getByRole("link", { name: /widget/i }).click();
   const preview = page.getByRole("group", { name: "Widget preview" });
   await expect(preview.getByRole("img", { name: "LSU 1, Texas 2, Top 5th" })).toBeVisible();
 });

@@ -16,6 +16,7 @@ const FINAL_FILE = buildStatcrewFile({
 const listGames = async (server) =>
   (await server.getJson("/games?sport=baseball&date=2025-03-01")).games;
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+const getLink = (page, name) => page.getByRole("link", { name, exact: true });
 
 /** Writes a live game's file, and opens the page with a new key. Resolves to the file's path. */
 async function openWithKey(page, server) {
@@ -94,7 +95,7 @@ test("the page says what is wrong", async ({ page, server }) => {
 test("a key that an admin creates works until it is revoked", async ({ page, server }) => {
   await storeBrowserSession(page, server, "admin@example.com", { role: "admin" });
   await page.goto("admin/feed-keys");
-  await getButton(page, "New key").first().click();
+  await getLink(page, "New key").first().click();
   await page.getByRole("button", { name: "Choose whose games" }).click();
   await page.getByRole("searchbox", { name: "Search teams" }).fill("longhorns");
   await page.getByRole("radio", { name: "Texas" }).click();

@@ -23,10 +23,10 @@ test.beforeEach(async ({ server, page }) => {
 });
 
 const getPowerIndexLeader = (page) =>
-  page.getByRole("button", { name: "Number 1, Texas, 1-0, rating 1512.9" });
+  page.getByRole("link", { name: "Number 1, Texas, 1-0, rating 1512.9" });
 
 test("Acceptance check 9: swiping left shows the Power Index with ratings", async ({ page }) => {
-  const row = await page.getByRole("button", { name: "Number 2, Texas" }).boundingBox();
+  const row = await page.getByRole("link", { name: "Number 2, Texas" }).boundingBox();
   const y = row.y + row.height / 2;
 
   await swipeTouch(page, { x: 350, y }, { x: 40, y });
@@ -44,7 +44,7 @@ test("swiping right returns to the poll without leaving the page", async ({ page
   await swipeTouch(page, { x: 40, y }, { x: 350, y });
 
   await expect(page.getByRole("heading", { name: "Media Top 25" })).toBeInViewport({ ratio: 1 });
-  await page.getByRole("button", { name: "Number 1, LSU" }).tap();
+  await page.getByRole("link", { name: "Number 1, LSU" }).tap();
   await expect(page).toHaveURL(/\/teams\/baseball-lsu\?season=2025$/);
 });
 
@@ -56,7 +56,7 @@ test("the Power Index tab opens on a tap and survives a reload", async ({ page }
 });
 
 test("a row opens its team", async ({ page }) => {
-  await page.getByRole("button", { name: "Number 1, LSU" }).tap();
+  await page.getByRole("link", { name: "Number 1, LSU" }).tap();
   await expect(page).toHaveURL(/\/teams\/baseball-lsu\?season=2025$/);
 });
 

@@ -11,7 +11,7 @@ test("the Recap tab tells the story, and a standout's card opens the player", as
   await page.goto(`games/${gameId}`);
   await page.getByRole("tab", { name: "Recap" }).click();
   await expect(page.getByRole("heading", { name: title })).toBeVisible();
-  await page.getByRole("button", { name: /Top hitter Al Roe/i }).click();
+  await page.getByRole("link", { name: /Top hitter Al Roe/i }).click();
   await expect(page).toHaveURL(/\/players\//);
 });
 
@@ -23,7 +23,7 @@ test("an admin's edit shows on the Recap tab, with its markup as text", async ({
   const { gameId } = await postFinal(server);
   await storeBrowserSession(page, server, "editor@example.com", { role: "admin" });
   await page.goto(`games/${gameId}?tab=recap`);
-  await page.getByRole("button", { name: "Edit recap" }).click();
+  await page.getByRole("link", { name: "Edit recap" }).click();
   await page.getByRole("textbox", { name: "Story" }).fill(body);
   await page.getByRole("button", { name: "Save recap" }).click();
   await page.getByRole("button", { name: "Back" }).click();
@@ -49,8 +49,8 @@ test("an admin finds a flagged recap and returns it to the automatic one", async
     .toMatchObject({ recap: { needsReview: true } });
 
   await page.goto("admin");
-  await page.getByRole("button", { name: /^Recaps/ }).click();
-  await page.getByRole("button", { name: /Texas wins 3-1.*Needs review/ }).click();
+  await page.getByRole("link", { name: /^Recaps/ }).click();
+  await page.getByRole("link", { name: /Texas wins 3-1.*Needs review/ }).click();
   await page.getByRole("button", { name: "Use the automatic recap" }).click();
   await page.getByRole("button", { name: "Replace" }).click();
   await expect(page.getByRole("textbox", { name: "Headline" })).toHaveValue(/4-1/);

@@ -1,16 +1,16 @@
 import { createFakeApi } from "../support/fakeApi";
 import { test as baseTest, expect } from "./fixtures";
 
-/** The button of the game card whose label matches `name`, such as "LSU 1, Texas 2, Top 5th". */
+/** The link of the game card whose label matches `name`, such as "LSU 1, Texas 2, Top 5th". */
 export function getGameCard(page, name) {
-  return page.getByTestId("game-card").getByRole("button", { name });
+  return page.getByTestId("game-card").getByRole("link", { name });
 }
 
 /** The labels of the game cards, in screen order. */
 export function readCardLabels(page) {
   return page
     .getByTestId("game-card")
-    .evaluateAll((cards) => cards.map((card) => card.querySelector("button").ariaLabel));
+    .evaluateAll((cards) => cards.map((card) => card.querySelector("a").ariaLabel));
 }
 
 export async function expectHeaderScore(page, awayRuns, homeRuns, options) {

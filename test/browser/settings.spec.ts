@@ -31,9 +31,9 @@ test("Acceptance check 12: Cream recolors every screen at once, including Player
   const game = { date: getBrowserToday(), away: "lsu", awayRuns: 3, homeRuns: 1, box };
   await postGames(server, [buildSnapshot(game)]);
   await page.goto("");
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await page.getByRole("link", { name: "Sign in" }).click();
   await completeSignIn(page, server, EMAIL);
-  await page.getByRole("button", { name: "Your account" }).click();
+  await page.getByRole("link", { name: "Your account" }).click();
 
   await page.getByRole("radio", { name: "Cream" }).click();
   await expectCreamTheme(page);

@@ -14,7 +14,7 @@ test("a fan signs in with a mailed code and is still signed in after a reload", 
 }) => {
   await page.goto("settings");
   await page
-    .getByRole("button", { name: /^Sign in/ })
+    .getByRole("link", { name: /^Sign in/ })
     .first()
     .click();
   await completeSignIn(page, server, EMAIL);
@@ -46,13 +46,13 @@ test("a fan is told that mail is down, and signs in once it is back", async ({ p
   await expect(page.getByText("We couldn't send the email.")).toBeVisible();
   server.smtp.setAvailable(true);
   await completeSignIn(page, server, EMAIL);
-  await expect(page.getByRole("button", { name: "Your account" })).toBeVisible();
+  await expect(page.getByRole("link", { name: "Your account" })).toBeVisible();
 });
 
 test("a typed address is kept after Back", async ({ page }) => {
   const openSignIn = () =>
     page
-      .getByRole("button", { name: /^Sign in/ })
+      .getByRole("link", { name: /^Sign in/ })
       .first()
       .click();
   await page.goto("settings");
@@ -69,7 +69,7 @@ test("the code step survives a reload", async ({ page, server }) => {
   await expect(getCodeInput(page)).toBeVisible();
   await page.reload();
   await getCodeInput(page).fill(server.smtp.readLatestCode(EMAIL));
-  await expect(page.getByRole("button", { name: "Your account" })).toBeVisible();
+  await expect(page.getByRole("link", { name: "Your account" })).toBeVisible();
 });
 
 test("a wrong code empties the boxes for the right one", async ({ page, server }) => {
@@ -80,7 +80,7 @@ test("a wrong code empties the boxes for the right one", async ({ page, server }
   await page.keyboard.type(buildWrongCode(code));
   await expect(page.getByText("You have 4 tries left.")).toBeVisible();
   await page.keyboard.type(code);
-  await expect(page.getByRole("button", { name: "Your account" })).toBeVisible();
+  await expect(page.getByRole("link", { name: "Your account" })).toBeVisible();
 });
 
 test("a 401 leads to sign-in and back to the screen with its text", async ({ page, server }) => {
@@ -121,7 +121,7 @@ test("sign-in and sign-out reach the browser's other tabs", async ({ page, conte
   await page.goto("sign-in");
   await completeSignIn(page, server, EMAIL);
   await otherTab.getByRole("button", { name: "Sign out" }).click();
-  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+  await expect(page.getByRole("link", { name: "Sign in" })).toBeVisible();
 });
 
 test.describe("a follow that is unsent when the session ends", () => {

@@ -64,8 +64,8 @@ test("a team's head-to-head sheet leads to its games", async ({ page }) => {
   await pickConference(page, "SEC");
   await getTexasRow(page).click();
 
-  await expect(page.getByRole("button", { name: "LSU, 1-0" })).toBeVisible();
-  await page.getByRole("button", { name: "W 5–2 Mar 1" }).click();
+  await expect(page.getByRole("link", { name: "LSU, 1-0" })).toBeVisible();
+  await page.getByRole("link", { name: "W 5–2 Mar 1" }).click();
   await expect(page).toHaveURL(/\/games\/\d+$/);
 });
 
@@ -79,13 +79,13 @@ test("a wide window gives the table its whole width", async ({ page }) => {
 test("searching a conference opens its standings", async ({ page }) => {
   await page.goto("search");
   await page.getByRole("searchbox").fill("SEC");
-  await page.getByRole("button", { name: /SEC Baseball standings/ }).click();
+  await page.getByRole("link", { name: /SEC Baseball standings/ }).click();
   await expect(getTexasRow(page)).toBeVisible();
 });
 
 test("the RPI and a résumé open again while the API is down", async ({ page }) => {
   await page.goto("rpi");
-  await page.getByRole("button", { name: /^Number 1, Texas/ }).click();
+  await page.getByRole("link", { name: /^Number 1, Texas/ }).click();
   await waitUntilCached(page, "opponentRank");
   await page.route(
     (url) => !url.pathname.startsWith("/app"),
@@ -93,7 +93,7 @@ test("the RPI and a résumé open again while the API is down", async ({ page })
   );
 
   await page.goto("rpi");
-  await page.getByRole("button", { name: /^Number 1, Texas/ }).click();
+  await page.getByRole("link", { name: /^Number 1, Texas/ }).click();
 
-  await expect(page.getByRole("button", { name: /vs LSU/ }).first()).toBeVisible();
+  await expect(page.getByRole("link", { name: /vs LSU/ }).first()).toBeVisible();
 });

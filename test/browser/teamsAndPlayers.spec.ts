@@ -28,19 +28,19 @@ test.beforeEach(async ({ server }) => {
 
 async function searchFor(page, text) {
   await page.goto("");
-  await page.getByRole("button", { name: "Search" }).click();
+  await page.getByRole("link", { name: "Search" }).click();
   await page.getByRole("searchbox").fill(text);
 }
 
 test("Search finds a team by its alias and opens it", async ({ page }) => {
   await searchFor(page, "UNC");
-  await page.getByRole("button", { name: /^North Carolina Baseball/ }).click();
+  await page.getByRole("link", { name: /^North Carolina Baseball/ }).click();
   await expect(page).toHaveURL(/\/teams\/baseball-north-carolina$/);
 });
 
 test("Search finds a pitcher without the accent, who opens on Pitching", async ({ page }) => {
   await searchFor(page, "perez");
-  await page.getByRole("button", { name: /^Al Pérez/ }).click();
+  await page.getByRole("link", { name: /^Al Pérez/ }).click();
   await expect(page.getByRole("tab", { name: "Pitching", selected: true })).toBeVisible();
   await expect(page.getByRole("group", { name: "ERA 2.00", exact: true }).first()).toBeVisible();
 });
@@ -51,7 +51,7 @@ test("an earlier season's roster opens that season of a player's career", async 
   await page.getByRole("radio", { name: "2024" }).click();
   await expect(page.getByText("2024 Baseball")).toBeVisible();
 
-  await page.getByRole("button", { name: /^21 Al Pérez/ }).click();
+  await page.getByRole("link", { name: /^21 Al Pérez/ }).click();
   await expect(page.getByRole("group", { name: "ERA 4.00", exact: true }).first()).toBeVisible();
 });
 
@@ -70,7 +70,7 @@ test("a scheduled game shows the chance of winning and earlier meetings", async 
 
 test("a player's selected tab survives a reload", async ({ page }) => {
   await page.goto("teams/baseball-texas?tab=roster");
-  await page.getByRole("button", { name: /^21 Al Pérez/ }).click();
+  await page.getByRole("link", { name: /^21 Al Pérez/ }).click();
   await page.getByRole("tab", { name: "Fielding" }).click();
   await expect(page).toHaveURL(/tab=fielding/);
   await page.reload();

@@ -16,12 +16,12 @@ for (const [roundName, dayOffset] of [
     await expect(page.getByRole("tab", { name: roundName, selected: true })).toBeVisible();
     if (roundName !== "World Series")
       await page
-        .getByRole("button", { name: /Live · / })
+        .getByRole("link", { name: /Live · / })
         .first()
         .click();
 
     const liveNode = page
-      .getByRole("button", { name: /^Game \d+,/ })
+      .getByRole("link", { name: /^Game \d+,/ })
       .filter({ hasText: /(Top|Mid|Bot|End) \d/ });
     await expect(liveNode).toBeInViewport({ ratio: 0.99 });
     await liveNode.click();
@@ -38,8 +38,8 @@ test("an admin renames a regional", async ({ page, server }) => {
   await page.getByRole("button", { name: /^Season/ }).click();
   await page.getByRole("radio", { name: "2025" }).click();
   await page.getByRole("tab", { name: "Regionals" }).click();
-  await page.getByRole("button", { name: /Baton Rouge Regional/ }).click();
+  await page.getByRole("link", { name: /Baton Rouge Regional/ }).click();
   await page.getByLabel("City").fill("Metairie");
   await page.getByRole("button", { name: "Save the site" }).click();
-  await expect(page.getByRole("button", { name: /Metairie Regional/ })).toBeVisible();
+  await expect(page.getByRole("link", { name: /Metairie Regional/ })).toBeVisible();
 });

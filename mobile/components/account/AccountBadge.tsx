@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Avatar } from "@/components/account/Avatar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -10,13 +10,12 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 
 /** For a navy background: the user's avatar, which opens Settings, or a guest's "Sign in". */
 export function AccountBadge() {
-  const navigation = useNavigation();
   const user = useCurrentUser();
   return (
     <Touchable
       aria-label={user ? "Your account" : "Sign in"}
       feedback="shrink"
-      onPress={() => navigation.navigate(user ? "Settings" : "SignIn")}
+      link={buildLink(user ? "Settings" : "SignIn")}
       style={styles.target}
     >
       {user ? (

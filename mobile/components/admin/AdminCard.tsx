@@ -4,9 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import type { PressProps } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/layout";
 
-interface AdminCardProps {
+interface AdminCardProps extends PressProps {
   title: string;
   subtitle?: string;
   /** A mark, an icon tile or a thumbnail. */
@@ -14,13 +15,20 @@ interface AdminCardProps {
   /** A `StatusPill`. It moves below the title where the card is narrow. */
   status?: ReactNode;
   /** Makes the card a button, so `children` must then hold no controls. */
-  onPress?: () => void;
   children?: ReactNode;
 }
 
-export function AdminCard({ title, subtitle, leading, status, onPress, children }: AdminCardProps) {
+export function AdminCard({
+  title,
+  subtitle,
+  leading,
+  status,
+  link,
+  onPress,
+  children,
+}: AdminCardProps) {
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card link={link} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         {leading}
         <View style={styles.heading}>
@@ -36,7 +44,7 @@ export function AdminCard({ title, subtitle, leading, status, onPress, children 
           </View>
           {status}
         </View>
-        {onPress && <Icon name="chevron-forward" size={18} color="secondary" />}
+        {(link ?? onPress) && <Icon name="chevron-forward" size={18} color="secondary" />}
       </View>
       {children}
     </Card>

@@ -1,23 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ComponentType } from "react";
 
+import { buildLink, SCORES_LINK } from "@/app/screenLink";
 import { AccessGate } from "@/components/account/AccessGate";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { useOpenScores } from "@/hooks/useOpenScores";
 
 function AccessDenied({ isSignedIn }: { isSignedIn: boolean }) {
-  const navigation = useNavigation();
-  const openScores = useOpenScores();
   const nextStep = isSignedIn
     ? {
         message: "This account doesn’t have access to the admin desk.",
-        action: { label: "Go to scores", onPress: openScores },
+        action: { label: "Go to scores", link: SCORES_LINK },
       }
     : {
         message: "Sign in with an admin account to continue.",
-        action: { label: "Sign in", onPress: () => navigation.navigate("SignIn") },
+        action: { label: "Sign in", link: buildLink("SignIn") },
       };
   return (
     <Screen title="Admin">

@@ -1,6 +1,6 @@
 import { ALERT_KINDS } from "@chalkline/core/accounts/alertKinds";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { AlertToggleRow } from "@/components/alerts/AlertToggleRow";
 import { PermissionRow } from "@/components/alerts/PermissionRow";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
@@ -11,7 +11,6 @@ import { selectEnabledKinds, selectPermission } from "@/slices/alerts";
 
 /** The notification toggles of the account, and what keeps this device from showing them. */
 export function AlertSettings() {
-  const navigation = useNavigation();
   const user = useCurrentUser();
   const enabledKinds = useAppSelector(selectEnabledKinds);
   const permission = useAppSelector(selectPermission);
@@ -24,7 +23,7 @@ export function AlertSettings() {
           accent="amber"
           label="Get alerts for your teams"
           hint="First pitches, runs and finals, with a free account"
-          onPress={() => navigation.navigate("SignIn")}
+          link={buildLink("SignIn")}
         />
       </SettingsGroup>
     );

@@ -1,9 +1,9 @@
 import { getSeasonOfDate, type Sport } from "@chalkline/core/games/sports";
 import { WORLD_SERIES_NAMES } from "@chalkline/core/tournaments/names";
 import { isTournamentDate } from "@chalkline/core/tournaments/progress";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -14,17 +14,12 @@ import { useTournamentSummary } from "@/hooks/useTournamentSummary";
 /** The scoreboard's link to the national tournament, on its dates. */
 export function BracketCard({ sport, date }: { sport: Sport; date: string }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const season = getSeasonOfDate(date);
   const { summary, headline } = useTournamentSummary(sport, season);
 
   if (!summary || !isTournamentDate(summary, date)) return null;
   return (
-    <Touchable
-      feedback="shrink"
-      style={styles.card}
-      onPress={() => navigation.navigate("Bracket", { sport, season })}
-    >
+    <Touchable feedback="shrink" style={styles.card} link={buildLink("Bracket", { sport, season })}>
       <Icon name="trophy" size={22} color="warning" />
       <View style={styles.labels}>
         <Text variant="smallLabel">

@@ -30,7 +30,6 @@ export interface BracketViewProps {
   season: number;
   site: Site;
   getTeam: GetTeam;
-  onOpenGame: (gameId: string) => void;
 }
 
 function getCellStyle({ x, y }: Point): ViewStyle {
@@ -41,7 +40,6 @@ function MeasuredTree({
   viewport,
   site,
   season,
-  onOpenGame,
   sport,
   getTeam,
 }: BracketViewProps & { viewport: Size }) {
@@ -51,10 +49,6 @@ function MeasuredTree({
   const currentNode = winnerId ? undefined : findCurrentNode(nodes);
   const focus = currentNode ? layout.getOrigin(currentNode.slot) : layout.championOrigin;
   const panZoom = usePanZoom(frame, () => findOpeningTransform(layout.cardOrigins, focus, frame));
-
-  function openTappedGame(gameId: string) {
-    if (!panZoom.wasLastInputDrag()) onOpenGame(gameId);
-  }
 
   return (
     <>
@@ -78,7 +72,6 @@ function MeasuredTree({
                     site={site}
                     node={node}
                     getTeam={getTeam}
-                    onOpenGame={openTappedGame}
                     onFocus={() => panZoom.revealPoint(getCardCenter(layout.getOrigin(node.slot)))}
                     style={getCellStyle(layout.getOrigin(node.slot))}
                   />

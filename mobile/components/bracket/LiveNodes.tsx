@@ -10,7 +10,6 @@ import type { GetTeam } from "@/hooks/useTeams";
 interface LiveNodesProps {
   sites: Site[];
   getTeam: GetTeam;
-  onOpenGame: (gameId: string) => void;
 }
 
 /** The live games of `sites`, in a strip that scrolls sideways. */

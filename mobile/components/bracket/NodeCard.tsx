@@ -5,6 +5,7 @@ import { NECESSITY_LABELS } from "@chalkline/core/tournaments/names";
 import { findSeed } from "@chalkline/core/tournaments/progress";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { formatNodeStatus, formatNodeTitle, getRoundAccent } from "@/components/bracket/labels";
 import { NODE_HEIGHT } from "@/components/bracket/layout";
 import { NodeTeamRow, UndecidedTeamRow } from "@/components/bracket/NodeTeamRow";
@@ -22,7 +23,6 @@ interface NodeCardProps {
   /** Replaces the game's number, where the card shows outside its site. */
   title?: string;
   getTeam: GetTeam;
-  onOpenGame: (gameId: string) => void;
   onFocus?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -41,15 +41,7 @@ function describeMatchup({ node, getTeam }: NodeCardProps): string {
 }
 
 export function NodeCard(props: NodeCardProps) {
-  const {
-    site,
-    node,
-    title = formatNodeTitle(site, node),
-    getTeam,
-    onOpenGame,
-    onFocus,
-    style,
-  } = props;
+  const { site, node, title = formatNodeTitle(site, node), getTeam, onFocus, style } = props;
   const styles = useStyles();
   const { color } = useTheme().accents[getRoundAccent(site, node.round)];
   const { game } = node;
@@ -107,7 +99,11 @@ export function NodeCard(props: NodeCardProps) {
   );
 
   return game ? (
-    <Touchable {...cardProps} feedback="shrink" onPress={() => onOpenGame(game.id)}>
+    <Touchable
+      {...cardProps}
+      feedback="shrink"
+      link={buildLink("Game", { gameId: game.id, tab: "box" })}
+    >
       {content}
     </Touchable>
   ) : (

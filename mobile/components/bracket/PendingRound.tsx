@@ -29,7 +29,6 @@ interface PendingRoundProps {
   stage: NationalStage;
   tournament: Tournament;
   getTeam: GetTeam;
-  onOpenSite: (siteId: string) => void;
   onSelectSeason: (season: number) => void;
 }
 

@@ -15,12 +15,10 @@ interface RoundOverviewProps {
   tournament: Tournament;
   stage: "regional" | "super_regional";
   getTeam: GetTeam;
-  onOpenGame: (gameId: string) => void;
-  onOpenSite: (siteId: string) => void;
 }
 
 /** A round's sites, after those of followed teams and the live games. */
-export function RoundOverview({ tournament, stage, onOpenGame, ...gridProps }: RoundOverviewProps) {
+export function RoundOverview({ tournament, stage, ...gridProps }: RoundOverviewProps) {
   const followedIds = useFollowedIds("team");
   const { followed, others } = groupSites(tournament, stage, followedIds);
   const groups = [...followed, ...others];
@@ -39,11 +37,7 @@ export function RoundOverview({ tournament, stage, onOpenGame, ...gridProps }: R
           <SiteGrid {...gridProps} groups={followed} />
         </>
       )}
-      <LiveNodes
-        sites={groups.flatMap(({ sites }) => sites)}
-        getTeam={gridProps.getTeam}
-        onOpenGame={onOpenGame}
-      />
+      <LiveNodes sites={groups.flatMap(({ sites }) => sites)} getTeam={gridProps.getTeam} />
       {others.length > 0 && (
         <>
           <SectionHeader title={STAGE_NAMES[stage]} />

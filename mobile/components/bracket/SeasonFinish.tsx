@@ -1,9 +1,9 @@
 import type { Sport } from "@chalkline/core/games/sports";
 import type { PostseasonRun } from "@chalkline/core/schemas/tournament";
 import { describeFinish } from "@chalkline/core/tournaments/describeFinish";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -37,7 +37,6 @@ function RunPill({ run: { event, outcome, wins, losses } }: { run: PostseasonRun
 
 /** How a team's season ended, with its way there. It renders nothing before the postseason. */
 export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
-  const navigation = useNavigation();
   const query = useGetTeamPostseasonQuery({ teamId, season });
   usePolling(query);
   const postseason = query.currentData;
@@ -46,9 +45,9 @@ export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
 
   const { stage, outcome, siteId } = postseason.runs.at(-1) ?? {};
   const hasWon = outcome === "won";
-  const openSite = siteId ? () => navigation.navigate("BracketSite", { siteId }) : undefined;
+  const siteLink = siteId ? buildLink("BracketSite", { siteId }) : undefined;
   return (
-    <Card onPress={openSite} style={hasWon && stage === "world_series" && styles.champion}>
+    <Card link={siteLink} style={hasWon && stage === "world_series" && styles.champion}>
       <View style={styles.header}>
         <IconTile icon={hasWon ? "trophy" : "flag"} accent={hasWon ? "amber" : "slate"} />
         <View style={styles.labels}>
@@ -57,7 +56,7 @@ export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
           </Text>
           <Text variant="cardTitle">{finish}</Text>
         </View>
-        {openSite && <Icon name="chevron-forward" size={18} color="secondary" />}
+        {siteLink && <Icon name="chevron-forward" size={18} color="secondary" />}
       </View>
       {postseason.runs.length > 0 && (
         <View style={styles.runs}>

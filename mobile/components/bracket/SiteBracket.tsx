@@ -3,7 +3,6 @@ import type { Site } from "@chalkline/core/schemas/tournament";
 
 import { BracketList } from "@/components/bracket/BracketList";
 import { BracketTree } from "@/components/bracket/BracketTree";
-import { useOpenBoxScore } from "@/components/bracket/useOpenBoxScore";
 import { IconButton } from "@/components/ui/IconButton";
 import { useTeams } from "@/hooks/useTeams";
 
@@ -16,9 +15,8 @@ interface SiteBracketProps {
 
 export function SiteBracket({ isList, ...props }: SiteBracketProps) {
   const { getTeam } = useTeams(props.sport, props.season);
-  const openBoxScore = useOpenBoxScore();
   const BracketView = isList ? BracketList : BracketTree;
-  return <BracketView key={props.site.id} {...props} getTeam={getTeam} onOpenGame={openBoxScore} />;
+  return <BracketView key={props.site.id} {...props} getTeam={getTeam} />;
 }
 
 export function BracketViewButton({

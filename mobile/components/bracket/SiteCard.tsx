@@ -2,6 +2,7 @@ import type { Site } from "@chalkline/core/schemas/tournament";
 import { findCurrentNode } from "@chalkline/core/tournaments/progress";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { formatNodeStatus, listUndecidedEntrants } from "@/components/bracket/labels";
 import { describeSiteTeam, SiteTeamRow } from "@/components/bracket/SiteTeamRow";
 import { Card } from "@/components/ui/Card";
@@ -15,7 +16,6 @@ import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 interface SiteCardProps {
   site: Site;
   getTeam: GetTeam;
-  onPress: () => void;
 }
 
 function describeStatus(
@@ -33,7 +33,7 @@ function describeStatus(
 }
 
 /** A regional or a super regional: its teams with their records there, and what happens next. */
-export function SiteCard({ site, getTeam, onPress }: SiteCardProps) {
+export function SiteCard({ site, getTeam }: SiteCardProps) {
   const styles = useStyles();
   const status = describeStatus(site, getTeam);
   const { color, tint } = useTheme().accents[status.accent];
@@ -51,7 +51,7 @@ export function SiteCard({ site, getTeam, onPress }: SiteCardProps) {
     <Card
       isFlush
       aria-label={descriptions.filter(Boolean).join(", ")}
-      onPress={onPress}
+      link={buildLink("BracketSite", { siteId: site.id })}
       style={[styles.card, status.accent === "amber" && styles.live]}
     >
       <View style={styles.header}>

@@ -12,7 +12,6 @@ import { createThemedStyles } from "@/hooks/useTheme";
 interface SiteGridProps {
   groups: SiteGroup[];
   getTeam: GetTeam;
-  onOpenSite: (siteId: string) => void;
 }
 
 function describePairing({ teamIds, winnerId, name }: Site, getTeam: GetTeam): string {
@@ -21,7 +20,7 @@ function describePairing({ teamIds, winnerId, name }: Site, getTeam: GetTeam): s
   return `Super regional: ${teamIds.map((teamId) => getTeam(teamId).short).join(" vs ")}`;
 }
 
-export function SiteGrid({ groups, getTeam, onOpenSite }: SiteGridProps) {
+export function SiteGrid({ groups, getTeam }: SiteGridProps) {
   const styles = useStyles();
   const isWide = useIsWideLayout();
   return (
@@ -30,12 +29,7 @@ export function SiteGrid({ groups, getTeam, onOpenSite }: SiteGridProps) {
         <View key={sites[0]?.id} style={isWide ? styles.halfCell : styles.fullCell}>
           <View style={styles.cards}>
             {sites.map((site) => (
-              <SiteCard
-                key={site.id}
-                site={site}
-                getTeam={getTeam}
-                onPress={() => onOpenSite(site.id)}
-              />
+              <SiteCard key={site.id} site={site} getTeam={getTeam} />
             ))}
           </View>
           {superRegional && (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import type { Point } from "@/components/bracket/layout";
 import {
@@ -11,6 +12,7 @@ import {
   type ViewTransform,
   zoomAround,
 } from "@/components/bracket/viewTransform";
+import { cancelPressAfterDrag } from "@/utils/cancelPressAfterDrag";
 
 const ANIMATION = { duration: 300, easing: Easing.out(Easing.cubic) };
 /** A released drag glides on for the distance that it would cover in this time. */
@@ -21,7 +23,6 @@ export function usePanZoom(frame: Frame, getOpeningTransform: () => ViewTransfor
   const [openingTransform] = useState(getOpeningTransform);
   const transform = useSharedValue(openingTransform);
   const isPointerDown = useSharedValue(false);
-  const isDrag = useSharedValue(false);
 
   function animateTo(target: ViewTransform) {
     "worklet";
@@ -36,13 +37,10 @@ export function usePanZoom(frame: Frame, getOpeningTransform: () => ViewTransfor
 
   const pan = Gesture.Pan()
     .averageTouches(true)
-    .onBegin(() => {
-      isPointerDown.set(true);
-      isDrag.set(false);
-    })
-    .onStart(() => isDrag.set(true))
+    .onBegin(() => isPointerDown.set(true))
     .onChange(({ changeX, changeY }) => transform.set(getPannedTransform(changeX, changeY)))
     .onEnd(({ velocityX, velocityY }) => {
+      scheduleOnRN(cancelPressAfterDrag);
       animateTo(getPannedTransform(velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS));
     })
     .onFinalize(() => isPointerDown.set(false));
@@ -60,8 +58,6 @@ export function usePanZoom(frame: Frame, getOpeningTransform: () => ViewTransfor
   return {
     gesture: Gesture.Simultaneous(pan, pinch),
     treeStyle,
-    /** A browser sends a click after a mouse drag, because the node moved with the pointer. */
-    wasLastInputDrag: () => isDrag.get(),
     zoomBy: (factor: number) =>
       animateTo(zoomAround(transform.get(), factor, viewportCenter, frame)),
     fitToScreen: () => animateTo(centerOn(viewportCenter, getFitScale(frame), frame)),
@@ -70,7 +66,6 @@ export function usePanZoom(frame: Frame, getOpeningTransform: () => ViewTransfor
     /** For keyboard focus. A press also focuses its node, and must not move it away. */
     revealPoint: (point: Point) => {
       if (isPointerDown.get()) return;
-      isDrag.set(false);
       animateTo(centerOn(point, transform.get().scale, frame));
     },
   };

@@ -2,8 +2,8 @@ import type { Sport } from "@chalkline/core/games/sports";
 import type { AdminTournament, StatedSite } from "@chalkline/core/schemas/tournament";
 import { listSites } from "@chalkline/core/tournaments/progress";
 import { buildSiteId } from "@chalkline/core/tournaments/siteIds";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { listUndecidedEntrants } from "@/components/bracket/labels";
 import { findStatedSite } from "@/components/bracketAdmin/siteDrafts";
 import { Pill } from "@/components/ui/Pill";
@@ -19,11 +19,10 @@ interface SiteRowsProps {
 
 /** A round's sites, each of which opens its editor. */
 export function SiteRows({ sport, stage, tournament }: SiteRowsProps) {
-  const navigation = useNavigation();
   const { season } = tournament;
   const { getTeam } = useTeams(sport, season);
-  const openEditor = (siteId: string) =>
-    navigation.navigate("AdminBracketSite", { siteId, round: stage });
+  const buildEditorLink = (siteId: string) =>
+    buildLink("AdminBracketSite", { siteId, round: stage });
 
   return (
     <SettingsGroup>
@@ -40,13 +39,13 @@ export function SiteRows({ sport, stage, tournament }: SiteRowsProps) {
               ...listUndecidedEntrants(site),
             ].join(", ")}
             control={findStatedSite(tournament, site) && <Pill label="Set" accent="amber" />}
-            onPress={() => openEditor(site.id)}
+            link={buildEditorLink(site.id)}
           />
         ))}
       <SettingsRow
         icon="add"
         label={stage === "regional" ? "Add a regional" : "Add a super regional"}
-        onPress={() => openEditor(buildSiteId({ sport, season }))}
+        link={buildEditorLink(buildSiteId({ sport, season }))}
       />
     </SettingsGroup>
   );

@@ -1,6 +1,6 @@
 import type { Player } from "@chalkline/core/schemas/players";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { Button } from "@/components/ui/Button";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useAppSelector } from "@/hooks/useStore";
@@ -8,7 +8,6 @@ import { selectClaim } from "@/slices/session";
 
 /** Offers a signed-in user the claim of an unverified player. */
 export function ClaimButton({ player }: { player: Pick<Player, "id" | "verified"> }) {
-  const navigation = useNavigation();
   const user = useCurrentUser();
   const claim = useAppSelector(selectClaim);
   const ownStatus = claim?.playerId === player.id ? claim.status : null;
@@ -20,7 +19,7 @@ export function ClaimButton({ player }: { player: Pick<Player, "id" | "verified"
       label={isPending ? "Your claim is pending admin" : "Claim this profile"}
       icon={isPending ? "time-outline" : "shield-checkmark-outline"}
       variant="secondary"
-      onPress={() => navigation.navigate("Claim", { playerId: player.id })}
+      link={buildLink("Claim", { playerId: player.id })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { Claim } from "@chalkline/core/schemas/claims";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { FormCard } from "@/components/account/FormCard";
 import { ClaimProgress } from "@/components/claims/ClaimProgress";
 import { CLAIM_STATUSES } from "@/components/claims/claimStatuses";
@@ -47,7 +47,6 @@ function WithdrawButton({ claimId }: { claimId: string }) {
 
 /** A pending, approved or rejected claim. `onClaimAgain` is absent if the player is taken. */
 export function ClaimOutcome({ claim, onClaimAgain }: { claim: Claim; onClaimAgain?: () => void }) {
-  const navigation = useNavigation();
   const { id, status, reason, playerId } = claim;
   const { icon, accent } = CLAIM_STATUSES[status];
   return (
@@ -65,7 +64,7 @@ export function ClaimOutcome({ claim, onClaimAgain }: { claim: Claim; onClaimAga
       <Button
         label="View profile"
         variant={status === "approved" ? "primary" : "secondary"}
-        onPress={() => navigation.navigate("Player", { playerId }, { pop: true })}
+        link={buildLink("Player", { playerId }, { pop: true })}
       />
     </FormCard>
   );

@@ -1,10 +1,10 @@
 import { formatLongDate } from "@chalkline/core/format/dates";
 import type { ReviewedClaim } from "@chalkline/core/schemas/claims";
 import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { CLAIM_STATUSES } from "@/components/claims/claimStatuses";
@@ -46,7 +46,6 @@ function Detail({ label, value }: { label: string; value: string }) {
 
 export function ClaimReviewCard({ claim }: { claim: ReviewedClaim }) {
   const { id: claimId, playerId, playerName, status, reason } = claim;
-  const navigation = useNavigation();
   const showToast = useToast();
   const [decideClaim, { isLoading }] = useDecideClaimMutation();
   const [isAskingReason, setIsAskingReason] = useState(false);
@@ -72,11 +71,7 @@ export function ClaimReviewCard({ claim }: { claim: ReviewedClaim }) {
       <DomainHint {...claim} />
       {reason && <Detail label="Reason" value={reason} />}
       <ActionRow>
-        <Button
-          label="Profile"
-          variant="secondary"
-          onPress={() => navigation.navigate("Player", { playerId })}
-        />
+        <Button label="Profile" variant="secondary" link={buildLink("Player", { playerId })} />
         {status !== "rejected" && (
           <Button
             label={status === "approved" ? "Revoke" : "Reject"}

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-
+import { buildLink } from "@/app/screenLink";
 import { CLAIM_STATUSES } from "@/components/claims/claimStatuses";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
@@ -8,7 +7,6 @@ import { selectClaim } from "@/slices/session";
 
 /** The user's claim as a group of Settings, or nothing if there is no claim. */
 export function ClaimStatusRow() {
-  const navigation = useNavigation();
   const claim = useAppSelector(selectClaim);
   if (!claim) return null;
 
@@ -20,7 +18,7 @@ export function ClaimStatusRow() {
         accent={accent}
         label={claim.playerName}
         hint={claim.reason ? `${label}: ${claim.reason}` : label}
-        onPress={() => navigation.navigate("Claim", { playerId: claim.playerId })}
+        link={buildLink("Claim", { playerId: claim.playerId })}
       />
     </SettingsGroup>
   );

@@ -1,9 +1,9 @@
 import type { Sport } from "@chalkline/core/games/sports";
 import type { Player } from "@chalkline/core/schemas/players";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import type { PlayerSeason } from "@/components/player/usePlayerSeason";
 import { PlayerSheet } from "@/components/search/PlayerSheet";
 import { SeasonPicker } from "@/components/stats/SeasonPicker";
@@ -27,7 +27,6 @@ interface CompareSideProps {
 
 /** One of two compared players, with controls that change the player and the season. */
 export function CompareSide({ side, sport, onSelectPlayer, onSelectSeason }: CompareSideProps) {
-  const navigation = useNavigation();
   const { getTeam } = useTeams(sport);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { player, seasons, season, mainLine } = side;
@@ -38,7 +37,7 @@ export function CompareSide({ side, sport, onSelectPlayer, onSelectSeason }: Com
     return (
       <>
         <Touchable
-          onPress={() => navigation.navigate("Player", { playerId: id, season })}
+          link={buildLink("Player", { playerId: id, season })}
           style={[styles.banner, { backgroundColor }]}
         >
           <TeamMark team={team} size={56} />

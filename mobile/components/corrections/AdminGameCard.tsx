@@ -3,10 +3,10 @@ import { describeGame, formatGameStatus, hasStarted } from "@chalkline/core/game
 import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { SPORT_LABELS } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { StatusPill } from "@/components/admin/StatusPill";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -55,7 +55,6 @@ export function AdminGameCard({
   isPressable = true,
   children,
 }: AdminGameCardProps) {
-  const navigation = useNavigation();
   const today = useToday();
   const { getTeam } = useTeams(game.sport, game.season);
   const away = getTeam(game.awayId);
@@ -67,13 +66,13 @@ export function AdminGameCard({
     note,
   );
   const summary = describeGame(game, away.short, home.short);
-  const buttonProps = {
+  const linkProps = {
     "aria-label": joinDetails(summary, details, badge && BADGES[badge].label),
-    onPress: () => navigation.navigate("AdminGame", { gameId: game.id }),
+    link: buildLink("AdminGame", { gameId: game.id }),
   };
 
   return (
-    <Card {...(isPressable && buttonProps)} style={styles.card}>
+    <Card {...(isPressable && linkProps)} style={styles.card}>
       <View style={styles.row}>
         <Pill label={formatGameStatus(game)} accent={game.status === "live" ? "live" : "slate"} />
         {badge && <StatusPill {...BADGES[badge]} />}

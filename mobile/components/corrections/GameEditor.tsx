@@ -8,10 +8,10 @@ import { describeGame } from "@chalkline/core/games/gameStatus";
 import type { AdminGame } from "@chalkline/core/schemas/adminGames";
 import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
+import { buildLink } from "@/app/screenLink";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { DiscardGuard } from "@/components/admin/DiscardGuard";
 import { CorrectionHistory } from "@/components/corrections/CorrectionHistory";
@@ -35,7 +35,6 @@ export const GAME_EDITOR_TITLE = "Correct game";
 
 export function GameEditor({ adminGame, query }: { adminGame: AdminGame; query: QueryState }) {
   const { game, heldFields: overrides, history } = adminGame;
-  const navigation = useNavigation();
   const showToast = useToast();
   const teams = useGameTeams(game);
   const [correctGame, { isLoading, error }] = useCorrectGameMutation();
@@ -72,7 +71,7 @@ export function GameEditor({ adminGame, query }: { adminGame: AdminGame; query: 
         <IconButton
           icon="eye-outline"
           label="View game"
-          onPress={() => navigation.navigate("Game", { gameId: game.id })}
+          link={buildLink("Game", { gameId: game.id })}
         />
       }
       footer={

@@ -1,7 +1,7 @@
 import { describeGame } from "@chalkline/core/games/gameStatus";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
 import type { Upload } from "@/components/corrections/useUploadQueue";
@@ -22,7 +22,6 @@ interface UploadCardProps {
 }
 
 function LoadedFileCard({ name, gameId }: { name: string; gameId: string }) {
-  const navigation = useNavigation();
   const [sport] = useSport();
   const game = useGetGameQuery(gameId).currentData?.game;
   const { getTeam } = useTeams(game?.sport ?? sport, game?.season);
@@ -32,7 +31,7 @@ function LoadedFileCard({ name, gameId }: { name: string; gameId: string }) {
       subtitle={game && describeGame(game, getTeam(game.awayId).short, getTeam(game.homeId).short)}
       leading={<IconTile icon="document-text" accent="green" />}
       status={<StatusPill tone="success" label="Loaded" />}
-      onPress={() => navigation.navigate("Game", { gameId })}
+      link={buildLink("Game", { gameId })}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { formatShortDate } from "@chalkline/core/format/dates";
 import { getTeamSport } from "@chalkline/core/games/sports";
 import type { LikelyGame } from "@chalkline/core/schemas/dataCheck";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -28,28 +28,22 @@ interface LikelyGameRowProps {
 /** Opens the correction form of a stored game, or a new game filled in with what is known. */
 export function LikelyGameRow({ game, teamId, getTeam }: LikelyGameRowProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { gameId, date, homeId, awayId } = game;
   const { description, action } = REASONS[game.reason];
   const opponentId = homeId === teamId ? awayId : homeId;
   const title = `${formatShortDate(date)} vs ${opponentId ? getTeam(opponentId).short : "TBA"}`;
 
-  function openForm() {
-    if (gameId) return navigation.navigate("AdminGame", { gameId });
-    navigation.navigate("AdminNewGame", {
-      sport: getTeamSport(teamId),
-      date,
-      homeId: homeId ?? undefined,
-      awayId: awayId ?? undefined,
-    });
-  }
+  const formLink = gameId
+    ? buildLink("AdminGame", { gameId })
+    : buildLink("AdminNewGame", {
+        sport: getTeamSport(teamId),
+        date,
+        homeId: homeId ?? undefined,
+        awayId: awayId ?? undefined,
+      });
 
   return (
-    <Touchable
-      aria-label={`${action} ${title}. ${description}`}
-      onPress={openForm}
-      style={styles.row}
-    >
+    <Touchable aria-label={`${action} ${title}. ${description}`} link={formLink} style={styles.row}>
       <View style={styles.labels}>
         <Text variant="smallLabel">{title}</Text>
         <Text variant="meta" color="secondary">

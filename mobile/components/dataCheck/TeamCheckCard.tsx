@@ -1,7 +1,7 @@
 import { formatRecord } from "@chalkline/core/format/teamRecord";
 import type { TeamCheck } from "@chalkline/core/schemas/dataCheck";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { describeDifference } from "@/components/dataCheck/describeDifference";
@@ -19,7 +19,6 @@ interface TeamCheckCardProps {
 }
 
 export function TeamCheckCard({ check, season, getTeam }: TeamCheckCardProps) {
-  const navigation = useNavigation();
   const { teamId, official, counted, likelyGames } = check;
   const team = getTeam(teamId);
   return (
@@ -42,13 +41,13 @@ export function TeamCheckCard({ check, season, getTeam }: TeamCheckCardProps) {
           variant="secondary"
           label="Schedule"
           aria-label={`${team.short} schedule`}
-          onPress={() => navigation.navigate("Team", { teamId, season })}
+          link={buildLink("Team", { teamId, season })}
         />
         <Button
           variant="secondary"
           label="Add a game"
           aria-label={`Add a game for ${team.short}`}
-          onPress={() => navigation.navigate("AdminNewGame", { sport: team.sport, homeId: teamId })}
+          link={buildLink("AdminNewGame", { sport: team.sport, homeId: teamId })}
         />
       </ActionRow>
     </AdminCard>

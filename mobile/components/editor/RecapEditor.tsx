@@ -1,7 +1,7 @@
 import { formatUpdateTime } from "@chalkline/core/format/dates";
 import { type AdminRecap, recapFormSchema } from "@chalkline/core/schemas/recaps";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
 import { ConflictCard } from "@/components/editor/ConflictCard";
@@ -38,7 +38,6 @@ function describeLastEdit({ version, editedAt, editedBy }: AdminRecap, now: numb
 
 export function RecapEditor({ recap, query }: { recap: AdminRecap; query: QueryState }) {
   const { gameId } = recap;
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const draft = useDraft(`recap:${gameId}`, recap);
@@ -97,7 +96,7 @@ export function RecapEditor({ recap, query }: { recap: AdminRecap; query: QueryS
         title={formatRecapScore(recap)}
         subtitle={formatRecapDate(recap)}
         leading={<IconTile icon="baseball" />}
-        onPress={() => navigation.navigate("Game", { gameId, tab: "box" })}
+        link={buildLink("Game", { gameId, tab: "box" })}
       />
       <StoryFields
         draft={draft}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { ScreenLink } from "@/app/screenLink";
 import { FollowStar } from "@/components/follows/FollowStar";
 import { SwipeToUnfollow } from "@/components/follows/SwipeToUnfollow";
 import { BadgedName } from "@/components/ui/BadgedName";
@@ -19,18 +20,18 @@ interface FollowCardProps {
   /** Shown after the name. */
   badge: ReactNode;
   details: string;
-  onPress: () => void;
+  link: ScreenLink;
   children?: ReactNode;
 }
 
 /** A followed team or player. A left swipe or the star unfollows it. */
-export function FollowCard({ target, mark, badge, details, onPress, children }: FollowCardProps) {
+export function FollowCard({ target, mark, badge, details, link, children }: FollowCardProps) {
   const { unfollowWithUndo } = useFollow(target);
   return (
     <SwipeToUnfollow onUnfollow={unfollowWithUndo}>
       <Card isFlush>
         <View style={styles.header}>
-          <Touchable onPress={onPress} style={styles.link}>
+          <Touchable link={link} style={styles.link}>
             {mark}
             <View style={styles.labels}>
               <BadgedName variant="cardTitle" badge={badge}>

@@ -1,8 +1,8 @@
 import type { FollowedPlayer, PlayerGame } from "@chalkline/core/schemas/follows";
 import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
 import { formatBattingLine, formatPitchingLine } from "@chalkline/core/stats/lineText";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { FOLLOW_MARK_SIZE, FollowCard } from "@/components/follows/FollowCard";
 import { FollowedGame } from "@/components/follows/FollowedGame";
 import { IconTile } from "@/components/ui/IconTile";
@@ -27,7 +27,6 @@ interface FollowedPlayerCardProps {
 }
 
 export function FollowedPlayerCard({ playerId, player, todayGames }: FollowedPlayerCardProps) {
-  const navigation = useNavigation();
   const { getTeam } = useTeams(getTeamSport(player.teamId ?? ""));
   const team = player.teamId === null ? null : getTeam(player.teamId);
   return (
@@ -46,7 +45,7 @@ export function FollowedPlayerCard({ playerId, player, todayGames }: FollowedPla
         player.number && `#${player.number}`,
         player.position,
       )}
-      onPress={() => navigation.navigate("Player", { playerId })}
+      link={buildLink("Player", { playerId })}
     >
       {todayGames.map((playerGame) => (
         <FollowedGame

@@ -1,7 +1,7 @@
 import type { Game } from "@chalkline/core/schemas/games";
 import { getTeamSport } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { FOLLOW_MARK_SIZE, FollowCard } from "@/components/follows/FollowCard";
 import { FollowedGame } from "@/components/follows/FollowedGame";
 import { describeTeam } from "@/components/team/describeTeam";
@@ -10,7 +10,6 @@ import { Text } from "@/components/ui/Text";
 import { useTeams } from "@/hooks/useTeams";
 
 export function FollowedTeamCard({ teamId, game }: { teamId: string; game: Game | undefined }) {
-  const navigation = useNavigation();
   const { getTeam, conferences } = useTeams(getTeamSport(teamId));
   const team = getTeam(teamId);
 
@@ -24,7 +23,7 @@ export function FollowedTeamCard({ teamId, game }: { teamId: string; game: Game 
         )
       }
       details={describeTeam(team, conferences)}
-      onPress={() => navigation.navigate("Team", { teamId })}
+      link={buildLink("Team", { teamId })}
     >
       {game && <FollowedGame game={game} teamId={teamId} getTeam={getTeam} />}
     </FollowCard>

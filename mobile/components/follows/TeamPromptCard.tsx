@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { OtherSportOffers } from "@/components/follows/OtherSportOffers";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
@@ -28,14 +28,8 @@ export const TeamPromptCard = memo(function TeamPromptCard({
 }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const hasFollows = useAppSelector(selectHasFollows);
   const dismissPrompt = () => dispatch(teamPromptDismissed());
-
-  function openTeamPicker() {
-    dispatch(teamPromptStarted());
-    navigation.navigate("TeamPicker");
-  }
 
   return (
     <View style={[styles.card, style]}>
@@ -57,7 +51,13 @@ export const TeamPromptCard = memo(function TeamPromptCard({
           </>
         ) : (
           <View style={styles.buttons}>
-            <Button label="Pick teams" icon="star" onPress={openTeamPicker} style={styles.pick} />
+            <Button
+              label="Pick teams"
+              icon="star"
+              link={buildLink("TeamPicker")}
+              onPress={() => dispatch(teamPromptStarted())}
+              style={styles.pick}
+            />
             <Button
               label="Dismiss"
               variant="secondary"

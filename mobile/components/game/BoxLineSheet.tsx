@@ -1,8 +1,8 @@
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { PlateAppearances } from "@/components/game/plays/PlateAppearances";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -19,21 +19,21 @@ interface BoxLineSheetProps {
 
 /** The plate appearances behind one row of the box score. */
 export function BoxLineSheet({ isOpen, onClose, detail, playerId, lineType }: BoxLineSheetProps) {
-  const navigation = useNavigation();
   const line = detail.box.find((other) => other.playerId === playerId && other.type === lineType);
   if (!line) return null;
-
-  function openPlayer() {
-    onClose();
-    navigation.navigate("Player", { playerId });
-  }
 
   const header = (
     <View style={styles.header}>
       <Text variant="label" color="secondary" style={styles.summary}>
         {summarizeBoxLine(line)}
       </Text>
-      <Button label="Player page" icon="person" variant="secondary" onPress={openPlayer} />
+      <Button
+        label="Player page"
+        icon="person"
+        variant="secondary"
+        link={buildLink("Player", { playerId })}
+        onPress={onClose}
+      />
     </View>
   );
   return (

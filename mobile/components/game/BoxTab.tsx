@@ -1,9 +1,9 @@
 import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { describeCountedFigures } from "@chalkline/core/stats/countedFigures";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { buildLink } from "@/app/screenLink";
 import { EmptyBoxScore } from "@/components/game/EmptyBoxScore";
 import { LineScoreTable } from "@/components/game/LineScoreTable";
 import { ScoreCorrectionNotice } from "@/components/game/ScoreCorrectionNotice";
@@ -12,6 +12,7 @@ import { TeamBox } from "@/components/game/TeamBox";
 import { useIsSplitGame } from "@/components/game/useIsSplitGame";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import type { PressProps } from "@/components/ui/Touchable";
 import type { GameTeams } from "@/hooks/useGameTeams";
 
 const PARTIAL_BOX_MESSAGE =
@@ -24,14 +25,13 @@ interface LineKey {
 
 function BoxScore({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
   const { game, box, isBoxPartial } = detail;
-  const navigation = useNavigation();
   const [openedLine, setOpenedLine] = useState<LineKey | null>(null);
   const countedFigures = describeCountedFigures(box);
 
-  function openLine(playerId: string, lineType: LineKey["lineType"]) {
+  function getLineAction(playerId: string, lineType: LineKey["lineType"]): PressProps {
     const hasPlays = listPlateAppearances(detail.plays, playerId, lineType).length > 0;
-    if (hasPlays) setOpenedLine({ playerId, lineType });
-    else navigation.navigate("Player", { playerId });
+    if (hasPlays) return { onPress: () => setOpenedLine({ playerId, lineType }) };
+    return { link: buildLink("Player", { playerId }) };
   }
 
   return (
@@ -48,7 +48,7 @@ function BoxScore({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
           team={teams[side]}
           lines={box.filter((line) => line.side === side)}
           earnedRunsAllowed={game.lineScore?.[side].earnedRunsAllowed}
-          onPressLine={openLine}
+          getLineAction={getLineAction}
         />
       ))}
       {openedLine && (

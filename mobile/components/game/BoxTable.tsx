@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { type StatColumn, StatTable } from "@/components/ui/StatTable";
 import { Text } from "@/components/ui/Text";
+import type { PressProps } from "@/components/ui/Touchable";
 import { useIsSplitLayout } from "@/components/ui/useIsSplitLayout";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { RADII, SPACING } from "@/constants/layout";
@@ -65,10 +66,10 @@ interface BoxTableProps {
   lines: readonly BoxLine[];
   /** The team's totals that are not the sums of `lines`. */
   teamStats?: BoxStats;
-  onPressPlayer: (playerId: string) => void;
+  getPlayerAction: (playerId: string) => PressProps;
 }
 
-export function BoxTable({ title, lines, teamStats, onPressPlayer }: BoxTableProps) {
+export function BoxTable({ title, lines, teamStats, getPlayerAction }: BoxTableProps) {
   const { width } = useWindowDimensions();
   const availableWidth = useIsSplitLayout() ? width * SPLIT_NAME_SHARE : width - RESERVED_WIDTH;
   const nameWidth = Math.min(MAX_NAME_WIDTH, availableWidth);
@@ -91,8 +92,7 @@ export function BoxTable({ title, lines, teamStats, onPressPlayer }: BoxTablePro
       totals={{ label: "Totals", row: { ...firstLine, stats: totals } }}
       getRowKey={buildPlayerKey}
       renderName={renderName}
-      isRowPressable={({ playerId }) => playerId !== null}
-      onPressRow={({ playerId }) => playerId && onPressPlayer(playerId)}
+      getRowAction={({ playerId }) => (playerId === null ? undefined : getPlayerAction(playerId))}
       nameWidth={nameWidth}
     />
   );

@@ -2,9 +2,9 @@ import { getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus
 import type { Game, Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Score } from "@/components/scores/Score";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
@@ -18,7 +18,6 @@ const SCORE_WIDTH = 54;
 
 /** One half of the header: the team, which opens its page, and its score toward the middle. */
 export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; team: Team }) {
-  const navigation = useNavigation();
   const markSize =
     useWindowDimensions().width < COMPACT_LAYOUT_WIDTH ? COMPACT_MARK_SIZE : MARK_SIZE;
   const winningSide = getWinningSide(game);
@@ -29,7 +28,7 @@ export function GameHeaderTeam({ game, side, team }: { game: Game; side: Side; t
     <View style={styles.half}>
       <Touchable
         aria-label={team.short}
-        onPress={() => navigation.navigate("Team", { teamId: team.id })}
+        link={buildLink("Team", { teamId: team.id })}
         style={isHome ? styles.homeTeam : styles.awayTeam}
       >
         <View style={[columnStyle, styles.mark]}>

@@ -3,9 +3,9 @@ import { buildGameContext } from "@chalkline/core/games/gameContext";
 import type { Game } from "@chalkline/core/schemas/games";
 import { getNodeSiteId } from "@chalkline/core/tournaments/siteIds";
 import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -27,7 +27,6 @@ interface GameSettingProps {
 
 /** The series and stakes, above the date, venue and network. In a tournament it opens the bracket. */
 export function GameSetting({ game, venue, hasTitleBanner }: GameSettingProps) {
-  const navigation = useNavigation();
   const isDoubleheader = useAppSelector((state) => selectIsDoubleheader(state, game));
   const notes = useGameNotes(game, isDoubleheader);
   const { event, conference, stakes, series } = buildGameContext(
@@ -60,7 +59,7 @@ export function GameSetting({ game, venue, hasTitleBanner }: GameSettingProps) {
   return (
     <Touchable
       accessibilityHint="Opens the bracket"
-      onPress={() => navigation.navigate("BracketSite", { siteId: getNodeSiteId(bracketNodeId) })}
+      link={buildLink("BracketSite", { siteId: getNodeSiteId(bracketNodeId) })}
       style={styles.link}
     >
       {lines}

@@ -1,10 +1,10 @@
 import { countLineScoreInnings, formatInningRuns } from "@chalkline/core/stats/boxScore";
 import type { Game, LineScore, Side } from "@chalkline/core/schemas/games";
 import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
-import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { StatKey } from "@/components/stats/StatKey";
 import { useStatKey } from "@/components/stats/useStatKey";
 import { Text, type TextProps } from "@/components/ui/Text";
@@ -28,7 +28,6 @@ interface LineScoreTableProps {
 /** Runs by inning. The teams and the R, H and E totals stay pinned while extra innings scroll. */
 export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const { getToggleProps, keyProps } = useStatKey(["R", "H", "E"]);
   const innings = Array.from(
@@ -82,7 +81,7 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
           {SIDES.map((side) => (
             <Touchable
               key={side}
-              onPress={() => navigation.navigate("Team", { teamId: teams[side].id })}
+              link={buildLink("Team", { teamId: teams[side].id })}
               style={[styles.cell, styles.team]}
             >
               <Figure variant="smallLabel">{teams[side].abbreviation}</Figure>

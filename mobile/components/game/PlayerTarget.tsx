@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Touchable } from "@/components/ui/Touchable";
 
 interface PlayerTargetProps {
@@ -13,13 +13,6 @@ interface PlayerTargetProps {
 
 /** Opens the page of `playerId`. Without one, it is a plain view. */
 export function PlayerTarget({ playerId, "aria-label": label, ...props }: PlayerTargetProps) {
-  const navigation = useNavigation();
   if (!playerId) return <View {...props} />;
-  return (
-    <Touchable
-      {...props}
-      aria-label={label}
-      onPress={() => navigation.navigate("Player", { playerId })}
-    />
-  );
+  return <Touchable {...props} aria-label={label} link={buildLink("Player", { playerId })} />;
 }

@@ -1,28 +1,26 @@
 import { listBattingNotes } from "@chalkline/core/stats/boxScore";
 import type { BattingLine, GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { useNavigation } from "@react-navigation/native";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { FollowStar } from "@/components/follows/FollowStar";
 import { BoxTable } from "@/components/game/BoxTable";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { TextLink } from "@/components/ui/TextLink";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 
 function BatterName({ playerId, label }: { playerId: string | null; label: string }) {
-  const navigation = useNavigation();
-  if (playerId === null) return <Text variant="small">{label}</Text>;
   return (
-    <Text
-      role="link"
-      variant="small"
-      color="primary"
-      onPress={() => navigation.navigate("Player", { playerId })}
-    >
-      {label}
+    <Text variant="small">
+      {playerId === null ? (
+        label
+      ) : (
+        <TextLink link={buildLink("Player", { playerId })}>{label}</TextLink>
+      )}
     </Text>
   );
 }
@@ -52,20 +50,16 @@ interface TeamBoxProps {
   lines: GameDetail["box"];
   /** Set where the team's earned runs are fewer than the sum of its pitchers'. */
   earnedRunsAllowed: number | undefined;
-  onPressLine: (playerId: string, lineType: "bat" | "pitch") => void;
+  getLineAction: (playerId: string, lineType: "bat" | "pitch") => PressProps;
 }
 
 /** One team's batting and pitching `lines`. */
-export function TeamBox({ team, lines, earnedRunsAllowed, onPressLine }: TeamBoxProps) {
-  const navigation = useNavigation();
+export function TeamBox({ team, lines, earnedRunsAllowed, getLineAction }: TeamBoxProps) {
   const battingLines = lines.filter((line) => line.type === "bat");
   return (
     <View style={styles.box}>
       <View style={styles.heading}>
-        <Touchable
-          onPress={() => navigation.navigate("Team", { teamId: team.id })}
-          style={styles.team}
-        >
+        <Touchable link={buildLink("Team", { teamId: team.id })} style={styles.team}>
           <TeamMark team={team} size={30} />
           <Text variant="section" style={styles.name}>
             {team.short}
@@ -76,14 +70,14 @@ export function TeamBox({ team, lines, earnedRunsAllowed, onPressLine }: TeamBox
       <BoxTable
         title="Batting"
         lines={battingLines}
-        onPressPlayer={(playerId) => onPressLine(playerId, "bat")}
+        getPlayerAction={(playerId) => getLineAction(playerId, "bat")}
       />
       <BattingNotes lines={battingLines} />
       <BoxTable
         title="Pitching"
         lines={lines.filter((line) => line.type === "pitch")}
         teamStats={earnedRunsAllowed === undefined ? undefined : { ER: earnedRunsAllowed }}
-        onPressPlayer={(playerId) => onPressLine(playerId, "pitch")}
+        getPlayerAction={(playerId) => getLineAction(playerId, "pitch")}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Sport } from "@chalkline/core/games/sports";
 import type { LeaderStat } from "@chalkline/core/leaders/leaderStats";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { LeaderTiles, selectBoards } from "@/components/leaders/LeaderTiles";
 import { useLeaderScope } from "@/components/leaders/useLeaderScope";
 import { Section } from "@/components/stats/Section";
@@ -29,17 +29,13 @@ interface ConferenceLeadersProps {
 
 /** A conference's leaders in six stats, with a link to the rest. Renders nothing without any. */
 export function ConferenceLeaders({ sport, season, conferenceId }: ConferenceLeadersProps) {
-  const navigation = useNavigation();
   const params = { sport, season, conferenceId };
   const query = useGetLeaderSummaryQuery(useLeaderScope(params));
   usePolling(query);
   const boards = selectBoards(query.currentData, STATS, TILE_COUNT);
   if (boards.length === 0) return null;
   return (
-    <Section
-      title="Leaders"
-      action={{ label: "All leaders", onPress: () => navigation.navigate("Leaders", params) }}
-    >
+    <Section title="Leaders" action={{ label: "All leaders", link: buildLink("Leaders", params) }}>
       <LeaderTiles boards={boards} sport={sport} season={season} hasTeams />
     </Section>
   );

@@ -2,6 +2,7 @@ import type { Leader, LeaderBoard } from "@chalkline/core/schemas/leaders";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { StyleSheet, View } from "react-native";
 
+import type { ScreenLink } from "@/app/screenLink";
 import { countLeaders, formatLeaderFigure } from "@/components/leaders/leaderText";
 import { FieldLines } from "@/components/stats/FieldLines";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -17,14 +18,14 @@ export interface LeaderEntryProps {
   team: Team;
   /** A player's team, or a team's conference. */
   details: string | undefined;
-  onPress: () => void;
+  link: ScreenLink;
 }
 
 /** The first entry of a leader card, in the team's colours. */
-export function LeaderBanner({ board, leader, team, details, onPress }: LeaderEntryProps) {
+export function LeaderBanner({ board, leader, team, details, link }: LeaderEntryProps) {
   const { backgroundColor, textColor: color } = buildRoundel(team);
   return (
-    <Touchable onPress={onPress} style={[styles.banner, { backgroundColor }]}>
+    <Touchable link={link} style={[styles.banner, { backgroundColor }]}>
       <FieldLines color={color} />
       <View style={styles.ring}>
         <TeamMark team={team} size={46} />

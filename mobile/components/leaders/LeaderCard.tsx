@@ -4,10 +4,11 @@ import type { Leader, LeaderBoard } from "@chalkline/core/schemas/leaders";
 import { Fragment } from "react";
 import { StyleSheet } from "react-native";
 
+import type { ScreenLink } from "@/app/screenLink";
 import { LeaderBanner } from "@/components/leaders/LeaderBanner";
 import { LeaderRow } from "@/components/leaders/LeaderRow";
 import { getLeaderKey, getLeaderStatName } from "@/components/leaders/leaderText";
-import { useOpenLeader } from "@/components/leaders/useOpenLeader";
+import { buildLeaderLink } from "@/components/leaders/buildLeaderLink";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
 import { Icon } from "@/components/ui/Icon";
@@ -21,13 +22,12 @@ interface LeaderCardProps {
   board: LeaderBoard;
   sport: Sport;
   season: number;
-  onOpenTable: () => void;
+  tableLink: ScreenLink;
 }
 
 /** One stat's leader, large, above the next four. */
-export function LeaderCard({ board, sport, season, onOpenTable }: LeaderCardProps) {
+export function LeaderCard({ board, sport, season, tableLink }: LeaderCardProps) {
   const { getTeam, conferences } = useTeams(sport, season);
-  const openLeader = useOpenLeader(season);
   const { stat, leaders, moreTiedCount } = board;
   const statName = getLeaderStatName(stat, sport);
 
@@ -42,7 +42,7 @@ export function LeaderCard({ board, sport, season, onOpenTable }: LeaderCardProp
           leader={leader}
           team={team}
           details={leader.playerId === null ? findConferenceName(team, conferences) : team.name}
-          onPress={() => openLeader(leader, stat)}
+          link={buildLeaderLink(leader, stat, season)}
         />
       </Fragment>
     );
@@ -50,7 +50,7 @@ export function LeaderCard({ board, sport, season, onOpenTable }: LeaderCardProp
 
   return (
     <Card isFlush role="group" aria-label={statName} style={styles.card}>
-      <Touchable aria-label={`${statName}, full table`} onPress={onOpenTable} style={styles.header}>
+      <Touchable aria-label={`${statName}, full table`} link={tableLink} style={styles.header}>
         <Text variant="cardTitle" style={styles.title}>
           {statName}
         </Text>

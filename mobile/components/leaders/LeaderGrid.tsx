@@ -6,6 +6,7 @@ import {
 import type { LeaderSummary, LeaderSummaryQuery } from "@chalkline/core/schemas/leaders";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import type { ScreenLink } from "@/app/screenLink";
 import { LeaderCard } from "@/components/leaders/LeaderCard";
 import { LeaderNotes } from "@/components/leaders/LeaderNotes";
 import { getLeaderStatName } from "@/components/leaders/leaderText";
@@ -20,7 +21,7 @@ interface LeaderGridProps {
   summary: LeaderSummary;
   scope: LeaderSummaryQuery;
   category: LeaderCategory;
-  onOpenTable: (stat: LeaderStat) => void;
+  getTableLink: (stat: LeaderStat) => ScreenLink;
 }
 
 /** A card for each stat of `category` that has a leader. */
@@ -28,7 +29,7 @@ export function LeaderGrid({
   summary,
   scope: { sport, subject },
   category,
-  onOpenTable,
+  getTableLink,
 }: LeaderGridProps) {
   const fittingCount = Math.floor(useWindowDimensions().width / WINDOW_WIDTH_PER_COLUMN);
   const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
@@ -58,7 +59,7 @@ export function LeaderGrid({
                   board={board}
                   sport={sport}
                   season={season}
-                  onOpenTable={() => onOpenTable(board.stat)}
+                  tableLink={getTableLink(board.stat)}
                 />
               </View>
             ))}

@@ -7,9 +7,9 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
 
-export function LeaderRow({ board, leader, team, details, onPress }: LeaderEntryProps) {
+export function LeaderRow({ board, leader, team, details, link }: LeaderEntryProps) {
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable link={link} style={styles.row}>
       <Text variant="smallLabel" color="secondary" style={styles.rank}>
         {formatLeaderRank(board, leader)}
       </Text>

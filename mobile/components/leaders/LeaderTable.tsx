@@ -16,7 +16,7 @@ import {
   getLeaderKey,
 } from "@/components/leaders/leaderText";
 import { NoLeaders } from "@/components/leaders/NoLeaders";
-import { useOpenLeader } from "@/components/leaders/useOpenLeader";
+import { buildLeaderLink } from "@/components/leaders/buildLeaderLink";
 import { TwoLineName } from "@/components/player/TwoLineName";
 import { getFigureWidth } from "@/components/stats/figureColumns";
 import { Footnote, PARTIAL_FIGURE_NOTE } from "@/components/stats/Footnote";
@@ -58,7 +58,6 @@ export function LeaderTable({
 }) {
   const { season, coverage, stat, leaders, moreTiedCount } = list;
   const { getTeam, conferences } = useTeams(sport, season);
-  const openLeader = useOpenLeader(season);
   const isWideLayout = useIsWideLayout();
   const { category, isRate } = parseLeaderStat(stat);
   const isTeamTable = subject === "teams";
@@ -97,7 +96,7 @@ export function LeaderTable({
           columns={buildColumns(stat, sport)}
           getRowKey={getLeaderKey}
           renderName={renderName}
-          onPressRow={(leader) => openLeader(leader, stat)}
+          getRowAction={(leader) => ({ link: buildLeaderLink(leader, stat, season) })}
           nameWidth={190}
         />
       )}

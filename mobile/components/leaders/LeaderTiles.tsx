@@ -8,7 +8,7 @@ import {
   formatLeaderFigure,
   getLeaderStatName,
 } from "@/components/leaders/leaderText";
-import { useOpenLeader } from "@/components/leaders/useOpenLeader";
+import { buildLeaderLink } from "@/components/leaders/buildLeaderLink";
 import { Footnote, PARTIAL_FIGURE_NOTE } from "@/components/stats/Footnote";
 import { Card } from "@/components/ui/Card";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -41,7 +41,6 @@ interface LeaderTilesProps {
 export function LeaderTiles({ boards, sport, season, title, hasTeams }: LeaderTilesProps) {
   const styles = useStyles();
   const { getTeam } = useTeams(sport, season);
-  const openLeader = useOpenLeader(season);
 
   function renderTile(board: LeaderBoard) {
     const [leader] = board.leaders;
@@ -50,7 +49,7 @@ export function LeaderTiles({ boards, sport, season, title, hasTeams }: LeaderTi
     return (
       <Touchable
         key={board.stat}
-        onPress={() => openLeader(leader, board.stat)}
+        link={buildLeaderLink(leader, board.stat, season)}
         style={styles.tile}
       >
         <Text variant="meta" color="secondary">

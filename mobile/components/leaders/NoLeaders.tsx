@@ -1,10 +1,9 @@
 import type { LeaderCoverage } from "@chalkline/core/schemas/coverage";
 
+import { SCORES_LINK } from "@/app/screenLink";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useOpenScores } from "@/hooks/useOpenScores";
 
 export function NoLeaders({ coverage }: { coverage: LeaderCoverage }) {
-  const openScores = useOpenScores();
   return (
     <EmptyState
       icon="podium-outline"
@@ -14,7 +13,7 @@ export function NoLeaders({ coverage }: { coverage: LeaderCoverage }) {
           ? "Leaders appear after the season’s first box scores."
           : "The box scores so far give no one a rank here."
       }
-      action={{ label: "Go to scores", onPress: openScores }}
+      action={{ label: "Go to scores", link: SCORES_LINK }}
     />
   );
 }

@@ -5,9 +5,9 @@ import { isLowestFirst } from "@chalkline/core/leaders/leaderStats";
 import type { TeamStats } from "@chalkline/core/schemas/teamStats";
 import { hasPlayed, type StatCategory } from "@chalkline/core/stats/playerRole";
 import { sortByFigure } from "@chalkline/core/stats/sortByFigure";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { buildLink } from "@/app/screenLink";
 import { TwoLineName } from "@/components/player/TwoLineName";
 import { buildFigureColumns } from "@/components/stats/figureColumns";
 import { Footnote, PARTIAL_FIGURE_NOTE } from "@/components/stats/Footnote";
@@ -37,7 +37,6 @@ interface TeamStatsTableProps {
 }
 
 export function TeamStatsTable({ stats, sport, category }: TeamStatsTableProps) {
-  const navigation = useNavigation();
   const [sort, setSort] = useState({ key: DEFAULT_SORT_KEYS[category], isAscending: false });
   const { season, players, totals, coverage } = stats;
   const keys = COLUMN_KEYS[category];
@@ -85,9 +84,9 @@ export function TeamStatsTable({ stats, sport, category }: TeamStatsTableProps) 
             {verified && <VerifiedCheck size={14} />}
           </>
         )}
-        onPressRow={({ player }) =>
-          navigation.navigate("Player", { playerId: player.id, season, tab: category })
-        }
+        getRowAction={({ player }) => ({
+          link: buildLink("Player", { playerId: player.id, season, tab: category }),
+        })}
       />
       {hasPartialFigure && <Footnote>{PARTIAL_FIGURE_NOTE}</Footnote>}
     </>

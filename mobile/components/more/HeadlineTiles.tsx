@@ -1,7 +1,7 @@
 import type { Sport } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink, type ScreenLink } from "@/app/screenLink";
 import { useLeadersHeadline } from "@/components/leaders/useLeadersHeadline";
 import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -19,12 +19,12 @@ interface TileProps {
   accent: AccentName;
   title: string;
   headline: string;
-  onPress: () => void;
+  link: ScreenLink;
 }
 
-function Tile({ icon, accent, title, headline, onPress }: TileProps) {
+function Tile({ icon, accent, title, headline, link }: TileProps) {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card link={link} style={styles.tile}>
       <View style={styles.icons}>
         <IconTile icon={icon} accent={accent} />
         <Icon name="chevron-forward" size={18} color="secondary" />
@@ -45,7 +45,6 @@ function useNewsHeadline(): string | undefined {
 
 /** A tile describes its screen while it has no headline. */
 export function HeadlineTiles({ sport }: { sport: Sport }) {
-  const navigation = useNavigation();
   const leadersHeadline = useLeadersHeadline(sport);
   const rpiHeadline = useRpiHeadline(sport);
   const tournamentHeadline = useTournamentSummary(sport).headline;
@@ -57,28 +56,28 @@ export function HeadlineTiles({ sport }: { sport: Sport }) {
         accent="green"
         title="Leaders"
         headline={leadersHeadline ?? "The top hitters and pitchers"}
-        onPress={() => navigation.navigate("Leaders", { sport })}
+        link={buildLink("Leaders", { sport })}
       />
       <Tile
         icon="stats-chart"
         accent="violet"
         title="RPI"
         headline={rpiHeadline ?? "Every team’s tournament résumé"}
-        onPress={() => navigation.navigate("Rpi", { sport })}
+        link={buildLink("Rpi", { sport })}
       />
       <Tile
         icon="trophy"
         accent="amber"
         title="Tournament"
         headline={tournamentHeadline ?? "The road to the national title"}
-        onPress={() => navigation.navigate("Bracket", { sport })}
+        link={buildLink("Bracket", { sport })}
       />
       <Tile
         icon="newspaper"
         accent="blue"
         title="News"
         headline={newsHeadline ?? "Breakdowns from our editors"}
-        onPress={() => navigation.navigate("News")}
+        link={buildLink("News")}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ArticleSummary } from "@chalkline/core/schemas/news";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { HeroImage } from "@/components/news/HeroImage";
 import { PublishedDate } from "@/components/news/PublishedDate";
 import { Card } from "@/components/ui/Card";
@@ -12,13 +12,8 @@ import { SPACING } from "@/constants/layout";
 const IMAGE_HEIGHT = 170;
 
 export function ArticleCard({ article }: { article: ArticleSummary }) {
-  const navigation = useNavigation();
   return (
-    <Card
-      isFlush
-      onPress={() => navigation.navigate("Article", { articleId: article.id })}
-      style={styles.card}
-    >
+    <Card isFlush link={buildLink("Article", { articleId: article.id })} style={styles.card}>
       <HeroImage articleId={article.id} url={article.heroUrl} style={styles.image} />
       <View style={styles.text}>
         <Text variant="cardTitle">{article.title}</Text>

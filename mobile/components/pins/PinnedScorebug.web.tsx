@@ -3,6 +3,7 @@ import { describeGame, formatCountAndOuts } from "@chalkline/core/games/gameStat
 import { buildScorebug } from "@chalkline/core/games/scorebug";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { BasesDiamond } from "@/components/game/BasesDiamond";
 import { IconButton } from "@/components/ui/IconButton";
 import { Pill } from "@/components/ui/Pill";
@@ -15,7 +16,6 @@ import { useClock } from "@/hooks/useClock";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { ThemeContext } from "@/hooks/useTheme";
-import { openLinkTarget } from "@/services/links";
 import { isPinStale } from "@/services/pins/staleness";
 import { gameUnpinned, type Pin, selectPins } from "@/slices/pins";
 
@@ -35,9 +35,8 @@ function ScorebugContent({ pin }: { pin: Pin }) {
 
   return (
     <Touchable
-      role="link"
       aria-label={describeGame(game, teams.away.short, teams.home.short)}
-      onPress={() => openLinkTarget({ gameId: game.id })}
+      link={buildLink("Game", { gameId: game.id })}
       style={styles.content}
     >
       <View style={styles.teams}>

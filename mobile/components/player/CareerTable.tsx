@@ -1,8 +1,8 @@
 import type { Sport } from "@chalkline/core/games/sports";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { SEASON_LINE_KEYS } from "@/components/player/seasonLines";
 import { TwoLineName } from "@/components/player/TwoLineName";
 import { buildFigureColumns } from "@/components/stats/figureColumns";
@@ -17,7 +17,6 @@ interface CareerTableProps {
 
 /** One row for each season and team. A row opens that team's season. */
 export function CareerTable({ seasons, sport, category }: CareerTableProps) {
-  const navigation = useNavigation();
   const { getTeam } = useTeams(sport);
   return (
     <StatTable
@@ -28,7 +27,7 @@ export function CareerTable({ seasons, sport, category }: CareerTableProps) {
       renderName={({ season, teamId }) => (
         <TwoLineName name={String(season)} details={getTeam(teamId).short} />
       )}
-      onPressRow={({ season, teamId }) => navigation.navigate("Team", { teamId, season })}
+      getRowAction={({ season, teamId }) => ({ link: buildLink("Team", { teamId, season }) })}
       nameWidth={130}
     />
   );

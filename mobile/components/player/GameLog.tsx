@@ -1,9 +1,9 @@
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
-import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { useState } from "react";
 
+import { buildLink } from "@/app/screenLink";
 import { GAME_LOG_COLUMNS } from "@/components/player/gameLogColumns";
 import { describeEntry, describeOpponent } from "@/components/player/gameLogText";
 import { TwoLineName } from "@/components/player/TwoLineName";
@@ -21,7 +21,6 @@ interface GameLogProps {
 }
 
 export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
-  const navigation = useNavigation();
   const [isCareerShown, setIsCareerShown] = useState(false);
   const careerEntries = entries.filter((entry) => entry[category] !== null);
   const seasonEntries = careerEntries.filter((entry) => entry.season === season);
@@ -50,7 +49,7 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
             getRowKey={({ gameId }) => gameId}
             renderName={renderName}
             nameWidth={142}
-            onPressRow={({ gameId }) => navigation.navigate("Game", { gameId })}
+            getRowAction={({ gameId }) => ({ link: buildLink("Game", { gameId }) })}
           />
         ),
       )}

@@ -1,8 +1,9 @@
 import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
 import type { Player } from "@chalkline/core/schemas/players";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import type { ScreenLink } from "@/app/screenLink";
+import { buildLink } from "@/app/screenLink";
 import { FollowButton } from "@/components/follows/FollowButton";
 import { FieldLines } from "@/components/stats/FieldLines";
 import { BadgedName } from "@/components/ui/BadgedName";
@@ -20,9 +21,8 @@ import { joinDetails } from "@/utils/joinDetails";
 import { buildRoundel } from "@/utils/roundel";
 
 /** The front of a trading card, in the team's colours. */
-export function PlayerBanner({ player, onCompare }: { player: Player; onCompare: () => void }) {
+export function PlayerBanner({ player, compareLink }: { player: Player; compareLink: ScreenLink }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { id, teamId, name, number, position, classYear, verified } = player;
   const team = useTeams(getTeamSport(teamId)).getTeam(teamId);
   const { backgroundColor, textColor: color } = buildRoundel(team);
@@ -32,7 +32,7 @@ export function PlayerBanner({ player, onCompare }: { player: Player; onCompare:
       <FieldLines color={color} />
       <View style={[styles.frame, { borderColor: addOpacity(color, 0.45) }]}>
         <View style={styles.top}>
-          <Touchable onPress={() => navigation.navigate("Team", { teamId })} style={styles.team}>
+          <Touchable link={buildLink("Team", { teamId })} style={styles.team}>
             <TeamMark team={team} size={52} />
             <Text variant="label" style={[styles.teamName, { color }]}>
               {team.name}
@@ -76,7 +76,7 @@ export function PlayerBanner({ player, onCompare }: { player: Player; onCompare:
             label="Compare"
             icon="swap-horizontal"
             variant="secondary"
-            onPress={onCompare}
+            link={compareLink}
             style={styles.button}
           />
         </View>

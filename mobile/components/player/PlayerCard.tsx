@@ -2,6 +2,7 @@ import type { PlayerDetail } from "@chalkline/core/schemas/players";
 import { listCurrentEntries } from "@chalkline/core/stats/recentForm";
 import { StyleSheet, View } from "react-native";
 
+import type { ScreenLink } from "@/app/screenLink";
 import { PlayerBanner } from "@/components/player/PlayerBanner";
 import { TodayGame } from "@/components/player/TodayGame";
 import type { Stat } from "@/components/stats/StatFigure";
@@ -13,19 +14,19 @@ import { useToday } from "@/hooks/useClock";
 interface PlayerCardProps {
   detail: PlayerDetail;
   headlineStats: Stat[];
-  onCompare: () => void;
+  compareLink: ScreenLink;
 }
 
 /** The trading card: who the player is, today's games, then the season's headline figures. */
 export function PlayerCard({
   detail: { player, gameLog },
   headlineStats,
-  onCompare,
+  compareLink,
 }: PlayerCardProps) {
   const currentEntries = listCurrentEntries(gameLog, useToday());
   return (
     <Card isFlush style={styles.card}>
-      <PlayerBanner player={player} onCompare={onCompare} />
+      <PlayerBanner player={player} compareLink={compareLink} />
       {currentEntries.map((entry) => (
         <TodayGame key={entry.gameId} entry={entry} playerId={player.id} />
       ))}

@@ -1,8 +1,8 @@
 import { getPrimaryCategory, hasPlayed, type StatCategory } from "@chalkline/core/stats/playerRole";
 import type { PlayerDetail } from "@chalkline/core/schemas/players";
 import { getTeamSport } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { ClaimButton } from "@/components/claims/ClaimButton";
 import { CareerTable } from "@/components/player/CareerTable";
 import { GameLog } from "@/components/player/GameLog";
@@ -29,7 +29,6 @@ interface PlayerProfileProps {
 }
 
 export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: PlayerProfileProps) {
-  const navigation = useNavigation();
   const { player, seasons, gameLog } = detail;
   const { season, mainLine, statsQuery } = playerSeason;
   const sport = getTeamSport(player.teamId);
@@ -52,9 +51,7 @@ export function PlayerProfile({ detail, playerSeason, tab, onSelectTab }: Player
           primaryCategory,
           statsQuery.currentData?.coverage,
         )}
-        onCompare={() =>
-          navigation.navigate("Compare", { playerId: player.id, season, tab: category })
-        }
+        compareLink={buildLink("Compare", { playerId: player.id, season, tab: category })}
       />
       <ClaimButton player={player} />
       <Segments

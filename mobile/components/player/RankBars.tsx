@@ -6,10 +6,10 @@ import { type LeaderCategory, parseLeaderStat } from "@chalkline/core/leaders/le
 import type { SeasonStats } from "@chalkline/core/schemas/players";
 import type { PlayerRank, PlayerStats } from "@chalkline/core/schemas/playerStats";
 import { formatFigure } from "@chalkline/core/stats/seasonFigures";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { getLeaderStatName } from "@/components/leaders/leaderText";
 import { Footnote } from "@/components/stats/Footnote";
 import { RowCard } from "@/components/stats/RowCard";
@@ -42,7 +42,6 @@ interface RankBarsProps {
 
 /** A player's ranks, best first. A row opens that stat's leaders. */
 export function RankBars({ stats, lines, category }: RankBarsProps) {
-  const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { season, teamId, conferenceId, coverage } = stats;
   const sport = getTeamSport(teamId);
@@ -57,7 +56,7 @@ export function RankBars({ stats, lines, category }: RankBarsProps) {
     return (
       <Touchable
         key={stat}
-        onPress={() => navigation.navigate("LeaderTable", { sport, season, stat })}
+        link={buildLink("LeaderTable", { sport, season, stat })}
         style={styles.rank}
       >
         <View style={styles.row}>

@@ -4,9 +4,9 @@ import type { Sport } from "@chalkline/core/games/sports";
 import type { LeaderCategory } from "@chalkline/core/leaders/leaderStats";
 import { getStatName } from "@chalkline/core/stats/glossary";
 import { findSeasonHighs, type LoggedFinal } from "@chalkline/core/stats/recentForm";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { describeOpponent } from "@/components/player/gameLogText";
 import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
@@ -25,7 +25,6 @@ interface SeasonHighsProps {
 
 /** A row opens the latest game that reached its high. */
 export function SeasonHighs({ finals, sport, category }: SeasonHighsProps) {
-  const navigation = useNavigation();
   const { getTeam } = useTeams(sport);
   const highs = findSeasonHighs(finals, category);
   if (highs.length === 0) return null;
@@ -33,11 +32,7 @@ export function SeasonHighs({ finals, sport, category }: SeasonHighsProps) {
     <Section title="Season highs">
       <RowCard>
         {highs.map(({ key, value, game, gameCount }) => (
-          <Touchable
-            key={key}
-            onPress={() => navigation.navigate("Game", { gameId: game.gameId })}
-            style={styles.row}
-          >
+          <Touchable key={key} link={buildLink("Game", { gameId: game.gameId })} style={styles.row}>
             <View style={styles.labels}>
               <Text variant="label">{getStatName(getStatLabel(key, sport), category)}</Text>
               <Text variant="meta" color="secondary">

@@ -7,9 +7,9 @@ import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
 import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
 import { countPlateAppearances } from "@chalkline/core/stats/playerRole";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { PlateAppearances } from "@/components/game/plays/PlateAppearances";
 import { describeOpponent } from "@/components/player/gameLogText";
 import { OutcomePill } from "@/components/stats/OutcomePill";
@@ -37,7 +37,6 @@ function listLoggedLines({ batting, pitching }: GameLogEntry) {
 /** A player's line and plate appearances in one of today's games. */
 export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: string }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = useToday();
   const { gameId, gameNumber, teamId } = entry;
   const { getTeam } = useTeams(getTeamSport(teamId));
@@ -54,7 +53,7 @@ export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: 
   );
   return (
     <View style={styles.game}>
-      <Touchable onPress={() => navigation.navigate("Game", { gameId })} style={styles.header}>
+      <Touchable link={buildLink("Game", { gameId })} style={styles.header}>
         <View style={styles.labels}>
           <Text variant="caption" color="secondary">
             {joinDetails(

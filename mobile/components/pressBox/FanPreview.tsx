@@ -1,8 +1,8 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
 import { describeBases, formatCountAndOuts, getSituation } from "@chalkline/core/games/gameStatus";
 import type { PressBoxSummary } from "@chalkline/core/schemas/feedKeys";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { InsetBox } from "@/components/admin/InsetBox";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
 import { formatQuantity } from "@/components/corrections/labels";
@@ -18,7 +18,6 @@ import { joinDetails } from "@/utils/joinDetails";
 /** The game as the server holds it, with a warning for each likely typo in the file. */
 export function FanPreview({ summary, isTest }: { summary: PressBoxSummary; isTest: boolean }) {
   const { game, playerCount, playCount, lastPlayText } = summary;
-  const navigation = useNavigation();
   const today = useToday();
   const teams = useGameTeams(game);
   const hasDirectory = useTeams(game.sport, game.season).teams.length > 0;
@@ -29,13 +28,13 @@ export function FanPreview({ summary, isTest }: { summary: PressBoxSummary; isTe
   const nameAdvice = isTest
     ? "spell out the school’s name in your scoring program"
     : "keep scoring, and ask a Chalkline admin to map the name";
-  const openGame = () => navigation.navigate("Game", { gameId: game.id });
+  const gameLink = buildLink("Game", { gameId: game.id });
 
   return (
     <>
       <SectionHeader
         title={isTest ? "What fans would see" : "What fans see"}
-        action={isTest ? undefined : { label: "Open game", onPress: openGame }}
+        action={isTest ? undefined : { label: "Open game", link: gameLink }}
       />
       {unlistedTeams.map(({ id, name }) => (
         <Notice

@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -11,13 +11,12 @@ import { createThemedStyles } from "@/hooks/useTheme";
 /** Names the two columns of a comparison: the visitors on the left, the home side on the right. */
 export function ComparisonHeader({ teams }: { teams: GameTeams }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
       {[teams.away, teams.home].map((team) => (
         <Touchable
           key={team.id}
-          onPress={() => navigation.navigate("Team", { teamId: team.id })}
+          link={buildLink("Team", { teamId: team.id })}
           style={[styles.team, team === teams.home && styles.homeTeam]}
         >
           <TeamMark team={team} size={28} />

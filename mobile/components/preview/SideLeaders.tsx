@@ -6,9 +6,9 @@ import {
   type LeaderStat,
 } from "@chalkline/core/leaders/leaderStats";
 import type { Side } from "@chalkline/core/schemas/games";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { ComparisonHeader } from "@/components/preview/ComparisonHeader";
 import type { PreviewProps } from "@/components/preview/previewProps";
 import { RowCard } from "@/components/stats/RowCard";
@@ -18,7 +18,6 @@ import { SPACING } from "@/constants/layout";
 import { joinDetails } from "@/utils/joinDetails";
 
 function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: LeaderStat }) {
-  const navigation = useNavigation();
   const leader = preview[side].leaders.find((candidate) => candidate.stat === stat);
   const alignment = side === "home" && styles.home;
   if (!leader) {
@@ -39,7 +38,7 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
         `${leader.name}, ${teams[side].short}, ${value} ${parseLeaderStat(stat).key}`,
         coverage,
       )}
-      onPress={() => navigation.navigate("Player", { playerId: leader.playerId })}
+      link={buildLink("Player", { playerId: leader.playerId })}
       style={styles.leader}
     >
       <Text variant="cardTitle" style={alignment}>

@@ -1,7 +1,7 @@
 import type { RankingSystem } from "@chalkline/core/schemas/rankings";
 
+import { SCORES_LINK } from "@/app/screenLink";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useOpenScores } from "@/hooks/useOpenScores";
 
 const TEXTS = {
   poll: { title: "No poll yet", message: "The top 25 appears here once the first poll is out." },
@@ -9,13 +9,12 @@ const TEXTS = {
 };
 
 export function NoRankings({ system }: { system: RankingSystem }) {
-  const openScores = useOpenScores();
   return (
     <EmptyState
       {...TEXTS[system]}
       icon="podium-outline"
       accent="violet"
-      action={{ label: "See the scores", onPress: openScores }}
+      action={{ label: "See the scores", link: SCORES_LINK }}
     />
   );
 }

@@ -16,7 +16,10 @@ const MEDAL_COLORS = [BRAND.gold, BRAND.silver, BRAND.bronze];
 const RANK_WIDTH = 46;
 const MIN_WIDTH_WITH_INLINE_EXTRA = 720;
 
-interface RankedRowProps extends Pick<TouchableProps, "aria-label" | "tabIndex" | "onPress"> {
+interface RankedRowProps extends Pick<
+  TouchableProps,
+  "aria-label" | "tabIndex" | "link" | "onPress"
+> {
   rank: number;
   /** Null for a new entry. Undefined if the list has no previous week. */
   prevRank?: number | null;

@@ -2,8 +2,8 @@ import type { Ranking } from "@chalkline/core/schemas/rankings";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRating } from "@chalkline/core/format/statFormat";
 import { formatRecord } from "@chalkline/core/format/teamRecord";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { describeMovement } from "@/components/rankings/Movement";
 import { RankedRow } from "@/components/rankings/RankedRow";
 import { joinDetails } from "@/utils/joinDetails";
@@ -27,7 +27,6 @@ export function RankingRow({
   isLast,
   isFocusable,
 }: RankingRowProps) {
-  const navigation = useNavigation();
   const { rank, prevRank, rating } = ranking;
   const record = formatRecord(ranking.record);
   const hasRating = rating !== null;
@@ -43,7 +42,7 @@ export function RankingRow({
     <RankedRow
       aria-label={summary.filter(Boolean).join(", ")}
       tabIndex={isFocusable ? 0 : -1}
-      onPress={() => navigation.navigate("Team", { teamId: team.id, season })}
+      link={buildLink("Team", { teamId: team.id, season })}
       rank={rank}
       prevRank={hasPreviousWeek ? prevRank : undefined}
       team={team}

@@ -1,29 +1,20 @@
-import type { LinkedSpan, LinkTarget } from "@chalkline/core/recaps/linkNames";
-import { useNavigation } from "@react-navigation/native";
-import { Text as NativeText } from "react-native";
+import type { LinkedSpan } from "@chalkline/core/recaps/linkNames";
+import { StyleSheet } from "react-native";
 
-import { useTheme } from "@/hooks/useTheme";
+import { buildProfileLink } from "@/app/screenLink";
+import { TextLink } from "@/components/ui/TextLink";
 
 /** Inline text whose names open their pages. It takes its font from the enclosing `Text`. */
 export function LinkedNames({ spans }: { spans: LinkedSpan[] }) {
-  const navigation = useNavigation();
-  const { colors } = useTheme();
-  function openPage({ type, id }: LinkTarget) {
-    if (type === "player") navigation.navigate("Player", { playerId: id });
-    else navigation.navigate("Team", { teamId: id });
-  }
   return spans.map(({ text, target }, index) =>
     target ? (
-      <NativeText
-        key={index}
-        role="link"
-        onPress={() => openPage(target)}
-        style={{ color: colors.primary, fontWeight: "700" }}
-      >
+      <TextLink key={index} link={buildProfileLink(target)} style={styles.name}>
         {text}
-      </NativeText>
+      </TextLink>
     ) : (
       text
     ),
   );
 }
+
+const styles = StyleSheet.create({ name: { fontWeight: "700" } });

@@ -1,9 +1,9 @@
 import { createNameLinker } from "@chalkline/core/recaps/linkNames";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
-import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { ScoreCorrectionNotice } from "@/components/game/ScoreCorrectionNotice";
 import { RecapStory } from "@/components/recap/RecapStory";
 import { StandoutCard } from "@/components/recap/StandoutCard";
@@ -16,21 +16,20 @@ import { useTeams } from "@/hooks/useTeams";
 
 export function RecapTab({ detail }: { detail: GameDetail }) {
   const { game, box, recap } = detail;
-  const navigation = useNavigation();
   const isAdmin = useCurrentUser()?.role === "admin";
   const { teams, getTeam } = useTeams(game.sport, game.season);
   const linkNames = useMemo(() => {
     const gameTeams = [getTeam(game.homeId), getTeam(game.awayId)];
     return createNameLinker({ players: box, gameTeams, otherTeams: teams });
   }, [box, game.homeId, game.awayId, getTeam, teams]);
-  const openEditor = () => navigation.navigate("AdminRecap", { gameId: game.id });
+  const editorLink = buildLink("AdminRecap", { gameId: game.id });
   if (!recap) {
     return (
       <EmptyState
         icon="newspaper-outline"
         title="Recap coming soon"
         message="The story follows once the whole game’s box score is in."
-        action={isAdmin ? { label: "Write recap", onPress: openEditor } : undefined}
+        action={isAdmin ? { label: "Write recap", link: editorLink } : undefined}
       />
     );
   }
@@ -54,9 +53,7 @@ export function RecapTab({ detail }: { detail: GameDetail }) {
           <View style={styles.standouts}>{standoutCards}</View>
         </>
       )}
-      {isAdmin && (
-        <Button label="Edit recap" icon="pencil" variant="secondary" onPress={openEditor} />
-      )}
+      {isAdmin && <Button label="Edit recap" icon="pencil" variant="secondary" link={editorLink} />}
     </View>
   );
 }

@@ -2,9 +2,9 @@ import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Standout } from "@chalkline/core/schemas/recaps";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { formatStat } from "@chalkline/core/format/statFormat";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { StatTiles } from "@/components/stats/StatTiles";
 import { BadgedName } from "@/components/ui/BadgedName";
 import { Card } from "@/components/ui/Card";
@@ -33,7 +33,6 @@ interface StandoutCardProps {
 }
 
 export function StandoutCard({ standout, line, team }: StandoutCardProps) {
-  const navigation = useNavigation();
   const stats =
     line.type === "bat"
       ? BATTING_STATS.map((label) => ({
@@ -46,10 +45,7 @@ export function StandoutCard({ standout, line, team }: StandoutCardProps) {
         }));
   return (
     <Card style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate("Player", { playerId: standout.playerId })}
-        style={styles.header}
-      >
+      <Touchable link={buildLink("Player", { playerId: standout.playerId })} style={styles.header}>
         <TeamMark team={team} size={44} />
         <View style={styles.identity}>
           <Text variant="caption" color="primary">

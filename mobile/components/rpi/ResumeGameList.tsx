@@ -1,9 +1,9 @@
 import { formatMonthDay } from "@chalkline/core/format/dates";
 import { getOutcome } from "@chalkline/core/games/results";
 import type { ResumeGame } from "@chalkline/core/schemas/rpi";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { RowCard } from "@/components/stats/RowCard";
 import { OpponentName } from "@/components/team/OpponentName";
@@ -22,7 +22,6 @@ interface ResumeGameListProps {
 }
 
 export function ResumeGameList({ games, getTeam, emptyMessage }: ResumeGameListProps) {
-  const navigation = useNavigation();
   if (games.length === 0) {
     return (
       <Card>
@@ -34,11 +33,7 @@ export function ResumeGameList({ games, getTeam, emptyMessage }: ResumeGameListP
   return (
     <RowCard>
       {games.map(({ gameId, date, site, opponentId, opponentRank, teamRuns, opponentRuns }) => (
-        <Touchable
-          key={gameId}
-          onPress={() => navigation.navigate("Game", { gameId })}
-          style={styles.row}
-        >
+        <Touchable key={gameId} link={buildLink("Game", { gameId })} style={styles.row}>
           <TeamMark team={getTeam(opponentId)} />
           <View style={styles.labels}>
             <OpponentName name={getTeam(opponentId).name} site={site} />

@@ -5,9 +5,9 @@ import { SPORT_LABELS } from "@chalkline/core/games/sports";
 import { formatRpi } from "@chalkline/core/rankings/rpiFormat";
 import type { RpiDates, RpiTeam } from "@chalkline/core/schemas/rpi";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { describeMovement } from "@/components/rankings/Movement";
 import { ProfileHeader } from "@/components/stats/ProfileHeader";
 import { Button } from "@/components/ui/Button";
@@ -22,7 +22,6 @@ interface ResumeHeaderProps {
 }
 
 export function ResumeHeader({ team, rating, dates }: ResumeHeaderProps) {
-  const navigation = useNavigation();
   const { id: teamId, sport } = team;
   const { season, throughDate, officialDate } = dates;
   const hasOfficialRank = rating.officialRank !== null && officialDate !== null;
@@ -53,13 +52,9 @@ export function ResumeHeader({ team, rating, dates }: ResumeHeaderProps) {
         <Button
           label="Team page"
           variant="secondary"
-          onPress={() => navigation.navigate("Team", { teamId, season })}
+          link={buildLink("Team", { teamId, season })}
         />
-        <Button
-          label="Full RPI"
-          variant="secondary"
-          onPress={() => navigation.navigate("Rpi", { sport, season })}
-        />
+        <Button label="Full RPI" variant="secondary" link={buildLink("Rpi", { sport, season })} />
       </ProfileHeader>
       <Text variant="meta" color="secondary">
         {notes.filter(Boolean).join(" ")}

@@ -3,8 +3,8 @@ import { formatQuadrant, getQuadrantRecord, QUADRANTS } from "@chalkline/core/ra
 import { formatRpi } from "@chalkline/core/rankings/rpiFormat";
 import type { RpiTeam } from "@chalkline/core/schemas/rpi";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { describeMovement } from "@/components/rankings/Movement";
 import { RankedRow } from "@/components/rankings/RankedRow";
 import { QuadrantStrip } from "@/components/rpi/QuadrantStrip";
@@ -19,7 +19,6 @@ interface RpiRowProps {
 }
 
 export function RpiRow({ rating, team, season, hasPreviousWeek, isLast }: RpiRowProps) {
-  const navigation = useNavigation();
   const { rank, prevRank, scheduleRank, officialRank } = rating;
   const record = formatRecord(rating.record);
   const rpi = formatRpi(rating.rpi);
@@ -40,7 +39,7 @@ export function RpiRow({ rating, team, season, hasPreviousWeek, isLast }: RpiRow
   return (
     <RankedRow
       aria-label={summary.filter(Boolean).join(", ")}
-      onPress={() => navigation.navigate("Resume", { teamId: team.id, season })}
+      link={buildLink("Resume", { teamId: team.id, season })}
       rank={rank}
       prevRank={hasPreviousWeek ? prevRank : undefined}
       team={team}

@@ -6,13 +6,13 @@ import type { RpiList } from "@chalkline/core/schemas/rpi";
 import type { Conference } from "@chalkline/core/schemas/teams";
 import { StyleSheet } from "react-native";
 
+import { SCORES_LINK } from "@/app/screenLink";
 import { RankedRow } from "@/components/rankings/RankedRow";
 import { RpiHeader } from "@/components/rpi/RpiHeader";
 import { RpiRow } from "@/components/rpi/RpiRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { SPACING } from "@/constants/layout";
-import { useOpenScores } from "@/hooks/useOpenScores";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useTeams } from "@/hooks/useTeams";
 
@@ -37,7 +37,6 @@ export function RpiTable({
 }: RpiTableProps) {
   const { getTeam, conferences } = useTeams(sport, list.season);
   const refreshProps = usePullToRefresh(onRefresh);
-  const openScores = useOpenScores();
   const ratings = list.teams.filter(({ record }) => hasPlayed(record));
   const hasPreviousWeek = ratings.some(({ prevRank }) => prevRank !== null);
 
@@ -52,7 +51,7 @@ export function RpiTable({
         accent="violet"
         title="No RPI yet"
         message="Teams appear here after their first Division I game."
-        action={{ label: "See the scores", onPress: openScores }}
+        action={{ label: "See the scores", link: SCORES_LINK }}
       />
     ),
   });

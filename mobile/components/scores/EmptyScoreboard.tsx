@@ -1,6 +1,6 @@
 import type { ScoreboardFilter } from "@chalkline/core/games/scoreboard";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { EmptyDay, type EmptyDayProps } from "@/components/scores/EmptyDay";
 import { ScoreboardSkeleton } from "@/components/scores/ScoreboardSkeleton";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -23,7 +23,6 @@ interface EmptyScoreboardProps extends EmptyDayProps {
 
 /** Explains why the list has no cards: loading, a failed load, an empty day, or the filter. */
 export function EmptyScoreboard({ scoreboard, onSelectFilter, ...dayProps }: EmptyScoreboardProps) {
-  const navigation = useNavigation();
   const hasFollows = useAppSelector(selectHasFollows);
   const { isLoading, loadError, allGames, filter, refetch } = scoreboard;
 
@@ -34,7 +33,7 @@ export function EmptyScoreboard({ scoreboard, onSelectFilter, ...dayProps }: Emp
         accent="amber"
         title="Follow your teams"
         message="Star a team, and its games show up here."
-        action={{ label: "Choose teams", onPress: () => navigation.navigate("TeamPicker") }}
+        action={{ label: "Choose teams", link: buildLink("TeamPicker") }}
       />
     );
   }

@@ -4,14 +4,15 @@ import { describeGame } from "@chalkline/core/games/gameStatus";
 import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import type { DecisionNames } from "@chalkline/core/schemas/decisions";
 import type { Game } from "@chalkline/core/schemas/games";
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { GameCardContext } from "@/components/scores/GameCardContext";
 import { GameCardStatus } from "@/components/scores/GameCardStatus";
 import { GameCardTeam } from "@/components/scores/GameCardTeam";
 import { Card } from "@/components/ui/Card";
+import { PressableLink } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/layout";
 import { useGameNotes } from "@/hooks/useGameNotes";
 import type { GetTeam } from "@/hooks/useTeams";
@@ -33,19 +34,17 @@ export const GameCardView = memo(function GameCardView({
   maxContextLength,
 }: GameCardViewProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const notes = useGameNotes(game, isDoubleheader);
   const awayTeam = getTeamAtGame(game, directory.getTeam(game.awayId));
   const homeTeam = getTeamAtGame(game, directory.getTeam(game.homeId));
   const summary = describeGame(game, awayTeam.short, homeTeam.short);
   return (
     <Card isFlush testID="game-card" style={styles.card}>
-      {/* The button lies under the content: screen readers cannot reach a star inside a button. */}
-      <Pressable
-        role="button"
+      {/* The link lies under the content: screen readers cannot reach a star inside it. */}
+      <PressableLink
         aria-label={notes ? `${summary}, ${notes}` : summary}
-        onPress={() => navigation.navigate("Game", { gameId: game.id })}
-        style={({ pressed }) => [StyleSheet.absoluteFill, styles.button, pressed && styles.pressed]}
+        link={buildLink("Game", { gameId: game.id })}
+        style={({ pressed }) => [StyleSheet.absoluteFill, styles.link, pressed && styles.pressed]}
       />
       <View style={styles.body}>
         <View style={styles.teams}>
@@ -68,7 +67,7 @@ export const GameCardView = memo(function GameCardView({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1 },
-  button: { borderRadius: RADII.card - 1, outlineOffset: -2 },
+  link: { borderRadius: RADII.card - 1, outlineOffset: -2 },
   pressed: { backgroundColor: colors.inset },
   body: {
     flexGrow: 1,

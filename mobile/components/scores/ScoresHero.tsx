@@ -1,10 +1,11 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { buildLink } from "@/app/screenLink";
 import { AccountBadge } from "@/components/account/AccountBadge";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
@@ -32,13 +33,8 @@ export const StatusBarBackground = memo(function StatusBarBackground() {
 });
 
 function HeroButton({ icon, screen }: { icon: IconName; screen: "News" | "Search" }) {
-  const navigation = useNavigation();
   return (
-    <Touchable
-      aria-label={screen}
-      onPress={() => navigation.navigate(screen)}
-      style={styles.button}
-    >
+    <Touchable aria-label={screen} link={buildLink(screen)} style={styles.button}>
       <Icon name={icon} size={22} style={styles.icon} />
     </Touchable>
   );

@@ -2,16 +2,15 @@ import { SPORT_LABELS } from "@chalkline/core/games/sports";
 import type { Conference } from "@chalkline/core/schemas/teams";
 import { useState } from "react";
 
+import { buildStandingsLink } from "@/app/screenLink";
 import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
 import { SettingsRow } from "@/components/ui/SettingsRow";
-import { useOpenStandings } from "@/hooks/useOpenStandings";
 
 const COLLAPSED_ROW_COUNT = 2;
 
 /** Conferences that match a search. Each opens its standings. */
 export function ConferenceMatches({ conferences }: { conferences: Conference[] }) {
-  const openStandings = useOpenStandings();
   const [isExpanded, setIsExpanded] = useState(false);
   if (conferences.length === 0) return null;
 
@@ -27,7 +26,7 @@ export function ConferenceMatches({ conferences }: { conferences: Conference[] }
             accent="amber"
             label={conference.name}
             hint={`${SPORT_LABELS[conference.sport]} standings`}
-            onPress={() => openStandings(conference)}
+            link={buildStandingsLink(conference.id)}
           />
         ))}
       </RowCard>

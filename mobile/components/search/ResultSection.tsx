@@ -1,7 +1,7 @@
 import { getTeamSport } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 import type { ComponentProps } from "react";
 
+import { buildProfileLink } from "@/app/screenLink";
 import { FollowableRow } from "@/components/stats/FollowableRow";
 import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
@@ -15,7 +15,6 @@ import { joinDetails } from "@/utils/joinDetails";
 
 function ResultRow({ result }: { result: SearchResult }) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const teamId = result.type === "team" ? result.id : result.teamId;
   const { getTeam, conferences } = useTeams(getTeamSport(teamId));
   const team = getTeam(teamId);
@@ -28,19 +27,14 @@ function ResultRow({ result }: { result: SearchResult }) {
           result.position,
         );
 
-  function openResult() {
-    dispatch(searchResultOpened(result));
-    if (result.type === "team") navigation.navigate("Team", { teamId });
-    else navigation.navigate("Player", { playerId: result.id });
-  }
-
   return (
     <FollowableRow
       target={{ targetType: result.type, targetId: result.id, name: result.name }}
       mark={<TeamMark team={team} size={36} />}
       details={details}
       isVerified={result.type === "player" && result.verified}
-      onPress={openResult}
+      link={buildProfileLink(result)}
+      onPress={() => dispatch(searchResultOpened(result))}
     />
   );
 }

@@ -4,6 +4,7 @@ import type { Team } from "@chalkline/core/schemas/teams";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { MeetingList } from "@/components/standings/MeetingList";
 import { SplitBar } from "@/components/stats/SplitBar";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -22,11 +23,12 @@ function getStripeColor(wins: number, losses: number): ColorName {
 interface HeadToHeadRowProps {
   series: HeadToHeadList["headToHead"][number];
   opponent: Team;
-  onOpenTeam: (teamId: string) => void;
-  onOpenGame: (gameId: string) => void;
+  season: number;
+  /** Called before a link opens another screen. */
+  onLeave: () => void;
 }
 
-export function HeadToHeadRow({ series, opponent, onOpenTeam, onOpenGame }: HeadToHeadRowProps) {
+export function HeadToHeadRow({ series, opponent, season, onLeave }: HeadToHeadRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { teamId, wins, losses, ties, games } = series;
@@ -46,7 +48,8 @@ export function HeadToHeadRow({ series, opponent, onOpenTeam, onOpenGame }: Head
       <View style={styles.content}>
         <Touchable
           aria-label={`${opponent.short}, ${record}`}
-          onPress={() => onOpenTeam(opponent.id)}
+          link={buildLink("Team", { teamId: opponent.id, season })}
+          onPress={onLeave}
           style={styles.target}
         >
           <TeamMark team={opponent} size={28} />
@@ -66,13 +69,13 @@ export function HeadToHeadRow({ series, opponent, onOpenTeam, onOpenGame }: Head
             ]}
           />
         )}
-        <MeetingList games={conferenceGames} teamId={teamId} onOpenGame={onOpenGame} />
+        <MeetingList games={conferenceGames} teamId={teamId} onLeave={onLeave} />
         {otherMeetings.map(([label, stageGames]) => (
           <View key={label} style={styles.otherMeetings}>
             <Text variant="caption" color="secondary">
               {label}
             </Text>
-            <MeetingList games={stageGames} teamId={teamId} onOpenGame={onOpenGame} />
+            <MeetingList games={stageGames} teamId={teamId} onLeave={onLeave} />
           </View>
         ))}
       </View>

@@ -1,9 +1,9 @@
 import { getConferenceRecord } from "@chalkline/core/rankings/conferenceTables";
 import type { HeadToHeadList, Standing } from "@chalkline/core/schemas/standings";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { HeadToHeadRow } from "@/components/standings/HeadToHeadRow";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -23,23 +23,12 @@ interface HeadToHeadSheetProps {
 }
 
 export function HeadToHeadSheet({ standing, getTeam, onClose }: HeadToHeadSheetProps) {
-  const navigation = useNavigation();
   const team = getTeam(standing.teamId);
   const query = useGetHeadToHeadQuery({ teamId: team.id, season: standing.season });
   usePolling(
     query,
     query.currentData?.headToHead.flatMap(({ games }) => games),
   );
-
-  function openTeam(teamId: string) {
-    onClose();
-    navigation.navigate("Team", { teamId, season: standing.season });
-  }
-
-  function openGame(gameId: string) {
-    onClose();
-    navigation.navigate("Game", { gameId });
-  }
 
   function renderRows({ headToHead }: HeadToHeadList) {
     if (headToHead.length === 0) {
@@ -59,8 +48,8 @@ export function HeadToHeadSheet({ standing, getTeam, onClose }: HeadToHeadSheetP
           key={series.opponentId}
           series={series}
           opponent={getTeam(series.opponentId)}
-          onOpenTeam={openTeam}
-          onOpenGame={openGame}
+          season={standing.season}
+          onLeave={onClose}
         />
       ));
   }
@@ -74,7 +63,12 @@ export function HeadToHeadSheet({ standing, getTeam, onClose }: HeadToHeadSheetP
           {formatRecord(getConferenceRecord(standing))} in conference
         </Text>
       </View>
-      <Button label="Team page" variant="secondary" onPress={() => openTeam(team.id)} />
+      <Button
+        label="Team page"
+        variant="secondary"
+        link={buildLink("Team", { teamId: team.id, season: standing.season })}
+        onPress={onClose}
+      />
     </View>
   );
   return (

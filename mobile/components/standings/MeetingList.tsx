@@ -4,6 +4,7 @@ import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import type { Game } from "@chalkline/core/schemas/games";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -20,16 +21,21 @@ function MeetingPill({ game, teamId }: { game: Game; teamId: string }) {
 interface MeetingListProps {
   games: Game[];
   teamId: string;
-  onOpenGame: (gameId: string) => void;
+  onLeave: () => void;
 }
 
 /** A wrapping row of `games`, each as its result for the team `teamId` above its date. */
-export function MeetingList({ games, teamId, onOpenGame }: MeetingListProps) {
+export function MeetingList({ games, teamId, onLeave }: MeetingListProps) {
   const latestGames = useLatestGames(games);
   return (
     <View style={styles.games}>
       {latestGames.map((game) => (
-        <Touchable key={game.id} onPress={() => onOpenGame(game.id)} style={styles.game}>
+        <Touchable
+          key={game.id}
+          link={buildLink("Game", { gameId: game.id })}
+          onPress={onLeave}
+          style={styles.game}
+        >
           <MeetingPill game={game} teamId={teamId} />
           <Text variant="meta" color="secondary">
             {formatMonthDay(game.date)}

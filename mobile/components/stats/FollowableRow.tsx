@@ -4,24 +4,29 @@ import { StyleSheet, View } from "react-native";
 import { FollowStar } from "@/components/follows/FollowStar";
 import { BadgedName } from "@/components/ui/BadgedName";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { SPACING } from "@/constants/layout";
 import type { NamedFollowTarget } from "@/slices/followQueue";
 
-interface FollowableRowProps {
+interface FollowableRowProps extends PressProps {
   target: NamedFollowTarget;
   mark: ReactNode;
   details: string;
   isVerified?: boolean;
-  onPress: () => void;
 }
 
 /** A team or player in a list, with its follow star. */
-export function FollowableRow({ target, mark, details, isVerified, onPress }: FollowableRowProps) {
+export function FollowableRow({
+  target,
+  mark,
+  details,
+  isVerified,
+  ...pressProps
+}: FollowableRowProps) {
   return (
     <View style={[styles.row, styles.frame]}>
-      <Touchable onPress={onPress} style={[styles.row, styles.link]}>
+      <Touchable {...pressProps} style={[styles.row, styles.link]}>
         {mark}
         <View style={styles.shrink}>
           <BadgedName variant="label" badge={isVerified && <VerifiedCheck />}>

@@ -5,9 +5,9 @@ import { getOutcome } from "@chalkline/core/games/results";
 import { getOpponentId, getSite } from "@chalkline/core/rankings/sites";
 import type { Game } from "@chalkline/core/schemas/games";
 import { getTeamScore } from "@chalkline/core/games/teamScore";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { GameKind } from "@/components/team/GameKind";
 import { OpponentName } from "@/components/team/OpponentName";
@@ -39,7 +39,6 @@ export function GameRow({
   isDoubleheader = listedGame.gameNumber > 1,
 }: GameRowProps) {
   const game = useLatestGame(listedGame);
-  const navigation = useNavigation();
   const today = useToday();
   const opponent = getTeamAtGame(game, getTeam(getOpponentId(game, teamId)));
   const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
@@ -54,10 +53,7 @@ export function GameRow({
   ];
 
   return (
-    <Touchable
-      onPress={() => navigation.navigate("Game", { gameId: game.id })}
-      style={styles.target}
-    >
+    <Touchable link={buildLink("Game", { gameId: game.id })} style={styles.target}>
       <View style={styles.row}>
         <TeamMark team={opponent} size={MARK_SIZE} />
         <View style={styles.labels}>

@@ -1,14 +1,13 @@
 import { formatOrdinal } from "@chalkline/core/format/innings";
 import { describeGamesBack } from "@chalkline/core/rankings/conferenceRace";
 import type { TeamDetail } from "@chalkline/core/schemas/teams";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink, buildStandingsLink, type ScreenLink } from "@/app/screenLink";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
-import { useOpenStandings } from "@/hooks/useOpenStandings";
 import { usePolling } from "@/hooks/usePolling";
 import { useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -17,13 +16,13 @@ import { useGetResumeQuery } from "@/slices/rpi";
 interface RaceLinkProps {
   title: string;
   hint: string;
-  onPress: () => void;
+  link: ScreenLink;
 }
 
-function RaceLink({ title, hint, onPress }: RaceLinkProps) {
+function RaceLink({ title, hint, link }: RaceLinkProps) {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.link}>
+    <Touchable link={link} style={styles.link}>
       <View style={styles.labels}>
         <Text variant="label">{title}</Text>
         <Text variant="meta" color="secondary">
@@ -39,8 +38,6 @@ function RaceLink({ title, hint, onPress }: RaceLinkProps) {
 export function RaceLinks({ detail }: { detail: TeamDetail }) {
   const { team, season, conferencePosition: position } = detail;
   const styles = useStyles();
-  const navigation = useNavigation();
-  const openStandings = useOpenStandings();
   const { conferences } = useTeams(team.sport, season);
   const resumeQuery = useGetResumeQuery({ teamId: team.id, season });
   const rating = resumeQuery.currentData?.rating;
@@ -54,7 +51,7 @@ export function RaceLinks({ detail }: { detail: TeamDetail }) {
           <RaceLink
             title={`${position.isTied ? "T-" : ""}${formatOrdinal(position.rank)} in ${conference.name}`}
             hint={describeGamesBack(position.gamesBack) ?? "Standings"}
-            onPress={() => openStandings(conference, season)}
+            link={buildStandingsLink(conference.id, season)}
           />
           <View style={styles.divider} />
         </>
@@ -62,7 +59,7 @@ export function RaceLinks({ detail }: { detail: TeamDetail }) {
       <RaceLink
         title={rating ? `#${rating.rank} in the RPI` : "RPI"}
         hint="Résumé"
-        onPress={() => navigation.navigate("Resume", { teamId: team.id, season })}
+        link={buildLink("Resume", { teamId: team.id, season })}
       />
     </View>
   );

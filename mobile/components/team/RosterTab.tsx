@@ -1,9 +1,9 @@
 import { isPitcherPosition } from "@chalkline/core/stats/playerRole";
 import type { Player } from "@chalkline/core/schemas/players";
 import type { RosterPlayer, TeamDetail } from "@chalkline/core/schemas/teams";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { FollowableRow } from "@/components/stats/FollowableRow";
 import { RowCard } from "@/components/stats/RowCard";
 import { Section } from "@/components/stats/Section";
@@ -36,7 +36,6 @@ function JerseyNumber({ number }: Pick<Player, "number">) {
 }
 
 export function RosterTab({ detail: { team, season, roster } }: { detail: TeamDetail }) {
-  const navigation = useNavigation();
   if (roster.length === 0) {
     return (
       <EmptyState
@@ -63,7 +62,7 @@ export function RosterTab({ detail: { team, season, roster } }: { detail: TeamDe
               mark={<JerseyNumber number={number} />}
               details={joinDetails(position, classYear)}
               isVerified={verified}
-              onPress={() => navigation.navigate("Player", { playerId: id, season })}
+              link={buildLink("Player", { playerId: id, season })}
             />
           ))}
         </RowCard>

@@ -2,9 +2,9 @@ import { formatShortDate } from "@chalkline/core/format/dates";
 import { formatGameStatus, getStatusNote, hasScoreToShow } from "@chalkline/core/games/gameStatus";
 import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import type { Game } from "@chalkline/core/schemas/games";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
@@ -25,7 +25,6 @@ interface SeriesGamesProps {
 /** A tile for each game of a series, with its date and its result, live score or start time. */
 export function SeriesGames({ games, teamId, label }: SeriesGamesProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = useToday();
 
   function renderTile(game: Game) {
@@ -46,7 +45,7 @@ export function SeriesGames({ games, teamId, label }: SeriesGamesProps) {
       <Touchable
         key={game.id}
         aria-label={[label, caption, value, note].filter(Boolean).join(" ")}
-        onPress={() => navigation.navigate("Game", { gameId: game.id })}
+        link={buildLink("Game", { gameId: game.id })}
         style={[styles.tile, isLive && styles.liveTile]}
       >
         <Text variant="meta" color="secondary" {...textProps}>

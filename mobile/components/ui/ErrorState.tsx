@@ -1,11 +1,10 @@
+import { SCORES_LINK } from "@/app/screenLink";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useOpenScores } from "@/hooks/useOpenScores";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectIsOnline } from "@/slices/device";
 import { getErrorMessage, isNotFoundError } from "@/utils/apiError";
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const openScores = useOpenScores();
   const isOnline = useAppSelector(selectIsOnline);
 
   if (isNotFoundError(error)) {
@@ -15,7 +14,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
         accent="slate"
         title="Not found"
         message={error.message}
-        action={{ label: "Go to scores", onPress: openScores }}
+        action={{ label: "Go to scores", link: SCORES_LINK }}
       />
     );
   }

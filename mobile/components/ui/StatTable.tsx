@@ -9,7 +9,7 @@ import { useStatKey } from "@/components/stats/useStatKey";
 import { HorizontalScroll } from "@/components/ui/HorizontalScroll";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { type PressProps, Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import type { ColorName } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -35,9 +35,8 @@ interface StatTableProps<Row> {
   getRowKey: (row: Row) => string;
   /** The content of the pinned cell, laid out as a row. */
   renderName: (row: Row) => ReactNode;
-  onPressRow?: (row: Row) => void;
-  /** Which rows `onPressRow` applies to. The default is all. */
-  isRowPressable?: (row: Row) => boolean;
+  /** What pressing a row's name does, if anything. */
+  getRowAction?: (row: Row) => PressProps | undefined;
   totals?: { label: string; row: Row };
   nameWidth?: number;
   /** Makes each heading a button, so columns must be at least `MIN_TOUCH_SIZE` wide. */
@@ -51,8 +50,7 @@ export function StatTable<Row>({
   columns,
   getRowKey,
   renderName,
-  onPressRow,
-  isRowPressable = () => true,
+  getRowAction,
   totals,
   nameWidth = 148,
   sort,
@@ -127,21 +125,18 @@ export function StatTable<Row>({
               <Icon name="information-circle-outline" size={15} color="secondary" />
             )}
           </StatToggle>
-          {rows.map((row) =>
-            onPressRow && isRowPressable(row) ? (
-              <Touchable
-                key={getRowKey(row)}
-                onPress={() => onPressRow(row)}
-                style={[rowStyle, styles.name]}
-              >
+          {rows.map((row) => {
+            const action = getRowAction?.(row);
+            return action ? (
+              <Touchable key={getRowKey(row)} {...action} style={[rowStyle, styles.name]}>
                 {renderName(row)}
               </Touchable>
             ) : (
               <View key={getRowKey(row)} style={[rowStyle, styles.name]}>
                 {renderName(row)}
               </View>
-            ),
-          )}
+            );
+          })}
           {totals && (
             <View style={[rowStyle, styles.name, styles.totals]}>
               <Text variant="smallLabel">{totals.label}</Text>

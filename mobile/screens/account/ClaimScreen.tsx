@@ -1,4 +1,5 @@
 import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { AccessGate } from "@/components/account/AccessGate";
 import { FormCardSkeleton } from "@/components/account/FormCard";
 import { ClaimSteps } from "@/components/claims/ClaimSteps";
@@ -8,7 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useGetPlayerQuery } from "@/slices/players";
 
-export function ClaimScreen({ navigation, route }: ScreenProps<"Claim">) {
+export function ClaimScreen({ route }: ScreenProps<"Claim">) {
   const user = useCurrentUser();
   const query = useGetPlayerQuery(route.params.playerId);
   return (
@@ -20,7 +21,7 @@ export function ClaimScreen({ navigation, route }: ScreenProps<"Claim">) {
             icon="shield-checkmark-outline"
             title="Sign in to claim your profile"
             message="A claim belongs to an account, so sign in first."
-            action={{ label: "Sign in", onPress: () => navigation.navigate("SignIn") }}
+            action={{ label: "Sign in", link: buildLink("SignIn") }}
           />
         }
       >

@@ -1,4 +1,4 @@
-import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { AccountSummary } from "@/components/account/AccountSummary";
 import { DeleteAccountRow } from "@/components/account/DeleteAccountRow";
 import { SignOutRow } from "@/components/account/SignOutRow";
@@ -12,7 +12,7 @@ import { SettingsRow } from "@/components/ui/SettingsRow";
 import { WidgetSettings } from "@/components/widget/WidgetSettings";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 
-export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+export function SettingsScreen() {
   const user = useCurrentUser();
   return (
     <Screen title="Settings">
@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             icon="person"
             label="Sign in"
             hint="Keep your teams on every device"
-            onPress={() => navigation.navigate("SignIn")}
+            link={buildLink("SignIn")}
           />
         )}
       </SettingsGroup>
@@ -43,14 +43,14 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           accent="violet"
           label="Send feedback"
           hint="Ideas, bugs or a wrong score"
-          onPress={() => navigation.navigate("Feedback")}
+          link={buildLink("Feedback")}
         />
         <SettingsRow
           icon="shield-checkmark"
           accent="teal"
           label="Your data"
           hint="What’s linked to your account"
-          onPress={() => navigation.navigate("Privacy")}
+          link={buildLink("Privacy")}
         />
       </SettingsGroup>
 

@@ -4,6 +4,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 
 import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import type { RootState } from "@/app/store";
 import { BackupCodeForm } from "@/components/account/BackupCodeForm";
 import { CodeForm } from "@/components/account/CodeForm";
@@ -72,7 +73,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
           label="What we store"
           variant="text"
           icon="shield-checkmark-outline"
-          onPress={() => navigation.navigate("Privacy")}
+          link={buildLink("Privacy")}
         />
       }
     >

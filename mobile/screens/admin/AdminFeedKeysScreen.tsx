@@ -2,7 +2,7 @@ import type { FeedKey } from "@chalkline/core/schemas/feedKeys";
 import { buildSearchKey } from "@chalkline/core/search/searchKey";
 import { useState } from "react";
 
-import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { FilteredList } from "@/components/admin/FilteredList";
 import { FilterRow } from "@/components/admin/FilterRow";
 import { withAdminGate } from "@/components/admin/withAdminGate";
@@ -26,12 +26,12 @@ function filterKeys(keys: FeedKey[], filter: Filter, searchText: string): FeedKe
     .filter(({ name, teamId }) => buildSearchKey(`${name} ${teamId ?? ""}`).includes(searchKey));
 }
 
-function FeedKeysContent({ navigation }: ScreenProps<"AdminFeedKeys">) {
+function FeedKeysContent() {
   const query = useListFeedKeysQuery();
   const [filter, setFilter] = useState<Filter>("active");
   const [searchText, setSearchText] = useState("");
   const keys = filterKeys(query.currentData?.keys ?? [], filter, searchText).reverse();
-  const newKeyAction = { label: "New key", onPress: () => navigation.navigate("AdminNewFeedKey") };
+  const newKeyAction = { label: "New key", link: buildLink("AdminNewFeedKey") };
 
   return (
     <Screen

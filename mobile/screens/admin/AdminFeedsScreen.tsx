@@ -1,7 +1,7 @@
 import { formatUpdateTime } from "@chalkline/core/format/dates";
 import type { FeedHealth } from "@chalkline/core/schemas/corrections";
-import { useNavigation } from "@react-navigation/native";
 
+import { buildLink } from "@/app/screenLink";
 import { AdminCardList } from "@/components/admin/AdminCard";
 import { withAdminGate } from "@/components/admin/withAdminGate";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
@@ -19,7 +19,6 @@ import { useGetFeedHealthQuery } from "@/slices/corrections";
 const STATE_ORDER = ["failing", "active", "idle", "off"];
 
 function HealthReport({ health }: { health: FeedHealth }) {
-  const navigation = useNavigation();
   const { reads, silentGames, overdueGames } = health;
   const sources = STATE_ORDER.flatMap((state) =>
     health.sources.filter((source) => source.state === state),
@@ -43,7 +42,7 @@ function HealthReport({ health }: { health: FeedHealth }) {
       </AdminCardList>
       <SectionHeader
         title="Sources"
-        action={{ label: "Feed keys", onPress: () => navigation.navigate("AdminFeedKeys") }}
+        action={{ label: "Feed keys", link: buildLink("AdminFeedKeys") }}
       />
       <AdminCardList>
         {!health.isNationalFeedEnabled && (

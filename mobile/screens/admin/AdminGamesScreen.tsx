@@ -2,9 +2,9 @@ import { formatRelativeDate } from "@chalkline/core/format/dates";
 import type { Game } from "@chalkline/core/schemas/games";
 import { findNearestDate, sortScoreboard } from "@chalkline/core/games/scoreboard";
 import { searchTeams } from "@chalkline/core/search/teamSearch";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { buildLink } from "@/app/screenLink";
 import { FilteredList } from "@/components/admin/FilteredList";
 import { withAdminGate } from "@/components/admin/withAdminGate";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
@@ -49,7 +49,6 @@ const EMPTY_STATES = {
 } as const;
 
 function GamesContent() {
-  const navigation = useNavigation();
   const [sport, setSport] = useSport();
   const today = useToday();
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -90,7 +89,7 @@ function GamesContent() {
         <IconButton
           icon="add"
           label="Add a game"
-          onPress={() => navigation.navigate("AdminNewGame", { sport, date })}
+          link={buildLink("AdminNewGame", { sport, date })}
         />
       }
     >

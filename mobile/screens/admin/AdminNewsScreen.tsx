@@ -1,7 +1,7 @@
 import type { ArticleList, ArticleStatus } from "@chalkline/core/schemas/news";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { buildLink } from "@/app/screenLink";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { FilterRow } from "@/components/admin/FilterRow";
@@ -26,13 +26,12 @@ const FILTERS = [
 const EMPTY_TITLES = { all: "No articles yet", draft: "No drafts", published: "Nothing published" };
 
 function ArticleRow({ id, title, status, updatedAt }: ArticleList["articles"][number]) {
-  const navigation = useNavigation();
   return (
     <AdminCard
       title={title}
       subtitle={formatTimestamp(updatedAt)}
       status={<ArticleStatusPill status={status} />}
-      onPress={() => navigation.navigate("AdminArticle", { articleId: id })}
+      link={buildLink("AdminArticle", { articleId: id })}
     >
       <UnsavedNote draftKey={`article:${id}`} />
     </AdminCard>
@@ -40,7 +39,6 @@ function ArticleRow({ id, title, status, updatedAt }: ArticleList["articles"][nu
 }
 
 function NewsDesk() {
-  const navigation = useNavigation();
   const [status, setStatus] = useState<ArticleStatus>();
   const query = useListAdminArticlesInfiniteQuery({ status });
   const hasNewDraft = useAppSelector((state) => selectHasDraft(state, "article:new"));
@@ -49,7 +47,7 @@ function NewsDesk() {
       <Button
         label={hasNewDraft ? "Continue unsaved article" : "New article"}
         icon="create-outline"
-        onPress={() => navigation.navigate("AdminArticle")}
+        link={buildLink("AdminArticle")}
       />
     </ActionRow>
   );

@@ -1,8 +1,8 @@
 import type { AdminRecapFilters, AdminRecapSummary } from "@chalkline/core/schemas/recaps";
 import { type Sport, SPORT_LABELS, SPORTS } from "@chalkline/core/games/sports";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { buildLink } from "@/app/screenLink";
 import { AdminCard, AdminCardList } from "@/components/admin/AdminCard";
 import { FilterRow } from "@/components/admin/FilterRow";
 import { PagedList } from "@/components/admin/PagedList";
@@ -24,13 +24,12 @@ const STATE_FILTERS = [
 ] as const;
 
 function RecapRow({ recap }: { recap: AdminRecapSummary }) {
-  const navigation = useNavigation();
   return (
     <AdminCard
       title={recap.title}
       subtitle={formatRecapDate(recap)}
       status={recap.editedAt !== null && <RecapStatusPill recap={recap} />}
-      onPress={() => navigation.navigate("AdminRecap", { gameId: recap.gameId })}
+      link={buildLink("AdminRecap", { gameId: recap.gameId })}
     >
       <UnsavedNote draftKey={`recap:${recap.gameId}`} />
     </AdminCard>

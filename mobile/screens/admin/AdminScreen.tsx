@@ -1,4 +1,4 @@
-import type { ScreenProps } from "@/app/routes";
+import { buildLink } from "@/app/screenLink";
 import { MENU_GROUPS } from "@/components/admin/menuGroups";
 import { GroupGrid } from "@/components/admin/GroupGrid";
 import { StatusPill } from "@/components/admin/StatusPill";
@@ -8,7 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 
-function AdminMenu({ navigation }: ScreenProps<"Admin">) {
+function AdminMenu() {
   const { pills, query } = useMenuPills();
   return (
     <Screen title="Admin" query={query}>
@@ -20,7 +20,7 @@ function AdminMenu({ navigation }: ScreenProps<"Admin">) {
                 key={route}
                 {...row}
                 control={pills[route] && <StatusPill {...pills[route]} />}
-                onPress={() => navigation.navigate(route)}
+                link={buildLink(route)}
               />
             ))}
           </SettingsGroup>

@@ -1,7 +1,7 @@
 import type { Team } from "@chalkline/core/schemas/teams";
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -9,12 +9,8 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 
 export function ChampionRow({ season, team }: { season: number; team: Team }) {
-  const navigation = useNavigation();
   return (
-    <Card
-      onPress={() => navigation.navigate("Bracket", { sport: team.sport, season })}
-      style={styles.card}
-    >
+    <Card link={buildLink("Bracket", { sport: team.sport, season })} style={styles.card}>
       <TeamMark team={team} size={44} />
       <View style={styles.labels}>
         <Text variant="caption" color="warning">

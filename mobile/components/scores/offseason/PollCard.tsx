@@ -1,9 +1,9 @@
 import { formatLongDate } from "@chalkline/core/format/dates";
 import { formatRecord, hasPlayed } from "@chalkline/core/format/teamRecord";
 import type { RankingList } from "@chalkline/core/schemas/rankings";
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { buildLink } from "@/app/screenLink";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -18,10 +18,8 @@ const ROW_COUNT = 5;
 
 export function PollCard({ poll, getTeam }: { poll: RankingList; getTeam: GetTeam }) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { season, pollName, date, rankings } = poll;
-  const openRankings = () =>
-    navigation.navigate("Tabs", { screen: "Rankings", params: { system: "poll", season } });
+  const pollLink = buildLink("Tabs", { screen: "Rankings", params: { system: "poll", season } });
   return (
     <Card isFlush>
       <View style={styles.header}>
@@ -33,14 +31,10 @@ export function PollCard({ poll, getTeam }: { poll: RankingList; getTeam: GetTea
             {joinDetails(pollName, date && formatLongDate(date))}
           </Text>
         </View>
-        <Button label="Full poll" variant="text" onPress={openRankings} />
+        <Button label="Full poll" variant="text" link={pollLink} />
       </View>
       {rankings.slice(0, ROW_COUNT).map(({ teamId, rank, record }) => (
-        <Touchable
-          key={teamId}
-          onPress={() => navigation.navigate("Team", { teamId, season })}
-          style={styles.row}
-        >
+        <Touchable key={teamId} link={buildLink("Team", { teamId, season })} style={styles.row}>
           <Text variant="smallLabel">{rank}</Text>
           <TeamMark team={getTeam(teamId)} size={28} />
           <Text variant="label" style={styles.labels}>
