@@ -1,28 +1,48 @@
-import type { ReactNode } from "react";
-import { StyleSheet, Text } from "react-native";
+import { type ReactNode, Suspense, use, useSyncExternalStore } from "react";
+import { StyleSheet, Text, useColorScheme } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
-import { BRAND } from "@/constants/theme";
+import type { AppStore } from "@/app/store";
+import { THEMES } from "@/constants/theme";
+import { selectThemePreference } from "@/slices/preferences";
 
 const IMPORTED_SEASON = process.env.EXPO_PUBLIC_IMPORTED_SEASON;
 const LABEL = IMPORTED_SEASON
   ? `Imported ${IMPORTED_SEASON} season, sample accounts`
   : "Sample data: simulated games, invented players";
 
-/** Puts a strip under the app, which says that its data is a sample. */
-export function SampleDataFrame({ children }: { children: ReactNode }) {
+interface NoticeProps {
+  storeReady: Promise<AppStore>;
+}
+
+/** The notice is outside the app's providers, so it reads the theme from the store. */
+function SampleNotice({ storeReady }: NoticeProps) {
+  const store = use(storeReady);
+  const preference = useSyncExternalStore(store.subscribe, () =>
+    selectThemePreference(store.getState()),
+  );
+  const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
+  const { colors } = THEMES[preference === "system" ? systemThemeName : preference];
+  return (
+    <SafeAreaView edges={["bottom"]} style={{ backgroundColor: colors.page }}>
+      <Text style={[styles.label, { color: colors.secondary }]}>{LABEL}</Text>
+    </SafeAreaView>
+  );
+}
+
+/** Puts a line under the app, which says that its data is a sample. */
+export function SampleDataFrame({ storeReady, children }: NoticeProps & { children: ReactNode }) {
   return (
     <SafeAreaProvider>
-      {/* The inner provider measures no bottom inset, because the strip covers it. */}
+      {/* The inner provider measures no bottom inset, because the notice covers it. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
-      <SafeAreaView edges={["bottom"]} style={styles.strip}>
-        <Text style={styles.label}>{LABEL}</Text>
-      </SafeAreaView>
+      <Suspense>
+        <SampleNotice storeReady={storeReady} />
+      </Suspense>
     </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { backgroundColor: BRAND.gold },
-  label: { padding: 3, color: BRAND.navy, fontSize: 11, fontWeight: "700", textAlign: "center" },
+  label: { padding: 2, fontSize: 11, textAlign: "center" },
 });

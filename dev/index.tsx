@@ -14,7 +14,7 @@ const { App, storeReady } = createApp({
 
 function DevApp() {
   return (
-    <SampleDataFrame>
+    <SampleDataFrame storeReady={storeReady}>
       <App />
     </SampleDataFrame>
   );

@@ -34,6 +34,7 @@ function parseOptions(): DatabaseOptions {
     )
     .option("--database <name>", "use this database instead of chalkline_dev")
     .option("--reset", "drop the development database first")
+    .option("--small", "simulate five conferences for two weekends, which starts sooner")
     .parse()
     .opts<DatabaseOptions>();
 }
@@ -82,7 +83,7 @@ await runEntryPoint(async () => {
   const databaseUrl = await prepareDatabase(options);
   const inbox = await startInbox(await getPort({ port: PREFERRED_PORTS.inbox }));
   const api = await startApi(databaseUrl, inbox.mailer);
-  const stopLiveFeed = options.season ? null : await startLiveFeed(api);
+  const stopLiveFeed = options.season ? null : await startLiveFeed(api, options);
   const app = await startExpoApp(await getPort({ port: PREFERRED_PORTS.app }), {
     EXPO_PUBLIC_API_URL: api.url,
     EXPO_PUBLIC_IMPORTED_SEASON: options.season?.season.toString(),

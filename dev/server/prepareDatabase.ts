@@ -13,6 +13,7 @@ export interface DatabaseOptions {
   database?: string;
   season?: RealSeason;
   reset?: boolean;
+  small?: boolean;
 }
 
 async function createMissingDatabase(name: string): Promise<void> {
@@ -32,6 +33,7 @@ export async function prepareDatabase({
   database,
   season,
   reset,
+  small,
 }: DatabaseOptions): Promise<string> {
   const name = database ?? (season ? `chalkline_dev_${season.season}` : "chalkline_dev");
   if (reset) await executeOnServer(`drop database if exists ${pg.escapeIdentifier(name)} (force)`);
@@ -45,8 +47,8 @@ export async function prepareDatabase({
     await importRealSeason(context, season);
     await seedAccounts(context);
   } else {
-    console.log(`Simulating the season so far in ${name}. The first run takes up to a minute.`);
-    await seedSampleWorld(context);
+    console.log(`Simulating the season so far in ${name}. This can take up to a minute.`);
+    await seedSampleWorld(context, { small });
   }
   await close();
   return url;

@@ -14,7 +14,7 @@ test.use({ timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone });
 let command;
 test.beforeAll(async () => {
   test.setTimeout(TIMEOUT_MS);
-  command = await startDevCommand();
+  command = await startDevCommand(["--small"]);
 });
 test.afterAll(() => command?.stop());
 

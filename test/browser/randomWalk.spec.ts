@@ -6,8 +6,8 @@ import { chunk } from "es-toolkit";
 import { simulateGame } from "../../dev/server/simulator/simulateGame";
 import { postGames } from "../support/games";
 import { storeBrowserSession } from "./accounts";
-import { expect, getBrowserToday, test } from "./fixtures";
-import { seedSamples } from "./sampleWorld";
+import { expect, getBrowserToday } from "./fixtures";
+import { isolatedTest as test } from "./sampleWorld";
 import { createWalker } from "./walk/createWalker";
 
 // Playwright loads the app's modules as CommonJS.
@@ -58,7 +58,6 @@ test(`a random walk with seed ${SEED} causes no crash or console error`, async (
   server,
 }) => {
   test.slow();
-  await seedSamples(server);
   const errors = collectErrors(page);
   page.on("dialog", (dialog) => dialog.accept());
   // A listener keeps the system's file dialog from opening.

@@ -1,17 +1,14 @@
 import { seedSampleWorld } from "../../dev/server/sample/seedSampleWorld";
 import { simulateGame } from "../../dev/server/simulator/simulateGame";
 import { buildFinalSnapshot } from "../support/corrections";
+import { cloneTemplateDatabase } from "../support/database";
 import { postGames } from "../support/games";
 import { startProductionServer } from "../support/productionServer";
 import { postFinal } from "../support/recaps";
 import { test as baseTest, getBrowserToday } from "./fixtures";
 
-/** Seeds dev's sample data, fills the admin lists that it leaves empty, and returns ids to open. */
-export async function seedSamples(server) {
-  await seedSampleWorld(server.context, {
-    timeZone: "America/Chicago",
-    conferenceNames: ["SEC", "ACC"],
-  });
+/** Adds long names and fills the admin lists that the sample leaves empty. Returns ids to open. */
+async function addTestCases(server) {
   const date = getBrowserToday();
   const matchup = { sport: "baseball", away: "Southeastern La.", home: "A&M-Corpus Christi" };
   const [liveGame] = await postGames(server, [
@@ -21,32 +18,52 @@ export async function seedSamples(server) {
   await server.request("POST", "/feedback", { body: { text: "Please add pitch speeds." } });
 
   const recap = await postFinal(server);
-  const { roster, schedule } = await server.getJson("/teams/baseball-lsu");
+  const { roster, season } = await server.getJson("/teams/baseball-lsu");
   const { articles } = await server.getJson("/news");
+  const tournament = await server.getJson("/tournament?sport=baseball");
+  const lastTournament = await server.getJson(`/tournament?sport=baseball&season=${season - 1}`);
+  const scheduledGame = await server.context.database
+    .selectFrom("games")
+    .select("id")
+    .where("sport", "=", "baseball")
+    .orderBy("date", "desc")
+    .executeTakeFirstOrThrow();
   return {
     liveGameId: liveGame.gameId,
     finalGameId: recap.gameId,
-    scheduledGameId: schedule.at(-1).id,
+    scheduledGameId: scheduledGame.id,
     verifiedPlayerId: roster.find(({ verified }) => verified).id,
     unverifiedPlayerId: roster.find(({ verified }) => !verified).id,
-    siteId: (await server.getJson("/tournament?sport=baseball")).worldSeries.id,
+    regionalId: tournament.regionals[0].id,
+    worldSeriesId: lastTournament.worldSeries.id,
+    lastSeason: season - 1,
     articleId: articles[0].id,
   };
 }
 
-/** For tests that change only their own account: those of a worker share one seeded `server`. */
-export const test = baseTest.extend({
-  sampleWorld: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-    async ({}, use) => {
-      const server = await startProductionServer();
-      try {
-        await use({ server, ids: await seedSamples(server) });
-      } finally {
-        await server.stop();
-      }
-    },
-    { scope: "worker", timeout: 180_000 },
-  ],
-  server: ({ sampleWorld }, use) => use(sampleWorld.server),
-});
+/** A Playwright fixture: a server on its own copy of the sample data, which a run seeds once. */
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+async function provideSampleWorld({}, provide) {
+  const database = await cloneTemplateDatabase("sample", (context) =>
+    seedSampleWorld(context, { timeZone: "America/Chicago", small: true }),
+  );
+  const server = await startProductionServer({ settings: { DATABASE_URL: database.url } });
+  try {
+    await provide({ server, ids: await addTestCases(server) });
+  } finally {
+    await server.stop().finally(database.drop);
+  }
+}
+
+function extendWithSampleWorld(scope) {
+  return baseTest.extend({
+    sampleWorld: [provideSampleWorld, { scope, timeout: 180_000 }],
+    server: ({ sampleWorld }, provide) => provide(sampleWorld.server),
+  });
+}
+
+/** For tests that change only their own account: those of a worker share one `server`. */
+export const test = extendWithSampleWorld("worker");
+
+/** For tests that may change anything: each has its own `server`. */
+export const isolatedTest = extendWithSampleWorld("test");

@@ -7,11 +7,11 @@ import { createTestDatabase } from "./database";
 const ADDRESSES = /App +(?<appUrl>\S+)\s+API +(?<apiUrl>\S+)\s+Inbox +(?<inboxUrl>\S+)\s/;
 
 /** Starts the script of `npm run dev` on a throwaway database, and waits for its addresses. */
-export async function startDevCommand() {
+export async function startDevCommand(options = []) {
   const database = await createTestDatabase();
   const child = spawn(
     process.execPath,
-    ["--import", "tsx", "dev/server/main.ts", "--database", database.name, "--reset"],
+    ["--import", "tsx", "dev/server/main.ts", "--database", database.name, "--reset", ...options],
     { cwd: resolve(import.meta.dirname, "../.."), stdio: ["ignore", "pipe", "inherit"] },
   );
   const exited = once(child, "exit").finally(database.drop);

@@ -1,6 +1,6 @@
 import { addDays } from "@chalkline/core/format/dates";
 
-import { getMidnight } from "../../dev/server/sample/calendar";
+import { createCalendar, getMidnight } from "../../dev/server/sample/calendar";
 import { loadLeagues } from "../../dev/server/sample/league";
 import { playTournament } from "../../dev/server/sample/tournament";
 import { setStatedSites } from "../../server/ingest/brackets/sites";
@@ -17,10 +17,7 @@ export async function seedTournament({ context }, dayOffset) {
   const now = new Date(
     getMidnight(addDays(OPENING_DATE, dayOffset), TIME_ZONE).getTime() + TIME_OF_DAY_MS,
   );
-  const [league] = await loadLeagues(
-    { ...context, clock: { now: () => now } },
-    { timeZone: TIME_ZONE },
-  );
+  const [league] = await loadLeagues(context.database, createCalendar(now, TIME_ZONE));
   const { sites, snapshots } = playTournament(league, OPENING_DATE);
   // Only live games keep their details, which makes the seed several times faster.
   const games = snapshots.map(({ box, plays, roster, ...summary }) =>

@@ -1,29 +1,51 @@
 import { SPORTS, type Sport } from "@chalkline/core/games/sports";
 
-import type { DataContext } from "../../../server/platform/context";
-import { createCalendar, type Calendar } from "./calendar";
+import type { Database } from "../../../server/platform/database/schema";
+import type { Calendar } from "./calendar";
 import { loadSampleTeams, type SampleTeam } from "./teams";
 
 export interface SampleOptions {
   /** The zone whose date is "today". Defaults to the system's. */
   timeZone?: string;
-  /** Limits the games to these conferences, as in ["SEC", "ACC"], for a faster seed. */
-  conferenceNames?: string[];
+  /** Limits the sample to the five strongest conferences and two weekends, for a faster seed. */
+  small?: boolean;
 }
 
-/** One sport of the sample data, at one moment. */
+export type WeekendKind = "nonConference" | "conference";
+
+const CURRENT_SEASON_WEEKENDS: WeekendKind[] = [
+  "nonConference",
+  "nonConference",
+  "conference",
+  "conference",
+  "conference",
+];
+const PREVIOUS_SEASON_WEEKENDS: WeekendKind[] = ["nonConference", "conference", "conference"];
+const SMALL_WEEKENDS: WeekendKind[] = ["nonConference", "conference"];
+
+/** One sport and season of the sample data, at one moment. */
 export interface League extends Calendar {
   sport: Sport;
-  /** Strongest first. */
+  /** Best first. */
   teams: SampleTeam[];
+  /** The weekends of the regular season, in order. */
+  weekends: WeekendKind[];
 }
 
-export function loadLeagues(context: DataContext, options: SampleOptions): Promise<League[]> {
-  const calendar = createCalendar(context.clock.now(), options.timeZone);
+export function loadLeagues(
+  database: Database,
+  calendar: Calendar,
+  { small = false }: SampleOptions = {},
+): Promise<League[]> {
+  const weekends = calendar.isCurrentSeason ? CURRENT_SEASON_WEEKENDS : PREVIOUS_SEASON_WEEKENDS;
   const leagues = SPORTS.map(async (sport) => {
-    const sportSeason = { sport, season: calendar.season };
-    const teams = await loadSampleTeams(context.database, sportSeason, options.conferenceNames);
-    return { ...calendar, sport, teams };
+    const teams = await loadSampleTeams(database, { sport, season: calendar.season });
+    return {
+      ...calendar,
+      sport,
+      teams: small ? teams.filter((team) => team.isInMajorConference) : teams,
+      weekends: small ? SMALL_WEEKENDS : weekends,
+    };
   });
   return Promise.all(leagues);
 }

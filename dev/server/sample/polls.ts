@@ -1,53 +1,47 @@
-import { orderBy, sumBy } from "es-toolkit";
+import { orderBy, range } from "es-toolkit";
 
+import { addDays } from "@chalkline/core/format/dates";
+import type { FinalGame } from "@chalkline/core/games/results";
+import { calculatePowerRankings, INITIAL_RATING } from "@chalkline/core/rankings/powerIndex";
+
+import { storePoll } from "../../../server/ingest/polls/storePoll";
 import type { DataContext } from "../../../server/platform/context";
 import { runTransaction } from "../../../server/platform/database/transaction";
-import { storePoll } from "../../../server/ingest/polls/storePoll";
-import { isMonday } from "./calendar";
 import type { League } from "./league";
+import type { SampleTeam } from "./teams";
 
-const POLL_NAME = "Sample Media Poll";
+export const POLL_NAME = "Sample Media Poll";
 const POLL_SIZE = 25;
-/** What one more win than losses adds to a team's strength in the voters' order. */
-const WIN_WEIGHT = 0.04;
+/** The power index points that voters add for a reputation, at a strength of 1. */
+const REPUTATION_POINTS = 150;
 
-/** Stores a poll for each Monday in `dates`, up to today, that has none. */
+/** Orders the teams as voters would after `finals`: by their results, and by reputation. */
+export function rankTeams(teams: SampleTeam[], finals: FinalGame[]): SampleTeam[] {
+  const weeklyRankings = calculatePowerRankings(
+    finals,
+    teams.map(({ id }) => id),
+  );
+  const latestRatings = new Map(weeklyRankings.map(({ teamId, rating }) => [teamId, rating]));
+  const calculateScore = ({ id, strength }: SampleTeam) =>
+    (latestRatings.get(id) ?? INITIAL_RATING) + REPUTATION_POINTS * strength;
+  return orderBy(teams, [calculateScore], ["desc"]);
+}
+
+/** Stores a poll for each Monday from the preseason to the end of the conference tournaments. */
 export async function seedPolls(
   context: DataContext,
-  { sport, season, today, teams }: League,
-  dates: string[],
+  { sport, season, teams, weekends, conferenceFinalDate }: League,
+  finals: FinalGame[],
 ): Promise<void> {
-  const storedPolls = await context.database
-    .selectFrom("rankings")
-    .select("date")
-    .distinct()
-    .where((builder) => builder.and({ sport, season, system: "poll" }))
-    .execute();
-  const finals = await context.database
-    .selectFrom("games")
-    .select(["date", "homeId", "awayId"])
-    .select((builder) => builder("homeRuns", ">", builder.ref("awayRuns")).as("isHomeWin"))
-    .where((builder) => builder.and({ sport, season, status: "final" }))
-    .execute();
-
-  function countNetWins(teamId: string, date: string): number {
-    const games = finals.filter(
-      (game) => (game.homeId === teamId || game.awayId === teamId) && game.date < date,
-    );
-    return sumBy(games, (game) => (game.isHomeWin === (game.homeId === teamId) ? 1 : -1));
-  }
-
-  for (const date of dates.filter(isMonday)) {
-    if (date > today || storedPolls.some((poll) => poll.date === date)) continue;
-    const votes = teams.map(({ id, strength }) => ({
-      teamId: id,
-      score: strength + WIN_WEIGHT * countNetWins(id, date),
-    }));
-    const ranks = orderBy(votes, ["score"], ["desc"])
-      .slice(0, POLL_SIZE)
-      .map(({ teamId }, index) => ({ teamId, rank: index + 1 }));
-    await runTransaction(context, (transaction) =>
-      storePoll(transaction, { sport, season, name: POLL_NAME, date, ranks }),
-    );
-  }
+  const lastDate = addDays(conferenceFinalDate, 1);
+  await runTransaction(context, async (transaction) => {
+    for (const weekOffset of range(-weekends.length - 1, 1)) {
+      const date = addDays(lastDate, 7 * weekOffset);
+      const earlierFinals = finals.filter((game) => game.date < date);
+      const ranks = rankTeams(teams, earlierFinals)
+        .slice(0, POLL_SIZE)
+        .map(({ id }, index) => ({ teamId: id, rank: index + 1 }));
+      await storePoll(transaction, { sport, season, name: POLL_NAME, date, ranks });
+    }
+  });
 }

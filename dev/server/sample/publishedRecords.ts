@@ -1,31 +1,50 @@
-import { addDays } from "@chalkline/core/format/dates";
 import { countRecords } from "@chalkline/core/rankings/records";
 import { calculateRpi } from "@chalkline/core/rankings/rpi";
-import { buildRpiSeason, truncateSeason } from "@chalkline/core/rankings/rpiSeason";
+import { buildRpiSeason } from "@chalkline/core/rankings/rpiSeason";
 
-import { createSeasonInputs } from "../../../server/derived/seasonInputs/seasonInputs";
 import { replaceIncompleteRows } from "../../../server/ingest/publishedRecords/incompleteRows";
 import { storePublishedRecords } from "../../../server/ingest/publishedRecords/publishedRecords";
 import type { DataContext } from "../../../server/platform/context";
+import type { Database } from "../../../server/platform/database/schema";
 import { runTransaction } from "../../../server/platform/database/transaction";
+import { getCyclicItem } from "../simulator/random";
+import type { SeasonFinals } from "./gamePlans";
 import type { League } from "./league";
 
-const PUBLICATION_DELAY_DAYS = 2;
+const UNREPORTED_GAME_COUNT = 2;
 
-/** Publishes the sample's own records, except that one team also won a game against "TBA". */
-export async function seedPublishedRecords(context: DataContext, league: League): Promise<void> {
-  const { sport, season } = league;
-  const date = addDays(league.today, -PUBLICATION_DELAY_DAYS);
-  const finals = await createSeasonInputs(context.database, { sport, season }, []).loadFinals();
-  const countedRecords = countRecords(finals, date);
-  const differingTeamId = [...countedRecords.keys()].sort().at(-1) ?? null;
-  const rpiSeason = truncateSeason(buildRpiSeason(finals, [...countedRecords.keys()]), date);
-  const ratings = calculateRpi(sport, rpiSeason);
-  const records = [...countedRecords].map(([teamId, { wins, losses }]) => ({
+/** Gives results to the season's first rainouts, as if no feed had reported their make-up games. */
+async function loadUnreportedResults(database: Database, { sport, season }: League) {
+  const rainouts = await database
+    .selectFrom("games")
+    .select(["date", "homeId", "awayId"])
+    .where((builder) => builder.and({ sport, season, status: "postponed" }))
+    .orderBy("date")
+    .orderBy("homeId")
+    .limit(UNREPORTED_GAME_COUNT)
+    .execute();
+  return rainouts.map((game) => ({ ...game, homeRuns: 1, awayRuns: 0 }));
+}
+
+/**
+ * Publishes records that count `finals` and a few games that the database lacks, for Data check
+ * to find: two make-up games, and the weakest team's win over "TBA".
+ */
+export async function seedPublishedRecords(
+  context: DataContext,
+  league: League,
+  finals: SeasonFinals,
+): Promise<void> {
+  const { sport, season, teams, conferenceFinalDate: date } = league;
+  const unreportedResults = await loadUnreportedResults(context.database, league);
+  const officialRecords = countRecords([...finals, ...unreportedResults], date);
+  const weakestTeamId = getCyclicItem(teams, -1).id;
+  const ratings = calculateRpi(sport, buildRpiSeason(finals, [...officialRecords.keys()]));
+  const records = [...officialRecords].map(([teamId, { wins, losses }]) => ({
     teamId,
     rpiRank: ratings.findIndex((rating) => rating.teamId === teamId) + 1,
     divisionOne: { wins, losses },
-    nonDivisionOne: { wins: teamId === differingTeamId ? 1 : 0, losses: 0 },
+    nonDivisionOne: { wins: teamId === weakestTeamId ? 1 : 0, losses: 0 },
     road: null,
     neutral: null,
     home: null,
@@ -39,7 +58,7 @@ export async function seedPublishedRecords(context: DataContext, league: League)
         season,
         date,
         missing: "opponent",
-        homeId: differingTeamId,
+        homeId: weakestTeamId,
         awayId: null,
         gameId: null,
       },

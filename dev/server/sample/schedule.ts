@@ -1,63 +1,84 @@
-import { chunk, groupBy, partition } from "es-toolkit";
+import { range } from "es-toolkit";
 
-import { createRandom, getCyclicItem, shuffleItems } from "../simulator/random";
-import { buildStartTime, getDayIndex, getMidnight } from "./calendar";
+import { addDays } from "@chalkline/core/format/dates";
+
+import { getCyclicItem } from "../simulator/random";
+import { buildStartTime } from "./calendar";
 import type { League } from "./league";
-import { planGame, type Pairing, type PlannedGame } from "./plannedGame";
+import { pairAcrossConferences, pairWithinConferences, type Pairing } from "./pairings";
+import { planGame, type PlannedGame } from "./plannedGame";
 
-/** Opponents change every three days, like a weekend series. */
-export const SERIES_DAY_COUNT = 3;
+export const SERIES_GAME_COUNT = 3;
 
-const USUAL_START_MINUTES = [13 * 60, 14 * 60, 16 * 60, 18 * 60, 18 * 60 + 30, 19 * 60];
-const DOUBLEHEADER_GAP_MINUTES = 150;
+/** The earliest start on each day of a series, in minutes after midnight. */
+const SERIES_START_MINUTES = [17 * 60 + 30, 13 * 60, 12 * 60];
+const MIDWEEK_START_MINUTE = 16 * 60;
+const START_DELAY_MINUTES = [0, 30, 60, 90];
+const DOUBLEHEADER_GAP_MINUTES = 210;
+const DAYS_FROM_FRIDAY_TO_TUESDAY = 4;
 
-/** Pairs the teams within their conferences, except in every third series. */
-function listPairings({ sport, teams }: League, seriesIndex: number): Pairing[] {
-  const random = createRandom(`series:${sport}:${seriesIndex}`);
-  const isConferenceSeries = seriesIndex % 3 !== 0;
-  const pools = groupBy(shuffleItems(random, teams), (team) =>
-    isConferenceSeries ? (team.conferenceName ?? "") : "",
-  );
-  const groups = Object.values(pools).flatMap((pool) => chunk(pool, 2));
-  const [pairs, unpaired] = partition(groups, (group) => group.length === 2);
-  return shuffleItems(random, [...pairs, ...chunk(unpaired.flat(), 2)]).flatMap(([home, away]) =>
-    home && away ? [{ home, away }] : [],
-  );
-}
-
-/** Spreads start times over the day and an hour on each side, so that some game is always live. */
-function getRoundTheClockMinute(index: number, pairingCount: number): number {
-  return -60 + (index * 26 * 60) / pairingCount;
-}
-
-/**
- * Plans the games of `date`. Every team plays today. On other dates a third of them do, which
- * keeps the first start short, along with any game whose source id is in `storedSourceIds`.
- */
-export function planRegularGames(
+/** Plans a series. `pairingIndex` decides its start times, and which few series are irregular. */
+export function planSeries(
   league: League,
-  date: string,
-  storedSourceIds: ReadonlySet<string>,
+  pairing: Pairing,
+  { label, firstDate, pairingIndex }: { label: string; firstDate: string; pairingIndex: number },
 ): PlannedGame[] {
-  const dayIndex = getDayIndex(date);
-  const midnight = getMidnight(date, league.timeZone);
-  const isToday = date === league.today;
-  const pairings = listPairings(league, Math.floor(dayIndex / SERIES_DAY_COUNT));
+  const endsInDoubleheader = pairingIndex % 20 === 1;
+  const hasUnannouncedStarts = pairingIndex % 10 === 2;
+  const endsInRainout = pairingIndex % 50 === 3;
 
-  return pairings.flatMap((pairing, index) => {
-    const isDoubleheader = index % 30 === 1;
-    const hasStartTime = index % 50 !== 2;
-    const isPostponed = index % 80 === 3 && date <= league.today;
-    const startMinute = isToday
-      ? getRoundTheClockMinute(index, pairings.length)
-      : getCyclicItem(USUAL_START_MINUTES, Math.floor(index / SERIES_DAY_COUNT));
-
-    const games = (isDoubleheader ? [1, 2] : [1]).map((gameNumber) => {
-      const minute = startMinute + (gameNumber - 1) * DOUBLEHEADER_GAP_MINUTES;
-      const startTime = hasStartTime ? buildStartTime(midnight, minute) : null;
-      return { ...planGame(league, pairing, { date, gameNumber, startTime }), isPostponed };
+  return range(SERIES_GAME_COUNT).map((gameIndex) => {
+    const isLastGame = gameIndex === SERIES_GAME_COUNT - 1;
+    const isSecondOfDay = isLastGame && endsInDoubleheader;
+    const dayIndex = isSecondOfDay ? gameIndex - 1 : gameIndex;
+    const date = addDays(firstDate, dayIndex);
+    const startMinute =
+      getCyclicItem(SERIES_START_MINUTES, dayIndex) +
+      getCyclicItem(START_DELAY_MINUTES, pairingIndex) +
+      (isSecondOfDay ? DOUBLEHEADER_GAP_MINUTES : 0);
+    const isFuture = date > league.today;
+    const game = planGame(league, pairing, {
+      label: `${label}-${gameIndex}`,
+      date,
+      startTime:
+        isFuture && hasUnannouncedStarts ? null : buildStartTime(league, date, startMinute),
+      gameNumber: isSecondOfDay ? 2 : 1,
+      rotationIndex: gameIndex,
     });
-    const isGameDay = isToday || (index + dayIndex) % SERIES_DAY_COUNT === 0;
-    return games.filter((game) => isGameDay || storedSourceIds.has(game.sourceId));
+    return { ...game, isPostponed: isLastGame && endsInRainout && !isFuture };
+  });
+}
+
+function planMidweekGames(league: League, label: string, date: string): PlannedGame[] {
+  const pairings = pairAcrossConferences(league.teams, `${league.season}:${label}`);
+  return pairings.map((pairing, pairingIndex) => {
+    const startMinute = MIDWEEK_START_MINUTE + getCyclicItem(START_DELAY_MINUTES, pairingIndex);
+    const startTime = buildStartTime(league, date, startMinute);
+    return planGame(league, pairing, { label, date, startTime });
+  });
+}
+
+/** Returns the Friday of a weekend. The conference tournaments follow the last weekend. */
+function getWeekendStartDate(league: League, weekendIndex: number): string {
+  const sunday = addDays(league.conferenceFinalDate, 7 * (weekendIndex - league.weekends.length));
+  return addDays(sunday, 1 - SERIES_GAME_COUNT);
+}
+
+/** Plans a series for each of `league.weekends`, and a Tuesday game between two weekends. */
+export function planRegularSeason(league: League): PlannedGame[] {
+  const { season, teams, weekends } = league;
+  return weekends.flatMap((kind, weekendIndex) => {
+    const label = `weekend-${weekendIndex}`;
+    const firstDate = getWeekendStartDate(league, weekendIndex);
+    const pairings =
+      kind === "conference"
+        ? pairWithinConferences(teams, `${season}:conference`, weekendIndex)
+        : pairAcrossConferences(teams, `${season}:${label}`);
+    const seriesGames = pairings.flatMap((pairing, pairingIndex) =>
+      planSeries(league, pairing, { label, firstDate, pairingIndex }),
+    );
+    if (weekendIndex === weekends.length - 1) return seriesGames;
+    const tuesday = addDays(firstDate, DAYS_FROM_FRIDAY_TO_TUESDAY);
+    return [...seriesGames, ...planMidweekGames(league, `midweek-${weekendIndex}`, tuesday)];
   });
 }

@@ -12,17 +12,20 @@ export interface SampleTeam {
   slug: string;
   name: string;
   nickname: string | null;
+  conferenceId: string | null;
   conferenceName: string | null;
+  isInMajorConference: boolean;
   /** From 0 to 1. */
   strength: number;
 }
 
+/** What each major conference adds to its teams' strength. Together they have over 64 teams. */
 const CONFERENCE_STRENGTHS: Record<string, number> = {
-  SEC: 0.3,
-  ACC: 0.2,
-  "Big 12": 0.2,
-  "Big Ten": 0.15,
-  "Sun Belt": 0.1,
+  SEC: 0.38,
+  ACC: 0.3,
+  "Big 12": 0.3,
+  "Big Ten": 0.22,
+  "Sun Belt": 0.15,
 };
 
 /** The strongest teams of each sport, so that the sample rankings lead with familiar names. */
@@ -57,18 +60,20 @@ const LEADING_SLUGS: Record<Sport, string[]> = {
   ],
 };
 
-function calculateStrength(sport: Sport, team: Omit<SampleTeam, "strength">): number {
+function calculateStrength(
+  sport: Sport,
+  team: Pick<SampleTeam, "id" | "slug" | "conferenceName">,
+): number {
   const leaderIndex = LEADING_SLUGS[sport].indexOf(team.slug);
   if (leaderIndex >= 0) return 1 - 0.015 * leaderIndex;
   const conferenceStrength = CONFERENCE_STRENGTHS[team.conferenceName ?? ""] ?? 0;
   return conferenceStrength + 0.45 * createRandom(`strength:${team.id}`)();
 }
 
-/** Loads the Division I teams, strongest first; only those in `conferenceNames` if it is given. */
+/** Loads the Division I teams, strongest first. */
 export async function loadSampleTeams(
   database: Database,
   sportSeason: SportSeason,
-  conferenceNames?: string[],
 ): Promise<SampleTeam[]> {
   const rows = await selectSeasonTeams(database, sportSeason)
     .leftJoin("conferences", "conferences.id", "membership.conferenceId")
@@ -76,7 +81,10 @@ export async function loadSampleTeams(
     .execute();
   const teams = rows
     .filter((row) => row.divisionOne)
-    .filter((row) => conferenceNames?.includes(row.conferenceName ?? "") ?? true)
-    .map((row) => ({ ...row, strength: calculateStrength(sportSeason.sport, row) }));
+    .map((row) => ({
+      ...row,
+      isInMajorConference: (row.conferenceName ?? "") in CONFERENCE_STRENGTHS,
+      strength: calculateStrength(sportSeason.sport, row),
+    }));
   return orderBy(teams, ["strength"], ["desc"]);
 }

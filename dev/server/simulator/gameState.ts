@@ -10,13 +10,17 @@ import { createBatter, createPitcher, type Batter, type Pitcher } from "./partic
 type ScheduleField =
   "season" | "startTime" | "gameNumber" | "neutral" | "conferenceGame" | "postseason" | "venue";
 
-/** A game to simulate. `home` and `away` are slugs, and `sourceId` seeds everything that happens. */
+/** A game to simulate. `home` and `away` are slugs. */
 export interface Matchup
   extends
     Pick<GameSnapshot, "sourceId" | "sport" | "date" | "home" | "away">,
     Pick<GameSnapshot, ScheduleField> {
   /** How much stronger the home team is, from -1 to 1. Defaults to 0. */
   homeAdvantage?: number;
+  /** Seeds everything that happens. Defaults to `sourceId`. */
+  seed?: string;
+  /** The index of both starting pitchers in their rotations. Defaults to a random one for each. */
+  rotationIndex?: number;
 }
 
 export interface Runner {
@@ -78,7 +82,11 @@ function createTeamState(matchup: Matchup, side: Side, random: Random): TeamStat
     return createBatter(getCyclicItem(listPlayers(position), depthIndex));
   });
   const staff = listPlayers("P");
-  const starter = pickItem(random, staff.slice(0, ROTATION_SIZES[sport]));
+  const rotation = staff.slice(0, ROTATION_SIZES[sport]);
+  const starter =
+    matchup.rotationIndex === undefined
+      ? pickItem(random, rotation)
+      : getCyclicItem(rotation, matchup.rotationIndex);
 
   return {
     side,
@@ -96,11 +104,12 @@ function createTeamState(matchup: Matchup, side: Side, random: Random): TeamStat
 }
 
 export function createGameState(matchup: Matchup): GameState {
-  const random = createRandom(matchup.sourceId);
+  const { seed = matchup.sourceId } = matchup;
+  const random = createRandom(seed);
   return {
     sport: matchup.sport,
     random,
-    coachRandom: createRandom(`coach:${matchup.sourceId}`),
+    coachRandom: createRandom(`coach:${seed}`),
     home: createTeamState(matchup, "home", random),
     away: createTeamState(matchup, "away", random),
     inning: 1,

@@ -72,7 +72,7 @@ function buildSituation(game: GameState): Partial<GameSnapshot> {
 
 /** Returns the snapshot of `matchup` before its first pitch. */
 export function buildScheduledSnapshot(matchup: Matchup, updatedAt = new Date()): GameSnapshot {
-  const { homeAdvantage, ...schedule } = matchup;
+  const { homeAdvantage, seed, rotationIndex, ...schedule } = matchup;
   return { ...schedule, status: "scheduled", updatedAt: updatedAt.toISOString() };
 }
 
