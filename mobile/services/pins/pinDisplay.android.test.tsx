@@ -1,5 +1,6 @@
 import notifee, { EventType } from "@notifee/react-native";
 import { act, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
 
 import { deviceStateChanged } from "@/slices/device";
 import { gamePinned, gameUnpinned } from "@/slices/pins";
@@ -27,10 +28,10 @@ async function startPin() {
 }
 
 /** Starts the app with `games` pinned in its stored state. */
-async function restartWithPins(games, { isForeground = true } = {}) {
+async function restartWithPins(games, { isForeground = true, teams = TEAMS } = {}) {
   const store = createTestStore(createFakeApi({ games }));
   store.dispatch(deviceStateChanged({ isForeground }));
-  for (const game of games) store.dispatch(gamePinned({ game, teams: TEAMS, fetchedAt: 0 }));
+  for (const game of games) store.dispatch(gamePinned({ game, teams, fetchedAt: 0 }));
   await startDevice(store);
   return store;
 }
@@ -38,6 +39,12 @@ async function restartWithPins(games, { isForeground = true } = {}) {
 function listNotifications() {
   return [...notificationTray.values()];
 }
+
+let downloadFile;
+
+beforeEach(() => {
+  downloadFile = jest.spyOn(File, "downloadFileAsync").mockResolvedValue();
+});
 
 // A start with no pins stops the previous test's foreground service.
 beforeEach(() => startDevice(createTestStore()));
@@ -51,6 +58,31 @@ test("the button shows the game in an ongoing notification of a foreground servi
       android: { ongoing: true, asForegroundService: true, onlyAlertOnce: true },
     },
   ]);
+});
+
+test("the notification's icon is the downloaded picture of both teams' logos", async () => {
+  const home = buildTeam("rice", "Rice", { logoUrl: "/logos/rice.png" });
+  await restartWithPins([buildGame()], { teams: { ...TEAMS, home } });
+  const [url, file] = downloadFile.mock.lastCall;
+  expect(url).toBe("http://chalkline.test/matchups/baseball-lsu/baseball-rice.png?logos=1");
+  expect(listNotifications()[0].android.largeIcon).toBe(file.uri);
+});
+
+test("the service starts while the logos are still downloading", async () => {
+  downloadFile.mockReturnValue(new Promise(() => {}));
+  await restartWithPins([buildGame()], { teams: { ...TEAMS, home: buildTeam("duke", "Duke") } });
+  const notifications = listNotifications();
+  await advanceTime(15_000);
+  expect(notifications).toMatchObject([{ android: { asForegroundService: true } }]);
+});
+
+test("a failed download of the logos is repeated at the next poll", async () => {
+  downloadFile.mockRejectedValue(new Error("Status 503"));
+  await restartWithPins([buildGame()], { teams: { ...TEAMS, home: buildTeam("navy", "Navy") } });
+  expect(listNotifications()[0].android.largeIcon).toBeUndefined();
+  downloadFile.mockResolvedValue();
+  await advanceTime(MINUTE_MS);
+  expect(listNotifications()[0].android.largeIcon).toContain("baseball-navy");
 });
 
 test("with notifications off, the button shows a hint and pins nothing", async () => {

@@ -2,6 +2,7 @@ import { getDismissalDate } from "@chalkline/core/games/liveActivity";
 import notifee from "@notifee/react-native";
 
 import { requestNotificationPermission } from "@/services/notifications/notifications";
+import { downloadPinIcons } from "@/services/pins/pinIcons";
 import { buildPinNotification, PIN_CHANNEL } from "@/services/pins/pinNotification";
 import type { PinDisplay } from "@/services/pins/types";
 import { selectIsForeground } from "@/slices/device";
@@ -75,7 +76,11 @@ export const pinDisplay: PinDisplay = {
         await showResult(pin);
         dispatch(gameUnpinned(pin.game.id));
       }
-      await showLivePins(selectPins(getState()), selectIsForeground(getState()));
+      const pins = selectPins(getState());
+      const showPins = () => showLivePins(pins, selectIsForeground(getState()));
+      // The service must start while the app is visible, so it does not wait for a download.
+      await showPins();
+      if (await downloadPinIcons(pins)) await showPins();
     }),
 
   registerTasks() {

@@ -117,6 +117,13 @@ test("a second press removes the activity and its token", async () => {
   expect(listBodies(fakeApi, "DELETE")).toEqual([{ token: TOKEN }]);
 });
 
+test("the activity of a voided game ends at once", async () => {
+  const { activity, fakeApi } = await startActivity();
+  fakeApi.setGames([]);
+  await advanceTime(MINUTE_MS);
+  expect(activity.dismissalPolicy).toBe("immediate");
+});
+
 test("an activity dismissed on the lock screen unpins the game", async () => {
   const { activity } = await startActivity();
   await activity.end("immediate");

@@ -9,6 +9,7 @@ import {
 } from "@notifee/react-native";
 
 import { buildNotifeeContent } from "@/services/notifications/notifeeContent";
+import { getPinIconUri } from "@/services/pins/pinIcons";
 import { isPinStale } from "@/services/pins/staleness";
 import type { Pin } from "@/slices/pins";
 
@@ -35,12 +36,14 @@ export function buildPinNotification(
     formatScoreLine(game, teams.away.short, teams.home.short),
     situation,
   );
+  const largeIcon = getPinIconUri(pin);
   return {
     ...content,
     id,
     data: { type: "pin", gameId: game.id },
     android: {
       ...content.android,
+      ...(largeIcon && { largeIcon }),
       channelId: PIN_CHANNEL.id,
       visibility: AndroidVisibility.PUBLIC,
       onlyAlertOnce: true,
