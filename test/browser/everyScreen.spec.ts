@@ -162,7 +162,7 @@ test.describe("no console error, serious axe violation or overflow at 320 wide, 
     await checkEveryTheme(page, async (theme) => {
       if (page.url().endsWith("sign-in")) await page.goBack();
       await page.getByRole("radio", { name: theme }).click();
-      await page.getByRole("button", { name: "Sign in" }).first().click();
+      await page.getByRole("link", { name: "Sign in" }).first().click();
       await submitEmail(page, `${randomUUID()}@example.com`);
       await expect(getCodeInput(page)).toBeVisible();
     });
