@@ -5,6 +5,7 @@ import { decisionsFeature } from "./api/decisions/feature";
 import { gamesFeature } from "./api/games/feature";
 import { leadersFeature } from "./api/leaders/feature";
 import { linkPreviewsFeature } from "./api/linkPreviews/feature";
+import { matchupIconsFeature } from "./api/matchupIcons/feature";
 import { newsFeature } from "./api/news/feature";
 import { playersFeature } from "./api/players/feature";
 import { previewsFeature } from "./api/previews/feature";
@@ -84,6 +85,7 @@ export const FEATURES: Feature[] = [
   newsFeature,
   calendarFeature,
   linkPreviewsFeature,
+  matchupIconsFeature,
   sitemapFeature,
   appLinksFeature,
 ];
