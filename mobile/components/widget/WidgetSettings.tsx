@@ -1,10 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
-
+import { buildLink } from "@/app/screenLink";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
 import { SettingsRow } from "@/components/ui/SettingsRow";
 
 export function WidgetSettings() {
-  const navigation = useNavigation();
   return (
     <SettingsGroup title="Home screen">
       <SettingsRow
@@ -12,7 +10,7 @@ export function WidgetSettings() {
         accent="amber"
         label="Scores widget"
         hint="Preview it and add it"
-        onPress={() => navigation.navigate("Widget")}
+        link={buildLink("Widget")}
       />
     </SettingsGroup>
   );
