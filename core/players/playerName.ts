@@ -3,8 +3,13 @@ import { buildSearchKey } from "../search/searchKey";
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const MAX_GIVEN_WORD_COUNT = 2;
 
+function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
 /** Puts the given name first: "Doe, Sam" is "Sam Doe", and "Doe, Jr., Sam" is "Sam Doe Jr.". */
 export function normalizePlayerName(name: string): string {
+  if (!name.includes(",")) return collapseSpaces(name) || name;
   const [surname, ...parts] = name.split(",").map((part) => part.trim());
   // "JR" in capitals is a given name.
   const isSuffix = (part: string) => NAME_SUFFIX.test(part) && part !== "JR";
@@ -13,7 +18,7 @@ export function normalizePlayerName(name: string): string {
     surname,
     ...parts.filter(isSuffix),
   ];
-  return orderedParts.join(" ").replace(/\s+/g, " ").trim() || name;
+  return collapseSpaces(orderedParts.join(" ")) || name;
 }
 
 /** One way to divide a name. Its strings are search keys without spaces. */

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
 import { partition } from "es-toolkit";
-import { sql, type Expression } from "kysely";
+import { sql } from "kysely";
 
 import {
   hasUnmatchedName,
@@ -44,13 +44,10 @@ const ROSTER = sql<GamePlayer[]>`(
   ) as entry
 )`;
 
-/** Reads the games in one statement, so that score, box score and plays come from the same update. */
-async function loadReports(
-  database: Database,
-  gameIds: string[],
-  needsRoster: Expression<boolean>,
-): Promise<GameReport[]> {
-  const rows = await database
+/** Its parameters are the games' ids, and whether live games get their rosters too. */
+function compileReportQuery(database: Database) {
+  const needsRoster = sql`$2 or plays is not null and status <> 'live'`;
+  return database
     .selectFrom("games")
     .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
     .leftJoin("gameFeedStates", "gameFeedStates.gameId", "games.id")
@@ -58,8 +55,22 @@ async function loadReports(
     .select(["reportedOuts", "reportedBases", "pitchSequence"])
     .select(["plays", "state", REPORTED_LINES.as("lines")])
     .select(sql<GamePlayer[]>`case when ${needsRoster} then ${ROSTER} else '[]' end`.as("roster"))
-    .where("id", "=", sql<string>`any(${gameIds})`)
-    .execute();
+    .where("id", "=", sql<string>`any($1)`)
+    .compile();
+}
+
+/** Building the query costs a tenth of a live game's reload, so it is built once. */
+let reportQuery: ReturnType<typeof compileReportQuery> | undefined;
+
+/** Reads the games in one statement, so that score, box score and plays come from the same update. */
+async function loadReports(
+  database: Database,
+  gameIds: string[],
+  { includesLiveRosters = false } = {},
+): Promise<GameReport[]> {
+  reportQuery ??= compileReportQuery(database);
+  const query: typeof reportQuery = { ...reportQuery, parameters: [gameIds, includesLiveRosters] };
+  const { rows } = await database.executeQuery(query);
   return rows.map(
     ({ reportedOuts, reportedBases, pitchSequence, plays, state, lines, roster, ...game }) => ({
       game: { ...game, outs: reportedOuts, bases: reportedBases },
@@ -89,7 +100,7 @@ export async function loadSettledGames(
   database: Database,
   gameIds: string[],
 ): Promise<SettledGame[]> {
-  const reports = await loadReports(database, gameIds, sql`plays is not null and status <> 'live'`);
+  const reports = await loadReports(database, gameIds);
   const [unmatchedGames, games] = partition(
     await settleGames(reports),
     (settled) => settled.game.status === "live" && hasUnmatchedName(settled),
@@ -97,6 +108,8 @@ export async function loadSettledGames(
   if (unmatchedGames.length === 0) return games;
 
   const unmatchedIds = unmatchedGames.map(({ game }) => game.id);
-  const reportsWithRosters = await loadReports(database, unmatchedIds, sql`true`);
+  const reportsWithRosters = await loadReports(database, unmatchedIds, {
+    includesLiveRosters: true,
+  });
   return [...games, ...(await settleGames(reportsWithRosters))];
 }

@@ -1,16 +1,17 @@
 import { sumBy } from "es-toolkit";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { gameUpdateSchema, type GameUpdate } from "@chalkline/core/schemas/feed";
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
+const compiledUpdateSchema = z.compile(gameUpdateSchema, { strict: true });
 
 export type ParsedUpdate = { update: GameUpdate } | { error: string };
 
 /** Validates `input`. An error names the first few invalid fields. */
 export function parseUpdate(
   input: unknown,
-  schema: z.ZodType<GameUpdate> = gameUpdateSchema,
+  schema: z.ZodType<GameUpdate> = compiledUpdateSchema,
 ): ParsedUpdate {
   const result = schema.safeParse(input);
   if (result.success) return { update: result.data };

@@ -5,7 +5,13 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+const BROTLI_OPTIONS = {
+  params: {
+    [constants.BROTLI_PARAM_QUALITY]: 6,
+    // 256 KB fits a scoreboard. The default window's allocations cause full garbage collections.
+    [constants.BROTLI_PARAM_LGWIN]: 18,
+  },
+};
 
 /** Compression runs in the thread pool, because a live scoreboard changes many times a second. */
 const ENCODERS = {

@@ -24,12 +24,14 @@ export async function openPool(
     application_name: options.applicationName,
     connectionTimeoutMillis: options.connectTimeoutMs,
     query_timeout: options.responseTimeoutMs,
-    // Connection poolers reject these two as startup parameters.
+    // Connection poolers reject these as startup parameters. JIT compilation is off because it
+    // takes far longer than the statements that it would speed up.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits the hook.
     onConnect: (client) =>
       client.query(`
         set statement_timeout = ${options.statementTimeoutMs};
         set idle_in_transaction_session_timeout = ${options.idleTransactionTimeoutMs};
+        set jit = off;
       `),
     keepAlive: true,
     max: 12,

@@ -10,6 +10,13 @@ const MAX_GAME_COUNT = 1000;
 /** Exceeds the largest valid game. It bounds the validation errors of one game, and their memory. */
 const MAX_VALUES_PER_GAME = 50_000;
 
+/** Compiled schemas validate several times faster. */
+const compiledSnapshotSchema = z.compile(gameSnapshotSchema, { strict: true });
+const compiledListSchemas = (["plays", "box", "roster"] as const).map((name) => ({
+  name,
+  itemSchema: z.compile(gameSnapshotSchema.shape[name].unwrap().element, { strict: true }),
+}));
+
 /** Each game is validated on its own later, so that a bad one does not fail the request. */
 export const feedBodySchema = z.object({
   games: z
@@ -45,10 +52,9 @@ function hasTooManyValues(game: unknown): boolean {
 
 /** Ends each list of `game` at its first invalid item, because each validation error is costly. */
 function truncateInvalidLists(game: Record<string, unknown>): void {
-  for (const name of ["plays", "box", "roster"] as const) {
+  for (const { name, itemSchema } of compiledListSchemas) {
     const list = game[name];
     if (!Array.isArray(list)) continue;
-    const itemSchema = gameSnapshotSchema.shape[name].unwrap().element;
     const invalidIndex = list.findIndex((item) => !z.validate(itemSchema, item));
     if (invalidIndex >= 0) list.length = invalidIndex + 1;
   }
@@ -59,7 +65,7 @@ function parseGame(game: unknown): ParsedUpdate {
     return { error: `game: Too big: expected at most ${MAX_VALUES_PER_GAME} values.` };
   }
   if (isPlainObject(game)) truncateInvalidLists(game);
-  return parseUpdate(game, gameSnapshotSchema);
+  return parseUpdate(game, compiledSnapshotSchema);
 }
 
 function identifyGame({ parsed }: { parsed: ParsedUpdate }) {
