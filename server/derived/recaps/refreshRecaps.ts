@@ -1,6 +1,7 @@
 import { isEqual, keyBy } from "es-toolkit";
 import type { Insertable } from "kysely";
 
+import { blockGameDeletion } from "../../ingest/games/gameDeletionLock";
 import { acquireLocks } from "../../platform/database/locks";
 import type { Database, Schema } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
@@ -13,6 +14,7 @@ import { writeRecap } from "./writer/writeRecap";
 
 /** Serializes workers and editors per game. A row lock would miss a recap that does not exist yet. */
 export async function lockRecaps(database: Database, gameIds: string[]): Promise<RecapRow[]> {
+  await blockGameDeletion(database);
   await acquireLocks(
     database,
     gameIds.map((gameId) => `recap:${gameId}`),

@@ -2,6 +2,7 @@ import { groupBy, uniq } from "es-toolkit";
 
 import type { Game } from "@chalkline/core/schemas/games";
 
+import { blockGameDeletion } from "../../ingest/games/gameDeletionLock";
 import type { DataContext } from "../../platform/context";
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import { acquireLocks } from "../../platform/database/locks";
@@ -45,6 +46,7 @@ async function announceFinals(transaction: WriteTransaction, finals: Game[]): Pr
 
 /** Takes the newest jobs, so that a live game never waits for a backlog. */
 async function lockNewestJobs({ database }: WriteTransaction): Promise<string[]> {
+  await blockGameDeletion(database);
   await lockScorebookJobs(database);
   const jobs = await database
     .selectFrom("scorebookJobs")

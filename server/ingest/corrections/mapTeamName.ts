@@ -7,6 +7,7 @@ import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrite
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import { HttpError } from "../../platform/http/errors";
+import { lockForGameDeletion } from "../games/gameDeletionLock";
 import { mergeRosterFragments } from "../players/mergeFragments";
 import { moveTeamGames } from "./moveTeamGames";
 import { loadTeamSnapshot } from "./teamMappingSnapshot";
@@ -37,6 +38,7 @@ export async function mapTeamName(
   const { fromId, toId } = mapping;
   await lockRecalculation(transaction);
   await lockAllTeams(transaction);
+  await lockForGameDeletion(database);
   const { sport } = await requireUnknownTeam(database, fromId);
   const target = await database
     .selectFrom("teams")

@@ -9,6 +9,7 @@ import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import type { DataContext } from "../../platform/context";
 import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
 import { recordGameHistory } from "../corrections/gameHistory";
+import { lockForGameDeletion } from "../games/gameDeletionLock";
 import { loadStoredGames } from "../games/loadGameDrafts";
 import { voidGames } from "../games/voidGames";
 import { withdrawReports } from "./withdrawReports";
@@ -23,6 +24,7 @@ async function voidNextGames(
 ): Promise<FeedKeyVoidResult> {
   await lockRecalculation(transaction);
   await lockAllTeams(transaction);
+  await lockForGameDeletion(transaction.database);
   const games = await loadStoredGames(
     transaction.database,
     sql`id in (

@@ -10,6 +10,7 @@ import { TeamResolver } from "../../catalog/teams/teamResolver";
 import { deleteDuplicateGame } from "./deleteDuplicateGame";
 import { GameBatch } from "./gameBatch";
 import type { GameSource, SourceKind } from "./gameChange";
+import { lockForGameDeletion } from "./gameDeletionLock";
 import { checkGameLimits } from "./keyLimits/checkGameLimits";
 import { KeyLimitError } from "./keyLimits/keyLimitError";
 import { recordNewOpponents } from "./keyLimits/recordNewOpponents";
@@ -65,6 +66,7 @@ export async function flushGameBatch(
   batch: GameBatch,
   sourceKind: SourceKind,
 ): Promise<void> {
+  if (batch.games.some((game) => game.replacement)) await lockForGameDeletion(transaction.database);
   await announceGameChanges(transaction, await storeGameBatch(transaction, batch, sourceKind));
   await deleteReplacedGames(transaction, batch);
 }

@@ -10,6 +10,7 @@ import { buildAdminUpdate } from "./adminUpdates";
 import { flushGameBatch, openGameBatch } from "./applyGameUpdates";
 import { archiveGames, insertArchivedGame, type GameArchive } from "./gameArchives";
 import type { GameChange } from "./gameChange";
+import { lockForGameDeletion } from "./gameDeletionLock";
 import { addMissingRosterEntries, archiveRosterEntries } from "./gameRosterEntries";
 import { loadStoredGames } from "./loadGameDrafts";
 import { announceGameChanges } from "./publishGameChanges";
@@ -78,6 +79,7 @@ export async function voidGames(
 ): Promise<string[]> {
   await lockRecalculation(transaction);
   await lockAllTeams(transaction);
+  await lockForGameDeletion(transaction.database);
   const voidedIds: string[] = [];
   for (const chunkIds of chunk(gameIds, GAMES_PER_CHUNK)) {
     voidedIds.push(...(await voidChunk(transaction, chunkIds)));

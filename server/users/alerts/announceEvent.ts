@@ -5,6 +5,7 @@ import type { Game, Side } from "@chalkline/core/schemas/games";
 import { describeStakes } from "@chalkline/core/tournaments/describeStakes";
 
 import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
+import { blockGameDeletion } from "../../ingest/games/gameDeletionLock";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { deleteEventsByPrefix, isEventRecorded, recordEvent } from "./announcedEvents";
@@ -139,6 +140,7 @@ export async function announceEvent(
   transaction.publish(`followers:${game.homeId}`, `followers:${game.awayId}`);
   // After an outage, jobs run long after their events.
   if (!isRecentTimestamp(game.updatedAt, transaction.now)) return;
+  await blockGameDeletion(transaction.database);
   const matchup = await findMatchup(transaction.database, game);
   if (!matchup) return;
 
