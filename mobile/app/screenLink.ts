@@ -1,4 +1,4 @@
-import { CommonActions, type LinkProps } from "@react-navigation/native";
+import { CommonActions, type LinkProps, type Route, StackActions } from "@react-navigation/native";
 
 import type { RootStackParams } from "@/app/routes";
 
@@ -19,6 +19,18 @@ type LinkArguments = {
 /** Builds a control's `link` prop from the arguments that `navigation.navigate` takes. */
 export function buildLink(...[screen, params, options]: LinkArguments): ScreenLink {
   return { screen, params, action: CommonActions.navigate(screen, params, options) } as ScreenLink;
+}
+
+/** The param that identifies the page, for each screen that links to other pages of its own kind. */
+const ID_PARAMS: Partial<Record<string, string>> = { Game: "gameId", Player: "playerId" };
+
+/** `navigate` would replace the params of a `route` of the same name, and Back would then skip it. */
+export function resolveLink(link: ScreenLink, route: Route<string> | undefined): ScreenLink {
+  const idParam = route && route.name === link.screen && ID_PARAMS[route.name];
+  if (!idParam) return link;
+  const getId = (params: object = {}): unknown => Reflect.get(params, idParam);
+  if (getId(link.params) === getId(route.params)) return link;
+  return { ...link, action: StackActions.push(route.name, link.params) };
 }
 
 export function buildProfileLink({

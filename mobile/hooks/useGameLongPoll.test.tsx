@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { GameScreen } from "@/screens/GameScreen";
 import { deviceStateChanged } from "@/slices/device";
 import { gamesApi } from "@/slices/games";
+import { gamePinned, selectPins } from "@/slices/pins";
 
 import { renderScreen } from "../../test/native/renderScreen";
-import { buildGame, buildGameDetail } from "../../test/support/apiFixtures";
+import { buildGame, buildGameDetail, buildTeamDirectory } from "../../test/support/apiFixtures";
 import { buildErrorReply, createFakeApi } from "../../test/support/fakeApi";
 import { buildPlay } from "../../test/support/gameDetailFixtures";
 
@@ -44,6 +45,15 @@ test("a pitch keeps the identity of the earlier plays", async () => {
   const plays = getPlays();
   await respondWith(buildDetail({ balls: 2 }));
   expect(getPlays()).toBe(plays);
+});
+
+test("a run reaches the game's pin at once", async () => {
+  const { store, respondWith } = await openGame();
+  const [home, away] = buildTeamDirectory("baseball").teams;
+  const pin = { game: buildGame(), teams: { home, away }, fetchedAt: Date.now() };
+  await act(async () => store.dispatch(gamePinned(pin)));
+  await respondWith(buildDetail({ homeRuns: 9 }));
+  expect(selectPins(store.getState())[0].game.homeRuns).toBe(9);
 });
 
 test("a rejected poll is retried after a pause, without the offline banner", async () => {

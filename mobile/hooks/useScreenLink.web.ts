@@ -1,7 +1,8 @@
-import { useLinkProps } from "@react-navigation/native";
+import { NavigationRouteContext, useLinkProps } from "@react-navigation/native";
+import { use } from "react";
 
 import type { RootStackParams } from "@/app/routes";
-import type { ScreenLink } from "@/app/screenLink";
+import { resolveLink, type ScreenLink } from "@/app/screenLink";
 
 /** Dragging an anchor would cancel the swipe or pan that began on it. */
 function disableDragging(element: unknown): void {
@@ -10,5 +11,6 @@ function disableDragging(element: unknown): void {
 
 /** The props that make a `Pressable` or a `Text` an anchor. The browser handles modified clicks. */
 export function useScreenLink(link: ScreenLink) {
-  return { ...useLinkProps<RootStackParams>(link), ref: disableDragging };
+  const route = use(NavigationRouteContext);
+  return { ...useLinkProps<RootStackParams>(resolveLink(link, route)), ref: disableDragging };
 }

@@ -4,8 +4,9 @@ import type { Site, Tournament } from "@chalkline/core/schemas/tournament";
 import { listTournamentGames } from "@chalkline/core/tournaments/progress";
 import { useMemo } from "react";
 
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useLatestGames } from "@/hooks/useLatestGame";
-import { usePolling } from "@/hooks/usePolling";
+import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useGetTournamentQuery } from "@/slices/tournament";
 
 function replaceNodeGames(tournament: Tournament, games: Game[]): Tournament {
@@ -23,13 +24,13 @@ function replaceNodeGames(tournament: Tournament, games: Game[]): Tournament {
 }
 
 /** Loads and polls a tournament. Each node of `currentData` has the newest copy of its game. */
-export function useTournament(seasonQuery: SeasonQuery) {
-  const query = useGetTournamentQuery(seasonQuery);
+export function useTournament({ sport, season }: SeasonQuery) {
+  const query = useGetTournamentQuery({ sport, season: useSeasonArgument(sport, season) });
   const tournament = query.currentData;
   const listedGames = tournament ? listTournamentGames(tournament) : [];
   const games = useLatestGames(listedGames);
   // A winner advances only in the tournament's own response, so its copies count too.
-  usePolling(query, [...listedGames, ...games]);
+  useDerivedPolling(query, [...listedGames, ...games]);
 
   const currentData = useMemo(
     () => tournament && replaceNodeGames(tournament, games),

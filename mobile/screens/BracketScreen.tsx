@@ -1,33 +1,31 @@
 import type { Tournament } from "@chalkline/core/schemas/tournament";
 import { findCurrentStage, listSites } from "@chalkline/core/tournaments/progress";
 import { useState } from "react";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import type { ScreenProps } from "@/app/routes";
 import { BracketSkeleton } from "@/components/bracket/BracketSkeleton";
-import { BracketToolbar } from "@/components/bracket/BracketToolbar";
 import { STAGE_OPTIONS } from "@/components/bracket/labels";
 import { PendingRound } from "@/components/bracket/PendingRound";
 import { RoundOverview } from "@/components/bracket/RoundOverview";
 import { BracketViewButton, SiteBracket } from "@/components/bracket/SiteBracket";
+import { SportSeasonPicker } from "@/components/stats/SportSeasonPicker";
 import { QueryContent } from "@/components/ui/QueryContent";
+import { RefreshableScroll } from "@/components/ui/RefreshableScroll";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { CONTENT_WIDTHS, SPACING } from "@/constants/layout";
-import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
-import { createThemedStyles, useTheme } from "@/hooks/useTheme";
+import { createThemedStyles } from "@/hooks/useTheme";
 import { useTournament } from "@/hooks/useTournament";
 
 export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [preferredSport] = useSport();
   const [isList, setIsList] = useState(false);
   const { sport = preferredSport, season, round } = route.params ?? {};
   const query = useTournament({ sport, season });
-  const refreshProps = usePullToRefresh(query.refetch);
   const { getTeam } = useTeams(sport, season);
 
   const stage = round ?? (query.currentData && findCurrentStage(query.currentData)) ?? "regional";
@@ -46,10 +44,9 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
       (item) => item.stage === stage,
     );
     return (
-      <ScrollView
+      <RefreshableScroll
         key={stage}
-        tabIndex={0}
-        refreshControl={<RefreshControl {...refreshProps} tintColor={colors.secondary} />}
+        onRefresh={query.refetch}
         contentContainerStyle={styles.content}
       >
         {isKnown && stage !== "world_series" ? (
@@ -57,7 +54,7 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
         ) : (
           <PendingRound {...roundProps} sport={sport} stage={stage} onSelectSeason={selectSeason} />
         )}
-      </ScrollView>
+      </RefreshableScroll>
     );
   }
 
@@ -71,7 +68,7 @@ export function BracketScreen({ navigation, route }: ScreenProps<"Bracket">) {
     >
       <View style={styles.toolbar}>
         <View style={styles.control}>
-          <BracketToolbar
+          <SportSeasonPicker
             sport={sport}
             season={season ?? query.currentData?.season}
             seasons={query.data?.seasons ?? []}

@@ -30,7 +30,7 @@ export function FollowingScreen() {
   }
 
   if (follows.length === 0) {
-    // Until the server has answered, an empty list may only mean that nothing has synced yet.
+    // Until the server has responded, an empty list may only mean that nothing has synced yet.
     return (
       <Screen title="Following" isTab query={gamesQuery}>
         <QueryContent query={gamesQuery}>

@@ -138,7 +138,7 @@ test("an older detail is dropped", async () => {
   expect(gamesApi.endpoints.getGame.select("game-1")(store.getState()).data.game.homeRuns).toBe(2);
 });
 
-test("the last good box score stays when the server answers 502", async () => {
+test("the last good box score stays when the server responds with 502", async () => {
   const { fakeApi, refetchGame } = await renderGame({}, { box: BOX });
   fakeApi.setFailure(502);
   await refetchGame();

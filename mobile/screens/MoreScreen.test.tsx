@@ -15,6 +15,7 @@ test.each([
   ["Search", "Search"],
   ["Settings", "Settings"],
   ["Widget", "Widget"],
+  ["Press box", "PressBox"],
 ])("More opens %s", async (label, routeName) => {
   const { getCurrentRoute } = renderScreen(MoreScreen);
   fireEvent.press(await screen.findByText(label));

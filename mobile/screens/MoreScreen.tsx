@@ -62,6 +62,15 @@ export function MoreScreen() {
           />
         )}
       </SettingsGroup>
+      <SettingsGroup title="For schools">
+        <SettingsRow
+          icon="radio"
+          accent="green"
+          label="Press box"
+          hint="Send your games from the scorer’s computer"
+          link={buildLink("PressBox")}
+        />
+      </SettingsGroup>
       <View style={styles.about}>
         <Wordmark color={colors.secondary} />
         <Text variant="meta" color="secondary">

@@ -15,7 +15,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { SplitLayout } from "@/components/ui/SplitLayout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useTeams } from "@/hooks/useTeams";
 import { useGetResumeQuery } from "@/slices/rpi";
 
@@ -25,7 +25,7 @@ export function ResumeScreen({ route: { params } }: ScreenProps<"Resume">) {
   const { getTeam } = useTeams(sport, params.season);
   const team = getTeam(params.teamId);
   const nextGame = query.currentData?.projection?.game;
-  usePolling(query, nextGame && [nextGame]);
+  useDerivedPolling(query, nextGame && [nextGame]);
 
   function renderResume({ rating, games, projection, ...dates }: Resume) {
     if (!rating) {

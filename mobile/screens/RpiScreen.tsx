@@ -4,13 +4,12 @@ import type { ScreenProps } from "@/app/routes";
 import { CONFERENCES_VIEW, RpiFilters } from "@/components/rpi/RpiFilters";
 import { RpiHelpButton } from "@/components/rpi/RpiHelpButton";
 import { RpiTable } from "@/components/rpi/RpiTable";
-import { SeasonPicker } from "@/components/stats/SeasonPicker";
+import { SportSeasonPicker } from "@/components/stats/SportSeasonPicker";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Screen } from "@/components/ui/Screen";
 import { SkeletonRows } from "@/components/ui/Skeleton";
-import { SportToggle } from "@/components/ui/SportToggle";
 import { SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
@@ -22,9 +21,8 @@ export function RpiScreen({ navigation, route }: ScreenProps<"Rpi">) {
   const defaultSeason = useTeams(sport).query.currentData?.season;
   const { conferences, seasons } = useTeams(sport, season);
   const query = useGetRpiQuery({ sport, season: useSeasonArgument(sport, season) });
-  usePolling(query);
+  useDerivedPolling(query);
 
-  const shownSeason = season ?? defaultSeason;
   const filter = {
     conference: conferences.find(({ id }) => id === view),
     isByConference: view === CONFERENCES_VIEW,
@@ -40,20 +38,13 @@ export function RpiScreen({ navigation, route }: ScreenProps<"Rpi">) {
       headerRight={<RpiHelpButton sport={sport} />}
     >
       <View style={styles.toolbar}>
-        <View style={styles.scope}>
-          <SportToggle
-            value={sport}
-            onChange={(selected) => navigation.setParams({ sport: selected })}
-            style={styles.sportToggle}
-          />
-          {shownSeason !== undefined && (
-            <SeasonPicker
-              seasons={seasons}
-              value={shownSeason}
-              onSelect={(selected) => navigation.setParams({ sport, season: selected })}
-            />
-          )}
-        </View>
+        <SportSeasonPicker
+          sport={sport}
+          season={season ?? defaultSeason}
+          seasons={seasons}
+          onSportChange={(selected) => navigation.setParams({ sport: selected })}
+          onSeasonChange={(selected) => navigation.setParams({ sport, season: selected })}
+        />
         <RpiFilters {...filter} conferences={conferences} onSelectView={selectView} />
       </View>
       <QueryContent
@@ -86,7 +77,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.medium,
     paddingBottom: SPACING.tight,
   },
-  scope: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  sportToggle: { flex: 1 },
   skeleton: { paddingHorizontal: SPACING.gutter },
 });

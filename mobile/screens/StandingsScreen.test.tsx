@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { StandingsScreen } from "@/screens/StandingsScreen";
 
@@ -86,4 +86,26 @@ it("lists the week's series from the side of the higher team", async () => {
   renderStandings({}, [buildGame({ status: "final", series })]);
   expect(await screen.findByText("This week’s series")).toBeOnTheScreen();
   expect(screen.getByText("Trails 0–1")).toBeOnTheScreen();
+});
+
+describe("the table beside a live series", () => {
+  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  /** Resolves to the number of standings requests in the two minutes in which `changes` arrive. */
+  async function countRequestsAfter(changes) {
+    const weekGames = [buildGame()];
+    const { fakeApi } = renderStandings({}, weekGames);
+    await screen.findByText("This week’s series");
+    weekGames[0] = buildGame(changes);
+    for (let step = 0; step < 12; step++) await advanceTime(10_000);
+    return fakeApi.requests.filter(({ path }) => path === "/standings").length;
+  }
+
+  it("reloads once after a final", async () => {
+    expect(await countRequestsAfter({ status: "final" })).toBe(2);
+  });
+
+  it("does not reload after a run", async () => {
+    expect(await countRequestsAfter({ homeRuns: 9 })).toBe(1);
+  });
 });

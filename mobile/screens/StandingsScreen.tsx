@@ -22,8 +22,8 @@ import { Screen } from "@/components/ui/Screen";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useFollowedIds } from "@/hooks/useFollowedIds";
-import { usePolling } from "@/hooks/usePolling";
 import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useSport } from "@/hooks/useSport";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
@@ -99,7 +99,7 @@ export function StandingsScreen({ navigation, route }: TabScreenProps<"Standings
   const { query: teamsQuery, seasons } = useTeams(sport);
   const selectedSeason = route.params?.season;
   const query = useGetStandingsQuery({ sport, season: useSeasonArgument(sport, selectedSeason) });
-  usePolling(query);
+  useDerivedPolling(query);
 
   const shownSeason = selectedSeason ?? query.currentData?.season;
   const seasonPicker = shownSeason !== undefined && (

@@ -15,10 +15,11 @@ import { SPACING } from "@/constants/layout";
 import { useFollowedIds } from "@/hooks/useFollowedIds";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 function describeFollowCount(teamCount: number): string {
   if (teamCount === 0) return "Tap a team to follow it";
-  return teamCount === 1 ? "Following 1 team" : `Following ${teamCount} teams`;
+  return `Following ${formatQuantity(teamCount, "team")}`;
 }
 
 export function TeamPickerScreen({ navigation }: ScreenProps<"TeamPicker">) {

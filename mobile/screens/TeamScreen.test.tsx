@@ -70,7 +70,9 @@ it("reads out the week that is touched on the chart", async () => {
   const chart = await screen.findByLabelText(/^Chart of the weekly ranks/);
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320 } } });
   expect(screen.getAllByText("#40")).toHaveLength(1);
-  fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 50 } });
+  const touch = { nativeEvent: { locationX: 50, pageX: 66, pageY: 400 } };
+  fireEvent(chart, "responderGrant", touch);
+  fireEvent(chart, "responderRelease", touch);
   expect(screen.getAllByText("#40")).toHaveLength(2);
 });
 

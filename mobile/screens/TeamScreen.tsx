@@ -15,7 +15,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { ShareButton } from "@/components/ui/ShareButton";
 import { SplitLayout } from "@/components/ui/SplitLayout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useSeasonArgument } from "@/hooks/useSeasonArgument";
 import { useGetTeamQuery } from "@/slices/teams";
 
@@ -35,7 +35,7 @@ export function TeamScreen({ navigation, route: { params } }: ScreenProps<"Team"
   const query = useGetTeamQuery({ teamId: params.teamId, season: seasonArgument });
   const selectedTab = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
   const { width, fontScale } = useWindowDimensions();
-  usePolling(query, query.currentData?.schedule);
+  useDerivedPolling(query, query.currentData?.schedule);
 
   // `query.data` outlasts a change of season, which keeps the header in place while one loads.
   return (

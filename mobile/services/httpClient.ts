@@ -8,7 +8,7 @@ export function createHttpClient(): AxiosInstance {
   return axios.create({
     baseURL: API_URL,
     timeout: REQUEST_TIMEOUT_MS,
-    // A captive portal answers 200 with HTML, which must fail instead of replacing cached data.
+    // A captive portal returns 200 with HTML, which must fail instead of replacing cached data.
     responseType: "json",
     transitional: { silentJSONParsing: false },
   });

@@ -29,7 +29,7 @@ function getRetryDelayMs(failureCount: number): number {
 
 /**
  * Sends the user's queued changes, then holds the long poll. It makes one request at a time, so
- * an older answer never replaces a newer one.
+ * an older response never replaces a newer one.
  */
 export async function runSyncLoop(store: AppStore): Promise<never> {
   let inputs = selectSyncInputs(store.getState());

@@ -4,6 +4,7 @@ import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { AppThunk } from "@/app/store";
 import { gamesApi, mergeGameDetail } from "@/slices/games";
 import { isNewerGame } from "@/slices/latestGames";
+import { gameReceived } from "@/slices/pins";
 import { waitForAbort } from "@/utils/waitForAbort";
 
 const REQUEST_TIMEOUT_MS = GAME_POLL_WAIT_MS + 10_000;
@@ -33,7 +34,9 @@ function pollGame(gameId: string, signal: AbortSignal): AppThunk<Promise<boolean
     dispatch(
       gamesApi.util.updateQueryData("getGame", gameId, (cached) => mergeGameDetail(cached, detail)),
     );
-    return isNewerGame(detail.game, game);
+    const hasChanged = isNewerGame(detail.game, game);
+    if (hasChanged) dispatch(gameReceived({ game: detail.game, fetchedAt: Date.now() }));
+    return hasChanged;
   };
 }
 

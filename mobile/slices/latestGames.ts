@@ -61,3 +61,10 @@ export const selectIsDoubleheader = createSelector(
   (latestGames, { id, date }) =>
     findDoubleheaderIds([...latestGames.values()].filter((game) => game.date === date)).has(id),
 );
+
+/** When a final in any cached response last changed, in milliseconds since the epoch. 0 if none. */
+export const selectLastFinalTime = createSelector([selectLatestGames], (latestGames) =>
+  [...latestGames.values()]
+    .filter((game) => game.status === "final")
+    .reduce((lastTime, game) => Math.max(lastTime, Date.parse(game.updatedAt)), 0),
+);

@@ -62,6 +62,10 @@ export const pinsSlice = createSlice({
     gameUnpinned(state, { payload: gameId }: PayloadAction<string>) {
       state.pins = excludeGame(state.pins, gameId);
     },
+    /** `game` arrived outside the query cache's requests, which the matchers below cover. */
+    gameReceived(state, { payload }: PayloadAction<Pick<Pin, "game" | "fetchedAt">>) {
+      updatePinnedGames(state.pins, [payload.game], payload.fetchedAt);
+    },
     activityRegistered(state, { payload: activity }: PayloadAction<PinActivity>) {
       const pin = state.pins.find((candidate) => candidate.activity?.id === activity.id);
       if (pin) pin.activity = activity;
@@ -96,5 +100,5 @@ export const pinsSlice = createSlice({
   },
 });
 
-export const { gamePinned, gameUnpinned, activityRegistered } = pinsSlice.actions;
+export const { gamePinned, gameUnpinned, gameReceived, activityRegistered } = pinsSlice.actions;
 export const { selectPins, selectIsPinned, selectPinnedTitle } = pinsSlice.selectors;

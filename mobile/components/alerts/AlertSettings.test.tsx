@@ -48,7 +48,7 @@ test("a toggle that cannot be saved turns back and says why", async () => {
   expect(screen.getByText(/That alert wasn’t changed\. Can’t reach Chalkline/)).toBeOnTheScreen();
 });
 
-test("after a refused permission, a row opens the system's settings", async () => {
+test("after a denied permission, a row opens the system's settings", async () => {
   setNotificationPermission(false);
   await enableScoring();
   fireEvent.press(screen.getByText("Allow notifications"));

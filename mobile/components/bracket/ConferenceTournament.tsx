@@ -5,7 +5,7 @@ import { ChampionCard } from "@/components/bracket/ChampionCard";
 import { GamesByDay } from "@/components/bracket/GamesByDay";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useTeams } from "@/hooks/useTeams";
 import { useGetConferenceTournamentQuery } from "@/slices/tournament";
 
@@ -14,7 +14,7 @@ export function ConferenceTournament({ sport, season, conferenceId }: Conference
   const query = useGetConferenceTournamentQuery({ sport, season, conferenceId });
   const { getTeam } = useTeams(sport, season);
   const tournament = query.currentData;
-  usePolling(query, tournament?.games);
+  useDerivedPolling(query, tournament?.games);
 
   if (!tournament || tournament.games.length === 0) return null;
   return (

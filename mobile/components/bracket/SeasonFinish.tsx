@@ -11,7 +11,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useGetTeamPostseasonQuery } from "@/slices/tournament";
 import { joinDetails } from "@/utils/joinDetails";
 
@@ -38,7 +38,7 @@ function RunPill({ run: { event, outcome, wins, losses } }: { run: PostseasonRun
 /** How a team's season ended, with its way there. It renders nothing before the postseason. */
 export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
   const query = useGetTeamPostseasonQuery({ teamId, season });
-  usePolling(query);
+  useDerivedPolling(query);
   const postseason = query.currentData;
   const finish = postseason && describeFinish(postseason, sport);
   if (!finish) return null;

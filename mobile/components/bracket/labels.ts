@@ -8,6 +8,7 @@ import { NECESSITY_LABELS, WORLD_SERIES_CITIES } from "@chalkline/core/tournamen
 
 import type { AccentName } from "@/constants/theme";
 import type { GetTeam } from "@/hooks/useTeams";
+import { formatQuantity } from "@/utils/formatQuantity";
 import { joinDetails } from "@/utils/joinDetails";
 
 export const STAGE_OPTIONS: { value: NationalStage; label: string }[] = [
@@ -64,6 +65,6 @@ export function describeProgress(
 ): string {
   if (championId) return `${getTeam(championId).short} won the title`;
   if (!stage) return "The field isn’t set yet";
-  const liveGames = `${liveGameCount} ${liveGameCount === 1 ? "game" : "games"} live`;
+  const liveGames = `${formatQuantity(liveGameCount, "game")} live`;
   return joinDetails(STAGE_NAMES[stage], liveGameCount > 0 && liveGames);
 }

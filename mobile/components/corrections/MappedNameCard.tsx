@@ -5,10 +5,10 @@ import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { formatTimestamp } from "@/components/admin/formatTimestamp";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { formatQuantity } from "@/components/corrections/labels";
 import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { useUndoTeamMappingMutation } from "@/slices/corrections";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 export function MappedNameCard({ mapping, team }: { mapping: MappedName; team: Team }) {
   const [undoTeamMapping, mutation] = useUndoTeamMappingMutation();

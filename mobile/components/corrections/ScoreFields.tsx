@@ -1,5 +1,6 @@
 import type { GameFormValues } from "@chalkline/core/games/gameCorrectionForm";
 import { hasStarted } from "@chalkline/core/games/gameStatus";
+import { SIDES } from "@chalkline/core/plays/halfInnings";
 import type { Side } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { useFormContext, useWatch } from "react-hook-form";
@@ -12,7 +13,6 @@ import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 
-const SIDES = ["away", "home"] as const;
 const NUMBER_INPUT_PROPS = {
   inputMode: "numeric",
   returnKeyType: "done",

@@ -5,9 +5,9 @@ import type { ReactNode } from "react";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { InsetBox } from "@/components/admin/InsetBox";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { formatQuantity } from "@/components/corrections/labels";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 const STATE_PILLS = {
   active: { tone: "success", label: "Active" },

@@ -3,12 +3,12 @@ import type { Team } from "@chalkline/core/schemas/teams";
 
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
-import { formatQuantity } from "@/components/corrections/labels";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { useToast } from "@/components/ui/Toast";
 import { useMapTeamNameMutation } from "@/slices/corrections";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 export interface TeamMapping {
   unknownTeam: UnknownTeam;

@@ -4,12 +4,12 @@ import type { UnknownTeam } from "@chalkline/core/schemas/corrections";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { formatQuantity } from "@/components/corrections/labels";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { IconTile } from "@/components/ui/IconTile";
 import { useToday } from "@/hooks/useClock";
 import { useConfirmOpponentMutation } from "@/slices/corrections";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 interface UnknownTeamCardProps {
   team: UnknownTeam;

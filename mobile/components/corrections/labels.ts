@@ -5,6 +5,7 @@ import type { GameCorrection } from "@chalkline/core/schemas/feed";
 import type { GameStatus, Side } from "@chalkline/core/schemas/games";
 
 import { findLabelOption, GAME_LABELS, type LabelValue } from "@/components/corrections/gameLabels";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 export const SIDE_LABELS: Record<Side, string> = { away: "Visitor", home: "Home" };
 
@@ -15,11 +16,6 @@ export const STATUS_LABELS: Record<GameStatus, string> = {
   postponed: "Postponed",
   cancelled: "Cancelled",
 };
-
-/** "1 game", "3 games" */
-export function formatQuantity(count: number, noun: string): string {
-  return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
-}
 
 function describeScore({ awayRuns, homeRuns }: GameCorrection): string | undefined {
   if (awayRuns !== undefined && homeRuns !== undefined) return `Score ${awayRuns}–${homeRuns}`;

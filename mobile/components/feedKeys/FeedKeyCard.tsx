@@ -5,7 +5,6 @@ import type { FeedKey } from "@chalkline/core/schemas/feedKeys";
 import { ActionRow } from "@/components/admin/ActionRow";
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { formatQuantity } from "@/components/corrections/labels";
 import { ConfirmedAction } from "@/components/ui/ConfirmedAction";
 import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -13,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
 import { useTeams } from "@/hooks/useTeams";
 import { useRevokeFeedKeyMutation, useVoidFeedKeyMutation } from "@/slices/feedKeys";
+import { formatQuantity } from "@/utils/formatQuantity";
 import { joinDetails } from "@/utils/joinDetails";
 
 function describeVoid({ revokedAt, gameCount, exclusiveGameCount }: FeedKey): string {

@@ -1,13 +1,10 @@
 import type { Sport } from "@chalkline/core/games/sports";
 import type { Team } from "@chalkline/core/schemas/teams";
-import { useState } from "react";
 
-import { TeamSheet } from "@/components/admin/TeamSheet";
+import { TeamChoiceRow } from "@/components/admin/TeamChoiceRow";
 import { Notice } from "@/components/ui/Notice";
 import { Segments } from "@/components/ui/Segments";
 import { SettingsGroup } from "@/components/ui/SettingsGroup";
-import { SettingsRow } from "@/components/ui/SettingsRow";
-import { TeamMark } from "@/components/ui/TeamMark";
 import { useTeams } from "@/hooks/useTeams";
 
 export type KeyScope = Sport | "all";
@@ -24,30 +21,19 @@ interface TeamRowProps {
 }
 
 function TeamRow({ sport, teamId, onSelectTeam }: TeamRowProps & { sport: Sport }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { teams, getTeam } = useTeams(sport);
   const team = teams.find(({ id }) => id === teamId);
   return (
-    <>
-      <SettingsGroup>
-        <SettingsRow
-          icon="school"
-          accent="slate"
-          label="Team"
-          hint={team?.name ?? "Choose whose games the key may send"}
-          control={team && <TeamMark team={team} size={30} />}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </SettingsGroup>
-      {isSheetOpen && (
-        <TeamSheet
-          title="Team"
-          teams={teams}
-          onSelect={(selectedId) => onSelectTeam(getTeam(selectedId))}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <SettingsGroup>
+      <TeamChoiceRow
+        icon="school"
+        label="Team"
+        hint={team?.name ?? "Choose whose games the key may send"}
+        teams={teams}
+        selectedTeam={team}
+        onSelect={(selectedId) => onSelectTeam(getTeam(selectedId))}
+      />
+    </SettingsGroup>
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { useGameTeams } from "@/hooks/useGameTeams";
 
@@ -45,4 +45,14 @@ test("a name that is tied to no player is not a button", async () => {
   renderTab({ box: [BOX[0], { ...BOX[1], playerId: null }] });
   await screen.findByRole("button", { name: "Sam Doe" });
   expect(screen.queryByRole("button", { name: "Lou Coe" })).toBeNull();
+});
+
+test("a line score that is scrolled to its extra innings shows that earlier ones are hidden", async () => {
+  const row = { innings: Array(15).fill(0), hits: null, errors: null };
+  renderTab({}, { inning: 15, lineScore: { home: row, away: row } });
+  const lastInning = await screen.findByLabelText(/^Inning 15/);
+  fireEvent(lastInning, "layout", { nativeEvent: { layout: { width: 200 } } });
+  fireEvent(lastInning, "contentSizeChange", 300, 120);
+  fireEvent.scroll(lastInning, { nativeEvent: { contentOffset: { x: 100 } } });
+  expect(screen.getByTestId("scroll-hint")).toHaveStyle({ left: 0 });
 });

@@ -1,4 +1,5 @@
 import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
+import { SIDES } from "@chalkline/core/plays/halfInnings";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { describeCountedFigures } from "@chalkline/core/stats/countedFigures";
 import { useState } from "react";
@@ -42,7 +43,7 @@ function BoxScore({ detail, teams }: { detail: GameDetail; teams: GameTeams }) {
           {countedFigures}
         </Text>
       )}
-      {(["away", "home"] as const).map((side) => (
+      {SIDES.map((side) => (
         <TeamBox
           key={side}
           team={teams[side]}

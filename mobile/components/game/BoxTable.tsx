@@ -91,6 +91,7 @@ export function BoxTable({ title, lines, teamStats, getPlayerAction }: BoxTableP
       columns={COLUMNS[title]}
       totals={{ label: "Totals", row: { ...firstLine, stats: totals } }}
       getRowKey={buildPlayerKey}
+      getRowName={({ name }) => name}
       renderName={renderName}
       getRowAction={({ playerId }) => (playerId === null ? undefined : getPlayerAction(playerId))}
       nameWidth={nameWidth}

@@ -1,19 +1,20 @@
+import { SIDES } from "@chalkline/core/plays/halfInnings";
 import { countLineScoreInnings, formatInningRuns } from "@chalkline/core/stats/boxScore";
 import type { Game, LineScore, Side } from "@chalkline/core/schemas/games";
 import { MISSING_FIGURE } from "@chalkline/core/format/statFormat";
-import { useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { buildLink } from "@/app/screenLink";
 import { StatKey } from "@/components/stats/StatKey";
 import { useStatKey } from "@/components/stats/useStatKey";
+import { HorizontalScroll } from "@/components/ui/HorizontalScroll";
 import { Text, type TextProps } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/layout";
 import type { GameTeams } from "@/hooks/useGameTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-const SIDES = ["away", "home"] as const;
+const HEADING_HEIGHT = 32;
 
 function Figure(props: TextProps) {
   return <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} {...props} />;
@@ -28,16 +29,11 @@ interface LineScoreTableProps {
 /** Runs by inning. The teams and the R, H and E totals stay pinned while extra innings scroll. */
 export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) {
   const styles = useStyles();
-  const scrollRef = useRef<ScrollView>(null);
   const { getToggleProps, keyProps } = useStatKey(["R", "H", "E"]);
   const innings = Array.from(
     { length: countLineScoreInnings(game, lineScore) },
     (_, index) => index + 1,
   );
-
-  function revealExtraInnings() {
-    if (innings.length > game.scheduledInnings) scrollRef.current?.scrollToEnd({ animated: false });
-  }
 
   function renderColumn(
     heading: string,
@@ -88,20 +84,18 @@ export function LineScoreTable({ game, lineScore, teams }: LineScoreTableProps) 
             </Touchable>
           ))}
         </View>
-        <ScrollView
-          ref={scrollRef}
-          onContentSizeChange={revealExtraInnings}
-          horizontal
-          tabIndex={0}
-          bounces={false}
-          contentContainerStyle={styles.innings}
+        <HorizontalScroll
+          headerHeight={HEADING_HEIGHT}
+          startsAtEnd={innings.length > game.scheduledInnings}
         >
-          {innings.map((inning) =>
-            renderColumn(String(inning), `Inning ${inning}`, (side) =>
-              formatInningRuns(game, lineScore, side, inning),
-            ),
-          )}
-        </ScrollView>
+          <View style={styles.columns}>
+            {innings.map((inning) =>
+              renderColumn(String(inning), `Inning ${inning}`, (side) =>
+                formatInningRuns(game, lineScore, side, inning),
+              ),
+            )}
+          </View>
+        </HorizontalScroll>
         <Touchable {...getToggleProps()} style={styles.totals}>
           {renderColumn("R", "Runs", (side) => (side === "home" ? game.homeRuns : game.awayRuns))}
           {renderColumn("H", "Hits", (side) => lineScore[side].hits)}
@@ -123,7 +117,6 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
   },
   columns: { flexDirection: "row" },
   teams: { borderRightWidth: 1, borderRightColor: colors.border },
-  innings: { flexGrow: 1 },
   totals: {
     minWidth: "25%",
     flexDirection: "row",
@@ -133,7 +126,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
   column: { flexGrow: 1, minWidth: 18 },
   currentInning: { backgroundColor: accents.primary.tint },
   heading: {
-    height: 32,
+    height: HEADING_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: SPACING.tight,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { GameLayoutProps } from "@/components/game/gameLayoutProps";
-import { RefreshableScroll } from "@/components/game/RefreshableScroll";
+import { RefreshableScroll } from "@/components/ui/RefreshableScroll";
 import { SPACING } from "@/constants/layout";
 
 const MAX_WIDTH = 1400;

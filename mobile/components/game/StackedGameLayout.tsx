@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { type ScrollView, View } from "react-native";
 
 import type { GameLayoutProps } from "@/components/game/gameLayoutProps";
-import { RefreshableScroll } from "@/components/game/RefreshableScroll";
+import { RefreshableScroll } from "@/components/ui/RefreshableScroll";
 import { CONTENT_WIDTHS, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/useTheme";
 

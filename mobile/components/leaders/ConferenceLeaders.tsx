@@ -5,7 +5,7 @@ import { buildLink } from "@/app/screenLink";
 import { LeaderTiles, selectBoards } from "@/components/leaders/LeaderTiles";
 import { useLeaderScope } from "@/components/leaders/useLeaderScope";
 import { Section } from "@/components/stats/Section";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useGetLeaderSummaryQuery } from "@/slices/leaders";
 
 /** The last two replace a stat that has no leader. */
@@ -31,7 +31,7 @@ interface ConferenceLeadersProps {
 export function ConferenceLeaders({ sport, season, conferenceId }: ConferenceLeadersProps) {
   const params = { sport, season, conferenceId };
   const query = useGetLeaderSummaryQuery(useLeaderScope(params));
-  usePolling(query);
+  useDerivedPolling(query);
   const boards = selectBoards(query.currentData, STATS, TILE_COUNT);
   if (boards.length === 0) return null;
   return (

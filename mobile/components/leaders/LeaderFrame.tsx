@@ -8,7 +8,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ConferenceSheet } from "@/components/ui/ConferenceSheet";
 import { Screen } from "@/components/ui/Screen";
 import { type ContentWidth, SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useTeams } from "@/hooks/useTeams";
 import type { QueryState } from "@/slices/api";
 
@@ -34,7 +34,7 @@ export function LeaderFrame({
 }: LeaderFrameProps) {
   const { conferences, seasons, query: teamsQuery } = useTeams(scope.sport, scope.season);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  usePolling(query);
+  useDerivedPolling(query);
 
   const { subject, conferenceId } = scope;
   const season = scope.season ?? (query.currentData ?? teamsQuery.currentData)?.season;

@@ -95,6 +95,7 @@ export function LeaderTable({
           rows={leaders}
           columns={buildColumns(stat, sport)}
           getRowKey={getLeaderKey}
+          getRowName={({ name }) => name}
           renderName={renderName}
           getRowAction={(leader) => ({ link: buildLeaderLink(leader, stat, season) })}
           nameWidth={190}

@@ -2,7 +2,7 @@ import { getTeamSport } from "@chalkline/core/games/sports";
 import type { LeaderStat } from "@chalkline/core/leaders/leaderStats";
 
 import { LeaderTiles, selectBoards } from "@/components/leaders/LeaderTiles";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useGetLeaderSummaryQuery } from "@/slices/leaders";
 
 /** The last two replace a stat that has no leader. */
@@ -20,7 +20,7 @@ const TILE_COUNT = 4;
 export function TeamLeaders({ teamId, season }: { teamId: string; season: number }) {
   const sport = getTeamSport(teamId);
   const query = useGetLeaderSummaryQuery({ sport, season, teamId });
-  usePolling(query);
+  useDerivedPolling(query);
   const boards = selectBoards(query.currentData, STATS, TILE_COUNT);
   if (boards.length === 0) return null;
   return <LeaderTiles title="Team leaders" boards={boards} sport={sport} season={season} />;

@@ -8,14 +8,14 @@ import { CATEGORY_OPTIONS } from "@/components/stats/categories";
 import { QueryContent } from "@/components/ui/QueryContent";
 import { Segments } from "@/components/ui/Segments";
 import { SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useGetTeamStatsQuery } from "@/slices/leaders";
 
 /** A team's sortable batting, pitching and fielding tables, with totals. */
 export function TeamStats({ teamId, season }: { teamId: string; season: number }) {
   const query = useGetTeamStatsQuery({ teamId, season });
   const [category, setCategory] = useState<StatCategory>("batting");
-  usePolling(query);
+  useDerivedPolling(query);
   return (
     <View style={styles.column}>
       <Segments

@@ -78,6 +78,7 @@ export function TeamStatsTable({ stats, sport, category }: TeamStatsTableProps) 
           onSelect: selectColumn,
         }}
         getRowKey={({ player }) => player.id}
+        getRowName={({ player }) => player.name}
         renderName={({ player: { name, number, position, verified } }) => (
           <>
             <TwoLineName name={name} details={joinDetails(number && `#${number}`, position)} />

@@ -1,6 +1,7 @@
 import { formatClockTime } from "@chalkline/core/format/dates";
 import { describeGame, formatCountAndOuts } from "@chalkline/core/games/gameStatus";
 import { buildScorebug } from "@chalkline/core/games/scorebug";
+import { SIDES } from "@chalkline/core/plays/halfInnings";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { buildLink } from "@/app/screenLink";
@@ -40,7 +41,7 @@ function ScorebugContent({ pin }: { pin: Pin }) {
       style={styles.content}
     >
       <View style={styles.teams}>
-        {(["away", "home"] as const).map((side) => {
+        {SIDES.map((side) => {
           const color = scorebug.losingSide === side ? "secondary" : "text";
           return (
             <View key={side} style={styles.team}>

@@ -24,6 +24,7 @@ export function CareerTable({ seasons, sport, category }: CareerTableProps) {
       rows={seasons.map((stats) => ({ ...stats, line: stats[category] }))}
       columns={buildFigureColumns(SEASON_LINE_KEYS[category].flat(), sport)}
       getRowKey={({ season, teamId }) => `${season} ${teamId}`}
+      getRowName={({ season }) => String(season)}
       renderName={({ season, teamId }) => (
         <TwoLineName name={String(season)} details={getTeam(teamId).short} />
       )}

@@ -47,6 +47,7 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
             rows={rows}
             columns={GAME_LOG_COLUMNS[category]}
             getRowKey={({ gameId }) => gameId}
+            getRowName={(entry) => `${describeOpponent(entry, getTeam)}, ${describeEntry(entry)}`}
             renderName={renderName}
             nameWidth={142}
             getRowAction={({ gameId }) => ({ link: buildLink("Game", { gameId }) })}

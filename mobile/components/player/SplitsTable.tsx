@@ -9,6 +9,7 @@ import { Footnote } from "@/components/stats/Footnote";
 import { Section } from "@/components/stats/Section";
 import { StatTable } from "@/components/ui/StatTable";
 import { Text } from "@/components/ui/Text";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 const SPLIT_LABELS: Record<Split, string> = {
   home: "Home",
@@ -42,6 +43,7 @@ export function SplitsTable({ splits, sport, category }: SplitsTableProps) {
         rows={rows}
         columns={buildFigureColumns(COLUMN_KEYS[category], sport)}
         getRowKey={({ split }) => split}
+        getRowName={({ split }) => SPLIT_LABELS[split]}
         renderName={({ split }) => (
           <Text variant="smallLabel" numberOfLines={2} style={styles.name}>
             {SPLIT_LABELS[split]}
@@ -51,7 +53,7 @@ export function SplitsTable({ splits, sport, category }: SplitsTableProps) {
       />
       {missingRispCount > 0 && rows.some(({ split }) => split === "risp") && (
         <Footnote>
-          {`Runners in scoring position leaves out ${missingRispCount} ${missingRispCount === 1 ? "game" : "games"} without complete plays.`}
+          {`Runners in scoring position leaves out ${formatQuantity(missingRispCount, "game")} without complete plays.`}
         </Footnote>
       )}
     </Section>

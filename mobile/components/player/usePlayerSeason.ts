@@ -4,6 +4,7 @@ import { findMainLine } from "@chalkline/core/stats/playerRole";
 import { skipToken } from "@reduxjs/toolkit/query";
 
 import { useToday } from "@/hooks/useClock";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { usePolling } from "@/hooks/usePolling";
 import { useGetScoreboardQuery } from "@/slices/games";
 import { useGetPlayerQuery, useGetPlayerStatsQuery } from "@/slices/players";
@@ -34,8 +35,8 @@ export function usePlayerSeason(playerId: string | undefined, requestedSeason: n
     ...gameLog.map(({ status, date }) => ({ status, date, startTime: null })),
   ];
   usePolling(scoreboard);
-  usePolling(query, polledGames);
-  usePolling(statsQuery, polledGames);
+  useDerivedPolling(query, polledGames);
+  useDerivedPolling(statsQuery);
   return { query, statsQuery, player, seasons, season, mainLine };
 }
 

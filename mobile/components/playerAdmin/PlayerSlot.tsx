@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { AdminCard } from "@/components/admin/AdminCard";
 import { StatusPill } from "@/components/admin/StatusPill";
-import { formatQuantity } from "@/components/corrections/labels";
 import { describeRosterEntry } from "@/components/search/describeRosterEntry";
 import { IconTile } from "@/components/ui/IconTile";
 import { TeamMark } from "@/components/ui/TeamMark";
@@ -13,6 +12,7 @@ import { SPACING } from "@/constants/layout";
 import { useTeams } from "@/hooks/useTeams";
 import type { QueryState } from "@/slices/api";
 import { getErrorMessage } from "@/utils/apiError";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 interface PlayerSlotProps {
   caption: string;

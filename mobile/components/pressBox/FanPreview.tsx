@@ -5,7 +5,6 @@ import type { PressBoxSummary } from "@chalkline/core/schemas/feedKeys";
 import { buildLink } from "@/app/screenLink";
 import { InsetBox } from "@/components/admin/InsetBox";
 import { AdminGameCard } from "@/components/corrections/AdminGameCard";
-import { formatQuantity } from "@/components/corrections/labels";
 import { LineScoreTable } from "@/components/game/LineScoreTable";
 import { Notice } from "@/components/ui/Notice";
 import { SectionHeader } from "@/components/ui/SectionHeader";
@@ -13,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
 import { useGameTeams } from "@/hooks/useGameTeams";
 import { useTeams } from "@/hooks/useTeams";
+import { formatQuantity } from "@/utils/formatQuantity";
 import { joinDetails } from "@/utils/joinDetails";
 
 /** The game as the server holds it, with a warning for each likely typo in the file. */

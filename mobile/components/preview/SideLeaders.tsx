@@ -15,6 +15,7 @@ import { RowCard } from "@/components/stats/RowCard";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
+import { formatQuantity } from "@/utils/formatQuantity";
 import { joinDetails } from "@/utils/joinDetails";
 
 function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: LeaderStat }) {
@@ -30,8 +31,7 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
   const value = formatLeaderValue(stat, leader.value);
   const { partialGameCount } = leader;
   const coverage =
-    partialGameCount !== null &&
-    `From ${partialGameCount} box score${partialGameCount === 1 ? "" : "s"}`;
+    partialGameCount !== null && `From ${formatQuantity(partialGameCount, "box score")}`;
   return (
     <Touchable
       aria-label={joinDetails(

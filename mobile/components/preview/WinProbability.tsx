@@ -1,3 +1,4 @@
+import { SIDES } from "@chalkline/core/plays/halfInnings";
 import { StyleSheet, View } from "react-native";
 
 import type { PreviewProps } from "@/components/preview/previewProps";
@@ -19,7 +20,7 @@ export function WinProbability({
         Chance of winning
       </Text>
       <View style={styles.row}>
-        {(["away", "home"] as const).map((side) => (
+        {SIDES.map((side) => (
           <StatFigure
             key={side}
             label={teams[side].short}

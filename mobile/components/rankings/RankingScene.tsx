@@ -9,7 +9,7 @@ import { QueryContent } from "@/components/ui/QueryContent";
 import { SkeletonRows } from "@/components/ui/Skeleton";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { useTeams } from "@/hooks/useTeams";
 import type { QueryState } from "@/slices/api";
@@ -25,7 +25,7 @@ interface RankingSceneProps {
 export function RankingScene({ sport, system, query, isSelected }: RankingSceneProps) {
   const { getTeam, conferences, query: teamsQuery } = useTeams(sport, query.currentData?.season);
   const refreshProps = usePullToRefresh(() => Promise.all([query.refetch(), teamsQuery.refetch()]));
-  usePolling(query);
+  useDerivedPolling(query);
 
   const skeleton = (
     <View style={styles.content}>

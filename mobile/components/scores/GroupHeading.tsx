@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CELL_PADDING } from "@/components/scores/useGridLayout";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 const GROUP_TITLES: Record<GameStatus, string> = {
   live: "Live",
@@ -26,7 +27,7 @@ export function GroupHeading({ status, gameCount, dateLabel }: GroupHeadingProps
         {GROUP_TITLES[status]}
       </Text>
       <Text variant="meta" color="secondary">
-        {dateLabel} · {gameCount} {gameCount === 1 ? "game" : "games"}
+        {dateLabel} · {formatQuantity(gameCount, "game")}
       </Text>
     </View>
   );

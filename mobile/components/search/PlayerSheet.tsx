@@ -16,7 +16,7 @@ import { getErrorMessage } from "@/utils/apiError";
 interface PlayerSheetProps {
   title: string;
   sport: Sport;
-  /** The page that is already chosen for the other side of the merge. */
+  /** A player to leave out of the results. */
   excludedId?: string;
   onSelect: (playerId: string) => void;
   onClose: () => void;

@@ -12,7 +12,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import type { GetTeam } from "@/hooks/useTeams";
 import { useGetHeadToHeadQuery } from "@/slices/standings";
 
@@ -25,7 +25,7 @@ interface HeadToHeadSheetProps {
 export function HeadToHeadSheet({ standing, getTeam, onClose }: HeadToHeadSheetProps) {
   const team = getTeam(standing.teamId);
   const query = useGetHeadToHeadQuery({ teamId: team.id, season: standing.season });
-  usePolling(
+  useDerivedPolling(
     query,
     query.currentData?.headToHead.flatMap(({ games }) => games),
   );

@@ -8,7 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/layout";
-import { usePolling } from "@/hooks/usePolling";
+import { useDerivedPolling } from "@/hooks/useDerivedPolling";
 import { useTeams } from "@/hooks/useTeams";
 import { createThemedStyles } from "@/hooks/useTheme";
 import { useGetResumeQuery } from "@/slices/rpi";
@@ -41,7 +41,7 @@ export function RaceLinks({ detail }: { detail: TeamDetail }) {
   const { conferences } = useTeams(team.sport, season);
   const resumeQuery = useGetResumeQuery({ teamId: team.id, season });
   const rating = resumeQuery.currentData?.rating;
-  usePolling(resumeQuery);
+  useDerivedPolling(resumeQuery);
 
   const conference = conferences.find(({ id }) => id === team.conferenceId);
   return (

@@ -1,11 +1,12 @@
 import { formatMonthDay } from "@chalkline/core/format/dates";
 import { useState } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { createRankAxis } from "@/components/team/chartGeometry";
 import { ChartSeries, type SeriesStyle } from "@/components/team/ChartSeries";
-import { Text, type TextProps } from "@/components/ui/Text";
+import { AxisLabel } from "@/components/ui/AxisLabel";
+import { useScrubbing } from "@/components/ui/useScrubbing";
 import { useTheme } from "@/hooks/useTheme";
 
 const HEIGHT = 220;
@@ -28,19 +29,7 @@ interface RankingChartProps {
   onSelectIndex: (index: number) => void;
 }
 
-function AxisLabel({ style, ...props }: TextProps) {
-  return (
-    <Text
-      {...props}
-      variant="meta"
-      color="secondary"
-      allowFontScaling={false}
-      style={[styles.label, style]}
-    />
-  );
-}
-
-/** Ranks by week, with rank 1 at the top. Touching it selects the nearest week. */
+/** Ranks by week, with rank 1 at the top. A tap or a drag selects the nearest week. */
 export function RankingChart({ dates, series, selectedIndex, onSelectIndex }: RankingChartProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -55,20 +44,18 @@ export function RankingChart({ dates, series, selectedIndex, onSelectIndex }: Ra
   const dateLabelStep = Math.max(1, Math.ceil((DATE_LABEL_WIDTH * lastIndex) / plotWidth));
   const selectedX = getX(selectedIndex);
 
-  function selectNearestWeek({ nativeEvent }: GestureResponderEvent) {
-    const index = Math.round(((nativeEvent.locationX - plotLeft) / plotWidth) * lastIndex);
+  const scrubbingProps = useScrubbing((x) => {
+    const index = Math.round(((x - plotLeft) / plotWidth) * lastIndex);
     onSelectIndex(Math.min(Math.max(index, 0), lastIndex));
-  }
+  });
 
   return (
     <View
+      {...scrubbingProps}
       accessible
       role="img"
       aria-label="Chart of the weekly ranks that are listed below"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={selectNearestWeek}
-      onResponderMove={selectNearestWeek}
       style={styles.chart}
     >
       {width > 0 && (
@@ -126,7 +113,6 @@ export function RankingChart({ dates, series, selectedIndex, onSelectIndex }: Ra
 const styles = StyleSheet.create({
   // "box-only" makes a touch's `locationX` relative to the chart, not to a label.
   chart: { height: HEIGHT, pointerEvents: "box-only" },
-  label: { position: "absolute", fontSize: 11, userSelect: "none" },
   rankLabel: { width: AXIS_WIDTH - 5, marginTop: -8, textAlign: "right" },
   dateLabel: {
     bottom: 0,

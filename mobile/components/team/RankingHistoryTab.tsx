@@ -95,6 +95,7 @@ export function RankingHistoryTab({ detail: { team, rankingHistory } }: { detail
         rows={[...rankingHistory].reverse()}
         columns={COLUMNS}
         getRowKey={(week) => week.date}
+        getRowName={(week) => formatMonthDay(week.date)}
         renderName={(week) => <Text variant="smallLabel">{formatMonthDay(week.date)}</Text>}
         nameWidth={116}
       />

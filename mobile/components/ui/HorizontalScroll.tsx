@@ -10,46 +10,77 @@ import { addOpacity } from "@/utils/color";
 /** Less than this is rounding or padding. */
 const MIN_HIDDEN_WIDTH = 4;
 const ARROW_SIZE = 18;
-const FADE_DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+const HINT_EDGES = {
+  left: { icon: "chevron-back", start: { x: 1, y: 0 }, end: { x: 0, y: 0 } },
+  right: { icon: "chevron-forward", start: { x: 0, y: 0 }, end: { x: 1, y: 0 } },
+} as const;
 
-/** Scrolls a table on a card sideways. While more is hidden, its edge fades and shows an arrow. */
-export function HorizontalScroll({ children }: { children: ReactNode }) {
+type HintEdge = keyof typeof HINT_EDGES;
+
+function ScrollHint({ edge, headerHeight }: { edge: HintEdge; headerHeight: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { icon, ...direction } = HINT_EDGES[edge];
+  return (
+    <LinearGradient
+      testID="scroll-hint"
+      {...direction}
+      colors={[addOpacity(colors.card, 0), colors.card]}
+      style={[styles.fade, { [edge]: 0 }]}
+    >
+      <View style={[styles.arrow, { marginTop: (headerHeight - ARROW_SIZE) / 2 }]}>
+        <Icon name={icon} size={12} color="card" />
+      </View>
+    </LinearGradient>
+  );
+}
+
+interface HorizontalScrollProps {
+  /** The height of the table's first row, in which the arrow is centred. */
+  headerHeight?: number;
+  /** Keeps the last column in view as columns are added. The hint then points to the first. */
+  startsAtEnd?: boolean;
+  children: ReactNode;
+}
+
+/** Scrolls a table on a card sideways. While more is hidden, its edge fades and shows an arrow. */
+export function HorizontalScroll({
+  headerHeight = MIN_TOUCH_SIZE,
+  startsAtEnd,
+  children,
+}: HorizontalScrollProps) {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const metrics = useRef({ frameWidth: Infinity, contentWidth: 0, offset: 0 });
-  const [hasMore, setHasMore] = useState(false);
+  const [hintEdge, setHintEdge] = useState<HintEdge | null>(null);
 
   function updateMetrics(change: Partial<typeof metrics.current>) {
     const { frameWidth, contentWidth, offset } = Object.assign(metrics.current, change);
-    setHasMore(contentWidth - frameWidth - offset >= MIN_HIDDEN_WIDTH);
+    if (contentWidth - frameWidth - offset >= MIN_HIDDEN_WIDTH) setHintEdge("right");
+    else setHintEdge(startsAtEnd && offset >= MIN_HIDDEN_WIDTH ? "left" : null);
+  }
+
+  function handleContentSizeChange(contentWidth: number) {
+    updateMetrics({ contentWidth });
+    if (startsAtEnd) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
     <View style={styles.frame}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         tabIndex={0}
         bounces={false}
         scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => updateMetrics({ frameWidth: nativeEvent.layout.width })}
-        onContentSizeChange={(contentWidth) => updateMetrics({ contentWidth })}
+        onContentSizeChange={handleContentSizeChange}
         onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.x })}
         contentContainerStyle={styles.grow}
       >
         <View style={styles.grow}>{children}</View>
       </ScrollView>
-      {hasMore && (
-        <LinearGradient
-          testID="scroll-hint"
-          {...FADE_DIRECTION}
-          colors={[addOpacity(colors.card, 0), colors.card]}
-          style={styles.fade}
-        >
-          <View style={styles.arrow}>
-            <Icon name="chevron-forward" size={12} color="card" />
-          </View>
-        </LinearGradient>
-      )}
+      {hintEdge && <ScrollHint edge={hintEdge} headerHeight={headerHeight} />}
     </View>
   );
 }
@@ -60,7 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fade: {
     position: "absolute",
     top: 0,
-    right: 0,
     bottom: 0,
     width: 24,
     alignItems: "center",
@@ -69,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   arrow: {
     width: ARROW_SIZE,
     height: ARROW_SIZE,
-    marginTop: (MIN_TOUCH_SIZE - ARROW_SIZE) / 2,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,

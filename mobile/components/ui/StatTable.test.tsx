@@ -11,6 +11,7 @@ function renderTable(labels) {
       rows={["row"]}
       columns={columns}
       getRowKey={String}
+      getRowName={() => "Sam Doe"}
       renderName={() => null}
     />
   ));
@@ -32,4 +33,9 @@ it("shows that it scrolls until its last column is in view", async () => {
   expect(screen.getByTestId("scroll-hint")).toBeOnTheScreen();
   fireEvent.scroll(heading, { nativeEvent: { contentOffset: { x: 300 } } });
   expect(screen.queryByTestId("scroll-hint")).toBeNull();
+});
+
+it("tells a screen reader whose figures a row holds", async () => {
+  await renderTable(["AB"]);
+  expect(screen.getByHintText("Sam Doe")).toHaveAccessibleName("AB 1");
 });

@@ -33,6 +33,8 @@ interface StatTableProps<Row> {
   rows: readonly Row[];
   columns: readonly StatColumn<Row>[];
   getRowKey: (row: Row) => string;
+  /** Spoken with the row's figures, which a phone's screen reader reaches after all the names. */
+  getRowName: (row: Row) => string;
   /** The content of the pinned cell, laid out as a row. */
   renderName: (row: Row) => ReactNode;
   /** What pressing a row's name does, if anything. */
@@ -49,6 +51,7 @@ export function StatTable<Row>({
   rows,
   columns,
   getRowKey,
+  getRowName,
   renderName,
   getRowAction,
   totals,
@@ -77,6 +80,7 @@ export function StatTable<Row>({
         accessible
         role="group"
         aria-label={summary}
+        accessibilityHint={isTotal ? totals?.label : getRowName(row)}
         style={[rowStyle, styles.figures, isTotal && styles.totals]}
       >
         {columns.map((column, index) => (

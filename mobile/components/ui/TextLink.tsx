@@ -9,6 +9,6 @@ export function TextLink({ link, style, ...props }: TextProps & { link: ScreenLi
   const linkProps = useScreenLink(link);
   const { colors } = useTheme();
   return (
-    <NativeText role="link" {...linkProps} {...props} style={[{ color: colors.primary }, style]} />
+    <NativeText {...linkProps} role="link" {...props} style={[{ color: colors.primary }, style]} />
   );
 }

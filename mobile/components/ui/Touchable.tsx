@@ -30,7 +30,7 @@ export function PressableLink({ link, onPress, ...props }: PressableProps & { li
     onPress?.(event);
     linkProps.onPress(event);
   }
-  return <Pressable role="button" {...linkProps} {...props} onPress={handlePress} />;
+  return <Pressable {...linkProps} {...props} onPress={handlePress} />;
 }
 
 /** The base of every control: a button or a link that shows that it is pressed. */

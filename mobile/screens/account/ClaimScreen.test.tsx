@@ -34,7 +34,7 @@ test("a guest is asked to sign in", async () => {
   expect(await screen.findByText("Sign in to claim your profile")).toBeOnTheScreen();
 });
 
-test("a refused claim shows the server's reason", async () => {
+test("a rejected claim shows the server's reason", async () => {
   const { fakeApi } = renderClaimScreen([signedIn(USER)]);
   fakeApi.setResponse("POST /claims", buildErrorReply(409, "This player is already verified."));
   fireEvent.changeText(await screen.findByLabelText("School email"), "sam@utexas.edu");

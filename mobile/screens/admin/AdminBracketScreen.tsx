@@ -10,11 +10,11 @@ import { ActionRow } from "@/components/admin/ActionRow";
 import { DiscardGuard } from "@/components/admin/DiscardGuard";
 import { GroupGrid } from "@/components/admin/GroupGrid";
 import { withAdminGate } from "@/components/admin/withAdminGate";
-import { BracketToolbar } from "@/components/bracket/BracketToolbar";
 import { STAGE_OPTIONS } from "@/components/bracket/labels";
 import { OpenerCard } from "@/components/bracketAdmin/OpenerCard";
 import { ResetAction } from "@/components/bracketAdmin/ResetAction";
 import { SiteRows } from "@/components/bracketAdmin/SiteRows";
+import { SportSeasonPicker } from "@/components/stats/SportSeasonPicker";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { QueryContent } from "@/components/ui/QueryContent";
@@ -119,7 +119,7 @@ function BracketFieldEditor({ navigation }: ScreenProps<"AdminBracket">) {
   );
   return (
     <Screen title="Bracket field" query={query} footer={footer}>
-      <BracketToolbar
+      <SportSeasonPicker
         sport={sport}
         season={season}
         seasons={[currentSeason, ...(teamsQuery.currentData?.seasons ?? [])]}

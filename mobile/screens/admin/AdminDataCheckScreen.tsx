@@ -1,17 +1,14 @@
 import { formatMonthDay } from "@chalkline/core/format/dates";
 import type { DataCheck } from "@chalkline/core/schemas/dataCheck";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { FilteredList } from "@/components/admin/FilteredList";
 import { withAdminGate } from "@/components/admin/withAdminGate";
 import { TeamCheckCard } from "@/components/dataCheck/TeamCheckCard";
-import { SeasonPicker } from "@/components/stats/SeasonPicker";
+import { SportSeasonPicker } from "@/components/stats/SportSeasonPicker";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { SportToggle } from "@/components/ui/SportToggle";
 import { Text } from "@/components/ui/Text";
-import { SPACING } from "@/constants/layout";
 import { useSport } from "@/hooks/useSport";
 import { useTeams } from "@/hooks/useTeams";
 import { useGetDataCheckQuery } from "@/slices/dataCheck";
@@ -50,12 +47,13 @@ function DataCheckContent() {
         renderItem={(team) => <TeamCheckCard check={team} season={season} getTeam={getTeam} />}
         emptyState={check && <NoDifferences {...check} />}
       >
-        <View style={styles.filters}>
-          <SportToggle value={sport} onChange={setSport} style={styles.sportToggle} />
-          {season !== undefined && (
-            <SeasonPicker seasons={seasons} value={season} onSelect={setSelectedSeason} />
-          )}
-        </View>
+        <SportSeasonPicker
+          sport={sport}
+          season={season}
+          seasons={seasons}
+          onSportChange={setSport}
+          onSeasonChange={setSelectedSeason}
+        />
         {check?.throughDate && check.teams.length > 0 && (
           <Text variant="small" color="secondary">
             {`Our games differ from the NCAA’s record for ${check.teams.length} of ${check.checkedTeamCount} teams through ${formatMonthDay(check.throughDate)}. Fans see the NCAA’s.`}
@@ -67,8 +65,3 @@ function DataCheckContent() {
 }
 
 export const AdminDataCheckScreen = withAdminGate(DataCheckContent);
-
-const styles = StyleSheet.create({
-  filters: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
-  sportToggle: { flex: 1 },
-});

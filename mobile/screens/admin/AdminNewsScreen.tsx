@@ -38,7 +38,7 @@ function ArticleRow({ id, title, status, updatedAt }: ArticleList["articles"][nu
   );
 }
 
-function NewsDesk() {
+function NewsContent() {
   const [status, setStatus] = useState<ArticleStatus>();
   const query = useListAdminArticlesInfiniteQuery({ status });
   const hasNewDraft = useAppSelector((state) => selectHasDraft(state, "article:new"));
@@ -72,4 +72,4 @@ function NewsDesk() {
   );
 }
 
-export const AdminNewsScreen = withAdminGate(NewsDesk);
+export const AdminNewsScreen = withAdminGate(NewsContent);

@@ -1,6 +1,5 @@
 import { formatLongDate } from "@chalkline/core/format/dates";
 import { pollEntrySchema } from "@chalkline/core/schemas/rankings";
-import { getSeasonOfDate } from "@chalkline/core/games/sports";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -24,7 +23,6 @@ import { useToday } from "@/hooks/useClock";
 import { useDraft } from "@/hooks/useDraft";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useSport } from "@/hooks/useSport";
-import { useTeams } from "@/hooks/useTeams";
 import { usePublishPollMutation } from "@/slices/adminPolls";
 import { useGetRankingsQuery } from "@/slices/rankings";
 import { isApiError } from "@/utils/apiError";
@@ -38,7 +36,6 @@ function PollEntryForm() {
   const [isDateSheetOpen, setDateSheetOpen] = useState(false);
   const [publishPoll, { error, isLoading, reset: resetError }] = usePublishPollMutation();
 
-  const directory = useTeams(sport).query.currentData;
   const latestPoll = useGetRankingsQuery({ sport, system: "poll" }).currentData;
   const draft = useDraft(`poll:${sport}`, {
     title: latestPoll?.pollName ?? "",
@@ -105,9 +102,6 @@ function PollEntryForm() {
               tone="warning"
               message="This date already has a poll. Publishing replaces it."
             />
-          )}
-          {directory && getSeasonOfDate(date) > directory.season && (
-            <Notice message="Fans will see this poll once its season has a game on the schedule." />
           )}
           <TextField
             label="Ranked teams"

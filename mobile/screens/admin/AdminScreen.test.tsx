@@ -27,7 +27,7 @@ function renderSignedIn(Component, { role = "admin", responses = {}, params } = 
   return renderScreen(Component, { fakeApi, params, actions });
 }
 
-test("a fan is refused, and requests no admin data", async () => {
+test("a fan is denied access, and requests no admin data", async () => {
   const { fakeApi } = renderSignedIn(AdminNewsScreen, { role: "fan" });
   await screen.findByText("Admins only");
   expect(fakeApi.requests).toEqual([]);

@@ -3,7 +3,6 @@ import { AdminCardList } from "@/components/admin/AdminCard";
 import { DiscardGuard } from "@/components/admin/DiscardGuard";
 import { withAdminGate } from "@/components/admin/withAdminGate";
 import { FileChooserCard } from "@/components/corrections/FileChooserCard";
-import { formatQuantity } from "@/components/corrections/labels";
 import { UploadCard } from "@/components/corrections/UploadCard";
 import { useUploadQueue } from "@/components/corrections/useUploadQueue";
 import { Button } from "@/components/ui/Button";
@@ -11,6 +10,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { useSport } from "@/hooks/useSport";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 function UploadContent() {
   const [sport, setSport] = useSport();

@@ -7,26 +7,13 @@ import { getX, getY, PLOT_HEIGHT, PLOT_INSET, PLOT_LEFT } from "@/components/gam
 import { ProbabilityCurve } from "@/components/game/chart/ProbabilityCurve";
 import type { PlayPoint } from "@/components/game/chart/probabilityPoints";
 import type { SideColors } from "@/components/game/chart/sideColors";
-import { useScrubbing } from "@/components/game/chart/useScrubbing";
-import { Text, type TextProps } from "@/components/ui/Text";
+import { AxisLabel } from "@/components/ui/AxisLabel";
+import { useScrubbing } from "@/components/ui/useScrubbing";
 import type { GameTeams } from "@/hooks/useGameTeams";
 import { useTheme } from "@/hooks/useTheme";
 
 const LABEL_HEIGHT = 16;
 const INNING_LABEL_WIDTH = 18;
-
-function AxisLabel({ style, ...props }: TextProps) {
-  return (
-    <Text
-      {...props}
-      variant="meta"
-      color="secondary"
-      numberOfLines={1}
-      allowFontScaling={false}
-      style={[styles.label, style]}
-    />
-  );
-}
 
 interface ProbabilityChartProps {
   detail: GameDetail;
@@ -135,12 +122,12 @@ export function ProbabilityChart({
 const styles = StyleSheet.create({
   // "box-only" makes a touch's `locationX` relative to the chart, not to a label.
   chart: { height: PLOT_HEIGHT + LABEL_HEIGHT + 2, pointerEvents: "box-only" },
-  label: { position: "absolute", fontSize: 11, fontWeight: "700", userSelect: "none" },
-  sideLabel: { width: PLOT_LEFT, marginTop: -LABEL_HEIGHT / 2 },
+  sideLabel: { width: PLOT_LEFT, marginTop: -LABEL_HEIGHT / 2, fontWeight: "700" },
   inningLabel: {
     bottom: 0,
     width: INNING_LABEL_WIDTH,
     marginLeft: -INNING_LABEL_WIDTH / 2,
+    fontWeight: "700",
     textAlign: "center",
   },
 });

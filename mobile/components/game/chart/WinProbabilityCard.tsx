@@ -1,10 +1,13 @@
-import { getWinningSide } from "@chalkline/core/games/gameStatus";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ProbabilityChart } from "@/components/game/chart/ProbabilityChart";
-import { describeLowPoint, formatFavorite } from "@/components/game/chart/probabilityLabels";
+import {
+  describePoint,
+  formatFavorite,
+  summarizeGame,
+} from "@/components/game/chart/probabilityLabels";
 import { listPlayPoints, type PlayPoint } from "@/components/game/chart/probabilityPoints";
 import { chooseSideColors, type SideColors } from "@/components/game/chart/sideColors";
 import { formatHalfInning, formatPlayScore } from "@/components/game/plays/playLabels";
@@ -14,20 +17,10 @@ import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { GameTeams } from "@/hooks/useGameTeams";
 import { useTheme } from "@/hooks/useTheme";
 import { joinDetails } from "@/utils/joinDetails";
-
-function summarizeGame(detail: GameDetail, points: PlayPoint[], teams: GameTeams): string | null {
-  const { game, live, pregameHomeWinProbability } = detail;
-  const probabilities = points.map((point) => point.homeWinProbability);
-  const winner = getWinningSide(game);
-  if (winner && points.length > 0) {
-    return describeLowPoint(winner, [pregameHomeWinProbability ?? 0.5, ...probabilities], teams);
-  }
-  const probability = live?.homeWinProbability ?? probabilities.at(-1);
-  return probability === undefined ? null : formatFavorite(probability, teams);
-}
 
 function ProbabilityBar({ homeShare, sideColors }: { homeShare: number; sideColors: SideColors }) {
   return (
@@ -62,9 +55,10 @@ export function WinProbabilityCard({ detail, teams }: { detail: GameDetail; team
   const [selectedPlayId, setSelectedPlayId] = useState<string>();
   const points = listPlayPoints(detail);
   const summary = summarizeGame(detail, points, teams);
+  const selectedPoint = points.find(({ play }) => play.id === selectedPlayId);
+  useAnnouncement(selectedPoint && describePoint(selectedPoint, teams));
   if (summary === null) return null;
 
-  const selectedPoint = points.find(({ play }) => play.id === selectedPlayId);
   // Without a selection the card shows the present, which follows the last play.
   const selectedIndex = selectedPoint ? points.indexOf(selectedPoint) : points.length;
   const selectPoint = (point: PlayPoint | undefined) => setSelectedPlayId(point?.play.id);

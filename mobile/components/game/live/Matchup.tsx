@@ -14,6 +14,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { VerifiedCheck } from "@/components/ui/VerifiedCheck";
 import { SPACING } from "@/constants/layout";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 interface MatchupPlayerProps {
   caption: string;
@@ -82,7 +83,7 @@ export function Matchup({
         >
           {pitcher.pitchCount !== null && (
             <Pill
-              label={pitcher.pitchCount === 1 ? "1 pitch" : `${pitcher.pitchCount} pitches`}
+              label={formatQuantity(pitcher.pitchCount, "pitch", "pitches")}
               style={styles.pitchCount}
             />
           )}

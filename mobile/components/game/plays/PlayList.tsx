@@ -24,13 +24,15 @@ export const PlayList = memo(function PlayList({
   pregameProbability,
   ...teams
 }: PlayListProps) {
-  const [filter, setFilter] = useState<PlayFilter>("all");
+  const [selectedFilter, setFilter] = useState<PlayFilter>("all");
   const swingLabels = new Map(
     listTopTurningPoints(pregameProbability, plays).map((point) => [
       point.play,
       formatSwing(point, teams),
     ]),
   );
+  // A correction can remove every turning point, and their chip with them.
+  const filter = selectedFilter === "turning" && swingLabels.size === 0 ? "all" : selectedFilter;
   const includesPlay = {
     all: () => true,
     scoring: (play: Play) => play.runsScored > 0,

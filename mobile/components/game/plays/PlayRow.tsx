@@ -12,6 +12,7 @@ import { LinkedNames } from "@/components/recap/LinkedNames";
 import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/layout";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
+import { formatQuantity } from "@/utils/formatQuantity";
 
 function StateAfter({ play: { basesAfter, outsAfter } }: { play: Play }) {
   const styles = useStyles();
@@ -64,7 +65,7 @@ export const PlayRow = memo(function PlayRow({
             {runsScored > 0 && (
               <View style={styles.runs}>
                 <Text variant="caption" style={styles.runsText}>
-                  {runsScored === 1 ? "1 run" : `${runsScored} runs`}
+                  {formatQuantity(runsScored, "run")}
                 </Text>
                 {scoreLabel !== undefined && <Text variant="caption">{scoreLabel}</Text>}
               </View>

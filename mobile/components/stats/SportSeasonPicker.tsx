@@ -5,7 +5,7 @@ import { SeasonPicker } from "@/components/stats/SeasonPicker";
 import { SportToggle } from "@/components/ui/SportToggle";
 import { SPACING } from "@/constants/layout";
 
-interface BracketToolbarProps {
+interface SportSeasonPickerProps {
   sport: Sport;
   season: number | undefined;
   seasons: number[];
@@ -13,15 +13,15 @@ interface BracketToolbarProps {
   onSeasonChange: (season: number) => void;
 }
 
-export function BracketToolbar({
+export function SportSeasonPicker({
   sport,
   season,
   seasons,
   onSportChange,
   onSeasonChange,
-}: BracketToolbarProps) {
+}: SportSeasonPickerProps) {
   return (
-    <View style={styles.toolbar}>
+    <View style={styles.row}>
       <SportToggle value={sport} onChange={onSportChange} style={styles.toggle} />
       {season !== undefined && (
         <SeasonPicker seasons={seasons} value={season} onSelect={onSeasonChange} />
@@ -31,11 +31,6 @@ export function BracketToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.gap,
-  },
-  toggle: { flex: 1, maxWidth: 360 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  toggle: { flex: 1 },
 });
