@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
+import { memoize } from "es-toolkit";
 
 import { addDays } from "@chalkline/core/format/dates";
 import { getSeasonOfDate } from "@chalkline/core/games/sports";
@@ -58,8 +59,13 @@ export function createPreviousCalendar(calendar: Calendar): Calendar {
   return { ...calendar, season, isCurrentSeason: false, ...buildPostseasonDates(regionalDate) };
 }
 
+/** `dayjs.tz` is slow, and thousands of games share a few dates. */
+const getDateParser = memoize((timeZone: string) =>
+  memoize((date: string) => dayjs.tz(date, timeZone)),
+);
+
 export function getMidnight(date: string, timeZone: string): Date {
-  return dayjs.tz(date, timeZone).toDate();
+  return getDateParser(timeZone)(date).toDate();
 }
 
 /** Returns the time `minuteCount` minutes into `date`, rounded down to five minutes. */
