@@ -3,7 +3,7 @@ import { median } from "es-toolkit";
 import { groupConnectedGames, groupGames, haveCommonTeam, listTeamIds } from "./gameGroups";
 import type { ScheduleGame } from "./scheduleGame";
 
-const MAX_TOURNAMENT_WEEK_COUNT = 3;
+export const MAX_TOURNAMENT_WEEK_COUNT = 3;
 const SEMIFINALIST_COUNT = 4;
 const MIN_OPENING_ROUND_GAME_COUNT = 3;
 /** A series lists its second game within this many days of its first. */

@@ -3,13 +3,18 @@ import { isNationalStage, type NationalStage } from "../games/stages";
 import { REGIONAL_TEAM_COUNT, WORLD_SERIES_TEAM_COUNT } from "../tournaments/formats";
 import { estimateRegionalWeek } from "./calendar";
 import { groupConnectedGames, groupGames, listTeamIds, type GameGroup } from "./gameGroups";
-import type { ConferenceIds, ScheduleGame } from "./scheduleGame";
+import type { League, ScheduleGame } from "./scheduleGame";
 
 const NEXT_STAGES = {
   regional: "super_regional",
   super_regional: "world_series",
   world_series: "world_series",
 } as const;
+
+/** A schedule with fewer games does not show when its regionals are due. */
+const MIN_SEASON_GAME_COUNT = 1000;
+/** One mistaken source's games are connected through its team, so they make one site. */
+const MIN_EARLY_ROUND_SITE_COUNT = 4;
 
 /** One week of the national tournament. */
 export interface NationalRound {
@@ -37,13 +42,29 @@ function inferFirstStage(games: ScheduleGame[]): NationalStage {
 }
 
 /**
- * Splits the national tournament into rounds. It begins in the first week whose postseason games
- * are mostly between conferences. An unmarked game between two teams of its field belongs to it.
+ * Whether a week's `markedGames` state a round or are mostly between conferences. Before the
+ * regionals are due, they must also be at several sites.
  */
+function opensTournament(markedGames: ScheduleGame[], isEarly: boolean): boolean {
+  const nationalGames = markedGames.filter(
+    (game) => game.reportedStage !== null || game.conferenceId === null,
+  );
+  if (isEarly && groupConnectedGames(nationalGames).length < MIN_EARLY_ROUND_SITE_COUNT) {
+    return false;
+  }
+  return (
+    markedGames.some((game) => game.reportedStage !== null) ||
+    nationalGames.length > markedGames.length / 2
+  );
+}
+
+/** Splits the national tournament into rounds, with the unmarked games between teams of its field. */
 export function findNationalRounds(
   schedule: ScheduleGame[],
-  conferenceIds: ConferenceIds,
+  { sport, conferenceIds }: League,
 ): NationalRound[] {
+  const dueWeek =
+    schedule.length < MIN_SEASON_GAME_COUNT ? -Infinity : estimateRegionalWeek(schedule, sport);
   const rounds: NationalRound[] = [];
   const fieldTeamIds = new Set<string>();
   for (const weekGames of groupGames(schedule, getRoundWeek)) {
@@ -52,9 +73,8 @@ export function findNationalRounds(
     );
     const reportedStage = markedGames.map((game) => game.reportedStage).find(isNationalStage);
     const previousStage = rounds.at(-1)?.stage;
-    const interconferenceCount = markedGames.filter((game) => game.conferenceId === null).length;
-    if (!previousStage && !reportedStage && interconferenceCount <= markedGames.length / 2)
-      continue;
+    const isEarly = getRoundWeek(weekGames[0]) < dueWeek;
+    if (!previousStage && !opensTournament(markedGames, isEarly)) continue;
 
     for (const teamId of listTeamIds(markedGames)) fieldTeamIds.add(teamId);
     const [firstGame, ...otherGames] = weekGames.filter(

@@ -47,6 +47,15 @@ describe.skipIf(!hasSharedFiles)("unlabelled 2025 baseball", () => {
     expect(Math.min(recall, precision)).toBeGreaterThanOrEqual(minimum);
   });
 
+  test("a postseason mark on one February game between conferences makes no tournament", () => {
+    const { id } = season.games.find((game) => game.date === "2025-02-26" && game.awayId === "lsu");
+    const markedGames = season.games.map((game) =>
+      game.id === id ? { ...game, reportedPostseason: true } : game,
+    );
+    const inferredGames = inferWithAnswers({ ...season, games: markedGames });
+    expect(inferredGames.find((game) => game.id === id).stage).toBe("regular");
+  });
+
   test("70% of neutral games are found, and 90% of those claimed are right", () => {
     const { recall, precision } = measureLabel(
       games,

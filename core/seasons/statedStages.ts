@@ -20,7 +20,7 @@ export function applyStatedStages(schedule: ScheduleGame[], league: League): Sch
   const regionals = sites.filter(({ stage }) => stage === "regional");
   if (regionals.length === 0 && openers.length === 0) return schedule;
 
-  const rounds = findNationalRounds(schedule, league.conferenceIds);
+  const rounds = findNationalRounds(schedule, league);
   const regionalWeek = findRegionalWeek(rounds, schedule, league.sport);
   const isInStatedRegional = (game: ScheduleGame) =>
     game.week >= regionalWeek && regionals.some(({ teamIds }) => isAmongTeams(game, teamIds));

@@ -1,4 +1,4 @@
-import { groupBy, mapValues, once, uniq } from "es-toolkit";
+import { groupBy, mapValues, once, pick, uniq } from "es-toolkit";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
@@ -12,6 +12,7 @@ import {
   removeResult,
 } from "../../test/support/unlabelledSeasons";
 import { isNationalStage } from "../games/stages";
+import { hasTeam } from "../seasons/gameGroups";
 import { findWinnerId } from "./bracketGames";
 import { findClinchedPrize } from "./describeStakes";
 import { listSites } from "./progress";
@@ -52,6 +53,23 @@ function listClaims(tournament) {
 
 describe.skipIf(!hasSharedFiles)("2025 baseball, marked only as postseason", () => {
   const readField = () => readSharedCsv("published/baseball-2025-field.csv");
+
+  test.each([
+    ["2025-02-26", { reportedPostseason: true }],
+    ["2025-02-26", { reportedStage: "world_series" }],
+    ["2025-05-23", { reportedStage: "regional" }],
+  ])("is unchanged by one game on %s that is mislabelled with %o", (date, labels) => {
+    const { games, league } = readBaseball2025();
+    const mislabelledGame = games.find((game) => game.date === date && hasTeam(game, "lsu"));
+    Object.assign(mislabelledGame, labels);
+    const listOtherGames = (tournament) =>
+      tournament.games
+        .filter(({ id }) => id !== mislabelledGame.id)
+        .map((game) => pick(game, ["id", "stage", "neutral", "bracketNodeId"]));
+    expect(listOtherGames(inferTournament(games, league))).toEqual(
+      listOtherGames(loadBaseball2025().tournament),
+    );
+  });
 
   test("has the published regionals, each hosted by its top seed", () => {
     const expectedSites = Object.values(groupBy(readField(), (row) => row.regional)).map((rows) => [
