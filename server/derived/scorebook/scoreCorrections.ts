@@ -1,14 +1,12 @@
-import { hasOppositeSides, swapRuns } from "@chalkline/core/games/updates/swapSides";
-
-import type { GameChange } from "../../ingest/games/gameChange";
+import { alignSides, type GameChange } from "../../ingest/games/gameChange";
 import { upsertRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 
-function correctsFinalScore({ previous, current }: GameChange): boolean {
+function correctsFinalScore(change: GameChange): boolean {
+  const { previous, current } = alignSides(change);
   if (previous?.status !== "final" || current.status !== "final") return false;
-  const before = hasOppositeSides(previous, current) ? swapRuns(previous) : previous;
-  return before.homeRuns !== current.homeRuns || before.awayRuns !== current.awayRuns;
+  return previous.homeRuns !== current.homeRuns || previous.awayRuns !== current.awayRuns;
 }
 
 export function recordScoreCorrections(

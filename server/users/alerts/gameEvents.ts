@@ -4,7 +4,7 @@ import { z } from "zod";
 import { getWinningSide } from "@chalkline/core/games/gameStatus";
 import { gameSchema, sideSchema, type Side } from "@chalkline/core/schemas/games";
 
-import type { GameChange } from "../../ingest/games/gameChange";
+import { alignSides, type GameChange } from "../../ingest/games/gameChange";
 
 const MAX_EVENT_AGE_MINUTES = 15;
 /** Counted from midnight UTC on a game's date: a night game in Honolulu has ended by then. */
@@ -73,9 +73,10 @@ function listEventTypes(change: GameChange, now: Date): GameEvent["type"][] {
 
 /** Lists what `change` means to followers. Imported history and stale updates yield nothing. */
 export function listGameEvents(change: GameChange, now: Date): GameEvent[] {
-  return listEventTypes(change, now).map((type) => ({
+  const alignedChange = alignSides(change);
+  return listEventTypes(alignedChange, now).map((type) => ({
     type,
     game: gameSchema.parse(change.current),
-    scoringSides: listScoringSides(change),
+    scoringSides: listScoringSides(alignedChange),
   }));
 }

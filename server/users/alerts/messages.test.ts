@@ -12,6 +12,11 @@ const UC_DAVIS = { targetType: "team", targetId: "baseball-uc-davis" };
 const FIRST_PITCH = { inning: 1, half: "top", homeRuns: 0, awayRuns: 0 };
 const FIFTH_INNING = { inning: 5, half: "bottom", homeRuns: 0, awayRuns: 0 };
 const FINAL = { status: "final", inning: 9, homeRuns: 5, awayRuns: 2 };
+const REVERSED_SIDES = {
+  sourceId: buildSnapshot({ date: TODAY }).sourceId,
+  home: "uc-davis",
+  away: "texas",
+};
 const BATTING_LINE = {
   side: "home",
   type: "bat",
@@ -127,6 +132,19 @@ test("announces a correction that changes the winner", async () => {
     title: "Score corrected · Final: UC Davis 6, Texas 5",
     body: "Baseball · UC Davis wins.",
   });
+});
+
+test("announces no correction when a source only reverses home and away", async () => {
+  await postStates(FINAL, { ...FINAL, ...REVERSED_SIDES, homeRuns: 2, awayRuns: 5 });
+  expect(await listKinds()).toEqual(["final"]);
+});
+
+test("announces no run when a source only reverses home and away", async () => {
+  await postStates(
+    { ...FIFTH_INNING, homeRuns: 2 },
+    { ...FIFTH_INNING, ...REVERSED_SIDES, awayRuns: 2 },
+  );
+  expect(await listKinds()).toEqual([]);
 });
 
 test("announces no correction of a result that was never announced", async () => {
