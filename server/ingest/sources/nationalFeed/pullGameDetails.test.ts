@@ -41,7 +41,10 @@ test("stores a live game's state, line score, box score and plays", async ({ sou
   });
 });
 
-test("keeps the last good box score when the source answers 502", async ({ source, feed }) => {
+test("keeps the last good box score when the source responds with 502", async ({
+  source,
+  feed,
+}) => {
   feed.setScoreboard([LIVE_ROW]);
   setDetails(source, LIVE_CONTEST);
   await feed.startServer();
@@ -122,6 +125,19 @@ test("stores the box score and network while the plays fail", async ({ source, f
   await feed.startServer();
 
   await feed.poll(feed.getGameDetail).toMatchObject({ game: { network: "ESPNU" }, box: [{}, {}] });
+});
+
+test.for([
+  ["has an unexpected shape", { periods: "none" }],
+  ["exceeds a limit", buildPlaysReply([{ ...PLAYS[0], text: "x".repeat(200_000) }])],
+])("stores the box score when the play list %s", async ([, response], { source, feed }) => {
+  feed.setScoreboard([FINAL_ROW]);
+  setDetails(source);
+  source.setReply(`${GAME_PATH}/play-by-play`, response);
+  await feed.startServer();
+
+  await feed.poll(async () => (await feed.getHealth()).lastError).toMatch(/game 7000001/);
+  expect(await feed.getGameDetail()).toMatchObject({ box: [{}, {}], plays: [] });
 });
 
 test("requests no lists for a game that has only a score", async ({ source, feed }) => {

@@ -9,8 +9,8 @@ import { readPlays } from "./plays";
 
 type GameDetails = Omit<GameUpdate, "sport" | "date" | "home" | "away" | "updatedAt">;
 
-/** The replies of a game's two list routes. Each is absent where the source has none. */
-interface DetailReplies {
+/** The responses of a game's two list routes. Each is absent where the source has none. */
+export interface ListResponses {
   boxScore?: unknown;
   plays?: unknown;
 }
@@ -22,15 +22,15 @@ function findPeriod(state: GameState, inningCount: number, lastPlay: PlayUpdate 
   return { inning, half: state.half ?? (lastPlay?.inning === inning ? lastPlay?.half : null) };
 }
 
-/** Combines a game's replies. The contest's score is trusted, and figures that contradict it are left out. */
-export function readGameDetails(contest: Contest, replies: DetailReplies): GameDetails {
+/** Combines a game's responses. The contest's score is trusted, and figures that contradict it are left out. */
+export function readGameDetails(contest: Contest, responses: ListResponses): GameDetails {
   const { state, situation, venue } = contest;
   const summary = { ...state, ...situation, venue };
   if (state.homeRuns == null || state.awayRuns == null) return summary;
 
   const score: Score = { home: state.homeRuns, away: state.awayRuns };
-  const plays = replies.plays ? readPlays(replies.plays, score) : [];
-  const boxScore = replies.boxScore ? readBoxScore(replies.boxScore, score) : null;
+  const plays = responses.plays ? readPlays(responses.plays, score) : [];
+  const boxScore = responses.boxScore ? readBoxScore(responses.boxScore, score) : null;
   const lineScore = reconcileLineScore(contest.lineScore, plays, score);
   const inningCount = (lineScore ?? contest.lineScore).away.innings.length;
   const period = findPeriod(state, inningCount, plays.at(-1));
