@@ -63,6 +63,37 @@ async function addMemberships(database: Kysely<unknown>): Promise<void> {
   `.execute(database);
 }
 
+/** The slugs of names such as "TBA" and "Winner of Game 3". */
+const PLACEHOLDER_SLUG =
+  "(^|-)t-?b-?[ad](-|$)|^to-be-(announced|determined|decided)|^bye$|^(winner|loser)-(of|game|g?[0-9]+)(-|$)|[0-9]-(winner|loser)$";
+
+/**
+ * Until this migration, a placeholder name created a team. A game against one stays if it has a run,
+ * a box score, plays or a correction. Migration 019 recalculates the seasons.
+ */
+async function removePlaceholderTeams(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create temporary table placeholder_teams on commit drop as
+    select id from teams where not division_one and slug ~ ${sql.lit(PLACEHOLDER_SLUG)};
+
+    delete from games
+    where (home_id in (table placeholder_teams) or away_id in (table placeholder_teams))
+      and coalesce(home_runs, 0) = 0 and coalesce(away_runs, 0) = 0
+      and not exists (select from box_lines where game_id = games.id)
+      and not exists (select from game_plays where game_id = games.id)
+      and not exists (select from correction_history where game_id = games.id);
+
+    with deleted as (
+      delete from teams
+      where id in (table placeholder_teams)
+        and not exists (select from games where teams.id in (home_id, away_id))
+        and not exists (select from roster_entries where team_id = teams.id)
+      returning id
+    )
+    delete from follows where target_type = 'team' and target_id in (table deleted);
+  `.execute(database);
+}
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     alter table conferences add column other_slugs text[] not null default '{}';
@@ -81,6 +112,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   `.execute(database);
   await addConferenceNames(database);
   await removeFalseConferences(database);
+  await removePlaceholderTeams(database);
   await addNewTeams(database);
   await addMemberships(database);
 }
