@@ -3,6 +3,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { buildBatter } from "../../../test/support/recaps";
 import { postFinals } from "../../../test/support/results";
 import { startTestServer } from "../../../test/support/testServer";
+import { renamePlayer } from "../../ingest/players/renamePlayer";
+import { runTransaction } from "../../platform/database/transaction";
 
 const GAME = { date: "2025-03-08" };
 
@@ -58,4 +60,12 @@ test("the preview stays the same once the game and later ones are played", async
   const box = buildHomerBox("Sam Doe", 3);
   await postFinals(server, { ...GAME, awayRuns: 20, box }, { date: "2025-05-01", box });
   expect(await getPreview()).toEqual(preview);
+});
+
+test("a leader's new name reaches a cached preview", async () => {
+  const { playerId } = (await getPreview()).home.leaders[0];
+  await runTransaction(server.context, (transaction) =>
+    renamePlayer(transaction, playerId, "Albert Roe"),
+  );
+  expect((await getPreview()).home.leaders[0].name).toBe("Albert Roe");
 });

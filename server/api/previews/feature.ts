@@ -2,12 +2,14 @@ import { SPORTS } from "@chalkline/core/games/sports";
 import { idParamsSchema } from "@chalkline/core/schemas/common";
 import { gamePreviewSchema } from "@chalkline/core/schemas/preview";
 
-import { listSeasonTopics } from "../../catalog/seasons/seasons";
+import { listStatsTopics } from "../../derived/stats/queries";
+import { redirectMergedGames } from "../../ingest/games/mergedGames";
 import type { Feature } from "../../platform/feature";
 import { loadGamePreview } from "./gamePreview";
 
 export const previewsFeature: Feature = {
   registerRoutes(routes, { cache, database }) {
+    redirectMergedGames(routes, database);
     routes.get(
       "/games/:id/preview",
       {
@@ -19,7 +21,7 @@ export const previewsFeature: Feature = {
         },
       },
       ({ params }, reply) =>
-        cache.sendResponse(reply, [`game:${params.id}`, ...SPORTS.flatMap(listSeasonTopics)], () =>
+        cache.sendResponse(reply, [`game:${params.id}`, ...SPORTS.flatMap(listStatsTopics)], () =>
           loadGamePreview(database, params.id),
         ),
     );

@@ -12,6 +12,7 @@ import {
 import { summarizeTournament } from "@chalkline/core/tournaments/progress";
 
 import { listSeasonTopics, resolveSeason } from "../../catalog/seasons/seasons";
+import { redirectMappedTeams } from "../../ingest/corrections/mappedTeams";
 import type { ServerContext } from "../../platform/context";
 import type { Topic } from "../../platform/database/topics";
 import type { Routes } from "../../platform/http/routes";
@@ -60,6 +61,7 @@ function listTopics(sport: Sport): Topic[] {
 
 export function registerTournamentRoutes(routes: Routes, context: ServerContext): void {
   const { cache, database } = context;
+  redirectMappedTeams(routes, context);
 
   routes.get("/bracket", { schema: SCHEMAS.bracket }, ({ query }, reply) =>
     cache.sendResponse(reply, listTopics(query.sport), async () =>

@@ -20,12 +20,12 @@ export function listOverriddenGames(database: Database, sport: Sport): Promise<G
 export async function listVoidedGames(database: Database, sport: Sport): Promise<Game[]> {
   const rows = await database
     .selectFrom("voidedGames")
-    .select("game")
+    .select(["game", "homeId", "awayId"])
     .where("sport", "=", sport)
     .orderBy("voidedAt", "desc")
     .orderBy("date", "desc")
     .execute();
-  return rows.map((row) => row.game);
+  return rows.map(({ game, ...teamIds }) => ({ ...game, ...teamIds }));
 }
 
 async function findStoredGame(database: Database, gameId: string) {
@@ -41,12 +41,12 @@ async function findStoredGame(database: Database, gameId: string) {
 }
 
 async function loadVoidedGame(database: Database, gameId: string) {
-  const row = await database
+  const { game, voidedAt, ...teamIds } = await database
     .selectFrom("voidedGames")
-    .select(["game", "voidedAt"])
+    .select(["game", "voidedAt", "homeId", "awayId"])
     .where("id", "=", gameId)
     .executeTakeFirstOrThrow(() => createNotFoundError("game"));
-  return { ...row, heldFields: null };
+  return { game: { ...game, ...teamIds }, heldFields: null, voidedAt };
 }
 
 export async function loadAdminGame(database: Database, gameId: string): Promise<AdminGame> {

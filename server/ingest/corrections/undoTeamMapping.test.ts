@@ -21,13 +21,16 @@ async function listRosterNames(teamId) {
 }
 
 describe("a mapping", () => {
-  test("redirects the name's address to the team, with its query", async () => {
+  test.each(["", "/postseason"])("redirects /teams/:id%s, with its query", async (suffix) => {
     await postUnknownName();
     await mapName();
-    const response = await fetch(`${feed.server.url}/teams/${getUnknownId()}?season=2025`, {
-      redirect: "manual",
-    });
-    expect(response.headers.get("location")).toBe("/teams/baseball-texas?season=2025");
+    const response = await fetch(
+      `${feed.server.url}/teams/${getUnknownId()}${suffix}?season=2025`,
+      {
+        redirect: "manual",
+      },
+    );
+    expect(response.headers.get("location")).toBe(`/teams/baseball-texas${suffix}?season=2025`);
   });
 
   test("redirects a merged game's address to the game that was kept", async () => {
@@ -35,6 +38,21 @@ describe("a mapping", () => {
     const removed = await postUnknownName();
     await mapName();
     expect((await feed.getGame(removed)).id).toBe(kept.gameId);
+  });
+
+  test("redirects a merged game's preview", async () => {
+    const kept = await feed.postGame(FINAL);
+    const removed = await postUnknownName();
+    await mapName();
+    const { url } = await fetch(`${feed.server.url}/games/${removed.gameId}/preview`);
+    expect(url).toBe(`${feed.server.url}/games/${kept.gameId}/preview`);
+  });
+
+  test("names the team in the name's voided games", async () => {
+    const voided = await postUnknownName();
+    await admin.voidGame(voided);
+    await mapName();
+    expect((await admin.getJson(`/games/${voided.gameId}`)).game.homeId).toBe("baseball-texas");
   });
 
   test("is listed until it is undone", async () => {
