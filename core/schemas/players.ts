@@ -30,6 +30,10 @@ function createSeasonLineSchema<const Key extends string>(keys: Key[]) {
       .record(z.string(), z.int())
       .optional()
       .describe("For each figure that covers fewer than `G` games, how many it covers."),
+    partialBoxCount: z
+      .int()
+      .optional()
+      .describe("How many of the `G` box scores stop before their games did."),
   });
 }
 
@@ -94,6 +98,7 @@ const gameLogEntrySchema = z.object({
   pitching: pitchingStatsSchema.nullable(),
   decision: decisionSchema.nullable(),
   fielding: fieldingStatsSchema.nullable(),
+  isBoxPartial: z.boolean().optional().describe("True if the lines stop before the game did."),
 });
 export type GameLogEntry = z.infer<typeof gameLogEntrySchema>;
 

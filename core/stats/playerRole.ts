@@ -27,12 +27,20 @@ export function hasPlayed(lines: SeasonLines, category: StatCategory): boolean {
   return [countPlateAppearances(batting), batting.R, batting.SB, batting.CS].some(Boolean);
 }
 
+function countGames({ batting, pitching }: SeasonStats): number {
+  return Math.max(batting.G, pitching.G);
+}
+
+/** The latest season with a game, else the latest. `seasons` are newest first. */
+export function findDefaultSeason(seasons: SeasonStats[]): number | undefined {
+  return (seasons.find((line) => countGames(line) > 0) ?? seasons[0])?.season;
+}
+
 /** The line of `season`. A player who transferred has several, and this one has the most games. */
 export function findMainLine(
   seasons: SeasonStats[],
   season: number | undefined,
 ): SeasonStats | undefined {
-  const countGames = ({ batting, pitching }: SeasonStats) => Math.max(batting.G, pitching.G);
   return seasons
     .filter((line) => line.season === season)
     .sort((first, second) => countGames(second) - countGames(first))[0];

@@ -12,6 +12,11 @@ export function getPartialGameCount(line: SeasonLine, key: string): number | und
   return line.gameCounts?.[key === "W-L" ? "W" : key];
 }
 
+/** Whether the figure `key` lacks a game of `line`, or part of one. */
+export function isPartialFigure(line: SeasonLine, key: string): boolean {
+  return line.partialBoxCount !== undefined || getPartialGameCount(line, key) !== undefined;
+}
+
 export function markPartial(text: string, isPartial: boolean): string {
   return isPartial ? `${text}*` : text;
 }
@@ -24,6 +29,6 @@ function formatDecisions(line: SeasonLine): string {
 /** Formats a figure of `line`, or "W-L", with a star if a game lacks it or `isBoxMissing`. */
 export function formatFigure(line: SeasonLine, key: string, isBoxMissing = false): string {
   const text = key === "W-L" ? formatDecisions(line) : formatStat(key, getFigure(line, key));
-  const isPartial = isBoxMissing || getPartialGameCount(line, key) !== undefined;
+  const isPartial = isBoxMissing || isPartialFigure(line, key);
   return markPartial(text, isPartial && text !== MISSING_FIGURE);
 }

@@ -29,6 +29,22 @@ export interface TeamGame {
   lines: PlayerAppearance[];
 }
 
+/** Adds `partialBoxCount` to a team's `seasonLines`, or with `playerId` to one player's. */
+function markPartialBoxes(seasonLines: SeasonLines, games: TeamGame[], playerId?: string) {
+  function markLine<Line>(seasonLine: Line, type: Appearance["type"]): Line {
+    const isIncluded = (line: PlayerAppearance) =>
+      line.type === type && (playerId === undefined || line.playerId === playerId);
+    const partialGames = games.filter((game) => game.isBoxPartial && game.lines.some(isIncluded));
+    if (partialGames.length === 0) return seasonLine;
+    return { ...seasonLine, partialBoxCount: partialGames.length };
+  }
+  return {
+    batting: markLine(seasonLines.batting, "bat"),
+    pitching: markLine(seasonLines.pitching, "pitch"),
+    fielding: markLine(seasonLines.fielding, "field"),
+  };
+}
+
 export function calculatePlayerLines(games: TeamGame[], sport: Sport) {
   const linesByPlayer = groupBy(
     games.flatMap((game) => game.lines),
@@ -36,7 +52,7 @@ export function calculatePlayerLines(games: TeamGame[], sport: Sport) {
   );
   return Object.entries(linesByPlayer).map(([playerId, lines]) => ({
     playerId,
-    ...calculateSeasonLines(lines, sport),
+    ...markPartialBoxes(calculateSeasonLines(lines, sport), games, playerId),
   }));
 }
 
@@ -57,11 +73,12 @@ function sumStaff(game: TeamGame): PitchingGameLine {
 
 /** A game in which any line lacks a figure counts as lacking it. */
 export function calculateTeamTotals(games: TeamGame[], sport: Sport): SeasonLines {
-  return {
+  const totals = {
     batting: calculateSeasonBatting(games.map((game) => sumGame(game, "bat"))),
     pitching: calculateSeasonPitching(games.map(sumStaff), sport),
     fielding: calculateSeasonFielding(games.map((game) => sumGame(game, "field"))),
   };
+  return markPartialBoxes(totals, games);
 }
 
 /** `games` are in playing order. */

@@ -19,6 +19,7 @@ export async function loadGameLog(database: Database, playerId: string): Promise
     .select(PLAYING_ORDER_FIELDS)
     .select(["id as gameId", "season", "status", "homeRuns", "awayRuns"])
     .select(["neutral", "hostBatsFirst"])
+    .select(sql<boolean>`id in (select game_id from partial_boxes)`.as("isBoxPartial"))
     .where("id", "=", sql<string>`any(${Object.keys(linesByGameId)})`)
     .where("status", "in", ["live", "final"])
     .where("stage", "!=", "exhibition")
@@ -48,6 +49,7 @@ export async function loadGameLog(database: Database, playerId: string): Promise
         pitching: findLine("pitch")?.stats ?? null,
         fielding: findLine("field")?.stats ?? null,
         decision: findLine("pitch")?.decision ?? null,
+        ...(game.isBoxPartial && { isBoxPartial: true }),
       };
     });
 }

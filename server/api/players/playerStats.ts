@@ -1,10 +1,10 @@
 import { comparePlayingOrder, PLAYING_ORDER_FIELDS } from "@chalkline/core/games/playingOrder";
 import { isCountedFinal } from "@chalkline/core/games/results";
 import { getTeamSport } from "@chalkline/core/games/sports";
-import { getHostId } from "@chalkline/core/games/stages";
+import { getSite } from "@chalkline/core/rankings/sites";
 import type { PlayerStats, Splits } from "@chalkline/core/schemas/playerStats";
-import { findMainLine } from "@chalkline/core/stats/playerRole";
-import { calculateSplits, type SplitAppearance } from "@chalkline/core/stats/splits";
+import { findDefaultSeason, findMainLine } from "@chalkline/core/stats/playerRole";
+import { calculateSplits } from "@chalkline/core/stats/splits";
 
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import { selectSeasonTeams } from "../../catalog/teams/seasonTeams";
@@ -17,11 +17,6 @@ import { findSeasons } from "./queries";
 interface TeamPlayer {
   playerId: string;
   teamId: string;
-}
-
-function getSite(hostId: string | null, teamId: string): SplitAppearance["site"] {
-  if (hostId === null) return "neutral";
-  return hostId === teamId ? "home" : "away";
 }
 
 async function loadSplits(
@@ -40,7 +35,7 @@ async function loadSplits(
     .execute();
   const finals = schedule.filter(isCountedFinal).sort(comparePlayingOrder);
   const lines = (await loadTeamGames(database, finals, player)).flatMap((game) => {
-    const site = getSite(getHostId(game), teamId);
+    const site = getSite(game, teamId);
     return game.lines.map((line) => ({ site, conferenceGame: game.conferenceGame, ...line }));
   });
   return calculateSplits(lines, sport);
@@ -66,7 +61,7 @@ export async function loadPlayerStats(
   requestedSeason: number | undefined,
 ): Promise<PlayerStats> {
   const seasons = await findSeasons(database, playerId);
-  const line = findMainLine(seasons, requestedSeason ?? seasons[0]?.season);
+  const line = findMainLine(seasons, requestedSeason ?? findDefaultSeason(seasons));
   if (!line) throw createNotFoundError(seasons.length > 0 ? "season" : "player");
 
   const { season, teamId } = line;

@@ -94,3 +94,30 @@ test("one page spans a career at two schools, newest season first", async () => 
 test("an unknown player is a 404", async () => {
   expect((await server.request("GET", "/players/nobody")).status).toBe(404);
 });
+
+test("a live game leaves the game log once it is stated to be an exhibition", async () => {
+  const game = { status: "live", box: [buildLine("bat", { AB: 1 })] };
+  await postFinals(server, game);
+  await getDoe();
+  await postFinals(server, { ...game, stage: "exhibition" });
+  expect((await getDoe()).gameLog).toEqual([]);
+});
+
+test("stats default to the latest season with a game, not to a fall roster's", async () => {
+  const box = [buildLine("bat", { AB: 4 })];
+  await postFinals(server, { box }, { date: "2025-10-04", box });
+  const { player } = await getDoe();
+  expect((await server.getJson(`/players/${player.id}/stats`)).season).toBe(2025);
+});
+
+test("a season line counts the box scores that stop before their games did", async () => {
+  await postFinals(server, { status: "live", inning: 4, box: [buildLine("bat", { AB: 2 })] });
+  await postFinals(server, {}, { date: "2025-03-02", box: [buildLine("bat", { AB: 4 })] });
+  expect((await getDoe()).seasons[0].batting).toMatchObject({ G: 2, AB: 6, partialBoxCount: 1 });
+});
+
+test("the game log marks a box score that stops before its game did", async () => {
+  await postFinals(server, { status: "live", inning: 4, box: [buildLine("bat", { AB: 2 })] });
+  await postFinals(server, {});
+  expect((await getDoe()).gameLog).toMatchObject([{ isBoxPartial: true }]);
+});

@@ -12,6 +12,7 @@ const GAME_LOG_FIELDS = [
   "status",
   "startTime",
   "gameNumber",
+  "stage",
   "neutral",
   "homeRuns",
   "awayRuns",
