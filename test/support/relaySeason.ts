@@ -4,17 +4,10 @@ import { gunzipSync } from "node:zlib";
 
 import { parse } from "csv-parse/sync";
 import { groupBy, uniqBy } from "es-toolkit";
-import { sql } from "kysely";
 
-import { buildDatabaseUrl } from "../../dev/server/localDatabase";
-import { runPullCommand } from "./adminCommand";
-import { cloneTemplateDatabase } from "./database";
 import { buildScoreboardReply, buildScoreboardRow, buildScoreboardTeam } from "./ncaaApiReplies";
 import { getScoreboardPath, SOFTBALL_RPI_PATH, startNcaaApiServer } from "./ncaaApiServer";
 import { getSharedPath } from "./sharedFiles";
-import { startTestServer } from "./testServer";
-
-export const RELAY_SEASON_TIMEOUT_MS = 900_000;
 
 const SAVED_SCOREBOARD_DAYS = ["05-07", "05-16"];
 const SAVED_PLAYS_GAME_ID = "6542954";
@@ -68,19 +61,4 @@ export async function startRelaySource() {
     readRelayJson(`kansas-plays-${SAVED_PLAYS_GAME_ID}.json`),
   );
   return source;
-}
-
-async function pullRelaySeason({ database }) {
-  const { rows } = await sql`select current_database() as name`.execute(database);
-  const source = await startRelaySource();
-  const { exitCode, stderr } = await runPullCommand(buildDatabaseUrl(rows[0].name), source);
-  await source.stop();
-  if (exitCode !== 0) throw new Error(`The pull command failed:\n${stderr}`);
-}
-
-/** Starts a server on a copy of the database that the pull command filled. A test run pulls once. */
-export async function startRelaySeasonServer() {
-  const database = await cloneTemplateDatabase("relay", pullRelaySeason);
-  const server = await startTestServer({ settings: { DATABASE_URL: database.url } });
-  return { ...server, stop: () => server.stop().finally(database.drop) };
 }
