@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
 import { isEqual, keyBy } from "es-toolkit";
 import type { Insertable } from "kysely";
 
@@ -71,6 +73,8 @@ export async function refreshRecaps(
   const delayedJobs = [];
 
   for (const final of await loadRecapInputs(database, gameIds)) {
+    // A batch can hold hundreds of games, which must not delay requests.
+    await yieldToEventLoop();
     const { gameId } = final;
     const stored = storedByGame[gameId];
     const basis = buildRecapBasis(final);
