@@ -6,7 +6,7 @@ import type { SeasonLine } from "@chalkline/core/schemas/players";
 import type { PlayerStats } from "@chalkline/core/schemas/playerStats";
 import { COMPARED_KEYS, compareFigures } from "@chalkline/core/stats/compareLines";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
-import { formatFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigures";
+import { formatFigure, isPartialFigure } from "@chalkline/core/stats/seasonFigures";
 import { StyleSheet, View } from "react-native";
 
 import { Footnote, PARTIAL_FIGURE_NOTE } from "@/components/stats/Footnote";
@@ -97,7 +97,7 @@ export function CompareTable({ players, sport, category }: CompareTableProps) {
       {warnings.length > 0 && <Notice tone="warning" message={warnings.join("\n")} />}
       <RowCard>{keys.map(renderRow)}</RowCard>
       {category !== "fielding" && <Footnote>The national rank is under each figure.</Footnote>}
-      {players.some(({ line }) => keys.some((key) => getPartialGameCount(line, key))) && (
+      {players.some(({ line }) => keys.some((key) => isPartialFigure(line, key))) && (
         <Footnote>{PARTIAL_FIGURE_NOTE}</Footnote>
       )}
     </>

@@ -4,6 +4,7 @@ import { describeTeamCoverage } from "@chalkline/core/leaders/coverage";
 import { isLowestFirst } from "@chalkline/core/leaders/leaderStats";
 import type { TeamStats } from "@chalkline/core/schemas/teamStats";
 import { hasPlayed, type StatCategory } from "@chalkline/core/stats/playerRole";
+import { isPartialFigure } from "@chalkline/core/stats/seasonFigures";
 import { sortByFigure } from "@chalkline/core/stats/sortByFigure";
 import { useState } from "react";
 
@@ -62,7 +63,7 @@ export function TeamStatsTable({ stats, sport, category }: TeamStatsTableProps) 
   const totalsRow = { ...rows[0], line: totals[category] };
   const warning = describeTeamCoverage(coverage, category);
   const hasPartialFigure = [...rows, totalsRow].some(({ line }) =>
-    keys.some((key) => line.gameCounts?.[key]),
+    keys.some((key) => isPartialFigure(line, key)),
   );
   return (
     <>

@@ -1,5 +1,6 @@
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
+import { markPartial } from "@chalkline/core/stats/seasonFigures";
 import dayjs from "dayjs";
 import { useState } from "react";
 
@@ -7,6 +8,7 @@ import { buildLink } from "@/app/screenLink";
 import { GAME_LOG_COLUMNS } from "@/components/player/gameLogColumns";
 import { describeEntry, describeOpponent } from "@/components/player/gameLogText";
 import { TwoLineName } from "@/components/player/TwoLineName";
+import { Footnote } from "@/components/stats/Footnote";
 import { Section } from "@/components/stats/Section";
 import { StatTable } from "@/components/ui/StatTable";
 import type { GetTeam } from "@/hooks/useTeams";
@@ -34,7 +36,8 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
   };
 
   function renderName(entry: GameLogEntry) {
-    return <TwoLineName name={describeOpponent(entry, getTeam)} details={describeEntry(entry)} />;
+    const details = markPartial(describeEntry(entry), entry.isBoxPartial === true);
+    return <TwoLineName name={describeOpponent(entry, getTeam)} details={details} />;
   }
 
   return (
@@ -53,6 +56,9 @@ export function GameLog({ entries, season, category, getTeam }: GameLogProps) {
             getRowAction={({ gameId }) => ({ link: buildLink("Game", { gameId }) })}
           />
         ),
+      )}
+      {shownEntries.some((entry) => entry.isBoxPartial) && (
+        <Footnote>* The box score stops before the game did.</Footnote>
       )}
     </Section>
   );

@@ -5,7 +5,11 @@ import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
 import { HEADLINE_KEYS } from "@chalkline/core/stats/headlineKeys";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
-import { formatFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigures";
+import {
+  formatFigure,
+  getPartialGameCount,
+  isPartialFigure,
+} from "@chalkline/core/stats/seasonFigures";
 
 import { PARTIAL_FIGURE_NOTE } from "@/components/stats/Footnote";
 import type { Stat } from "@/components/stats/StatFigure";
@@ -33,6 +37,7 @@ export const SEASON_LINE_KEYS: Record<StatCategory, string[][]> = {
 };
 
 interface SeasonStat extends Stat {
+  isPartial: boolean;
   /** Set if the figure covers only some of the games. */
   gameCount: number | undefined;
 }
@@ -46,6 +51,7 @@ export function formatSeasonStats(
   return keys.map((key) => ({
     label: getStatLabel(key, getTeamSport(stats.teamId)),
     value: formatFigure(stats[category], key, isBoxMissing),
+    isPartial: isPartialFigure(stats[category], key),
     gameCount: getPartialGameCount(stats[category], key),
   }));
 }
@@ -63,8 +69,8 @@ export function listHeadlineStats(
 
 /** The footnote to the starred figures: "ERA, WHIP: 3 of 20 games." Null if there are none. */
 export function describePartialStats(stats: SeasonStat[], totalGameCount: number): string | null {
+  if (!stats.some((stat) => stat.isPartial)) return null;
   const partialStats = stats.filter((stat) => stat.gameCount);
-  if (partialStats.length === 0) return null;
   const notes = [...new Set(partialStats.map((stat) => stat.gameCount))].map((gameCount) => {
     const labels = partialStats
       .filter((stat) => stat.gameCount === gameCount)

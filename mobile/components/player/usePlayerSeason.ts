@@ -1,6 +1,6 @@
 import { getTeamSport } from "@chalkline/core/games/sports";
 import { hasTeam } from "@chalkline/core/seasons/gameGroups";
-import { findMainLine } from "@chalkline/core/stats/playerRole";
+import { findDefaultSeason, findMainLine } from "@chalkline/core/stats/playerRole";
 import { skipToken } from "@reduxjs/toolkit/query";
 
 import { useToday } from "@/hooks/useClock";
@@ -9,14 +9,15 @@ import { usePolling } from "@/hooks/usePolling";
 import { useGetScoreboardQuery } from "@/slices/games";
 import { useGetPlayerQuery, useGetPlayerStatsQuery } from "@/slices/players";
 
-/** Loads and polls a player in `requestedSeason`, or if they have no such season, in their latest. */
+/** Loads and polls a player in `requestedSeason`, or if they have no such season, in the default one. */
 export function usePlayerSeason(playerId: string | undefined, requestedSeason: number | undefined) {
   const query = useGetPlayerQuery(playerId ?? skipToken);
   const { player, seasons: lines = [], gameLog = [] } = query.currentData ?? {};
   const seasons = [...new Set([...lines, ...gameLog].map(({ season }) => season))].sort(
     (first, second) => second - first,
   );
-  const season = seasons.find((candidate) => candidate === requestedSeason) ?? seasons[0];
+  const season =
+    seasons.find((candidate) => candidate === requestedSeason) ?? findDefaultSeason(lines);
   const mainLine = findMainLine(lines, season);
   const statsQuery = useGetPlayerStatsQuery(
     mainLine ? { playerId: mainLine.playerId, season: mainLine.season } : skipToken,
