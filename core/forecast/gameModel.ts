@@ -1,6 +1,5 @@
-import type { Sport } from "../games/sports";
+import { RUN_RULES, type Sport } from "../games/sports";
 import type { Bases, Half } from "../schemas/games";
-import { RUN_RULES } from "./model";
 import { FORECAST_PARAMETERS } from "./parameters";
 import { calculateRunDistribution, type Outs, type RunDistribution } from "./runDistribution";
 

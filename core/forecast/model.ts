@@ -1,11 +1,3 @@
-import type { Sport } from "../games/sports";
-
-/** A game ends once a side leads by `margin` runs after `inning` innings or more. */
-export const RUN_RULES: Record<Sport, { inning: number; margin: number }> = {
-  baseball: { inning: 7, margin: 10 },
-  softball: { inning: 5, margin: 8 },
-};
-
 /** Strengths are in runs a game. Variances are multiples of the variance of one game's margin. */
 export interface StrengthParameters {
   homeAdvantage: number;

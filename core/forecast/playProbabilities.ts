@@ -1,6 +1,6 @@
+import { RUN_RULES } from "../games/sports";
 import type { PlayEvent } from "../plays/types";
 import type { Game } from "../schemas/games";
-import { RUN_RULES } from "./model";
 import { calculateWinProbability, getFinalProbability } from "./winProbability";
 
 const DOUBLEHEADER_INNINGS = 7;

@@ -1,8 +1,8 @@
 import { DAY_MS } from "../format/durations";
 import { isCountedFinal } from "../games/results";
-import type { Sport } from "../games/sports";
+import { RUN_RULES, type Sport } from "../games/sports";
 import type { Game } from "../schemas/games";
-import { RUN_RULES, type StrengthParameters } from "./model";
+import { type StrengthParameters } from "./model";
 
 const WEEK_MS = 7 * DAY_MS;
 const SOLVER_ITERATION_COUNT = 10;

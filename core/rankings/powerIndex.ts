@@ -32,7 +32,7 @@ interface RatedTeam {
 }
 
 /** The home side's expected result, from 0 to 1. The visitor's is 1 minus this. */
-export function calculateHomeWinProbability(
+function calculateHomeWinProbability(
   homeRating: number,
   awayRating: number,
   isNeutral: boolean,

@@ -5,7 +5,7 @@ import { idSchema } from "./common";
 import { gameSchema } from "./games";
 import { battingStatsSchema, decisionSchema, pitchingStatsSchema } from "./stats";
 
-export const followTargetSchema = z.object({
+const followTargetSchema = z.object({
   targetType: z.enum(["team", "player"]),
   targetId: idSchema,
 });

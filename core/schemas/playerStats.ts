@@ -8,7 +8,6 @@ import { seasonLinesSchema } from "./players";
 export const playerStatsQuerySchema = z.object({
   season: seasonSchema.optional().describe("The default is the player's latest."),
 });
-export type PlayerStatsQuery = z.infer<typeof playerStatsQuerySchema>;
 
 const playerRankSchema = z.object({
   stat: leaderStatSchema,

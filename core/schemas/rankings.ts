@@ -42,7 +42,6 @@ export const pollEntrySchema = z.object({
     .regex(/\S/, "Paste the poll, one team a line.")
     .max(10_000, "That is too long for one poll."),
 });
-export type PollEntry = z.infer<typeof pollEntrySchema>;
 
 /** The body of `POST /admin/polls/preview`. */
 export const pollTextSchema = pollEntrySchema.pick({ sport: true, text: true });

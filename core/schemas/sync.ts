@@ -7,7 +7,7 @@ import { claimSchema } from "./claims";
 import { followSchema } from "./follows";
 
 export const syncQuerySchema = z.object({
-  cursor: z.string().max(200).optional().describe("The cursor of the previous answer."),
+  cursor: z.string().max(200).optional().describe("The cursor of the previous response."),
   wait: z.coerce
     .number<number>()
     .min(0)

@@ -5,7 +5,7 @@ import { findRecordDifferences, type OfficialRecord } from "../rankings/records"
 import type { LikelyGame, TeamCheck } from "../schemas/dataCheck";
 import type { RecordDifference } from "../schemas/teams";
 import { groupGamesByTeam, hasTeam } from "./gameGroups";
-import type { SettledGame } from "./inferSeasonStructure";
+import type { StructuredGame } from "./inferSeasonStructure";
 
 type Differences = ReadonlyMap<string, RecordDifference>;
 type RecordField = "wins" | "losses";
@@ -21,8 +21,8 @@ function countMissing(difference: RecordDifference | undefined, field: RecordFie
   return difference ? difference.official[field] - difference.counted[field] : 0;
 }
 
-function isSameResult(first: SettledGame, second: SettledGame): boolean {
-  const getRuns = (game: SettledGame, teamId: string) =>
+function isSameResult(first: StructuredGame, second: StructuredGame): boolean {
+  const getRuns = (game: StructuredGame, teamId: string) =>
     game.homeId === teamId ? game.homeRuns : game.awayRuns;
   return [first.homeId, first.awayId].every(
     (teamId) => hasTeam(second, teamId) && getRuns(first, teamId) === getRuns(second, teamId),
@@ -36,7 +36,7 @@ function createReasonFinder(differences: Differences, officialTeamIds: ReadonlyS
   const mayExceed = (teamId: string, field: RecordField) =>
     !officialTeamIds.has(teamId) || countMissing(differences.get(teamId), field) < 0;
 
-  return (game: SettledGame, recentGames: SettledGame[]): LikelyGame["reason"] | null => {
+  return (game: StructuredGame, recentGames: StructuredGame[]): LikelyGame["reason"] | null => {
     const { homeId, awayId, status, series } = game;
     const lacksMeeting =
       (mayLack(homeId, "wins") && mayLack(awayId, "losses")) ||
@@ -67,7 +67,7 @@ function countDifferingGames(difference: RecordDifference): number {
  * each with the games that may explain the difference.
  */
 export function checkRecords(
-  games: SettledGame[],
+  games: StructuredGame[],
   officialRecords: OfficialRecord[],
   opponentlessRows: OpponentlessRow[],
 ): TeamCheck[] {

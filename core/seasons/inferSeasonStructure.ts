@@ -26,7 +26,7 @@ export const STRUCTURE_FIELDS = [
   "series",
 ] as const;
 
-export type SettledGame = Pick<
+export type StructuredGame = Pick<
   Game,
   "id" | (typeof SCHEDULE_FIELDS)[number] | (typeof STRUCTURE_FIELDS)[number]
 >;
@@ -35,7 +35,7 @@ export type SettledGame = Pick<
  * Settles the structure of one season's `games`, played or not, and returns them in playing order.
  * The result depends on neither the order of `games` nor their ids.
  */
-export function inferSeasonStructure(games: ReportedGame[], league: League): SettledGame[] {
+export function inferSeasonStructure(games: ReportedGame[], league: League): StructuredGame[] {
   const schedule = applyStatedStages(buildSchedule(games, league.conferenceIds), league);
   const { getStage, nationalRounds } = inferStages(schedule, league);
   const dayOrders = calculateDayOrders(schedule, getStage);

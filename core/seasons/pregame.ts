@@ -6,11 +6,11 @@ import { addFinal, getRecordOnDate } from "../rankings/records";
 import type { Pregame } from "../schemas/games";
 import type { RecordDifference, TeamRecord } from "../schemas/teams";
 import { groupGames, groupGamesByTeam } from "./gameGroups";
-import type { SettledGame } from "./inferSeasonStructure";
+import type { StructuredGame } from "./inferSeasonStructure";
 import { isCalledOff } from "./scheduleGame";
 
 /** The date of the first game that a team has yet to finish after its latest final. */
-function findNextDate(teamGames: SettledGame[]): string | undefined {
+function findNextDate(teamGames: StructuredGame[]): string | undefined {
   const latestFinalIndex = teamGames.map((game) => game.status).lastIndexOf("final");
   return teamGames.slice(latestFinalIndex + 1).find((game) => !isCalledOff(game))?.date;
 }
@@ -20,7 +20,7 @@ function findNextDate(teamGames: SettledGame[]): string | undefined {
  * each. Games beyond both teams' next date are left out, or every final would rewrite all of them.
  */
 export function calculatePregames(
-  games: SettledGame[],
+  games: StructuredGame[],
   polls: Poll[],
   differences: ReadonlyMap<string, RecordDifference>,
   homeWinProbabilities: ReadonlyMap<string, number>,

@@ -2,6 +2,7 @@ import { maxBy, orderBy } from "es-toolkit";
 
 import { calculateRpi } from "../rankings/rpi";
 import { buildRpiSeason } from "../rankings/rpiSeason";
+import { getOpponentId } from "../rankings/sites";
 import type { StatedSite } from "../schemas/tournament";
 import { REGIONAL_COUNT } from "../tournaments/formats";
 import { groupConnectedGames, hasTeam, listTeamIds } from "./gameGroups";
@@ -47,7 +48,7 @@ function listHostCandidates(
 
 function findFirstOpponentId(games: ScheduleGame[], teamId: string): string {
   const opener = games.find((game) => hasTeam(game, teamId));
-  return (opener?.homeId === teamId ? opener.awayId : opener?.homeId) ?? teamId;
+  return opener ? getOpponentId(opener, teamId) : teamId;
 }
 
 function groupBySite({ stage, games }: NationalRound, statedSites: StatedSite[]): ScheduleGame[][] {

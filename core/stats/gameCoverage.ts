@@ -1,12 +1,10 @@
 import { sumBy } from "es-toolkit";
 
+import { MIN_OFFICIAL_INNINGS } from "../games/sports";
+import { SIDES } from "../plays/halfInnings";
 import type { Game, GameStatus, LineScore, Side } from "../schemas/games";
 import type { BattingStats, Decision, PitchingStats } from "../schemas/stats";
 import { sumStatistic } from "./boxScore";
-
-const SIDES: Side[] = ["away", "home"];
-/** A game that stops sooner is suspended or abandoned. */
-const MIN_OFFICIAL_INNINGS = 5;
 
 type GameLength = Pick<Game, "status" | "inning" | "scheduledInnings">;
 type GameScore = Pick<Game, "homeRuns" | "awayRuns">;

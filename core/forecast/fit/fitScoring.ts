@@ -1,10 +1,10 @@
 import { meanBy, round, sumBy } from "es-toolkit";
 
-import type { Sport } from "../../games/sports";
+import { RUN_RULES, type Sport } from "../../games/sports";
 import { groupByHalfInning, OUTS_PER_HALF_INNING } from "../../plays/halfInnings";
 import type { PlayEvent } from "../../plays/types";
 import type { Bases } from "../../schemas/games";
-import { RUN_RULES, type ScoringParameters } from "../model";
+import { type ScoringParameters } from "../model";
 import { listScoringPositions, type Outs, type ScoringPosition } from "../runDistribution";
 
 /** The state before a plate appearance, and the runs from then to the end of the half inning. */

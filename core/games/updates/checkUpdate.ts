@@ -1,19 +1,16 @@
 import { MINUTE_MS } from "../../format/durations";
 import type { GameStatus } from "../../schemas/games";
+import { hasTeam } from "../../seasons/gameGroups";
 import { findDateError } from "./checkDate";
 import { hasOtherSource } from "./reporters";
 import { findStaleReason, isStalledPush } from "./staleness";
-import type { Matchup, ResolvedUpdate, TrackedGame } from "./trackedGame";
+import type { ResolvedUpdate, TrackedGame } from "./trackedGame";
 
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 export interface Rejection {
   outcome: "stale" | "rejected";
   reason: string;
-}
-
-function hasTeam({ homeId, awayId }: Matchup, teamId: string): boolean {
-  return homeId === teamId || awayId === teamId;
 }
 
 function findTeamError({ fields, state }: TrackedGame, update: ResolvedUpdate): string | null {

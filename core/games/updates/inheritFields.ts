@@ -1,9 +1,7 @@
 import { hasStarted, isInningBreak } from "../gameStatus";
+import { MIN_OFFICIAL_INNINGS } from "../sports";
 import { buildSourceKey } from "./sourceLinks";
 import type { FeedState, GameFields, ResolvedUpdate } from "./trackedGame";
-
-/** A game that ends sooner is not official. */
-const MIN_FINAL_INNING = 5;
 
 /** A note such as "Rain delay" or "Mid 5th" ends with its status, or when play moves on. */
 function isNoteOutdated(stored: GameFields, update: ResolvedUpdate): boolean {
@@ -29,7 +27,7 @@ function endsInStoredInning(stored: GameFields, update: ResolvedUpdate, state: F
   const isSameSource = state.lastSourceKey === buildSourceKey(update.source);
   const inning = stored.inning ?? 0;
   if (inning >= stored.scheduledInnings) return isSameScore || isSameSource;
-  return inning >= MIN_FINAL_INNING && isSameScore && isSameSource;
+  return inning >= MIN_OFFICIAL_INNINGS && isSameScore && isSameSource;
 }
 
 /** Returns the values for the fields that `update` omits: those of `stored` that are still true. */

@@ -1,3 +1,4 @@
+import { getOpponentId } from "../../rankings/sites";
 import { isExhibition } from "../gameSeason";
 import { hasStarted } from "../gameStatus";
 import type { GameFields } from "./trackedGame";
@@ -32,8 +33,8 @@ type KeyGameFields = Pick<
 >;
 
 export function buildKeyGame(game: KeyGameFields, teamId: string): KeyGame {
-  const { season, date, homeId, awayId } = game;
-  const opponentId = homeId === teamId ? awayId : homeId;
+  const { season, date } = game;
+  const opponentId = getOpponentId(game, teamId);
   return { season, date, opponentId, isResult: hasStarted(game) && !isExhibition(game) };
 }
 

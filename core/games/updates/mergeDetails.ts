@@ -1,6 +1,7 @@
 import { isNil, omitBy } from "es-toolkit";
 
 import { parseInningsPitched } from "../../format/innings";
+import { comparePlays } from "../../plays/halfInnings";
 import type { BoxLineUpdate } from "../../schemas/feed";
 import type { PlayUpdate } from "../../schemas/plays";
 import type { GameStatus, Side } from "../../schemas/games";
@@ -96,10 +97,6 @@ export function selectReplacedLines(
   return (line) => sections.includes(getSection(line));
 }
 
-function getHalfInningIndex({ inning, half }: PlayUpdate): number {
-  return inning * 2 + (half === "bottom" ? 1 : 0);
-}
-
 /** Returns the game's plays in playing order. Pulled plays replace pushed ones only by going further. */
 export function mergePlays(
   stored: StoredPlay[],
@@ -120,5 +117,5 @@ export function mergePlays(
       awayRuns,
       ...omitBy(state, isNil),
     }))
-    .sort((a, b) => getHalfInningIndex(a) - getHalfInningIndex(b) || a.seq - b.seq);
+    .sort(comparePlays);
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "../../format/durations";
+import { isCalledOff } from "../../seasons/scheduleGame";
 import { hasStarted } from "../gameStatus";
 import { discardFutureTimestamps, isOlderPush } from "./clockSkew";
 import { hasSameScore } from "./matchGame";
@@ -41,8 +42,8 @@ function findStalePushReason(game: TrackedGame, update: ResolvedUpdate, now: Dat
 }
 
 function findCalledOffReason({ fields }: TrackedGame, update: ResolvedUpdate): string | null {
-  const isCalledOff = fields.status === "postponed" || fields.status === "cancelled";
-  const isReinstated = isCalledOff && update.status === "scheduled" && update.date === fields.date;
+  const isReinstated =
+    isCalledOff(fields) && update.status === "scheduled" && update.date === fields.date;
   return isReinstated ? `The game is known to be ${fields.status}.` : null;
 }
 

@@ -1,13 +1,7 @@
-import { REGULATION_INNINGS, type Sport } from "../../games/sports";
+import { REGULATION_INNINGS, RUN_RULES } from "../../games/sports";
 import { getHalfInningIndex, OUTS_PER_HALF_INNING, type HalfInning } from "../halfInnings";
 import { hasCaughtUp } from "../state/liveState";
 import type { PlayEvent, ReportedGame } from "../types";
-
-/** The lead that may end a game early, and the first inning in which it does. */
-const RUN_RULES: Record<Sport, { inning: number; lead: number }> = {
-  baseball: { inning: 7, lead: 10 },
-  softball: { inning: 5, lead: 8 },
-};
 
 function countOuts({ items }: HalfInning<PlayEvent>): number {
   return items.reduce((total, { outsRecorded }) => total + outsRecorded, 0);
@@ -22,7 +16,7 @@ function canBeLastInning(game: ReportedGame, inning: number, lead: number): bool
   const runRule = RUN_RULES[game.sport];
   return (
     inning >= (game.scheduledInnings ?? REGULATION_INNINGS[game.sport]) ||
-    (inning >= runRule.inning && lead >= runRule.lead)
+    (inning >= runRule.inning && lead >= runRule.margin)
   );
 }
 

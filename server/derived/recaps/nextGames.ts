@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
 import { comparePlayingOrder, PLAYING_ORDER_FIELDS } from "@chalkline/core/games/playingOrder";
-import { getHostId } from "@chalkline/core/games/stages";
+import { getSite } from "@chalkline/core/rankings/sites";
 import type { Game, GameStatus } from "@chalkline/core/schemas/games";
+import { hasTeam } from "@chalkline/core/seasons/gameGroups";
 
 import type { Database } from "../../platform/database/schema";
 import type { GameRow } from "../../ingest/games/tables";
@@ -40,19 +41,18 @@ export function findNextGame(
   finalId: string,
   teamId: string,
 ): NextGame | null {
-  const games = schedule.filter((game) => game.homeId === teamId || game.awayId === teamId);
+  const games = schedule.filter((game) => hasTeam(game, teamId));
   const finalIndex = games.findIndex((game) => game.gameId === finalId);
   const next = games.find(
     (game, index) =>
       index > finalIndex || (game.date === games[finalIndex]?.date && game.status !== "final"),
   );
   if (!next) return null;
-  const site = getHostId(next) === teamId ? "home" : "away";
   return {
     gameId: next.gameId,
     date: next.date,
     opponentName: next.homeId === teamId ? next.awayName : next.homeName,
-    site: next.neutral ? "neutral" : site,
+    site: getSite(next, teamId),
     event: next.stakes?.event ?? null,
   };
 }

@@ -9,7 +9,7 @@ import type { StatedField } from "@chalkline/core/schemas/tournament";
 import {
   inferSeasonStructure,
   STRUCTURE_FIELDS,
-  type SettledGame,
+  type StructuredGame,
 } from "@chalkline/core/seasons/inferSeasonStructure";
 import { SCHEDULE_FIELDS } from "@chalkline/core/seasons/scheduleGame";
 
@@ -50,9 +50,9 @@ export interface SeasonInputs {
   /** The rows of `games`, whose inferred columns are still those of the previous recalculation. */
   loadStoredGames: () => ReturnType<typeof listStoredGames>;
   /** Every game with its current structure, in playing order. */
-  loadGames: () => Promise<SettledGame[]>;
+  loadGames: () => Promise<StructuredGame[]>;
   /** Those of `loadGames` that count in records: the finals other than exhibitions. */
-  loadFinals: () => Promise<(SettledGame & FinalGame)[]>;
+  loadFinals: () => Promise<(StructuredGame & FinalGame)[]>;
   loadRecordDifferences: () => Promise<Map<string, RecordDifference>>;
   loadForecast: () => Promise<SeasonForecast>;
 }

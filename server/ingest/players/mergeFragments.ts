@@ -30,7 +30,7 @@ export async function mergeRosterFragments(
   teamId: string,
 ): Promise<PlayerMerge[]> {
   const { database } = transaction;
-  // Most teams have none, and the locks would hold up every feed.
+  // Most teams have none, and the locks would block every feed.
   if ((await listFragments(database, teamId)).length === 0) return [];
   await lockPlayerIdentities(transaction);
 

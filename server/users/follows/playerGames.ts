@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { comparePlayingOrder } from "@chalkline/core/games/playingOrder";
 import type { PlayerGame } from "@chalkline/core/schemas/follows";
 import type { Game } from "@chalkline/core/schemas/games";
+import { hasTeam } from "@chalkline/core/seasons/gameGroups";
 
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
 import type { Database } from "../../platform/database/schema";
@@ -51,7 +52,7 @@ export async function listPlayerGames(
 
   return players.flatMap(({ playerId, teamId }) =>
     games
-      .filter(({ homeId, awayId }) => homeId === teamId || awayId === teamId)
+      .filter((game) => hasTeam(game, teamId))
       .map((game) => {
         const gameLines = lines.filter(
           (line) => line.gameId === game.id && line.playerId === playerId,

@@ -1,6 +1,6 @@
 import type { ChangeWatcher } from "./changeWatcher";
 
-/** An open app sends its next poll as soon as it has an answer. */
+/** An open app sends its next poll as soon as it has a response. */
 const RETENTION_MS = 10_000;
 
 interface Entry {
@@ -10,13 +10,13 @@ interface Entry {
 }
 
 /**
- * Keeps the watcher of each session's last answered poll subscribed. The session's next poll takes
- * it over, and needs no load unless the watcher has seen a change since that answer.
+ * Keeps the watcher of each session's last completed poll subscribed. The session's next poll takes
+ * it over, and needs no load unless the watcher has seen a change since that response.
  */
 export class RetainedWatchers {
   private readonly entriesByTokenHash = new Map<string, Entry>();
 
-  /** Retains `watcher`, whose poll was answered with `cursor`, unless it is closed. */
+  /** Retains `watcher`, whose poll responded with `cursor`, unless it is closed. */
   retainWatcher(tokenHash: string, cursor: string, watcher: ChangeWatcher): void {
     if (watcher.isClosed) return;
     this.closeWatcher(tokenHash);
@@ -24,7 +24,7 @@ export class RetainedWatchers {
     this.entriesByTokenHash.set(tokenHash, { cursor, watcher, expiryTimer });
   }
 
-  /** Removes and returns the session's watcher, if `cursor` is that of the last answer. */
+  /** Removes and returns the session's watcher, if `cursor` is that of the last response. */
   takeWatcher(tokenHash: string, cursor: string | undefined): ChangeWatcher | undefined {
     if (this.entriesByTokenHash.get(tokenHash)?.cursor !== cursor) return undefined;
     return this.removeWatcher(tokenHash);

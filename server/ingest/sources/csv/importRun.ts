@@ -32,7 +32,7 @@ export async function catchFileError<Result>(
   try {
     return await read(run, path);
   } catch (error) {
-    // Writers that the admin routes share refuse bad input with an `HttpError`.
+    // Writers that the admin routes share reject bad input with an `HttpError`.
     if (!(error instanceof ImportFileError || error instanceof HttpError)) throw error;
     run.reportProblem({ path, line: null, cause: error.message });
   }
