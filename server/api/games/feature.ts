@@ -40,6 +40,8 @@ export const gamesFeature: Feature = {
       "/games",
       {
         config,
+        // Helmet builds its headers anew for each request. Cached JSON carries the one that it needs.
+        helmet: false,
         schema: {
           summary: "List one date's games, least recently updated first",
           tags,

@@ -56,3 +56,24 @@ test("a visitor's leadoff double lowers the home side's chance", async () => {
   expect(plays[0].homeWinProbability).toBeLessThan(pregameHomeWinProbability);
   expect(live.homeWinProbability).toBe(plays[0].homeWinProbability);
 });
+
+test("the next pitch shows a batter's changed season line", async () => {
+  await postAndRead(AT_BAT);
+  await feed.postGame({
+    date: feed.addDays(-1),
+    status: "final",
+    homeRuns: 0,
+    awayRuns: 1,
+    box: [buildBatter("away", "Ty Poe", { AB: 4, H: 1, HR: 1 })],
+  });
+  await feed.server.context.runPendingJobs();
+  expect((await postAndRead({ ...AT_BAT, balls: 2 })).live.batter.season.HR).toBe(1);
+});
+
+test("a client that also accepts Brotli gets a game in gzip", async () => {
+  const { gameId } = await feed.postGame(AT_BAT);
+  const { headers } = await feed.server.request("GET", `/games/${gameId}`, {
+    headers: { "accept-encoding": "gzip, deflate, br" },
+  });
+  expect(headers.get("content-encoding")).toBe("gzip");
+});

@@ -16,6 +16,7 @@ import type { Database } from "../../platform/database/schema";
 import { createNotFoundError } from "../../platform/http/errors";
 import { loadLiveGame } from "./gameDetailLive";
 import { listPlays } from "./gameDetailPlays";
+import type { SeasonLineCache } from "./seasonLineCache";
 
 function convertLine(
   { type, decision, countedKeys, ...fields }: SettledLine,
@@ -28,7 +29,11 @@ function convertLine(
   return { type, decision, ...line, stats: { IP, ...line.stats } };
 }
 
-export async function loadGameDetail(database: Database, gameId: string): Promise<GameDetail> {
+export async function loadGameDetail(
+  database: Database,
+  seasonLines: SeasonLineCache,
+  gameId: string,
+): Promise<GameDetail> {
   const [settled] = await loadSettledGames(database, [gameId]);
   if (!settled) throw createNotFoundError("game");
 
@@ -37,7 +42,7 @@ export async function loadGameDetail(database: Database, gameId: string): Promis
   const pregameProbability =
     hasStarted(game) || events.length > 0 ? await loadPregameProbability(database, game) : null;
   const [live, recap, scoreCorrectedAt] = await Promise.all([
-    pregameProbability === null ? null : loadLiveGame(database, settled, pregameProbability),
+    pregameProbability === null ? null : loadLiveGame(seasonLines, settled, pregameProbability),
     isFinal ? findRecap(database, settled) : null,
     isFinal ? findScoreCorrectionTime(database, gameId) : null,
   ]);

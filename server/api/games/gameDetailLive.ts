@@ -5,12 +5,9 @@ import { normalizePlayerName } from "@chalkline/core/players/playerName";
 import { listAtBatPitches } from "@chalkline/core/plays/pitches";
 import type { Player } from "@chalkline/core/plays/types";
 import type { LiveGame, LivePlayer } from "@chalkline/core/schemas/liveGame";
-import type { SeasonStats } from "@chalkline/core/schemas/players";
 import type { SettledGame } from "@chalkline/core/stats/settleGame";
 
-import type { Database } from "../../platform/database/schema";
-
-type SeasonRow = Pick<SeasonStats, "playerId" | "teamId" | "batting" | "pitching">;
+import type { SeasonLineCache, SeasonRow } from "./seasonLineCache";
 
 function convertPlayer({ playerId, name }: Player): LivePlayer {
   return { playerId, name: playerId === null ? normalizePlayerName(name) : name };
@@ -45,30 +42,16 @@ function pickFigures<Key extends string>(
   return Object.fromEntries(entries) as Record<Key, number | null>;
 }
 
-async function loadSeasonRows(
-  database: Database,
-  season: number,
-  players: (Player | null)[],
-): Promise<SeasonRow[]> {
-  const playerIds = players.flatMap((player) => player?.playerId ?? []);
-  if (playerIds.length === 0) return [];
-  return database
-    .selectFrom("seasonStats")
-    .select(["playerId", "teamId", "batting", "pitching"])
-    .where("playerId", "in", playerIds)
-    .where("season", "=", season)
-    .execute();
-}
-
 export async function loadLiveGame(
-  database: Database,
+  seasonLines: SeasonLineCache,
   settled: SettledGame,
   pregameProbability: number,
 ): Promise<LiveGame | null> {
   const { game, matchup, report } = settled;
   if (!matchup) return null;
   const { isInningBreak, batter, pitcher, dueUp } = matchup;
-  const seasonRows = await loadSeasonRows(database, game.season, [batter, pitcher]);
+  const playerIds = [batter, pitcher].flatMap((player) => player?.playerId ?? []);
+  const seasonRows = await seasonLines.loadRows(game.season, playerIds);
   const findSeason = ({ playerId, side }: Player) =>
     seasonRows.find((row) => row.playerId === playerId && row.teamId === game[`${side}Id`]);
   return {

@@ -9,6 +9,7 @@ import type { ServerContext } from "../../platform/context";
 import type { Routes } from "../../platform/http/routes";
 import { loadGameDetail } from "./gameDetail";
 import { GamePolls } from "./gamePolls";
+import { SeasonLineCache } from "./seasonLineCache";
 
 const schema = {
   summary: "Get a game with its box score, plays and recap",
@@ -22,10 +23,9 @@ const schema = {
   response: { 200: gameDetailSchema },
 };
 
-export function registerGameDetailRoute(
-  routes: Routes,
-  { cache, changes, database }: ServerContext,
-): void {
+export function registerGameDetailRoute(routes: Routes, context: ServerContext): void {
+  const { cache, changes, database } = context;
+  const seasonLines = new SeasonLineCache(context);
   const gamePolls = new GamePolls(changes);
   routes.addHook("preClose", (done) => {
     gamePolls.shutDown();
@@ -48,7 +48,9 @@ export function registerGameDetailRoute(
     const loadResponse = () =>
       cache.getResponse(request, {
         topics: [`game:${gameId}`, "verifications"],
-        load: () => loadGameDetail(database, gameId),
+        load: () => loadGameDetail(database, seasonLines, gameId),
+        // Most versions of a live game have few readers, so all share the encoding that all accept.
+        preferredEncoding: "gzip",
       });
     if (after === undefined) return sendCachedResponse(reply, await loadResponse());
 

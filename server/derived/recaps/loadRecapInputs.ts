@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
 import { sql } from "kysely";
 
 import { getRecordAtGame } from "@chalkline/core/games/gameTeam";
@@ -49,6 +51,7 @@ export async function loadRecapInputs(
   for (const { gameId, finalizedAt, ...teams } of rows) {
     const settled = finals.find(({ game }) => game.id === gameId);
     if (!settled) continue;
+    await yieldToEventLoop();
     const buildTeam = (side: Side) => ({
       ...teams[side],
       record: getRecordAtGame(settled.game, side),

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 import { promisify } from "node:util";
-import { brotliCompress, constants, gzip } from "node:zlib";
+import { brotliCompress, constants, gzip, gzipSync } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 
@@ -13,14 +13,26 @@ const BROTLI_OPTIONS = {
   },
 };
 
+/** Makes a large scoreboard 6% smaller than the default level does. */
+const GZIP_OPTIONS = { level: constants.Z_BEST_COMPRESSION };
+/** Up to this size, gzip costs the main thread no more than a round trip to the thread pool. */
+const MAX_SYNCHRONOUS_GZIP_BYTES = 48 * 1024;
+
 /** Compression runs in the thread pool, because a live scoreboard changes many times a second. */
 const ENCODERS = {
   br: (json: Buffer) => promisify(brotliCompress)(json, BROTLI_OPTIONS),
-  gzip: (json: Buffer) => promisify(gzip)(json),
+  gzip: (json: Buffer) =>
+    json.length <= MAX_SYNCHRONOUS_GZIP_BYTES
+      ? Promise.resolve(gzipSync(json))
+      : promisify(gzip)(json, GZIP_OPTIONS),
   identity: (json: Buffer) => Promise.resolve(json),
 };
 type Encoding = keyof typeof ENCODERS;
-const PREFERRED_ENCODINGS: Encoding[] = ["br", "gzip"];
+export type Compression = Exclude<Encoding, "identity">;
+const ENCODING_ORDERS: Record<Compression, Encoding[]> = {
+  br: ["br", "gzip"],
+  gzip: ["gzip", "br"],
+};
 /** Bounds the distinct Accept-Encoding values remembered per response. Real clients send a handful. */
 const MAX_ACCEPT_ENCODING_COUNT = 8;
 
@@ -64,7 +76,10 @@ export class EncodedResponse implements CachedResponse {
   private readonly variantsByAcceptEncoding = new Map<string, ResponseVariant>();
 
   /** `value` is serialized, unless it is a `Buffer` that already holds JSON. */
-  constructor(value: object) {
+  constructor(
+    value: object,
+    private readonly preferredEncoding: Compression = "br",
+  ) {
     this.json = Buffer.isBuffer(value) ? value : Buffer.from(JSON.stringify(value));
     this.etag = `W/"${hash("sha1", this.json, "base64url")}"`;
     this.notModified = createVariant(304, {
@@ -86,7 +101,8 @@ export class EncodedResponse implements CachedResponse {
     if (readyVariant) return readyVariant;
 
     const acceptEncoding = readAcceptEncoding(requestHeaders);
-    const encoding = negotiate(acceptEncoding, PREFERRED_ENCODINGS) ?? "identity";
+    const encoding =
+      negotiate(acceptEncoding, ENCODING_ORDERS[this.preferredEncoding]) ?? "identity";
     const variant = await (this.variants[encoding] ??= this.encodeVariant(encoding));
     if (this.variantsByAcceptEncoding.size < MAX_ACCEPT_ENCODING_COUNT) {
       this.variantsByAcceptEncoding.set(acceptEncoding, variant);

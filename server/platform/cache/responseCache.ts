@@ -115,14 +115,11 @@ export class ResponseCache {
     else sendVariant(variant);
   }
 
-  private queueFirstLoad(
-    request: FastifyRequest,
-    { topics, load }: ResponseSource,
-  ): ResponseSource {
+  private queueFirstLoad(request: FastifyRequest, source: ResponseSource): ResponseSource {
     const loadInTurn = async () => {
       const releaseSlot = await this.firstLoads.acquireSlot(request);
-      return load().finally(releaseSlot);
+      return source.load().finally(releaseSlot);
     };
-    return { topics, load: loadInTurn };
+    return { ...source, load: loadInTurn };
   }
 }
