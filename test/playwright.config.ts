@@ -1,6 +1,11 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { chromiumLaunchOptions } from "./support/chromium";
+
+/** Each worker has its own connection pools, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testDir: "browser",
@@ -8,6 +13,7 @@ export default defineConfig({
   outputDir: "results",
   reporter: "list",
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,19 +1,22 @@
 import { buildField, buildOpenerSnapshot, putField } from "../support/bracket";
 import { buildSnapshot, postGames } from "../support/games";
 import { storeBrowserSession } from "./accounts";
-import { expect, getBrowserToday, swipeTouch, test } from "./fixtures";
+import { expect, swipeTouch, test } from "./fixtures";
 
+const OPENING_DATE = "2025-06-13";
+const OPENING_TIME = `${OPENING_DATE}T15:00:00-05:00`;
 const BOX = [{ side: "away", type: "bat", name: "Al Roe", stats: { AB: 3, H: 1 } }];
 const getLiveNode = (page) => page.getByRole("link", { name: /^Game 3,/ });
 
 async function postLiveOpener(server, overrides) {
   const live = { status: "live", inning: 5, half: "top", box: BOX, ...overrides };
-  await postGames(server, [buildOpenerSnapshot(3, getBrowserToday(), live)]);
+  await postGames(server, [buildOpenerSnapshot(3, OPENING_DATE, live)]);
 }
 
 async function openBracket(page, server) {
-  await putField(server, buildField(getBrowserToday()));
+  await putField(server, buildField(OPENING_DATE));
   await postLiveOpener(server);
+  await server.context.runPendingJobs();
   await page.goto("bracket");
   await expect(getLiveNode(page)).toBeInViewport({ ratio: 0.99 });
 }
@@ -124,7 +127,7 @@ test("the Tab key reaches the games in order and brings each into view", async (
 });
 
 test("a live node's score refreshes by itself", async ({ page, server }) => {
-  await page.clock.install();
+  await page.clock.install({ time: OPENING_TIME });
   await openBracket(page, server);
   await postLiveOpener(server, { homeRuns: 8 });
   await page.clock.fastForward(20_000);
@@ -132,6 +135,7 @@ test("a live node's score refreshes by itself", async ({ page, server }) => {
 });
 
 test("the scoreboard links to the bracket during the series", async ({ page, server }) => {
+  await page.clock.install({ time: OPENING_TIME });
   await openBracket(page, server);
   await page.goto("");
   await page.getByRole("link", { name: /College World Series/ }).click();
@@ -139,8 +143,8 @@ test("the scoreboard links to the bracket during the series", async ({ page, ser
 });
 
 test("before the field is set, the last bracket played is offered", async ({ page, server }) => {
-  await putField(server, buildField("2025-06-13"));
-  await postGames(server, [buildSnapshot({ date: getBrowserToday() })]);
+  await putField(server, buildField(OPENING_DATE));
+  await postGames(server, [buildSnapshot({ date: "2026-03-01" })]);
   await page.goto("bracket");
   await expect(page.getByText("The field isn’t set yet")).toBeVisible();
   await page.getByRole("button", { name: "See the 2025 bracket" }).click();
@@ -148,7 +152,8 @@ test("before the field is set, the last bracket played is offered", async ({ pag
 });
 
 test("an admin replaces a team of an opener", async ({ page, server }) => {
-  await putField(server, buildField(getBrowserToday()));
+  await page.clock.install({ time: OPENING_TIME });
+  await putField(server, buildField(OPENING_DATE));
   await storeBrowserSession(page, server, "admin@example.com", { role: "admin" });
   await page.goto("admin/bracket");
   await page.getByRole("button", { name: /Arizona/ }).click();

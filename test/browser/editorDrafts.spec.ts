@@ -65,7 +65,7 @@ for (const { name, listPath, saveLabel, confirmation, createStory } of EDITORS) 
 
     test("after going back", async ({ page }) => {
       await page.goBack();
-      await page.getByRole("button", { name: "You have unsaved changes" }).click();
+      await page.getByRole("link", { name: "You have unsaved changes" }).click();
       await expect(getStoryField(page)).toHaveValue(TYPED_TEXT);
     });
 

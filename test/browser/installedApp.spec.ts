@@ -8,7 +8,7 @@ import { once } from "es-toolkit";
 
 import { buildSnapshot, postGames } from "../support/games";
 import { startTestServer } from "../support/testServer";
-import { test as baseTest, expect, getBrowserToday } from "./fixtures";
+import { test as baseTest, expect, getBrowserToday, WEB_APP_DIRECTORY } from "./fixtures";
 
 const MOBILE_DIRECTORY = resolve(import.meta.dirname, "../../mobile");
 
@@ -18,7 +18,7 @@ const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   server: async ({}, use) => {
     const webAppDirectory = await mkdtemp(join(tmpdir(), "chalkline-web-"));
-    await cp(join(MOBILE_DIRECTORY, "dist/web"), webAppDirectory, {
+    await cp(WEB_APP_DIRECTORY, webAppDirectory, {
       recursive: true,
       filter: (path) => !/\.(br|gz)$/.test(path),
     });

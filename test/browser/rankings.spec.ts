@@ -1,6 +1,5 @@
 import { runTransaction } from "../../server/platform/database/transaction";
 import { storePoll } from "../../server/ingest/polls/storePoll";
-import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, swipeTouch, test } from "./fixtures";
 
@@ -17,7 +16,7 @@ test.beforeEach(async ({ server, page }) => {
   await runTransaction(server.context, (transaction) =>
     storePoll(transaction, { sport: "baseball", name: "Media Top 25", date: "2025-03-03", ranks }),
   );
-  await runPendingRecalculations(server.context);
+  await server.context.runPendingJobs();
   await page.goto("rankings");
   await expect(page.getByRole("heading", { name: "Media Top 25" })).toBeVisible();
 });

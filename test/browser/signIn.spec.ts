@@ -1,8 +1,18 @@
 import { buildWrongCode, followTeam, listFollowedIds } from "../support/accounts";
+import { startProductionServer } from "../support/productionServer";
 import { completeSignIn, getCodeInput, storeBrowserSession, submitEmail } from "./accounts";
 import { expect, test } from "./fixtures";
 
 const EMAIL = "fan@example.com";
+
+const builtServerTest = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  server: async ({}, use) => {
+    const server = await startProductionServer();
+    await use(server);
+    await server.stop();
+  },
+});
 
 function readBrowserStorage(page) {
   return page.evaluate(() => ({ ...localStorage }));
@@ -23,13 +33,18 @@ test("a fan signs in with a mailed code and is still signed in after a reload", 
   await expect(page.getByText(EMAIL)).toBeVisible();
 });
 
-test("the server's log holds no address, code, token or user id", async ({ page, server }) => {
-  await page.goto("sign-in");
-  await completeSignIn(page, server, EMAIL);
-  const { token, user } = JSON.parse((await readBrowserStorage(page))["chalkline.session"]);
-  const personalValues = [EMAIL, server.smtp.readLatestCode(EMAIL), token, user.id];
-  expect(server.logLines.join("\n")).not.toMatch(new RegExp(`\\b(${personalValues.join("|")})\\b`));
-});
+builtServerTest(
+  "the server's log holds no address, code, token or user id",
+  async ({ page, server }) => {
+    await page.goto("sign-in");
+    await completeSignIn(page, server, EMAIL);
+    const { token, user } = JSON.parse((await readBrowserStorage(page))["chalkline.session"]);
+    const personalValues = [EMAIL, server.smtp.readLatestCode(EMAIL), token, user.id];
+    expect(server.logLines.join("\n")).not.toMatch(
+      new RegExp(`\\b(${personalValues.join("|")})\\b`),
+    );
+  },
+);
 
 test("the token is not in the persisted store", async ({ page, server }) => {
   await page.goto("sign-in");

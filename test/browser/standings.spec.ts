@@ -1,4 +1,3 @@
-import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, test } from "./fixtures";
 import { waitUntilCached } from "./scores";
@@ -9,7 +8,7 @@ test.beforeEach(async ({ server }) => {
   await postGames(server, [
     buildSnapshot({ home: "texas", away: "lsu", status: "final", homeRuns: 5, awayRuns: 2 }),
   ]);
-  await runPendingRecalculations(server.context);
+  await server.context.runPendingJobs();
 });
 
 const getTexasRow = (page) =>

@@ -1,4 +1,3 @@
-import { runPendingRecalculations } from "../../server/derived/recalculation/recalculationWorker";
 import { buildSnapshot, postGames } from "../support/games";
 import { expect, test } from "./fixtures";
 
@@ -23,7 +22,7 @@ test.beforeEach(async ({ server }) => {
     buildFinal("2025-03-01", 2),
     buildSnapshot({ ...TEAMS, date: "2025-03-02", status: "scheduled" }),
   ]);
-  await runPendingRecalculations(server.context);
+  await server.context.runPendingJobs();
 });
 
 async function searchFor(page, text) {

@@ -17,13 +17,8 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   "ThirdPartyStoragePartitioning",
 ];
 
-/** For every browser context, these start renderer processes that no test uses. */
-const PRELOADING_FEATURES = [
-  "PreloadTopChromeWebUI",
-  "SpareRendererForSitePerProcess",
-  "WebUIOmniboxAimPopup",
-  "WebUIOmniboxPopup",
-];
+/** For every browser context, these load the address bar's popups in a renderer process. */
+const PRELOADING_FEATURES = ["PreloadTopChromeWebUI", "WebUIOmniboxAimPopup", "WebUIOmniboxPopup"];
 
 /** Launch options for the Chromium named by CHROMIUM_PATH, or else the one on PATH. */
 export const chromiumLaunchOptions = {
