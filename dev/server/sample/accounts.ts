@@ -43,8 +43,16 @@ async function createAthlete(
     .where("teamId", "=", teamId)
     .where("playerId", "not in", database.selectFrom("claims").select("playerId"))
     .orderBy("season", "desc")
-    // Seniors sort first, and have a career to show.
+    // The senior with the most box score lines has the most to show.
     .orderBy("classYear", "desc")
+    .orderBy(
+      (builder) =>
+        builder
+          .selectFrom("boxLines")
+          .select(builder.fn.countAll().as("lineCount"))
+          .whereRef("boxLines.playerId", "=", "rosterEntries.playerId"),
+      "desc",
+    )
     .orderBy("playerId")
     .executeTakeFirst();
   if (!userId || !player) return undefined;
