@@ -39,6 +39,11 @@ async function listRecalculatedSeasons() {
   return rows.map((row) => row.season);
 }
 
+async function countSuspendedJobs() {
+  const statement = "select from job_attempts where attempt_count = $1 and last_error is not null";
+  return (await client.query(statement, [MAX_ATTEMPT_COUNT])).rowCount;
+}
+
 const breakRecalculation = () =>
   client.query(`alter table standings add constraint fault check (season <> ${FAILING_SEASON})`);
 
@@ -54,9 +59,9 @@ test("an admin lists a suspended job with its error, and resumes it", async () =
   const server = await startServer();
   await breakRecalculation();
   await postFinal(server, FAILING_SEASON);
-  await expect
-    .poll(async () => (await runAdminCommand(["suspended-jobs"], settings)).stdout, POLL_OPTIONS)
-    .toMatch(/^recalculation baseball 2025, .*"fault"/);
+  await expect.poll(countSuspendedJobs, POLL_OPTIONS).toBe(1);
+  const { stdout } = await runAdminCommand(["suspended-jobs"], settings);
+  expect(stdout).toMatch(/^recalculation baseball 2025, .*"fault"/);
 
   await client.query("alter table standings drop constraint fault");
   await runAdminCommand(["resume-jobs"], settings);

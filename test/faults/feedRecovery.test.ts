@@ -3,7 +3,7 @@ import pg from "pg";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
 import { executeOnServer } from "../../dev/server/localDatabase";
-import { createTestDatabase } from "../support/database";
+import { cloneTemplateDatabase } from "../support/database";
 import { buildBattingLine, buildPitchingLine, buildPlay } from "../support/feedFixture";
 import { buildSnapshot, postGames } from "../support/games";
 import { startProductionServer } from "../support/productionServer";
@@ -30,7 +30,7 @@ const startServerProcess = () =>
 const postSeparately = (snapshots) => snapshots.map((snapshot) => postGames(server, [snapshot]));
 
 beforeEach(async () => {
-  database = await createTestDatabase();
+  database = await cloneTemplateDatabase();
   server = await startServerProcess();
   client = new pg.Client(database.url);
   await client.connect();
