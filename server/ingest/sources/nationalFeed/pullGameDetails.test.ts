@@ -8,6 +8,7 @@ import {
   getScoreboardPath,
   LIVE_ROW,
   test,
+  TODAY,
 } from "../../../../test/support/nationalFeed";
 import {
   buildBoxPlayer,
@@ -15,6 +16,8 @@ import {
   buildContestReply,
   buildPlaysReply,
 } from "../../../../test/support/ncaaApiReplies";
+import { pullGameDetails } from "./pullGameDetails";
+import { pullScoreboard } from "./pullScoreboard";
 
 const BOX_PATH = `${GAME_PATH}/boxscore`;
 const LIVE_CONTEST = { gameState: "I", currentPeriod: "Top 2nd" };
@@ -29,6 +32,13 @@ function setDetails(source, contest) {
   source.setReply(`${GAME_PATH}/play-by-play`, buildPlaysReply(PLAYS));
 }
 
+/** Reads today's only game directly. A puller would first read the whole season's scoreboards. */
+async function pullOnlyGame(pullContext) {
+  await pullScoreboard(pullContext, "softball", TODAY);
+  const game = await pullContext.database.selectFrom("pulledGames").selectAll().executeTakeFirst();
+  await pullGameDetails(pullContext, game);
+}
+
 test("stores a live game's state, line score, box score and plays", async ({ source, feed }) => {
   feed.setScoreboard([LIVE_ROW]);
   setDetails(source, { ...LIVE_CONTEST, stats: { balls: 2, strikes: 1, outs: 3 } });
@@ -41,10 +51,7 @@ test("stores a live game's state, line score, box score and plays", async ({ sou
   });
 });
 
-test("keeps the last good box score when the source responds with 502", async ({
-  source,
-  feed,
-}) => {
+test("keeps the last good box score when the source answers 502", async ({ source, feed }) => {
   feed.setScoreboard([LIVE_ROW]);
   setDetails(source, LIVE_CONTEST);
   await feed.startServer();
@@ -109,45 +116,57 @@ test.for([
   ["delayed", { status: "scheduled", statusNote: "Delayed" }],
 ])(
   "reads the statusCodeDisplay %j of a game that the scoreboard lists as unplayed",
-  async ([statusCodeDisplay, expectedGame], { source, feed }) => {
+  async ([statusCodeDisplay, expectedGame], { source, feed, pullContext }) => {
     feed.setScoreboard([{}]);
     const noScore = { currentPeriod: "", homeScore: null, awayScore: null };
     setDetails(source, { ...noScore, gameState: "O", statusCodeDisplay });
-    await feed.startServer();
-    await feed.poll(feed.listGames).toMatchObject([expectedGame]);
+    await pullOnlyGame(pullContext);
+    expect(await feed.listGames()).toMatchObject([expectedGame]);
   },
 );
 
-test("stores the box score and network while the plays fail", async ({ source, feed }) => {
+test("stores the box score and network while the plays fail", async ({
+  source,
+  feed,
+  pullContext,
+}) => {
   feed.setScoreboard([FINAL_ROW]);
   setDetails(source, { network: "ESPNU" });
   source.setReply(`${GAME_PATH}/play-by-play`, "Internal error", 500);
-  await feed.startServer();
+  await expect(pullOnlyGame(pullContext)).rejects.toThrow("500");
 
-  await feed.poll(feed.getGameDetail).toMatchObject({ game: { network: "ESPNU" }, box: [{}, {}] });
+  expect(await feed.getGameDetail()).toMatchObject({ game: { network: "ESPNU" }, box: [{}, {}] });
 });
 
 test.for([
   ["has an unexpected shape", { periods: "none" }],
   ["exceeds a limit", buildPlaysReply([{ ...PLAYS[0], text: "x".repeat(200_000) }])],
-])("stores the box score when the play list %s", async ([, response], { source, feed }) => {
-  feed.setScoreboard([FINAL_ROW]);
-  setDetails(source);
-  source.setReply(`${GAME_PATH}/play-by-play`, response);
-  await feed.startServer();
+])(
+  "stores the box score when the play list %s",
+  async ([, response], { source, feed, pullContext }) => {
+    feed.setScoreboard([FINAL_ROW]);
+    setDetails(source);
+    source.setReply(`${GAME_PATH}/play-by-play`, response);
+    await expect(pullOnlyGame(pullContext)).rejects.toThrow();
 
-  await feed.poll(async () => (await feed.getHealth()).lastError).toMatch(/game 7000001/);
-  expect(await feed.getGameDetail()).toMatchObject({ box: [{}, {}], plays: [] });
-});
+    expect(await feed.getGameDetail()).toMatchObject({ box: [{}, {}], plays: [] });
+  },
+);
 
-test("requests no lists for a game that has only a score", async ({ source, feed }) => {
+test("requests no lists for a game that has only a score", async ({
+  source,
+  feed,
+  pullContext,
+}) => {
   feed.setScoreboard([FINAL_ROW]);
   setDetails(source, { hasBoxscore: false, hasPbp: false, location: { venue: "Elm Field" } });
-  await feed.startServer();
+  await pullOnlyGame(pullContext);
 
-  await feed
-    .poll(feed.getGameDetail)
-    .toMatchObject({ game: { venue: "Elm Field" }, box: [], plays: [] });
+  expect(await feed.getGameDetail()).toMatchObject({
+    game: { venue: "Elm Field" },
+    box: [],
+    plays: [],
+  });
   expect(source.countRequests(BOX_PATH)).toBe(0);
 });
 
