@@ -36,12 +36,12 @@ it("says when the list is cut", async () => {
 });
 
 it("opens a conference's standings", async () => {
-  const { store } = renderSearch();
+  const { getCurrentRoute } = renderSearch();
   typeSearchText("Atlantic Coast");
   fireEvent.press(await screen.findByText("Softball standings"));
-  expect(store.getState()).toMatchObject({
-    preferences: { sport: "softball" },
-    browsing: { standingsConferenceIds: { softball: "softball-acc" } },
+  expect(getCurrentRoute()).toMatchObject({
+    name: "Tabs",
+    params: { screen: "Standings", params: { conferenceId: "softball-acc" } },
   });
 });
 

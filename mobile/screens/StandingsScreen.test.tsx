@@ -60,6 +60,15 @@ it("lists teams without a conference under Independents", async () => {
   expect(screen.queryByText("Texas")).toBeNull();
 });
 
+it("selects the sport and conference that a link names", async () => {
+  const { store } = renderStandings({ conferenceId: "softball-acc" });
+  await screen.findByText("Tap a team for head-to-head");
+  expect(store.getState()).toMatchObject({
+    preferences: { sport: "softball" },
+    browsing: { standingsConferenceIds: { softball: "softball-acc" } },
+  });
+});
+
 it("opens a game from the head-to-head sheet", async () => {
   const { getCurrentRoute } = renderStandings();
   fireEvent.press(await screen.findByRole("button", { name: /^LSU/ }));

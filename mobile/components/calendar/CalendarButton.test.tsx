@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 
@@ -13,7 +13,8 @@ const TEAM = { id: "baseball-lsu", short: "LSU", sport: "baseball" };
 async function chooseOption(label) {
   renderScreen(() => <CalendarButton team={TEAM} />);
   fireEvent.press(await screen.findByRole("button", { name: "Add to calendar" }));
-  fireEvent.press(await screen.findByText(label));
+  const option = await screen.findByText(label);
+  await act(async () => fireEvent.press(option));
 }
 
 test("Subscribe opens the feed's webcal URL", async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
+import { navigationRef } from "@/app/navigationRef";
 import { STACK_SCREENS } from "@/app/screenRegistry";
 import { deviceStateChanged } from "@/slices/device";
 import { signedIn } from "@/slices/session";
@@ -34,16 +35,20 @@ test("a fan is denied access, and requests no admin data", async () => {
 });
 
 test("the admin home links to every admin screen that needs no id", async () => {
-  const navigate = jest.fn();
-  renderSignedIn(() => <AdminScreen navigation={{ navigate }} />);
+  const { getCurrentRoute } = renderSignedIn(AdminScreen);
   const [, ...rows] = await screen.findAllByRole("button");
-  rows.forEach((row) => fireEvent.press(row));
+  const openedRoutes = rows.map((row) => {
+    fireEvent.press(row);
+    const { name } = getCurrentRoute();
+    act(() => navigationRef.goBack());
+    return name;
+  });
   const expectedRoutes = Object.entries(STACK_SCREENS)
     .filter(([, { path }]) => /^admin\/[^:]+$/.test(path))
     .map(([name]) => name)
     // These open from Games and from Feed keys.
     .filter((name) => name !== "AdminNewGame" && name !== "AdminNewFeedKey");
-  expect(navigate.mock.calls.flat().sort()).toEqual(expectedRoutes.sort());
+  expect(openedRoutes.sort()).toEqual(expectedRoutes.sort());
 });
 
 test("the admin home counts the feedback that is waiting", async () => {
