@@ -15,6 +15,7 @@ interface ArchivedRow {
   gameId?: string;
   playerId?: string | null;
   teamId?: string;
+  type?: string;
 }
 
 /**

@@ -2,6 +2,8 @@ import { expect, test } from "vitest";
 
 import { buildBattingLine } from "../../../test/support/feedFixture";
 import { usePlayerPages } from "../../../test/support/playerPages";
+import { runTransaction } from "../../platform/database/transaction";
+import { restoreGame, voidGames } from "../games/voidGames";
 
 const pages = usePlayerPages();
 
@@ -20,6 +22,16 @@ test("restores both pages as they were", async () => {
   await pages.server.context.runPendingJobs();
   await pages.undoMerge();
   expect(await getBothPages()).toEqual(expected);
+});
+
+test("gives the duplicate its line in a game that was voided at the time", async () => {
+  const gameId = pages.duplicateGameId;
+  const { context } = pages.server;
+  await pages.merge();
+  await runTransaction(context, (transaction) => voidGames(transaction, [gameId]));
+  await pages.undoMerge();
+  await runTransaction(context, (transaction) => restoreGame(transaction, gameId));
+  expect((await pages.getPage(pages.duplicateId)).gameLog).toMatchObject([{ gameId }]);
 });
 
 test("takes the duplicate's team off the kept page", async () => {

@@ -88,6 +88,28 @@ async function restoreBoxLines(database: Database, merge: PlayerMerge): Promise<
   return uniq(rows.map((row) => row.gameId));
 }
 
+/** Gives the duplicate its former lines in the games that are voided now. */
+async function restoreVoidedBoxLines(database: Database, { keptId, duplicateId }: PlayerMerge) {
+  const games = await database
+    .selectFrom("voidedGames")
+    .innerJoin("mergedBoxLines", "gameId", "voidedGames.id")
+    .select(["id", "rows", sql<string[]>`array_agg(type)`.as("lineTypes")])
+    .where("duplicateId", "=", duplicateId)
+    .groupBy("id")
+    .execute();
+  for (const { id, rows, lineTypes } of games) {
+    for (const line of rows.find(({ table }) => table === "boxLines")?.values ?? []) {
+      const isFormerLine = line.playerId === keptId && lineTypes.some((type) => type === line.type);
+      if (isFormerLine) line.playerId = duplicateId;
+    }
+    await database
+      .updateTable("voidedGames")
+      .set({ rows: JSON.stringify(rows) })
+      .where("id", "=", id)
+      .execute();
+  }
+}
+
 async function restoreRosterEntries(database: Database, merge: PlayerMerge): Promise<void> {
   const { keptId, duplicateId } = merge;
   const duplicateEntries = selectFormerEntries(merge, duplicateId);
@@ -134,6 +156,7 @@ export async function undoPlayerMerge(
 
   await restoreIdentity(database, merge);
   const gameIds = await restoreBoxLines(database, merge);
+  await restoreVoidedBoxLines(database, merge);
   await restoreRosterEntries(database, merge);
   if (kept.name === snapshot.mergedName && kept.nameOrigin !== "admin") {
     await setPlayerName(transaction, kept, snapshot.kept);
