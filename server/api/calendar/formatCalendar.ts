@@ -7,6 +7,7 @@ import { findDoubleheaderIds } from "@chalkline/core/games/scoreboard";
 import { SPORT_LABELS, type Sport } from "@chalkline/core/games/sports";
 import { formatStage, getHostId } from "@chalkline/core/games/stages";
 import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
+import { getOpponentId } from "@chalkline/core/rankings/sites";
 import type { Game } from "@chalkline/core/schemas/games";
 
 import type { TeamSchedule } from "./queries";
@@ -57,7 +58,7 @@ export function formatCalendar({ team, games, teamNames }: TeamSchedule, origin:
   const doubleheaderIds = findDoubleheaderIds(games);
 
   function buildEvent(game: Game): ICalEventData {
-    const opponentId = game.homeId === team.id ? game.awayId : game.homeId;
+    const opponentId = getOpponentId(game, team.id);
     const preposition = getHostId(game) === opponentId ? "at" : "vs";
     const suffix = doubleheaderIds.has(game.id) ? `, Game ${game.gameNumber}` : "";
     const matchup = `${team.short} ${preposition} ${teamNames.get(opponentId)}${suffix}`;

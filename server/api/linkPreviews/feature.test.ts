@@ -56,6 +56,15 @@ test("a game's title and picture URL follow its score", async () => {
   expect(finalTags["og:image"]).not.toBe(liveTags["og:image"]);
 });
 
+test("a mapped name's link previews its team", async () => {
+  await postGame({ home: "Owls of Houston", away: "yale" });
+  const { token } = await server.createSession("admin@example.com", "admin");
+  const body = { teamId: "baseball-rice" };
+  await server.request("POST", "/admin/team-names/baseball-owls-of-houston/map", { token, body });
+  const tags = await readMetaTags("/app/teams/baseball-owls-of-houston");
+  expect(tags["og:title"]).toBe("Rice Baseball");
+});
+
 test("a team's description has its record", async () => {
   await postGame({ home: "duke", away: "elon", status: "final", homeRuns: 2, awayRuns: 1 });
   expect(await readMetaTags("/app/teams/baseball-duke")).toMatchObject({

@@ -3,7 +3,11 @@ import { compact } from "es-toolkit";
 import { getStatLabel, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { getTeamSport, SPORT_LABELS } from "@chalkline/core/games/sports";
 import { hasMissingGames } from "@chalkline/core/leaders/coverage";
-import { findMainLine, getPrimaryCategory } from "@chalkline/core/stats/playerRole";
+import {
+  findDefaultSeason,
+  findMainLine,
+  getPrimaryCategory,
+} from "@chalkline/core/stats/playerRole";
 import { HEADLINE_KEYS } from "@chalkline/core/stats/headlineKeys";
 import { formatFigure } from "@chalkline/core/stats/seasonFigures";
 
@@ -22,7 +26,8 @@ export async function loadPlayerPreview(
 ): Promise<LinkPreview> {
   const playerId = (await findMergeTargetId(database, requestedId)) ?? requestedId;
   const seasons = await findSeasons(database, playerId);
-  const stats = findMainLine(seasons, requestedSeason) ?? findMainLine(seasons, seasons[0]?.season);
+  const stats =
+    findMainLine(seasons, requestedSeason) ?? findMainLine(seasons, findDefaultSeason(seasons));
   if (!stats) throw createNotFoundError("player");
 
   const { season, teamId } = stats;

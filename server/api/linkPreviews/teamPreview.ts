@@ -9,6 +9,7 @@ import type { Team } from "@chalkline/core/schemas/teams";
 import { resolveSeason } from "../../catalog/seasons/seasons";
 import { listSeasonConferences } from "../../catalog/teams/conferences";
 import { findTeamStanding } from "../../derived/standings/queries";
+import { findMappedTeamId } from "../../ingest/corrections/mappedTeams";
 import type { DataContext } from "../../platform/context";
 import { loadTeam } from "../teams/teamDirectory";
 import type { LinkPreview, TeamLook } from "./types";
@@ -19,10 +20,11 @@ export function getTeamLook(team: Team): TeamLook {
 
 export async function loadTeamPreview(
   context: DataContext,
-  teamId: string,
+  requestedId: string,
   season?: number,
 ): Promise<LinkPreview> {
   const { database } = context;
+  const teamId = (await findMappedTeamId(context, requestedId)) ?? requestedId;
   const scope = await resolveSeason(context, { sport: getTeamSport(teamId), season });
   const team = await loadTeam(database, scope, teamId);
   const [standing, conferences] = await Promise.all([

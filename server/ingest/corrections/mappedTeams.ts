@@ -6,18 +6,22 @@ import { redirectMergedIds } from "../../platform/http/redirects";
 import type { Routes } from "../../platform/http/routes";
 
 /**
- * Makes this scope's routes redirect the `:id` of a mapped name to its team. The id is the slug of
- * the name, which the mapping made an alias of the team.
+ * The id of the team that `teamId` was mapped to, if it was. `teamId` has the slug of the name, which
+ * the mapping made an alias of the team.
  */
-export function redirectMappedTeams(routes: Routes, { database, changes }: DataContext): void {
-  redirectMergedIds(routes, async (teamId) => {
-    const sport = getTeamSport(teamId);
-    const slug = teamId.slice(sport.length + 1);
-    if (buildTeamId(sport, slug) !== teamId) return undefined;
-    const [team, ...otherTeams] = (await loadCachedTeamIndex(database, changes)).findTeams(
-      sport,
-      slug,
-    );
-    return otherTeams.length === 0 && team?.id !== teamId ? team?.id : undefined;
-  });
+export async function findMappedTeamId(
+  { database, changes }: DataContext,
+  teamId: string,
+): Promise<string | undefined> {
+  const sport = getTeamSport(teamId);
+  const slug = teamId.slice(sport.length + 1);
+  if (buildTeamId(sport, slug) !== teamId) return undefined;
+  const teamIndex = await loadCachedTeamIndex(database, changes);
+  const [team, ...otherTeams] = teamIndex.findTeams(sport, slug);
+  return otherTeams.length === 0 && team?.id !== teamId ? team?.id : undefined;
+}
+
+/** Makes this scope's routes redirect the `:id` of a mapped name to its team. */
+export function redirectMappedTeams(routes: Routes, context: DataContext): void {
+  redirectMergedIds(routes, (teamId) => findMappedTeamId(context, teamId));
 }
