@@ -11,6 +11,7 @@ describe.skipIf(!hasSharedFiles)("the real 2025 baseball season", () => {
     teamCount: 307,
     gameCount: 8447,
     tieCount: 3,
+    worldSeriesGameCount: 14,
     champion: { id: "baseball-lsu", record: { wins: 53, losses: 15, ties: 0 } },
     leader: { teamId: "baseball-coastal-caro", rating: 1873 },
     poll: { pollName: "NCBWA", date: "2025-03-31" },

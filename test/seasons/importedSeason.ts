@@ -39,6 +39,12 @@ export function declareSeasonTests(season, expected) {
     expect(team).toMatchObject(expected.champion);
   });
 
+  test("follows the World Series openers to the champion", async () => {
+    const { nodes, championId } = await season.getJson(`/bracket?sport=${sport}`);
+    expect(nodes.filter((node) => node.gameId)).toHaveLength(expected.worldSeriesGameCount);
+    expect(championId).toBe(expected.champion.id);
+  });
+
   test("has standings for every team, with the season's ties", async () => {
     const { standings } = await season.getJson(`/standings?sport=${sport}`);
     expect(standings).toHaveLength(expected.teamCount);

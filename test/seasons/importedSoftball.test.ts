@@ -12,6 +12,7 @@ describe.skipIf(!hasSharedFiles)("the real 2025 softball season", () => {
     teamCount: 309,
     gameCount: 8098,
     tieCount: 7,
+    worldSeriesGameCount: 15,
     champion: { id: "softball-texas", record: { wins: 56, losses: 12, ties: 0 } },
     leader: { teamId: "softball-texas", rating: 1932 },
     poll: { pollName: "NFCA", date: "2025-06-10" },

@@ -1,6 +1,6 @@
 import { range, sortBy } from "es-toolkit";
 import { sql } from "kysely";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { buildBattingLine, buildPlay, useFeedFixture } from "../../../../test/support/feedFixture";
 import { parseUpdate } from "../../games/parseUpdate";
@@ -142,9 +142,10 @@ test("each of many concurrent posts is on the scoreboard once it is applied", as
 });
 
 test("a post that PostgreSQL rejects does not fail concurrent posts", async () => {
-  await sql`alter table games add check (venue <> 'Rejected Field')`.execute(
-    feed.server.context.database,
-  );
+  const { database, logger, settings } = feed.server.context;
+  logger.level = "silent";
+  onTestFinished(() => void (logger.level = settings.LOG_LEVEL));
+  await sql`alter table games add check (venue <> 'Rejected Field')`.execute(database);
   const venues = ["A Field", "B Field", "Rejected Field", "C Field"];
   const responses = await Promise.allSettled(
     venues.map((venue, index) => feed.postGame({ venue, away: `Opponent ${index}` })),
