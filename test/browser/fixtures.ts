@@ -51,6 +51,11 @@ export const test = baseTest.extend({
 
 export { expect };
 
+/** Stops the page's installed clock, so that the test decides when its timers fire. */
+export async function pauseClock(page) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+}
+
 /** Drags one finger from `start` to `end`. The browser context needs `hasTouch`. */
 export async function swipeTouch(page, start, end, stepCount = 12) {
   const session = await page.context().newCDPSession(page);

@@ -1,7 +1,7 @@
 import { followTeam, listFollowedIds } from "../support/accounts";
 import { buildSnapshot, postGames } from "../support/games";
 import { completeSignIn, storeBrowserSession } from "./accounts";
-import { expect, getBrowserToday, swipeTouch, test as baseTest } from "./fixtures";
+import { expect, getBrowserToday, pauseClock, swipeTouch, test as baseTest } from "./fixtures";
 import { getGameCard, readCardLabels } from "./scores";
 
 const EMAIL = "fan@example.com";
@@ -56,11 +56,6 @@ function recordFollowRequests(page) {
     }
   });
   return requests;
-}
-
-/** Stops the page's installed clock, so that the test decides when an undo window ends. */
-async function pauseClock(page) {
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
 }
 
 /** Swipes a team away, and runs the paused clock for one second. */

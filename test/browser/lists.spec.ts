@@ -1,7 +1,7 @@
 import { followTeam, unfollowTeam } from "../support/accounts";
 import { buildSnapshot, postGames } from "../support/games";
 import { storeBrowserSession } from "./accounts";
-import { expect, getBrowserToday, test } from "./fixtures";
+import { expect, getBrowserToday, pauseClock, test } from "./fixtures";
 import { getGameCard, readCardLabels } from "./scores";
 
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
@@ -47,6 +47,30 @@ test.describe("the scoreboard shrinks behind another screen", () => {
     await getTab(page, "Scores").click();
     await expect(page.getByText("No games scheduled")).toBeVisible();
   });
+});
+
+test("the scoreboard shrinks while its cards' layout events are pending", async ({
+  page,
+  server,
+}) => {
+  const { teams } = await server.getJson("/teams?sport=baseball");
+  const game = { date: getBrowserToday(), awayRuns: 1, homeRuns: 2, half: "top" };
+  const snapshots = [1, 1, 1, 1, 9].map((inning, index) =>
+    buildSnapshot({ ...game, away: teams[2 * index].id, home: teams[2 * index + 1].id, inning }),
+  );
+  await postGames(server, snapshots);
+  await page.clock.install();
+  await page.goto("");
+  await expect(page.getByTestId("game-card")).toHaveCount(5);
+
+  // Layout events are delivered by timers, so those of the resize wait until the clock resumes.
+  await pauseClock(page);
+  await page.setViewportSize({ width: 380, height: 844 });
+  await getButton(page, "Close games").click();
+  await expect(page.getByTestId("game-card")).toHaveCount(1);
+  await page.clock.runFor(100);
+
+  expect(await readCardLabels(page)).toEqual([expect.stringContaining("Top 9th")]);
 });
 
 /** The visitor and the position of each card that is wholly inside the list's viewport. */

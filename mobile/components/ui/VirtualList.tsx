@@ -4,6 +4,7 @@ import { type ReactElement, type RefObject, useRef } from "react";
 import { Animated, type ScrollViewProps } from "react-native";
 
 import type { HeaderFold } from "@/components/ui/FoldingHeader";
+import { ListCell } from "@/components/ui/ListCell";
 import { ListLayoutGuard } from "@/components/ui/ListLayoutGuard";
 import { useScrollAnchors } from "@/components/ui/useScrollAnchors";
 import { useScrollReset } from "@/components/ui/useScrollReset";
@@ -63,6 +64,7 @@ function AnchoredList<Item>({
     <List
       {...props}
       ref={listRef}
+      CellRendererComponent={ListCell}
       drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll}

@@ -1,0 +1,2 @@
+/** Phones use FlashList's own cell. */
+export const ListCell = undefined;
