@@ -92,7 +92,8 @@ for (const [name, device] of Object.entries(INPUT_DEVICES)) {
       await openBracket(page, server);
       const { center } = await measureSettled(getLiveNode(page));
       await device.drag(page, center, { x: center.x, y: center.y + 100 });
-      expect((await measureSettled(getLiveNode(page))).center.y).toBeGreaterThan(center.y + 50);
+      const readNodeY = async () => (await measureSettled(getLiveNode(page))).center.y;
+      await expect.poll(readNodeY).toBeGreaterThan(center.y + 50);
       await expect(page).toHaveURL(/bracket/);
     });
   });

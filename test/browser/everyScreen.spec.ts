@@ -163,7 +163,8 @@ test.describe("no console error, serious axe violation or overflow at 320 wide, 
       if (page.url().endsWith("sign-in")) await page.goBack();
       await page.getByRole("radio", { name: theme }).click();
       await page.getByRole("link", { name: "Sign in" }).first().click();
-      await submitEmail(page, `${randomUUID()}@example.com`);
+      // The screen reopens at its code step.
+      if (theme === "light") await submitEmail(page, `${randomUUID()}@example.com`);
       await expect(getCodeInput(page)).toBeVisible();
     });
   });

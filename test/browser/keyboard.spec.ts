@@ -8,10 +8,10 @@ const getButton = (page, name) => page.getByRole("button", { name }).first();
 const getLink = (page, name) => page.getByRole("link", { name }).first();
 const isFocused = (locator) => locator.evaluate((element) => element === document.activeElement);
 
-/** Presses Tab until `control` has the focus, checks that the focus shows, and presses Enter. */
-async function activateByKeyboard(page, control) {
+/** Presses `key` until `control` has the focus, checks that the focus shows, and presses Enter. */
+async function activateByKeyboard(page, control, key = "Tab") {
   for (let count = 0; count < MAX_TAB_PRESSES && !(await isFocused(control)); count++) {
-    await page.keyboard.press("Tab");
+    await page.keyboard.press(key);
   }
   await expect(control).toBeFocused();
   await expect(control).not.toHaveCSS("outline-style", "none");
@@ -34,7 +34,7 @@ test("a fan opens a game's plays and goes back by keyboard alone", async ({ page
   await activateByKeyboard(page, getLink(page.getByTestId("game-card")));
   await activateByKeyboard(page, page.getByRole("tab", { name: "Plays" }));
   await expect(page.getByRole("tab", { name: "Plays", selected: true })).toBeVisible();
-  await activateByKeyboard(page, getButton(page, "Back"));
+  await activateByKeyboard(page, getButton(page, "Back"), "Shift+Tab");
   await expect(getButton(page, "Top 25")).toBeVisible();
 });
 
