@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { StyleSheet, View } from "react-native";
 
 import { buildLink } from "@/app/screenLink";
@@ -13,6 +12,8 @@ import { SPACING } from "@/constants/layout";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useSport } from "@/hooks/useSport";
 import { useTheme } from "@/hooks/useTheme";
+// On the web, Metro's cache keeps an earlier release's `Constants.expoConfig`.
+import { version } from "@/package.json";
 
 export function MoreScreen() {
   const { colors } = useTheme();
@@ -74,7 +75,7 @@ export function MoreScreen() {
       <View style={styles.about}>
         <Wordmark color={colors.secondary} />
         <Text variant="meta" color="secondary">
-          Version {Constants.expoConfig?.version}
+          Version {version}
         </Text>
       </View>
     </Screen>

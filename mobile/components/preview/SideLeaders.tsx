@@ -12,11 +12,16 @@ import { buildLink } from "@/app/screenLink";
 import { ComparisonHeader } from "@/components/preview/ComparisonHeader";
 import type { PreviewProps } from "@/components/preview/previewProps";
 import { RowCard } from "@/components/stats/RowCard";
+import { StatKey } from "@/components/stats/StatKey";
+import { StatToggle } from "@/components/stats/StatToggle";
+import { useStatKey } from "@/components/stats/useStatKey";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { SPACING } from "@/constants/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
 import { formatQuantity } from "@/utils/formatQuantity";
 import { joinDetails } from "@/utils/joinDetails";
+
+const getLabel = (stat: LeaderStat) => parseLeaderStat(stat).key;
 
 function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; stat: LeaderStat }) {
   const leader = preview[side].leaders.find((candidate) => candidate.stat === stat);
@@ -35,7 +40,7 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
   return (
     <Touchable
       aria-label={joinDetails(
-        `${leader.name}, ${teams[side].short}, ${value} ${parseLeaderStat(stat).key}`,
+        `${leader.name}, ${teams[side].short}, ${value} ${getLabel(stat)}`,
         coverage,
       )}
       link={buildLink("Player", { playerId: leader.playerId })}
@@ -59,16 +64,22 @@ function Leader({ teams, preview, side, stat }: PreviewProps & { side: Side; sta
 export function SideLeaders(props: PreviewProps) {
   const { away, home } = props.preview;
   const stats = new Set([...away.leaders, ...home.leaders].map(({ stat }) => stat));
+  const { getToggleProps, isOpen, keyProps } = useStatKey([...stats].map(getLabel));
   return (
     <RowCard>
       <ComparisonHeader teams={props.teams} />
       {LEADER_STATS.filter((stat) => stats.has(stat)).map((stat) => (
-        <View key={stat} style={styles.row}>
-          <Leader {...props} side="away" stat={stat} />
-          <Text variant="caption" color="secondary">
-            {parseLeaderStat(stat).key}
-          </Text>
-          <Leader {...props} side="home" stat={stat} />
+        <View key={stat}>
+          <View style={styles.row}>
+            <Leader {...props} side="away" stat={stat} />
+            <StatToggle {...getToggleProps([getLabel(stat)])} style={styles.label}>
+              <Text variant="caption" color="secondary">
+                {getLabel(stat)}
+              </Text>
+            </StatToggle>
+            <Leader {...props} side="home" stat={stat} />
+          </View>
+          {keyProps && isOpen(getLabel(stat)) && <StatKey {...keyProps} />}
         </View>
       ))}
     </RowCard>
@@ -83,5 +94,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
   },
   leader: { flex: 1, paddingVertical: SPACING.gap },
+  label: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   home: { textAlign: "right" },
 });
