@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense, use, useSyncExternalStore } from "react";
+import { type ReactNode, Suspense, use, useCallback, useSyncExternalStore } from "react";
 import { StyleSheet, Text, useColorScheme } from "react-native";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 
@@ -18,9 +18,8 @@ interface NoticeProps {
 /** The notice is outside the app's providers, so it reads the theme from the store. */
 function SampleNotice({ storeReady }: NoticeProps) {
   const store = use(storeReady);
-  const preference = useSyncExternalStore(store.subscribe, () =>
-    selectThemePreference(store.getState()),
-  );
+  const subscribe = useCallback((listener: () => void) => store.subscribe(listener), [store]);
+  const preference = useSyncExternalStore(subscribe, () => selectThemePreference(store.getState()));
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
   const { colors } = THEMES[preference === "system" ? systemThemeName : preference];
   return (
