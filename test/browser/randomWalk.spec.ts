@@ -4,6 +4,7 @@ import { base, Faker } from "@faker-js/faker";
 import { chunk } from "es-toolkit";
 
 import { simulateGame } from "../../dev/server/simulator/simulateGame";
+import { createFeedKey } from "../../server/ingest/sources/feed/feedKeys";
 import { postGames } from "../support/games";
 import { storeBrowserSession } from "./accounts";
 import { expect, getBrowserToday } from "./fixtures";
@@ -30,14 +31,15 @@ const SCREEN_PATHS = Object.values({ ...TAB_SCREENS, ...STACK_SCREENS })
   .filter((path) => !path.includes(":"));
 
 /** Advances each game at its own pace, so that they end at different steps. */
-function postFeedGames(server, stepIndex) {
+async function postFeedGames(server, stepIndex) {
   const snapshots = chunk(FEED_TEAM_IDS, 2).map(([away, home], index) =>
     simulateGame(
       { sport: "baseball", sourceId: `walk-${index}`, date: getBrowserToday(), away, home },
       { pitchCount: 20 + stepIndex * (index + 1) },
     ),
   );
-  return postGames(server, snapshots);
+  // An earlier step may have revoked the previous key.
+  return postGames(server, snapshots, await createFeedKey(server.context, "walk"));
 }
 
 /** Collects console errors. The browser also logs each 4xx response, which bad input causes. */
@@ -64,9 +66,8 @@ test(`a random walk with seed ${SEED} causes no crash or console error`, async (
   page.on("filechooser", () => undefined);
   await page.clock.install();
 
-  const { token } = await server.createSession(EMAIL, "admin");
   const random = new Faker({ locale: base, seed: SEED });
-  const takeStep = createWalker({ page, server, token, teamIds: FEED_TEAM_IDS, random });
+  const takeStep = createWalker({ page, server, email: EMAIL, teamIds: FEED_TEAM_IDS, random });
   const steps = [];
 
   async function walkFrom(path, stepCount) {

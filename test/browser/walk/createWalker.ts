@@ -8,7 +8,7 @@ const TYPED_TEXTS = ["tex", "LSU", "7", "fan@example.com", "1. LSU", "<b>é</b>"
 const POLL_INTERVAL_MS = 20_000;
 
 /** Returns a function that takes one random step in `page`, and resolves to its description. */
-export function createWalker({ page, server, token, teamIds, random }) {
+export function createWalker({ page, server, email, teamIds, random }) {
   const tappedLabels = new Set();
   const pickItem = (items) => random.helpers.arrayElement(items);
 
@@ -67,10 +67,16 @@ export function createWalker({ page, server, token, teamIds, random }) {
     while (!(await isDialogOpen()) && (await tabs.count()) === 0 && (await canGoBack())) {
       await page.goBack();
     }
-    if ((await isDialogOpen()) || (await tabs.count()) === 0) return tapControl();
-    const tab = pickItem(await tabs.all());
-    const label = await tab.getAttribute("aria-label");
-    await tab.tap({ force: true });
+    // Read in one call, because the previous step may still cover the tab bar with a screen.
+    const targets = await tabs.evaluateAll((elements) =>
+      elements.map((element) => {
+        const { left, top, width, height } = element.getBoundingClientRect();
+        return { x: left + width / 2, y: top + height / 2, label: element.ariaLabel };
+      }),
+    );
+    if ((await isDialogOpen()) || targets.length === 0) return tapControl();
+    const { x, y, label } = pickItem(targets);
+    await page.touchscreen.tap(x, y);
     return `switch to the ${label} tab`;
   }
 
@@ -80,6 +86,8 @@ export function createWalker({ page, server, token, teamIds, random }) {
   }
 
   async function toggleFollowOnOtherDevice() {
+    // An earlier step may have deleted the account.
+    const { token } = await server.createSession(email, "admin");
     const followedIds = await listFollowedIds(server, token);
     const followedTeamIds = teamIds.filter((id) => followedIds.includes(id));
     const isUnfollow = followedTeamIds.length > 0 && random.datatype.boolean();
