@@ -5,6 +5,8 @@ import { swipeTouch } from "../fixtures";
 import { listControls } from "./listControls";
 
 const TYPED_TEXTS = ["tex", "LSU", "7", "fan@example.com", "1. LSU", "<b>é</b>"];
+/** These open a mail or calendar app, and the browser logs an error where none is installed. */
+const EXTERNAL_APP_LABEL = /(Reply|Subscribe)$/;
 const POLL_INTERVAL_MS = 20_000;
 
 /** Returns a function that takes one random step in `page`, and resolves to its description. */
@@ -14,7 +16,9 @@ export function createWalker({ page, server, email, teamIds, random }) {
 
   /** Picks a kind of control, then one of that kind, preferring those not yet tapped. */
   async function pickControl() {
-    const groups = Object.values(groupBy(await page.evaluate(listControls), ({ kind }) => kind));
+    const pageControls = await page.evaluate(listControls);
+    const appControls = pageControls.filter(({ label }) => !EXTERNAL_APP_LABEL.test(label));
+    const groups = Object.values(groupBy(appControls, ({ kind }) => kind));
     if (groups.length === 0) return null;
     const choices = groups.map((controls) => {
       const untapped = controls.filter(({ label }) => !tappedLabels.has(label));
