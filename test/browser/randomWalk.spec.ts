@@ -20,6 +20,8 @@ const SEED = Number(process.env.WALK_SEED ?? 1);
 const STEP_COUNT = Number(process.env.WALK_STEPS ?? 220);
 const STEP_COUNT_PER_SCREEN = 5;
 const STEPS_PER_FEED_POST = 15;
+/** The route, and with it the duration, varies severalfold between runs. */
+const WALK_TIMEOUT_MS = 1_200_000;
 const EMAIL = "walker@example.com";
 const FEED_TEAM_IDS = ["ucla", "oregon", "tcu", "baylor", "yale", "harvard", "iowa", "purdue"].map(
   (slug) => `baseball-${slug}`,
@@ -59,7 +61,7 @@ test(`a random walk with seed ${SEED} causes no crash or console error`, async (
   page,
   server,
 }) => {
-  test.slow();
+  test.setTimeout(WALK_TIMEOUT_MS);
   const errors = collectErrors(page);
   page.on("dialog", (dialog) => dialog.accept());
   // A listener keeps the system's file dialog from opening.
