@@ -26,12 +26,15 @@ const GAME_COST = 20;
 const TYPICAL_ROSTER_LENGTH = 80;
 const PLAY_CHARACTERS_PER_ROW = 100;
 
-/** Estimates the work of storing `parsed`, in units of one box line. */
-export function estimateUpdateCost(parsed: ParsedUpdate): number {
+/**
+ * Estimates the work of storing `parsed`, in units of one box line. The rosters of a team's key do
+ * not count: each post repeats them, and the key's limits bound their new names.
+ */
+export function estimateUpdateCost(parsed: ParsedUpdate, { isTeamKey = false } = {}): number {
   if ("error" in parsed) return 1;
   const { plays = [], box = [], roster = [] } = parsed.update;
   const playCost = sumBy(plays, (play) => Math.ceil(play.text.length / PLAY_CHARACTERS_PER_ROW));
   // Long rosters also lengthen the stored ones, which each later batch must load.
   const rosterCost = roster.length * (1 + roster.length / TYPICAL_ROSTER_LENGTH);
-  return GAME_COST + playCost + box.length + rosterCost;
+  return GAME_COST + playCost + box.length + (isTeamKey ? 0 : rosterCost);
 }

@@ -58,7 +58,8 @@ export class PostQueueIntake {
       signal.throwIfAborted();
       return parseXmlBody(this.context, file);
     });
-    const games = [{ cost: estimateUpdateCost(parsed), read: () => parsed }];
+    const cost = estimateUpdateCost(parsed, { isTeamKey: Boolean(source.teamId) });
+    const games = [{ cost, read: () => parsed }];
     return this.queue.addPost({ source, games }, signal);
   }
 }
