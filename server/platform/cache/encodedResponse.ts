@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import type { IncomingHttpHeaders } from "node:http";
 import { promisify } from "node:util";
-import { brotliCompress, constants, gzip, gzipSync } from "node:zlib";
+import { brotliCompress, constants, gzip } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 
@@ -15,16 +15,11 @@ const BROTLI_OPTIONS = {
 
 /** Makes a large scoreboard 6% smaller than the default level does. */
 const GZIP_OPTIONS = { level: constants.Z_BEST_COMPRESSION };
-/** Up to this size, gzip costs the main thread no more than a round trip to the thread pool. */
-const MAX_SYNCHRONOUS_GZIP_BYTES = 48 * 1024;
 
 /** Compression runs in the thread pool, because a live scoreboard changes many times a second. */
 const ENCODERS = {
   br: (json: Buffer) => promisify(brotliCompress)(json, BROTLI_OPTIONS),
-  gzip: (json: Buffer) =>
-    json.length <= MAX_SYNCHRONOUS_GZIP_BYTES
-      ? Promise.resolve(gzipSync(json))
-      : promisify(gzip)(json, GZIP_OPTIONS),
+  gzip: (json: Buffer) => promisify(gzip)(json, GZIP_OPTIONS),
   identity: (json: Buffer) => Promise.resolve(json),
 };
 type Encoding = keyof typeof ENCODERS;
