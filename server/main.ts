@@ -8,7 +8,6 @@ import { createJsonFeedParser } from "./ingest/sources/jsonFeed/workerParser";
 import { createWorkerParser } from "./ingest/sources/pressBox/workerParser";
 import { createApnsSender } from "./users/liveActivities/apnsSender";
 import { createSmtpMailer } from "./platform/mail/smtpMailer";
-import { retainTickObject } from "./platform/retainTickObject";
 import { parseSettings, serverSettingsSchema } from "./platform/settings/settings";
 import { startServer } from "./startServer";
 import { runEntryPoint } from "./platform/startupError";
@@ -18,8 +17,6 @@ const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
 const JSON_FEED_WORKER_URL = new URL("jsonFeedWorker.js", import.meta.url);
 const PICTURE_WORKER_URL = new URL("pictureWorker.js", import.meta.url);
 const PRESS_BOX_WORKER_URL = new URL("pressBoxWorker.js", import.meta.url);
-
-retainTickObject();
 
 await runEntryPoint(async () => {
   const settings = parseSettings(serverSettingsSchema, process.env);
