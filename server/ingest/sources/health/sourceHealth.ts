@@ -49,13 +49,11 @@ export async function recordSourceError(
     .insertInto("sourceHealth")
     .values({ kind, name, ...error, failingSince: error.lastErrorAt, errorCount: 1 })
     .onConflict((conflict) =>
-      conflict
-        .columns(["kind", "name"])
-        .doUpdateSet({
-          ...error,
-          failingSince: sql`coalesce(source_health.failing_since, excluded.failing_since)`,
-          errorCount: sql`source_health.error_count + 1`,
-        }),
+      conflict.columns(["kind", "name"]).doUpdateSet({
+        ...error,
+        failingSince: sql`coalesce(source_health.failing_since, excluded.failing_since)`,
+        errorCount: sql`source_health.error_count + 1`,
+      }),
     )
     .execute();
 }
