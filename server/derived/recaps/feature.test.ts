@@ -231,11 +231,12 @@ describe("imports", () => {
   });
 
   test("a live game gets its recap while the bulk worker is blocked", async () => {
-    const { gameId } = await postFinalBetween("rice", "rider");
+    // No game has this id, so a recalculation cannot queue a live job that waits for the same lock.
+    const lockedGameId = "locked-game";
     await server.context.database.transaction().execute(async (database) => {
-      await lockRecaps(database, [gameId]);
+      await lockRecaps(database, [lockedGameId]);
       await runTransaction(server.context, (transaction) =>
-        queueRecapRewrites(transaction, [gameId]),
+        queueRecapRewrites(transaction, [lockedGameId]),
       );
       await expect
         .poll(listPendingJobs, { timeout: 30_000 })
