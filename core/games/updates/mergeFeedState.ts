@@ -23,13 +23,13 @@ function recordDate(game: TrackedGame, update: ResolvedUpdate, newDate: string):
 }
 
 function buildPushState(state: FeedState, update: ResolvedUpdate, now: Date): FeedState {
-  const { updatedAt, status, box, scoresheet, contentDigest, source } = update;
+  const { updatedAt, status, box, scoresheet, digests, source } = update;
   return {
     pushedUpdatedAt: updatedAt,
     pushLeadMs: Math.max(0, Date.parse(updatedAt) - now.getTime()),
     pushedStatus: status,
     ...(!isRepeatedPush(state, update) && { pushReceivedAt: now.toISOString() }),
-    ...(contentDigest && { pushDigests: { ...state.pushDigests, [source.name]: contentDigest } }),
+    ...(digests && { pushDigests: { ...state.pushDigests, [source.name]: digests.content } }),
     ...(box && { hasPushedBox: box.length > 0 }),
     ...(scoresheet && { scoresheet }),
   };

@@ -17,8 +17,8 @@ function isBefore(timeMs: number, timestamp: string | undefined): boolean {
 
 /** Whether `update` differs from its sender's previous one in nothing but `updatedAt`. */
 export function isRepeatedPush(state: FeedState, update: ResolvedUpdate): boolean {
-  const { contentDigest, source } = update;
-  return contentDigest !== undefined && contentDigest === state.pushDigests?.[source.name];
+  const { digests, source } = update;
+  return digests !== undefined && digests.content === state.pushDigests?.[source.name];
 }
 
 /** Whether a sender repeats an unfinished game that another source has reported since. */

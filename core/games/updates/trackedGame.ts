@@ -60,6 +60,16 @@ export interface SourceColumns extends Pick<
 /** The fields of a game that sources decide. */
 export type GameFields = SourceColumns & ReportedLabels;
 
+/** Hashes of an update as its source sent it, by which a repeated part is recognized. */
+export interface UpdateDigests {
+  /** Covers everything but `updatedAt`. */
+  content: string;
+  /** Covers the players of the box score and the roster, without their figures. */
+  lineup: string;
+  box: string;
+  plays: string;
+}
+
 /** An update whose team names have been resolved to ids. */
 export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {
   source: GameSource;
@@ -69,8 +79,8 @@ export type ResolvedUpdate = Omit<GameUpdate, "home" | "away"> & {
   gameId?: string;
   /** Both teams' names as the source wrote them. */
   teamNames?: string[];
-  /** A hash of a pushed update without its `updatedAt`. */
-  contentDigest?: string;
+  /** Absent from an admin's update, which has no details. */
+  digests?: UpdateDigests;
 };
 
 export type Matchup = Pick<GameFields, "date" | "homeId" | "awayId">;
@@ -84,7 +94,7 @@ export interface FeedState {
   pushLeadMs?: number;
   /** The server's time when a pushed update last differed from its sender's previous one. */
   pushReceivedAt?: string;
-  /** The `contentDigest` of each pushed source's last update, by source name. */
+  /** The content digest of each pushed source's last update, by source name. */
   pushDigests?: Record<string, string>;
   /** The key of the last source whose update was applied, corrections aside. */
   lastSourceKey?: string;
@@ -109,8 +119,9 @@ export interface FeedState {
   hasPushedBox?: boolean;
   /** The home and away runs of the last import that stated a score. */
   importedRuns?: [number, number];
-  /** Hashes of the last list of players and the last plays that a source sent. */
+  /** Hashes of the last list of players, box score and plays that a source sent. */
   lineupDigest?: string;
+  boxDigest?: string;
   playsDigest?: string;
   /** The game number that a source stated, as opposed to one derived from start times. */
   reportedGameNumber?: number;

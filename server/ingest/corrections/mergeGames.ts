@@ -88,7 +88,7 @@ function mergeFeedStates(kept: FeedState, removed: FeedState): FeedState {
     hasOnlyKeys: kept.hasOnlyKeys && removed.hasOnlyKeys,
   };
   // The digests and the last key's baseline describe lists that the other record's may have replaced.
-  return omit(state, ["lineupDigest", "playsDigest", "lastKeyId"]);
+  return omit(state, ["lineupDigest", "boxDigest", "playsDigest", "lastKeyId"]);
 }
 
 /**

@@ -1,5 +1,3 @@
-import { hash } from "node:crypto";
-
 import type { ResolvedUpdate } from "@chalkline/core/games/updates/trackedGame";
 import type { GameUpdate, UpdateResult } from "@chalkline/core/schemas/feed";
 
@@ -71,10 +69,6 @@ export async function flushGameBatch(
   await deleteReplacedGames(transaction, batch);
 }
 
-function hashContent(update: GameUpdate): string {
-  return hash("sha1", JSON.stringify({ ...update, updatedAt: undefined }), "base64url");
-}
-
 function resolveUpdate(
   { source, parsed }: ReportedUpdate,
   teams: TeamResolver,
@@ -92,7 +86,7 @@ function resolveUpdate(
     homeId: home.teamId,
     awayId: away.teamId,
     teamNames: [homeName, awayName],
-    contentDigest: source.kind === "pushed" ? hashContent(parsed.update) : undefined,
+    digests: parsed.digests,
   };
 }
 

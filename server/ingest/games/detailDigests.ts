@@ -1,19 +1,14 @@
-import { hash } from "node:crypto";
-
 import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
-import type { PlayerReference } from "@chalkline/core/schemas/feed";
 
 import type { AcceptedUpdate } from "./gameBatch";
+import { hashValue } from "./updateDigests";
 
 export interface DetailUpdate extends AcceptedUpdate {
   /** Whether the box score and roster list the same players, in the same order, as the last ones. */
   repeatsLineup: boolean;
+  /** Whether the stored box score is already the one that the update would leave. */
+  repeatsBox: boolean;
   repeatsPlays: boolean;
-}
-
-function describePlayer(line: PlayerReference & { type?: string }): unknown[] {
-  const { side, type, name, number, position, classYear, playerSourceId } = line;
-  return [side, type, name, number, position, classYear, playerSourceId];
 }
 
 /**
@@ -22,22 +17,26 @@ function describePlayer(line: PlayerReference & { type?: string }): unknown[] {
  */
 export function recordDetailDigests(accepted: AcceptedUpdate): DetailUpdate {
   const { game, update, swapsSides } = accepted;
-  const { box, roster, plays, lineScore, status } = update;
+  const { box, plays, lineScore, status, digests } = update;
   const scope = [buildSourceKey(update.source), game.fields.season, update.homeId, update.awayId];
-  const buildDigest = (details: unknown) => hash("sha256", JSON.stringify([scope, details]));
 
   const previous = game.state;
   game.state = {
     ...previous,
-    ...(box && { lineupDigest: buildDigest([...box, ...(roster ?? [])].map(describePlayer)) }),
-    ...(plays && { playsDigest: buildDigest(plays) }),
+    ...(box && { lineupDigest: hashValue([scope, digests?.lineup]) }),
+    ...(box && { boxDigest: hashValue([scope, digests?.box]) }),
+    ...(plays && { playsDigest: hashValue([scope, digests?.plays]) }),
     ...(box && { boxStatus: status }),
     // A correction repeats the stored line score.
     ...(lineScore && update.source.kind !== "correction" && { lineScoreStatus: status }),
   };
+  const repeatsLineup = !swapsSides && game.state.lineupDigest === previous.lineupDigest;
+  // Only a pushed box score replaces the stored one whatever that holds.
+  const isPushedBox = box !== undefined && update.source.kind === "pushed";
   return {
     ...accepted,
-    repeatsLineup: !swapsSides && game.state.lineupDigest === previous.lineupDigest,
+    repeatsLineup,
+    repeatsBox: isPushedBox && repeatsLineup && game.state.boxDigest === previous.boxDigest,
     repeatsPlays: !swapsSides && game.state.playsDigest === previous.playsDigest,
   };
 }

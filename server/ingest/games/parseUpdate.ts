@@ -1,12 +1,15 @@
 import { sumBy } from "es-toolkit";
 import { z } from "zod";
 
+import type { UpdateDigests } from "@chalkline/core/games/updates/trackedGame";
 import { gameUpdateSchema, type GameUpdate } from "@chalkline/core/schemas/feed";
+
+import { calculateDigests } from "./updateDigests";
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
 const compiledUpdateSchema = z.compile(gameUpdateSchema, { strict: true });
 
-export type ParsedUpdate = { update: GameUpdate } | { error: string };
+export type ParsedUpdate = { update: GameUpdate; digests: UpdateDigests } | { error: string };
 
 /** Validates `input`. An error names the first few invalid fields. */
 export function parseUpdate(
@@ -14,7 +17,7 @@ export function parseUpdate(
   schema: z.ZodType<GameUpdate> = compiledUpdateSchema,
 ): ParsedUpdate {
   const result = schema.safeParse(input);
-  if (result.success) return { update: result.data };
+  if (result.success) return { update: result.data, digests: calculateDigests(result.data) };
   const problems = result.error.issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map(({ path, message }) => `${path.join(".") || "game"}: ${message}.`);

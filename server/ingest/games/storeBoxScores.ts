@@ -40,7 +40,8 @@ export async function storeBoxScores(
 ): Promise<Set<string>> {
   const { database } = transaction;
   const updates = detailUpdates.filter(
-    ({ update, swapsSides }) => update.box ?? update.roster ?? swapsSides,
+    ({ update, swapsSides, repeatsBox }) =>
+      !repeatsBox && (update.box ?? update.roster ?? swapsSides),
   );
   if (updates.length === 0) return new Set();
 

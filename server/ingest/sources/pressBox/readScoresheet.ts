@@ -1,15 +1,10 @@
-import { hash } from "node:crypto";
-
 import type { GameUpdate, Scoresheet } from "@chalkline/core/schemas/feed";
 
+import { hashValue } from "../../games/updateDigests";
 import type { XmlElement } from "./xml";
 
 /** The fewest plays of a whole inning. */
 const OPENING_PLAY_COUNT = 6;
-
-function hashValue(value: unknown): string {
-  return hash("sha1", JSON.stringify(value), "base64url");
-}
 
 /** Reads what identifies the file that `update` was read from, apart from its date and start. */
 export function readScoresheet(game: XmlElement, update: GameUpdate): Scoresheet {
