@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 
 import closeWithGrace from "close-with-grace";
 
+import { createWorkerEncoder } from "./api/games/workerEncoder";
 import { createWorkerRenderer } from "./api/linkPreviews/workerRenderer";
 import { systemClock } from "./platform/clock";
 import { createJsonFeedParser } from "./ingest/sources/jsonFeed/workerParser";
@@ -14,6 +15,7 @@ import { runEntryPoint } from "./platform/startupError";
 
 // Relative to the built file, server/dist/main.js.
 const WEB_APP_URL = new URL("../../mobile/dist/web", import.meta.url);
+const GAME_WORKER_URL = new URL("gameWorker.js", import.meta.url);
 const JSON_FEED_WORKER_URL = new URL("jsonFeedWorker.js", import.meta.url);
 const PICTURE_WORKER_URL = new URL("pictureWorker.js", import.meta.url);
 const PRESS_BOX_WORKER_URL = new URL("pressBoxWorker.js", import.meta.url);
@@ -24,6 +26,7 @@ await runEntryPoint(async () => {
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    encodeGame: createWorkerEncoder(GAME_WORKER_URL, settings),
     parseJsonFeed: createJsonFeedParser(JSON_FEED_WORKER_URL),
     parsePressBoxFile: createWorkerParser(PRESS_BOX_WORKER_URL),
     pushSender: await createApnsSender(settings, systemClock),

@@ -5,6 +5,7 @@ import { Command } from "commander";
 import { once } from "es-toolkit";
 import getPort from "get-port";
 
+import { encodeGame } from "../../server/api/games/encodedGame";
 import { renderPicture } from "../../server/api/linkPreviews/renderPicture";
 import { systemClock } from "../../server/platform/clock";
 import { parseJsonFeed } from "../../server/ingest/sources/jsonFeed/parseJsonFeed";
@@ -54,6 +55,7 @@ async function startApi(databaseUrl: string, mailer: Mailer): Promise<RunningSer
     settings,
     clock: systemClock,
     mailer,
+    encodeGame,
     parseJsonFeed,
     parsePressBoxFile,
     pushSender: null,

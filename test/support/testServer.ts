@@ -1,3 +1,4 @@
+import { encodeGame } from "../../server/api/games/encodedGame";
 import { renderPicture } from "../../server/api/linkPreviews/renderPicture";
 import { systemClock } from "../../server/platform/clock";
 import { parseJsonFeed } from "../../server/ingest/sources/jsonFeed/parseJsonFeed";
@@ -34,6 +35,7 @@ export async function startTestServer({ settings: overrides, ...dependencies } =
     settings,
     clock: systemClock,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    encodeGame,
     parseJsonFeed,
     parsePressBoxFile,
     pushSender: null,

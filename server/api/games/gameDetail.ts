@@ -13,10 +13,8 @@ import { findRecap } from "../../derived/recaps/queries";
 import { loadSettledGames } from "../../derived/scorebook/loadSettledGames";
 import { findScoreCorrectionTime } from "../../derived/scorebook/scoreCorrections";
 import type { Database } from "../../platform/database/schema";
-import { createNotFoundError } from "../../platform/http/errors";
 import { loadLiveGame } from "./gameDetailLive";
 import { listPlays } from "./gameDetailPlays";
-import type { SeasonLineCache } from "./seasonLineCache";
 
 function convertLine(
   { type, decision, countedKeys, ...fields }: SettledLine,
@@ -29,20 +27,20 @@ function convertLine(
   return { type, decision, ...line, stats: { IP, ...line.stats } };
 }
 
+/** Resolves to `null` if no game has `gameId`. */
 export async function loadGameDetail(
   database: Database,
-  seasonLines: SeasonLineCache,
   gameId: string,
-): Promise<GameDetail> {
+): Promise<GameDetail | null> {
   const [settled] = await loadSettledGames(database, [gameId]);
-  if (!settled) throw createNotFoundError("game");
+  if (!settled) return null;
 
   const { game, events, isBoxPartial } = settled;
   const isFinal = game.status === "final";
   const pregameProbability =
     hasStarted(game) || events.length > 0 ? await loadPregameProbability(database, game) : null;
   const [live, recap, scoreCorrectedAt] = await Promise.all([
-    pregameProbability === null ? null : loadLiveGame(seasonLines, settled, pregameProbability),
+    pregameProbability === null ? null : loadLiveGame(database, settled, pregameProbability),
     isFinal ? findRecap(database, settled) : null,
     isFinal ? findScoreCorrectionTime(database, gameId) : null,
   ]);

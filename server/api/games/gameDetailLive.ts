@@ -1,13 +1,16 @@
 import { isEqual } from "es-toolkit";
+import { sql } from "kysely";
 
 import { calculateCurrentWinProbability } from "@chalkline/core/forecast/winProbability";
 import { normalizePlayerName } from "@chalkline/core/players/playerName";
 import { listAtBatPitches } from "@chalkline/core/plays/pitches";
 import type { Player } from "@chalkline/core/plays/types";
 import type { LiveGame, LivePlayer } from "@chalkline/core/schemas/liveGame";
+import type { SeasonStats } from "@chalkline/core/schemas/players";
 import type { SettledGame } from "@chalkline/core/stats/settleGame";
 
-import type { SeasonLineCache, SeasonRow } from "./seasonLineCache";
+import { prepareQuery } from "../../platform/database/preparedQueries";
+import type { Database } from "../../platform/database/schema";
 
 function convertPlayer({ playerId, name }: Player): LivePlayer {
   return { playerId, name: playerId === null ? normalizePlayerName(name) : name };
@@ -33,7 +36,7 @@ function countPitches({ game, report, liveState }: SettledGame, pitcher: Player)
 /** Picks `keys` of a season line. A figure that lacks some games is null: there is no room to say so. */
 function pickFigures<Key extends string>(
   line:
-    | (Record<NoInfer<Key>, number | null> & Pick<SeasonRow["batting"], "G" | "gameCounts">)
+    | (Record<NoInfer<Key>, number | null> & Pick<SeasonStats["batting"], "G" | "gameCounts">)
     | undefined,
   keys: Key[],
 ) {
@@ -42,16 +45,24 @@ function pickFigures<Key extends string>(
   return Object.fromEntries(entries) as Record<Key, number | null>;
 }
 
+const querySeasonLines = prepareQuery("season-lines", (database) =>
+  database
+    .selectFrom("seasonStats")
+    .select(["playerId", "teamId", "batting", "pitching"])
+    .where("season", "=", sql<number>`$1`)
+    .where("playerId", "in", sql<string>`($2, $3)`),
+);
+
 export async function loadLiveGame(
-  seasonLines: SeasonLineCache,
+  database: Database,
   settled: SettledGame,
   pregameProbability: number,
 ): Promise<LiveGame | null> {
   const { game, matchup, report } = settled;
   if (!matchup) return null;
   const { isInningBreak, batter, pitcher, dueUp } = matchup;
-  const playerIds = [batter, pitcher].flatMap((player) => player?.playerId ?? []);
-  const seasonRows = await seasonLines.loadRows(game.season, playerIds);
+  const playerIds = [batter?.playerId, pitcher?.playerId];
+  const seasonRows = await querySeasonLines(database, [game.season, ...playerIds]);
   const findSeason = ({ playerId, side }: Player) =>
     seasonRows.find((row) => row.playerId === playerId && row.teamId === game[`${side}Id`]);
   return {

@@ -1,15 +1,19 @@
+import { unescape } from "node:querystring";
+
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
 import { idParamsSchema, timestampSchema } from "@chalkline/core/schemas/common";
 import { gameDetailSchema } from "@chalkline/core/schemas/gameDetail";
 
-import { sendCachedResponse } from "../../platform/cache/responseCache";
+import type { ResponseSource } from "../../platform/cache/cacheEntry";
+import { sendCachedResponse, writeVariant } from "../../platform/cache/responseCache";
 import type { ServerContext } from "../../platform/context";
+import { createNotFoundError } from "../../platform/http/errors";
 import type { Routes } from "../../platform/http/routes";
-import { loadGameDetail } from "./gameDetail";
 import { GamePolls } from "./gamePolls";
-import { SeasonLineCache } from "./seasonLineCache";
+
+const POLL_URL = /^(\/games\/(\w+))\?after=([^&]+)$/;
 
 const schema = {
   summary: "Get a game with its box score, plays and recap",
@@ -25,11 +29,38 @@ const schema = {
 
 export function registerGameDetailRoute(routes: Routes, context: ServerContext): void {
   const { cache, changes, database } = context;
-  const seasonLines = new SeasonLineCache(context);
   const gamePolls = new GamePolls(changes);
   routes.addHook("preClose", (done) => {
     gamePolls.shutDown();
     done();
+  });
+
+  function buildSource(gameId: string): ResponseSource {
+    async function load() {
+      const body = await context.encodeGame(gameId, database);
+      if (!body) throw createNotFoundError("game");
+      return body;
+    }
+    return { topics: [`game:${gameId}`, "verifications"], load };
+  }
+
+  // Thousands of fans poll after each pitch, and routing would cost more than their responses.
+  routes.addRawHandler((request, output, next) => {
+    const [, path = "", gameId, encodedAfter = ""] = POLL_URL.exec(request.url ?? "") ?? [];
+    if (request.method !== "GET" || !gameId || !cache.hasResponse(path)) return next();
+    const { data: after } = timestampSchema.safeParse(unescape(encodedAfter));
+    if (!after) return next();
+
+    gamePolls
+      .waitForResponse(output, {
+        gameId,
+        clientAddress: routes.readClientAddress(request),
+        afterMs: Date.parse(after),
+        loadResponse: () => cache.getKnownResponse(path, buildSource(gameId)),
+      })
+      .then((response) => response.selectVariant(request.headers))
+      // After a failure, the route repeats the poll and sends its error or its redirect.
+      .then((variant) => writeVariant(output, variant), next);
   });
 
   const config = {
@@ -45,19 +76,10 @@ export function registerGameDetailRoute(routes: Routes, context: ServerContext):
   routes.get("/games/:id", { config, schema, helmet: false }, async (request, reply) => {
     const { id: gameId } = request.params;
     const { after } = request.query;
-    const loadResponse = () =>
-      cache.getResponse(request, {
-        topics: [`game:${gameId}`, "verifications"],
-        load: () => loadGameDetail(database, seasonLines, gameId),
-        // Most versions of a live game have few readers, so all share the encoding that all accept.
-        preferredEncoding: "gzip",
-      });
+    const loadResponse = () => cache.getResponse(request, buildSource(gameId));
     if (after === undefined) return sendCachedResponse(reply, await loadResponse());
 
-    const afterMs = Date.parse(after);
-    const response = await gamePolls.waitForResponse(reply, { gameId, afterMs, loadResponse });
-    // A connection that is kept alive would delay the shutdown until its timeout.
-    if (gamePolls.isShuttingDown) reply.header("connection", "close");
-    return sendCachedResponse(reply, response);
+    const poll = { gameId, clientAddress: request.ip, afterMs: Date.parse(after), loadResponse };
+    return sendCachedResponse(reply, await gamePolls.waitForResponse(reply.raw, poll));
   });
 }

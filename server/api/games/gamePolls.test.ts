@@ -39,6 +39,20 @@ describe("GET /games/:id?after=", () => {
     expect(detail.game).toEqual(game);
   }, 10_000);
 
+  test("accepts a percent-encoded timestamp", async () => {
+    const game = await startGame();
+    const updatedAt = encodeURIComponent(game.updatedAt);
+    const poll = feed.server.getJson(buildPollPath({ ...game, updatedAt }));
+    expect(await isPending(poll)).toBe(true);
+    await feed.postGame({ balls: 3 });
+    expect((await poll).game.balls).toBe(3);
+  });
+
+  test("rejects an invalid timestamp for a cached game", async () => {
+    const path = buildPollPath({ ...(await startGame()), updatedAt: "%" });
+    expect((await feed.server.request("GET", path)).status).toBe(400);
+  });
+
   test.each([
     ["/games/1?after=yesterday", 400],
     ["/games/999999?after=2020-01-01T00:00:00Z", 404],
@@ -65,13 +79,10 @@ describe("waiting polls", () => {
     const json = Buffer.from(JSON.stringify({ game: { updatedAt: new Date(0) } }));
     const loadResponse = vi.fn().mockResolvedValue({ json });
     const onEnd = vi.fn();
-    const replies = range(pollCount).map(() => ({
-      raw: new EventEmitter(),
-      request: { ip: "fan" },
-    }));
-    for (const reply of replies) {
+    const outputs = range(pollCount).map(() => new EventEmitter());
+    for (const output of outputs) {
       gamePolls
-        .waitForResponse(reply, { gameId: "1", afterMs: 0, loadResponse })
+        .waitForResponse(output, { gameId: "1", clientAddress: "fan", afterMs: 0, loadResponse })
         .then(onEnd, onEnd);
     }
     async function publishChange() {
@@ -80,7 +91,7 @@ describe("waiting polls", () => {
     }
     return vi
       .advanceTimersByTimeAsync(1)
-      .then(() => ({ loadResponse, onEnd, replies, publishChange }));
+      .then(() => ({ loadResponse, onEnd, outputs, publishChange }));
   }
 
   test("end after 20 s", async () => {
@@ -107,8 +118,8 @@ describe("waiting polls", () => {
   });
 
   test("end when their client disconnects", async () => {
-    const { onEnd, replies } = await startPolls(2);
-    replies[0].raw.emit("close");
+    const { onEnd, outputs } = await startPolls(2);
+    outputs[0].emit("close");
     await vi.advanceTimersByTimeAsync(1);
     expect(onEnd).toHaveBeenCalledOnce();
   });

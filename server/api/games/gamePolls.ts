@@ -1,4 +1,4 @@
-import type { FastifyReply } from "fastify";
+import type { ServerResponse } from "node:http";
 
 import { GAME_POLL_WAIT_MS } from "@chalkline/core/games/polling";
 
@@ -16,6 +16,7 @@ function readUpdatedAtMs({ json }: CachedResponse): number {
 
 export interface PollRequest {
   gameId: string;
+  clientAddress: string;
   /** The `updatedAt` of the client's copy of the game. */
   afterMs: number;
   loadResponse: () => Promise<CachedResponse>;
@@ -33,31 +34,32 @@ interface WatchedGame {
 
 /** The game long polls of one process. A change costs one load a game, however many polls wait. */
 export class GamePolls {
-  isShuttingDown = false;
-
+  private isShuttingDown = false;
   private readonly watchedGames = new Map<string, WatchedGame>();
   private readonly quota = new PollQuota();
 
   constructor(private readonly changes: ChangeBus) {}
 
   /** Resolves to the game's response once it is newer than `afterMs`, or when the wait ends. */
-  async waitForResponse(reply: FastifyReply, request: PollRequest): Promise<CachedResponse> {
+  async waitForResponse(output: ServerResponse, request: PollRequest): Promise<CachedResponse> {
     const poll: Poll = { ...request, release: () => {} };
     const released = new Promise<CachedResponse | undefined>((resolve) => (poll.release = resolve));
     // Subscribes before the first read, so that no change falls between the two.
     const removePoll = this.addPoll(poll);
     const timer = setTimeout(poll.release, GAME_POLL_WAIT_MS);
-    reply.raw.once("close", poll.release);
+    output.once("close", poll.release);
     let releaseQuota: (() => void) | undefined;
     try {
       const response = await poll.loadResponse();
       if (readUpdatedAtMs(response) > poll.afterMs || this.isShuttingDown) return response;
-      releaseQuota = this.quota.acquireSlot(reply.request.ip);
+      releaseQuota = this.quota.acquireSlot(poll.clientAddress);
       return (await released) ?? (await poll.loadResponse());
     } finally {
       releaseQuota?.();
       clearTimeout(timer);
       removePoll();
+      // A connection that is kept alive would delay the shutdown until its timeout.
+      if (this.isShuttingDown) output.setHeader("connection", "close");
     }
   }
 

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
 import { partition } from "es-toolkit";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 
 import {
   hasUnmatchedName,
@@ -14,6 +14,7 @@ import {
 
 import { selectVerified } from "../../catalog/players/verification";
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
+import { prepareQuery } from "../../platform/database/preparedQueries";
 import type { Database } from "../../platform/database/schema";
 
 // With a join, outdated table statistics make the planner read every player for each game.
@@ -44,9 +45,9 @@ const ROSTER = sql<GamePlayer[]>`(
   ) as entry
 )`;
 
-/** Its parameters are the games' ids, and whether live games get their rosters too. */
-function compileReportQuery(database: Database) {
-  const needsRoster = sql`$2 or plays is not null and status <> 'live'`;
+const NEEDS_ROSTER = sql`plays is not null and status <> 'live'`;
+
+function selectReports(database: Database, needsRoster: RawBuilder<unknown>) {
   return database
     .selectFrom("games")
     .leftJoin("gamePlays", "gamePlays.gameId", "games.id")
@@ -54,13 +55,18 @@ function compileReportQuery(database: Database) {
     .select([...GAME_COLUMNS, "venue", "batter", "pitcher", "lineScore"])
     .select(["reportedOuts", "reportedBases", "pitchSequence"])
     .select(["plays", "state", REPORTED_LINES.as("lines")])
-    .select(sql<GamePlayer[]>`case when ${needsRoster} then ${ROSTER} else '[]' end`.as("roster"))
-    .where("id", "=", sql<string>`any($1)`)
-    .compile();
+    .select(sql<GamePlayer[]>`case when ${needsRoster} then ${ROSTER} else '[]' end`.as("roster"));
 }
 
-/** Building the query costs a tenth of a live game's reload, so it is built once. */
-let reportQuery: ReturnType<typeof compileReportQuery> | undefined;
+/** Its parameters are the games' ids, and whether live games get their rosters too. */
+const queryReports = prepareQuery("game-reports", (database) =>
+  selectReports(database, sql`$2 or ${NEEDS_ROSTER}`).where("id", "=", sql<string>`any($1)`),
+);
+
+/** PostgreSQL plans `queryReports` anew for each short list, which takes as long as running it. */
+const queryReport = prepareQuery("game-report", (database) =>
+  selectReports(database, NEEDS_ROSTER).where("id", "=", sql<string>`$1`),
+);
 
 /** Reads the games in one statement, so that score, box score and plays come from the same update. */
 async function loadReports(
@@ -68,9 +74,10 @@ async function loadReports(
   gameIds: string[],
   { includesLiveRosters = false } = {},
 ): Promise<GameReport[]> {
-  reportQuery ??= compileReportQuery(database);
-  const query: typeof reportQuery = { ...reportQuery, parameters: [gameIds, includesLiveRosters] };
-  const { rows } = await database.executeQuery(query);
+  const rows =
+    gameIds.length === 1 && !includesLiveRosters
+      ? await queryReport(database, gameIds)
+      : await queryReports(database, [gameIds, includesLiveRosters]);
   return rows.map(
     ({ reportedOuts, reportedBases, pitchSequence, plays, state, lines, roster, ...game }) => ({
       game: { ...game, outs: reportedOuts, bases: reportedBases },

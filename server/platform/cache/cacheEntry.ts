@@ -4,12 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { ChangeBus } from "../database/changeBus";
 import { DatabaseUnavailableError } from "../database/createDatabase";
 import type { Topic } from "../database/topics";
-import {
-  EncodedResponse,
-  type CachedResponse,
-  type Compression,
-  type ResponseVariant,
-} from "./encodedResponse";
+import { EncodedResponse, type CachedResponse, type ResponseVariant } from "./encodedResponse";
 import { StaleResponse } from "./staleResponse";
 
 /** A key whose last load served this many requests reloads at most once per interval. */
@@ -24,8 +19,6 @@ const OUTAGE_RELOAD_TIMEOUT_MS = 500;
 export interface ResponseSource {
   topics: Topic[];
   load: () => Promise<object>;
-  /** The encoding for a client that accepts both. The default is Brotli. */
-  preferredEncoding?: Compression;
 }
 
 /** One load of one key. It is invalidated by the first change published after the load began. */
@@ -82,7 +75,7 @@ export class CacheEntry {
   }
 
   private async loadResponse(
-    { topics, load, preferredEncoding }: ResponseSource,
+    { topics, load }: ResponseSource,
     previous?: CacheEntry,
   ): Promise<CachedResponse> {
     // Waiting for the previous load makes a burst of changes cost one reload, not one each.
@@ -92,7 +85,7 @@ export class CacheEntry {
     if (!this.changes.isListening) this.invalidate();
     if (this.isValid) this.unsubscribe = this.changes.subscribe(topics, () => this.invalidate());
     try {
-      this.response = new EncodedResponse(await load(), preferredEncoding);
+      this.response = new EncodedResponse(await load());
       this.result = Promise.resolve(this.response);
       this.fallback = undefined;
       return this.response;

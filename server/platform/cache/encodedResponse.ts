@@ -5,6 +5,8 @@ import { brotliCompress, constants, gzip } from "node:zlib";
 
 import { negotiate } from "@fastify/accept-negotiator";
 
+import { PrecompressedJson } from "./precompressedJson";
+
 const BROTLI_OPTIONS = {
   params: {
     [constants.BROTLI_PARAM_QUALITY]: 6,
@@ -23,11 +25,6 @@ const ENCODERS = {
   identity: (json: Buffer) => Promise.resolve(json),
 };
 type Encoding = keyof typeof ENCODERS;
-export type Compression = Exclude<Encoding, "identity">;
-const ENCODING_ORDERS: Record<Compression, Encoding[]> = {
-  br: ["br", "gzip"],
-  gzip: ["gzip", "br"],
-};
 /** Bounds the distinct Accept-Encoding values remembered per response. Real clients send a handful. */
 const MAX_ACCEPT_ENCODING_COUNT = 8;
 
@@ -61,21 +58,25 @@ export function createVariant(
   return { statusCode, headers, rawHeaders: Object.entries(headers).flat(), body };
 }
 
+function serializeJson(value: object): Buffer {
+  return Buffer.isBuffer(value) ? value : Buffer.from(JSON.stringify(value));
+}
+
 /** A JSON response that is serialized once, and compressed at most once per encoding. */
 export class EncodedResponse implements CachedResponse {
   readonly json: Buffer;
   readonly isStale = false;
   private readonly etag: string;
+  private readonly encodingOrder: Encoding[];
   private readonly notModified: ResponseVariant;
   private readonly variants: Partial<Record<Encoding, Promise<ResponseVariant>>> = {};
   private readonly variantsByAcceptEncoding = new Map<string, ResponseVariant>();
 
-  /** `value` is serialized, unless it is a `Buffer` that already holds JSON. */
-  constructor(
-    value: object,
-    private readonly preferredEncoding: Compression = "br",
-  ) {
-    this.json = Buffer.isBuffer(value) ? value : Buffer.from(JSON.stringify(value));
+  /** `value` is serialized, unless it is a `Buffer` that holds JSON or a `PrecompressedJson`. */
+  constructor(value: object) {
+    const isPrecompressed = value instanceof PrecompressedJson;
+    this.json = isPrecompressed ? value.json : serializeJson(value);
+    this.encodingOrder = isPrecompressed ? ["gzip", "br"] : ["br", "gzip"];
     this.etag = `W/"${hash("sha1", this.json, "base64url")}"`;
     this.notModified = createVariant(304, {
       etag: this.etag,
@@ -83,6 +84,8 @@ export class EncodedResponse implements CachedResponse {
       vary: "accept-encoding",
       "access-control-allow-origin": "*",
     });
+    if (isPrecompressed)
+      this.variants.gzip = Promise.resolve(this.buildVariant("gzip", value.gzip));
   }
 
   /** Returns the variant for `requestHeaders` if it needs no negotiation and no compression. */
@@ -96,8 +99,7 @@ export class EncodedResponse implements CachedResponse {
     if (readyVariant) return readyVariant;
 
     const acceptEncoding = readAcceptEncoding(requestHeaders);
-    const encoding =
-      negotiate(acceptEncoding, ENCODING_ORDERS[this.preferredEncoding]) ?? "identity";
+    const encoding = negotiate(acceptEncoding, this.encodingOrder) ?? "identity";
     const variant = await (this.variants[encoding] ??= this.encodeVariant(encoding));
     if (this.variantsByAcceptEncoding.size < MAX_ACCEPT_ENCODING_COUNT) {
       this.variantsByAcceptEncoding.set(acceptEncoding, variant);
@@ -106,7 +108,10 @@ export class EncodedResponse implements CachedResponse {
   }
 
   private async encodeVariant(encoding: Encoding): Promise<ResponseVariant> {
-    const body = await ENCODERS[encoding](this.json);
+    return this.buildVariant(encoding, await ENCODERS[encoding](this.json));
+  }
+
+  private buildVariant(encoding: Encoding, body: Buffer): ResponseVariant {
     const headers = {
       ...this.notModified.headers,
       "content-type": "application/json; charset=utf-8",

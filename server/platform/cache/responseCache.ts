@@ -31,6 +31,10 @@ export async function sendCachedResponse(
   await reply.status(statusCode).headers(headers).send(body);
 }
 
+export function writeVariant(output: ServerResponse, variant: ResponseVariant): void {
+  output.writeHead(variant.statusCode, variant.rawHeaders).end(variant.body);
+}
+
 /**
  * Keeps the bytes of public GET responses until a topic that they depend on changes. After a
  * change, requests wait for the reload. They get outdated bytes, marked as such, only while the
@@ -74,12 +78,17 @@ export class ResponseCache {
   }
 
   /** Resolves to the same object for all requests with one key, until one of its topics changes. */
-  async getResponse(request: FastifyRequest, source: ResponseSource): Promise<CachedResponse> {
+  getResponse(request: FastifyRequest, source: ResponseSource): Promise<CachedResponse> {
     const key = buildCacheKey(request);
+    const isKnown = this.entries.peek(key)?.hasResponse;
+    return this.getKnownResponse(key, isKnown ? source : this.queueFirstLoad(request, source));
+  }
+
+  /** `getResponse` for a `key` that has loaded before, whose reload does not wait its turn. */
+  async getKnownResponse(key: string, source: ResponseSource): Promise<CachedResponse> {
     let entry = this.entries.get(key);
     if (!entry?.isValid) {
-      const entrySource = entry?.hasResponse ? source : this.queueFirstLoad(request, source);
-      entry = new CacheEntry(this.changes, entrySource, entry);
+      entry = new CacheEntry(this.changes, source, entry);
       this.entries.set(key, entry);
     }
     try {
@@ -108,7 +117,7 @@ export class ResponseCache {
     if (!entry?.isValid) return route();
     const sendVariant = (variant: ResponseVariant) => {
       this.onRead?.(url);
-      output.writeHead(variant.statusCode, variant.rawHeaders).end(variant.body);
+      writeVariant(output, variant);
     };
     const variant = entry.readVariant(headers);
     if (variant instanceof Promise) variant.then(sendVariant, route);

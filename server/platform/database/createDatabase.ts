@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
 import pg from "pg";
 
+import { findStatementName } from "./preparedQueries";
 import type { Database, Schema } from "./schema";
 
 /** A failure of PostgreSQL or of the connection, not of the statement. A retry may succeed. */
@@ -30,7 +31,8 @@ async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
   async function runQuery(statement: string, parameters: unknown[]) {
     // Otherwise the rollback would wait for a second timeout.
     if (failure) throw failure;
-    return client.query(statement, parameters).catch((error: Error) => {
+    const query = { name: findStatementName(statement), text: statement, values: parameters };
+    return client.query(query).catch((error: Error) => {
       if (isUnavailabilityError(error)) failure = new DatabaseUnavailableError(error);
       throw failure ?? error;
     });

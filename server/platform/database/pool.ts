@@ -2,7 +2,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import { StartupError } from "../startupError";
-import { COMMAND_POOL_OPTIONS } from "./poolOptions";
+import { COMMAND_POOL_OPTIONS, type PoolOptions } from "./poolOptions";
 
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -13,12 +13,12 @@ types.setTypeParser(builtins.DATE, (text: string) => text);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
 types.setTypeParser(builtins.INT8, Number);
 
-/** Opens a connection pool, or throws a `StartupError` that says why it cannot connect. */
-export async function openPool(
+/** Creates a pool that opens each connection when a query needs it. */
+export function createPool(
   databaseUrl: string,
   logger: Pick<Logger, "warn">,
-  options = COMMAND_POOL_OPTIONS,
-): Promise<pg.Pool> {
+  options: PoolOptions,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: options.applicationName,
@@ -34,14 +34,23 @@ export async function openPool(
         set jit = off;
       `),
     keepAlive: true,
-    max: 12,
+    max: options.maxConnectionCount,
     types,
   });
   // Without listeners, a connection that PostgreSQL closes would crash the process.
   const logError = (error: Error) => logger.warn({ err: error }, "A database connection failed");
   pool.on("error", logError);
   pool.on("connect", (client) => client.on("error", logError));
+  return pool;
+}
 
+/** Opens a connection pool, or throws a `StartupError` that says why it cannot connect. */
+export async function openPool(
+  databaseUrl: string,
+  logger: Pick<Logger, "warn">,
+  options = COMMAND_POOL_OPTIONS,
+): Promise<pg.Pool> {
+  const pool = createPool(databaseUrl, logger, options);
   try {
     await pool.query("select 1");
     return pool;

@@ -1,4 +1,5 @@
 import etag from "@fastify/etag";
+import proxyAddr from "@fastify/proxy-addr";
 import fastify, { LogController, type FastifyBaseLogger } from "fastify";
 import {
   serializerCompiler,
@@ -11,19 +12,15 @@ import type { Feature } from "../feature";
 import { restrictToAdmins, type AdminAuthenticator } from "./adminAccess";
 import { createNotFoundError, sendError } from "./errors";
 import { registerHealthRoute } from "./health";
-import { createHttpServer } from "./httpServer";
+import { createHttpServer, type RawHandler } from "./httpServer";
 import { registerLoadShedding } from "./loadShedding";
 import { registerOpenApi } from "./openApi";
 import type { Routes } from "./routes";
 import { registerSecurity } from "./security";
+import { createTrustFunction } from "./trustProxy";
 import { registerWebApp } from "./webApp";
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
-
-/** Only the last X-Forwarded-For entry is the proxy's own; a client can forge the earlier ones. */
-function isNearestHop(_address: string, hopIndex: number): boolean {
-  return hopIndex === 0;
-}
 
 /** Some clients declare a JSON body on every request, even on a DELETE that has none. */
 function acceptEmptyJsonBodies(app: Routes): void {
@@ -45,17 +42,21 @@ export async function createApp(
 ): Promise<Routes> {
   const { LOG_LEVEL, TRUST_PROXY } = context.settings;
   const loggerInstance: FastifyBaseLogger = context.logger;
+  const isTrusted = createTrustFunction(TRUST_PROXY);
+  const rawHandlers: RawHandler[] = [context.cache.handleRequest.bind(context.cache)];
   const app = fastify({
     loggerInstance,
     logController: new LogController({
       disableRequestLogging: LOG_LEVEL !== "debug",
     }),
-    trustProxy: TRUST_PROXY === true ? isNearestHop : TRUST_PROXY,
+    trustProxy: TRUST_PROXY && isTrusted,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     frameworkErrors: sendError,
-    serverFactory: (route) => createHttpServer(context.cache, route),
+    serverFactory: (route) => createHttpServer(rawHandlers, route),
   }).withTypeProvider<ZodTypeProvider>();
 
+  app.decorate("addRawHandler", (handler) => void rawHandlers.push(handler));
+  app.decorate("readClientAddress", (request) => proxyAddr(request, isTrusted));
   acceptEmptyJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -1,17 +1,14 @@
 import { once } from "node:events";
 import { connect } from "node:net";
 
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { MAX_SYNC_WAIT_SECONDS } from "@chalkline/core/accounts/accountRules";
 
 import { createHttpServer } from "./httpServer";
-import { ResponseCache } from "../cache/responseCache";
 
-function createServerWithEmptyCache() {
-  return createHttpServer(new ResponseCache({ subscribe: vi.fn() }), (_request, response) =>
-    response.end("routed"),
-  );
+function createRoutingServer() {
+  return createHttpServer([], (_request, response) => response.end("routed"));
 }
 
 async function openConnection(server) {
@@ -31,17 +28,17 @@ async function sendRequest(socket) {
 }
 
 test("a connection stays open for a second request", async () => {
-  const socket = await openConnection(createServerWithEmptyCache());
+  const socket = await openConnection(createRoutingServer());
   await sendRequest(socket);
   expect(await sendRequest(socket)).toMatch(/routed$/);
 });
 
 test("a connection is closed after the inactivity timeout", async () => {
-  const socket = await openConnection(createServerWithEmptyCache().setTimeout(200));
+  const socket = await openConnection(createRoutingServer().setTimeout(200));
   await sendRequest(socket);
   await expect.poll(() => socket.closed).toBe(true);
 });
 
 test("the inactivity timeout exceeds the longest long poll", () => {
-  expect(createServerWithEmptyCache().timeout).toBeGreaterThan(MAX_SYNC_WAIT_SECONDS * 1000);
+  expect(createRoutingServer().timeout).toBeGreaterThan(MAX_SYNC_WAIT_SECONDS * 1000);
 });

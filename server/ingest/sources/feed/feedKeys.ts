@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import type { DataContext } from "../../../platform/context";
+import { prepareQuery } from "../../../platform/database/preparedQueries";
 import type { Database } from "../../../platform/database/schema";
 import type { GameSource } from "../../games/gameChange";
 import { generateToken, hashToken } from "../../../platform/http/bearerTokens";
@@ -41,13 +42,15 @@ export async function revokeFeedKeys(
   return Number(numUpdatedRows);
 }
 
-/** Returns the source that `key` belongs to, or `null` if the key is unknown or revoked. */
-export async function findFeedSource(database: Database, key: string): Promise<GameSource | null> {
-  const feedKey = await database
+const queryActiveKey = prepareQuery("active-feed-key", (database) =>
+  database
     .selectFrom("feedKeys")
     .select(["id as keyId", "name", "teamId"])
-    .where("keyHash", "=", hashToken(key))
-    .where("revokedAt", "is", null)
-    .executeTakeFirst();
+    .where(sql<boolean>`key_hash = $1 and revoked_at is null`),
+);
+
+/** Returns the source that `key` belongs to, or `null` if the key is unknown or revoked. */
+export async function findFeedSource(database: Database, key: string): Promise<GameSource | null> {
+  const [feedKey] = await queryActiveKey(database, [hashToken(key)]);
   return feedKey ? { ...feedKey, kind: "pushed" } : null;
 }

@@ -2,6 +2,7 @@ import { Piscina } from "piscina";
 
 import { MINUTE_MS } from "@chalkline/core/format/durations";
 
+import { WORKER_RESOURCE_LIMITS } from "../../../platform/workerLimits";
 import type { ParsedFile, PressBoxFile, PressBoxParser } from "./parseFile";
 
 /** Runs `parsePressBoxFile` in a worker thread, where it cannot delay reads. */
@@ -15,6 +16,7 @@ export function createWorkerParser(workerUrl: URL): PressBoxParser {
     // With files queued in the thread, it never waits for a busy event loop to send the next one.
     concurrentTasksPerWorker: 16,
     idleTimeout: MINUTE_MS,
+    resourceLimits: WORKER_RESOURCE_LIMITS,
   });
   return (file) => pool.run(file);
 }
