@@ -28,6 +28,7 @@ import * as pitchSequence from "./024-pitch-sequence";
 import * as decisionSurnames from "./025-decision-surnames";
 import * as rpi from "./026-rpi";
 import * as feedKeys from "./027-feed-keys";
+import * as teamGameIds from "./028-team-game-ids";
 import * as voidedActivities from "./029-voided-activities";
 import type { Database } from "../platform/database/schema";
 
@@ -60,6 +61,7 @@ const MIGRATIONS = {
   "025-decision-surnames": decisionSurnames,
   "026-rpi": rpi,
   "027-feed-keys": feedKeys,
+  "028-team-game-ids": teamGameIds,
   "029-voided-activities": voidedActivities,
 };
 

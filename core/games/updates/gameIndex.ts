@@ -1,4 +1,4 @@
-import { buildSourceKey, findSourceLink } from "./sourceLinks";
+import { buildGameSourceKey, findSourceLink } from "./sourceLinks";
 import type { Matchup, ResolvedUpdate, SourceLink, TrackedGame } from "./trackedGame";
 
 export interface IndexedGame extends TrackedGame {
@@ -50,7 +50,7 @@ export class GameIndex<Game extends IndexedGame> {
   findLink(update: ResolvedUpdate): { game: Game; link: SourceLink } | undefined {
     const { source, sourceId } = update;
     if (sourceId === undefined) return undefined;
-    for (const game of this.listEntries(buildLinkKey(buildSourceKey(source), sourceId))) {
+    for (const game of this.listEntries(buildLinkKey(buildGameSourceKey(source), sourceId))) {
       const link = findSourceLink(game, update);
       if (link) return { game, link };
     }

@@ -1,14 +1,19 @@
 import { getGameSeason } from "../gameSeason";
 import type { GameSource, ResolvedUpdate, SourceLink, TrackedGame } from "./trackedGame";
 
-/** The namespace of a source's game and player ids. Feed keys with one name share it. */
+/** Identifies a source. Feed keys with one name share it. */
 export function buildSourceKey({ kind, name }: GameSource): string {
   return `${kind}:${name}`;
 }
 
+/** The namespace of a source's game ids. Keys of one name share it only if they are for one team. */
+export function buildGameSourceKey(source: GameSource): string {
+  return source.teamId ? `team:${source.teamId}:${source.name}` : buildSourceKey(source);
+}
+
 /** Lists the ids under which `source` reports `game`. */
 export function listSourceLinks({ sourceLinks }: TrackedGame, source: GameSource): SourceLink[] {
-  const sourceKey = buildSourceKey(source);
+  const sourceKey = buildGameSourceKey(source);
   return sourceLinks.filter((link) => link.sourceKey === sourceKey);
 }
 

@@ -51,6 +51,16 @@ test("two teams' keys of one name do not share player ids", async () => {
   expect((await postWithKey("rice", { box })).name).toBe("Cy Moe");
 });
 
+test("two teams' keys of one name do not share game ids", async () => {
+  const postGame = async (home, away) => {
+    const key = await createFeedKey(feed.server.context, "press box", `baseball-${home}`);
+    return feed.postGame({ home, away, sourceId: "shared" }, key);
+  };
+  const results = [await postGame("duke", "elon"), await postGame("yale", "brown")];
+  expect(results.map(({ outcome }) => outcome)).toEqual(["applied", "applied"]);
+  expect(results[0].gameId).not.toBe(results[1].gameId);
+});
+
 test("a key's id for an opponent's player does not put that player on its own team", async () => {
   await postWithKey("rice", { box: [buildBattingLine("Ty Poe", { playerSourceId: "2" })] });
   const box = [buildBattingLine("Lou Coe", { side: "away", playerSourceId: "2" })];

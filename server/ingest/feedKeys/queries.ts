@@ -34,7 +34,7 @@ export async function requireKey(database: Database, keyId: number): Promise<voi
     .executeTakeFirstOrThrow(() => createNotFoundError("feed key"));
 }
 
-/** Keys with one name share their game ids and their health, so a name belongs to one team. */
+/** Keys with one name share their health, so a name belongs to one team. */
 export async function checkNewKey(database: Database, { name, teamId }: NewFeedKey): Promise<void> {
   if (teamId !== null) {
     await database

@@ -1,4 +1,4 @@
-import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
+import { buildGameSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 
 import type { AcceptedUpdate } from "./gameBatch";
 import { hashValue } from "./updateDigests";
@@ -18,7 +18,12 @@ export interface DetailUpdate extends AcceptedUpdate {
 export function recordDetailDigests(accepted: AcceptedUpdate): DetailUpdate {
   const { game, update, swapsSides } = accepted;
   const { box, plays, lineScore, status, digests } = update;
-  const scope = [buildSourceKey(update.source), game.fields.season, update.homeId, update.awayId];
+  const scope = [
+    buildGameSourceKey(update.source),
+    game.fields.season,
+    update.homeId,
+    update.awayId,
+  ];
 
   const previous = game.state;
   game.state = {

@@ -23,7 +23,7 @@ import { numberGames } from "@chalkline/core/games/updates/numberGames";
 import { expireOverrides } from "@chalkline/core/games/updates/overrides";
 import { addReporter } from "@chalkline/core/games/updates/reporters";
 import {
-  buildSourceKey,
+  buildGameSourceKey,
   getLinkSeason,
   listSourceLinks,
 } from "@chalkline/core/games/updates/sourceLinks";
@@ -168,7 +168,7 @@ export class GameBatch {
       }
     }
     const link = {
-      sourceKey: buildSourceKey(source),
+      sourceKey: buildGameSourceKey(source),
       sourceId,
       season: getLinkSeason(game, update),
       isDuplicate: listSourceLinks(game, source).length > 0,

@@ -1,7 +1,7 @@
 import { compact } from "es-toolkit";
 import { sql, type RawBuilder } from "kysely";
 
-import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
+import { buildGameSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 import type {
   ResolvedUpdate,
   SourceLink,
@@ -96,7 +96,7 @@ export function loadGameDrafts(
       select game_id from game_source_ids
       where (source, source_id) in (
         select * from unnest(
-          ${updates.map((update) => buildSourceKey(update.source))}::text[],
+          ${updates.map((update) => buildGameSourceKey(update.source))}::text[],
           ${updates.map((update) => update.sourceId ?? null)}::text[]
         )
       )

@@ -1,4 +1,4 @@
-import { buildSourceKey } from "@chalkline/core/games/updates/sourceLinks";
+import { buildGameSourceKey } from "@chalkline/core/games/updates/sourceLinks";
 import type { Sport } from "@chalkline/core/games/sports";
 
 import type { Database } from "../../platform/database/schema";
@@ -16,7 +16,7 @@ export async function findGamesBySourceId(
     .innerJoin("games", "games.id", "link.gameId")
     .selectAll("games")
     .select("link.sourceId")
-    .where("link.source", "=", buildSourceKey(source))
+    .where("link.source", "=", buildGameSourceKey(source))
     .where("link.sport", "=", sport)
     .where("link.season", "=", season)
     .execute();
