@@ -1,3 +1,5 @@
+import { countBy, maxBy } from "es-toolkit";
+
 import type { Sport } from "../games/sports";
 import { isNationalStage, type NationalStage } from "../games/stages";
 import { REGIONAL_TEAM_COUNT, WORLD_SERIES_TEAM_COUNT } from "../tournaments/formats";
@@ -42,6 +44,21 @@ function inferFirstStage(games: ScheduleGame[]): NationalStage {
 }
 
 /**
+ * The stage that most of a week's `markedGames` have. A game that states none counts for the expected
+ * stage, so that one mistaken source cannot relabel the week.
+ */
+function chooseStage(markedGames: ScheduleGame[], previousStage?: NationalStage): NationalStage {
+  const expectedStage = previousStage ? NEXT_STAGES[previousStage] : inferFirstStage(markedGames);
+  const isExpectationFirm =
+    previousStage || groupConnectedGames(markedGames).length >= MIN_EARLY_ROUND_SITE_COUNT;
+  const votes = markedGames
+    .map(({ reportedStage }) => reportedStage ?? (isExpectationFirm ? expectedStage : null))
+    .filter(isNationalStage);
+  const voteCounts = countBy(votes, (stage) => stage);
+  return maxBy([expectedStage, ...votes], (stage) => voteCounts[stage] ?? 0);
+}
+
+/**
  * Whether a week's `markedGames` state a round or are mostly between conferences. Before the
  * regionals are due, they must also be at several sites.
  */
@@ -71,7 +88,6 @@ export function findNationalRounds(
     const markedGames = weekGames.filter(
       (game) => isMarked(game) && conferenceIds.has(game.homeId) && conferenceIds.has(game.awayId),
     );
-    const reportedStage = markedGames.map((game) => game.reportedStage).find(isNationalStage);
     const previousStage = rounds.at(-1)?.stage;
     const isEarly = getRoundWeek(weekGames[0]) < dueWeek;
     if (!previousStage && !opensTournament(markedGames, isEarly)) continue;
@@ -81,8 +97,7 @@ export function findNationalRounds(
       (game) => fieldTeamIds.has(game.homeId) && fieldTeamIds.has(game.awayId),
     );
     if (!firstGame) continue;
-    const stage =
-      reportedStage ?? (previousStage ? NEXT_STAGES[previousStage] : inferFirstStage(markedGames));
+    const stage = chooseStage(markedGames, previousStage);
     rounds.push({ stage, games: [firstGame, ...otherGames] });
   }
   return rounds;

@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { hasSharedFiles } from "../../test/support/sharedFiles";
 import {
   calculateConferenceRecords,
-  inferWithAnswers,
+  inferGameLabels,
   listWrongTeamIds,
   measureLabel,
   measureNeutralCountError,
@@ -25,7 +25,7 @@ describe.skipIf(!hasSharedFiles)("unlabelled 2025 baseball", () => {
   let games;
   beforeAll(() => {
     season = readBaseball2025();
-    games = inferWithAnswers(season);
+    games = inferGameLabels(season);
   });
 
   test("at least 270 of 281 conference records equal the published ones", () => {
@@ -52,8 +52,24 @@ describe.skipIf(!hasSharedFiles)("unlabelled 2025 baseball", () => {
     const markedGames = season.games.map((game) =>
       game.id === id ? { ...game, reportedPostseason: true } : game,
     );
-    const inferredGames = inferWithAnswers({ ...season, games: markedGames });
+    const inferredGames = inferGameLabels({ ...season, games: markedGames });
     expect(inferredGames.find((game) => game.id === id).stage).toBe("regular");
+  });
+
+  test.each([
+    ["regional", "world_series"],
+    ["super_regional", "regional"],
+    ["world_series", "super_regional"],
+  ])("one %s game that is reported as %s relabels no other", (stage, reportedStage) => {
+    const { id } = games.find((game) => game.stage === stage);
+    const mislabelledGames = season.games.map((game) =>
+      game.id === id ? { ...game, reportedStage } : game,
+    );
+    const countOthers = (list) =>
+      list.filter((game) => game.stage === stage && game.id !== id).length;
+    expect(countOthers(inferGameLabels({ ...season, games: mislabelledGames }))).toBe(
+      countOthers(games),
+    );
   });
 
   test("70% of neutral games are found, and 90% of those claimed are right", () => {
@@ -77,7 +93,7 @@ describe.skipIf(!hasSharedFiles)("unlabelled 2025 baseball", () => {
       .reverse();
     const listLabels = (settledGames) =>
       settledGames.map((game) => [game.id, game.stage, game.conferenceGame, game.neutral].join());
-    expect(listLabels(inferWithAnswers({ ...season, games: movedGames }))).toEqual(
+    expect(listLabels(inferGameLabels({ ...season, games: movedGames }))).toEqual(
       listLabels(games),
     );
   });
@@ -90,20 +106,20 @@ describe.skipIf(!hasSharedFiles)("unlabelled 2025 baseball", () => {
 
 describe.skipIf(!hasSharedFiles)("unlabelled softball", () => {
   test("Kansas is 14-10 in its conference in 2026", () => {
-    expect(calculateConferenceRecords(inferWithAnswers(readSoftball2026())).get("kansas")).toBe(
+    expect(calculateConferenceRecords(inferGameLabels(readSoftball2026())).get("kansas")).toBe(
       "14-10",
     );
   });
 
   test("teams' counts of neutral games in 2026 are within 2 of the NCAA's on average", () => {
-    const games = inferWithAnswers(readSoftball2026());
+    const games = inferGameLabels(readSoftball2026());
     expect(measureNeutralCountError(games, readNeutralCounts())).toBeLessThan(2);
   });
 
   test("LSU, eliminated in its second game of May 17, 2025, ends on a loss", () => {
     const season = readSoftball2025();
     const reversedGames = season.games.map((game) => ({ ...game, sourceOrder: -game.sourceOrder }));
-    const finals = inferWithAnswers({ ...season, games: reversedGames }).filter(isCountedFinal);
+    const finals = inferGameLabels({ ...season, games: reversedGames }).filter(isCountedFinal);
     expect(
       calculateStandings(finals, new Map()).find(({ teamId }) => teamId === "lsu").streak,
     ).toBe("L1");

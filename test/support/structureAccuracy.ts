@@ -7,8 +7,8 @@ import { inferSeasonStructure } from "@chalkline/core/seasons/inferSeasonStructu
 
 import { removeResult } from "./unlabelledSeasons";
 
-/** Infers the structure of a season from `unlabelledSeasons`. Each game keeps its answer `row`. */
-export function inferWithAnswers({ games, league }) {
+/** Infers the structure of a season from `unlabelledSeasons`. Each game keeps its labelled `row`. */
+export function inferGameLabels({ games, league }) {
   const rows = new Map(games.map((game) => [game.id, game.row]));
   return inferSeasonStructure(games, league).map((game) => ({ ...game, row: rows.get(game.id) }));
 }

@@ -13,7 +13,7 @@ export function readSharedCsv(path) {
   return parse(path.endsWith(".gz") ? gunzipSync(bytes) : bytes, { columns: true });
 }
 
-/** The final in `row` as a national scoreboard gives it. `row` stays attached as the answer key. */
+/** The final in `row` as a national scoreboard gives it. `row` stays attached for its expected labels. */
 function buildUnlabelledGame(row, isPostseason) {
   return buildReportedGame(row.date, row.away, row.home, {
     id: row.game_id,
