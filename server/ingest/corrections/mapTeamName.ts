@@ -1,13 +1,12 @@
 import type { TeamMappingResult } from "@chalkline/core/schemas/corrections";
 
-import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import type { TeamMapping } from "../../catalog/teams/events";
 import { transferTeamIdentity } from "../../catalog/teams/transferTeamIdentity";
 import { insertMissingRows, upsertRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import { HttpError } from "../../platform/http/errors";
 import { lockForGameDeletion } from "../games/gameDeletionLock";
+import { lockGameWrites } from "../games/gameWriteLock";
 import { mergeRosterFragments } from "../players/mergeFragments";
 import { moveTeamGames } from "./moveTeamGames";
 import { loadTeamSnapshot } from "./teamMappingSnapshot";
@@ -36,8 +35,7 @@ export async function mapTeamName(
 ): Promise<TeamMappingResult> {
   const { database } = transaction;
   const { fromId, toId } = mapping;
-  await lockRecalculation(transaction);
-  await lockAllTeams(transaction);
+  await lockGameWrites(transaction);
   await lockForGameDeletion(database);
   const { sport } = await requireUnknownTeam(database, fromId);
   const target = await database

@@ -1,13 +1,12 @@
 import { difference, uniq } from "es-toolkit";
 import { sql } from "kysely";
 
-import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import type { TeamMapping } from "../../catalog/teams/events";
-import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { createNotFoundError, HttpError } from "../../platform/http/errors";
+import { lockGameWrites } from "../games/gameWriteLock";
 import { undoPlayerMerge } from "../players/undoPlayerMerge";
 import { returnTeamGames } from "./returnTeamGames";
 import type { TeamMappingSnapshot } from "./teamMappingSnapshot";
@@ -107,8 +106,7 @@ export async function undoTeamMapping(
   fromId: string,
 ): Promise<void> {
   const { database } = transaction;
-  await lockRecalculation(transaction);
-  await lockAllTeams(transaction);
+  await lockGameWrites(transaction);
   const mapping = await database
     .deleteFrom("teamMappings")
     .where("fromId", "=", fromId)

@@ -4,12 +4,12 @@ import { sql } from "kysely";
 import { isOnlyReporter } from "@chalkline/core/games/updates/reporters";
 import type { FeedKeyVoidResult } from "@chalkline/core/schemas/feedKeys";
 
-import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
 import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import type { DataContext } from "../../platform/context";
 import { runTransaction, type WriteTransaction } from "../../platform/database/transaction";
 import { recordGameHistory } from "../corrections/gameHistory";
 import { lockForGameDeletion } from "../games/gameDeletionLock";
+import { lockGameWrites } from "../games/gameWriteLock";
 import { loadStoredGames } from "../games/loadGameDrafts";
 import { voidGames } from "../games/voidGames";
 import { withdrawReports } from "./withdrawReports";
@@ -22,8 +22,7 @@ async function voidNextGames(
   keyId: number,
   userId: string,
 ): Promise<FeedKeyVoidResult> {
-  await lockRecalculation(transaction);
-  await lockAllTeams(transaction);
+  await lockGameWrites(transaction);
   await lockForGameDeletion(transaction.database);
   const games = await loadStoredGames(
     transaction.database,

@@ -1,8 +1,6 @@
 import { chunk } from "es-toolkit";
 import { sql } from "kysely";
 
-import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
-import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import { insertMissingRows } from "../../platform/database/bulkWrites";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { HttpError } from "../../platform/http/errors";
@@ -12,6 +10,7 @@ import { archiveGames, insertArchivedGame, type GameArchive } from "./gameArchiv
 import type { GameChange } from "./gameChange";
 import { lockForGameDeletion } from "./gameDeletionLock";
 import { addMissingRosterEntries, archiveRosterEntries } from "./gameRosterEntries";
+import { lockGameWrites } from "./gameWriteLock";
 import { loadStoredGames } from "./loadGameDrafts";
 import { announceGameChanges } from "./publishGameChanges";
 import type { GameRow } from "./tables";
@@ -77,8 +76,7 @@ export async function voidGames(
   transaction: WriteTransaction,
   gameIds: string[],
 ): Promise<string[]> {
-  await lockRecalculation(transaction);
-  await lockAllTeams(transaction);
+  await lockGameWrites(transaction);
   await lockForGameDeletion(transaction.database);
   const voidedIds: string[] = [];
   for (const chunkIds of chunk(gameIds, GAMES_PER_CHUNK)) {
@@ -104,8 +102,7 @@ function replaceTeams({ game, rows }: GameArchive, homeId: string, awayId: strin
 
 /** Reverses `voidGames` for one game. Returns whether the game was voided. */
 export async function restoreGame(transaction: WriteTransaction, gameId: string): Promise<boolean> {
-  await lockRecalculation(transaction);
-  await lockAllTeams(transaction);
+  await lockGameWrites(transaction);
   const voided = await transaction.database
     .deleteFrom("voidedGames")
     .where("id", "=", gameId)

@@ -7,7 +7,7 @@ import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { DISTINCT_PAIRS } from "./distinctPlayers";
 import { mergePlayers } from "./mergePlayers";
-import { lockPlayerIdentities } from "./playerPages";
+import { lockGameWrites } from "../games/gameWriteLock";
 
 async function listFragments(database: Database, teamId: string): Promise<PlayerMerge[]> {
   const { rows } = await sql<Teammate>`
@@ -32,7 +32,7 @@ export async function mergeRosterFragments(
   const { database } = transaction;
   // Most teams have none, and the locks would block every feed.
   if ((await listFragments(database, teamId)).length === 0) return [];
-  await lockPlayerIdentities(transaction);
+  await lockGameWrites(transaction);
 
   const merges: PlayerMerge[] = [];
   for (const merge of await listFragments(database, teamId)) {

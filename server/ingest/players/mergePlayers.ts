@@ -66,7 +66,7 @@ async function moveRosterEntries(database: Database, { keptId, duplicateId }: Pl
 /**
  * Moves everything of player `duplicateId` to `keptId`, and deletes the duplicate. An automatic
  * merge also combines their names. Returns null, or the reason why nothing was merged. The caller
- * holds `lockPlayerIdentities`.
+ * holds `lockGameWrites`.
  */
 export async function mergePlayers(
   transaction: WriteTransaction,

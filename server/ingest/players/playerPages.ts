@@ -5,8 +5,6 @@ import { getTeamSport } from "@chalkline/core/games/sports";
 import type { StatedName } from "@chalkline/core/players/chooseName";
 
 import { selectVerified } from "../../catalog/players/verification";
-import { lockRecalculation } from "../../catalog/seasons/recalculationLock";
-import { lockAllTeams } from "../../catalog/teams/teamLocks";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { createNotFoundError } from "../../platform/http/errors";
@@ -27,12 +25,6 @@ export function loadPlayerPage(database: Database, playerId: string): Promise<Pl
     .select(["id", "name", "nameOrigin", selectVerified("players.id"), entries.as("entries")])
     .where("id", "=", playerId)
     .executeTakeFirstOrThrow(() => createNotFoundError("player"));
-}
-
-/** Blocks recalculations, game updates and other merges until the transaction ends. */
-export async function lockPlayerIdentities(transaction: WriteTransaction): Promise<void> {
-  await lockRecalculation(transaction);
-  await lockAllTeams(transaction);
 }
 
 /** Refreshes all that is derived from box lines, after lines moved between `pages`. */

@@ -3,7 +3,8 @@ import { normalizePlayerName } from "@chalkline/core/players/playerName";
 import { storeAliases } from "../../catalog/players/playerAliases";
 import { setPlayerName } from "../../catalog/players/playerRenames";
 import type { WriteTransaction } from "../../platform/database/transaction";
-import { loadPlayerPage, lockPlayerIdentities } from "./playerPages";
+import { lockGameWrites } from "../games/gameWriteLock";
+import { loadPlayerPage } from "./playerPages";
 
 /** Gives a player a name that no source changes. The former name still identifies the player. */
 export async function renamePlayer(
@@ -11,7 +12,7 @@ export async function renamePlayer(
   playerId: string,
   name: string,
 ): Promise<void> {
-  await lockPlayerIdentities(transaction);
+  await lockGameWrites(transaction);
   const player = await loadPlayerPage(transaction.database, playerId);
   await storeAliases(transaction.database, playerId, playerId);
   await setPlayerName(transaction, player, {

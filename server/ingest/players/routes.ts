@@ -17,7 +17,8 @@ import { markPlayersDistinct } from "./distinctPlayers";
 import { listMerges } from "./mergeHistory";
 import { mergePlayers } from "./mergePlayers";
 import { listMergeSuggestions } from "./mergeSuggestions";
-import { loadPlayerPage, lockPlayerIdentities } from "./playerPages";
+import { lockGameWrites } from "../games/gameWriteLock";
+import { loadPlayerPage } from "./playerPages";
 import { renamePlayer } from "./renamePlayer";
 import { undoPlayerMerge } from "./undoPlayerMerge";
 
@@ -55,7 +56,7 @@ export function registerPlayerAdminRoutes(routes: Routes, context: DataContext):
     { schema: { summary: "Merge two pages of one player", tags, body: mergeRequestSchema } },
     async ({ body }, reply) => {
       const conflict = await runTransaction(context, async (transaction) => {
-        await lockPlayerIdentities(transaction);
+        await lockGameWrites(transaction);
         return mergePlayers(transaction, body, { isAutomatic: false });
       });
       if (conflict) throw new HttpError(409, "merge_refused", conflict);

@@ -10,7 +10,8 @@ import { serializeRows, upsertRows } from "../../platform/database/bulkWrites";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import { createNotFoundError, HttpError } from "../../platform/http/errors";
-import { loadPlayerPage, lockPlayerIdentities, publishMovedLines } from "./playerPages";
+import { lockGameWrites } from "../games/gameWriteLock";
+import { loadPlayerPage, publishMovedLines } from "./playerPages";
 import type { MergeSnapshot } from "./tables";
 
 type RecordedMerge = PlayerMerge & { snapshot: MergeSnapshot };
@@ -148,7 +149,7 @@ export async function undoPlayerMerge(
   duplicateId: string,
 ): Promise<PlayerMerge> {
   const { database } = transaction;
-  await lockPlayerIdentities(transaction);
+  await lockGameWrites(transaction);
   const merge = await loadRecordedMerge(database, duplicateId);
   const { keptId, snapshot } = merge;
   await lockPlayerClaims(database, keptId);
