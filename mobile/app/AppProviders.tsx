@@ -4,7 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ComponentProps, type ReactNode, useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, useTheme as usePaperTheme } from "react-native-paper";
 import { Provider as StoreProvider } from "react-redux";
 
 import { GestureRoot } from "@/app/GestureRoot";
@@ -39,7 +39,11 @@ function ThemedProviders({ linking, children }: ThemedProvidersProps) {
   const pinnedTitle = useAppSelector(selectPinnedTitle);
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
   const theme = THEMES[preference === "system" ? systemThemeName : preference];
-  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+  const defaultPaperTheme = usePaperTheme();
+  const paperTheme = useMemo(
+    () => buildPaperTheme(defaultPaperTheme, theme),
+    [defaultPaperTheme, theme],
+  );
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
 
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);

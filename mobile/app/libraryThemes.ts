@@ -1,12 +1,13 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import type { MD3Theme } from "react-native-paper";
 
 import { BRAND, type Theme } from "@/constants/theme";
 
-export function buildPaperTheme({ isDark, colors, accents }: Theme): typeof MD3LightTheme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+/** `base` is Paper's default theme. Importing a theme by name would bundle all of Paper. */
+export function buildPaperTheme(base: MD3Theme, { isDark, colors, accents }: Theme): MD3Theme {
   return {
     ...base,
+    dark: isDark,
     colors: {
       ...base.colors,
       primary: colors.primary,
