@@ -17,8 +17,11 @@ export function rankLeaders<Item extends Candidate>(
   limit: number,
 ) {
   const direction = isLowestFirst(parseLeaderStat(stat).key) ? 1 : -1;
-  const sorted = candidates
-    .filter(({ value }) => isRankedValue(stat, value))
+  const ranked = candidates.filter(({ value }) => isRankedValue(stat, value));
+  // Numbers sort far faster than candidates, of which only those up to the cutoff are needed.
+  const cutoff = new Float64Array(ranked.map(({ value }) => direction * value)).sort()[limit - 1];
+  const sorted = ranked
+    .filter(({ value }) => direction * value <= (cutoff ?? Infinity))
     .sort(
       (first, second) =>
         direction * (first.value - second.value) ||

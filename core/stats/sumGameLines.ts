@@ -20,6 +20,18 @@ function sumCompleteLines<Key extends string>(lines: GameLine<Key>[], keys: read
   return { totals, gameCount: completeLines.length };
 }
 
+/** `sumCompleteLines` for one key, in one pass. */
+function sumFigure<Key extends string>(lines: GameLine<Key>[], key: Key) {
+  let total = 0;
+  let gameCount = 0;
+  for (const { [key]: value } of lines) {
+    if (value === undefined) continue;
+    total += value;
+    gameCount++;
+  }
+  return { total, gameCount };
+}
+
 function sumKeys<Key extends string>(lines: GameLine<Key>[], keys: readonly Key[]): number {
   let total = 0;
   for (const line of lines) for (const key of keys) total += line[key] ?? 0;
@@ -43,10 +55,10 @@ export function sumGameLines<Key extends string, RateKey extends string>(
   }
 
   for (const key of keys) {
-    const { totals, gameCount } = sumCompleteLines(lines, [key]);
-    const isContradicted = gameCount < G && totals[key] < sumKeys(lines, lowerBounds[key] ?? []);
+    const { total, gameCount } = sumFigure(lines, key);
+    const isContradicted = gameCount < G && total < sumKeys(lines, lowerBounds[key] ?? []);
     const isKnown = gameCount > 0 && gameCount >= G / 2 && !isContradicted;
-    setFigure(key, isKnown ? totals[key] : null, gameCount);
+    setFigure(key, isKnown ? total : null, gameCount);
   }
   for (const key of Object.keys(rates) as RateKey[]) {
     const { totals, gameCount } = sumCompleteLines(lines, rates[key].inputs);

@@ -18,6 +18,7 @@ const stubContext = new Proxy(() => undefined, {
 async function listRoutes() {
   const routes = [];
   const app = fastify()
+    .decorate("addRawHandler", () => undefined)
     .setValidatorCompiler(validatorCompiler)
     .setSerializerCompiler(serializerCompiler);
   app.addHook("onRoute", (route) => void routes.push(route));

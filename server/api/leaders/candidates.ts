@@ -22,7 +22,7 @@ export interface Candidate extends Pick<Leader, "playerId" | "name" | "teamId" |
 
 export interface CandidatePool {
   teams: { id: string; coverage: TeamCoverage }[];
-  candidates: Candidate[];
+  listCandidates: (stat: LeaderStat) => Candidate[];
 }
 
 /** Selects the teams with a final: the one with `teamId`, else those in Division I. */
@@ -48,7 +48,7 @@ async function loadPlayerCandidates(
     const value = getFigure(player.line, parseLeaderStat(player.stat).key);
     return value === null ? [] : { ...player, value };
   });
-  return { teams, candidates };
+  return { teams, listCandidates: (stat) => candidates.filter((player) => player.stat === stat) };
 }
 
 async function loadTeamCandidates(
@@ -59,15 +59,16 @@ async function loadTeamCandidates(
   const teams = await selectTeams(database, scope, query)
     .select(["name", "batting", "pitching"])
     .execute();
-  const candidates = query.stats.flatMap((stat) =>
-    teams.flatMap((team) => {
+  function listCandidates(stat: LeaderStat): Candidate[] {
+    const candidates = teams.map((team) => {
       const value = findTeamValue(team, stat, team.coverage);
-      if (value === null) return [];
+      if (value === null) return null;
       const line = team[parseLeaderStat(stat).category];
       return { stat, playerId: null, name: team.name, teamId: team.id, value, line };
-    }),
-  );
-  return { teams, candidates };
+    });
+    return candidates.filter((candidate) => candidate !== null);
+  }
+  return { teams, listCandidates };
 }
 
 /** The teams in `query`, and at least its first `limit` players or teams in each of `stats`. */

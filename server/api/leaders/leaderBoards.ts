@@ -39,7 +39,7 @@ function buildLeader(
 }
 
 function buildBoard(
-  { teams, candidates }: CandidatePool,
+  { teams, listCandidates }: CandidatePool,
   stat: LeaderStat,
   limit: number,
 ): LeaderBoard {
@@ -47,8 +47,7 @@ function buildBoard(
   const incompleteTeamIds = new Set(
     teams.filter((team) => hasMissingGames(team.coverage, category)).map((team) => team.id),
   );
-  const statCandidates = candidates.filter((candidate) => candidate.stat === stat);
-  const { leaders, moreTiedCount } = rankLeaders(statCandidates, stat, limit);
+  const { leaders, moreTiedCount } = rankLeaders(listCandidates(stat), stat, limit);
   return {
     stat,
     leaders: leaders.map((leader) => buildLeader(leader, incompleteTeamIds.has(leader.teamId))),

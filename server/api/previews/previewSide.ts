@@ -59,18 +59,20 @@ export async function loadPreviewSide(
   const finals = earlierFinals
     .filter(isCountedFinal)
     .filter((final) => final.season === season && hasTeam(final, teamId));
-  const { conferenceId, divisionOne } = await selectSeasonTeams(database, game)
-    .where("teams.id", "=", teamId)
-    .executeTakeFirstOrThrow();
+  const [{ conferenceId, divisionOne }, rating, leaders] = await Promise.all([
+    selectSeasonTeams(database, game).where("teams.id", "=", teamId).executeTakeFirstOrThrow(),
+    findRatingBefore(database, game, teamId),
+    loadTeamLeaders(database, teamId, finals, LEADER_STATS),
+  ]);
   const { runsScored, runsAllowed } = summarizeFinals(finals, teamId);
   return {
     standing: { ...calculateStanding(game, side, finals), season, conferenceId },
-    rating: divisionOne ? await findRatingBefore(database, game, teamId) : null,
+    rating: divisionOne ? rating : null,
     runsPerGame:
       finals.length > 0
         ? { scored: runsScored / finals.length, allowed: runsAllowed / finals.length }
         : null,
     recentGames: finals.slice(-RECENT_GAME_COUNT).reverse(),
-    leaders: await loadTeamLeaders(database, teamId, finals, LEADER_STATS),
+    leaders,
   };
 }

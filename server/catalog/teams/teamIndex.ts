@@ -1,3 +1,5 @@
+import { isEqual } from "es-toolkit";
+
 import {
   buildExpandedKey,
   cleanTeamName,
@@ -67,6 +69,9 @@ export class TeamIndex {
   }
 }
 
+let latestIndex: TeamIndex | undefined;
+
+/** Reuses the last index if no name has changed, because indexing takes longer than loading. */
 export async function loadTeamIndex(database: Database): Promise<TeamIndex> {
   const teams = await database
     .selectFrom("teams")
@@ -74,7 +79,8 @@ export async function loadTeamIndex(database: Database): Promise<TeamIndex> {
     .select(["aliases", "divisionOne"])
     .orderBy("id")
     .execute();
-  return new TeamIndex(teams);
+  if (!latestIndex || !isEqual(latestIndex.teams, teams)) latestIndex = new TeamIndex(teams);
+  return latestIndex;
 }
 
 const cacheEntries = new WeakMap<ChangeBus, { index?: TeamIndex }>();

@@ -15,6 +15,7 @@ interface RatedSeason {
 
 /** Every résumé reads the same table. The key has a digest of the results, so no entry goes stale. */
 const ratedSeasons = new LRUCache<string, RatedSeason>({ max: 8 });
+const resultsByDigest = new LRUCache<string, RpiSeason>({ max: 4 });
 
 async function rateEmptySeason(database: Database, scope: SportSeason): Promise<RatedSeason> {
   const teams = await selectSeasonTeams(database, scope).execute();
@@ -40,7 +41,11 @@ export async function loadRatedSeason(
   const cachedSeason = ratedSeasons.get(buildKey(latest.digest));
   if (cachedSeason) return cachedSeason;
 
-  const stored = await digestQuery.select("results").executeTakeFirstOrThrow();
+  const cachedResults = resultsByDigest.get(latest.digest);
+  const stored = cachedResults
+    ? { ...latest, results: cachedResults }
+    : await digestQuery.select("results").executeTakeFirstOrThrow();
+  resultsByDigest.set(stored.digest, stored.results);
   const results = date ? truncateSeason(stored.results, date) : stored.results;
   const ratedSeason = { results, rows: buildRpiTable(scope.sport, results) };
   ratedSeasons.set(buildKey(stored.digest), ratedSeason);

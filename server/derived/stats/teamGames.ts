@@ -13,19 +13,25 @@ interface LineFilter {
   teamId: string;
   /** The default is every player of the team. */
   playerId?: string;
+  includesFielding?: boolean;
 }
 
 function matchAnyGame(games: TeamFinal[]) {
   return sql<string>`any(${games.map((game) => game.id)})`;
 }
 
-function listLines(database: Database, finals: TeamFinal[], { teamId, playerId }: LineFilter) {
+function listLines(
+  database: Database,
+  finals: TeamFinal[],
+  { teamId, playerId, includesFielding = true }: LineFilter,
+) {
   const selectLines = (side: Side) => {
     const query = database
       .selectFrom("settledLines")
       .select(["gameId", "playerId", "type", "starter", "decision", "stats", "rispStats"])
       .where("gameId", "=", matchAnyGame(finals.filter((game) => game[`${side}Id`] === teamId)))
-      .where("side", "=", side);
+      .where("side", "=", side)
+      .$if(!includesFielding, (lines) => lines.where("type", "<>", "field"));
     return playerId ? query.where("playerId", "=", playerId) : query;
   };
   return selectLines("home").unionAll(selectLines("away")).execute();

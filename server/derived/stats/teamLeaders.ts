@@ -25,7 +25,7 @@ export async function loadTeamLeaders(
   finals: TeamFinal[],
   stats: readonly LeaderStat[],
 ): Promise<TeamLeader[]> {
-  const games = await loadTeamGames(database, finals, { teamId });
+  const games = await loadTeamGames(database, finals, { teamId, includesFielding: false });
   const coverage = calculateCoverage(games);
   const linesByPlayer = new Map(
     calculatePlayerLines(games, getTeamSport(teamId)).map((lines) => [lines.playerId, lines]),
