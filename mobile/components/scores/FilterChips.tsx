@@ -1,6 +1,6 @@
 import type { Conference } from "@chalkline/core/schemas/teams";
 import type { ScoreboardFilter } from "@chalkline/core/games/scoreboard";
-import { memo, useState } from "react";
+import { type ComponentProps, memo, useState } from "react";
 
 import { ConferenceSheet } from "@/components/scores/sheets";
 import { Chip, ChipRow } from "@/components/ui/Chip";
@@ -12,6 +12,15 @@ interface FilterChipsProps {
   hasCloseGames: boolean;
   onSelect: (filter: ScoreboardFilter) => void;
 }
+
+interface FilterChipProps extends Omit<ComponentProps<typeof Chip>, "onPress"> {
+  type: Exclude<ScoreboardFilter["type"], "conference">;
+  onSelect: FilterChipsProps["onSelect"];
+}
+
+const FilterChip = memo(function FilterChip({ type, onSelect, ...props }: FilterChipProps) {
+  return <Chip {...props} onPress={() => onSelect({ type })} />;
+});
 
 export const FilterChips = memo(function FilterChips({
   filter,
@@ -27,21 +36,17 @@ export const FilterChips = memo(function FilterChips({
   const selectedConference = conferences.find(
     ({ id }) => filter.type === "conference" && id === filter.conferenceId,
   );
+  const getChipProps = (type: FilterChipProps["type"]) => ({
+    type,
+    isCompact,
+    isSelected: filter.type === type,
+    onSelect,
+  });
   return (
     <>
       <ChipRow isCompact={isCompact}>
-        <Chip
-          label="All"
-          isCompact={isCompact}
-          isSelected={filter.type === "all"}
-          onPress={() => onSelect({ type: "all" })}
-        />
-        <Chip
-          label="Following"
-          isCompact={isCompact}
-          isSelected={filter.type === "following"}
-          onPress={() => onSelect({ type: "following" })}
-        />
+        <FilterChip label="All" {...getChipProps("all")} />
+        <FilterChip label="Following" {...getChipProps("following")} />
         <Chip
           label={selectedConference?.name ?? "Conference"}
           aria-label={selectedConference && `Conference: ${selectedConference.name}`}
@@ -50,20 +55,13 @@ export const FilterChips = memo(function FilterChips({
           isSelected={filter.type === "conference"}
           onPress={() => setIsSheetOpen(true)}
         />
-        <Chip
-          label="Top 25"
-          isCompact={isCompact}
-          isSelected={filter.type === "top25"}
-          onPress={() => onSelect({ type: "top25" })}
-        />
+        <FilterChip label="Top 25" {...getChipProps("top25")} />
         {hasCloseChip && (
-          <Chip
+          <FilterChip
             label="Close"
             aria-label="Close games"
             isHighlighted
-            isCompact={isCompact}
-            isSelected={filter.type === "close"}
-            onPress={() => onSelect({ type: "close" })}
+            {...getChipProps("close")}
           />
         )}
       </ChipRow>

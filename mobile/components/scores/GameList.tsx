@@ -1,5 +1,5 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TeamPromptCard, useHasTeamPrompt } from "@/components/follows/TeamPromptCard";
@@ -33,9 +33,16 @@ export function GameList({ scoreboard, headerFold, header, emptyState, footer }:
   const decisions = useDecisions(scoreboard.allGames, gamesDate);
   const dateLabel = formatRelativeDate(gamesDate, useToday());
   const hasTeamPrompt = useHasTeamPrompt() && filter.type !== "following";
-  const { paddingHorizontal, windowHeight, columnCount, maxContextLength, screenRowCount } =
+  const { paddingHorizontal, windowHeight, columnCount, maxContextLength, countScreenRows } =
     useGridLayout();
   const { rows, setAnchorKeys } = useStableRows(games, { contentKey, columnCount, hasTeamPrompt });
+  const [isHeaderFolded, setIsHeaderFolded] = useState(false);
+  const screenRowCount = countScreenRows(isHeaderFolded ? 0 : headerFold.height);
+
+  function handleAnchorKeysChange(keys: string[]) {
+    setAnchorKeys(keys);
+    setIsHeaderFolded(keys.length > 0);
+  }
 
   const renderRow = useCallback(
     ({ item: row, index }: { item: GameListRow; index: number }) => {
@@ -82,7 +89,7 @@ export function GameList({ scoreboard, headerFold, header, emptyState, footer }:
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      onAnchorKeysChange={setAnchorKeys}
+      onAnchorKeysChange={handleAnchorKeysChange}
       contentKey={contentKey}
       headerFold={headerFold}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

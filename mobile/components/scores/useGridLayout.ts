@@ -26,8 +26,9 @@ export function useGridLayout() {
     windowHeight: height,
     columnCount,
     maxContextLength: getMaxContextLength(gridWidth / columnCount - 2 * CELL_PADDING, fontScale),
-    /** The first heading and the rows of cards that fit below it. */
-    screenRowCount:
-      1 + Math.ceil((height - tabBarHeight - MIN_HEIGHT_ABOVE_CARDS) / MIN_ROW_HEIGHT),
+    /** Counts the first heading and the rows of cards that fit below it and `foldingHeight`. */
+    countScreenRows: (foldingHeight: number) =>
+      1 +
+      Math.ceil((height - tabBarHeight - foldingHeight - MIN_HEIGHT_ABOVE_CARDS) / MIN_ROW_HEIGHT),
   };
 }

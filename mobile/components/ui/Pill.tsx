@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
@@ -13,7 +14,7 @@ interface PillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ label, accent = "slate", icon, style }: PillProps) {
+export const Pill = memo(function Pill({ label, accent = "slate", icon, style }: PillProps) {
   const { accents } = useTheme();
   const { color, tint } =
     accent === "live" ? { color: BRAND.white, tint: BRAND.live } : accents[accent];
@@ -26,7 +27,7 @@ export function Pill({ label, accent = "slate", icon, style }: PillProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {
