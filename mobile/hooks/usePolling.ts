@@ -9,7 +9,7 @@ import { useCallback } from "react";
 import { useClock } from "@/hooks/useClock";
 import { useAppSelector } from "@/hooks/useStore";
 import type { QueryState } from "@/slices/api";
-import { selectIsForeground } from "@/slices/device";
+import { selectIsForeground, selectRefreshRequestTime } from "@/slices/device";
 import { isRefreshFailure } from "@/utils/apiError";
 
 /**
@@ -24,6 +24,9 @@ export function usePolling(
 ): void {
   const { refetch, isFetching, startedTimeStamp, error } = query;
   const isForeground = useAppSelector(selectIsForeground);
+  const isRefreshDue = useAppSelector(
+    (state) => selectRefreshRequestTime(state) > (startedTimeStamp ?? Infinity),
+  );
   const gamesInterval = useClock((now) => getPollInterval(games, now));
   const interval =
     isChangeExpected || isRefreshFailure(error) ? LIVE_POLL_INTERVAL_MS : gamesInterval;
@@ -32,8 +35,8 @@ export function usePolling(
     useCallback(() => {
       if (!isForeground || isFetching || startedTimeStamp === undefined) return;
       const delay = Math.min(interval, startedTimeStamp + interval - Date.now());
-      const timer = setTimeout(refetch, Math.max(0, delay));
+      const timer = setTimeout(refetch, isRefreshDue ? 0 : Math.max(0, delay));
       return () => clearTimeout(timer);
-    }, [isForeground, isFetching, startedTimeStamp, interval, refetch]),
+    }, [isForeground, isFetching, isRefreshDue, startedTimeStamp, interval, refetch]),
   );
 }

@@ -1,6 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-const initialState = { isOnline: true, isForeground: true, prefersReducedMotion: false };
+const initialState = {
+  isOnline: true,
+  isForeground: true,
+  prefersReducedMotion: false,
+  /** When the user last pulled to refresh, in milliseconds since the epoch. */
+  refreshRequestTime: 0,
+};
 
 export const deviceSlice = createSlice({
   name: "device",
@@ -13,8 +19,10 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: (state) => state.isOnline,
     selectIsForeground: (state) => state.isForeground,
+    selectRefreshRequestTime: (state) => state.refreshRequestTime,
   },
 });
 
 export const { deviceStateChanged } = deviceSlice.actions;
-export const { selectIsOnline, selectIsForeground } = deviceSlice.selectors;
+export const { selectIsOnline, selectIsForeground, selectRefreshRequestTime } =
+  deviceSlice.selectors;
