@@ -1,4 +1,5 @@
 import { THEMES } from "@/constants/theme";
+import { parseColor } from "@/utils/color";
 
 import { splitCurve } from "./probabilityPoints";
 import { chooseSideColors } from "./sideColors";
@@ -27,4 +28,10 @@ test("a visitor whose colour is like the host's gets its second colour", () => {
 test("navy gives way on a dark card", () => {
   const team = { primaryColor: "#0C2340", secondaryColor: "#E87722" };
   expect(chooseSideColors({ home: team, away: team }, THEMES.dark).home).toBe("#E87722");
+});
+
+test("a team whose only colour is navy gets a lighter blue on a dark card", () => {
+  const team = { primaryColor: "#002D72", secondaryColor: null };
+  const [red, , blue] = parseColor(chooseSideColors({ home: team, away: team }, THEMES.dark).home);
+  expect(blue - red).toBeGreaterThan(50);
 });
