@@ -1,12 +1,7 @@
 import { expect, test } from "vitest";
 
-import {
-  countLineScoreInnings,
-  findBoxLine,
-  formatInningRuns,
-  summarizeBoxLine,
-  sumStatistic,
-} from "./boxScore";
+import { countLineScoreInnings, findBoxLine, formatInningRuns, sumStatistic } from "./boxScore";
+import { summarizeBoxLine } from "./lineText";
 
 const LINE_SCORE = { away: { innings: [0, 1, 0, 0, 0] }, home: { innings: [4, 0, 0, 5] } };
 
@@ -36,5 +31,5 @@ test("namesakes are told apart by id", () => {
 });
 
 test("a summary leaves out unknown figures", () => {
-  expect(summarizeBoxLine({ type: "pitch", stats: { IP: "0.2", SO: 0 } })).toBe("0.2 IP, 0 SO");
+  expect(summarizeBoxLine({ type: "pitch", stats: { outs: 2, SO: 0 } })).toBe("0.2 IP, 0 SO");
 });

@@ -1,4 +1,4 @@
-import type { BattingLine, GameDetail, PitchingLine } from "../schemas/gameDetail";
+import type { BattingLine, GameDetail } from "../schemas/gameDetail";
 import type { Game, LineScore, Side } from "../schemas/games";
 import type { BattingStats, PitchingStats } from "../schemas/stats";
 
@@ -71,21 +71,4 @@ export function findBoxLine(
     (line) =>
       line.type === type && line.playerId === playerId && (playerId !== null || line.name === name),
   );
-}
-
-type LineFigures = Pick<BattingLine, "type" | "stats"> | Pick<PitchingLine, "type" | "stats">;
-
-/** "2 for 3, 1 RBI" or "6.1 IP, 2 ER, 7 SO", without the figures that are unknown. */
-export function summarizeBoxLine({ type, stats }: LineFigures): string {
-  const parts =
-    type === "bat"
-      ? [
-          stats.H !== undefined && stats.AB !== undefined && `${stats.H} for ${stats.AB}`,
-          stats.HR && `${stats.HR} HR`,
-          stats.RBI && `${stats.RBI} RBI`,
-        ]
-      : (["IP", "ER", "SO"] as const).map(
-          (key) => stats[key] !== undefined && `${stats[key]} ${key}`,
-        );
-  return parts.filter(Boolean).join(", ");
 }

@@ -1,5 +1,6 @@
 import { getLocalDate } from "@chalkline/core/format/dates";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { PlayerScreen } from "@/screens/PlayerScreen";
 
@@ -80,7 +81,30 @@ it("shows today's line with each plate appearance", async () => {
     buildGameDetail(buildGame({ status: "final" }), { box, plays }),
   );
   expect(await screen.findByText(/homered/)).toBeOnTheScreen();
-  expect(screen.getByText(/^1 for 1/)).toBeOnTheScreen();
+  expect(screen.getByText(/^1-for-1/)).toBeOnTheScreen();
+});
+
+it("lists the batters whom a pitcher faced today, on a tap", async () => {
+  const lines = [{ date: getLocalDate(Date.now()), gameId: "game-1", pitching: { outs: 1 } }];
+  const plays = [
+    buildPlay({ text: "Roe struck out.", pitcherId: "player-1", result: "strikeout" }),
+  ];
+  const { fakeApi } = renderPlayer({ lines });
+  fakeApi.setResponse(
+    "GET /games/game-1",
+    buildGameDetail(buildGame({ status: "final" }), { plays }),
+  );
+  fireEvent.press(await screen.findByText("Show 1 batter faced"));
+  expect(screen.getByText(/struck out/)).toBeOnTheScreen();
+});
+
+it("reloads the ranks too on a pull to refresh", async () => {
+  const { fakeApi } = renderPlayer();
+  await screen.findByText("12th nationally · 3rd in the SEC");
+  fakeApi.setResponse("GET /players/player-1/stats", buildPlayerStats({ ranks: [] }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  await waitFor(() => expect(screen.queryByText(/12th nationally/)).toBeNull());
 });
 
 it("stars the headline figures and says why where the team lacks box scores", async () => {

@@ -1,5 +1,5 @@
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
-import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
+import { summarizeBoxLine } from "@chalkline/core/stats/lineText";
 import { StyleSheet, View } from "react-native";
 
 import { buildLink } from "@/app/screenLink";

@@ -1,4 +1,4 @@
-import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
+import { summarizeBoxLine } from "@chalkline/core/stats/lineText";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import { StyleSheet } from "react-native";
 

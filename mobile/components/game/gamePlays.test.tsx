@@ -64,6 +64,13 @@ test("the batter shows today's results and the known figures of his season", asy
   expect(screen.getByText("Season: .312, 31 RBI")).toBeOnTheScreen();
 });
 
+test("the batter's figures explain their abbreviations on a tap", async () => {
+  const batter = { ...BATTER, season: { AVG: 0.312, HR: null, RBI: 31 } };
+  await renderGame({}, { live: buildLiveGame({ batter }) });
+  fireEvent.press(screen.getByText("Season: .312, 31 RBI"));
+  expect(screen.getByText(/Runs batted in/)).toBeOnTheScreen();
+});
+
 test.each([
   ["KBFF", "Foul"],
   [null, "1 ball, 2 strikes"],

@@ -1,16 +1,16 @@
 import { formatRelativeDate } from "@chalkline/core/format/dates";
-import { formatInningsPitched } from "@chalkline/core/format/innings";
 import { formatGameStatus } from "@chalkline/core/games/gameStatus";
 import { getTeamSport } from "@chalkline/core/games/sports";
 import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import { listPlateAppearances } from "@chalkline/core/plays/groupPlays";
 import type { GameLogEntry } from "@chalkline/core/schemas/players";
-import { summarizeBoxLine } from "@chalkline/core/stats/boxScore";
+import { summarizeBoxLine } from "@chalkline/core/stats/lineText";
 import { countPlateAppearances } from "@chalkline/core/stats/playerRole";
 import { View } from "react-native";
 
 import { buildLink } from "@/app/screenLink";
 import { PlateAppearances } from "@/components/game/plays/PlateAppearances";
+import { BattersFaced } from "@/components/player/BattersFaced";
 import { describeOpponent } from "@/components/player/gameLogText";
 import { OutcomePill } from "@/components/stats/OutcomePill";
 import { Icon } from "@/components/ui/Icon";
@@ -27,10 +27,9 @@ import { useGetGameQuery } from "@/slices/games";
 import { joinDetails } from "@/utils/joinDetails";
 
 function listLoggedLines({ batting, pitching }: GameLogEntry) {
-  const IP = pitching?.outs === undefined ? undefined : formatInningsPitched(pitching.outs);
   return [
     batting && ({ type: "bat", stats: batting } as const),
-    pitching && ({ type: "pitch", stats: { ...pitching, IP } } as const),
+    pitching && ({ type: "pitch", stats: pitching } as const),
   ].filter((line) => line !== null);
 }
 
@@ -79,6 +78,7 @@ export function TodayGame({ entry, playerId }: { entry: GameLogEntry; playerId: 
           <PlateAppearances detail={detail} playerId={playerId} />
         </View>
       )}
+      {detail && <BattersFaced detail={detail} playerId={playerId} style={styles.appearances} />}
     </View>
   );
 }

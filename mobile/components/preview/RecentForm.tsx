@@ -4,7 +4,7 @@ import type { Game } from "@chalkline/core/schemas/games";
 import type { Team } from "@chalkline/core/schemas/teams";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { OutcomePill } from "@/components/stats/OutcomePill";
+import { FormStrip } from "@/components/stats/FormStrip";
 
 interface RecentFormProps {
   team: Team;
@@ -20,22 +20,15 @@ export function RecentForm({ team, games, style }: RecentFormProps) {
       accessible
       role="img"
       aria-label={`${team.short} is ${formatRecord(record)} in its last ${games.length}`}
-      style={[styles.strip, style]}
+      style={styles.form}
     >
-      {outcomes.reverse().map((outcome, index) => (
-        <OutcomePill key={index} label={outcome} style={styles.outcome} />
-      ))}
+      <FormStrip outcomes={outcomes} style={[styles.strip, style]} outcomeStyle={styles.outcome} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, flexDirection: "row", gap: 2 },
-  outcome: {
-    flex: 1,
-    maxWidth: 26,
-    justifyContent: "center",
-    paddingHorizontal: 0,
-    borderRadius: 7,
-  },
+  form: { flex: 1 },
+  strip: { justifyContent: "flex-start", gap: 2 },
+  outcome: { maxWidth: 26, borderRadius: 7 },
 });

@@ -2,7 +2,7 @@ import { View, type ViewProps } from "react-native";
 
 import { Touchable } from "@/components/ui/Touchable";
 
-interface StatToggleProps extends Pick<
+export interface StatToggleProps extends Pick<
   ViewProps,
   "style" | "children" | "aria-label" | "aria-expanded"
 > {

@@ -7,7 +7,7 @@ import { countSiteRecord } from "@chalkline/core/teams/teamSchedule";
 import { StyleSheet, View } from "react-native";
 
 import { StatFigure } from "@/components/stats/StatFigure";
-import { FormStrip } from "@/components/team/FormStrip";
+import { FormStrip } from "@/components/stats/FormStrip";
 import { RaceLinks } from "@/components/team/RaceLinks";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";

@@ -76,8 +76,8 @@ export function buildPlayerLineMessage(
   const listStats = (type: PlayerLine["type"]) =>
     lines.filter((line) => line.type === type).map((line) => line.stats);
   const summaries = [
-    ...listStats("bat").map(formatBattingLine),
-    ...listStats("pitch").map(formatPitchingLine),
+    ...listStats("bat").map((stats) => formatBattingLine(stats)),
+    ...listStats("pitch").map((stats) => formatPitchingLine(stats)),
   ].filter(Boolean);
   if (!lines[0] || summaries.length === 0) return null;
   return {
