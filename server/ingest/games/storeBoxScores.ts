@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+
 import { groupBy, isEqual } from "es-toolkit";
 import { sql } from "kysely";
 
@@ -78,11 +80,15 @@ export async function storeBoxScores(
   const limiter = new PlayerLimiter(registry);
   for (const accepted of updates) {
     const lines = linesByGameId[accepted.game.id] ?? [];
-    linesByGameId[accepted.game.id] = unidentifiedUpdates.includes(accepted)
-      ? limiter.trackUpdate(accepted, () =>
-          mergeLines(lines, accepted, createRegistryLookup(accepted, registry)),
-        )
-      : mergeLines(lines, accepted, createStoredLineLookup(lines));
+    if (!unidentifiedUpdates.includes(accepted)) {
+      linesByGameId[accepted.game.id] = mergeLines(lines, accepted, createStoredLineLookup(lines));
+      continue;
+    }
+    // Matching names to long rosters is slow, and must not delay requests.
+    await yieldToEventLoop();
+    linesByGameId[accepted.game.id] = limiter.trackUpdate(accepted, () =>
+      mergeLines(lines, accepted, createRegistryLookup(accepted, registry)),
+    );
   }
   throwIfLimitExceeded(limiter.reasons);
   await registry.storePlayers(transaction);
