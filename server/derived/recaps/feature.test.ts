@@ -175,6 +175,14 @@ describe("Up next", () => {
     expect(await readLastParagraph(recap)).toContain("meet again on Tuesday, March 4.");
   });
 
+  test("leaves out next season's opener for a team whose season has ended", async () => {
+    await postScheduled("utah", "uab", { date: "2024-02-16" });
+    const stage = "super_regional";
+    await postFinalBetween("ucla", "utah", { stage, date: "2023-06-09" });
+    const recap = await postFinalBetween("ucla", "utah", { stage, date: "2023-06-10" });
+    await expect.poll(() => readLastParagraph(recap)).toMatch(/Utah finishes the season 0-2\.$/);
+  });
+
   test("drops a game that is cancelled afterwards", async () => {
     await postScheduled("ohio", "oregon");
     const recap = await postFinalBetween("ohio", "oregon");

@@ -6,7 +6,7 @@ import type { Prize } from "@chalkline/core/schemas/stakes";
 
 import type { NextGame, RecapInput } from "../recapInput";
 import { getWinner } from "../standouts";
-import { joinList, joinSentences, joinWords } from "./grammar";
+import { joinSentences, joinWords } from "./grammar";
 
 const SITE_VERBS: Record<NextGame["site"], string> = {
   home: "hosts",
@@ -67,11 +67,10 @@ function describeNextRound({ tournament, score, stage }: RecapInput, side: Side)
 
 function describeFuture(input: RecapInput, side: Side): string | null {
   const { nextGame } = input.teams[side];
-  const known = joinList([
-    describeSeasonEnd(input, side),
-    nextGame && describeNextGame(nextGame, input),
-  ]);
-  return known || describeNextRound(input, side);
+  return (
+    describeSeasonEnd(input, side) ??
+    (nextGame ? describeNextGame(nextGame, input) : describeNextRound(input, side))
+  );
 }
 
 function describeRematch({
