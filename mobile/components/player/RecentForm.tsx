@@ -5,7 +5,7 @@ import {
   type LoggedFinal,
   RECENT_GAME_COUNT,
 } from "@chalkline/core/stats/recentForm";
-import { formatFigure, getFigure } from "@chalkline/core/stats/seasonFigures";
+import { formatFigure, getFigure, getPartialGameCount } from "@chalkline/core/stats/seasonFigures";
 import { StyleSheet, View } from "react-native";
 
 import { FormChart } from "@/components/player/FormChart";
@@ -23,7 +23,9 @@ function describeForm(line: SeasonLine, category: LeaderCategory): string | null
   if (getFigure(line, key) === null) return null;
   const rate = formatFigure(line, key);
   const span = line.G === 1 ? "one game" : `the last ${line.G} games`;
-  return `${category === "batting" ? `Hitting ${rate}` : `${rate} ERA`} in ${span}`;
+  const partialCount = getPartialGameCount(line, key);
+  const share = partialCount === undefined ? "" : `${partialCount} of `;
+  return `${category === "batting" ? `Hitting ${rate}` : `${rate} ERA`} in ${share}${span}`;
 }
 
 interface RecentFormProps {

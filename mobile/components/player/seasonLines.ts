@@ -3,7 +3,7 @@ import { getTeamSport } from "@chalkline/core/games/sports";
 import { hasMissingGames } from "@chalkline/core/leaders/coverage";
 import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
 import type { SeasonStats } from "@chalkline/core/schemas/players";
-import { HEADLINE_KEYS } from "@chalkline/core/stats/headlineKeys";
+import { listHeadlineKeys } from "@chalkline/core/stats/headlineKeys";
 import type { StatCategory } from "@chalkline/core/stats/playerRole";
 import {
   formatFigure,
@@ -64,7 +64,12 @@ export function listHeadlineStats(
 ): Stat[] {
   if (!stats?.[category].G) return [];
   const isBoxMissing = coverage && hasMissingGames(coverage, category);
-  return formatSeasonStats(stats, category, HEADLINE_KEYS[category], isBoxMissing);
+  return formatSeasonStats(
+    stats,
+    category,
+    listHeadlineKeys(stats[category], category),
+    isBoxMissing,
+  );
 }
 
 /** The footnote to the starred figures: "ERA, WHIP: 3 of 20 games." Null if there are none. */

@@ -8,7 +8,7 @@ import {
   findMainLine,
   getPrimaryCategory,
 } from "@chalkline/core/stats/playerRole";
-import { HEADLINE_KEYS } from "@chalkline/core/stats/headlineKeys";
+import { listHeadlineKeys } from "@chalkline/core/stats/headlineKeys";
 import { formatFigure } from "@chalkline/core/stats/seasonFigures";
 
 import { loadTeamTotals } from "../../derived/stats/queries";
@@ -40,7 +40,7 @@ export async function loadPlayerPreview(
     loadTeamTotals(database, { sport, season }, teamId),
   ]);
   const category = getPrimaryCategory(player.position, stats);
-  const figures = (stats[category].G > 0 ? HEADLINE_KEYS[category] : [])
+  const figures = (stats[category].G > 0 ? listHeadlineKeys(stats[category], category) : [])
     .map((key) => ({
       label: getStatLabel(key, sport),
       value: formatFigure(stats[category], key, hasMissingGames(coverage, category)),
