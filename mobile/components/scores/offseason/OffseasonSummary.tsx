@@ -25,7 +25,7 @@ export function OffseasonSummary({
   action,
   onSelectDate,
 }: OffseasonSummaryProps) {
-  const { nextSeason, opening, championId, poll } = offseason;
+  const { nextSeason, previousSeason, opening, championId, poll } = offseason;
   const { getTeam } = useTeams(sport);
   return (
     <View style={styles.summary}>
@@ -50,7 +50,7 @@ export function OffseasonSummary({
               />
             )}
             {championId !== null && (
-              <ChampionRow season={nextSeason - 1} team={getTeam(championId)} />
+              <ChampionRow season={previousSeason} team={getTeam(championId)} />
             )}
           </View>
         )}

@@ -7,7 +7,9 @@ import { useGetRankingsQuery } from "@/slices/rankings";
 import { useGetTournamentSummaryQuery } from "@/slices/tournament";
 
 export interface OffseasonDetails extends Offseason {
-  /** The champion of the season before `nextSeason`. */
+  /** The latest season with games before `nextSeason`. */
+  previousSeason: number;
+  /** The champion of `previousSeason`. */
   championId: string | null;
   /** The preseason poll, or else the previous season's last. */
   poll: RankingList | null;
@@ -33,12 +35,20 @@ export function useOffseason(
 ): OffseasonDetails | null {
   const hasChampion = useChampionId(sport, getSeasonOfDate(date)) !== null;
   const offseason = gameDates ? findOffseason(gameDates, date, hasChampion) : null;
-  const previousSeason = offseason ? offseason.nextSeason - 1 : undefined;
+  const previousSeason = gameDates
+    ?.map(getSeasonOfDate)
+    .filter((season) => offseason && season < offseason.nextSeason)
+    .at(-1);
   const championId = useChampionId(sport, previousSeason);
   const preseasonPoll = usePoll(sport, offseason?.nextSeason);
   const previousPoll = usePoll(sport, previousSeason);
 
   const poll = preseasonPoll ?? previousPoll;
   if (!offseason || !(offseason.opening || championId || poll)) return null;
-  return { ...offseason, championId, poll };
+  return {
+    ...offseason,
+    previousSeason: previousSeason ?? offseason.nextSeason - 1,
+    championId,
+    poll,
+  };
 }
