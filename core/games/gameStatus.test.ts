@@ -6,6 +6,7 @@ import {
   describeGame,
   formatCount,
   formatGameStatus,
+  formatStatusOnDate,
   getStatusNote,
   getWinningSide,
 } from "./gameStatus";
@@ -65,4 +66,12 @@ test.each([
 test("a scheduled game is described without its 0-0 score", () => {
   const game = buildGame({ status: "scheduled", awayRuns: 0, homeRuns: 0, neutral: true });
   expect(describeGame(game, "LSU", "Texas")).toBe("LSU vs Texas, TBA");
+});
+
+test.each([
+  ["2025-03-02", "TBA"],
+  ["2025-03-03", "No result"],
+])("on %s, a game that is still scheduled for March 1 reads %s", (today, expectedText) => {
+  const game = { status: "scheduled", date: "2025-03-01", startTime: null };
+  expect(formatStatusOnDate(game, today)).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import { formatClockTime } from "../format/dates";
+import { addDays, formatClockTime } from "../format/dates";
 import { formatOrdinal } from "../format/innings";
 import type { Bases, Game, Half, Side } from "../schemas/games";
 
@@ -54,6 +54,12 @@ export function formatGameStatus(game: StatusFields): string {
     case "cancelled":
       return "Cancelled";
   }
+}
+
+/** Like `formatGameStatus`, but "No result" for a game that is still scheduled days after its date. */
+export function formatStatusOnDate(game: StatusFields & Pick<Game, "date">, today: string): string {
+  const isUnreported = game.status === "scheduled" && game.date < addDays(today, -1);
+  return isUnreported ? "No result" : formatGameStatus(game);
 }
 
 /** The status note, such as "Rain delay", unless the formatted status already says the same. */

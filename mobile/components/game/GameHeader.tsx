@@ -1,4 +1,8 @@
-import { formatGameStatus, getWinningSide, hasScoreToShow } from "@chalkline/core/games/gameStatus";
+import {
+  formatStatusOnDate,
+  getWinningSide,
+  hasScoreToShow,
+} from "@chalkline/core/games/gameStatus";
 import { listOccasions } from "@chalkline/core/games/occasions";
 import type { GameDetail } from "@chalkline/core/schemas/gameDetail";
 import type { Game } from "@chalkline/core/schemas/games";
@@ -16,6 +20,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { RADII, SPACING } from "@/constants/layout";
 import { BRAND } from "@/constants/theme";
+import { useToday } from "@/hooks/useClock";
 import type { GameTeams } from "@/hooks/useGameTeams";
 import { addOpacity } from "@/utils/color";
 
@@ -33,7 +38,7 @@ interface GameHeaderProps {
 }
 
 function StatusLine({ game, teams }: Pick<GameHeaderProps, "game" | "teams">) {
-  const status = formatGameStatus(game);
+  const status = formatStatusOnDate(game, useToday());
   const winner = getWinningSide(game);
   return (
     <View style={styles.status}>

@@ -1,6 +1,7 @@
 import {
   formatCountAndOuts,
   formatGameStatus,
+  formatStatusOnDate,
   getSituation,
 } from "@chalkline/core/games/gameStatus";
 import type { Game } from "@chalkline/core/schemas/games";
@@ -10,17 +11,20 @@ import { BasesDiamond } from "@/components/game/BasesDiamond";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { MAX_COMPACT_FONT_SCALE, SPACING } from "@/constants/layout";
+import { useToday } from "@/hooks/useClock";
+
+function StartTime({ game }: { game: Game }) {
+  return (
+    <Text variant="smallLabel" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      {formatStatusOnDate(game, useToday())}
+    </Text>
+  );
+}
 
 export function GameCardStatus({ game }: { game: Game }) {
-  const status = formatGameStatus(game);
-  if (game.status === "scheduled") {
-    return (
-      <Text variant="smallLabel" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {status}
-      </Text>
-    );
-  }
+  if (game.status === "scheduled") return <StartTime game={game} />;
 
+  const status = formatGameStatus(game);
   const situation = getSituation(game);
   const caption = formatCountAndOuts(game) || (situation?.bases === null ? "Score only" : "");
   return (

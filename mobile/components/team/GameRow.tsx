@@ -1,5 +1,9 @@
 import { formatShortDate } from "@chalkline/core/format/dates";
-import { formatGameStatus, getStatusNote, hasScoreToShow } from "@chalkline/core/games/gameStatus";
+import {
+  formatStatusOnDate,
+  getStatusNote,
+  hasScoreToShow,
+} from "@chalkline/core/games/gameStatus";
 import { getTeamAtGame } from "@chalkline/core/games/gameTeam";
 import { getOutcome } from "@chalkline/core/games/results";
 import { getOpponentId, getSite } from "@chalkline/core/rankings/sites";
@@ -44,7 +48,7 @@ export function GameRow({
   const { teamRuns, opponentRuns } = getTeamScore(game, teamId);
   const hasScore = hasScoreToShow(game) && teamRuns !== null && opponentRuns !== null;
   const hasResult = hasScore && game.status === "final";
-  const status = formatGameStatus(game);
+  const status = formatStatusOnDate(game, today);
   const details = [
     game.date === today ? "Today" : formatShortDate(game.date),
     isDoubleheader && `Game ${game.gameNumber}`,

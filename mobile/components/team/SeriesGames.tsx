@@ -1,5 +1,9 @@
 import { formatShortDate } from "@chalkline/core/format/dates";
-import { formatGameStatus, getStatusNote, hasScoreToShow } from "@chalkline/core/games/gameStatus";
+import {
+  formatStatusOnDate,
+  getStatusNote,
+  hasScoreToShow,
+} from "@chalkline/core/games/gameStatus";
 import { formatResult, getTeamScore } from "@chalkline/core/games/teamScore";
 import type { Game } from "@chalkline/core/schemas/games";
 import { View } from "react-native";
@@ -31,7 +35,7 @@ export function SeriesGames({ games, teamId, label }: SeriesGamesProps) {
     const isLive = game.status === "live";
     const score = getTeamScore(game, teamId);
     const result = formatResult(score);
-    const status = formatGameStatus(game);
+    const status = formatStatusOnDate(game, today);
     const hasScore = hasScoreToShow(game) && score.teamRuns !== null && score.opponentRuns !== null;
     const value = result ?? (hasScore ? `${score.teamRuns}–${score.opponentRuns}` : status);
     const date = game.date === today ? "Today" : formatShortDate(game.date);
