@@ -29,7 +29,7 @@ function findStreakHonor({ team, schedule }: TeamDetail): Honor | null {
     longestLength = Math.max(longestLength, streakLength);
   }
   if (longestLength < MIN_NOTABLE_STREAK) return null;
-  return { kind: "streak", label: `Won ${longestLength} in a row` };
+  return { kind: "streak", label: `Best streak: ${longestLength} wins` };
 }
 
 /** The highlights of a team's season, other than its tournament titles. */

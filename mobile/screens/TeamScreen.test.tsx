@@ -141,7 +141,7 @@ it.each(["Home 1-0", "Away 0-1", "Neutral 1-0"])("has the record %s", async (lab
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 });
 
-it.each(["No. 1 for 1 week", "Won 8 in a row"])("has the honour %s", async (label) => {
+it.each(["No. 1 for 1 week", "Best streak: 8 wins"])("has the honour %s", async (label) => {
   const rankingHistory = [{ date: "2025-03-02", pollRank: 1, powerRank: 7, rating: 1580 }];
   renderTeam("roster", { schedule: buildWins(8), rankingHistory });
   expect(await screen.findByText(label)).toBeOnTheScreen();

@@ -21,14 +21,16 @@ interface SeasonFinishProps {
   teamId: string;
 }
 
-function RunPill({ run: { event, outcome, wins, losses } }: { run: PostseasonRun }) {
+function formatRunRecord({ wins, losses }: PostseasonRun): string | null {
+  return wins + losses > 0 ? `${wins}-${losses}` : null;
+}
+
+function RunPill({ run }: { run: PostseasonRun }) {
+  const { event, outcome } = run;
   const hasWon = outcome === "won";
   return (
     <Pill
-      label={joinDetails(
-        hasWon ? `Won the ${event}` : event,
-        wins + losses > 0 && `${wins}-${losses}`,
-      )}
+      label={joinDetails(hasWon ? `Won the ${event}` : event, formatRunRecord(run))}
       accent={hasWon ? "amber" : "slate"}
       style={styles.pill}
     />
@@ -43,7 +45,11 @@ export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
   const finish = postseason && describeFinish(postseason, sport);
   if (!finish) return null;
 
-  const { stage, outcome, siteId } = postseason.runs.at(-1) ?? {};
+  const lastRun = postseason.runs.at(-1);
+  const { stage, outcome, siteId } = lastRun ?? {};
+  // The run that the heading names gets its record there, and no pill.
+  const namedRun = lastRun && finish.includes(lastRun.event) ? lastRun : null;
+  const otherRuns = postseason.runs.filter((run) => run !== namedRun);
   const hasWon = outcome === "won";
   const siteLink = siteId ? buildLink("BracketSite", { siteId }) : undefined;
   return (
@@ -54,13 +60,15 @@ export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
           <Text variant="caption" color="secondary">
             {postseason.season} postseason
           </Text>
-          <Text variant="cardTitle">{finish}</Text>
+          <Text variant="cardTitle">
+            {joinDetails(finish, namedRun && formatRunRecord(namedRun))}
+          </Text>
         </View>
         {siteLink && <Icon name="chevron-forward" size={18} color="secondary" />}
       </View>
-      {postseason.runs.length > 0 && (
+      {otherRuns.length > 0 && (
         <View style={styles.runs}>
-          {postseason.runs.map((run) => (
+          {otherRuns.map((run) => (
             <RunPill key={run.stage} run={run} />
           ))}
         </View>

@@ -1,6 +1,6 @@
 import type { Site } from "@chalkline/core/schemas/tournament";
 import { findCurrentNode } from "@chalkline/core/tournaments/progress";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { buildLink } from "@/app/screenLink";
 import { formatNodeStatus, listUndecidedEntrants } from "@/components/bracket/labels";
@@ -34,6 +34,7 @@ function describeStatus(
 
 /** A regional or a super regional: its teams with their records there, and what happens next. */
 export function SiteCard({ site, getTeam }: SiteCardProps) {
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const status = describeStatus(site, getTeam);
   const { color, tint } = useTheme().accents[status.accent];
@@ -52,7 +53,11 @@ export function SiteCard({ site, getTeam }: SiteCardProps) {
       isFlush
       aria-label={descriptions.filter(Boolean).join(", ")}
       link={buildLink("BracketSite", { siteId: site.id })}
-      style={[styles.card, status.accent === "amber" && styles.live]}
+      style={[
+        styles.card,
+        { flexBasis: MIN_CARD_WIDTH * Math.max(fontScale, 1) },
+        status.accent === "amber" && styles.live,
+      ]}
     >
       <View style={styles.header}>
         <Text variant="smallLabel" style={styles.name}>
@@ -91,9 +96,11 @@ export function SiteCard({ site, getTeam }: SiteCardProps) {
 }
 
 const CARD_PADDING = 10;
+/** Two cards share a row where each gets this width, at the normal text size. */
+const MIN_CARD_WIDTH = 156;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 156 },
+  card: { flexGrow: 1, flexShrink: 1 },
   live: { borderColor: BRAND.gold },
   header: {
     minHeight: 44,

@@ -75,7 +75,10 @@ function findUncutTransform(
 export function findOpeningTransform(origins: Point[], focus: Point, frame: Frame): ViewTransform {
   const wholeTree = centerOn(getCardCenter(focus), getFitScale(frame), frame);
   if (wholeTree.scale >= MIN_WHOLE_TREE_SCALE) return wholeTree;
-  for (let scale = MIN_CLOSE_UP_SCALE; scale <= MAX_SCALE; scale += SCALE_STEP) {
+  // A card that is alone in its column opens beside the next column, which needs a smaller scale.
+  const isAlone = origins.filter((origin) => origin.x === focus.x).length === 1;
+  const minScale = isAlone ? MIN_WHOLE_TREE_SCALE : MIN_CLOSE_UP_SCALE;
+  for (let scale = minScale; scale <= MAX_SCALE; scale += SCALE_STEP) {
     const transform = findUncutTransform(origins, focus, scale, frame);
     if (transform) return transform;
   }

@@ -1,7 +1,7 @@
 import type { Team } from "@chalkline/core/schemas/teams";
 import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
-import { Linking } from "react-native";
+import { Linking, type StyleProp, type ViewStyle } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
@@ -21,8 +21,13 @@ const NOTICES = {
   },
 } as const;
 
+interface CalendarButtonProps {
+  team: Pick<Team, "id" | "short" | "sport">;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Offers a subscription to `team`'s schedule. A downloaded file would not stay current. */
-export function CalendarButton({ team }: { team: Pick<Team, "id" | "short" | "sport"> }) {
+export function CalendarButton({ team, style }: CalendarButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [noticeName, setNoticeName] = useState<keyof typeof NOTICES | null>(null);
   const url = resolveServerUrl(`/teams/${encodeURIComponent(team.id)}/calendar.ics`);
@@ -49,6 +54,7 @@ export function CalendarButton({ team }: { team: Pick<Team, "id" | "short" | "sp
         variant="secondary"
         icon="calendar-outline"
         onPress={openSheet}
+        style={style}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Add to calendar">
         <Text color="secondary">

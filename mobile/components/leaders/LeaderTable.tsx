@@ -7,7 +7,7 @@ import {
 } from "@chalkline/core/leaders/leaderStats";
 import type { Leader, LeaderList, LeaderSummaryQuery } from "@chalkline/core/schemas/leaders";
 import { markPartial } from "@chalkline/core/stats/seasonFigures";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { LeaderNotes } from "@/components/leaders/LeaderNotes";
 import {
@@ -23,9 +23,15 @@ import { Footnote, PARTIAL_FIGURE_NOTE } from "@/components/stats/Footnote";
 import { type StatColumn, StatTable } from "@/components/ui/StatTable";
 import { TeamMark } from "@/components/ui/TeamMark";
 import { Text } from "@/components/ui/Text";
+import { COMPACT_LAYOUT_WIDTH } from "@/constants/layout";
 import { useIsWideLayout } from "@/hooks/useIsWideLayout";
 import { useTeams } from "@/hooks/useTeams";
 import { findConferenceName } from "@/utils/conferenceName";
+
+/** "Sam Van Doe" becomes "S. Van Doe". */
+function abbreviateName(name: string): string {
+  return name.replace(/^(\S)\S+ /, "$1. ");
+}
 
 function buildColumns(stat: LeaderStat, sport: Sport): StatColumn<Leader>[] {
   const { key, supportingKeys } = parseLeaderStat(stat);
@@ -59,6 +65,7 @@ export function LeaderTable({
   const { season, coverage, stat, leaders, moreTiedCount } = list;
   const { getTeam, conferences } = useTeams(sport, season);
   const isWideLayout = useIsWideLayout();
+  const isCompact = useWindowDimensions().width < COMPACT_LAYOUT_WIDTH;
   const { category, isRate } = parseLeaderStat(stat);
   const isTeamTable = subject === "teams";
 
@@ -74,7 +81,10 @@ export function LeaderTable({
         {isTeamTable ? (
           <TwoLineName name={teamName} details={findConferenceName(team, conferences) ?? ""} />
         ) : (
-          <TwoLineName name={leader.name} details={teamName} />
+          <TwoLineName
+            name={isCompact ? abbreviateName(leader.name) : leader.name}
+            details={teamName}
+          />
         )}
       </>
     );

@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import { RADII, SPACING } from "@/constants/layout";
+import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from "@/constants/layout";
 import type { AccentName } from "@/constants/theme";
 import { usePolling } from "@/hooks/usePolling";
 import { useRpiHeadline } from "@/hooks/useRpiHeadline";
@@ -29,7 +29,9 @@ function Tile({ icon, accent, title, headline, link }: TileProps) {
         <IconTile icon={icon} accent={accent} />
         <Icon name="chevron-forward" size={18} color="secondary" />
       </View>
-      <Text variant="cardTitle">{title}</Text>
+      <Text variant="cardTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {title}
+      </Text>
       <Text variant="small" color="secondary" numberOfLines={3} style={styles.headline}>
         {headline}
       </Text>

@@ -7,7 +7,7 @@ import type { Standing } from "@chalkline/core/schemas/standings";
 import type { GetTeam } from "@/hooks/useTeams";
 
 /** The extra width of a record with ties, as in "41-15-1". */
-const TIES_WIDTH = 10;
+const TIES_WIDTH = 12;
 
 export interface StandingsColumn {
   heading: string;

@@ -3,11 +3,13 @@ import type { TeamDetail } from "@chalkline/core/schemas/teams";
 import { SPORT_LABELS } from "@chalkline/core/games/sports";
 import { formatRank, MISSING_FIGURE } from "@chalkline/core/format/statFormat";
 import { formatRecord } from "@chalkline/core/format/teamRecord";
+import { StyleSheet } from "react-native";
 
 import { CalendarButton } from "@/components/calendar/CalendarButton";
 import { FollowButton } from "@/components/follows/FollowButton";
 import { ProfileHeader } from "@/components/stats/ProfileHeader";
 import type { Stat } from "@/components/stats/StatFigure";
+import { SPACING } from "@/constants/layout";
 import { useTeams } from "@/hooks/useTeams";
 import { findConferenceName } from "@/utils/conferenceName";
 import { joinDetails } from "@/utils/joinDetails";
@@ -40,8 +42,10 @@ export function TeamHeader({ detail }: { detail: TeamDetail }) {
       }
       stats={listStats(detail)}
     >
-      <FollowButton targetType="team" targetId={team.id} name={team.short} />
-      <CalendarButton team={team} />
+      <FollowButton targetType="team" targetId={team.id} name={team.short} style={styles.button} />
+      <CalendarButton team={team} style={styles.button} />
     </ProfileHeader>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.medium } });
