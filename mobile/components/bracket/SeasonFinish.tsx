@@ -47,8 +47,9 @@ export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
 
   const lastRun = postseason.runs.at(-1);
   const { stage, outcome, siteId } = lastRun ?? {};
-  // The run that the heading names gets its record there, and no pill.
+  // The run that the heading names has its record below it, and no pill.
   const namedRun = lastRun && finish.includes(lastRun.event) ? lastRun : null;
+  const namedRecord = namedRun && formatRunRecord(namedRun);
   const otherRuns = postseason.runs.filter((run) => run !== namedRun);
   const hasWon = outcome === "won";
   const siteLink = siteId ? buildLink("BracketSite", { siteId }) : undefined;
@@ -60,9 +61,12 @@ export function SeasonFinish({ sport, season, teamId }: SeasonFinishProps) {
           <Text variant="caption" color="secondary">
             {postseason.season} postseason
           </Text>
-          <Text variant="cardTitle">
-            {joinDetails(finish, namedRun && formatRunRecord(namedRun))}
-          </Text>
+          <Text variant="cardTitle">{finish}</Text>
+          {namedRecord !== null && (
+            <Text variant="meta" color="secondary">
+              {outcome === null ? `${namedRecord} so far` : `Went ${namedRecord}`}
+            </Text>
+          )}
         </View>
         {siteLink && <Icon name="chevron-forward" size={18} color="secondary" />}
       </View>
