@@ -8,7 +8,7 @@ import type { GameSource } from "../../games/gameChange";
 /** Leaves connections in the pool for reads, however many sources post at once. */
 const MAX_CONCURRENT_BATCHES = 6;
 /** Bounds the time for which a batch blocks the event loop and keeps its teams locked. */
-export const MAX_BATCH_COST = 3000;
+export const MAX_BATCH_COST = 4500;
 /** While posts overlap, at most one partly filled batch starts per interval. */
 const BATCH_INTERVAL_MS = 200;
 

@@ -44,11 +44,7 @@ export class PostQueueIntake {
     });
     if ("bodyError" in parsed) throw new HttpError(400, "invalid_request", parsed.bodyError);
 
-    const games = parsed.updates.map(({ cost, json }) => ({
-      cost,
-      read: () => JSON.parse(json) as ParsedUpdate,
-    }));
-    const results = await this.queue.addPost({ source, games }, signal);
+    const results = await this.queue.addPost({ source, games: parsed.updates }, signal);
     const pairs = sortBy(zip(parsed.updates, results), [([update]) => update.index]);
     return pairs.map(([, result]) => result);
   }

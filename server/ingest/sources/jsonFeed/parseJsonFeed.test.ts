@@ -5,7 +5,7 @@ import { buildLargestGame } from "../../../../test/support/largePosts";
 import { parseJsonFeed } from "./parseJsonFeed";
 
 const parseGames = (games) => parseJsonFeed(Buffer.from(JSON.stringify({ games }))).updates;
-const parseGame = (game) => JSON.parse(parseGames([game])[0].json);
+const parseGame = (game) => parseGames([game])[0].read();
 
 test("the earlier game of a doubleheader is stored first, wherever the post lists it", () => {
   const games = ["22", "18"].map((hour) =>

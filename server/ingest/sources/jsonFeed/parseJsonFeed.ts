@@ -26,16 +26,15 @@ export const feedBodySchema = z.object({
     .max(MAX_GAME_COUNT),
 });
 
-export interface SerializedUpdate {
+export interface PostedUpdate {
   /** The game's index in the post. */
   index: number;
   cost: number;
-  /** A `ParsedUpdate`. Receiving a large post as objects would block the main thread. */
-  json: string;
+  read: () => ParsedUpdate;
 }
 
 /** `updates` are in the order in which they must be stored. */
-export type ParsedJsonFeed = { updates: SerializedUpdate[] } | { bodyError: string };
+export type ParsedJsonFeed = { updates: PostedUpdate[] } | { bodyError: string };
 
 export type JsonFeedParser = (body: Uint8Array) => ParsedJsonFeed | Promise<ParsedJsonFeed>;
 
@@ -74,7 +73,7 @@ function identifyGame({ parsed }: { parsed: ParsedUpdate }) {
   return { gameKey: `${sport} ${sourceId}`, startTime };
 }
 
-/** Reads and validates a post. The build makes this module the entry point of a worker thread. */
+/** Reads and validates a post. */
 export function parseJsonFeed(body: Uint8Array): ParsedJsonFeed {
   let document: unknown;
   try {
@@ -89,7 +88,7 @@ export function parseJsonFeed(body: Uint8Array): ParsedJsonFeed {
   const updates = sortByStartTime(games, identifyGame).map(({ index, parsed }) => ({
     index,
     cost: estimateUpdateCost(parsed),
-    json: JSON.stringify(parsed),
+    read: () => parsed,
   }));
   return { updates };
 }
