@@ -25,8 +25,7 @@ function splitWords(text: string): string[] {
   return words.filter((word, index) => index === 0 || !SUFFIXES.has(word));
 }
 
-/** Lists the ways to read `name`: "Doe, Jo" has one, and "Jo Van Doe" and "Doe J" have several. */
-export function listNameReadings(name: string): NameReading[] {
+function parseNameReadings(name: string): NameReading[] {
   const commaIndex = name.indexOf(",");
   const words = splitWords(
     commaIndex === -1 ? name.replace(JOINED_INITIAL, "$& ") : name.slice(0, commaIndex),
@@ -43,6 +42,21 @@ export function listNameReadings(name: string): NameReading[] {
     const tail = words.slice(index).join("");
     readings.push({ given: head, surname: tail });
     if (tail.length <= MAX_INITIALS_LENGTH) readings.push({ given: tail, surname: head });
+  }
+  return readings;
+}
+
+/** Fits the names of a full day's games, which are read again after every pitch. */
+const MAX_CACHED_NAME_COUNT = 30_000;
+const readingsByName = new Map<string, NameReading[]>();
+
+/** Lists the ways to read `name`: "Doe, Jo" has one, and "Jo Van Doe" and "Doe J" have several. */
+export function listNameReadings(name: string): NameReading[] {
+  let readings = readingsByName.get(name);
+  if (!readings) {
+    if (readingsByName.size >= MAX_CACHED_NAME_COUNT) readingsByName.clear();
+    readings = parseNameReadings(name);
+    readingsByName.set(name, readings);
   }
   return readings;
 }

@@ -7,20 +7,26 @@ function countRunnersAhead({ basesBefore }: PlayEvent, base: number): number {
   return basesBefore?.reduce((count, isOn, index) => count + Number(isOn && index >= base), 0) ?? 0;
 }
 
+function getRunnerIndex(event: PlayEvent, { from }: RunnerMove): number {
+  return countRunnersAhead(event, from ?? 0);
+}
+
 function chargeEvent(event: PlayEvent, before: Responsibilities): Responsibilities {
   const runnerCount = countRunnersAhead(event, 0);
   // A runner who did not bat, as in a tiebreaker, is the current pitcher's.
   const pitchers = before.slice(0, runnerCount);
   while (pitchers.length < runnerCount + (event.result ? 1 : 0)) pitchers.push(event.pitcher);
 
-  const getIndex = ({ from }: RunnerMove) => countRunnersAhead(event, from ?? 0);
-  for (const move of event.moves) if (move.run) move.run.pitcher = pitchers[getIndex(move)] ?? null;
+  for (const move of event.moves)
+    if (move.run) move.run.pitcher = pitchers[getRunnerIndex(event, move)] ?? null;
 
   // An out on a batted ball does not relieve an earlier pitcher of a runner: the next one takes over.
   const isBatterAtFault =
     event.result === "fielders_choice" || event.plateAppearance?.battedBall === "ground";
   const departures = event.moves.filter(({ to, run }) => run || to === null);
-  const removedIndexes = departures.filter(({ run }) => run || !isBatterAtFault).map(getIndex);
+  const removedIndexes = departures
+    .filter(({ run }) => run || !isBatterAtFault)
+    .map((move) => getRunnerIndex(event, move));
   return pitchers
     .filter((_pitcher, index) => !removedIndexes.includes(index))
     .slice(0, pitchers.length - departures.length);

@@ -15,28 +15,33 @@ function pickRunner(candidates: BaseRunner[], step: RunnerStep | undefined) {
   return isReturning ? (runnerOnBase ?? nearestRunner) : (nearestRunner ?? runnerOnBase);
 }
 
+/** Gives `move` the base of one of `candidates`, and removes that runner from `remaining`. */
+function assignRunner(move: RunnerMove, candidates: BaseRunner[], remaining: BaseRunner[]): void {
+  const runner = pickRunner(candidates, move.steps[0]);
+  if (!runner) return;
+  move.from = runner.base;
+  remaining.splice(remaining.indexOf(runner), 1);
+}
+
+function getNextBase(move: RunnerMove): number {
+  return move.steps[0]?.base ?? 0;
+}
+
 /**
  * Sets `from` on each of `moves` that it can, and returns the runners who have no move. A name that
  * is not on base is a pinch runner whom the source did not announce.
  */
 export function locateRunners(moves: RunnerMove[], runners: BaseRunner[]): BaseRunner[] {
   if (moves.every(({ from }) => from !== null)) return runners;
-  let remaining = runners;
-  const assignRunner = (move: RunnerMove, candidates: BaseRunner[]) => {
-    const runner = pickRunner(candidates, move.steps[0]);
-    if (!runner) return;
-    move.from = runner.base;
-    remaining = remaining.filter((other) => other !== runner);
-  };
-
-  const getNextBase = (move: RunnerMove) => move.steps[0]?.base ?? 0;
+  const remaining = [...runners];
   const leadRunnerFirst = moves
     .filter((move) => move.from === null)
     .sort((a, b) => getNextBase(b) - getNextBase(a));
   for (const move of leadRunnerFirst) {
     const namesakes = remaining.filter(({ player }) => player === move.runner);
-    assignRunner(move, namesakes);
+    assignRunner(move, namesakes, remaining);
   }
-  for (const move of leadRunnerFirst) if (move.from === null) assignRunner(move, remaining);
+  for (const move of leadRunnerFirst)
+    if (move.from === null) assignRunner(move, remaining, remaining);
   return remaining;
 }

@@ -6,6 +6,7 @@ import {
   type HalfInning,
 } from "../halfInnings";
 import type { GamePlayers } from "../names/teamPlayers";
+import type { Base } from "../playDetails";
 import { VACANT_NAME, type ParsedPlacedRunner } from "../text/lineupChanges";
 import type { ParsedAction } from "../text/parseAction";
 import { parsePlayText, type ParsedPlay } from "../text/parsePlayText";
@@ -111,16 +112,21 @@ function applyPlay(context: Context, event: PlayEvent, parsed: ParsedPlay, play:
   }
 }
 
+function findBase({ state, players, offense }: Context, name: string): Base {
+  return (
+    state.runners?.find(({ player }) => player === players[offense].resolveName(name, "bat"))
+      ?.base ?? 0
+  );
+}
+
 function readHalfInning(context: Context, plays: ReportedPlay[]): PlayEvent[] {
   const { state } = context;
   const batters = context.players[context.offense];
-  const findBase = (name: string) =>
-    state.runners?.find(({ player }) => player === batters.resolveName(name, "bat"))?.base ?? 0;
 
   return plays.map((play) => {
     const trackedRunners = state.runners;
     applyReportedState(state, play, batters);
-    const parsed = parsePlayText(play.text, findBase);
+    const parsed = parsePlayText(play.text, (name) => findBase(context, name));
     // One scoring program states the outs of a substitution, but leaves out the runners.
     if (parsed.kind !== "action" && state.runners?.length === 0) state.runners = trackedRunners;
     const event = createEvent(context, play);
