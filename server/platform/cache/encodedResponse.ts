@@ -15,13 +15,18 @@ const BROTLI_OPTIONS = {
   },
 };
 
-/** Makes a large scoreboard 6% smaller than the default level does. */
-const GZIP_OPTIONS = { level: constants.Z_BEST_COMPRESSION };
+/** The best level takes twice as long and saves 5%, which only a busy day's scoreboard needs. */
+const MIN_BEST_COMPRESSION_BYTES = 128 * 1024;
+
+function chooseGzipLevel(json: Buffer): number {
+  const isLarge = json.length >= MIN_BEST_COMPRESSION_BYTES;
+  return isLarge ? constants.Z_BEST_COMPRESSION : constants.Z_DEFAULT_COMPRESSION;
+}
 
 /** Compression runs in the thread pool, because a live scoreboard changes many times a second. */
 const ENCODERS = {
   br: (json: Buffer) => promisify(brotliCompress)(json, BROTLI_OPTIONS),
-  gzip: (json: Buffer) => promisify(gzip)(json, GZIP_OPTIONS),
+  gzip: (json: Buffer) => promisify(gzip)(json, { level: chooseGzipLevel(json) }),
   identity: (json: Buffer) => Promise.resolve(json),
 };
 type Encoding = keyof typeof ENCODERS;
