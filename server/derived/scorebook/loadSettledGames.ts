@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 
-import { partition } from "es-toolkit";
+import { chunk, partition, uniq } from "es-toolkit";
 import { sql, type RawBuilder } from "kysely";
 
 import {
@@ -14,8 +14,11 @@ import {
 
 import { selectVerified } from "../../catalog/players/verification";
 import { GAME_COLUMNS } from "../../ingest/games/gameColumns";
+import { awaitAll } from "../../platform/awaitAll";
 import { prepareQuery } from "../../platform/database/preparedQueries";
 import type { Database } from "../../platform/database/schema";
+
+const GAMES_PER_QUERY = 25;
 
 // With a join, outdated table statistics make the planner read every player for each game.
 const PLAYER_NAME = sql`(select name from players where id = player_id)`;
@@ -107,9 +110,14 @@ export async function loadSettledGames(
   database: Database,
   gameIds: string[],
 ): Promise<SettledGame[]> {
-  const reports = await loadReports(database, gameIds);
+  // One chunk is settled while PostgreSQL reads the next.
+  const chunks = await awaitAll(
+    chunk(uniq(gameIds), GAMES_PER_QUERY).map((ids) =>
+      loadReports(database, ids).then(settleGames),
+    ),
+  );
   const [unmatchedGames, games] = partition(
-    await settleGames(reports),
+    chunks.flat(),
     (settled) => settled.game.status === "live" && hasUnmatchedName(settled),
   );
   if (unmatchedGames.length === 0) return games;

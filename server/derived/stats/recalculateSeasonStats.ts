@@ -1,3 +1,5 @@
+import { chunk } from "es-toolkit";
+
 import { LEADER_STATS } from "@chalkline/core/leaders/leaderStats";
 import { listSortValues } from "@chalkline/core/leaders/sortValues";
 import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
@@ -9,12 +11,15 @@ import {
   calculateTeamTotals,
 } from "@chalkline/core/stats/teamSeason";
 
+import { awaitAll } from "../../platform/awaitAll";
 import { replaceRows } from "../../platform/database/replaceRows";
 import type { Database } from "../../platform/database/schema";
 import type { WriteTransaction } from "../../platform/database/transaction";
 import type { SportSeason } from "../../catalog/seasons/seasons";
 import type { RecalculationStep } from "../seasonInputs/seasonInputs";
 import { loadTeamGames, type TeamFinal } from "./teamGames";
+
+const CONCURRENT_TEAM_COUNT = 8;
 
 type TeamSeason = SportSeason & { teamId: string };
 
@@ -66,7 +71,12 @@ async function recalculateTeam(
 
 export const recalculateSeasonStats: RecalculationStep = async (transaction, inputs) => {
   const finalsByTeam = groupGamesByTeam(await inputs.loadFinals());
-  for (const teamId of inputs.changedTeamIds) {
-    await recalculateTeam(transaction, { ...inputs.scope, teamId }, finalsByTeam.get(teamId) ?? []);
+  // With several teams at once, this process sums one team's lines while PostgreSQL serves another's.
+  for (const teamIds of chunk([...inputs.changedTeamIds], CONCURRENT_TEAM_COUNT)) {
+    await awaitAll(
+      teamIds.map((teamId) =>
+        recalculateTeam(transaction, { ...inputs.scope, teamId }, finalsByTeam.get(teamId) ?? []),
+      ),
+    );
   }
 };

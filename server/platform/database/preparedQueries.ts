@@ -10,7 +10,7 @@ export function findStatementName(statement: string): string | undefined {
 }
 
 /**
- * Declares a query that runs after every pitch. It is built once, and each connection keeps its
+ * Declares a query that runs for every pitch or imported game. It is built once, and each connection keeps its
  * plan. `buildQuery` must bind no values: it refers to the parameters as `$1`, `$2` and so on.
  */
 export function prepareQuery<Row>(

@@ -2,6 +2,7 @@ import { chunk, compact, countBy, identity, sortBy } from "es-toolkit";
 
 import type { GameUpdate } from "@chalkline/core/schemas/feed";
 
+import { awaitAll } from "../../../platform/awaitAll";
 import type { Database } from "../../../platform/database/schema";
 import { applyParsedUpdates } from "../../games/applyGameUpdates";
 import { parseUpdate, type ParsedUpdate } from "../../games/parseUpdate";
@@ -56,16 +57,14 @@ async function writeGames(
   const staleReasons: string[] = [];
   let updates = await loadUpdates(connection, files, batches[0]);
   for (const [batchIndex, batch] of batches.entries()) {
-    // The next batch is loaded and validated while PostgreSQL writes this one. If either fails,
-    // the other must still finish before `connection` returns to the pool.
+    // The next batch is loaded and validated while PostgreSQL writes this one.
     const writing = applyParsedUpdates(
       run.context,
       updates.map((parsed) => ({ source: IMPORT_SOURCE, parsed })),
     );
     const loading = loadUpdates(connection, files, batches[batchIndex + 1]);
-    await Promise.allSettled([writing, loading]);
-    const results = await writing;
-    updates = await loading;
+    const [results, nextUpdates] = await awaitAll([writing, loading]);
+    updates = nextUpdates;
     for (const [index, { outcome, reason }] of results.entries()) {
       const origin = batch[index]?.origin;
       if (outcome === "applied") acceptedCount++;

@@ -1,6 +1,7 @@
 import { groupBy } from "es-toolkit";
 import { sql } from "kysely";
 
+import { prepareQuery } from "../../../platform/database/preparedQueries";
 import type { Database } from "../../../platform/database/schema";
 import type { ListItem, ListKind } from "./gameLists";
 
@@ -53,16 +54,20 @@ export async function writeStagedItems(
   );
 }
 
+const queryStagedItems = prepareQuery("staged-items", (database) =>
+  database
+    .selectFrom(sql<{ items: string; chunkIndex: number }>`staged_items`.as("staged"))
+    .select("items")
+    .where(sql<boolean>`source_id = $1 and kind = any($2)`)
+    .orderBy("chunkIndex"),
+);
+
 /** One game's items of the given `kinds`, in the order of their files. */
 export async function readStagedItems(
   connection: Database,
   sourceId: string,
   kinds: ListKind[],
 ): Promise<ListItem[]> {
-  const { rows } = await sql<{ items: string }>`
-    select items from staged_items
-    where source_id = ${sourceId} and kind = any(${kinds})
-    order by chunk_index
-  `.execute(connection);
+  const rows = await queryStagedItems(connection, [sourceId, kinds]);
   return rows.flatMap((row) => JSON.parse(row.items) as ListItem[]);
 }
