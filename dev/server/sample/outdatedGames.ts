@@ -3,6 +3,8 @@ import { groupBy } from "es-toolkit";
 import { listTeamIds } from "@chalkline/core/seasons/gameGroups";
 
 import { listSeasonTopics, type SportSeason } from "../../../server/catalog/seasons/seasons";
+import { lockForGameDeletion } from "../../../server/ingest/games/gameDeletionLock";
+import { lockGameWrites } from "../../../server/ingest/games/gameWriteLock";
 import { publishGame } from "../../../server/ingest/games/publishGameChanges";
 import type { DataContext } from "../../../server/platform/context";
 import type { Database } from "../../../server/platform/database/schema";
@@ -37,6 +39,8 @@ export async function deleteOutdatedGames(context: DataContext, leagues: League[
   const planIds = leagues.flatMap((league) => Object.values(getPlanIds(league)));
   await runTransaction(context, async (transaction) => {
     const { database } = transaction;
+    await lockGameWrites(transaction);
+    await lockForGameDeletion(database);
     const outdatedIds = database
       .selectFrom("gameSourceIds")
       .select("gameId")

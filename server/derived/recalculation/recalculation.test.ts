@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { sql } from "kysely";
 import { beforeEach, expect, test } from "vitest";
 
+import { deleteAllGames } from "../../../test/support/deleteAllGames";
 import { postGames } from "../../../test/support/games";
 import { dumpTables } from "../../../test/support/imports";
 import { buildFinalSnapshot, DERIVED_TABLES, postFinals } from "../../../test/support/results";
@@ -160,7 +161,7 @@ async function rebuildFromNothing() {
 test("after finals and corrections in any order, derived tables equal a rebuild", async () => {
   const reportsArbitrary = fc.array(reportArbitrary, { minLength: 1, maxLength: 6 });
   const property = fc.asyncProperty(reportsArbitrary, async (reports) => {
-    await server.context.database.deleteFrom("games").execute();
+    await deleteAllGames(server);
     await rebuildFromNothing();
     for (const {
       gameIndex,

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
 import { countUnfinishedJobs, createFollower, getAlertState } from "../../../test/support/alerts";
+import { deleteAllGames } from "../../../test/support/deleteAllGames";
 import { buildSnapshot, postGames } from "../../../test/support/games";
 import { startTestServer } from "../../../test/support/testServer";
 import { applyGameUpdates } from "../../ingest/games/applyGameUpdates";
@@ -39,7 +40,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 beforeEach(async () => {
-  await server.context.database.deleteFrom("games").execute();
+  await deleteAllGames(server);
   await server.context.database.deleteFrom("users").execute();
   follower = await createFollower(server, "fan@example.com", { follows: [TEXAS] });
 });

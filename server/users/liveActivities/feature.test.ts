@@ -4,6 +4,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
 import { countUnfinishedJobs, FIFTH_INNING } from "../../../test/support/alerts";
 import { ACTIVITY_APPEARANCE, startApnsServer } from "../../../test/support/apnsServer";
+import { deleteAllGames } from "../../../test/support/deleteAllGames";
 import { buildSnapshot, postGames } from "../../../test/support/games";
 import { startTestServer } from "../../../test/support/testServer";
 import { systemClock } from "../../platform/clock";
@@ -24,7 +25,7 @@ afterAll(async () => {
 });
 
 beforeEach(async () => {
-  await server.context.database.deleteFrom("games").execute();
+  await deleteAllGames(server);
   await server.context.database.deleteFrom("voidedGames").execute();
   [{ gameId }] = await postGames(server, [buildSnapshot(FIFTH_INNING)]);
   // The recalculation advances a new game's `updatedAt`.
