@@ -286,6 +286,7 @@ test.describe("in Honolulu", () => {
         startTime: "2025-04-05T20:05:00-04:00",
       }),
     ]);
+    await page.clock.install({ time: "2025-04-05T20:00:00Z" });
     await page.goto("?date=2025-04-05");
     await expect(page.getByTestId("game-card")).toContainText("2:05 PM");
   });
