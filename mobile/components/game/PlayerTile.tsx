@@ -19,7 +19,8 @@ interface PlayerTileProps {
 /** A player's name under a caption. Opens the player's page if `line` is a known player's. */
 export function PlayerTile({ caption, captionColor = "secondary", name, line }: PlayerTileProps) {
   const playerId = line?.playerId;
-  const summary = line && summarizeBoxLine(line);
+  // A no-break space keeps each figure on the same line as its label.
+  const summary = line && summarizeBoxLine(line).replace(/(\d) /g, "$1\u00A0");
   return (
     <PlayerTarget playerId={playerId} style={styles.tile}>
       <Text variant="caption" color={captionColor}>

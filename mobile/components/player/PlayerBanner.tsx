@@ -33,7 +33,7 @@ export function PlayerBanner({ player, compareLink }: { player: Player; compareL
       <View style={[styles.frame, { borderColor: addOpacity(color, 0.45) }]}>
         <View style={styles.top}>
           <Touchable link={buildLink("Team", { teamId })} style={styles.team}>
-            <TeamMark team={team} size={52} />
+            <TeamMark team={team} size={44} />
             <Text variant="label" style={[styles.teamName, { color }]}>
               {team.name}
             </Text>
