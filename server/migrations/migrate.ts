@@ -30,6 +30,7 @@ import * as rpi from "./026-rpi";
 import * as feedKeys from "./027-feed-keys";
 import * as teamGameIds from "./028-team-game-ids";
 import * as voidedActivities from "./029-voided-activities";
+import * as settledLines from "./030-settled-lines";
 import type { Database } from "../platform/database/schema";
 
 /** A released migration never changes: add a new one at the end. */
@@ -63,6 +64,7 @@ const MIGRATIONS = {
   "027-feed-keys": feedKeys,
   "028-team-game-ids": teamGameIds,
   "029-voided-activities": voidedActivities,
+  "030-settled-lines": settledLines,
 };
 
 /** Applies pending migrations in one transaction. */

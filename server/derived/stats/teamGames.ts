@@ -5,6 +5,7 @@ import { type GameResult, getOutcome } from "@chalkline/core/games/results";
 import type { Side } from "@chalkline/core/schemas/games";
 import type { TeamGame } from "@chalkline/core/stats/teamSeason";
 
+import { awaitAll } from "../../platform/awaitAll";
 import type { Database } from "../../platform/database/schema";
 
 export type TeamFinal = GameResult & { id: string };
@@ -37,24 +38,35 @@ function listLines(
   return selectLines("home").unionAll(selectLines("away")).execute();
 }
 
+function listDecisions(database: Database, finals: TeamFinal[]) {
+  return database
+    .selectFrom("gameDecisions")
+    .select(["gameId", "decision"])
+    .where("gameId", "=", matchAnyGame(finals))
+    .where("playerId", "is not", null)
+    .execute();
+}
+
+function listPartialBoxes(database: Database, finals: TeamFinal[]) {
+  return database
+    .selectFrom("partialBoxes")
+    .select("gameId")
+    .where("gameId", "=", matchAnyGame(finals))
+    .execute();
+}
+
 /** Adds one team's outcome and settled lines to each of its `finals`. */
 export async function loadTeamGames<Final extends TeamFinal>(
   database: Database,
   finals: Final[],
   filter: LineFilter,
 ): Promise<(Final & TeamGame)[]> {
-  const linesByGame = groupBy(await listLines(database, finals, filter), (line) => line.gameId);
-  const decisions = await database
-    .selectFrom("gameDecisions")
-    .select(["gameId", "decision"])
-    .where("gameId", "=", matchAnyGame(finals))
-    .where("playerId", "is not", null)
-    .execute();
-  const partialBoxes = await database
-    .selectFrom("partialBoxes")
-    .select("gameId")
-    .where("gameId", "=", matchAnyGame(finals))
-    .execute();
+  const [allLines, decisions, partialBoxes] = await awaitAll([
+    listLines(database, finals, filter),
+    listDecisions(database, finals),
+    listPartialBoxes(database, finals),
+  ]);
+  const linesByGame = groupBy(allLines, (line) => line.gameId);
 
   return finals.map((game) => {
     const outcome =
