@@ -14,12 +14,11 @@ export function hasMissingGames(coverage: TeamCoverage, category: StatCategory):
 }
 
 function findLastDate(spans: { lastDate: string | null }[]): string | null {
-  return (
-    spans
-      .flatMap(({ lastDate }) => lastDate ?? [])
-      .sort()
-      .at(-1) ?? null
-  );
+  let latestDate: string | null = null;
+  for (const { lastDate } of spans) {
+    if (lastDate !== null && (latestDate === null || lastDate > latestDate)) latestDate = lastDate;
+  }
+  return latestDate;
 }
 
 export function summarizeCoverage(teams: TeamCoverage[], category: StatCategory): LeaderCoverage {

@@ -97,12 +97,12 @@ function averageOverOpponents(
 ): number | null {
   let sum = 0;
   let gameCount = 0;
-  for (const [opponent, meetings] of team.byOpponent) {
+  team.byOpponent.forEach((meetings, opponent) => {
     const value = getValue(opponent, meetings);
-    if (value === null) continue;
+    if (value === null) return;
     sum += value * meetings.gameCount;
     gameCount += meetings.gameCount;
-  }
+  });
   return gameCount > 0 ? sum / gameCount : null;
 }
 
@@ -113,11 +113,11 @@ function calculatePercentageWithout(opponent: Tally, meetings: Tally): number | 
   return gameCount > 0 ? winCount / gameCount : null;
 }
 
-/** Sorts `teams` by descending value, and adds each one's rank. Equal values share a rank. */
+/** Sorts `teams` by descending value, each with its rank. Equal values share a rank. */
 export function rankTeams<Team extends { teamId: string }>(
   teams: Team[],
   getValue: (team: Team) => number,
-): (Team & { rank: number })[] {
+): { team: Team; rank: number }[] {
   function compareValues(first: Team, second: Team): number {
     const difference = getValue(second) - getValue(first);
     return Math.abs(difference) < TIE_TOLERANCE ? 0 : difference;
@@ -129,7 +129,7 @@ export function rankTeams<Team extends { teamId: string }>(
   return sortedTeams.map((team, index) => {
     const previousTeam = sortedTeams[index - 1];
     if (!previousTeam || compareValues(previousTeam, team) !== 0) rank = index + 1;
-    return { ...team, rank };
+    return { team, rank };
   });
 }
 
@@ -150,5 +150,5 @@ export function calculateRpi(sport: Sport, season: RpiSeason): RpiRating[] {
       SECOND_OPPONENT_WEIGHT * (averageOverOpponents(team, getOpponentPercentage) ?? 0);
     return { teamId, gameCount, scheduleStrength, rpi: OWN_WEIGHT * percentage + scheduleStrength };
   });
-  return rankTeams(ratings, (rating) => rating.rpi);
+  return rankTeams(ratings, (rating) => rating.rpi).map(({ team, rank }) => ({ rank, ...team }));
 }

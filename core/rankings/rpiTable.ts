@@ -11,8 +11,9 @@ export type RpiRow = Omit<RpiTeam, "officialRank">;
 const RECORD_FIELDS = { W: "wins", L: "losses", T: "ties" } as const;
 const RECORD_INDEXES = { W: 0, L: 1, T: 2 } as const;
 
-function indexRanks(ratings: RpiRating[]): Map<string, number> {
-  return new Map(ratings.map(({ teamId, rank }) => [teamId, rank]));
+function calculateScheduleRanks(ratings: RpiRating[]): Map<string, number> {
+  const rankedTeams = rankTeams(ratings, (rating) => rating.scheduleStrength);
+  return new Map(rankedTeams.map(({ team, rank }) => [team.teamId, rank]));
 }
 
 /** The ranks on the Sunday before the week of the latest result, of the teams that had played. */
@@ -20,14 +21,15 @@ function calculatePreviousRanks(sport: Sport, season: RpiSeason): Map<string, nu
   const lastDay = season.days.at(-1);
   if (!lastDay) return new Map();
   const previousSeason = truncateSeason(season, addDays(getWeekEnd(lastDay.date), -7));
-  return indexRanks(calculateRpi(sport, previousSeason).filter(({ gameCount }) => gameCount > 0));
+  const ratings = calculateRpi(sport, previousSeason).filter(({ gameCount }) => gameCount > 0);
+  return new Map(ratings.map(({ teamId, rank }) => [teamId, rank]));
 }
 
 /** One row for each team of `season`, best first. */
 export function buildRpiTable(sport: Sport, season: RpiSeason): RpiRow[] {
   const ratings = calculateRpi(sport, season);
   const previousRanks = calculatePreviousRanks(sport, season);
-  const scheduleRanks = indexRanks(rankTeams(ratings, (rating) => rating.scheduleStrength));
+  const scheduleRanks = calculateScheduleRanks(ratings);
   const table = ratings.map(({ teamId, rank, rpi }): RpiRow => ({
     teamId,
     rank,

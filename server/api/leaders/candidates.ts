@@ -1,3 +1,5 @@
+import { sql } from "kysely";
+
 import { findTeamValue } from "@chalkline/core/leaders/eligibility";
 import { type LeaderStat, parseLeaderStat } from "@chalkline/core/leaders/leaderStats";
 import type { TeamCoverage } from "@chalkline/core/schemas/coverage";
@@ -25,15 +27,24 @@ export interface CandidatePool {
   listCandidates: (stat: LeaderStat) => Candidate[];
 }
 
-/** Selects the teams with a final: the one with `teamId`, else those in Division I. */
+/** Selects the team with `teamId`, else those in Division I. */
 function selectTeams(database: Database, scope: SportSeason, { teamId, conferenceId }: BoardQuery) {
   return database
     .selectFrom(selectSeasonTeams(database, scope).select("name").clearOrderBy().as("team"))
-    .innerJoin("teamStats", "teamStats.teamId", "team.id")
-    .select(["id", "coverage"])
+    .select("id")
     .where((builder) =>
-      builder.and({ ...scope, conferenceId, ...(teamId ? { teamId } : { divisionOne: true }) }),
+      builder.and({ conferenceId, ...(teamId ? { id: teamId } : { divisionOne: true }) }),
     );
+}
+
+/** A team has no row before its first final. */
+function listCoverages(database: Database, scope: SportSeason, teamIds: string[]) {
+  return database
+    .selectFrom("teamStats")
+    .select(["teamId as id", "coverage"])
+    .where((builder) => builder.and(scope))
+    .where("teamId", "=", sql<string>`any(${teamIds})`)
+    .execute();
 }
 
 async function loadPlayerCandidates(
@@ -41,12 +52,14 @@ async function loadPlayerCandidates(
   scope: SportSeason,
   query: BoardQuery,
 ): Promise<CandidatePool> {
-  const teams = await selectTeams(database, scope, query).execute();
-  const teamIds = teams.map((team) => team.id);
-  const players = await listTopPlayers(database, scope, { ...query, teamIds });
+  const teamIds = (await selectTeams(database, scope, query).execute()).map((team) => team.id);
+  const [teams, players] = await Promise.all([
+    listCoverages(database, scope, teamIds),
+    listTopPlayers(database, scope, { ...query, teamIds }),
+  ]);
   const candidates = players.flatMap((player) => {
     const value = getFigure(player.line, parseLeaderStat(player.stat).key);
-    return value === null ? [] : { ...player, value };
+    return value === null ? [] : { value, ...player };
   });
   return { teams, listCandidates: (stat) => candidates.filter((player) => player.stat === stat) };
 }
@@ -57,7 +70,9 @@ async function loadTeamCandidates(
   query: BoardQuery,
 ): Promise<CandidatePool> {
   const teams = await selectTeams(database, scope, query)
-    .select(["name", "batting", "pitching"])
+    .innerJoin("teamStats", "teamStats.teamId", "team.id")
+    .select(["name", "coverage", "batting", "pitching"])
+    .where((builder) => builder.and(scope))
     .execute();
   function listCandidates(stat: LeaderStat): Candidate[] {
     const candidates = teams.map((team) => {

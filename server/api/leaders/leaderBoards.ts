@@ -23,15 +23,19 @@ const LIST_LENGTH = 100;
 const SUMMARY_LENGTH = 5;
 
 function buildLeader(
-  { stat, line, ...leader }: Candidate & { rank: number },
+  { stat, line, rank, playerId, name, teamId, value }: Candidate & { rank: number },
   isBoxMissing: boolean,
 ): Leader {
   const { key, supportingKeys } = parseLeaderStat(stat);
   const isPartialKey = (figureKey: string) => getPartialGameCount(line, figureKey) !== undefined;
   // A team's wins come from its scores.
-  const needsBoxScores = leader.playerId !== null || key !== "W";
+  const needsBoxScores = playerId !== null || key !== "W";
   return {
-    ...leader,
+    rank,
+    playerId,
+    name,
+    teamId,
+    value,
     isPartial: isPartialKey(key) || (needsBoxScores && isBoxMissing),
     figures: Object.fromEntries(supportingKeys.map((other) => [other, getFigure(line, other)])),
     partialKeys: supportingKeys.filter(isPartialKey),

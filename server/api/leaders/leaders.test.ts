@@ -109,10 +109,13 @@ test("teams are ranked by the sums of their players' lines", async () => {
   ]);
 });
 
-test("the summary lists five and counts the others who tie the fifth", async () => {
+test.each([
+  ["national", ""],
+  ["conference", "&conferenceId=baseball-sec"],
+])("the %s summary lists five and counts the others who tie the fifth", async (_scope, filter) => {
   const names = ["Abel", "Bart", "Cole", "Dunn", "Egan", "Ford", "Gray"];
   await postBoxes(names.map((name) => buildBatter(`Jo ${name}`, { SB: 1 })));
-  const { boards } = await server.getJson("/leaders/summary?sport=baseball");
+  const { boards } = await server.getJson(`/leaders/summary?sport=baseball${filter}`);
   expect(boards.find(({ stat }) => stat === "batting.SB")).toMatchObject({
     leaders: names.slice(0, 5).map((name) => ({ rank: 1, name: `Jo ${name}` })),
     moreTiedCount: 2,

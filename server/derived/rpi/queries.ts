@@ -27,8 +27,8 @@ export async function loadRpi(database: Database, scope: SportSeason, date?: str
   ]);
   const officialRanks = new Map(officialRows.map(({ teamId, rpiRank }) => [teamId, rpiRank]));
   const table = rows.map((row) => ({
-    ...row,
     officialRank: officialRanks.get(row.teamId) ?? null,
+    ...row,
   }));
   const dates = {
     season: scope.season,

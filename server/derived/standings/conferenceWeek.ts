@@ -34,6 +34,30 @@ function selectSeriesGames(database: Database, season: number, memberIds: string
     .where((builder) => builder("series", "is not", null).or("conferenceGame", "=", true));
 }
 
+type SeriesGamesQuery = ReturnType<typeof selectSeriesGames>;
+
+async function loadWeek(seriesGames: SeriesGamesQuery, date: string): Promise<ConferenceWeek> {
+  const weekStart = getSeriesWeekStart(date);
+  const games = await seriesGames
+    .select(GAME_COLUMNS)
+    .where(sql<boolean>`${START_DATE} between ${weekStart} and ${addDays(weekStart, 6)}`)
+    .execute();
+  return { weekStart, games: games.sort(comparePlayingOrder) };
+}
+
+/** The first start of a series from `date` on, else the last start. Null without any series. */
+async function findNearestStartDate(seriesGames: SeriesGamesQuery, date: string) {
+  const { startDate } = await seriesGames
+    .select(
+      sql<string | null>`coalesce(
+        min(${START_DATE}) filter (where ${START_DATE} >= ${date}),
+        max(${START_DATE})
+      )`.as("startDate"),
+    )
+    .executeTakeFirstOrThrow();
+  return startDate;
+}
+
 export async function loadConferenceWeek(
   database: Database,
   scope: SportSeason,
@@ -45,20 +69,8 @@ export async function loadConferenceWeek(
   const memberIds = members.map(({ id }) => id);
   const seriesGames = selectSeriesGames(database, scope.season, memberIds);
 
-  const requestedWeekStart = getSeriesWeekStart(date);
-  const { startDate } = await seriesGames
-    .select(
-      sql<string | null>`coalesce(
-        min(${START_DATE}) filter (where ${START_DATE} >= ${requestedWeekStart}),
-        max(${START_DATE})
-      )`.as("startDate"),
-    )
-    .executeTakeFirstOrThrow();
-  const weekStart = getSeriesWeekStart(startDate ?? date);
-
-  const games = await seriesGames
-    .select(GAME_COLUMNS)
-    .where(sql<boolean>`${START_DATE} between ${weekStart} and ${addDays(weekStart, 6)}`)
-    .execute();
-  return { weekStart, games: games.sort(comparePlayingOrder) };
+  const requestedWeek = await loadWeek(seriesGames, date);
+  if (requestedWeek.games.length > 0) return requestedWeek;
+  const startDate = await findNearestStartDate(seriesGames, requestedWeek.weekStart);
+  return startDate ? loadWeek(seriesGames, startDate) : requestedWeek;
 }

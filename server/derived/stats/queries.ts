@@ -33,11 +33,45 @@ interface TopPlayer {
   line: SeasonLine;
 }
 
+interface TopPlayersQuery {
+  stats: LeaderStat[];
+  teamIds: string[];
+  limit: number;
+}
+
+/** Up to this many teams, sorting their rows is faster than searching the national index for them. */
+const MAX_SORTED_TEAM_COUNT = 40;
+
+function selectTopValues(
+  { sport, season }: SportSeason,
+  { stats, teamIds, limit }: TopPlayersQuery,
+) {
+  if (teamIds.length <= MAX_SORTED_TEAM_COUNT) {
+    return sql`
+      select stat, player_id, team_id from (
+        select stat, player_id, team_id, rank() over (partition by stat order by sort_value desc)
+        from leader_values
+        where season = ${season} and team_id = any(${teamIds}) and stat = any(${stats})
+      ) ranked
+      where rank <= ${limit}
+    `;
+  }
+  return sql`
+    select top.* from unnest(${stats}::text[]) requested, lateral (
+      select stat, player_id, team_id from leader_values
+      where (sport, season, stat) = (${sport}, ${season}, requested)
+        and team_id = any(${teamIds})
+      order by sort_value desc
+      fetch first ${sql.lit(limit)} rows with ties
+    ) top
+  `;
+}
+
 /** In each of `stats`, the first `limit` players of `teamIds` and those who tie the last of them. */
 export async function listTopPlayers(
   database: Database,
-  { sport, season }: SportSeason,
-  { stats, teamIds, limit }: { stats: LeaderStat[]; teamIds: string[]; limit: number },
+  scope: SportSeason,
+  query: TopPlayersQuery,
 ): Promise<TopPlayer[]> {
   const { rows } = await sql<TopPlayer>`
     select top.*,
@@ -45,15 +79,9 @@ export async function listTopPlayers(
       (
         select case when top.stat like 'batting.%' then batting else pitching end as line
         from season_stats
-        where (player_id, season, team_id) = (top.player_id, ${season}, top.team_id)
+        where (player_id, season, team_id) = (top.player_id, ${scope.season}, top.team_id)
       )
-    from unnest(${stats}::text[]) requested, lateral (
-      select stat, player_id, team_id from leader_values
-      where (sport, season, stat) = (${sport}, ${season}, requested)
-        and team_id = any(${teamIds})
-      order by sort_value desc
-      fetch first ${sql.lit(limit)} rows with ties
-    ) top
+    from (${selectTopValues(scope, query)}) top
     order by player_id
   `.execute(database);
   return rows;
@@ -87,7 +115,7 @@ export async function listPlayerRanks(
         select cardinality(ranked_values) - width_bucket(sort_value, ranked_values) as ahead_count
       ) team
       where (sport, season, stat) = (${sport}, ${season}, own.stat)
-        and team_id = any(${nationalTeamIds})
+        and team_id in (select unnest(${nationalTeamIds}::text[]))
     ) ranks
     where (player_id, season, team_id) = (${playerId}, ${season}, ${teamId})
     order by array_position(${LEADER_STATS}::text[], stat)
