@@ -79,14 +79,18 @@ export async function createApp(
   if (context.webAppDirectory) await registerWebApp(app, context.webAppDirectory);
 
   for (const { registerRoutes, registerAdminRoutes } of features) {
-    await app.register((routes: Routes) => Promise.resolve(registerRoutes?.(routes, context)));
-    await app.register(
-      (routes: Routes) => {
-        restrictToAdmins(routes, authenticateAdmin);
-        return Promise.resolve(registerAdminRoutes?.(routes, context));
-      },
-      { prefix: "/admin" },
-    );
+    if (registerRoutes) {
+      await app.register((routes: Routes) => Promise.resolve(registerRoutes(routes, context)));
+    }
+    if (registerAdminRoutes) {
+      await app.register(
+        (routes: Routes) => {
+          restrictToAdmins(routes, authenticateAdmin);
+          return Promise.resolve(registerAdminRoutes(routes, context));
+        },
+        { prefix: "/admin" },
+      );
+    }
   }
   return app;
 }
