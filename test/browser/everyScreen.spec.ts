@@ -99,6 +99,17 @@ async function waitUntilSettled(page) {
   await page.waitForFunction(() => document.getAnimations().length === 0);
 }
 
+const EMPTY_SCRIPT = ";";
+
+/** By default, each analysis sends and compiles axe's 1.3 MB of source again. */
+async function createAxeBuilder(page) {
+  const isAxeLoaded = await page.evaluate(() => "axe" in window);
+  return new AxeBuilder({
+    page,
+    axeSource: isAxeLoaded ? EMPTY_SCRIPT : undefined,
+  }).setLegacyMode();
+}
+
 /** Only colours differ between themes, so the themes after Light run only the rules on colour. */
 async function checkEveryTheme(page, selectTheme) {
   for (const [theme, pageColor] of Object.entries(PAGE_COLORS)) {
@@ -107,7 +118,7 @@ async function checkEveryTheme(page, selectTheme) {
     await waitUntilSettled(page);
     expect.soft(await page.evaluate(listOverflowingTexts), "overflowing text").toEqual([]);
 
-    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ["violations"] });
+    const axe = (await createAxeBuilder(page)).options({ resultTypes: ["violations"] });
     if (theme !== "light") axe.withRules(["color-contrast", "link-in-text-block"]);
     const violations = (await axe.analyze()).violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")

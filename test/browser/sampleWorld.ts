@@ -1,11 +1,16 @@
 import { seedSampleWorld } from "../../dev/server/sample/seedSampleWorld";
 import { simulateGame } from "../../dev/server/simulator/simulateGame";
+import { recapsFeature } from "../../server/derived/recaps/feature";
+import { BULK_RECAP_QUEUE } from "../../server/derived/recaps/queues";
+import { countUnfinishedJobs } from "../support/alerts";
 import { buildFinalSnapshot } from "../support/corrections";
 import { cloneTemplateDatabase } from "../support/database";
 import { postGames } from "../support/games";
 import { startProductionServer } from "../support/productionServer";
 import { postFinal } from "../support/recaps";
-import { test as baseTest, getBrowserToday } from "./fixtures";
+import { test as baseTest, expect, getBrowserToday } from "./fixtures";
+
+const SEED_TIMEOUT_MS = 300_000;
 
 /** Adds long names and fills the admin lists that the sample leaves empty. Returns ids to open. */
 async function addTestCases(server) {
@@ -41,12 +46,21 @@ async function addTestCases(server) {
   };
 }
 
+/** Also writes the sample's recaps, which the server of each copy would otherwise write again. */
+async function seedSampleTemplate(context) {
+  await seedSampleWorld(context, { timeZone: "America/Chicago", small: true });
+  recapsFeature.startWorkers(context);
+  await expect
+    .poll(() => countUnfinishedJobs({ context }, BULK_RECAP_QUEUE.name), {
+      timeout: SEED_TIMEOUT_MS,
+    })
+    .toBe(0);
+}
+
 /** A Playwright fixture: a server on its own copy of the sample data, which a run seeds once. */
 // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
 async function provideSampleWorld({}, provide) {
-  const database = await cloneTemplateDatabase("sample", (context) =>
-    seedSampleWorld(context, { timeZone: "America/Chicago", small: true }),
-  );
+  const database = await cloneTemplateDatabase("sample", seedSampleTemplate);
   const server = await startProductionServer({ settings: { DATABASE_URL: database.url } });
   try {
     await provide({ server, ids: await addTestCases(server) });
@@ -57,7 +71,7 @@ async function provideSampleWorld({}, provide) {
 
 function extendWithSampleWorld(scope) {
   return baseTest.extend({
-    sampleWorld: [provideSampleWorld, { scope, timeout: 180_000 }],
+    sampleWorld: [provideSampleWorld, { scope, timeout: SEED_TIMEOUT_MS }],
     server: ({ sampleWorld }, provide) => provide(sampleWorld.server),
   });
 }
