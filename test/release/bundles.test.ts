@@ -27,8 +27,15 @@ beforeAll(async () => {
   };
   const runCommand = (command) => promisify(exec)(command, { cwd: ROOT_DIRECTORY, env });
   await runCommand(`npm run build --workspace server -- --outdir=../dist/server`);
-  await runCommand(
-    `npm exec --workspace mobile -- expo export --platform all --no-bytecode --source-maps --output-dir ../dist/app`,
+  // Every Metro worker loads and optimizes Babel anew, so two do less work than one a core.
+  const exportApp = (options) =>
+    runCommand(
+      `npm exec --workspace mobile -- expo export --source-maps --max-workers 2 ${options}`,
+    );
+  await exportApp("--platform web --output-dir ../dist/web");
+  // A phone build gives Hermes unminified code too.
+  await exportApp(
+    "--platform ios --platform android --no-bytecode --no-minify --output-dir ../dist/phone",
   );
 }, 1_200_000);
 
@@ -45,9 +52,9 @@ async function readFiles(directory, extension) {
 
 describe.each([
   ["server", "server"],
-  ["web", "app/_expo/static/js/web"],
-  ["iOS", "app/_expo/static/js/ios"],
-  ["Android", "app/_expo/static/js/android"],
+  ["web", "web/_expo/static/js/web"],
+  ["iOS", "phone/_expo/static/js/ios"],
+  ["Android", "phone/_expo/static/js/android"],
 ])("the %s bundle", (_name, directory) => {
   test("is built from no file of dev/ or test/", async () => {
     const sources = (await readFiles(directory, ".map")).flatMap((map) => JSON.parse(map).sources);
