@@ -8,7 +8,7 @@ import type { Routes } from "./routes";
 export async function registerOpenApi(app: Routes): Promise<void> {
   await app.register(swagger, {
     openapi: {
-      info: { title: "Chalkline API", version: "1.1.0" },
+      info: { title: "Chalkline API", version: "1.1.1" },
       components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
       security: [{}, { bearer: [] }],
     },
