@@ -7,6 +7,9 @@ import { getCodeInput, storeBrowserSession, submitEmail } from "./accounts";
 import { expect } from "./fixtures";
 import { test } from "./sampleWorld";
 
+/** `AxeBuilder` takes an empty string as no `axeSource`. */
+const EMPTY_SCRIPT = ";";
+
 const PAGE_COLORS = {
   light: "rgb(245, 247, 250)",
   dark: "rgb(15, 17, 21)",
@@ -98,8 +101,6 @@ async function waitUntilSettled(page) {
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   await page.waitForFunction(() => document.getAnimations().length === 0);
 }
-
-const EMPTY_SCRIPT = ";";
 
 /** By default, each analysis sends and compiles axe's 1.3 MB of source again. */
 async function createAxeBuilder(page) {

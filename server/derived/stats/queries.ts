@@ -40,13 +40,13 @@ interface TopPlayersQuery {
 }
 
 /** Up to this many teams, sorting their rows is faster than searching the national index for them. */
-const MAX_SORTED_TEAM_COUNT = 40;
+const MAX_TEAM_COUNT_FOR_SORT = 40;
 
 function selectTopValues(
   { sport, season }: SportSeason,
   { stats, teamIds, limit }: TopPlayersQuery,
 ) {
-  if (teamIds.length <= MAX_SORTED_TEAM_COUNT) {
+  if (teamIds.length <= MAX_TEAM_COUNT_FOR_SORT) {
     return sql`
       select stat, player_id, team_id from (
         select stat, player_id, team_id, rank() over (partition by stat order by sort_value desc)
